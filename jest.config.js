@@ -1,0 +1,77 @@
+const PATH_ALIASES = {
+  '^@/(.*)$': '<rootDir>/src/$1',
+  '^@(dev|tests)/(.*)$': '<rootDir>/$1/$2',
+};
+
+/** Name prefixes of the packages that are published as ES modules or JSX. */
+const UNTRANSPILED_PACKAGES = [
+  '@?react-native',
+  '@?expo',
+  '@react-navigation',
+  'standard-navigation',
+  '@shopify/flash-list',
+  '@gorhom',
+  'sonner-native',
+  'gifted-charts-core',
+  'lucide-react-native',
+];
+
+function createTestPatterns(directories) {
+  return directories.map((directory) => `<rootDir>/${directory}/**/*.test.{ts,tsx}`);
+}
+
+function createPhoneProject(platform, directories) {
+  return {
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    testMatch: createTestPatterns(directories),
+    resolver: 'react-native-worklets/jest/resolver',
+    transform: { '\\.mjs$': 'babel-jest' },
+    transformIgnorePatterns: [
+      `/node_modules/(?!(${UNTRANSPILED_PACKAGES.join('|')}))`,
+      '/node_modules/react-native-(reanimated|worklets)/plugin/',
+      '/node_modules/@react-native/babel-preset/',
+    ],
+    moduleNameMapper: {
+      ...PATH_ALIASES,
+      '^react-native-gesture-handler/ReanimatedSwipeable$':
+        'react-native-gesture-handler/src/components/ReanimatedSwipeable',
+    },
+    setupFiles: ['react-native-gesture-handler/jestSetup'],
+    setupFilesAfterEnv: ['<rootDir>/tests/support/mock-native-libraries.ts'],
+    // gifted-charts starts timers that it never clears.
+    fakeTimers: { enableGlobally: true },
+  };
+}
+
+function createNodeProject(displayName, directories) {
+  return {
+    displayName,
+    testEnvironment: 'node',
+    testMatch: createTestPatterns(directories),
+    moduleNameMapper: PATH_ALIASES,
+  };
+}
+
+module.exports = {
+  testTimeout: 60_000,
+  projects: [
+    createPhoneProject('ios', [
+      'src/components',
+      'src/features',
+      'src/hooks',
+      'src/lib/device',
+      'tests/acceptance',
+    ]),
+    createPhoneProject('android', ['src/lib/device', 'tests/acceptance']),
+    createNodeProject('node', [
+      'src/modules',
+      'src/lib/firebase',
+      'src/lib/utils',
+      'dev',
+      'functions/src',
+      'tests/integration',
+    ]),
+    createNodeProject('emulator', ['tests/emulator']),
+  ],
+};

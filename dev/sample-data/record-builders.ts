@@ -1,0 +1,113 @@
+// Valid records with plain values, for tests, benchmarks and sample data to override.
+import type { SpeedResult, TransferDetails } from '@/modules/model/speed-result';
+import type { Sample } from '@/modules/model/survey-events';
+import type { RoomSummary, SurveySummary } from '@/modules/model/survey-summary';
+import { createRunningTest, type Test } from '@/modules/model/test-record';
+import { NETWORK_STATES } from '@dev/stand-ins/fake-network-monitor';
+
+export const START_TIMESTAMP = Date.UTC(2026, 5, 15, 12);
+
+export function buildTransferDetails(overrides: Partial<TransferDetails> = {}): TransferDetails {
+  return {
+    limitedBy: null,
+    loadedLatencyMs: 30,
+    loadedRouterRttMs: 5,
+    udpTargetMbps: null,
+    udpLossRatio: null,
+    udpJitterMs: null,
+    ...overrides,
+  };
+}
+
+export function buildSpeedResult(overrides: Partial<SpeedResult> = {}): SpeedResult {
+  return {
+    mode: 'tcp',
+    streamCount: 4,
+    durationS: 10,
+    direction: 'both',
+    udpTargetMbps: null,
+    downMbps: 100,
+    upMbps: 20,
+    latencyMs: 12,
+    jitterMs: 2,
+    routerRttMs: 3,
+    download: buildTransferDetails(),
+    upload: buildTransferDetails(),
+    serverName: 'Example Net',
+    serverHost: 'iperf.example',
+    serverPort: 5201,
+    isBuiltInServer: true,
+    ...overrides,
+  };
+}
+
+export function buildSurveySummary(overrides: Partial<SurveySummary> = {}): SurveySummary {
+  return {
+    activeDurationMs: 60_000,
+    distanceM: 80,
+    probeCount: 30,
+    lostProbeCount: 0,
+    gradeShares: { good: 1, fair: 0, poor: 0, none: 0 },
+    medianLatencyMs: 30,
+    p95LatencyMs: 45,
+    probeRegion: 'europe-west1',
+    medianDownMbps: null,
+    medianUpMbps: null,
+    stallCount: null,
+    ...overrides,
+  };
+}
+
+export function buildRoomSummary(overrides: Partial<RoomSummary> = {}): RoomSummary {
+  return {
+    spotName: 'Kitchen',
+    bestGrade: 'good',
+    bestLatencyMs: 25,
+    lastGrade: 'good',
+    lastLatencyMs: 30,
+    worstGrade: 'good',
+    worstLatencyMs: 40,
+    medianRouterRttMs: 3,
+    wasWifiLost: false,
+    ...overrides,
+  };
+}
+
+/** A completed test on Wi-Fi, with the results that its `type` has. The default type is `speed`. */
+export function buildTest(overrides: Partial<Test> = {}): Test {
+  const { id = 'test-1', type = 'speed', startedAt = START_TIMESTAMP } = overrides;
+  const endedAt = startedAt + (type === 'speed' ? 12_000 : 60_000);
+  return {
+    ...createRunningTest({ id, type, startedAt, network: NETWORK_STATES.wifi }),
+    status: 'completed',
+    endedAt,
+    updatedAt: endedAt,
+    driveMode: type === 'drive' ? 'quality' : null,
+    speedResult: type === 'speed' ? buildSpeedResult() : null,
+    surveySummary: type === 'speed' ? null : buildSurveySummary(),
+    roomSummary: type === 'room' ? buildRoomSummary() : null,
+    ...overrides,
+  };
+}
+
+/** A good sample on Wi-Fi. Its timestamp follows `elapsedMs`. */
+export function buildSample(overrides: Partial<Sample> = {}): Sample {
+  const { elapsedMs = 0 } = overrides;
+  return {
+    kind: 'sample',
+    timestamp: START_TIMESTAMP + elapsedMs,
+    elapsedMs,
+    lat: 52.37,
+    lon: 4.89,
+    altM: 2,
+    accuracyM: 5,
+    latencyMs: 30,
+    lost: false,
+    probeFailure: null,
+    grade: 'good',
+    networkType: 'wifi',
+    isTransferActive: false,
+    routerRttMs: null,
+    ...overrides,
+  };
+}

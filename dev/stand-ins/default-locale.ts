@@ -1,0 +1,9 @@
+import type { Locale } from '@/modules/format/locale';
+
+export const DEFAULT_LOCALE: Locale = {
+  languageTag: 'en-GB',
+  regionCode: 'NL',
+  timeZone: 'Europe/Amsterdam',
+  uses24HourClock: true,
+  usesMiles: false,
+};

@@ -1,0 +1,33 @@
+import type { KeepAwake } from '@/modules/active-run/active-run-store';
+import type { HapticPattern, Haptics, LinkOpener } from '@/modules/device/device-actions';
+
+export type FakeKeepAwake = KeepAwake & { isEnabled: boolean };
+export type FakeHaptics = Haptics & { playedPatterns: HapticPattern[] };
+export type FakeLinkOpener = LinkOpener & { openedUrls: string[] };
+
+export const APP_SETTINGS_URL = 'app-settings:';
+
+export function createFakeKeepAwake(): FakeKeepAwake {
+  const keepAwake: FakeKeepAwake = {
+    isEnabled: false,
+    setKeepAwake: (isEnabled) => {
+      keepAwake.isEnabled = isEnabled;
+    },
+  };
+  return keepAwake;
+}
+
+export function createFakeHaptics(): FakeHaptics {
+  const playedPatterns: HapticPattern[] = [];
+  return { playedPatterns, playHaptic: (pattern) => playedPatterns.push(pattern) };
+}
+
+export function createFakeLinkOpener(): FakeLinkOpener {
+  const openedUrls: string[] = [];
+
+  async function openWebPage(url: string): Promise<void> {
+    openedUrls.push(url);
+  }
+
+  return { openedUrls, openWebPage, openAppSettings: () => openWebPage(APP_SETTINGS_URL) };
+}

@@ -1,0 +1,23 @@
+import { createStore, type StoreApi } from 'zustand/vanilla';
+
+import type { NetworkMonitor } from '@/modules/device/device-state';
+import type { NetworkState, NetworkType } from '@/modules/model/network';
+
+export const NETWORK_STATES: Record<NetworkType, NetworkState> = {
+  wifi: { type: 'wifi', carrierOrSsid: 'Home', ipAddress: '127.0.0.2' },
+  cellular: { type: 'cellular', carrierOrSsid: 'Example Mobile', ipAddress: null },
+  other: { type: 'other', carrierOrSsid: null, ipAddress: null },
+  none: { type: 'none', carrierOrSsid: null, ipAddress: null },
+};
+
+export type FakeNetworkMonitor = NetworkMonitor &
+  StoreApi<NetworkState> & { setNetworkType: (networkType: NetworkType) => void };
+
+export function createFakeNetworkMonitor(): FakeNetworkMonitor {
+  const store = createStore<NetworkState>(() => NETWORK_STATES.wifi);
+  return {
+    ...store,
+    refreshState: () => Promise.resolve(),
+    setNetworkType: (networkType) => store.setState(NETWORK_STATES[networkType]),
+  };
+}

@@ -1,0 +1,43 @@
+import { createStore, type StoreApi } from 'zustand/vanilla';
+
+import { systemClock } from '@/lib/utils/clock';
+import type { Services } from '@/modules/app/services';
+import type { AppVisibility } from '@/modules/device/device-state';
+
+import { DEFAULT_LOCALE } from './default-locale';
+import {
+  createFakeHaptics,
+  createFakeKeepAwake,
+  createFakeLinkOpener,
+  type FakeHaptics,
+  type FakeKeepAwake,
+  type FakeLinkOpener,
+} from './fake-device-actions';
+import { createFakeFileStore, type FakeFileStore } from './fake-file-store';
+import { createFakeNetworkMonitor, type FakeNetworkMonitor } from './fake-network-monitor';
+
+/** Services with the extra methods by which tests and the dev panel control them. */
+export type FakeServices = Services & {
+  fileStore: FakeFileStore;
+  networkMonitor: FakeNetworkMonitor;
+  visibilityMonitor: StoreApi<AppVisibility>;
+  keepAwake: FakeKeepAwake;
+  haptics: FakeHaptics;
+  linkOpener: FakeLinkOpener;
+};
+
+/** A phone on Wi-Fi with an empty disk. Nothing in it performs I/O. */
+export function createFakeServices(): FakeServices {
+  return {
+    appVersion: '1.0.0',
+    locale: DEFAULT_LOCALE,
+    clock: systemClock,
+    createId: () => crypto.randomUUID(),
+    fileStore: createFakeFileStore(),
+    networkMonitor: createFakeNetworkMonitor(),
+    visibilityMonitor: createStore<AppVisibility>(() => 'foreground'),
+    keepAwake: createFakeKeepAwake(),
+    haptics: createFakeHaptics(),
+    linkOpener: createFakeLinkOpener(),
+  };
+}

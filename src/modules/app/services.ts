@@ -1,0 +1,20 @@
+import type { Clock } from '@/lib/utils/clock';
+import type { KeepAwake } from '@/modules/active-run/active-run-store';
+import type { Haptics, LinkOpener } from '@/modules/device/device-actions';
+import type { NetworkMonitor, VisibilityMonitor } from '@/modules/device/device-state';
+import type { Locale } from '@/modules/format/locale';
+import type { FileStore } from '@/modules/storage/file-store';
+
+/** Everything that the app needs from outside JavaScript. An entry point provides it. */
+export type Services = {
+  appVersion: string;
+  locale: Locale;
+  clock: Clock;
+  createId: () => string;
+  fileStore: FileStore;
+  networkMonitor: NetworkMonitor;
+  visibilityMonitor: VisibilityMonitor;
+  keepAwake: KeepAwake;
+  haptics: Haptics;
+  linkOpener: LinkOpener;
+};

@@ -1,0 +1,8 @@
+export type HapticPattern = 'start' | 'success' | 'failure';
+export type Haptics = { playHaptic: (pattern: HapticPattern) => void };
+
+export type LinkOpener = {
+  openWebPage: (url: string) => Promise<void>;
+  /** Opens Wayping's page in the system settings. */
+  openAppSettings: () => Promise<void>;
+};

@@ -1,0 +1,97 @@
+import type { SpeedUnits } from '@/modules/model/settings';
+
+import type { Locale } from './locale';
+
+/** A formatted measurement. `text` is the value followed by the unit. */
+export type Quantity = { value: string; unit: string; text: string };
+
+/** Each quantity formatter shows null, a value that was not measured, as a dash. */
+export type NumberFormatters = {
+  formatInteger: (value: number) => string;
+  formatSpeed: (mbps: number | null) => Quantity;
+  formatLatency: (latencyMs: number | null) => Quantity;
+  formatDistance: (distanceM: number | null) => Quantity;
+  formatBytes: (byteCount: number) => Quantity;
+  formatPercent: (ratio: number | null) => string;
+};
+
+const NOT_MEASURED: Quantity = { value: '–', unit: '', text: '–' };
+const METRES_PER_MILE = 1609.344;
+const METRES_PER_FOOT = 0.3048;
+
+function createQuantity(value: string, unit: string): Quantity {
+  return { value, unit, text: `${value} ${unit}` };
+}
+
+export function createNumberFormatters(locale: Locale, units: SpeedUnits): NumberFormatters {
+  const formatsByFractionDigitCount = new Map<number, Intl.NumberFormat>();
+
+  function formatFixed(value: number, fractionDigitCount: number): string {
+    // Constructing an Intl.NumberFormat costs far more than using one, especially on Android.
+    const numberFormat =
+      formatsByFractionDigitCount.get(fractionDigitCount) ??
+      new Intl.NumberFormat(locale.languageTag, {
+        minimumFractionDigits: fractionDigitCount,
+        maximumFractionDigits: fractionDigitCount,
+      });
+    formatsByFractionDigitCount.set(fractionDigitCount, numberFormat);
+    return numberFormat.format(value);
+  }
+
+  function formatThreeSignificantDigits(value: number): string {
+    if (value === 0) return formatFixed(0, 0);
+    const roundedValue = Number(value.toPrecision(3));
+    const exponent = Math.floor(Math.log10(Math.abs(roundedValue)));
+    return formatFixed(roundedValue, Math.min(3, Math.max(0, 2 - exponent)));
+  }
+
+  /** One decimal below 10, where it carries information, and none from there. */
+  function formatShortNumber(value: number): string {
+    const roundedValue = Number(value.toFixed(1));
+    const needsDecimal = Math.abs(roundedValue) < 10 && !Number.isInteger(roundedValue);
+    return formatFixed(value, needsDecimal ? 1 : 0);
+  }
+
+  return {
+    formatInteger: (value) => formatFixed(value, 0),
+
+    formatSpeed: (mbps) => {
+      if (mbps === null) return NOT_MEASURED;
+      return units === 'mbit'
+        ? createQuantity(formatThreeSignificantDigits(mbps), 'Mbit/s')
+        : createQuantity(formatThreeSignificantDigits(mbps / 8), 'MB/s');
+    },
+
+    formatLatency: (latencyMs) => {
+      if (latencyMs === null) return NOT_MEASURED;
+      if (latencyMs > 0 && latencyMs < 0.05) return createQuantity(`<${formatFixed(0.1, 1)}`, 'ms');
+      return createQuantity(formatShortNumber(latencyMs), 'ms');
+    },
+
+    formatDistance: (distanceM) => {
+      if (distanceM === null) return NOT_MEASURED;
+      if (locale.usesMiles) {
+        return distanceM < METRES_PER_MILE / 10
+          ? createQuantity(formatFixed(distanceM / METRES_PER_FOOT, 0), 'ft')
+          : createQuantity(formatFixed(distanceM / METRES_PER_MILE, 1), 'mi');
+      }
+      return distanceM < 999.5
+        ? createQuantity(formatFixed(distanceM, 0), 'm')
+        : createQuantity(formatFixed(distanceM / 1000, 1), 'km');
+    },
+
+    formatBytes: (byteCount) => {
+      if (byteCount < 999.5e3) return createQuantity(formatFixed(byteCount / 1e3, 0), 'kB');
+      if (byteCount < 999.5e6) return createQuantity(formatShortNumber(byteCount / 1e6), 'MB');
+      return createQuantity(formatShortNumber(byteCount / 1e9), 'GB');
+    },
+
+    // Rounding must not hide a short outage, so only an exact 0 or 1 reads "0%" or "100%".
+    formatPercent: (ratio) => {
+      if (ratio === null) return NOT_MEASURED.text;
+      if (ratio > 0 && ratio < 0.005) return `<${formatFixed(1, 0)}%`;
+      if (ratio < 1 && ratio >= 0.995) return `>${formatFixed(99, 0)}%`;
+      return `${formatFixed(ratio * 100, 0)}%`;
+    },
+  };
+}

@@ -1,0 +1,70 @@
+import dayjs from 'dayjs';
+
+import type { Locale } from './locale';
+
+export type TimeFormatters = {
+  /** "18:42" or "6:42 PM". */
+  formatTime: (timestamp: number) => string;
+  /** "Today", "Yesterday" or the date. */
+  formatDay: (timestamp: number, nowMs: number) => string;
+  /** "8 Jan 2027, 18:42". */
+  formatDateTime: (timestamp: number) => string;
+  /** "12:48" or "1:02:03". */
+  formatElapsedTime: (elapsedMs: number) => string;
+  /** "0.8 s", "3 min 38 s" or "2 h 5 min". */
+  formatDuration: (durationMs: number) => string;
+};
+
+function splitSeconds(totalSeconds: number): { hours: number; minutes: number; seconds: number } {
+  return {
+    hours: Math.floor(totalSeconds / 3600),
+    minutes: Math.floor(totalSeconds / 60) % 60,
+    seconds: totalSeconds % 60,
+  };
+}
+
+function padTwoDigits(value: number): string {
+  return String(value).padStart(2, '0');
+}
+
+export function createTimeFormatters({ languageTag, uses24HourClock }: Locale): TimeFormatters {
+  const timeFormat = new Intl.DateTimeFormat(languageTag, {
+    hour: uses24HourClock ? '2-digit' : 'numeric',
+    minute: '2-digit',
+    hourCycle: uses24HourClock ? 'h23' : 'h12',
+  });
+  const dateFormat = new Intl.DateTimeFormat(languageTag, {
+    day: 'numeric',
+    month: 'short',
+    year: 'numeric',
+  });
+  const secondsFormat = new Intl.NumberFormat(languageTag, { maximumFractionDigits: 1 });
+
+  return {
+    formatTime: (timestamp) => timeFormat.format(timestamp),
+
+    formatDay: (timestamp, nowMs) => {
+      if (dayjs(nowMs).isSame(timestamp, 'day')) return 'Today';
+      if (dayjs(nowMs).subtract(1, 'day').isSame(timestamp, 'day')) return 'Yesterday';
+      return dateFormat.format(timestamp);
+    },
+
+    formatDateTime: (timestamp) =>
+      `${dateFormat.format(timestamp)}, ${timeFormat.format(timestamp)}`,
+
+    formatElapsedTime: (elapsedMs) => {
+      const { hours, minutes, seconds } = splitSeconds(Math.floor(elapsedMs / 1000));
+      return hours === 0
+        ? `${minutes}:${padTwoDigits(seconds)}`
+        : `${hours}:${padTwoDigits(minutes)}:${padTwoDigits(seconds)}`;
+    },
+
+    formatDuration: (durationMs) => {
+      if (durationMs < 10_000) return `${secondsFormat.format(durationMs / 1000)} s`;
+      const { hours, minutes, seconds } = splitSeconds(Math.round(durationMs / 1000));
+      if (hours > 0) return minutes === 0 ? `${hours} h` : `${hours} h ${minutes} min`;
+      if (minutes > 0) return seconds === 0 ? `${minutes} min` : `${minutes} min ${seconds} s`;
+      return `${seconds} s`;
+    },
+  };
+}

@@ -1,0 +1,24 @@
+import { z } from 'zod';
+
+/** Ordered from best to worst. `none` means that the phone had no network. */
+export const GRADES = ['good', 'fair', 'poor', 'none'] as const;
+
+export const gradeSchema = z.enum(GRADES);
+export type Grade = z.infer<typeof gradeSchema>;
+
+/** The fraction of graded time spent in each grade. The four values sum to 1. */
+export const gradeSharesSchema = z.object({
+  good: z.number(),
+  fair: z.number(),
+  poor: z.number(),
+  none: z.number(),
+});
+export type GradeShares = z.infer<typeof gradeSharesSchema>;
+
+export const GRADE_THRESHOLDS = {
+  windowProbeCount: 5,
+  poorMinLostCount: 2,
+  fairMinLatencyMs: 60,
+  fairMaxLatencyMs: 150,
+} as const;
+export type GradeThresholds = typeof GRADE_THRESHOLDS;

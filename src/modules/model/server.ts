@@ -1,0 +1,20 @@
+import { z } from 'zod';
+
+const portSchema = z.int().min(1).max(65535);
+
+export const portRangeSchema = z.object({ first: portSchema, last: portSchema });
+export type PortRange = z.infer<typeof portRangeSchema>;
+
+export const serverSchema = z.object({
+  id: z.string(),
+  name: z.string(),
+  host: z.string(),
+  portRange: portRangeSchema,
+  city: z.string().nullable(),
+  /** ISO 3166-1 alpha-2. */
+  countryCode: z.string().nullable(),
+  continent: z.string().nullable(),
+  supportsUdp: z.boolean(),
+  builtIn: z.boolean(),
+});
+export type Server = z.infer<typeof serverSchema>;

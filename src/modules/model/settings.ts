@@ -1,0 +1,37 @@
+import { z } from 'zod';
+
+import { serverSchema } from './server';
+import { speedTestOptionsSchema } from './speed-result';
+import { driveModeSchema } from './survey-summary';
+import { SCHEMA_VERSION } from './test-record';
+
+export const settingsSchema = z.object({
+  schemaVersion: z.literal(SCHEMA_VERSION),
+  speedTestOptions: speedTestOptionsSchema,
+  selectedServerId: z.string().nullable(),
+  customServers: z.array(serverSchema),
+  units: z.enum(['mbit', 'mbyte']),
+  driveMode: driveModeSchema,
+  /** The cellular data that one drive may use; null turns the limit off. */
+  cellularLimitBytes: z.number().positive().nullable(),
+  shouldSpeakAlerts: z.boolean(),
+});
+export type Settings = z.infer<typeof settingsSchema>;
+export type SpeedUnits = Settings['units'];
+
+export const DEFAULT_SETTINGS: Settings = {
+  schemaVersion: SCHEMA_VERSION,
+  speedTestOptions: {
+    mode: 'tcp',
+    streamCount: 4,
+    durationS: 10,
+    direction: 'both',
+    udpTargetMbps: null,
+  },
+  selectedServerId: null,
+  customServers: [],
+  units: 'mbit',
+  driveMode: 'quality',
+  cellularLimitBytes: 2_000_000_000,
+  shouldSpeakAlerts: true,
+};

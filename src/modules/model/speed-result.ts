@@ -1,0 +1,80 @@
+import { z } from 'zod';
+
+import { positionSchema } from './position';
+
+export const STREAM_COUNT_RANGE = { min: 1, max: 8 } as const;
+export const DURATION_RANGE_S = { min: 5, max: 60 } as const;
+
+export const transferDirectionSchema = z.enum(['download', 'upload']);
+export type TransferDirection = z.infer<typeof transferDirectionSchema>;
+
+export const speedTestOptionsSchema = z.object({
+  mode: z.enum(['tcp', 'udp']),
+  streamCount: z.int().min(STREAM_COUNT_RANGE.min).max(STREAM_COUNT_RANGE.max),
+  /** The total for all directions. */
+  durationS: z.int().min(DURATION_RANGE_S.min).max(DURATION_RANGE_S.max),
+  direction: z.enum(['both', 'download', 'upload']),
+  /** The total for all streams. Null searches for the link's rate. */
+  udpTargetMbps: z.number().positive().nullable(),
+});
+export type SpeedTestOptions = z.infer<typeof speedTestOptionsSchema>;
+
+/** Why a speed test, or a drive's speed sample, failed or was cancelled. */
+export const failureReasonSchema = z.enum([
+  'busy',
+  'refused',
+  'unknownHost',
+  'unreachable',
+  'timeout',
+  'protocolError',
+  'serverError',
+  'connectionLost',
+  'udpBlocked',
+  'userCancelled',
+  'networkChanged',
+  'appBackgrounded',
+]);
+export type FailureReason = z.infer<typeof failureReasonSchema>;
+
+export const transferDetailsSchema = z.object({
+  /** Set when something other than the network limited the speed, which makes it a lower bound. */
+  limitedBy: z.enum(['device', 'udpTarget']).nullable(),
+  loadedLatencyMs: z.number().nullable(),
+  loadedRouterRttMs: z.number().nullable(),
+  udpTargetMbps: z.number().nullable(),
+  udpLossRatio: z.number().nullable(),
+  udpJitterMs: z.number().nullable(),
+});
+export type TransferDetails = z.infer<typeof transferDetailsSchema>;
+
+export const speedResultSchema = speedTestOptionsSchema.extend({
+  downMbps: z.number().nullable(),
+  upMbps: z.number().nullable(),
+  latencyMs: z.number().nullable(),
+  jitterMs: z.number().nullable(),
+  routerRttMs: z.number().nullable(),
+  download: transferDetailsSchema.nullable(),
+  upload: transferDetailsSchema.nullable(),
+  serverName: z.string(),
+  serverHost: z.string(),
+  serverPort: z.number(),
+  isBuiltInServer: z.boolean(),
+});
+export type SpeedResult = z.infer<typeof speedResultSchema>;
+
+/** `elapsedMs` counts from the start of the direction's transfer. */
+const throughputPointSchema = z.object({ elapsedMs: z.number(), mbps: z.number() });
+export type ThroughputPoint = z.infer<typeof throughputPointSchema>;
+
+export const throughputSeriesSchema = z.object({
+  kind: z.literal('throughput'),
+  direction: transferDirectionSchema,
+  points: z.array(throughputPointSchema),
+});
+export type ThroughputSeries = z.infer<typeof throughputSeriesSchema>;
+
+/** Where a speed test ran. Stored only when location access was already granted. */
+export const speedTestPositionSchema = positionSchema.extend({
+  kind: z.literal('position'),
+  timestamp: z.number(),
+});

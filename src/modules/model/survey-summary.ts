@@ -1,0 +1,41 @@
+import { z } from 'zod';
+
+import { gradeSchema, gradeSharesSchema } from './grade';
+
+export const driveModeSchema = z.enum(['quality', 'speed30', 'stream']);
+export type DriveMode = z.infer<typeof driveModeSchema>;
+
+/** What History shows of a survey without reading its events. Covers gradable samples only. */
+export const surveySummarySchema = z.object({
+  activeDurationMs: z.number(),
+  distanceM: z.number().nullable(),
+  probeCount: z.number(),
+  lostProbeCount: z.number(),
+  gradeShares: gradeSharesSchema.nullable(),
+  medianLatencyMs: z.number().nullable(),
+  p95LatencyMs: z.number().nullable(),
+  probeRegion: z.string().nullable(),
+  /** Measured only in drive mode `speed30`. */
+  medianDownMbps: z.number().nullable(),
+  medianUpMbps: z.number().nullable(),
+  /** Measured only in drive mode `stream`. */
+  stallCount: z.number().nullable(),
+});
+export type SurveySummary = z.infer<typeof surveySummarySchema>;
+
+/**
+ * Grades are null when the survey had no full five-probe window. A grade with a null latency is a
+ * window without a reply.
+ */
+export const roomSummarySchema = z.object({
+  spotName: z.string(),
+  bestGrade: gradeSchema.nullable(),
+  bestLatencyMs: z.number().nullable(),
+  lastGrade: gradeSchema.nullable(),
+  lastLatencyMs: z.number().nullable(),
+  worstGrade: gradeSchema.nullable(),
+  worstLatencyMs: z.number().nullable(),
+  medianRouterRttMs: z.number().nullable(),
+  wasWifiLost: z.boolean(),
+});
+export type RoomSummary = z.infer<typeof roomSummarySchema>;

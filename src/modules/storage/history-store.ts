@@ -1,0 +1,93 @@
+import { createStore, type StoreApi } from 'zustand/vanilla';
+
+import type { Clock } from '@/lib/utils/clock';
+import type { TestEvent } from '@/modules/model/test-event';
+import { createTombstone, reviseTest, type Test } from '@/modules/model/test-record';
+
+import { appendSummary, deleteEventFile, replaceEventFile } from './event-files';
+import type { FileStore } from './file-store';
+import { appendToIndex, loadIndex } from './test-index';
+
+/** Every write reaches the disk before the state. It throws when the disk refuses it. */
+export type HistoryState = {
+  status: 'loading' | 'ready' | 'error';
+  /** Includes unfinished tests and tombstones. */
+  testsById: ReadonlyMap<string, Test>;
+  loadHistory: () => Promise<void>;
+  /** Stores `test` exactly as given, after appending `newEvents` to its event file. */
+  saveTest: (test: Test, newEvents?: readonly TestEvent[]) => void;
+  /** Stores each of `tests` exactly as given, with one state update. */
+  saveTests: (tests: readonly Test[]) => void;
+  /** Stores a test from another phone with all of its events, completely or not at all. */
+  importTest: (test: Test, events: readonly TestEvent[]) => void;
+  renameTest: (testId: string, name: string | null) => void;
+  deleteTest: (testId: string) => void;
+};
+export type HistoryStore = StoreApi<HistoryState>;
+
+type HistoryDependencies = { fileStore: FileStore; clock: Clock };
+
+export function createHistoryStore({ fileStore, clock }: HistoryDependencies): HistoryStore {
+  return createStore<HistoryState>((set, get) => {
+    function getTest(testId: string): Test {
+      const test = get().testsById.get(testId);
+      if (test === undefined) throw new Error(`No test has testId=${testId}`);
+      return test;
+    }
+
+    function indexTests(tests: readonly Test[]): void {
+      appendToIndex(fileStore, tests);
+      const testsById = new Map(get().testsById);
+      for (const test of tests) {
+        testsById.set(test.id, test);
+        if (test.deleted) deleteEventFile(fileStore, test.id);
+      }
+      set({ testsById });
+    }
+
+    return {
+      status: 'loading',
+      testsById: new Map(),
+
+      loadHistory: async () => {
+        set({ status: 'loading' });
+        try {
+          set({ status: 'ready', testsById: await loadIndex(fileStore) });
+        } catch (error) {
+          console.warn('Loading the test index failed', error);
+          set({ status: 'error' });
+        }
+      },
+
+      saveTest: (test, newEvents = []) => {
+        if (!test.deleted) appendSummary(fileStore, test, newEvents);
+        indexTests([test]);
+      },
+
+      saveTests: (tests) => {
+        for (const test of tests) {
+          if (!test.deleted) appendSummary(fileStore, test, []);
+        }
+        indexTests(tests);
+      },
+
+      importTest: (test, events) => {
+        replaceEventFile(fileStore, test, events);
+        indexTests([test]);
+      },
+
+      renameTest: (testId, name) => {
+        const test = getTest(testId);
+        // A room survey's name is its spot, so correcting the name regroups it with that spot.
+        const roomSummary = test.roomSummary && {
+          ...test.roomSummary,
+          spotName: name ?? test.roomSummary.spotName,
+        };
+        get().saveTest(reviseTest(test, { name, roomSummary }, clock.getWallTimeMs()));
+      },
+
+      deleteTest: (testId) =>
+        get().saveTest(createTombstone(getTest(testId), clock.getWallTimeMs())),
+    };
+  });
+}

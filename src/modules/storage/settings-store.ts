@@ -1,0 +1,39 @@
+import { createStore, type StoreApi } from 'zustand/vanilla';
+
+import { DEFAULT_SETTINGS, type Settings, settingsSchema } from '@/modules/model/settings';
+
+import type { FileStore } from './file-store';
+import { parseJson, serializeJson } from './json-codec';
+import { readReplacedFile, replaceFile } from './replace-file';
+
+const SETTINGS_PATH = 'settings.json';
+
+export type SettingsState = {
+  settings: Settings;
+  /** Counts failed writes. A failed change still applies, and the next write includes it. */
+  failedSaveCount: number;
+  loadSettings: () => Promise<void>;
+  updateSettings: (changes: Partial<Settings>) => void;
+};
+export type SettingsStore = StoreApi<SettingsState>;
+
+export function createSettingsStore({ fileStore }: { fileStore: FileStore }): SettingsStore {
+  return createStore<SettingsState>((set, get) => ({
+    settings: DEFAULT_SETTINGS,
+    failedSaveCount: 0,
+
+    loadSettings: async () => {
+      const text = await readReplacedFile(fileStore, SETTINGS_PATH);
+      if (text !== null) set({ settings: parseJson(text, settingsSchema) ?? DEFAULT_SETTINGS });
+    },
+
+    updateSettings: (changes) => {
+      set({ settings: { ...get().settings, ...changes } });
+      try {
+        replaceFile(fileStore, SETTINGS_PATH, serializeJson(get().settings));
+      } catch {
+        set({ failedSaveCount: get().failedSaveCount + 1 });
+      }
+    },
+  }));
+}

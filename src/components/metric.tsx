@@ -1,0 +1,69 @@
+import { Children, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Text, type TextColor } from './text';
+import { spacing } from './theme';
+import type { TextVariant } from './typography';
+
+type MetricValueProps = {
+  /** A formatter's Quantity, or text without a unit. */
+  quantity: { value: string; unit?: string };
+  variant?: TextVariant;
+  color?: TextColor;
+};
+
+/** A bold number with its unit as a caption beside it. */
+export function MetricValue({
+  quantity: { value, unit = '' },
+  variant = 'metricSmall',
+  color,
+}: MetricValueProps): ReactElement {
+  return (
+    <View style={styles.value}>
+      <Text variant={variant} color={color}>
+        {value}
+      </Text>
+      {unit !== '' && (
+        <Text variant="caption" color="secondary">
+          {unit}
+        </Text>
+      )}
+    </View>
+  );
+}
+
+/** A labelled number, which screen readers announce as "Latency: 12 ms". */
+export function Metric({
+  label,
+  ...valueProps
+}: MetricValueProps & { label: string }): ReactElement {
+  const { value, unit = '' } = valueProps.quantity;
+  return (
+    <View accessible aria-label={`${label}: ${value} ${unit}`.trim()}>
+      <Text variant="caption" color="secondary">
+        {label}
+      </Text>
+      <MetricValue {...valueProps} />
+    </View>
+  );
+}
+
+/** Metrics in columns. They wrap on a narrow screen or with large text. */
+export function MetricRow({ children }: { children: ReactNode }): ReactElement {
+  return (
+    <View style={styles.row}>
+      {Children.map(children, (metric) => metric && <View style={styles.column}>{metric}</View>)}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  value: {
+    alignItems: 'baseline',
+    columnGap: spacing.tiny,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+  },
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.medium },
+  column: { flexGrow: 1, maxWidth: '100%' },
+});

@@ -1,0 +1,61 @@
+import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Text } from './text';
+import { spacing, useTheme } from './theme';
+import { Touchable } from './touchable';
+import { fontFamilies } from './typography';
+
+export function TabBar({
+  state,
+  descriptors,
+  navigation,
+  insets,
+}: BottomTabBarProps): ReactElement {
+  const { colors, tones } = useTheme();
+  const barStyle = {
+    backgroundColor: colors.surface,
+    borderColor: colors.border,
+    paddingBottom: insets.bottom,
+  };
+
+  return (
+    <View role="tablist" style={[styles.bar, barStyle]}>
+      {state.routes.map((route, index) => {
+        const isSelected = index === state.index;
+        const color = isSelected ? tones.accent.text : colors.textSecondary;
+        return (
+          <Touchable
+            key={route.key}
+            role="tab"
+            aria-label={route.name}
+            aria-selected={isSelected}
+            onPress={() => {
+              navigation.emit({ type: 'tabPress', target: route.key, canPreventDefault: true });
+              navigation.navigate(route.name);
+            }}
+            style={styles.tab}
+          >
+            {descriptors[route.key]?.options.tabBarIcon?.({ focused: isSelected, color, size: 24 })}
+            <Text variant="axis" style={[styles.label, { color }]}>
+              {route.name}
+            </Text>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { borderTopWidth: 1, flexDirection: 'row' },
+  tab: {
+    alignItems: 'center',
+    flex: 1,
+    gap: 2,
+    paddingBottom: spacing.tiny,
+    paddingTop: spacing.small,
+  },
+  label: { fontFamily: fontFamilies.semibold },
+});

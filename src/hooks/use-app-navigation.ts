@@ -1,0 +1,43 @@
+import { type NavigatorScreenParams, useNavigation } from '@react-navigation/native';
+import type {
+  NativeStackNavigationProp,
+  NativeStackScreenProps,
+} from '@react-navigation/native-stack';
+
+import type { SurveyType } from '@/modules/model/test-record';
+
+export type TabRoutes = {
+  Speed: undefined;
+  Survey: undefined;
+  History: undefined;
+  Settings: undefined;
+};
+
+export type StackRoutes = {
+  Tabs: NavigatorScreenParams<TabRoutes> | undefined;
+  ServerPicker: undefined;
+  /** Edits the custom server `serverId`, or adds one. */
+  ServerForm: { serverId?: string };
+  SurveySetup: { surveyType: SurveyType };
+  SurveyRun: undefined;
+  TestDetail: { testId: string };
+  FullScreenMap: { testId: string };
+  /** Chooses the test to compare with `testId`. */
+  ComparisonPicker: { testId: string };
+  Comparison: { testIds: [string, string] };
+  SpotRanking: undefined;
+  About: undefined;
+  SignIn: undefined;
+  CreateAccount: undefined;
+  ResetPassword: { email: string };
+  DeleteAccount: undefined;
+};
+
+export type ScreenProps<RouteName extends keyof StackRoutes> = NativeStackScreenProps<
+  StackRoutes,
+  RouteName
+>;
+
+export function useAppNavigation(): NativeStackNavigationProp<StackRoutes> {
+  return useNavigation();
+}

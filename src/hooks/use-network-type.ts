@@ -1,0 +1,10 @@
+import { useSyncExternalStore } from 'react';
+
+import type { NetworkType } from '@/modules/model/network';
+
+import { useServices } from './app-context';
+
+export function useNetworkType(): NetworkType {
+  const { networkMonitor } = useServices();
+  return useSyncExternalStore(networkMonitor.subscribe, () => networkMonitor.getState().type);
+}

@@ -1,0 +1,28 @@
+import Constants from 'expo-constants';
+import { randomUUID } from 'expo-crypto';
+
+import { systemClock } from '@/lib/utils/clock';
+import type { Services } from '@/modules/app/services';
+
+import { deviceFileStore } from './file-store';
+import { deviceHaptics } from './haptics';
+import { deviceKeepAwake } from './keep-awake';
+import { deviceLinkOpener } from './link-opener';
+import { getDeviceLocale } from './locale';
+import { createDeviceNetworkMonitor } from './network-monitor';
+import { createDeviceVisibilityMonitor } from './visibility-monitor';
+
+export function createDeviceServices(): Services {
+  return {
+    appVersion: Constants.expoConfig?.version ?? 'unknown',
+    locale: getDeviceLocale(),
+    clock: systemClock,
+    createId: randomUUID,
+    fileStore: deviceFileStore,
+    networkMonitor: createDeviceNetworkMonitor(),
+    visibilityMonitor: createDeviceVisibilityMonitor(),
+    keepAwake: deviceKeepAwake,
+    haptics: deviceHaptics,
+    linkOpener: deviceLinkOpener,
+  };
+}

@@ -1,0 +1,48 @@
+import NetInfo, { type NetInfoState } from '@react-native-community/netinfo';
+import { createStore } from 'zustand/vanilla';
+
+import type { NetworkMonitor } from '@/modules/device/device-state';
+import type { NetworkState } from '@/modules/model/network';
+
+/** What the platforms report instead of a carrier, SSID or address that they withhold. */
+const PLACEHOLDER_VALUES = ['', '--', '<unknown ssid>', '0.0.0.0'];
+
+const OFFLINE_STATE: NetworkState = { type: 'none', carrierOrSsid: null, ipAddress: null };
+
+function omitPlaceholder(value: string | null = null): string | null {
+  return value === null || PLACEHOLDER_VALUES.includes(value) ? null : value;
+}
+
+function convertNetInfoState(state: NetInfoState): NetworkState {
+  if (!state.isConnected) return OFFLINE_STATE;
+  if (state.type === 'wifi') {
+    return {
+      type: 'wifi',
+      carrierOrSsid: omitPlaceholder(state.details.ssid),
+      ipAddress: omitPlaceholder(state.details.ipAddress),
+    };
+  }
+  if (state.type === 'cellular') {
+    return {
+      type: 'cellular',
+      carrierOrSsid: omitPlaceholder(state.details.carrier),
+      ipAddress: null,
+    };
+  }
+  return { type: 'other', carrierOrSsid: null, ipAddress: null };
+}
+
+export function createDeviceNetworkMonitor(): NetworkMonitor {
+  // `configure` removes listeners, so it comes first. The reachability check would poll a Google
+  // host, and a LAN test must work without internet access.
+  NetInfo.configure({ reachabilityShouldRun: () => false, shouldFetchWiFiSSID: true });
+
+  const { getState, setState, subscribe } = createStore<NetworkState>(() => OFFLINE_STATE);
+  NetInfo.addEventListener((state) => setState(convertNetInfoState(state)));
+
+  return {
+    getState,
+    subscribe,
+    refreshState: async () => setState(convertNetInfoState(await NetInfo.refresh())),
+  };
+}

@@ -1,0 +1,59 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import type { LucideIcon } from 'lucide-react-native';
+import Gauge from 'lucide-react-native/icons/gauge';
+import History from 'lucide-react-native/icons/history';
+import Route from 'lucide-react-native/icons/route';
+import Settings from 'lucide-react-native/icons/settings';
+import { createElement, type ReactElement } from 'react';
+
+import { TabBar } from '@/components/tab-bar';
+import { useTheme } from '@/components/theme';
+import { HistoryScreen } from '@/features/history/history-screen';
+import { SettingsScreen } from '@/features/settings/settings-screen';
+import { SpeedScreen } from '@/features/speed/speed-screen';
+import { SurveyHubScreen } from '@/features/survey/survey-hub-screen';
+import type { StackRoutes, TabRoutes } from '@/hooks/use-app-navigation';
+
+const Tab = createBottomTabNavigator<TabRoutes>();
+const Stack = createNativeStackNavigator<StackRoutes>();
+
+const TAB_ICONS: Record<keyof TabRoutes, LucideIcon> = {
+  Speed: Gauge,
+  Survey: Route,
+  History,
+  Settings,
+};
+
+function TabNavigator(): ReactElement {
+  return (
+    <Tab.Navigator
+      tabBar={(tabBarProps) => <TabBar {...tabBarProps} />}
+      screenOptions={({ route }) => ({
+        headerShown: false,
+        tabBarIcon: ({ color, size }) => createElement(TAB_ICONS[route.name], { color, size }),
+      })}
+    >
+      <Tab.Screen name="Speed" component={SpeedScreen} />
+      <Tab.Screen name="Survey" component={SurveyHubScreen} />
+      <Tab.Screen name="History" component={HistoryScreen} />
+      <Tab.Screen name="Settings" component={SettingsScreen} />
+    </Tab.Navigator>
+  );
+}
+
+export function RootNavigator(): ReactElement {
+  const { colorScheme, colors } = useTheme();
+  const baseTheme = colorScheme === 'dark' ? DarkTheme : DefaultTheme;
+
+  return (
+    <NavigationContainer
+      theme={{ ...baseTheme, colors: { ...baseTheme.colors, background: colors.background } }}
+    >
+      <Stack.Navigator screenOptions={{ headerShown: false, orientation: 'portrait_up' }}>
+        <Stack.Screen name="Tabs" component={TabNavigator} />
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

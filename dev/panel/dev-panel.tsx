@@ -1,0 +1,15 @@
+import type { ReactElement } from 'react';
+
+import type { PreviewPhone } from '@dev/preview/preview-phone';
+
+import { PhoneSection } from './phone-section';
+
+type DevPanelProps = { phone: PreviewPhone; onRelaunch: () => void };
+
+export function DevPanel({ phone, onRelaunch }: DevPanelProps): ReactElement {
+  return (
+    <>
+      <PhoneSection services={phone.services} onRelaunch={onRelaunch} />
+    </>
+  );
+}

@@ -1,0 +1,18 @@
+// The page at `/` is the dev panel. It embeds the page at `/?phone`, which is the app alone, so the
+// app's window has the size of a phone.
+import { registerRootComponent } from 'expo';
+
+import { App } from '@/App';
+
+import { createPreviewPhone } from './preview-phone';
+import { Workbench } from './workbench';
+
+async function startPhone(): Promise<void> {
+  const phone = await createPreviewPhone();
+  window.previewPhone = phone;
+  window.parent.postMessage('phoneStarted');
+  registerRootComponent(() => <App {...phone} />);
+}
+
+if (new URLSearchParams(window.location.search).has('phone')) void startPhone();
+else registerRootComponent(Workbench);

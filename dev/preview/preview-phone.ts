@@ -1,0 +1,18 @@
+import { createStores, type Stores } from '@/modules/app/stores';
+import { createFakeServices, type FakeServices } from '@dev/stand-ins/fake-services';
+
+import { loadBrowserFileStore } from './browser-file-store';
+
+/** The running app, as the dev panel and browser tests control it. */
+export type PreviewPhone = { services: FakeServices; stores: Stores };
+
+declare global {
+  interface Window {
+    previewPhone: PreviewPhone;
+  }
+}
+
+export async function createPreviewPhone(): Promise<PreviewPhone> {
+  const services = { ...createFakeServices(), fileStore: await loadBrowserFileStore() };
+  return { services, stores: createStores(services) };
+}

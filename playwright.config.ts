@@ -1,0 +1,32 @@
+import { defineConfig } from '@playwright/test';
+
+import { PREVIEW_URL } from './dev/endpoints';
+import { getChromiumPath } from './dev/scripts/prerequisites';
+
+export default defineConfig({
+  // The loopback iperf3 servers and the link settings are shared, so tests run one at a time.
+  workers: 1,
+  timeout: 180_000,
+  expect: { timeout: 30_000 },
+  reporter: 'list',
+  projects: [
+    { name: 'browser', testDir: 'tests/browser' },
+    { name: 'screenshots', testDir: 'tests/screenshots' },
+  ],
+  use: {
+    baseURL: PREVIEW_URL,
+    actionTimeout: 30_000,
+    viewport: { width: 390, height: 844 },
+    launchOptions: {
+      executablePath: getChromiumPath(),
+      args: ['--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE localhost, EXCLUDE 127.0.0.1'],
+    },
+  },
+  webServer: {
+    command: 'npm run dev',
+    url: PREVIEW_URL,
+    reuseExistingServer: true,
+    timeout: 180_000,
+    gracefulShutdown: { signal: 'SIGINT', timeout: 20_000 },
+  },
+});

@@ -1,0 +1,25 @@
+import { render, screen } from '@testing-library/react-native';
+
+import { App } from '@/App';
+import { createStores } from '@/modules/app/stores';
+import { createFakeServices } from '@dev/stand-ins/fake-services';
+import { openTab, pressButton, renderApp } from '@tests/support/render-app';
+
+describe('app shell', () => {
+  it.each(['Speed', 'Survey', 'History', 'Settings'])('opens the %s tab', async (name) => {
+    await renderApp(createFakeServices());
+    await openTab(name);
+    expect(screen.getByRole('heading', { name })).toBeOnTheScreen();
+  });
+
+  it('launches on a retry after a failed launch', async () => {
+    jest.spyOn(console, 'error').mockImplementation(() => {});
+    const services = createFakeServices();
+    jest.spyOn(services.networkMonitor, 'refreshState').mockRejectedValueOnce(new Error('EIO'));
+    render(<App services={services} stores={createStores(services)} />);
+
+    await pressButton('Try again');
+
+    expect(await screen.findByRole('tab', { name: 'Speed' })).toBeOnTheScreen();
+  });
+});

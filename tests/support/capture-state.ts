@@ -1,0 +1,69 @@
+import type { CDPSession, Page } from '@playwright/test';
+
+import { getMaxFontScale, textVariants } from '@/components/typography';
+
+const OUTPUT_DIRECTORY = 'screenshots';
+const SETTLE_DELAY_MS = 400;
+
+type PhoneScreen = {
+  width: number;
+  height: number;
+  insets: { top: number; bottom: number; left?: number; right?: number };
+};
+
+const PHONE_SCREENS = {
+  small: { width: 320, height: 568, insets: { top: 20, bottom: 0 } },
+  medium: { width: 390, height: 844, insets: { top: 47, bottom: 34 } },
+  large: { width: 430, height: 932, insets: { top: 59, bottom: 34 } },
+  landscape: { width: 844, height: 390, insets: { top: 0, bottom: 21, left: 47, right: 47 } },
+  /** The part of a small phone that its keyboard leaves visible. */
+  keyboard: { width: 320, height: 314, insets: { top: 20, bottom: 0 } },
+} satisfies Record<string, PhoneScreen>;
+type ScreenName = keyof typeof PHONE_SCREENS;
+
+// Chromium drops an override when its session ends, so each page keeps one session.
+const sessionsByPage = new WeakMap<Page, CDPSession>();
+
+async function emulateScreen(page: Page, screenName: ScreenName) {
+  const { width, height, insets } = PHONE_SCREENS[screenName];
+  const session = sessionsByPage.get(page) ?? (await page.context().newCDPSession(page));
+  sessionsByPage.set(page, session);
+  await session.send('Emulation.setSafeAreaInsetsOverride', { insets });
+  await page.setViewportSize({ width, height });
+}
+
+/** A browser has no system text size, so this style sheet scales each variant as a phone would. */
+function createLargeTextCss() {
+  return Object.values(textVariants)
+    .map(({ fontSize, lineHeight }) => {
+      const scale = getMaxFontScale(fontSize);
+      return `[style*="font-size: ${fontSize}px"] { font-size: ${fontSize * scale}px !important; line-height: ${lineHeight * scale}px !important; }`;
+    })
+    .concat(`input { font-size: ${textVariants.bodyLarge.fontSize * 2}px !important; }`)
+    .join('\n');
+}
+
+async function saveScreenshot(page: Page, variantName: string, stateName: string) {
+  await page.waitForTimeout(SETTLE_DELAY_MS);
+  await page.screenshot({ path: `${OUTPUT_DIRECTORY}/${variantName}/${stateName}.png` });
+}
+
+/** Captures what `page` shows now: on each screen in both themes, and once with 200% text. */
+export async function captureState(
+  page: Page,
+  stateName: string,
+  screenNames: ScreenName[] = ['small', 'large'],
+) {
+  for (const screenName of screenNames) {
+    await emulateScreen(page, screenName);
+    for (const colorScheme of ['dark', 'light'] as const) {
+      await page.emulateMedia({ colorScheme });
+      await saveScreenshot(page, `${screenName}-${colorScheme}`, stateName);
+    }
+  }
+
+  await emulateScreen(page, 'medium');
+  const largeTextStyle = await page.addStyleTag({ content: createLargeTextCss() });
+  await saveScreenshot(page, 'large-text', stateName);
+  await largeTextStyle.evaluate((element: Element) => element.remove());
+}

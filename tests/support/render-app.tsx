@@ -1,0 +1,33 @@
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
+
+import { App } from '@/App';
+import type { Services } from '@/modules/app/services';
+import { createStores } from '@/modules/app/stores';
+
+const LAUNCH_TIMEOUT_MS = 20_000;
+
+/** Launches the whole app on `services`. Launching again on the same services is a restart. */
+export async function renderApp(services: Services) {
+  const stores = createStores(services);
+  render(<App services={services} stores={stores} />);
+  await screen.findByRole('tab', { name: 'Speed' }, { timeout: LAUNCH_TIMEOUT_MS });
+  return stores;
+}
+
+export async function pressButton(name: string | RegExp) {
+  const button = await screen.findByRole('button', { name });
+  await act(async () => fireEvent.press(button));
+}
+
+export async function openTab(name: string) {
+  await act(async () => fireEvent.press(screen.getByRole('tab', { name })));
+}
+
+export async function enterText(label: string, text: string) {
+  await act(async () => fireEvent.changeText(screen.getByLabelText(label), text));
+}
+
+/** Advances the fake clock, running timers and the promises that they settle. */
+export async function advanceTime(durationMs: number) {
+  await act(() => jest.advanceTimersByTimeAsync(durationMs));
+}

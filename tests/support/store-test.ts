@@ -1,0 +1,10 @@
+import { systemClock } from '@/lib/utils/clock';
+import type { TestEvent } from '@/modules/model/test-event';
+import type { Test } from '@/modules/model/test-record';
+import type { FileStore } from '@/modules/storage/file-store';
+import { createHistoryStore } from '@/modules/storage/history-store';
+
+/** Puts `test` on the disk, as an earlier launch of the app would have. */
+export function storeTest(fileStore: FileStore, test: Test, events: readonly TestEvent[] = []) {
+  createHistoryStore({ fileStore, clock: systemClock }).getState().saveTest(test, events);
+}

@@ -1,0 +1,18 @@
+import { openBrowserAsync } from 'expo-web-browser';
+import { Linking } from 'react-native';
+
+import { deviceLinkOpener } from './link-opener';
+
+jest.mock('expo-web-browser', () => ({ openBrowserAsync: jest.fn() }));
+
+describe('device link opener', () => {
+  it('opens a web page in the in-app browser', async () => {
+    await deviceLinkOpener.openWebPage('https://example.com/');
+    expect(openBrowserAsync).toHaveBeenCalledWith('https://example.com/');
+  });
+
+  it("opens the app's system settings", async () => {
+    await deviceLinkOpener.openAppSettings();
+    expect(Linking.openSettings).toHaveBeenCalledTimes(1);
+  });
+});

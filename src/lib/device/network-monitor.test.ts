@@ -1,0 +1,64 @@
+import NetInfo from '@react-native-community/netinfo';
+
+import { createDeviceNetworkMonitor } from './network-monitor';
+
+jest.mock('@react-native-community/netinfo', () => ({
+  configure: jest.fn(),
+  addEventListener: jest.fn(),
+  refresh: jest.fn(),
+}));
+
+function getStateAfterEvent(netInfoState: object) {
+  const monitor = createDeviceNetworkMonitor();
+  const [listener] = jest.mocked(NetInfo.addEventListener).mock.lastCall!;
+  listener({ isConnected: true, ...netInfoState } as never);
+  return monitor.getState();
+}
+
+describe('device network monitor', () => {
+  it('reports Wi-Fi with its SSID and address', () => {
+    const state = getStateAfterEvent({
+      type: 'wifi',
+      details: { ssid: 'Home', ipAddress: '192.0.2.7' },
+    });
+    expect(state).toEqual({ type: 'wifi', carrierOrSsid: 'Home', ipAddress: '192.0.2.7' });
+  });
+
+  it('reports Wi-Fi without internet access as connected', () => {
+    const state = getStateAfterEvent({ type: 'wifi', isInternetReachable: false, details: {} });
+    expect(state.type).toBe('wifi');
+  });
+
+  it('converts the placeholder carrier of iOS to null', () => {
+    const state = getStateAfterEvent({ type: 'cellular', details: { carrier: '--' } });
+    expect(state.carrierOrSsid).toBeNull();
+  });
+
+  it('converts an unassigned address to null', () => {
+    const state = getStateAfterEvent({ type: 'wifi', details: { ipAddress: '0.0.0.0' } });
+    expect(state.ipAddress).toBeNull();
+  });
+
+  it('reports Ethernet as other', () => {
+    expect(getStateAfterEvent({ type: 'ethernet', details: {} }).type).toBe('other');
+  });
+
+  it('reports no link as none', () => {
+    expect(getStateAfterEvent({ type: 'unknown', isConnected: null }).type).toBe('none');
+  });
+
+  it('reads the current network on refresh', async () => {
+    jest
+      .mocked(NetInfo.refresh)
+      .mockResolvedValue({ type: 'cellular', isConnected: true, details: {} } as never);
+    const monitor = createDeviceNetworkMonitor();
+    await monitor.refreshState();
+    expect(monitor.getState().type).toBe('cellular');
+  });
+
+  it('disables the reachability requests', () => {
+    createDeviceNetworkMonitor();
+    const [configuration] = jest.mocked(NetInfo.configure).mock.lastCall!;
+    expect(configuration.reachabilityShouldRun!()).toBe(false);
+  });
+});

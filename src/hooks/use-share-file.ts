@@ -1,0 +1,45 @@
+import { useIsMutating, useMutation, useQueryClient } from '@tanstack/react-query';
+import { toast } from 'sonner-native';
+
+import { waitForDelay } from '@/lib/utils/timeouts';
+import type { SharedFile } from '@/modules/export/file-sharer';
+
+import { useServices } from './app-context';
+
+const MUTATION_KEY = ['shareFile'];
+
+/** Lets the busy state render before `createFile` occupies the JavaScript thread. */
+const RENDER_DELAY_MS = 20;
+
+type CreateFile = () => SharedFile | Promise<SharedFile>;
+
+type FileSharing = {
+  /** Does nothing while another file is being created or shared. */
+  shareFile: (createFile: CreateFile) => void;
+  isSharing: boolean;
+};
+
+/** Reports a failure but no success, because the share sheet does not say whether it was cancelled. */
+export function useShareFile(): FileSharing {
+  const { fileSharer, clock } = useServices();
+  const queryClient = useQueryClient();
+  const isSharing = useIsMutating({ mutationKey: MUTATION_KEY }) > 0;
+  const { mutate } = useMutation({
+    mutationKey: MUTATION_KEY,
+    mutationFn: async (createFile: CreateFile) => {
+      await waitForDelay(clock, RENDER_DELAY_MS);
+      await fileSharer.shareFile(await createFile());
+    },
+    onError: () =>
+      toast.error('Couldn’t share the file', {
+        description: 'Check that this phone has free storage, then try again.',
+      }),
+    gcTime: 0,
+  });
+
+  function shareFile(createFile: CreateFile): void {
+    if (queryClient.isMutating({ mutationKey: MUTATION_KEY }) === 0) mutate(createFile);
+  }
+
+  return { shareFile, isSharing };
+}

@@ -1,0 +1,17 @@
+export type SharedFile = {
+  fileName: string;
+  mimeType: string;
+  content: string;
+  /** `base64` for binary content, such as an image. */
+  encoding: 'utf8' | 'base64';
+};
+
+export type FileSharer = {
+  /**
+   * Opens the system's share sheet and resolves when it closes, whether or not the user sent the
+   * file. Calls must not overlap.
+   */
+  shareFile: (file: SharedFile) => Promise<void>;
+  /** Deletes the copy that the last `shareFile` call left for the receiving app to read. */
+  deleteSharedCopy: () => void;
+};

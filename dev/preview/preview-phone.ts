@@ -1,4 +1,6 @@
 import { createStores, type Stores } from '@/modules/app/stores';
+import { downloadFile } from '@dev/stand-ins/download-file';
+import { createFakeFileSharer } from '@dev/stand-ins/fake-file-sharer';
 import { createFakeServices, type FakeServices } from '@dev/stand-ins/fake-services';
 
 import { loadBrowserFileStore } from './browser-file-store';
@@ -13,6 +15,10 @@ declare global {
 }
 
 export async function createPreviewPhone(): Promise<PreviewPhone> {
-  const services = { ...createFakeServices(), fileStore: await loadBrowserFileStore() };
+  const services = {
+    ...createFakeServices(),
+    fileStore: await loadBrowserFileStore(),
+    fileSharer: createFakeFileSharer(downloadFile),
+  };
   return { services, stores: createStores(services) };
 }

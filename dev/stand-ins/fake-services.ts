@@ -13,12 +13,14 @@ import {
   type FakeKeepAwake,
   type FakeLinkOpener,
 } from './fake-device-actions';
+import { createFakeFileSharer, type FakeFileSharer } from './fake-file-sharer';
 import { createFakeFileStore, type FakeFileStore } from './fake-file-store';
 import { createFakeNetworkMonitor, type FakeNetworkMonitor } from './fake-network-monitor';
 
 /** Services with the extra methods by which tests and the dev panel control them. */
 export type FakeServices = Services & {
   fileStore: FakeFileStore;
+  fileSharer: FakeFileSharer;
   networkMonitor: FakeNetworkMonitor;
   visibilityMonitor: StoreApi<AppVisibility>;
   keepAwake: FakeKeepAwake;
@@ -34,6 +36,7 @@ export function createFakeServices(): FakeServices {
     clock: systemClock,
     createId: () => crypto.randomUUID(),
     fileStore: createFakeFileStore(),
+    fileSharer: createFakeFileSharer(),
     networkMonitor: createFakeNetworkMonitor(),
     visibilityMonitor: createStore<AppVisibility>(() => 'foreground'),
     keepAwake: createFakeKeepAwake(),

@@ -4,6 +4,7 @@ import { randomUUID } from 'expo-crypto';
 import { systemClock } from '@/lib/utils/clock';
 import type { Services } from '@/modules/app/services';
 
+import { deviceFileSharer } from './file-sharer';
 import { deviceFileStore } from './file-store';
 import { deviceHaptics } from './haptics';
 import { deviceKeepAwake } from './keep-awake';
@@ -19,6 +20,7 @@ export function createDeviceServices(): Services {
     clock: systemClock,
     createId: randomUUID,
     fileStore: deviceFileStore,
+    fileSharer: deviceFileSharer,
     networkMonitor: createDeviceNetworkMonitor(),
     visibilityMonitor: createDeviceVisibilityMonitor(),
     keepAwake: deviceKeepAwake,

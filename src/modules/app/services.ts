@@ -2,6 +2,7 @@ import type { Clock } from '@/lib/utils/clock';
 import type { KeepAwake } from '@/modules/active-run/active-run-store';
 import type { Haptics, LinkOpener } from '@/modules/device/device-actions';
 import type { NetworkMonitor, VisibilityMonitor } from '@/modules/device/device-state';
+import type { FileSharer } from '@/modules/export/file-sharer';
 import type { Locale } from '@/modules/format/locale';
 import type { FileStore } from '@/modules/storage/file-store';
 
@@ -12,6 +13,7 @@ export type Services = {
   clock: Clock;
   createId: () => string;
   fileStore: FileStore;
+  fileSharer: FileSharer;
   networkMonitor: NetworkMonitor;
   visibilityMonitor: VisibilityMonitor;
   keepAwake: KeepAwake;

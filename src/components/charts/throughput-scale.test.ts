@@ -1,0 +1,31 @@
+import { calculateAxisTicks, downsampleThroughput } from './throughput-scale';
+
+function buildPoints(valuesMbps: number[]) {
+  return valuesMbps.map((mbps, index) => ({ elapsedMs: (index + 1) * 100, mbps }));
+}
+
+describe('downsampleThroughput', () => {
+  it('keeps every point of a short series, after the origin', () => {
+    expect(downsampleThroughput(buildPoints([10, 30, 20]))).toEqual([0, 10, 30, 20]);
+  });
+
+  it('averages a long series into 60 points', () => {
+    const points = buildPoints(Array.from({ length: 600 }, (_, index) => (index % 2) * 100));
+    expect(downsampleThroughput(points)).toEqual([0, ...Array(60).fill(50)]);
+  });
+});
+
+describe('calculateAxisTicks', () => {
+  it.each([
+    [510, [200, 400, 600]],
+    [300, [100, 200, 300]],
+    [95, [40, 80, 120]],
+    [28, [10, 20, 30]],
+  ])('covers a peak of %d Mbit/s with round values', (peakMbps, expectedTicks) => {
+    expect(calculateAxisTicks(peakMbps)).toEqual(expectedTicks);
+  });
+
+  it('returns a positive range when no data has arrived', () => {
+    expect(calculateAxisTicks(0)).toEqual([0.04, 0.08, 0.12]);
+  });
+});

@@ -1,0 +1,27 @@
+import { mean } from 'simple-statistics';
+
+import type { ThroughputPoint } from '@/modules/model/speed-result';
+
+/** gifted-charts creates views for every point, and is reported to fail from 250 of them. */
+const MAX_POINT_COUNT = 60;
+const SECTION_COUNT = 3;
+const ROUND_FACTORS = [1, 1.2, 1.6, 2, 3, 4, 6, 8];
+const MIN_TICK_INTERVAL_MBPS = 0.04;
+
+/** Returns 0 for the start of the transfer, then the means of equal groups of `points`. */
+export function downsampleThroughput(points: readonly ThroughputPoint[]): number[] {
+  const groupSize = Math.ceil(points.length / MAX_POINT_COUNT);
+  const valuesMbps = [0];
+  for (let index = 0; index < points.length; index += groupSize) {
+    valuesMbps.push(mean(points.slice(index, index + groupSize).map((point) => point.mbps)));
+  }
+  return valuesMbps;
+}
+
+/** Returns evenly spaced round values in ascending order. The last is at least `peakMbps`. */
+export function calculateAxisTicks(peakMbps: number): number[] {
+  const minIntervalMbps = Math.max(peakMbps / SECTION_COUNT, MIN_TICK_INTERVAL_MBPS);
+  const magnitude = 10 ** Math.floor(Math.log10(minIntervalMbps));
+  const factor = ROUND_FACTORS.find((value) => value * magnitude >= minIntervalMbps) ?? 10;
+  return Array.from({ length: SECTION_COUNT }, (_, index) => (index + 1) * factor * magnitude);
+}

@@ -1,0 +1,83 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import type {
+  SpeedResult,
+  ThroughputSeries,
+  TransferDirection,
+} from '@/modules/model/speed-result';
+
+import { Card } from '../card';
+import { Sparkline } from '../charts/sparkline';
+import { useFormatters } from '../formatters-context';
+import { MetricValue } from '../metric';
+import { Text } from '../text';
+import { spacing, useTheme } from '../theme';
+import { DirectionLabel } from './direction-label';
+import { DIRECTION_PRESENTATIONS, listDirections } from './direction-presentation';
+
+/** Keeps the unit from widening a card: on a narrow phone it wraps under the number instead. */
+const MIN_VALUE_WIDTH = 100;
+
+type TransferCardsProps = { result: SpeedResult; series?: readonly ThroughputSeries[] };
+
+function TransferCard({
+  result,
+  series = [],
+  direction,
+}: TransferCardsProps & { direction: TransferDirection }): ReactElement {
+  const { label, tone } = DIRECTION_PRESENTATIONS[direction];
+  const color = useTheme().tones[tone].fill;
+  const mbps = direction === 'download' ? result.downMbps : result.upMbps;
+  const speed = useFormatters().formatSpeed(mbps);
+  const points = series.find((entry) => entry.direction === direction)?.points ?? [];
+  const isLowerBound = Boolean(result[direction]?.limitedBy);
+  const speedText = isLowerBound ? `at least ${speed.text}` : speed.text;
+
+  return (
+    <Card style={styles.card}>
+      <View
+        accessible
+        aria-label={`${label}: ${mbps === null ? 'not measured' : speedText}`}
+        style={styles.figures}
+      >
+        <DirectionLabel direction={direction} />
+        <View style={styles.value}>
+          {isLowerBound && (
+            <Text variant="caption" color="secondary">
+              at least
+            </Text>
+          )}
+          <MetricValue
+            quantity={speed}
+            variant={speed.value.length > 4 ? 'metricMedium' : 'metricLarge'}
+          />
+          {mbps === null && (
+            <Text variant="caption" color="secondary">
+              Not measured
+            </Text>
+          )}
+        </View>
+      </View>
+      {mbps !== null && points.length > 0 && <Sparkline points={points} color={color} />}
+    </Card>
+  );
+}
+
+/** One card for each direction that the test was asked to measure. */
+export function TransferCards({ result, series }: TransferCardsProps): ReactElement {
+  return (
+    <View style={styles.row}>
+      {listDirections(result).map((direction) => (
+        <TransferCard key={direction} direction={direction} result={result} series={series} />
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.medium },
+  card: { flexGrow: 1, gap: spacing.small, minWidth: '47%', paddingVertical: spacing.medium },
+  figures: { flexGrow: 1, justifyContent: 'space-between' },
+  value: { minWidth: '100%', width: MIN_VALUE_WIDTH },
+});

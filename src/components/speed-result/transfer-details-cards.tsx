@@ -1,0 +1,85 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import type { NetworkType } from '@/modules/model/network';
+import type { SpeedResult, TransferDetails } from '@/modules/model/speed-result';
+
+import { Card } from '../card';
+import { useFormatters } from '../formatters-context';
+import { Metric, MetricRow } from '../metric';
+import { spacing } from '../theme';
+import { DirectionLabel } from './direction-label';
+import { listDirections } from './direction-presentation';
+
+type TransferDetailsCardProps = {
+  title: string;
+  result: SpeedResult;
+  renderMetrics: (details: TransferDetails) => ReactNode;
+};
+
+function TransferDetailsCard({
+  title,
+  result,
+  renderMetrics,
+}: TransferDetailsCardProps): ReactElement | null {
+  if (result.download === null && result.upload === null) return null;
+  return (
+    <Card title={title}>
+      {listDirections(result).map((direction) => {
+        const details = result[direction];
+        if (details === null) return null;
+        return (
+          <View key={direction} style={styles.direction}>
+            <DirectionLabel direction={direction} />
+            {renderMetrics(details)}
+          </View>
+        );
+      })}
+    </Card>
+  );
+}
+
+/** Loss, jitter and target bitrate for each direction of a UDP test. */
+export function UdpCard({ result }: { result: SpeedResult }): ReactElement {
+  const { formatLatency, formatPercent, formatSpeed } = useFormatters();
+  return (
+    <TransferDetailsCard
+      title="UDP"
+      result={result}
+      renderMetrics={(details) => (
+        <MetricRow>
+          <Metric label="Loss" quantity={{ value: formatPercent(details.udpLossRatio) }} />
+          <Metric label="UDP jitter" quantity={formatLatency(details.udpJitterMs)} />
+          <Metric label="Target" quantity={formatSpeed(details.udpTargetMbps)} />
+        </MetricRow>
+      )}
+    />
+  );
+}
+
+/** Round trips to the server and the router during each direction's transfer. */
+export function LoadedLatencyCard({
+  result,
+  networkType,
+}: {
+  result: SpeedResult;
+  networkType: NetworkType;
+}): ReactElement {
+  const { formatLatency } = useFormatters();
+  return (
+    <TransferDetailsCard
+      title="Latency while busy"
+      result={result}
+      renderMetrics={(details) => (
+        <MetricRow>
+          <Metric label="To the server" quantity={formatLatency(details.loadedLatencyMs)} />
+          {networkType === 'wifi' && (
+            <Metric label="To the router" quantity={formatLatency(details.loadedRouterRttMs)} />
+          )}
+        </MetricRow>
+      )}
+    />
+  );
+}
+
+const styles = StyleSheet.create({ direction: { gap: spacing.tiny } });

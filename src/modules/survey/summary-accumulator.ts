@@ -1,0 +1,127 @@
+import { calculateMedian, calculateQuantile } from '@/lib/utils/statistics';
+import { getGradedLatencyMs } from '@/modules/latency/grade-window';
+import { createMovementFilter } from '@/modules/location/movement-filter';
+import type { Grade, GradeShares } from '@/modules/model/grade';
+import { isGradableSample, type Sample, type SpeedSample } from '@/modules/model/survey-events';
+import type { SurveySummary } from '@/modules/model/survey-summary';
+import type { TestEvent } from '@/modules/model/test-event';
+import type { SurveyType, Test } from '@/modules/model/test-record';
+
+import { createRoomAccumulator, type RoomGrades } from './room-accumulator';
+
+/** A room survey's `name` is its spot name. */
+type SummarizedSurvey = Pick<Test, 'name' | 'networkType' | 'driveMode'> & { type: SurveyType };
+
+export type LiveSummary = Pick<
+  SurveySummary,
+  'distanceM' | 'probeCount' | 'lostProbeCount' | 'gradeShares' | 'stallCount'
+> & {
+  /** The last speed sample, failed or not. */
+  lastSpeedSample: SpeedSample | null;
+  /** Null unless the survey is a room survey. */
+  roomGrades: RoomGrades | null;
+};
+
+/** The fields of a summary that its events do not determine. */
+type RunDetails = Pick<
+  SurveySummary,
+  'activeDurationMs' | 'probeRegion' | 'serverName' | 'wasDataLimitReached'
+>;
+
+export type SummaryAccumulator = {
+  /** Takes a survey's events in stored order, at a constant cost. */
+  addEvent: (event: TestEvent) => void;
+  /** Has a constant cost. */
+  getLiveSummary: () => LiveSummary;
+  /** Calculates quantiles, so its cost grows with the sample count. */
+  createSummaries: (runDetails: RunDetails) => Pick<Test, 'surveySummary' | 'roomSummary'>;
+};
+
+/** Samples are equally spaced, so their shares are shares of time. */
+function calculateGradeShares(counts: Record<Grade, number>): GradeShares | null {
+  const totalCount = counts.good + counts.fair + counts.poor + counts.none;
+  if (totalCount === 0) return null;
+  return {
+    good: counts.good / totalCount,
+    fair: counts.fair / totalCount,
+    poor: counts.poor / totalCount,
+    none: counts.none / totalCount,
+  };
+}
+
+export function createSummaryAccumulator(survey: SummarizedSurvey): SummaryAccumulator {
+  const movementFilter = createMovementFilter(survey.type);
+  const roomAccumulator = survey.type === 'room' ? createRoomAccumulator(survey) : null;
+  const gradeCounts = { good: 0, fair: 0, poor: 0, none: 0 };
+  const latenciesMs: number[] = [];
+  const routerRttsMs: number[] = [];
+  const downSpeedsMbps: number[] = [];
+  const upSpeedsMbps: number[] = [];
+  let distanceM: number | null = null;
+  let probeCount = 0;
+  let stallCount = 0;
+  let lastSpeedSample: SpeedSample | null = null;
+
+  function addSample(sample: Sample): void {
+    const step = movementFilter.addSample(sample);
+    if (step.coordinates !== null) distanceM = (distanceM ?? 0) + step.distanceM;
+    roomAccumulator?.addSample(sample);
+    if (!isGradableSample(sample)) return;
+
+    const latencyMs = getGradedLatencyMs(survey, sample);
+    probeCount += 1;
+    if (latencyMs !== null) latenciesMs.push(latencyMs);
+    if (sample.routerRttMs !== null) routerRttsMs.push(sample.routerRttMs);
+    if (sample.grade !== null) gradeCounts[sample.grade] += 1;
+  }
+
+  function addSpeedSample(speedSample: SpeedSample): void {
+    lastSpeedSample = speedSample;
+    if (speedSample.speedDownMbps !== null) downSpeedsMbps.push(speedSample.speedDownMbps);
+    if (speedSample.speedUpMbps !== null) upSpeedsMbps.push(speedSample.speedUpMbps);
+  }
+
+  function getTotals(): Omit<LiveSummary, 'lastSpeedSample' | 'roomGrades'> {
+    return {
+      distanceM,
+      probeCount,
+      lostProbeCount: probeCount - latenciesMs.length,
+      gradeShares: calculateGradeShares(gradeCounts),
+      stallCount: survey.driveMode === 'stream' ? stallCount : null,
+    };
+  }
+
+  return {
+    addEvent: (event) => {
+      if (event.kind === 'sample') addSample(event);
+      if (event.kind === 'speedSample') addSpeedSample(event);
+      if (event.kind === 'stall') stallCount += 1;
+      if (event.kind === 'pause') {
+        movementFilter.breakRoute();
+        roomAccumulator?.clearWindow();
+      }
+    },
+
+    getLiveSummary: () => ({
+      ...getTotals(),
+      lastSpeedSample,
+      roomGrades: roomAccumulator?.getGrades() ?? null,
+    }),
+
+    createSummaries: (runDetails) => ({
+      surveySummary: {
+        ...runDetails,
+        ...getTotals(),
+        medianLatencyMs: calculateMedian(latenciesMs),
+        p95LatencyMs: calculateQuantile(latenciesMs, 0.95),
+        medianDownMbps: calculateMedian(downSpeedsMbps),
+        medianUpMbps: calculateMedian(upSpeedsMbps),
+      },
+      roomSummary: roomAccumulator && {
+        ...roomAccumulator.getGrades(),
+        spotName: survey.name ?? '',
+        medianRouterRttMs: calculateMedian(routerRttsMs),
+      },
+    }),
+  };
+}

@@ -53,7 +53,9 @@ export function buildSurveySummary(overrides: Partial<SurveySummary> = {}): Surv
     probeRegion: 'europe-west1',
     medianDownMbps: null,
     medianUpMbps: null,
+    serverName: null,
     stallCount: null,
+    wasDataLimitReached: false,
     ...overrides,
   };
 }

@@ -67,6 +67,13 @@ export const pauseEventSchema = eventTimeSchema.extend({
 
 export const resumeEventSchema = eventTimeSchema.extend({ kind: z.literal('resume') });
 
+export type SurveyEvent =
+  | Sample
+  | SpeedSample
+  | StallEvent
+  | z.infer<typeof pauseEventSchema>
+  | z.infer<typeof resumeEventSchema>;
+
 /** Whether `sample` describes the network. Grades, summaries and analysis use only these. */
 export function isGradableSample(sample: Sample): boolean {
   return !sample.isTransferActive && sample.probeFailure !== 'serviceError';

@@ -18,8 +18,12 @@ export const surveySummarySchema = z.object({
   /** Measured only in drive mode `speed30`. */
   medianDownMbps: z.number().nullable(),
   medianUpMbps: z.number().nullable(),
+  /** The speed server of drive mode `speed30`. */
+  serverName: z.string().nullable(),
   /** Measured only in drive mode `stream`. */
   stallCount: z.number().nullable(),
+  /** Whether the cellular limit stopped a drive's transfers, so they cover only part of it. */
+  wasDataLimitReached: z.boolean(),
 });
 export type SurveySummary = z.infer<typeof surveySummarySchema>;
 

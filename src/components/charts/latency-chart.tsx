@@ -1,0 +1,84 @@
+import OctagonX from 'lucide-react-native/icons/octagon-x';
+import Pause from 'lucide-react-native/icons/pause';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import type { LatencySeries } from '@/modules/latency-series/latency-series';
+import type { Sample } from '@/modules/model/survey-events';
+
+import { useFormatters } from '../formatters-context';
+import { IconLabel } from '../icon-label';
+import { Text } from '../text';
+import { spacing } from '../theme';
+import { ChartFrame } from './chart-frame';
+import { AXIS_LABEL_WIDTH, LatencyPlot, type LatencyPlotProps } from './latency-plot';
+import { findPeakLatency } from './latency-scale';
+
+const DEFAULT_HEIGHT = 104;
+
+type LatencyChartProps = Omit<LatencyPlotProps, 'buckets' | 'width' | 'height'> & {
+  series: LatencySeries;
+  /** Labels the ends with the time of day, or with the time since the start. */
+  timeAxis: 'clock' | 'elapsed';
+  height?: number;
+  /** Explains the marks for lost probes and pauses, when there are any. */
+  hasLegend?: boolean;
+};
+
+/** Latency over a survey's active time, with the grade thresholds, lost probes and pauses. */
+export function LatencyChart({
+  series: { buckets, lastSample },
+  timeAxis,
+  height = DEFAULT_HEIGHT,
+  hasLegend = false,
+  ...plotProps
+}: LatencyChartProps): ReactElement {
+  const { formatTime, formatElapsedTime, formatLatency, formatInteger } = useFormatters();
+  const peakMs = findPeakLatency(buckets);
+  const lostCount = buckets.reduce((total, bucket) => total + bucket.lostCount, 0);
+  const hasPause = buckets.slice(0, -1).some((bucket) => bucket.hasPause);
+  const peakText = peakMs === null ? 'no replies' : `slowest reply ${formatLatency(peakMs).text}`;
+  const lossText = `${formatInteger(lostCount)} with no reply`;
+
+  function formatSampleTime(sample: Sample | null | undefined): string {
+    if (!sample) return formatElapsedTime(0);
+    return timeAxis === 'clock'
+      ? formatTime(sample.timestamp)
+      : formatElapsedTime(sample.elapsedMs);
+  }
+
+  return (
+    <View style={styles.chart}>
+      <ChartFrame
+        height={height}
+        summary={`Latency graph: ${peakText}, ${lossText}${hasPause ? ', with pauses' : ''}`}
+        renderChart={(width) => (
+          <LatencyPlot {...plotProps} buckets={buckets} width={width} height={height} />
+        )}
+      />
+      <View style={styles.timeAxis}>
+        {[buckets[0]?.firstSample, lastSample].map((sample, index) => (
+          <Text key={index} variant="axis" color="secondary">
+            {formatSampleTime(sample)}
+          </Text>
+        ))}
+      </View>
+      {hasLegend && (lostCount > 0 || hasPause) && (
+        <View style={styles.legend}>
+          {lostCount > 0 && <IconLabel icon={OctagonX} iconColor="poor" label={lossText} />}
+          {hasPause && <IconLabel icon={Pause} label="Paused at the grey line" />}
+        </View>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  chart: { gap: 6 },
+  timeAxis: {
+    flexDirection: 'row',
+    justifyContent: 'space-between',
+    marginRight: AXIS_LABEL_WIDTH,
+  },
+  legend: { columnGap: spacing.medium, flexDirection: 'row', flexWrap: 'wrap' },
+});

@@ -1,0 +1,123 @@
+import {
+  collection,
+  type CollectionReference,
+  doc,
+  documentId,
+  type DocumentReference,
+  type DocumentSnapshot,
+  type Firestore,
+  getDoc,
+  getDocs,
+  limit,
+  orderBy,
+  query,
+  runTransaction,
+  serverTimestamp,
+  setDoc,
+  startAfter,
+  Timestamp,
+  where,
+} from 'firebase/firestore/lite';
+
+import type { SummaryDocument, SyncBackend, TestKey } from '@/modules/sync/sync-backend';
+
+import { throwBackendError } from './firebase-errors';
+
+const MICROSECONDS_PER_SECOND = 1_000_000;
+const NANOSECONDS_PER_MICROSECOND = 1000;
+
+function convertToTimestamp(timeUs: number): Timestamp {
+  return new Timestamp(
+    Math.floor(timeUs / MICROSECONDS_PER_SECOND),
+    (timeUs % MICROSECONDS_PER_SECOND) * NANOSECONDS_PER_MICROSECOND,
+  );
+}
+
+/** Firestore stores timestamps in whole microseconds, so the conversion is exact. */
+function convertSnapshot(snapshot: DocumentSnapshot): SummaryDocument | null {
+  const { serverUpdatedAt, ...data } = snapshot.data() ?? {};
+  if (!(serverUpdatedAt instanceof Timestamp)) return null;
+  const serverUpdatedAtUs =
+    serverUpdatedAt.seconds * MICROSECONDS_PER_SECOND +
+    serverUpdatedAt.nanoseconds / NANOSECONDS_PER_MICROSECOND;
+  return { testId: snapshot.id, serverUpdatedAtUs, data };
+}
+
+function hasVersion(snapshot: DocumentSnapshot, serverUpdatedAtUs: number | null): boolean {
+  return (convertSnapshot(snapshot)?.serverUpdatedAtUs ?? null) === serverUpdatedAtUs;
+}
+
+export function createFirestoreSyncBackend(firestore: Firestore): SyncBackend {
+  function getTestsReference(userId: string): CollectionReference {
+    return collection(firestore, 'users', userId, 'tests');
+  }
+
+  function getSummaryReference({ userId, testId }: TestKey): DocumentReference {
+    return doc(getTestsReference(userId), testId);
+  }
+
+  function getChunksReference(key: TestKey): CollectionReference {
+    return collection(getSummaryReference(key), 'chunks');
+  }
+
+  function getChunkReference(key: TestKey, chunkIndex: number): DocumentReference {
+    return doc(getChunksReference(key), String(chunkIndex));
+  }
+
+  return {
+    listSummaries: async (userId, { serverUpdatedAtUs, testId }, pageSize) => {
+      const startTime = convertToTimestamp(serverUpdatedAtUs);
+      const pageQuery = query(
+        getTestsReference(userId),
+        where('serverUpdatedAt', '>=', startTime),
+        orderBy('serverUpdatedAt'),
+        orderBy(documentId()),
+        ...(testId === undefined ? [] : [startAfter(startTime, testId)]),
+        limit(pageSize),
+      );
+      const { docs } = await getDocs(pageQuery).catch(throwBackendError);
+      return docs.map(convertSnapshot).filter((document) => document !== null);
+    },
+
+    readSummary: (key) => getDoc(getSummaryReference(key)).then(convertSnapshot, throwBackendError),
+
+    writeSummary: async (key, { summary, expectedServerUpdatedAtUs, deletedChunkIndexes }) => {
+      const reference = getSummaryReference(key);
+      try {
+        return await runTransaction(
+          firestore,
+          async (transaction) => {
+            const snapshot = await transaction.get(reference);
+            if (!hasVersion(snapshot, expectedServerUpdatedAtUs)) return 'conflict';
+            transaction.set(reference, { ...summary, serverUpdatedAt: serverTimestamp() });
+            for (const chunkIndex of deletedChunkIndexes) {
+              transaction.delete(getChunkReference(key, chunkIndex));
+            }
+            return 'written';
+          },
+          // The SDK's own retries would continue after the pass has been aborted.
+          { maxAttempts: 1 },
+        );
+      } catch (error) {
+        // A commit that loses a race fails its precondition or the `updatedAt` rule, whichever the
+        // server checks first. Only the stored version identifies it as a conflict.
+        const snapshot = await getDoc(reference).catch(throwBackendError);
+        if (!hasVersion(snapshot, expectedServerUpdatedAtUs)) return 'conflict';
+        return throwBackendError(error);
+      }
+    },
+
+    listChunkIndexes: async (key) => {
+      const { docs } = await getDocs(getChunksReference(key)).catch(throwBackendError);
+      return docs.map((snapshot) => Number(snapshot.id));
+    },
+
+    readChunk: async (key, chunkIndex) => {
+      const snapshot = await getDoc(getChunkReference(key, chunkIndex)).catch(throwBackendError);
+      return snapshot.exists() ? String(snapshot.get('events')) : null;
+    },
+
+    writeChunk: (key, chunkIndex, text) =>
+      setDoc(getChunkReference(key, chunkIndex), { events: text }).catch(throwBackendError),
+  };
+}

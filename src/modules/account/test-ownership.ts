@@ -1,0 +1,34 @@
+import { createTombstone, isFinishedTest, type Test } from '@/modules/model/test-record';
+import type { HistoryStore } from '@/modules/storage/history-store';
+
+function listTestsOfOwner(historyStore: HistoryStore, userId: string | null): Test[] {
+  return [...historyStore.getState().testsById.values()].filter((test) => test.userId === userId);
+}
+
+function removeOwner(test: Test): Test {
+  return { ...test, userId: null, syncState: 'local' };
+}
+
+/** Assigns every finished test without an owner to `userId`. Ownership is not an edit. */
+export function adoptLocalTests(historyStore: HistoryStore, userId: string): void {
+  const adoptedTests = listTestsOfOwner(historyStore, null)
+    .filter((test) => isFinishedTest(test) && !test.deleted)
+    .map((test): Test => ({ ...test, userId, syncState: 'pending' }));
+  if (adoptedTests.length > 0) historyStore.getState().saveTests(adoptedTests);
+}
+
+/** Turns the tests of the deleted account `userId` into local tests. */
+export function releaseAccountTests(historyStore: HistoryStore, userId: string): void {
+  historyStore.getState().saveTests(listTestsOfOwner(historyStore, userId).map(removeOwner));
+}
+
+export function deleteAccountTests(
+  historyStore: HistoryStore,
+  userId: string,
+  nowMs: number,
+): void {
+  const tombstones = listTestsOfOwner(historyStore, userId).map((test) =>
+    createTombstone(removeOwner(test), nowMs),
+  );
+  historyStore.getState().saveTests(tombstones);
+}

@@ -1,0 +1,46 @@
+import type { SyncProgress } from './sync-store';
+
+export type SyncDescription = { title: string; explanation: string | null };
+
+/** The sync status in the user's words, for Settings and for a failed pull-to-refresh. */
+export function describeSync({ status, queuedTestCount }: SyncProgress): SyncDescription {
+  switch (status) {
+    case 'idle':
+    case 'syncing':
+      return { title: 'Syncing…', explanation: null };
+    case 'synced':
+      return { title: 'Synced', explanation: null };
+    case 'offline':
+      return { title: 'No connection', explanation: 'Sync continues when you are back online.' };
+    case 'waitingForTest':
+      return {
+        title: 'Sync is waiting for your test',
+        explanation: 'Syncing now would affect the result.',
+      };
+    case 'incomplete':
+      return {
+        title: `${queuedTestCount} ${queuedTestCount === 1 ? 'test' : 'tests'} couldn’t sync`,
+        explanation: 'Nothing is lost, and the rest are up to date.',
+      };
+    case 'unreachable':
+      return {
+        title: 'Couldn’t sync',
+        explanation: 'Wayping’s servers can’t be reached. Check your connection.',
+      };
+    case 'serverError':
+      return {
+        title: 'Couldn’t sync',
+        explanation: 'Wayping’s servers had a problem. Your tests are safe on this phone.',
+      };
+    case 'storageError':
+      return {
+        title: 'Couldn’t sync',
+        explanation: 'This phone’s storage may be full. Free up some space.',
+      };
+    case 'accountDeleted':
+      return {
+        title: 'This account was deleted',
+        explanation: 'Your tests stay on this phone and no longer sync.',
+      };
+  }
+}

@@ -1,0 +1,9 @@
+import type { Test } from '@/modules/model/test-record';
+
+/** Returns the version that wins: the latest, then a tombstone, then the server's. */
+export function mergeTest(localTest: Test, remoteTest: Test): Test {
+  if (localTest.updatedAt !== remoteTest.updatedAt) {
+    return localTest.updatedAt > remoteTest.updatedAt ? localTest : remoteTest;
+  }
+  return localTest.deleted && !remoteTest.deleted ? localTest : remoteTest;
+}

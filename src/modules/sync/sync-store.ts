@@ -1,0 +1,110 @@
+import { createStore, type StoreApi } from 'zustand/vanilla';
+
+import { BackendError } from '@/lib/utils/backend-error';
+import { adoptLocalTests } from '@/modules/account/test-ownership';
+
+import { isConnectionError, type PassDependencies } from './pass-context';
+import { loadCheckpoint, type SyncCheckpoint } from './sync-checkpoint';
+import { type PassResult, runSyncPass } from './sync-pass';
+import { createSyncScheduler } from './sync-scheduler';
+import { subscribeToSyncTriggers, type TriggerSources } from './sync-triggers';
+
+export type SyncStatus =
+  | PassResult
+  /** Signed out, or signed in while History loads. */
+  | 'idle'
+  | 'syncing'
+  | 'offline'
+  | 'waitingForTest'
+  | 'unreachable'
+  | 'serverError'
+  | 'storageError';
+
+/** Describes the signed-in account. */
+export type SyncProgress = {
+  status: SyncStatus;
+  lastSyncedAt: number | null;
+  /** The tests that failed in the last pass, when `status` is `incomplete`. */
+  queuedTestCount: number;
+  /** Cloud tests that are invalid or need a newer version of the app. */
+  unreadableTestCount: number;
+};
+export type SyncStore = StoreApi<SyncProgress & { requestSync: () => Promise<void> }>;
+
+type SyncDependencies = PassDependencies & TriggerSources & { appVersion: string };
+
+const INITIAL_PROGRESS: SyncProgress = {
+  status: 'idle',
+  lastSyncedAt: null,
+  queuedTestCount: 0,
+  unreadableTestCount: 0,
+};
+
+export function isSyncFailure(status: SyncStatus): boolean {
+  return ['incomplete', 'unreachable', 'serverError', 'storageError'].includes(status);
+}
+
+function classifyPassError(error: unknown): SyncStatus {
+  if (isConnectionError(error)) return 'unreachable';
+  return error instanceof BackendError ? 'serverError' : 'storageError';
+}
+
+function createProgress(status: SyncStatus, checkpoint: SyncCheckpoint): SyncProgress {
+  return {
+    status,
+    lastSyncedAt: checkpoint.lastSyncedAt,
+    queuedTestCount: checkpoint.queuedTestIds.size,
+    unreadableTestCount: checkpoint.unreadableTestIds.size,
+  };
+}
+
+/** Syncs by itself from the moment that History has loaded and an account is signed in. */
+export function createSyncStore(dependencies: SyncDependencies): SyncStore {
+  const { accountStore, activeRunStore, clock, historyStore, networkMonitor } = dependencies;
+  const checkpointsByUserId = new Map<string, SyncCheckpoint>();
+
+  /** Returns the status that explains why no pass can run now, or null. */
+  function getBlockingStatus(): SyncStatus | null {
+    if (historyStore.getState().status === 'loading') return 'idle';
+    if (historyStore.getState().status === 'error') return 'storageError';
+    if (networkMonitor.getState().type === 'none') return 'offline';
+    return activeRunStore.getState().isMeasuring ? 'waitingForTest' : null;
+  }
+
+  async function syncAccount(userId: string, signal: AbortSignal): Promise<void> {
+    function reportProgress(progress: Partial<SyncProgress>): void {
+      if (!signal.aborted) store.setState(progress);
+    }
+
+    try {
+      adoptLocalTests(historyStore, userId);
+      const checkpoint =
+        checkpointsByUserId.get(userId) ?? (await loadCheckpoint(dependencies, userId));
+      checkpointsByUserId.set(userId, checkpoint);
+
+      const blockingStatus = getBlockingStatus();
+      reportProgress(createProgress(blockingStatus ?? 'syncing', checkpoint));
+      if (blockingStatus !== null) return;
+
+      const result = await runSyncPass({ ...dependencies, userId, signal }, checkpoint);
+      reportProgress(createProgress(result, checkpoint));
+    } catch (error) {
+      reportProgress({ status: classifyPassError(error) });
+    }
+  }
+
+  const scheduler = createSyncScheduler(clock, async (signal) => {
+    const { account } = accountStore.getState();
+    if (account === null) store.setState(INITIAL_PROGRESS);
+    else await syncAccount(account.userId, signal);
+    return { shouldRetry: isSyncFailure(store.getState().status) };
+  });
+
+  const store: SyncStore = createStore(() => ({
+    ...INITIAL_PROGRESS,
+    requestSync: scheduler.requestSync,
+  }));
+
+  subscribeToSyncTriggers(dependencies, scheduler);
+  return store;
+}

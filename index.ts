@@ -2,10 +2,16 @@ import { registerRootComponent } from 'expo';
 import { createElement } from 'react';
 
 import { App } from '@/App';
+import { createDeviceAuthPersistence } from '@/lib/device/auth-persistence';
 import { createDeviceServices } from '@/lib/device/device-services';
+import { createCloudServices } from '@/lib/firebase/cloud-services';
+import { createFirebaseClients } from '@/lib/firebase/firebase-clients';
+import { readFirebaseSettings } from '@/lib/firebase/firebase-settings';
 import { createStores } from '@/modules/app/stores';
 
-const services = createDeviceServices();
+const firebaseSettings = readFirebaseSettings();
+const firebaseClients = createFirebaseClients(firebaseSettings, createDeviceAuthPersistence());
+const services = { ...createDeviceServices(), ...createCloudServices(firebaseClients) };
 const stores = createStores(services);
 
 registerRootComponent(() => createElement(App, { services, stores }));

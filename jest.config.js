@@ -11,6 +11,7 @@ const UNTRANSPILED_PACKAGES = [
   'standard-navigation',
   '@shopify/flash-list',
   '@gorhom',
+  '@?firebase',
   'sonner-native',
   'gifted-charts-core',
   'lucide-react-native',

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import type { PreviewPhone } from '@dev/preview/preview-phone';
 
 import { PhoneSection } from './phone-section';
+import { TestLoginSection } from './test-login-section';
 
 type DevPanelProps = { phone: PreviewPhone; onRelaunch: () => void };
 
@@ -10,6 +11,7 @@ export function DevPanel({ phone, onRelaunch }: DevPanelProps): ReactElement {
   return (
     <>
       <PhoneSection services={phone.services} onRelaunch={onRelaunch} />
+      <TestLoginSection accountStore={phone.stores.accountStore} />
     </>
   );
 }

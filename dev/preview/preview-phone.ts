@@ -1,4 +1,9 @@
+import { browserLocalPersistence } from 'firebase/auth';
+
+import { createCloudServices } from '@/lib/firebase/cloud-services';
 import { createStores, type Stores } from '@/modules/app/stores';
+import { createEmulatorClients } from '@dev/emulators/emulator-clients';
+import { LOOPBACK_HOST } from '@dev/endpoints';
 import { downloadFile } from '@dev/stand-ins/download-file';
 import { createFakeFileSharer } from '@dev/stand-ins/fake-file-sharer';
 import { createFakeServices, type FakeServices } from '@dev/stand-ins/fake-services';
@@ -17,6 +22,7 @@ declare global {
 export async function createPreviewPhone(): Promise<PreviewPhone> {
   const services = {
     ...createFakeServices(),
+    ...createCloudServices(createEmulatorClients(LOOPBACK_HOST, browserLocalPersistence)),
     fileStore: await loadBrowserFileStore(),
     fileSharer: createFakeFileSharer(downloadFile),
   };

@@ -3,6 +3,7 @@ import { setTimeout as waitForTimeout } from 'node:timers/promises';
 
 import concurrently from 'concurrently';
 
+import { seedTestLogin } from '../emulators/test-login';
 import { EMULATOR_PORTS, LOOPBACK_HOST, PREVIEW_PORT, PREVIEW_URL } from '../endpoints';
 import { EMULATOR_ARGUMENTS, EMULATOR_ENVIRONMENT, prepareEmulators } from './emulator-command';
 import { requireExecutable } from './prerequisites';
@@ -17,6 +18,7 @@ async function waitForResponse(url: string): Promise<void> {
 
 async function printUrlWhenReady(): Promise<void> {
   await waitForResponse(`http://${LOOPBACK_HOST}:${EMULATOR_PORTS.auth}`);
+  await seedTestLogin();
   await waitForResponse(PREVIEW_URL);
   console.log(`\nWayping is running at ${PREVIEW_URL} (Ctrl-C stops it)\n`);
 }

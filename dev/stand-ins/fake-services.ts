@@ -4,6 +4,7 @@ import { systemClock } from '@/lib/utils/clock';
 import type { Services } from '@/modules/app/services';
 import type { AppVisibility } from '@/modules/device/device-state';
 
+import { createFakeCloudServices } from './cloud/fake-cloud-services';
 import { DEFAULT_LOCALE } from './default-locale';
 import {
   createFakeHaptics,
@@ -42,5 +43,6 @@ export function createFakeServices(): FakeServices {
     keepAwake: createFakeKeepAwake(),
     haptics: createFakeHaptics(),
     linkOpener: createFakeLinkOpener(),
+    ...createFakeCloudServices(),
   };
 }

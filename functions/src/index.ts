@@ -1,1 +1,1 @@
-export {};
+export { deleteAccountData } from './delete-account-data';

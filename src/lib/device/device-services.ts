@@ -13,7 +13,7 @@ import { getDeviceLocale } from './locale';
 import { createDeviceNetworkMonitor } from './network-monitor';
 import { createDeviceVisibilityMonitor } from './visibility-monitor';
 
-export function createDeviceServices(): Services {
+export function createDeviceServices(): Omit<Services, 'accountService' | 'syncBackend'> {
   return {
     appVersion: Constants.expoConfig?.version ?? 'unknown',
     locale: getDeviceLocale(),

@@ -1,10 +1,12 @@
 import type { Clock } from '@/lib/utils/clock';
+import type { AccountService } from '@/modules/account/account-service';
 import type { KeepAwake } from '@/modules/active-run/active-run-store';
 import type { Haptics, LinkOpener } from '@/modules/device/device-actions';
 import type { NetworkMonitor, VisibilityMonitor } from '@/modules/device/device-state';
 import type { FileSharer } from '@/modules/export/file-sharer';
 import type { Locale } from '@/modules/format/locale';
 import type { FileStore } from '@/modules/storage/file-store';
+import type { SyncBackend } from '@/modules/sync/sync-backend';
 
 /** Everything that the app needs from outside JavaScript. An entry point provides it. */
 export type Services = {
@@ -19,4 +21,6 @@ export type Services = {
   keepAwake: KeepAwake;
   haptics: Haptics;
   linkOpener: LinkOpener;
+  accountService: AccountService;
+  syncBackend: SyncBackend;
 };

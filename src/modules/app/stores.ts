@@ -1,6 +1,8 @@
+import { type AccountStore, createAccountStore } from '@/modules/account/account-store';
 import { type ActiveRunStore, createActiveRunStore } from '@/modules/active-run/active-run-store';
 import { createHistoryStore, type HistoryStore } from '@/modules/storage/history-store';
 import { createSettingsStore, type SettingsStore } from '@/modules/storage/settings-store';
+import { createSyncStore, type SyncStore } from '@/modules/sync/sync-store';
 
 import type { Services } from './services';
 
@@ -8,6 +10,8 @@ export type Stores = {
   activeRunStore: ActiveRunStore;
   historyStore: HistoryStore;
   settingsStore: SettingsStore;
+  accountStore: AccountStore;
+  syncStore: SyncStore;
 };
 
 export function createStores(services: Services): Stores {
@@ -16,5 +20,7 @@ export function createStores(services: Services): Stores {
     historyStore: createHistoryStore(services),
     settingsStore: createSettingsStore(services),
   };
-  return baseStores;
+  const accountStore = createAccountStore({ ...services, ...baseStores });
+  const syncStore = createSyncStore({ ...services, ...baseStores, accountStore });
+  return { ...baseStores, accountStore, syncStore };
 }

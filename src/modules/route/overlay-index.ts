@@ -1,0 +1,57 @@
+import type { RouteOverlay } from './route-overlay';
+import { convertToWorldLength, hasIntersection, type WorldBox } from './world-geometry';
+
+/** In screen points. */
+const TILE_SIZE = 1024;
+
+/** An overlay that spans more tiles than this, such as a long gap, is checked by every search. */
+const MAX_TILE_SPAN = 4;
+
+type Entry = { overlay: RouteOverlay; box: WorldBox };
+
+export type OverlayIndex = {
+  /** Replaces an overlay with the same id in the same tile. */
+  insertOverlay: (overlay: RouteOverlay, box: WorldBox) => void;
+  findOverlays: (box: WorldBox) => RouteOverlay[];
+};
+
+/** A spatial index whose search cost depends on the searched box, not on the route's length. */
+export function createOverlayIndex(zoom: number): OverlayIndex {
+  const tileSize = convertToWorldLength(TILE_SIZE, zoom);
+  const tilesByKey = new Map<string, Map<string, Entry>>();
+  const oversizedEntries: Entry[] = [];
+
+  function listTileKeys({ minX, minY, maxX, maxY }: WorldBox): string[] {
+    const tileKeys = [];
+    for (let column = Math.floor(minX / tileSize); column * tileSize <= maxX; column++) {
+      for (let row = Math.floor(minY / tileSize); row * tileSize <= maxY; row++) {
+        tileKeys.push(`${column},${row}`);
+      }
+    }
+    return tileKeys;
+  }
+
+  return {
+    insertOverlay: (overlay, box) => {
+      const entry = { overlay, box };
+      if (Math.max(box.maxX - box.minX, box.maxY - box.minY) > MAX_TILE_SPAN * tileSize) {
+        oversizedEntries.push(entry);
+        return;
+      }
+      for (const tileKey of listTileKeys(box)) {
+        const tile = tilesByKey.get(tileKey) ?? new Map<string, Entry>();
+        tilesByKey.set(tileKey, tile.set(overlay.id, entry));
+      }
+    },
+
+    findOverlays: (box) => {
+      const overlaysById = new Map<string, RouteOverlay>();
+      function collectEntry(entry: Entry): void {
+        if (hasIntersection(entry.box, box)) overlaysById.set(entry.overlay.id, entry.overlay);
+      }
+      oversizedEntries.forEach(collectEntry);
+      for (const tileKey of listTileKeys(box)) tilesByKey.get(tileKey)?.forEach(collectEntry);
+      return [...overlaysById.values()];
+    },
+  };
+}

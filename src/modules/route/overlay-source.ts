@@ -1,0 +1,32 @@
+import type { RouteOverlay } from './route-overlay';
+import type { WorldBox } from './world-geometry';
+
+/** The overlays that represent a list of items at one integer zoom level. */
+export type OverlayLayer<Item> = {
+  addItem: (item: Item) => void;
+  findOverlays: (box: WorldBox) => RouteOverlay[];
+};
+
+/** Returns the overlays that intersect `box`, at the detail of the integer level `zoom`. */
+export type OverlaySource = (box: WorldBox, zoom: number) => RouteOverlay[];
+
+/**
+ * The caller may append to `items` at any time. A level's layer is created by its first search, and
+ * each later search adds only the items that are new, so an item is processed once per level.
+ */
+export function createOverlaySource<Item>(
+  items: readonly Item[],
+  createLayer: (zoom: number) => OverlayLayer<Item>,
+): OverlaySource {
+  const levelsByZoom = new Map<number, { layer: OverlayLayer<Item>; itemCount: number }>();
+
+  return (box, zoom) => {
+    const { layer, itemCount } = levelsByZoom.get(zoom) ?? {
+      layer: createLayer(zoom),
+      itemCount: 0,
+    };
+    items.slice(itemCount).forEach(layer.addItem);
+    levelsByZoom.set(zoom, { layer, itemCount: items.length });
+    return layer.findOverlays(box);
+  };
+}

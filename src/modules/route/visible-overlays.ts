@@ -1,0 +1,64 @@
+import type { MapCamera, MapSize } from './map-camera';
+import { getMarkerSeverity } from './marker-layer';
+import type { OverlaySource } from './overlay-source';
+import type { RouteOverlay } from './route-overlay';
+import {
+  calculateWorldDistance,
+  convertToWorldLength,
+  MAX_ZOOM,
+  projectCoordinates,
+  type WorldBox,
+  type WorldPoint,
+} from './world-geometry';
+
+/** Each overlay is a native view. The marker of the current or selected position makes 300. */
+const MAX_OVERLAY_COUNT = 299;
+
+/** The searched region relative to the map's size. It covers a tilted view and a short pan. */
+const OVERSCAN_FACTOR = 2.5;
+
+/** In screen points. */
+const MIN_LABEL_SPACING = 64;
+
+function calculateSearchBox({ center, zoom }: MapCamera, { width, height }: MapSize): WorldBox {
+  const { x, y } = projectCoordinates(center);
+  const halfWidth = convertToWorldLength((OVERSCAN_FACTOR * width) / 2, zoom);
+  const halfHeight = convertToWorldLength((OVERSCAN_FACTOR * height) / 2, zoom);
+  return { minX: x - halfWidth, minY: y - halfHeight, maxX: x + halfWidth, maxY: y + halfHeight };
+}
+
+/** Where labels would cover each other, keeps the one with the worst result. */
+function removeCollidingLabels(overlays: RouteOverlay[], zoom: number): RouteOverlay[] {
+  const minSpacing = convertToWorldLength(MIN_LABEL_SPACING, zoom);
+  const labels = overlays
+    .filter((overlay) => overlay.kind === 'speedSample' || overlay.kind === 'stall')
+    .sort((first, second) => getMarkerSeverity(second) - getMarkerSeverity(first));
+  const keptPoints: WorldPoint[] = [];
+  const collidingLabels = new Set<RouteOverlay>();
+
+  for (const label of labels) {
+    const point = projectCoordinates(label.coordinates);
+    if (keptPoints.some((keptPoint) => calculateWorldDistance(keptPoint, point) < minSpacing)) {
+      collidingLabels.add(label);
+    } else {
+      keptPoints.push(point);
+    }
+  }
+  return overlays.filter((overlay) => !collidingLabels.has(overlay));
+}
+
+/** Returns the overlays around the camera, at the finest detail that stays within the limit. */
+export function selectVisibleOverlays(
+  sources: readonly OverlaySource[],
+  camera: MapCamera,
+  size: MapSize,
+): RouteOverlay[] {
+  const box = calculateSearchBox(camera, size);
+  let detailZoom = Math.min(Math.round(camera.zoom), MAX_ZOOM);
+  let overlays: RouteOverlay[];
+  do {
+    overlays = sources.flatMap((findOverlays) => findOverlays(box, detailZoom));
+    detailZoom -= 1;
+  } while (overlays.length > MAX_OVERLAY_COUNT);
+  return removeCollidingLabels(overlays, camera.zoom);
+}

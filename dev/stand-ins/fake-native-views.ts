@@ -1,0 +1,5 @@
+import type { NativeViews } from '@/components/native-views-context';
+
+import { SvgMapView } from './map/svg-map-view';
+
+export const FAKE_NATIVE_VIEWS: NativeViews = { MapView: SvgMapView };

@@ -1,0 +1,121 @@
+import type { Theme, Tone } from '@/components/theme';
+import { fontFamilies } from '@/components/typography';
+import type { Formatters } from '@/modules/format/formatters';
+import type { Grade } from '@/modules/model/grade';
+import type { MapShape, MarkerAppearance } from '@/modules/route/map-view-props';
+import type { ComparisonCell, MarkerContent, RouteOverlay } from '@/modules/route/route-overlay';
+
+const LINE_WIDTH = 6;
+const GAP_WIDTH = 3;
+
+/** 70% opacity. */
+const CELL_ALPHA_HEX = 'B3';
+const CELL_TONES: Record<ComparisonCell['change'], Tone> = {
+  better: 'good',
+  same: 'none',
+  worse: 'poor',
+};
+
+/** Where the route crosses itself, the worse grade is on top. */
+const GRADE_Z_INDEXES: Record<Grade, number> = { good: 1, fair: 2, poor: 3, none: 4 };
+const RESULT_Z_INDEXES = { degradedSegment: 5, speedSample: 6, stall: 6, position: 7 };
+
+function getGradeZIndex(grade: Grade | null): number {
+  return grade === null ? 0 : GRADE_Z_INDEXES[grade];
+}
+
+function createLabelAppearance(text: string, color: string, fillColor: string): MarkerAppearance {
+  const label = { text, color, fontFamily: fontFamilies.bold };
+  return { size: 26, fillColor, borderColor: color, borderWidth: 1.5, label };
+}
+
+function createMarkerAppearance(
+  marker: MarkerContent,
+  { colors, tones }: Theme,
+  { formatSpeed, formatDuration }: Formatters,
+): MarkerAppearance {
+  switch (marker.kind) {
+    case 'sample': {
+      const gradeColor = tones[marker.grade ?? 'accent'].fill;
+      return marker.isImprecise
+        ? { size: 14, fillColor: colors.surface, borderColor: gradeColor, borderWidth: 2.5 }
+        : { size: 14, fillColor: gradeColor, borderColor: colors.surface, borderWidth: 1.5 };
+    }
+    case 'speedSample': {
+      if (marker.downMbps !== null) {
+        const speedText = formatSpeed(marker.downMbps).value;
+        return createLabelAppearance(speedText, colors.background, colors.text);
+      }
+      const failureText = marker.failureReason === 'busy' ? 'Busy' : 'Failed';
+      return createLabelAppearance(failureText, colors.textSecondary, colors.surface);
+    }
+    case 'stall': {
+      const durationText = formatDuration(marker.durationMs);
+      return createLabelAppearance(durationText, colors.onAccent, tones.poor.text);
+    }
+    case 'degradedSegment':
+      return createLabelAppearance('!', colors.onAccent, tones.poor.text);
+    case 'position': {
+      const { fill: fillColor, tint: haloColor } = tones.accent;
+      return { size: 20, fillColor, borderColor: '#FFFFFF', borderWidth: 3, haloColor };
+    }
+  }
+}
+
+function createShape(overlay: RouteOverlay, theme: Theme, formatters: Formatters): MapShape {
+  const { id } = overlay;
+  switch (overlay.kind) {
+    case 'line':
+    case 'gap': {
+      const isDashed = overlay.kind === 'gap';
+      const ungradedTone = isDashed ? 'none' : 'accent';
+      return {
+        kind: 'polyline',
+        id,
+        zIndex: getGradeZIndex(overlay.grade),
+        path: overlay.path,
+        color: theme.tones[overlay.grade ?? ungradedTone].fill,
+        width: isDashed ? GAP_WIDTH : LINE_WIDTH,
+        isDashed,
+      };
+    }
+    case 'cell': {
+      const { southWest, northEast } = overlay;
+      const northWest = { lat: northEast.lat, lon: southWest.lon };
+      const southEast = { lat: southWest.lat, lon: northEast.lon };
+      const color = theme.tones[CELL_TONES[overlay.change]].fill;
+      return {
+        kind: 'polygon',
+        id,
+        zIndex: 0,
+        path: [southWest, northWest, northEast, southEast],
+        fillColor: color + CELL_ALPHA_HEX,
+        borderColor: color,
+      };
+    }
+    default:
+      return {
+        kind: 'marker',
+        id,
+        zIndex:
+          overlay.kind === 'sample'
+            ? getGradeZIndex(overlay.grade)
+            : RESULT_Z_INDEXES[overlay.kind],
+        coordinates: overlay.coordinates,
+        appearance: createMarkerAppearance(overlay, theme, formatters),
+      };
+  }
+}
+
+/** Returns a function that styles an overlay, and returns the same shape for the same overlay. */
+export function createShapeCache(
+  theme: Theme,
+  formatters: Formatters,
+): (overlay: RouteOverlay) => MapShape {
+  const shapesByOverlay = new WeakMap<RouteOverlay, MapShape>();
+  return (overlay) => {
+    const shape = shapesByOverlay.get(overlay) ?? createShape(overlay, theme, formatters);
+    shapesByOverlay.set(overlay, shape);
+    return shape;
+  };
+}

@@ -1,0 +1,175 @@
+import LocateFixed from 'lucide-react-native/icons/locate-fixed';
+import MapIcon from 'lucide-react-native/icons/map';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import Maximize2 from 'lucide-react-native/icons/maximize-2';
+import { type ReactElement, type ReactNode, useEffect, useMemo, useState } from 'react';
+import { type LayoutChangeEvent, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { useFormatters } from '@/components/formatters-context';
+import { IconButton } from '@/components/icon-button';
+import { useNativeViews } from '@/components/native-views-context';
+import { Pill } from '@/components/pill';
+import { SegmentedControl } from '@/components/segmented-control';
+import { radii, sizes, spacing, useTheme } from '@/components/theme';
+import type { MapPadding } from '@/modules/route/map-view-props';
+import type { RouteMapState } from '@/modules/route/route-map-state';
+
+import { MAP_PALETTES } from './map-palette';
+import { MapPlaceholder } from './map-placeholder';
+import { createShapeCache } from './map-shapes';
+
+const PITCH_OPTIONS = [
+  { value: 0, label: '2D' },
+  { value: 50, label: '3D' },
+];
+const NO_PADDING: MapPadding = { top: 0, right: 0, bottom: 0, left: 0 };
+const HEADER_HEIGHT = sizes.touchTarget + 2 * spacing.small;
+
+/** Google Maps reports no tile error, so tiles that take longer than this count as unavailable. */
+const TILE_TIMEOUT_MS = 12_000;
+
+type RouteMapProps = RouteMapState & {
+  /** What the map shows, for screen readers. */
+  summary: string;
+  /** An embedded map is a card that takes no gestures, so the page around it scrolls. */
+  layout: 'embedded' | 'fullScreen';
+  /** Controls at the top left of a full-screen map. */
+  header?: ReactNode;
+  /** Pills at the bottom left. */
+  status?: ReactNode;
+  /** Replaces the safe-area insets on the edges where a full-screen map meets a panel. */
+  insets?: Partial<MapPadding>;
+  onExpand?: () => void;
+};
+
+function useTileStatus(isMapMounted: boolean): { hasTimedOut: boolean; onTilesLoad: () => void } {
+  const [status, setStatus] = useState<'loading' | 'loaded' | 'timedOut'>('loading');
+  useEffect(() => {
+    if (!isMapMounted || status !== 'loading') return;
+    const timeoutId = setTimeout(() => setStatus('timedOut'), TILE_TIMEOUT_MS);
+    return () => clearTimeout(timeoutId);
+  }, [isMapMounted, status]);
+  return { hasTimedOut: status === 'timedOut', onTilesLoad: () => setStatus('loaded') };
+}
+
+export function RouteMap(props: RouteMapProps): ReactElement {
+  const { overlays, camera, isMovedByUser, onExpand } = props;
+  const { MapView } = useNativeViews();
+  const theme = useTheme();
+  const formatters = useFormatters();
+  const safeAreaInsets = useSafeAreaInsets();
+  const [pitchDegrees, setPitchDegrees] = useState(0);
+  const getShape = useMemo(() => createShapeCache(theme, formatters), [theme, formatters]);
+  const isMapMounted = MapView !== null && camera !== null;
+  const { hasTimedOut, onTilesLoad } = useTileStatus(isMapMounted);
+
+  const isEmbedded = props.layout === 'embedded';
+  const palette = MAP_PALETTES[theme.colorScheme];
+  const insets = isEmbedded ? NO_PADDING : { ...safeAreaInsets, ...props.insets };
+  const padding = isEmbedded ? NO_PADDING : { ...insets, top: insets.top + HEADER_HEIGHT };
+
+  function reportSize({ nativeEvent: { layout } }: LayoutChangeEvent): void {
+    if (layout.width > 0 && layout.height > 0) props.onResize(layout);
+  }
+
+  const pitchControl = isMapMounted && (
+    <SegmentedControl
+      label="Map view"
+      options={PITCH_OPTIONS}
+      selectedValue={pitchDegrees}
+      onChange={setPitchDegrees}
+    />
+  );
+  const expandButton = isMapMounted && onExpand && (
+    <IconButton icon={Maximize2} label="Expand map" hasSurface onPress={onExpand} />
+  );
+  const recenterButton = isMovedByUser && (
+    <IconButton icon={LocateFixed} label="Recentre" hasSurface onPress={props.onRecenter} />
+  );
+
+  return (
+    <View style={[isEmbedded ? styles.card : styles.fill, { backgroundColor: palette.land }]}>
+      {isMapMounted && (
+        <View
+          accessible
+          role="img"
+          aria-label={props.summary}
+          style={[StyleSheet.absoluteFill, isEmbedded && styles.inert]}
+        >
+          <MapView
+            shapes={overlays.map(getShape)}
+            palette={palette}
+            camera={camera}
+            isCameraControlled={!isMovedByUser}
+            pitchDegrees={pitchDegrees}
+            padding={padding}
+            onGestureStart={props.onGestureStart}
+            onCameraIdle={props.onCameraIdle}
+            onTilesLoad={onTilesLoad}
+          />
+        </View>
+      )}
+      <View onLayout={reportSize} style={[styles.layer, padding]}>
+        {MapView === null && (
+          <MapPlaceholder
+            icon={MapIcon}
+            title="Map unavailable"
+            message="Your route and results are still recorded."
+          />
+        )}
+        {MapView !== null && camera === null && (
+          <MapPlaceholder
+            icon={MapPin}
+            title="No position yet"
+            message="Your route appears as soon as the phone knows where it is."
+          />
+        )}
+      </View>
+      <View style={[styles.layer, insets, isEmbedded ? styles.cardControls : styles.controls]}>
+        <View style={styles.topRow}>
+          <View style={styles.group}>{props.header}</View>
+          {isEmbedded ? expandButton : pitchControl}
+        </View>
+        <View style={styles.bottomRow}>
+          <View style={[styles.group, styles.status]}>
+            {props.status}
+            {hasTimedOut && <Pill icon={MapIcon} label="Map unavailable" />}
+          </View>
+          {isEmbedded ? pitchControl : recenterButton}
+        </View>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { borderRadius: radii.card, height: 220, overflow: 'hidden' },
+  fill: { flex: 1, overflow: 'hidden' },
+  inert: { pointerEvents: 'none' },
+  layer: { justifyContent: 'space-between', pointerEvents: 'box-none', position: 'absolute' },
+  cardControls: { padding: spacing.small },
+  controls: { paddingHorizontal: spacing.large, paddingVertical: spacing.small },
+  topRow: {
+    alignItems: 'flex-start',
+    flexDirection: 'row',
+    gap: spacing.small,
+    pointerEvents: 'box-none',
+  },
+  bottomRow: {
+    alignItems: 'flex-end',
+    flexDirection: 'row',
+    gap: spacing.small,
+    pointerEvents: 'box-none',
+  },
+  group: {
+    alignItems: 'center',
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    gap: spacing.small,
+    pointerEvents: 'box-none',
+  },
+  // Google's logo is in this corner, and its terms do not allow covering it.
+  status: { marginBottom: 24 },
+});

@@ -1,0 +1,17 @@
+import { type ComponentType, createContext, useContext } from 'react';
+
+import type { MapViewProps } from '@/modules/route/map-view-props';
+
+/** The views that need native code. An entry point provides them. */
+export type NativeViews = {
+  /** Null in a build without a Google Maps API key. */
+  MapView: ComponentType<MapViewProps> | null;
+};
+
+export const NativeViewsContext = createContext<NativeViews | null>(null);
+
+export function useNativeViews(): NativeViews {
+  const nativeViews = useContext(NativeViewsContext);
+  if (nativeViews === null) throw new Error('NativeViewsContext has no provider');
+  return nativeViews;
+}

@@ -1,0 +1,69 @@
+import { useMemo, useState } from 'react';
+
+import type { Coordinates } from '@/modules/model/position';
+import { fitCamera, type MapCamera, type MapSize } from '@/modules/route/map-camera';
+import type { Route } from '@/modules/route/route';
+import { annotateRoute, type RouteAnnotations } from '@/modules/route/route-annotations';
+import type { RouteMapState } from '@/modules/route/route-map-state';
+import type { RouteOverlay } from '@/modules/route/route-overlay';
+import { selectVisibleOverlays } from '@/modules/route/visible-overlays';
+import { calculateBoundingBox, projectCoordinates } from '@/modules/route/world-geometry';
+
+const SIZE_BEFORE_LAYOUT: MapSize = { width: 350, height: 220 };
+
+/** Arrays are compared by identity. */
+type RouteMapOptions = RouteAnnotations & {
+  /** Follows the route's end at this zoom instead of fitting the whole route. */
+  followZoom?: number;
+  /** Fits these positions instead of the whole route. */
+  focusPositions?: readonly Coordinates[] | null;
+  /** The phone's position, or that of the moment selected on a graph. */
+  markedPosition?: Coordinates | null;
+};
+
+/** Where the user moved the camera. A change of focus overrides it. */
+type UserView = { camera: MapCamera | null; focusPositions: readonly Coordinates[] | null };
+
+/** Computes the camera and the overlays for a `RouteMap`. */
+export function useRouteMap(route: Route, options: RouteMapOptions = {}): RouteMapState {
+  const { cells, degradedPositions, followZoom, focusPositions = null, markedPosition } = options;
+  const [size, setSize] = useState(SIZE_BEFORE_LAYOUT);
+  const [userView, setUserView] = useState<UserView>({ camera: null, focusPositions });
+  if (userView.focusPositions !== focusPositions) setUserView({ camera: null, focusPositions });
+
+  const { box, overlaySources } = useMemo(
+    () => annotateRoute(route, { cells, degradedPositions }),
+    [route, cells, degradedPositions],
+  );
+
+  const routeEnd = route.lastPoint?.vertex.coordinates;
+  const followingCamera = useMemo(
+    () => (routeEnd && followZoom !== undefined ? { center: routeEnd, zoom: followZoom } : null),
+    [routeEnd, followZoom],
+  );
+  const fittedCamera = useMemo(() => {
+    const focusBox = calculateBoundingBox(focusPositions?.map(projectCoordinates) ?? []);
+    return fitCamera(focusBox, size) ?? fitCamera(box, size);
+  }, [box, focusPositions, size]);
+  const camera = userView.camera ?? followingCamera ?? fittedCamera;
+
+  const routeOverlays = useMemo(
+    () => (camera === null ? [] : selectVisibleOverlays(overlaySources, camera, size)),
+    [overlaySources, camera, size],
+  );
+  const overlays = useMemo((): RouteOverlay[] => {
+    if (!markedPosition) return routeOverlays;
+    return [...routeOverlays, { id: 'marked', kind: 'position', coordinates: markedPosition }];
+  }, [routeOverlays, markedPosition]);
+
+  return {
+    overlays,
+    camera,
+    isMovedByUser: userView.camera !== null,
+    onResize: setSize,
+    onGestureStart: () => setUserView({ camera, focusPositions }),
+    onCameraIdle: (idleCamera) =>
+      setUserView((view) => (view.camera === null ? view : { ...view, camera: idleCamera })),
+    onRecenter: () => setUserView({ camera: null, focusPositions }),
+  };
+}

@@ -1,0 +1,118 @@
+import { type ReactElement, useState } from 'react';
+
+import type { DegradedSegment } from '@/modules/analysis/degraded-segments';
+import type { Formatters } from '@/modules/format/formatters';
+import type { Grade } from '@/modules/model/grade';
+
+import { Button } from '../button';
+import { ListCard } from '../card';
+import { useFormatters } from '../formatters-context';
+import { GRADE_PRESENTATIONS } from '../grade-presentation';
+import { IconTile } from '../icon-tile';
+import { ListRow } from '../list-row';
+import { Section } from '../section';
+import { SegmentedControl } from '../segmented-control';
+
+const INITIAL_ROW_COUNT = 5;
+const PAGE_ROW_COUNT = 25;
+
+const SORT_OPTIONS = [
+  { value: 'time', label: 'In order' },
+  { value: 'duration', label: 'Longest first' },
+] as const;
+type SortKey = (typeof SORT_OPTIONS)[number]['value'];
+
+type DegradedSegmentListProps = {
+  segments: readonly DegradedSegment[];
+  /** Called only for a segment that has a position. */
+  onSelect: (segment: DegradedSegment) => void;
+};
+
+function getSegmentName({ kind, lostProbeCount }: DegradedSegment): string {
+  if (kind === 'outage') return 'No connection';
+  return lostProbeCount > 1 ? 'Slow or patchy' : 'Slow';
+}
+
+function getSegmentTitle({ formatDistance }: Formatters, segment: DegradedSegment): string {
+  const name = getSegmentName(segment);
+  return segment.lengthM ? `${name} · ${formatDistance(segment.lengthM).text}` : name;
+}
+
+function describeSegment(formatters: Formatters, segment: DegradedSegment): string {
+  const { startTimestamp, durationMs, worstLatencyMs, lostProbeCount, probeCount } = segment;
+  const parts = [formatters.formatTime(startTimestamp), formatters.formatDuration(durationMs)];
+  if (worstLatencyMs !== null) parts.push(`up to ${formatters.formatLatency(worstLatencyMs).text}`);
+  if (segment.kind === 'slow' && lostProbeCount > 0) {
+    parts.push(`${formatters.formatPercent(lostProbeCount / probeCount)} no reply`);
+  }
+  return parts.join(' · ');
+}
+
+function GradeTile({ grade }: { grade: Grade }): ReactElement {
+  return <IconTile icon={GRADE_PRESENTATIONS[grade].icon} tone={grade} />;
+}
+
+/** A long drive has hundreds of segments, so the list shows a few and grows on request. */
+export function DegradedSegmentList({
+  segments,
+  onSelect,
+}: DegradedSegmentListProps): ReactElement {
+  const formatters = useFormatters();
+  const [rowCount, setRowCount] = useState(INITIAL_ROW_COUNT);
+  const [sortKey, setSortKey] = useState<SortKey>('time');
+
+  if (segments.length === 0) {
+    return (
+      <ListCard>
+        <ListRow
+          leading={<GradeTile grade="good" />}
+          title="No weak spots"
+          subtitle="No stretch of poor or lost connection was found."
+        />
+      </ListCard>
+    );
+  }
+
+  const sortedSegments =
+    sortKey === 'time'
+      ? segments
+      : [...segments].sort((first, second) => second.durationMs - first.durationMs);
+  const nextPageRowCount = Math.min(PAGE_ROW_COUNT, segments.length - rowCount);
+
+  return (
+    <Section
+      title={
+        segments.length === 1
+          ? '1 weak spot'
+          : `${formatters.formatInteger(segments.length)} weak spots`
+      }
+    >
+      {segments.length > INITIAL_ROW_COUNT && (
+        <SegmentedControl
+          label="Sort weak spots"
+          options={SORT_OPTIONS}
+          selectedValue={sortKey}
+          onChange={setSortKey}
+        />
+      )}
+      <ListCard>
+        {sortedSegments.slice(0, rowCount).map((segment) => (
+          <ListRow
+            key={segment.startElapsedMs}
+            leading={<GradeTile grade={segment.kind === 'outage' ? 'none' : 'poor'} />}
+            title={getSegmentTitle(formatters, segment)}
+            subtitle={describeSegment(formatters, segment)}
+            onPress={segment.path.length > 0 ? () => onSelect(segment) : undefined}
+          />
+        ))}
+        {nextPageRowCount > 0 && (
+          <Button
+            variant="link"
+            label={`Show ${nextPageRowCount} more`}
+            onPress={() => setRowCount(rowCount + PAGE_ROW_COUNT)}
+          />
+        )}
+      </ListCard>
+    </Section>
+  );
+}

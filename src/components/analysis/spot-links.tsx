@@ -1,0 +1,50 @@
+import GitCompareArrows from 'lucide-react-native/icons/git-compare-arrows';
+import ListOrdered from 'lucide-react-native/icons/list-ordered';
+import type { ReactElement } from 'react';
+
+import type { Test } from '@/modules/model/test-record';
+
+import { ListCard } from '../card';
+import { useFormatters } from '../formatters-context';
+import { IconTile } from '../icon-tile';
+import { ListRow } from '../list-row';
+
+type SpotLinksProps = {
+  previousSurvey: Test | null;
+  spotCount: number;
+  onCompare: (previousSurvey: Test) => void;
+  onOpenRanking: () => void;
+};
+
+/** Offers the comparison with a spot's previous survey, and the ranking of all spots. */
+export function SpotLinks({
+  previousSurvey,
+  spotCount,
+  onCompare,
+  onOpenRanking,
+}: SpotLinksProps): ReactElement | null {
+  const { formatDateTime } = useFormatters();
+  const hasRanking = spotCount > 1;
+  if (previousSurvey === null && !hasRanking) return null;
+
+  return (
+    <ListCard>
+      {previousSurvey && (
+        <ListRow
+          leading={<IconTile icon={GitCompareArrows} />}
+          title="Compare with last time"
+          subtitle={formatDateTime(previousSurvey.startedAt)}
+          onPress={() => onCompare(previousSurvey)}
+        />
+      )}
+      {hasRanking && (
+        <ListRow
+          leading={<IconTile icon={ListOrdered} />}
+          title="Spot ranking"
+          subtitle={`Your ${spotCount} spots, best first`}
+          onPress={onOpenRanking}
+        />
+      )}
+    </ListCard>
+  );
+}

@@ -1,0 +1,79 @@
+import Info from 'lucide-react-native/icons/info';
+import type { ReactElement } from 'react';
+
+import type { ActivityVerdict, Requirement } from '@/modules/analysis/activity-verdicts';
+import type { Formatters } from '@/modules/format/formatters';
+
+import { GradeBadge } from '../badge';
+import { ListCard } from '../card';
+import { useFormatters } from '../formatters-context';
+import { GRADE_PRESENTATIONS } from '../grade-presentation';
+import { ListRow } from '../list-row';
+import { Notice } from '../notice';
+import { Sheet } from '../sheet';
+import { ACTIVITY_PRESENTATIONS } from './activity-presentation';
+import { formatMeasurement, formatMetricValue, METRIC_PRESENTATIONS } from './metric-presentation';
+import { getVerdictLabel } from './verdict-row';
+
+function describeGoodLimit(formatters: Formatters, { metric, goodLimit }: Requirement): string {
+  const limit = formatMetricValue(formatters, metric, goodLimit);
+  return METRIC_PRESENTATIONS[metric].quantityKind === 'speed'
+    ? `${limit} or more`
+    : `under ${limit}`;
+}
+
+function describeDecidingRequirement(formatters: Formatters, requirement: Requirement): string {
+  const { metric, value, grade } = requirement;
+  const { subject } = METRIC_PRESENTATIONS[metric];
+  if (value === null) return `${subject} wasn’t measured in this test.`;
+
+  const measurement = formatMeasurement(formatters, metric, requirement);
+  if (grade === null) {
+    return `${subject} was ${measurement}, but the test didn’t reach the connection’s limit.`;
+  }
+  if (grade === 'good') return `Every need is met. ${subject} has the least to spare.`;
+  return `${subject} holds it back: it was ${measurement}, and good is ${describeGoodLimit(formatters, requirement)}.`;
+}
+
+function RequirementRow({ requirement }: { requirement: Requirement }): ReactElement {
+  const formatters = useFormatters();
+  const { metric, value, grade } = requirement;
+  const measurement =
+    value === null ? 'not measured' : formatMeasurement(formatters, metric, requirement);
+  return (
+    <ListRow
+      title={`${METRIC_PRESENTATIONS[metric].label} · ${measurement}`}
+      subtitle={`Good is ${describeGoodLimit(formatters, requirement)}`}
+      trailing={grade && <GradeBadge grade={grade} />}
+    />
+  );
+}
+
+type VerdictSheetProps = { verdict: ActivityVerdict; onClose: () => void };
+
+/** Names the requirement that decided `verdict`, and lists the others. */
+export function VerdictSheet({ verdict, onClose }: VerdictSheetProps): ReactElement {
+  const { activity, grade, decidingRequirement, requirements } = verdict;
+  const { label, expectations } = ACTIVITY_PRESENTATIONS[activity];
+  const message = describeDecidingRequirement(useFormatters(), decidingRequirement);
+
+  return (
+    <Sheet title={label} onClose={onClose}>
+      {grade === null ? (
+        <Notice icon={Info} tone="none" title={getVerdictLabel(grade)} message={message} />
+      ) : (
+        <Notice
+          icon={GRADE_PRESENTATIONS[grade].icon}
+          tone={grade}
+          title={expectations[grade]}
+          message={message}
+        />
+      )}
+      <ListCard>
+        {requirements.map((requirement) => (
+          <RequirementRow key={requirement.metric} requirement={requirement} />
+        ))}
+      </ListCard>
+    </Sheet>
+  );
+}

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 
 import type { PreviewPhone } from '@dev/preview/preview-phone';
 
+import { HistorySection } from './history-section';
 import { PhoneSection } from './phone-section';
 import { TestLoginSection } from './test-login-section';
 
@@ -12,6 +13,7 @@ export function DevPanel({ phone, onRelaunch }: DevPanelProps): ReactElement {
     <>
       <PhoneSection services={phone.services} onRelaunch={onRelaunch} />
       <TestLoginSection accountStore={phone.stores.accountStore} />
+      <HistorySection phone={phone} />
     </>
   );
 }

@@ -12,6 +12,7 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { ErrorBoundary } from '@/components/error-boundary';
 import { FormattersContext } from '@/components/formatters-context';
+import { type NativeViews, NativeViewsContext } from '@/components/native-views-context';
 import { useTheme } from '@/components/theme';
 import { ToastHost } from '@/components/toast-host';
 import { AppContext, type AppDependencies, useServices, useStores } from '@/hooks/app-context';
@@ -59,7 +60,9 @@ function AppContent(): ReactElement | null {
   );
 }
 
-export function App(dependencies: AppDependencies): ReactElement {
+type AppProps = AppDependencies & { nativeViews: NativeViews };
+
+export function App(props: AppProps): ReactElement {
   const [queryClient] = useState(createQueryClient);
   const { colors } = useTheme();
 
@@ -72,10 +75,12 @@ export function App(dependencies: AppDependencies): ReactElement {
       <StatusBar style="auto" />
       <SafeAreaProvider>
         <KeyboardProvider>
-          <AppContext value={dependencies}>
+          <AppContext value={props}>
             <QueryClientProvider client={queryClient}>
               <ErrorBoundary onRetry={clearFailedQueries}>
-                <AppContent />
+                <NativeViewsContext value={props.nativeViews}>
+                  <AppContent />
+                </NativeViewsContext>
               </ErrorBoundary>
             </QueryClientProvider>
           </AppContext>

@@ -3,6 +3,7 @@
 import { registerRootComponent } from 'expo';
 
 import { App } from '@/App';
+import { FAKE_NATIVE_VIEWS } from '@dev/stand-ins/fake-native-views';
 
 import { createPreviewPhone } from './preview-phone';
 import { Workbench } from './workbench';
@@ -11,7 +12,7 @@ async function startPhone(): Promise<void> {
   const phone = await createPreviewPhone();
   window.previewPhone = phone;
   window.parent.postMessage('phoneStarted');
-  registerRootComponent(() => <App {...phone} />);
+  registerRootComponent(() => <App {...phone} nativeViews={FAKE_NATIVE_VIEWS} />);
 }
 
 if (new URLSearchParams(window.location.search).has('phone')) void startPhone();

@@ -2,6 +2,7 @@ import { render, screen } from '@testing-library/react-native';
 
 import { App } from '@/App';
 import { createStores } from '@/modules/app/stores';
+import { FAKE_NATIVE_VIEWS } from '@dev/stand-ins/fake-native-views';
 import { createFakeServices } from '@dev/stand-ins/fake-services';
 import { openTab, pressButton, renderApp } from '@tests/support/render-app';
 
@@ -16,7 +17,8 @@ describe('app shell', () => {
     jest.spyOn(console, 'error').mockImplementation(() => {});
     const services = createFakeServices();
     jest.spyOn(services.networkMonitor, 'refreshState').mockRejectedValueOnce(new Error('EIO'));
-    render(<App services={services} stores={createStores(services)} />);
+    const stores = createStores(services);
+    render(<App services={services} stores={stores} nativeViews={FAKE_NATIVE_VIEWS} />);
 
     await pressButton('Try again');
 

@@ -3,13 +3,14 @@ import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { App } from '@/App';
 import type { Services } from '@/modules/app/services';
 import { createStores } from '@/modules/app/stores';
+import { FAKE_NATIVE_VIEWS } from '@dev/stand-ins/fake-native-views';
 
 const LAUNCH_TIMEOUT_MS = 20_000;
 
 /** Launches the whole app on `services`. Launching again on the same services is a restart. */
 export async function renderApp(services: Services) {
   const stores = createStores(services);
-  render(<App services={services} stores={stores} />);
+  render(<App services={services} stores={stores} nativeViews={FAKE_NATIVE_VIEWS} />);
   await screen.findByRole('tab', { name: 'Speed' }, { timeout: LAUNCH_TIMEOUT_MS });
   return stores;
 }

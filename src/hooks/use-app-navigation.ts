@@ -25,7 +25,11 @@ export type StackRoutes = {
   /** Chooses the test to compare with `testId`. */
   ComparisonPicker: { testId: string };
   Comparison: { testIds: [string, string] };
+  ComparisonMap: { testIds: [string, string] };
+  ComparisonImage: { testIds: [string, string] };
   SpotRanking: undefined;
+  /** Previews and shares a test's result as an image. */
+  ResultImage: { testId: string };
   About: undefined;
   SignIn: undefined;
   CreateAccount: undefined;

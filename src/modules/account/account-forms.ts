@@ -19,6 +19,7 @@ const emailSchema = z
 const currentPasswordSchema = z.string().min(1, 'Enter your password.');
 
 export const signInFormSchema = z.object({ email: emailSchema, password: currentPasswordSchema });
+export type CredentialsSchema = typeof signInFormSchema;
 
 export const createAccountFormSchema = z.object({
   email: emailSchema,

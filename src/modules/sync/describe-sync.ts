@@ -2,6 +2,10 @@ import type { SyncProgress } from './sync-store';
 
 export type SyncDescription = { title: string; explanation: string | null };
 
+export function formatTestCount(testCount: number): string {
+  return testCount === 1 ? '1 test' : `${testCount} tests`;
+}
+
 /** The sync status in the user's words, for Settings and for a failed pull-to-refresh. */
 export function describeSync({ status, queuedTestCount }: SyncProgress): SyncDescription {
   switch (status) {
@@ -19,7 +23,7 @@ export function describeSync({ status, queuedTestCount }: SyncProgress): SyncDes
       };
     case 'incomplete':
       return {
-        title: `${queuedTestCount} ${queuedTestCount === 1 ? 'test' : 'tests'} couldn’t sync`,
+        title: `${formatTestCount(queuedTestCount)} couldn’t sync`,
         explanation: 'Nothing is lost, and the rest are up to date.',
       };
     case 'unreachable':

@@ -1,0 +1,44 @@
+import UserRoundPlus from 'lucide-react-native/icons/user-round-plus';
+import type { ReactElement } from 'react';
+
+import { Button } from '@/components/button';
+import { Screen } from '@/components/screen';
+import { StackHeader } from '@/components/screen-header';
+import { useStores } from '@/hooks/app-context';
+import type { ScreenProps } from '@/hooks/use-app-navigation';
+import { createAccountFormSchema, MIN_PASSWORD_LENGTH } from '@/modules/account/account-forms';
+
+import { CredentialsForm, UPLOAD_DISCLOSURE } from './credentials-form';
+import { FormIntroduction } from './form-introduction';
+import { useAccountSubmission } from './use-account-submission';
+import { useReturnToSettings } from './use-return-to-settings';
+
+export function CreateAccountScreen({ navigation }: ScreenProps<'CreateAccount'>): ReactElement {
+  const submission = useAccountSubmission(useStores().accountStore.getState().createAccount);
+  useReturnToSettings(submission.hasSucceeded, 'Account created');
+
+  return (
+    <Screen header={<StackHeader title="Create account" onBack={navigation.goBack} />}>
+      <FormIntroduction
+        icon={UserRoundPlus}
+        title="Take your history with you"
+        message={UPLOAD_DISCLOSURE}
+      />
+      <CredentialsForm
+        schema={createAccountFormSchema}
+        submission={submission}
+        submitLabel="Create account"
+        passwordFieldProps={{
+          autoComplete: 'new-password',
+          passwordRules: `minlength: ${MIN_PASSWORD_LENGTH};`,
+          hint: `At least ${MIN_PASSWORD_LENGTH} characters.`,
+        }}
+      />
+      <Button
+        label="I already have an account"
+        variant="link"
+        onPress={() => navigation.navigate('SignIn', undefined, { pop: true })}
+      />
+    </Screen>
+  );
+}

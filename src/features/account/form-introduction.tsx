@@ -1,0 +1,21 @@
+import type { LucideIcon } from 'lucide-react-native';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { StateView } from '@/components/state-view';
+import { Text } from '@/components/text';
+import type { Tone } from '@/components/theme';
+import { useIsCompactHeight } from '@/components/use-is-compact-height';
+
+type FormIntroductionProps = { icon: LucideIcon; tone?: Tone; title: string; message: string };
+
+/** What an account form is for. A small phone shows only `message`, to keep the fields in view. */
+export function FormIntroduction(props: FormIntroductionProps): ReactElement {
+  if (useIsCompactHeight()) return <Text color="secondary">{props.message}</Text>;
+  // The wrapper keeps the StateView from growing to fill the screen.
+  return (
+    <View>
+      <StateView {...props} />
+    </View>
+  );
+}

@@ -1,0 +1,40 @@
+import CloudSync from 'lucide-react-native/icons/cloud-sync';
+import type { ReactElement } from 'react';
+
+import { Button } from '@/components/button';
+import { Screen } from '@/components/screen';
+import { StackHeader } from '@/components/screen-header';
+import { useStores } from '@/hooks/app-context';
+import type { ScreenProps } from '@/hooks/use-app-navigation';
+import { signInFormSchema } from '@/modules/account/account-forms';
+
+import { CredentialsForm, UPLOAD_DISCLOSURE } from './credentials-form';
+import { FormIntroduction } from './form-introduction';
+import { useAccountSubmission } from './use-account-submission';
+import { useReturnToSettings } from './use-return-to-settings';
+
+export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactElement {
+  const submission = useAccountSubmission(useStores().accountStore.getState().signIn);
+  useReturnToSettings(submission.hasSucceeded, 'You’re signed in');
+
+  return (
+    <Screen header={<StackHeader title="Sign in" onBack={navigation.goBack} />}>
+      <FormIntroduction
+        icon={CloudSync}
+        title="One history on every phone"
+        message={UPLOAD_DISCLOSURE}
+      />
+      <CredentialsForm
+        schema={signInFormSchema}
+        submission={submission}
+        submitLabel="Sign in"
+        onForgotPassword={(email) => navigation.navigate('ResetPassword', { email })}
+      />
+      <Button
+        label="Create an account"
+        variant="secondary"
+        onPress={() => navigation.navigate('CreateAccount', undefined, { pop: true })}
+      />
+    </Screen>
+  );
+}

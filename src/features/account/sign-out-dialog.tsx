@@ -1,0 +1,43 @@
+import type { ReactElement } from 'react';
+import { toast } from 'sonner-native';
+import { useStore } from 'zustand';
+
+import { Dialog } from '@/components/dialog';
+import { Text } from '@/components/text';
+import { useStores } from '@/hooks/app-context';
+import { listUnsyncedTests } from '@/modules/sync/test-sync-status';
+
+type SignOutDialogProps = { userId: string; onClose: () => void };
+
+export function SignOutDialog({ userId, onClose }: SignOutDialogProps): ReactElement {
+  const { accountStore, historyStore } = useStores();
+  const hasUnsyncedChanges = useStore(
+    historyStore,
+    (state) => listUnsyncedTests(state.testsById, userId).length > 0,
+  );
+
+  function signOut(): void {
+    onClose();
+    accountStore
+      .getState()
+      .signOut()
+      .catch(() => toast.error('Couldn’t sign out. Try again.'));
+  }
+
+  return (
+    <Dialog
+      title="Sign out?"
+      message="Your tests stay on this phone and stop syncing."
+      confirmLabel="Sign out"
+      onConfirm={signOut}
+      onCancel={onClose}
+    >
+      {hasUnsyncedChanges && (
+        <Text color="fair">
+          Some changes haven’t been uploaded yet. They will sync when you next sign in to this
+          account.
+        </Text>
+      )}
+    </Dialog>
+  );
+}

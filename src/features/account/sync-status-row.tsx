@@ -1,0 +1,47 @@
+import type { LucideIcon } from 'lucide-react-native';
+import CirclePause from 'lucide-react-native/icons/circle-pause';
+import CloudAlert from 'lucide-react-native/icons/cloud-alert';
+import CloudCheck from 'lucide-react-native/icons/cloud-check';
+import CloudOff from 'lucide-react-native/icons/cloud-off';
+import CloudSync from 'lucide-react-native/icons/cloud-sync';
+import type { ReactElement } from 'react';
+import { useStore } from 'zustand';
+
+import { useFormatters } from '@/components/formatters-context';
+import { IconTile } from '@/components/icon-tile';
+import { ListRow } from '@/components/list-row';
+import type { Tone } from '@/components/theme';
+import { useStores } from '@/hooks/app-context';
+import { describeSync } from '@/modules/sync/describe-sync';
+import type { SyncStatus } from '@/modules/sync/sync-store';
+
+const STATUS_TILES: Record<SyncStatus, { icon: LucideIcon; tone: Tone }> = {
+  idle: { icon: CloudSync, tone: 'accent' },
+  syncing: { icon: CloudSync, tone: 'accent' },
+  synced: { icon: CloudCheck, tone: 'good' },
+  offline: { icon: CloudOff, tone: 'none' },
+  waitingForTest: { icon: CirclePause, tone: 'none' },
+  incomplete: { icon: CloudAlert, tone: 'poor' },
+  unreachable: { icon: CloudAlert, tone: 'poor' },
+  serverError: { icon: CloudAlert, tone: 'poor' },
+  storageError: { icon: CloudAlert, tone: 'poor' },
+  accountDeleted: { icon: CloudOff, tone: 'fair' },
+};
+
+export function SyncStatusRow(): ReactElement {
+  const progress = useStore(useStores().syncStore);
+  const { formatDateTime } = useFormatters();
+  const { title, explanation } = describeSync(progress);
+  const lastSyncText =
+    progress.lastSyncedAt === null
+      ? 'Not synced yet'
+      : `Last synced ${formatDateTime(progress.lastSyncedAt)}`;
+
+  return (
+    <ListRow
+      leading={<IconTile {...STATUS_TILES[progress.status]} />}
+      title={title}
+      subtitle={explanation === null ? lastSyncText : `${explanation}\n${lastSyncText}`}
+    />
+  );
+}

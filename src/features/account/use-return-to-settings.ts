@@ -1,0 +1,14 @@
+import { useEffect } from 'react';
+import { toast } from 'sonner-native';
+
+import { useAppNavigation } from '@/hooks/use-app-navigation';
+
+/** Closes every account screen and shows `message`, once `hasSucceeded` is true. */
+export function useReturnToSettings(hasSucceeded: boolean, message: string): void {
+  const navigation = useAppNavigation();
+  useEffect(() => {
+    if (!hasSucceeded) return;
+    toast.success(message);
+    navigation.popToTop();
+  }, [hasSucceeded, message, navigation]);
+}

@@ -15,6 +15,7 @@ import { Text } from '../text';
 import { spacing, useTheme } from '../theme';
 import { DirectionLabel } from './direction-label';
 import { DIRECTION_PRESENTATIONS, listDirections } from './direction-presentation';
+import { formatTransferSpeed } from './transfer-speed';
 
 /** Keeps the unit from widening a card: on a narrow phone it wraps under the number instead. */
 const MIN_VALUE_WIDTH = 100;
@@ -28,22 +29,15 @@ function TransferCard({
 }: TransferCardsProps & { direction: TransferDirection }): ReactElement {
   const { label, tone } = DIRECTION_PRESENTATIONS[direction];
   const color = useTheme().tones[tone].fill;
-  const mbps = direction === 'download' ? result.downMbps : result.upMbps;
-  const speed = useFormatters().formatSpeed(mbps);
+  const speed = formatTransferSpeed(result, direction, useFormatters());
   const points = series.find((entry) => entry.direction === direction)?.points ?? [];
-  const isLowerBound = Boolean(result[direction]?.limitedBy);
-  const speedText = isLowerBound ? `at least ${speed.text}` : speed.text;
 
   return (
     <Card style={styles.card}>
-      <View
-        accessible
-        aria-label={`${label}: ${mbps === null ? 'not measured' : speedText}`}
-        style={styles.figures}
-      >
+      <View accessible aria-label={`${label}: ${speed.text}`} style={styles.figures}>
         <DirectionLabel direction={direction} />
         <View style={styles.value}>
-          {isLowerBound && (
+          {speed.isLowerBound && (
             <Text variant="caption" color="secondary">
               at least
             </Text>
@@ -52,14 +46,14 @@ function TransferCard({
             quantity={speed}
             variant={speed.value.length > 4 ? 'metricMedium' : 'metricLarge'}
           />
-          {mbps === null && (
+          {!speed.isMeasured && (
             <Text variant="caption" color="secondary">
               Not measured
             </Text>
           )}
         </View>
       </View>
-      {mbps !== null && points.length > 0 && <Sparkline points={points} color={color} />}
+      {speed.isMeasured && points.length > 0 && <Sparkline points={points} color={color} />}
     </Card>
   );
 }

@@ -1,8 +1,79 @@
-import type { ReactElement } from 'react';
+import Database from 'lucide-react-native/icons/database';
+import Info from 'lucide-react-native/icons/info';
+import Sun from 'lucide-react-native/icons/sun';
+import type { ReactElement, ReactNode } from 'react';
+import { useStore } from 'zustand';
 
+import { ListCard } from '@/components/card';
+import { useFormatters } from '@/components/formatters-context';
+import { IconTile } from '@/components/icon-tile';
+import { ListRow } from '@/components/list-row';
 import { Screen } from '@/components/screen';
 import { TabHeader } from '@/components/screen-header';
+import { Section } from '@/components/section';
+import { SegmentedControl } from '@/components/segmented-control';
+import { useServices, useStores } from '@/hooks/app-context';
+import { useAppNavigation } from '@/hooks/use-app-navigation';
+import { useSetting } from '@/hooks/use-setting';
+import { sumMonthlyCellularBytes } from '@/modules/data-use/monthly-cellular-use';
 
-export function SettingsScreen(): ReactElement {
-  return <Screen header={<TabHeader title="Settings" />}>{null}</Screen>;
+import { GradeThresholdsSection } from './grade-thresholds-section';
+
+const UNIT_OPTIONS = [
+  { value: 'mbit', label: 'Mbit/s' },
+  { value: 'mbyte', label: 'MB/s' },
+] as const;
+
+function CellularDataRow(): ReactElement {
+  const { clock } = useServices();
+  const { formatBytes } = useFormatters();
+  const byteCount = useStore(useStores().historyStore, (state) =>
+    sumMonthlyCellularBytes(state.testsById.values(), clock.getWallTimeMs()),
+  );
+  return (
+    <ListRow
+      leading={<IconTile icon={Database} />}
+      title="Cellular data this month"
+      value={formatBytes(byteCount).text}
+      subtitle="Used by your tests, including deleted and synced ones."
+    />
+  );
+}
+
+export function SettingsScreen({ accountSection }: { accountSection: ReactNode }): ReactElement {
+  const navigation = useAppNavigation();
+  const [units, setUnits] = useSetting('units');
+
+  return (
+    <Screen header={<TabHeader title="Settings" />}>
+      {accountSection}
+      <Section title="Speed units" footnote="Providers quote Mbit/s. 8 Mbit/s is 1 MB/s.">
+        <SegmentedControl
+          label="Speed units"
+          options={UNIT_OPTIONS}
+          selectedValue={units}
+          onChange={setUnits}
+        />
+      </Section>
+      <Section title="Testing">
+        <ListCard>
+          <CellularDataRow />
+          <ListRow
+            leading={<IconTile icon={Sun} />}
+            title="The screen stays awake"
+            subtitle="Only while a test runs. Locking the phone or leaving the app pauses a survey and cancels a speed test."
+          />
+        </ListCard>
+      </Section>
+      <GradeThresholdsSection />
+      <ListCard>
+        <ListRow
+          leading={<IconTile icon={Info} />}
+          title="About Wayping"
+          subtitle="How the tests measure, and credits"
+          onPress={() => navigation.navigate('About')}
+        />
+      </ListCard>
+    </Screen>
+  );
 }

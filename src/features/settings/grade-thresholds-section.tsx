@@ -1,0 +1,47 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { GradeBadge } from '@/components/badge';
+import { ListCard } from '@/components/card';
+import { Section } from '@/components/section';
+import { Text } from '@/components/text';
+import { spacing } from '@/components/theme';
+import { type Grade, GRADE_THRESHOLDS, GRADES } from '@/modules/model/grade';
+
+const { fairMinLatencyMs, fairMaxLatencyMs, poorMinLostCount, windowProbeCount } = GRADE_THRESHOLDS;
+
+const GRADE_CRITERIA: Record<Grade, string> = {
+  good: `Under ${fairMinLatencyMs} ms`,
+  fair: `${fairMinLatencyMs}–${fairMaxLatencyMs} ms`,
+  poor: `Over ${fairMaxLatencyMs} ms`,
+  none: 'No network',
+};
+
+export function GradeThresholdsSection(): ReactElement {
+  return (
+    <Section
+      title="Survey grades"
+      footnote={`From the middle response time of the last ${windowProbeCount} checks. If ${poorMinLostCount} or more of them get no reply, the grade is poor.`}
+    >
+      <ListCard>
+        {GRADES.map((grade) => (
+          <View key={grade} accessible style={styles.row}>
+            <GradeBadge grade={grade} />
+            <Text>{GRADE_CRITERIA[grade]}</Text>
+          </View>
+        ))}
+      </ListCard>
+    </Section>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    alignItems: 'center',
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    gap: spacing.small,
+    justifyContent: 'space-between',
+    paddingVertical: spacing.medium,
+  },
+});

@@ -1,0 +1,16 @@
+import type { SpeedTestOptions } from '@/modules/model/speed-result';
+import type { LinkSpeeds } from '@/modules/survey/data-estimate';
+
+/** UDP with a fixed target sends at that rate, whatever the link carries. */
+export function getFixedRateMbps({ mode, udpTargetMbps }: SpeedTestOptions): number | null {
+  return mode === 'udp' ? udpTargetMbps : null;
+}
+
+export function estimateSpeedTestBytes(
+  options: SpeedTestOptions,
+  { downMbps, upMbps }: LinkSpeeds,
+): number {
+  const mbpsByDirection = { both: (downMbps + upMbps) / 2, download: downMbps, upload: upMbps };
+  const meanMbps = getFixedRateMbps(options) ?? mbpsByDirection[options.direction];
+  return (meanMbps * 1_000_000 * options.durationS) / 8;
+}

@@ -10,11 +10,14 @@ import { createElement, type ReactElement } from 'react';
 
 import { TabBar } from '@/components/tab-bar';
 import { useTheme } from '@/components/theme';
+import { AccountSection } from '@/features/account/account-section';
 import { HistoryScreen } from '@/features/history/history-screen';
+import { AboutScreen } from '@/features/settings/about-screen';
 import { SettingsScreen } from '@/features/settings/settings-screen';
 import { SpeedScreen } from '@/features/speed/speed-screen';
 import { SurveyHubScreen } from '@/features/survey/survey-hub-screen';
 import type { StackRoutes, TabRoutes } from '@/hooks/use-app-navigation';
+import { useSettingsSaveAlert } from '@/hooks/use-settings-save-alert';
 
 const Tab = createBottomTabNavigator<TabRoutes>();
 const Stack = createNativeStackNavigator<StackRoutes>();
@@ -38,7 +41,9 @@ function TabNavigator(): ReactElement {
       <Tab.Screen name="Speed" component={SpeedScreen} />
       <Tab.Screen name="Survey" component={SurveyHubScreen} />
       <Tab.Screen name="History" component={HistoryScreen} />
-      <Tab.Screen name="Settings" component={SettingsScreen} />
+      <Tab.Screen name="Settings">
+        {() => <SettingsScreen accountSection={<AccountSection />} />}
+      </Tab.Screen>
     </Tab.Navigator>
   );
 }
@@ -46,6 +51,7 @@ function TabNavigator(): ReactElement {
 export function RootNavigator(): ReactElement {
   const { colorScheme, colors } = useTheme();
   const baseTheme = colorScheme === 'dark' ? DarkTheme : DefaultTheme;
+  useSettingsSaveAlert();
 
   return (
     <NavigationContainer
@@ -53,6 +59,7 @@ export function RootNavigator(): ReactElement {
     >
       <Stack.Navigator screenOptions={{ headerShown: false, orientation: 'portrait_up' }}>
         <Stack.Screen name="Tabs" component={TabNavigator} />
+        <Stack.Screen name="About" component={AboutScreen} />
       </Stack.Navigator>
     </NavigationContainer>
   );

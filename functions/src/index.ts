@@ -1,1 +1,2 @@
 export { deleteAccountData } from './delete-account-data';
+export { iperf } from './iperf';

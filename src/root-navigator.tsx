@@ -10,6 +10,10 @@ import { createElement, type ReactElement } from 'react';
 
 import { TabBar } from '@/components/tab-bar';
 import { useTheme } from '@/components/theme';
+import { CreateAccountScreen } from '@/features/account/create-account-screen';
+import { DeleteAccountScreen } from '@/features/account/delete-account-screen';
+import { ResetPasswordScreen } from '@/features/account/reset-password-screen';
+import { SignInScreen } from '@/features/account/sign-in-screen';
 import { AccountSection } from '@/features/account/account-section';
 import { HistoryScreen } from '@/features/history/history-screen';
 import { AboutScreen } from '@/features/settings/about-screen';
@@ -60,6 +64,10 @@ export function RootNavigator(): ReactElement {
       <Stack.Navigator screenOptions={{ headerShown: false, orientation: 'portrait_up' }}>
         <Stack.Screen name="Tabs" component={TabNavigator} />
         <Stack.Screen name="About" component={AboutScreen} />
+        <Stack.Screen name="SignIn" component={SignInScreen} />
+        <Stack.Screen name="CreateAccount" component={CreateAccountScreen} />
+        <Stack.Screen name="ResetPassword" component={ResetPasswordScreen} />
+        <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
       </Stack.Navigator>
     </NavigationContainer>
   );

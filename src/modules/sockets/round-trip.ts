@@ -1,0 +1,41 @@
+import type { Endpoint, SocketDependencies } from './sockets';
+import { connectTcp } from './tcp-connect';
+
+const DEFAULT_TIMEOUT_MS = 2000;
+const SERIES_ATTEMPT_COUNT = 10;
+const SERIES_MAX_DURATION_MS = 3000;
+
+/**
+ * Times one TCP handshake with the IP address in `endpoint`, or returns null without an answer. A
+ * refusal is an answer: it takes one round trip too.
+ */
+export async function measureRoundTrip(
+  dependencies: SocketDependencies,
+  endpoint: Endpoint,
+  signal: AbortSignal,
+  timeoutMs = DEFAULT_TIMEOUT_MS,
+): Promise<number | null> {
+  const result = await connectTcp(dependencies, endpoint, { timeoutMs, signal });
+  if (result.status === 'connected') result.socket.close();
+  return result.status === 'connected' || result.status === 'refused' ? result.elapsedMs : null;
+}
+
+/** Returns the answered ones of ten sequential round trips. No attempt starts after 3 s. */
+export async function measureRoundTripSeries(
+  dependencies: SocketDependencies,
+  endpoint: Endpoint,
+  signal: AbortSignal,
+  onProgress: (completedRatio: number) => void,
+): Promise<number[]> {
+  const { clock } = dependencies;
+  const deadlineMs = clock.getMonotonicTimeMs() + SERIES_MAX_DURATION_MS;
+  const roundTripsMs: number[] = [];
+
+  for (let attempt = 1; attempt <= SERIES_ATTEMPT_COUNT; attempt += 1) {
+    if (signal.aborted || clock.getMonotonicTimeMs() >= deadlineMs) break;
+    const roundTripMs = await measureRoundTrip(dependencies, endpoint, signal);
+    if (roundTripMs !== null) roundTripsMs.push(roundTripMs);
+    onProgress(attempt / SERIES_ATTEMPT_COUNT);
+  }
+  return roundTripsMs;
+}

@@ -1,0 +1,83 @@
+import { waitForDelay } from '@/lib/utils/timeouts';
+import type { Server } from '@/modules/model/server';
+import type { Endpoint, SocketDependencies } from '@/modules/sockets/sockets';
+
+import { hasFailure, Iperf3Error } from './iperf3-error';
+import { listPorts } from './ports';
+import { SILENCE_TIMEOUT_MS, type TestParameters } from './protocol';
+import { openSession, type Session } from './session';
+
+const MAX_PORT_COUNT = 100;
+
+/** A server restarts its listener after every test, and refuses or resets connections meanwhile. */
+export const LISTENER_RESTART_DELAY_MS = 100;
+const LISTENER_RETRY_PERIOD_MS = 1500;
+const RETRY_DELAY_MS = 300;
+
+export type ServerAddress = Pick<Server, 'host' | 'portRange'>;
+
+/** Runs consecutive tests on one server. Each starts at the address and port of the previous one. */
+export type Iperf3Client = {
+  getPort: () => number;
+  /** Rejects with an Iperf3Error. The session is closed by the time the promise settles. */
+  runSession: <Result>(
+    parameters: TestParameters,
+    runTest: (session: Session) => Promise<Result>,
+  ) => Promise<Result>;
+};
+
+type ClientOptions = { server: ServerAddress; firstPort?: number; signal: AbortSignal };
+
+function getRetryPeriodMs(error: unknown): number {
+  if (hasFailure(error, 'busy', 'refused')) return LISTENER_RETRY_PERIOD_MS;
+  // The user needs time to answer the Local Network prompt.
+  return hasFailure(error, 'localNetworkDenied') ? SILENCE_TIMEOUT_MS : 0;
+}
+
+export function createIperf3Client(
+  dependencies: SocketDependencies,
+  { server, firstPort = server.portRange.first, signal }: ClientOptions,
+): Iperf3Client {
+  const { clock } = dependencies;
+  let endpoint: Endpoint = { host: server.host, port: firstPort };
+  let hasRunSession = false;
+
+  async function openOnFreePort(parameters: TestParameters): Promise<Session> {
+    const deadlineMs = clock.getMonotonicTimeMs() + SILENCE_TIMEOUT_MS;
+    let isAnyPortBusy = false;
+    for (const port of listPorts(server.portRange, endpoint.port, MAX_PORT_COUNT)) {
+      try {
+        const request = { endpoint: { ...endpoint, port }, parameters, signal };
+        return await openSession(dependencies, request);
+      } catch (error) {
+        if (!hasFailure(error, 'busy', 'refused')) throw error;
+        if (error.failure === 'busy') isAnyPortBusy = true;
+      }
+      if (clock.getMonotonicTimeMs() >= deadlineMs) break;
+    }
+    throw new Iperf3Error(isAnyPortBusy ? 'busy' : 'refused');
+  }
+
+  async function openWithRetries(parameters: TestParameters): Promise<Session> {
+    const startMs = clock.getMonotonicTimeMs();
+    for (;;) {
+      try {
+        return await openOnFreePort(parameters);
+      } catch (error) {
+        if (clock.getMonotonicTimeMs() - startMs >= getRetryPeriodMs(error)) throw error;
+      }
+      await waitForDelay(clock, RETRY_DELAY_MS, signal);
+    }
+  }
+
+  return {
+    getPort: () => endpoint.port,
+    runSession: async (parameters, runTest) => {
+      if (hasRunSession) await waitForDelay(clock, LISTENER_RESTART_DELAY_MS, signal);
+      const session = await openWithRetries(parameters);
+      endpoint = session.endpoint;
+      hasRunSession = true;
+      return runTest(session).finally(session.close);
+    },
+  };
+}

@@ -1,0 +1,59 @@
+import type { Clock } from '@/lib/utils/clock';
+import { createDeferred } from '@/lib/utils/deferred';
+
+import { Iperf3Error, type Iperf3Failure } from './iperf3-error';
+
+/** Joins the sockets and timers of one session, so that the first failure stops them all. */
+export type FailureScope = {
+  /** Aborts on the first failure. */
+  signal: AbortSignal;
+  fail: (failure: Iperf3Failure) => void;
+  getFailure: () => Iperf3Failure | null;
+  /** Rejects with an Iperf3Error if the scope has failed, or fails before `promise` settles. */
+  waitFor: <Value>(promise: Promise<Value>) => Promise<Value>;
+  /** Like `waitFor`, and fails the scope with `failure` after `timeoutMs`. */
+  waitWithTimeout: <Value>(
+    promise: Promise<Value>,
+    timeoutMs: number,
+    failure: Iperf3Failure,
+  ) => Promise<Value>;
+};
+
+/** The scope fails with `aborted` when `parentSignal` aborts. */
+export function createFailureScope(clock: Clock, parentSignal: AbortSignal): FailureScope {
+  const controller = new AbortController();
+  const rejection = createDeferred<never>();
+  let firstFailure: Iperf3Failure | null = null;
+
+  function fail(failure: Iperf3Failure): void {
+    if (firstFailure !== null) return;
+    firstFailure = failure;
+    parentSignal.removeEventListener('abort', abortScope);
+    rejection.reject(new Iperf3Error(failure));
+    controller.abort();
+  }
+
+  function abortScope(): void {
+    fail('aborted');
+  }
+
+  function waitFor<Value>(promise: Promise<Value>): Promise<Value> {
+    return Promise.race([rejection.promise, promise]);
+  }
+
+  // A failure that nothing is waiting for is not an unhandled rejection.
+  rejection.promise.catch(() => {});
+  parentSignal.addEventListener('abort', abortScope);
+  if (parentSignal.aborted) abortScope();
+
+  return {
+    signal: controller.signal,
+    fail,
+    getFailure: () => firstFailure,
+    waitFor,
+    waitWithTimeout: (promise, timeoutMs, failure) => {
+      const cancelTimeout = clock.startTimeout(() => fail(failure), timeoutMs);
+      return waitFor(promise).finally(cancelTimeout);
+    },
+  };
+}

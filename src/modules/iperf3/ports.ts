@@ -1,0 +1,16 @@
+import type { PortRange } from '@/modules/model/server';
+
+/** The port after `port`, wrapping around to the start of `portRange`. */
+export function getNextPort(portRange: PortRange, port: number): number {
+  return port >= portRange.last ? portRange.first : port + 1;
+}
+
+/** At most `maxCount` distinct ports of `portRange`, in rotation from `firstPort`. */
+export function listPorts(portRange: PortRange, firstPort: number, maxCount: number): number[] {
+  const count = Math.min(portRange.last - portRange.first + 1, maxCount);
+  const ports: number[] = [];
+  for (let port = firstPort; ports.length < count; port = getNextPort(portRange, port)) {
+    ports.push(port);
+  }
+  return ports;
+}

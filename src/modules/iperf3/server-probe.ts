@@ -1,0 +1,102 @@
+import { toByteArray } from 'base64-js';
+
+import { createDeferred } from '@/lib/utils/deferred';
+import { waitForDelay } from '@/lib/utils/timeouts';
+import type { Endpoint, SocketDependencies } from '@/modules/sockets/sockets';
+import { connectTcp } from '@/modules/sockets/tcp-connect';
+
+import { LISTENER_RESTART_DELAY_MS, type ServerAddress } from './client';
+import { listPorts } from './ports';
+import { createCookie, encodeBytes, frameJson, STATES, type TestParameters } from './protocol';
+
+const CONNECT_TIMEOUT_MS = 3000;
+const ANSWER_TIMEOUT_MS = 2000;
+const MAX_PORT_COUNT = 3;
+const EMPTY_TEST_PARAMETERS: TestParameters = { tcp: true, time: 1, parallel: 1, len: 4096 };
+
+export type ServerProbe =
+  { status: 'available' | 'busy'; latencyMs: number } | { status: 'unreachable'; latencyMs: null };
+
+const UNREACHABLE: ServerProbe = { status: 'unreachable', latencyMs: null };
+
+type PortProbe =
+  | { status: 'available' | 'busy'; latencyMs: number; remoteAddress: string }
+  | { status: 'portFailed' }
+  | { status: 'hostFailed' };
+
+/**
+ * Requests an empty test and ends it in the same write. A bare connect would count as an error on
+ * the server, and version 3.1.2 exits after five.
+ */
+async function probePort(
+  dependencies: SocketDependencies,
+  endpoint: Endpoint,
+  signal: AbortSignal,
+): Promise<PortProbe> {
+  const end = createDeferred();
+  const endProbe = (): void => end.resolve();
+  const receivedBytes: number[] = [];
+
+  const connection = await connectTcp(dependencies, endpoint, {
+    timeoutMs: CONNECT_TIMEOUT_MS,
+    signal,
+    onData: (base64) => {
+      receivedBytes.push(...toByteArray(base64.slice(0, 4)));
+      // An idle server sends PARAM_EXCHANGE and CREATE_STREAMS, and then closes.
+      if (receivedBytes[0] !== STATES.PARAM_EXCHANGE || receivedBytes.length > 2) endProbe();
+    },
+    onClose: endProbe,
+  });
+  if (connection.status === 'refused') return { status: 'portFailed' };
+  if (connection.status !== 'connected') return { status: 'hostFailed' };
+
+  const { socket, remoteAddress, elapsedMs: latencyMs } = connection;
+  const request = [...createCookie(), ...frameJson(EMPTY_TEST_PARAMETERS), STATES.IPERF_DONE];
+  socket.write(encodeBytes(request));
+  const cancelTimeout = dependencies.clock.startTimeout(endProbe, ANSWER_TIMEOUT_MS);
+  signal.addEventListener('abort', endProbe);
+  await end.promise;
+  signal.removeEventListener('abort', endProbe);
+  cancelTimeout();
+  socket.close();
+
+  const [state] = receivedBytes;
+  if (state === STATES.PARAM_EXCHANGE) return { status: 'available', latencyMs, remoteAddress };
+  if (state === STATES.ACCESS_DENIED) return { status: 'busy', latencyMs, remoteAddress };
+  return { status: 'portFailed' };
+}
+
+/** The first connect to a host name includes DNS, so the resolved address is timed again. */
+async function probePortWithoutDnsTime(
+  dependencies: SocketDependencies,
+  { host, port }: Endpoint,
+  signal: AbortSignal,
+): Promise<PortProbe> {
+  const probe = await probePort(dependencies, { host, port }, signal);
+  if (!('remoteAddress' in probe) || probe.remoteAddress === host) return probe;
+
+  await waitForDelay(dependencies.clock, LISTENER_RESTART_DELAY_MS, signal);
+  const secondProbe = await probePort(dependencies, { host: probe.remoteAddress, port }, signal);
+  return 'latencyMs' in secondProbe ? { ...probe, latencyMs: secondProbe.latencyMs } : probe;
+}
+
+/**
+ * Reports whether one of the server's first three ports would accept a test. Never rejects; an
+ * abort gives `unreachable`. Android runs two connects at a time, and a third would count its wait
+ * as latency.
+ */
+export async function probeServer(
+  dependencies: SocketDependencies,
+  { host, portRange }: ServerAddress,
+  signal: AbortSignal,
+): Promise<ServerProbe> {
+  let serverProbe = UNREACHABLE;
+  for (const port of listPorts(portRange, portRange.first, MAX_PORT_COUNT)) {
+    const probe = await probePortWithoutDnsTime(dependencies, { host, port }, signal);
+    if (probe.status === 'hostFailed') break;
+    if (probe.status === 'portFailed') continue;
+    serverProbe = { status: probe.status, latencyMs: probe.latencyMs };
+    if (probe.status === 'available') break;
+  }
+  return signal.aborted ? UNREACHABLE : serverProbe;
+}

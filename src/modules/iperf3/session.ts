@@ -1,0 +1,159 @@
+import { createDeferred } from '@/lib/utils/deferred';
+import type {
+  DatagramHandler,
+  Endpoint,
+  SocketDependencies,
+  TcpSocket,
+  UdpSocket,
+} from '@/modules/sockets/sockets';
+import { connectTcp } from '@/modules/sockets/tcp-connect';
+
+import { type ControlConnection, openControlConnection } from './control-connection';
+import { createFailureScope, type FailureScope } from './failure-scope';
+import { Iperf3Error } from './iperf3-error';
+import {
+  createClientResults,
+  createCookie,
+  encodeBytes,
+  frameJson,
+  SILENCE_TIMEOUT_MS,
+  STATES,
+  type TestParameters,
+} from './protocol';
+import type { ServerResults } from './server-results';
+
+const RESET_CHECK_DELAY_MS = 500;
+const UDP_HANDSHAKE = [0x39, 0x38, 0x37, 0x36];
+const UDP_HANDSHAKE_TIMEOUT_MS = 2000;
+
+/** One iperf3 test, in one direction, on a port that has accepted it. */
+export type Session = {
+  /** The server's IP address and port. */
+  endpoint: Endpoint;
+  /** Its signal also aborts when the session closes. */
+  scope: FailureScope;
+  /** Resolves when the test is running. Download data can arrive before that. */
+  openTcpStreams: (onData?: (base64: string) => void) => Promise<TcpSocket[]>;
+  /** Like `openTcpStreams`. Calls `createHandler` once for each stream. */
+  openUdpStreams: (createHandler?: () => DatagramHandler) => Promise<UdpSocket[]>;
+  /** Ends the test. The streams stay open, because closing one early can crash a 3.1 server. */
+  exchangeResults: () => Promise<ServerResults>;
+  /** Frees the server and closes every socket, whether or not the test finished. */
+  close: () => Promise<void>;
+};
+
+type SessionRequest = { endpoint: Endpoint; parameters: TestParameters; signal: AbortSignal };
+
+/** Rejects with an Iperf3Error, leaving no socket open, unless the port accepts the test. */
+export async function openSession(
+  dependencies: SocketDependencies,
+  { endpoint, parameters, signal }: SessionRequest,
+): Promise<Session> {
+  const scope = createFailureScope(dependencies.clock, signal);
+  const control = await openControlConnection(dependencies, endpoint, scope);
+  const cookie = createCookie();
+  const session = createSession(dependencies, {
+    endpoint: { host: control.remoteAddress, port: endpoint.port },
+    scope,
+    control,
+    cookie,
+    streamCount: parameters.parallel,
+  });
+
+  // Android reports a reset only on the next write, so the parameters also go out unrequested.
+  const resetCheck = createDeferred();
+  const cancelResetCheck = dependencies.clock.startTimeout(
+    resetCheck.resolve,
+    RESET_CHECK_DELAY_MS,
+  );
+  try {
+    control.send(cookie);
+    const parameterRequest = control.waitForState(STATES.PARAM_EXCHANGE);
+    await Promise.race([parameterRequest, resetCheck.promise]).finally(cancelResetCheck);
+    control.send(frameJson(parameters));
+    await parameterRequest;
+    return session;
+  } catch (error) {
+    await session.close();
+    throw error;
+  }
+}
+
+type SessionParts = Pick<Session, 'endpoint' | 'scope'> & {
+  control: ControlConnection;
+  cookie: number[];
+  streamCount: number;
+};
+
+function createSession(
+  dependencies: SocketDependencies,
+  { endpoint, scope, control, cookie, streamCount }: SessionParts,
+): Session {
+  const openSockets: (TcpSocket | UdpSocket)[] = [];
+  let hasTestEnded = false;
+
+  async function openTcpStream(onData?: (base64: string) => void): Promise<TcpSocket> {
+    const connection = await connectTcp(dependencies, endpoint, {
+      timeoutMs: SILENCE_TIMEOUT_MS,
+      signal: scope.signal,
+      onData,
+      onClose: () => {
+        if (!hasTestEnded) scope.fail('connectionLost');
+      },
+    });
+    if (connection.status !== 'connected') {
+      throw new Iperf3Error(scope.getFailure() ?? 'connectionLost');
+    }
+    openSockets.push(connection.socket);
+    connection.socket.write(encodeBytes(cookie));
+    return connection.socket;
+  }
+
+  async function openUdpStream(onDatagram?: DatagramHandler): Promise<UdpSocket> {
+    const reply = createDeferred();
+    let hasReply = false;
+    // The reply's content depends on the server's version and byte order, and means nothing.
+    const socket = await dependencies.sockets.openUdpSocket(endpoint, (base64, arrivalTimeMs) => {
+      if (hasReply) return onDatagram?.(base64, arrivalTimeMs);
+      hasReply = true;
+      reply.resolve();
+    });
+    if (socket === null) throw new Iperf3Error('udpBlocked');
+    openSockets.push(socket);
+    // Never retransmitted: the server would count a duplicate as test data.
+    socket.send(encodeBytes(UDP_HANDSHAKE));
+    await scope.waitWithTimeout(reply.promise, UDP_HANDSHAKE_TIMEOUT_MS, 'udpBlocked');
+    return socket;
+  }
+
+  async function openStreams<Stream>(openStream: () => Promise<Stream>): Promise<Stream[]> {
+    await control.waitForState(STATES.CREATE_STREAMS);
+    const streams: Stream[] = [];
+    while (streams.length < streamCount) streams.push(await openStream());
+    await control.waitForState(STATES.TEST_RUNNING);
+    return streams;
+  }
+
+  return {
+    endpoint,
+    scope,
+    openTcpStreams: (onData) => openStreams(() => openTcpStream(onData)),
+    openUdpStreams: (createHandler) => openStreams(() => openUdpStream(createHandler?.())),
+
+    exchangeResults: async () => {
+      hasTestEnded = true;
+      control.send([STATES.TEST_END]);
+      await control.waitForState(STATES.EXCHANGE_RESULTS);
+      control.send(frameJson(createClientResults(streamCount)));
+      const results = await control.waitForResults();
+      await control.waitForState(STATES.DISPLAY_RESULTS);
+      return results;
+    },
+
+    close: async () => {
+      scope.fail('aborted');
+      await control.close();
+      for (const socket of openSockets) socket.close();
+    },
+  };
+}

@@ -1,0 +1,82 @@
+import { createIperf3Client, type ServerAddress } from '@/modules/iperf3/client';
+import { getFailureReason } from '@/modules/iperf3/iperf3-error';
+import { getNextPort } from '@/modules/iperf3/ports';
+import type { FailureReason } from '@/modules/model/speed-result';
+import { createMeteredSockets } from '@/modules/sockets/metered-sockets';
+import type { SocketDependencies } from '@/modules/sockets/sockets';
+
+import { measureTcpDownload } from './tcp-download';
+import { measureTcpUpload } from './tcp-upload';
+import type { TransferRequest } from './transfer';
+
+const STREAM_COUNT = 4;
+const DIRECTION_DURATION_MS = 2500;
+
+export type ShortSpeedTestRequest = {
+  server: ServerAddress;
+  firstPort: number;
+  signal: AbortSignal;
+  /** Receives the bytes used since the previous call: 4 times a second, on abort and at the end. */
+  onBytesUsed: (byteCount: number) => void;
+  /** Reports whether test data is moving. */
+  onTransferActiveChange: (isActive: boolean) => void;
+};
+
+export type ShortSpeedTestResult = {
+  downMbps: number | null;
+  upMbps: number | null;
+  /** `userCancelled` when the signal aborted. */
+  failureReason: FailureReason | null;
+  /** The `firstPort` for the next test: the same port after a success, another after a failure. */
+  nextPort: number;
+};
+
+/** A TCP download and upload of 5 s in total, without the latency and router phases. */
+export async function runShortSpeedTest(
+  { sockets: unmeteredSockets, clock }: SocketDependencies,
+  { server, firstPort, signal, onBytesUsed, onTransferActiveChange }: ShortSpeedTestRequest,
+): Promise<ShortSpeedTestResult> {
+  const sockets = createMeteredSockets(unmeteredSockets);
+  const client = createIperf3Client({ sockets, clock }, { server, firstPort, signal });
+  let reportedByteCount = 0;
+  let isTransferActive = false;
+
+  function reportBytesUsed(): void {
+    const newByteCount = sockets.getByteCount() - reportedByteCount;
+    reportedByteCount += newByteCount;
+    onBytesUsed(newByteCount);
+  }
+
+  function setTransferActive(isActive: boolean): void {
+    if (isActive === isTransferActive) return;
+    isTransferActive = isActive;
+    onTransferActiveChange(isActive);
+  }
+
+  const request: TransferRequest = {
+    streamCount: STREAM_COUNT,
+    durationMs: DIRECTION_DURATION_MS,
+    onStart: () => setTransferActive(true),
+    onPoint: ({ mbps }) => {
+      // A transfer that has stalled in a dead zone does not load the link.
+      setTransferActive(mbps > 0);
+      reportBytesUsed();
+    },
+  };
+
+  let downMbps: number | null = null;
+  signal.addEventListener('abort', reportBytesUsed);
+  try {
+    downMbps = (await measureTcpDownload({ client, clock }, request)).mbps;
+    setTransferActive(false);
+    const upMbps = (await measureTcpUpload({ client, clock }, request)).mbps;
+    return { downMbps, upMbps, failureReason: null, nextPort: client.getPort() };
+  } catch (error) {
+    const nextPort = getNextPort(server.portRange, client.getPort());
+    return { downMbps, upMbps: null, failureReason: getFailureReason(error), nextPort };
+  } finally {
+    signal.removeEventListener('abort', reportBytesUsed);
+    setTransferActive(false);
+    reportBytesUsed();
+  }
+}

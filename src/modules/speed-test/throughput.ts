@@ -1,0 +1,60 @@
+import type { ServerInterval } from '@/modules/iperf3/server-results';
+import type { ThroughputPoint } from '@/modules/model/speed-result';
+
+/** The bytes transferred from the start of a test until `elapsedMs`. */
+export type ByteSample = { elapsedMs: number; byteCount: number };
+
+export function calculateMbps(byteCount: number, durationMs: number): number {
+  return (byteCount * 8) / (durationMs * 1000);
+}
+
+export function calculateMbpsBetween(start: ByteSample, end: ByteSample): number {
+  return calculateMbps(end.byteCount - start.byteCount, end.elapsedMs - start.elapsedMs);
+}
+
+/** The start of a TCP transfer that a result leaves out. A server can omit only whole seconds. */
+export function getRampUpMs(durationMs: number): number {
+  return durationMs < 5000 ? 1000 : 2000;
+}
+
+/**
+ * The mean rate from the end of the ramp-up until `durationMs`, so an outage lowers it in full.
+ *
+ * TCP withholds everything behind a lost packet until the retransmission arrives. A window that
+ * starts at such a moment counts earlier bytes, and one that ends at such a moment misses some. The
+ * window therefore starts at the sample shortly after the ramp-up that gives the lowest rate, and
+ * ends at the sample from `durationMs` on that gives the highest.
+ */
+export function estimateTcpMbps(samples: readonly ByteSample[], durationMs: number): number {
+  const rampUpMs = getRampUpMs(durationMs);
+  const earlySamples = samples.filter(({ elapsedMs }) => elapsedMs <= rampUpMs * 1.25);
+  const settledSamples = earlySamples.filter(({ elapsedMs }) => elapsedMs >= rampUpMs);
+  // A blocked JavaScript thread can leave no sample in the preferred range.
+  const starts = settledSamples.length > 0 ? settledSamples : earlySamples.slice(-1);
+  const ends = samples.filter(({ elapsedMs }) => elapsedMs >= durationMs);
+  return Math.min(
+    ...starts.map((start) => Math.max(...ends.map((end) => calculateMbpsBetween(start, end)))),
+  );
+}
+
+/** Servers end a test with a fragment of an interval, whose rate is mostly noise. */
+const MIN_INTERVAL_MS = 400;
+
+/** The speed that the server received in each interval of an upload. */
+export function convertIntervalsToPoints(
+  intervals: readonly ServerInterval[],
+  omittedMs: number,
+): ThroughputPoint[] {
+  const points: ThroughputPoint[] = [];
+  let previousEndMs = 0;
+  for (const { endMs, byteCount, isOmitted } of intervals) {
+    const originMs = isOmitted ? 0 : omittedMs;
+    const elapsedMs = Math.round(originMs + endMs);
+    const intervalMs = elapsedMs - Math.max(previousEndMs, originMs);
+    if (intervalMs >= MIN_INTERVAL_MS) {
+      points.push({ elapsedMs, mbps: calculateMbps(byteCount, intervalMs) });
+    }
+    previousEndMs = elapsedMs;
+  }
+  return points;
+}

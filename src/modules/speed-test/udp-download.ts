@@ -1,0 +1,63 @@
+import { getDecodedByteCount } from '@/lib/utils/base64';
+import { DATAGRAM_BYTES, decodeDatagramHeader } from '@/modules/iperf3/udp-datagram';
+import { createUdpStreamReceiver, type UdpStreamStatistics } from '@/modules/iperf3/udp-statistics';
+import type { DatagramHandler } from '@/modules/sockets/sockets';
+
+import { calculateMbps } from './throughput';
+import type { TransferDependencies } from './transfer';
+import { createTransferMonitor } from './transfer-monitor';
+import { createUdpParameters, type UdpTestRequest, type UdpTestResult } from './udp-test';
+
+/** A UDP socket cannot pause, so the only bound on queued events is to end the transfer. */
+const MAX_EVENT_BACKLOG_MS = 1000;
+
+export function runUdpDownload(
+  { client, clock }: TransferDependencies,
+  request: UdpTestRequest,
+): Promise<UdpTestResult> {
+  return client.runSession({ ...createUdpParameters(request), reverse: true }, async (session) => {
+    const monitor = createTransferMonitor(clock, session, request);
+    const streams: UdpStreamStatistics[] = [];
+    // The window is in native arrival times, which a busy JavaScript thread does not distort.
+    let windowStartMs: number | null = null;
+    let windowMs = request.durationMs;
+    let windowByteCount = 0;
+    let hasOverflowed = false;
+
+    function countBytes(byteCount: number, arrivalTimeMs: number): void {
+      windowStartMs ??= arrivalTimeMs;
+      const offsetMs = arrivalTimeMs - windowStartMs;
+      if (offsetMs < windowMs) windowByteCount += byteCount;
+      monitor.addBytes(byteCount);
+      if (monitor.pollTimerLagMs() > 0 && monitor.isRunning()) {
+        hasOverflowed = clock.getWallTimeMs() - arrivalTimeMs > MAX_EVENT_BACKLOG_MS;
+        if (!hasOverflowed) return;
+        windowMs = monitor.getElapsedMs();
+        monitor.endTransfer();
+      }
+    }
+
+    function createStreamHandler(): DatagramHandler {
+      const { statistics, recordDatagram } = createUdpStreamReceiver();
+      streams.push(statistics);
+      return (base64, arrivalTimeMs) => {
+        const header = decodeDatagramHeader(base64);
+        if (header === null) return;
+        recordDatagram(header, arrivalTimeMs);
+        countBytes(getDecodedByteCount(base64), arrivalTimeMs);
+      };
+    }
+
+    await session.openUdpStreams(createStreamHandler);
+    await monitor.runTransfer();
+    const results = await session.exchangeResults();
+
+    return {
+      mbps: calculateMbps(windowByteCount, windowMs),
+      points: monitor.points,
+      streams,
+      sentCount: results.byteCount / DATAGRAM_BYTES,
+      isDeviceLimited: hasOverflowed || monitor.isThreadSaturated(),
+    };
+  });
+}

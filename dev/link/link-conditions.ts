@@ -1,0 +1,49 @@
+import type { PortRange } from '@/modules/model/server';
+
+import { GATEWAY_ENDPOINT, LINK_PORT_RANGES } from './link-ports';
+
+/** What the relay does to the preview's traffic. A rate of 0 stops that direction. */
+export type LinkConditions = {
+  downMbps: number;
+  upMbps: number;
+  /** To the nearest server. */
+  rttMs: number;
+  routerRttMs: number;
+  hasGateway: boolean;
+  /** Follows the phone's network type. */
+  isOnline: boolean;
+};
+
+export const DEFAULT_LINK_CONDITIONS: LinkConditions = {
+  downMbps: 60,
+  upMbps: 15,
+  rttMs: 12,
+  routerRttMs: 2,
+  hasGateway: true,
+  isOnline: true,
+};
+
+const WORKING_SERVER_EXTRA_RTTS_MS = [0, 15, 70, 220];
+
+function includesPort({ first, last }: PortRange, port: number): boolean {
+  return port >= first && port <= last;
+}
+
+export type Route = {
+  oneWayDelayMs: number;
+  /** The router is on the phone's side of the rate limit. */
+  isRateLimited: boolean;
+  dropsTcp: boolean;
+  dropsUdp: boolean;
+};
+
+export function getRoute({ rttMs, routerRttMs }: LinkConditions, port: number): Route {
+  const serverIndex = LINK_PORT_RANGES.working.findIndex((range) => includesPort(range, port));
+  const serverRttMs = rttMs + (WORKING_SERVER_EXTRA_RTTS_MS[serverIndex] ?? 0);
+  return {
+    oneWayDelayMs: (port === GATEWAY_ENDPOINT.port ? routerRttMs : serverRttMs) / 2,
+    isRateLimited: port !== GATEWAY_ENDPOINT.port,
+    dropsTcp: includesPort(LINK_PORT_RANGES.unreachable, port),
+    dropsUdp: includesPort(LINK_PORT_RANGES.udpBlocked, port),
+  };
+}

@@ -1,0 +1,35 @@
+import type { ReactElement } from 'react';
+import { useStore } from 'zustand';
+
+import type { LinkStore } from '@dev/link/preview-link';
+
+import { NumberControl, PanelSection, ToggleControl } from './panel-controls';
+
+const NUMBER_FIELDS = [
+  { key: 'downMbps', label: 'Download (Mbit/s)' },
+  { key: 'upMbps', label: 'Upload (Mbit/s)' },
+  { key: 'rttMs', label: 'Server round trip (ms)' },
+  { key: 'routerRttMs', label: 'Router round trip (ms)' },
+] as const;
+
+export function LinkSection({ linkStore }: { linkStore: LinkStore }): ReactElement {
+  const conditions = useStore(linkStore);
+
+  return (
+    <PanelSection title="Link">
+      {NUMBER_FIELDS.map(({ key, label }) => (
+        <NumberControl
+          key={key}
+          label={label}
+          value={conditions[key]}
+          onChange={(value) => linkStore.setState({ [key]: value })}
+        />
+      ))}
+      <ToggleControl
+        label="Gateway known"
+        value={conditions.hasGateway}
+        onChange={(hasGateway) => linkStore.setState({ hasGateway })}
+      />
+    </PanelSection>
+  );
+}

@@ -1,0 +1,100 @@
+import { getDecodedByteCount } from '@/lib/utils/base64';
+import type { TestParameters } from '@/modules/iperf3/protocol';
+import {
+  DATAGRAM_BYTES,
+  decodeDatagramHeader,
+  encodeDatagram,
+} from '@/modules/iperf3/udp-datagram';
+import { createUdpStreamReceiver, type UdpStreamReceiver } from '@/modules/iperf3/udp-statistics';
+
+import type { FakeClient } from './fake-sockets';
+
+export const STEP_MS = 25;
+
+/** The link's payload rates. Datagrams above them are dropped. */
+export type FakeLinkRates = {
+  downMbps: number;
+  upMbps: number;
+  /** The rate at which the app's TCP writes complete. Null means `upMbps`. */
+  writeMbps: number | null;
+};
+
+export type FakeStream = { client: FakeClient; byteCount: number; receiver: UdpStreamReceiver };
+
+/** The data of one test on a fake iperf3 server. */
+export type FakeTransfer = {
+  streams: FakeStream[];
+  addStream: (client: FakeClient) => void;
+  receiveWrite: (base64: string, acceptWrite: () => void) => void;
+  receiveDatagram: (base64: string, stream: FakeStream, arrivalTimeMs: number) => void;
+  /** Moves the data of the step that ends `elapsedMs` into the test. */
+  advanceTransfer: (elapsedMs: number) => void;
+};
+
+function calculateByteCount(mbps: number, durationMs: number): number {
+  return (mbps * durationMs * 1000) / 8;
+}
+
+export function createFakeTransfer(parameters: TestParameters, rates: FakeLinkRates): FakeTransfer {
+  const streams: FakeStream[] = [];
+  const pendingWrites: { byteCount: number; acceptWrite: () => void }[] = [];
+  /** The link's unused capacity. */
+  let creditBytes = 0;
+
+  function sendTcp(): void {
+    const groupCount = Math.round(calculateByteCount(rates.downMbps, STEP_MS) / 3);
+    if (groupCount > 0) streams[0]?.client.send('AAAA'.repeat(groupCount));
+  }
+
+  function receiveTcp(elapsedMs: number): void {
+    creditBytes += calculateByteCount(rates.writeMbps ?? rates.upMbps, STEP_MS);
+    while (pendingWrites[0] !== undefined && creditBytes > 0) {
+      creditBytes -= pendingWrites[0].byteCount;
+      pendingWrites.shift()?.acceptWrite();
+    }
+    if (elapsedMs <= (parameters.omit ?? 0) * 1000) return;
+    for (const stream of streams) {
+      stream.byteCount += calculateByteCount(rates.upMbps, STEP_MS) / streams.length;
+    }
+  }
+
+  function sendUdp(elapsedMs: number): void {
+    const streamMbps = (parameters.bandwidth ?? 0) / 1_000_000;
+    const deliveryRatio = Math.min(1, rates.downMbps / (streamMbps * streams.length));
+    for (const stream of streams) {
+      while (stream.byteCount < calculateByteCount(streamMbps, elapsedMs)) {
+        stream.byteCount += DATAGRAM_BYTES;
+        creditBytes += DATAGRAM_BYTES * deliveryRatio;
+        if (creditBytes < DATAGRAM_BYTES) continue;
+        creditBytes -= DATAGRAM_BYTES;
+        const sequenceNumber = stream.byteCount / DATAGRAM_BYTES;
+        stream.client.send(encodeDatagram({ sequenceNumber, sendTimeMs: elapsedMs }));
+      }
+    }
+  }
+
+  return {
+    streams,
+    addStream: (client) =>
+      streams.push({ client, byteCount: 0, receiver: createUdpStreamReceiver() }),
+
+    receiveWrite: (base64, acceptWrite) =>
+      pendingWrites.push({ byteCount: getDecodedByteCount(base64), acceptWrite }),
+
+    receiveDatagram: (base64, stream, arrivalTimeMs) => {
+      const header = decodeDatagramHeader(base64);
+      // The capacity of the current step is not in `creditBytes` yet.
+      if (header === null || creditBytes + calculateByteCount(rates.upMbps, STEP_MS) <= 0) return;
+      creditBytes -= DATAGRAM_BYTES;
+      stream.byteCount += getDecodedByteCount(base64);
+      stream.receiver.recordDatagram(header, arrivalTimeMs);
+    },
+
+    advanceTransfer: (elapsedMs) => {
+      if ('tcp' in parameters && parameters.reverse) sendTcp();
+      else if ('tcp' in parameters) receiveTcp(elapsedMs);
+      else if (parameters.reverse) sendUdp(elapsedMs);
+      else creditBytes += calculateByteCount(rates.upMbps, STEP_MS);
+    },
+  };
+}

@@ -11,7 +11,9 @@ import { RELAY_PORT } from './relay-messages';
 
 export type LinkStore = StoreApi<LinkConditions>;
 
-type PreviewLink = Pick<Services, 'sockets' | 'gatewayLocator'> & { linkStore: LinkStore };
+export type LinkServices = Pick<Services, 'sockets' | 'gatewayLocator'>;
+
+type PreviewLink = LinkServices & { linkStore: LinkStore };
 
 /** Connects the browser preview to the relay. Setting the network type to `none` cuts the link. */
 export function createPreviewLink(networkMonitor: NetworkMonitor): PreviewLink {

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import type { PreviewPhone } from '@dev/preview/preview-phone';
 
 import { HistorySection } from './history-section';
+import { LinkSection } from './link-section';
 import { PhoneSection } from './phone-section';
 import { TestLoginSection } from './test-login-section';
 
@@ -12,6 +13,7 @@ export function DevPanel({ phone, onRelaunch }: DevPanelProps): ReactElement {
   return (
     <>
       <PhoneSection services={phone.services} onRelaunch={onRelaunch} />
+      <LinkSection linkStore={phone.linkStore} />
       <TestLoginSection accountStore={phone.stores.accountStore} />
       <HistorySection phone={phone} />
     </>

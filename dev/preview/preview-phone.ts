@@ -4,6 +4,7 @@ import { createCloudServices } from '@/lib/firebase/cloud-services';
 import { createStores, type Stores } from '@/modules/app/stores';
 import { createEmulatorClients } from '@dev/emulators/emulator-clients';
 import { LOOPBACK_HOST } from '@dev/endpoints';
+import { createPreviewLink, type LinkServices, type LinkStore } from '@dev/link/preview-link';
 import { downloadFile } from '@dev/stand-ins/download-file';
 import { createFakeFileSharer } from '@dev/stand-ins/fake-file-sharer';
 import { createFakeServices, type FakeServices } from '@dev/stand-ins/fake-services';
@@ -11,7 +12,11 @@ import { createFakeServices, type FakeServices } from '@dev/stand-ins/fake-servi
 import { loadBrowserFileStore } from './browser-file-store';
 
 /** The running app, as the dev panel and browser tests control it. */
-export type PreviewPhone = { services: FakeServices; stores: Stores };
+export type PreviewPhone = {
+  services: Omit<FakeServices, keyof LinkServices> & LinkServices;
+  stores: Stores;
+  linkStore: LinkStore;
+};
 
 declare global {
   interface Window {
@@ -20,11 +25,14 @@ declare global {
 }
 
 export async function createPreviewPhone(): Promise<PreviewPhone> {
+  const fakeServices = createFakeServices();
+  const { linkStore, ...linkServices } = createPreviewLink(fakeServices.networkMonitor);
   const services = {
-    ...createFakeServices(),
+    ...fakeServices,
+    ...linkServices,
     ...createCloudServices(createEmulatorClients(LOOPBACK_HOST, browserLocalPersistence)),
     fileStore: await loadBrowserFileStore(),
     fileSharer: createFakeFileSharer(downloadFile),
   };
-  return { services, stores: createStores(services) };
+  return { services, stores: createStores(services), linkStore };
 }

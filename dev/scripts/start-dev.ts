@@ -33,6 +33,7 @@ const { result } = concurrently(
       command: `firebase emulators:start ${EMULATOR_ARGUMENTS.join(' ')}`,
       env: EMULATOR_ENVIRONMENT,
     },
+    { name: 'link', command: 'tsx dev/scripts/start-link.ts' },
     {
       name: 'preview',
       command: `expo start dev/preview --localhost --port ${PREVIEW_PORT}`,

@@ -16,13 +16,17 @@ import {
 } from './fake-device-actions';
 import { createFakeFileSharer, type FakeFileSharer } from './fake-file-sharer';
 import { createFakeFileStore, type FakeFileStore } from './fake-file-store';
+import { createFakeGatewayLocator, type FakeGatewayLocator } from './fake-gateway';
 import { createFakeNetworkMonitor, type FakeNetworkMonitor } from './fake-network-monitor';
+import { createFakeSockets, type FakeSockets } from './fake-sockets';
 
 /** Services with the extra methods by which tests and the dev panel control them. */
 export type FakeServices = Services & {
   fileStore: FakeFileStore;
   fileSharer: FakeFileSharer;
   networkMonitor: FakeNetworkMonitor;
+  sockets: FakeSockets;
+  gatewayLocator: FakeGatewayLocator;
   visibilityMonitor: StoreApi<AppVisibility>;
   keepAwake: FakeKeepAwake;
   haptics: FakeHaptics;
@@ -39,6 +43,8 @@ export function createFakeServices(): FakeServices {
     fileStore: createFakeFileStore(),
     fileSharer: createFakeFileSharer(),
     networkMonitor: createFakeNetworkMonitor(),
+    sockets: createFakeSockets(systemClock),
+    gatewayLocator: createFakeGatewayLocator(),
     visibilityMonitor: createStore<AppVisibility>(() => 'foreground'),
     keepAwake: createFakeKeepAwake(),
     haptics: createFakeHaptics(),

@@ -6,11 +6,13 @@ import type { Services } from '@/modules/app/services';
 
 import { deviceFileSharer } from './file-sharer';
 import { deviceFileStore } from './file-store';
+import { deviceGatewayLocator } from './gateway-locator';
 import { deviceHaptics } from './haptics';
 import { deviceKeepAwake } from './keep-awake';
 import { deviceLinkOpener } from './link-opener';
 import { getDeviceLocale } from './locale';
 import { createDeviceNetworkMonitor } from './network-monitor';
+import { createDeviceSockets } from './sockets';
 import { createDeviceVisibilityMonitor } from './visibility-monitor';
 
 export function createDeviceServices(): Omit<Services, 'accountService' | 'syncBackend'> {
@@ -22,6 +24,8 @@ export function createDeviceServices(): Omit<Services, 'accountService' | 'syncB
     fileStore: deviceFileStore,
     fileSharer: deviceFileSharer,
     networkMonitor: createDeviceNetworkMonitor(),
+    sockets: createDeviceSockets(),
+    gatewayLocator: deviceGatewayLocator,
     visibilityMonitor: createDeviceVisibilityMonitor(),
     keepAwake: deviceKeepAwake,
     haptics: deviceHaptics,

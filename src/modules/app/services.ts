@@ -5,6 +5,8 @@ import type { Haptics, LinkOpener } from '@/modules/device/device-actions';
 import type { NetworkMonitor, VisibilityMonitor } from '@/modules/device/device-state';
 import type { FileSharer } from '@/modules/export/file-sharer';
 import type { Locale } from '@/modules/format/locale';
+import type { Sockets } from '@/modules/sockets/sockets';
+import type { GatewayLocator } from '@/modules/speed-test/router';
 import type { FileStore } from '@/modules/storage/file-store';
 import type { SyncBackend } from '@/modules/sync/sync-backend';
 
@@ -17,6 +19,8 @@ export type Services = {
   fileStore: FileStore;
   fileSharer: FileSharer;
   networkMonitor: NetworkMonitor;
+  sockets: Sockets;
+  gatewayLocator: GatewayLocator;
   visibilityMonitor: VisibilityMonitor;
   keepAwake: KeepAwake;
   haptics: Haptics;

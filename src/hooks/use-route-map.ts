@@ -7,7 +7,7 @@ import { annotateRoute, type RouteAnnotations } from '@/modules/route/route-anno
 import type { RouteMapState } from '@/modules/route/route-map-state';
 import type { RouteOverlay } from '@/modules/route/route-overlay';
 import { selectVisibleOverlays } from '@/modules/route/visible-overlays';
-import { calculateBoundingBox, projectCoordinates } from '@/modules/route/world-geometry';
+import { EMPTY_BOX, extendWrappingBox, projectCoordinates } from '@/modules/route/world-geometry';
 
 const SIZE_BEFORE_LAYOUT: MapSize = { width: 350, height: 220 };
 
@@ -42,7 +42,9 @@ export function useRouteMap(route: Route, options: RouteMapOptions = {}): RouteM
     [routeEnd, followZoom],
   );
   const fittedCamera = useMemo(() => {
-    const focusBox = calculateBoundingBox(focusPositions?.map(projectCoordinates) ?? []);
+    const focusBox = (focusPositions ?? [])
+      .map(projectCoordinates)
+      .reduce(extendWrappingBox, EMPTY_BOX);
     return fitCamera(focusBox, size) ?? fitCamera(box, size);
   }, [box, focusPositions, size]);
   const camera = userView.camera ?? followingCamera ?? fittedCamera;

@@ -5,7 +5,7 @@ import { createMarkerLayer, type RouteMarker } from './marker-layer';
 import { createOverlaySource } from './overlay-source';
 import type { Route } from './route';
 import type { ComparisonCell } from './route-overlay';
-import { extendBox, projectCoordinates } from './world-geometry';
+import { extendWrappingBox, projectCoordinates } from './world-geometry';
 
 export type RouteAnnotations = {
   /** One position for each degraded segment. */
@@ -26,7 +26,7 @@ export function annotateRoute(
     box: cells
       .flatMap(({ southWest, northEast }) => [southWest, northEast])
       .map(projectCoordinates)
-      .reduce(extendBox, route.box),
+      .reduce(extendWrappingBox, route.box),
     overlaySources: [
       createOverlaySource(cells, createCellLayer),
       ...route.overlaySources,

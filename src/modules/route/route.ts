@@ -8,7 +8,7 @@ import { createResultMarker, listPointMarkers } from './route-markers';
 import { createPointTracer, type RoutePoint } from './route-points';
 import {
   EMPTY_BOX,
-  extendBox,
+  extendWrappingBox,
   isEmptyBox,
   projectCoordinates,
   type WorldBox,
@@ -51,7 +51,7 @@ export function createRouteBuilder(testType: TestType): RouteBuilder {
   function addPoint(point: RoutePoint): void {
     points.push(point);
     markers.push(...listPointMarkers(point, lastPoint));
-    box = extendBox(box, point.vertex);
+    box = extendWrappingBox(box, point.vertex);
     lastPoint = point;
   }
 
@@ -63,7 +63,7 @@ export function createRouteBuilder(testType: TestType): RouteBuilder {
       const content = createResultMarker(event);
       if (content !== null) markers.push({ content, minZoom: 0 });
       if (content?.kind === 'position')
-        box = extendBox(box, projectCoordinates(content.coordinates));
+        box = extendWrappingBox(box, projectCoordinates(content.coordinates));
     },
     createSnapshot: () => ({
       box,

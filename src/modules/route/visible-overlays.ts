@@ -5,6 +5,7 @@ import type { RouteOverlay } from './route-overlay';
 import {
   calculateWorldDistance,
   convertToWorldLength,
+  listWrappedBoxes,
   MAX_ZOOM,
   projectCoordinates,
   type WorldBox,
@@ -25,6 +26,19 @@ function calculateSearchBox({ center, zoom }: MapCamera, { width, height }: MapS
   const halfWidth = convertToWorldLength((OVERSCAN_FACTOR * width) / 2, zoom);
   const halfHeight = convertToWorldLength((OVERSCAN_FACTOR * height) / 2, zoom);
   return { minX: x - halfWidth, minY: y - halfHeight, maxX: x + halfWidth, maxY: y + halfHeight };
+}
+
+function searchSources(
+  sources: readonly OverlaySource[],
+  boxes: WorldBox[],
+  zoom: number,
+): RouteOverlay[] {
+  const overlays = boxes.flatMap((box) =>
+    sources.flatMap((findOverlays) => findOverlays(box, zoom)),
+  );
+  if (boxes.length === 1) return overlays;
+  // A line across the antimeridian is in both boxes.
+  return [...new Map(overlays.map((overlay) => [overlay.id, overlay])).values()];
 }
 
 /** Where labels would cover each other, keeps the one with the worst result. */
@@ -53,12 +67,12 @@ export function selectVisibleOverlays(
   camera: MapCamera,
   size: MapSize,
 ): RouteOverlay[] {
-  const box = calculateSearchBox(camera, size);
+  const boxes = listWrappedBoxes(calculateSearchBox(camera, size));
   let detailZoom = Math.min(Math.round(camera.zoom), MAX_ZOOM);
-  let overlays: RouteOverlay[];
-  do {
-    overlays = sources.flatMap((findOverlays) => findOverlays(box, detailZoom));
+  let overlays = searchSources(sources, boxes, detailZoom);
+  while (overlays.length > MAX_OVERLAY_COUNT) {
     detailZoom -= 1;
-  } while (overlays.length > MAX_OVERLAY_COUNT);
+    overlays = searchSources(sources, boxes, detailZoom);
+  }
   return removeCollidingLabels(overlays, camera.zoom);
 }

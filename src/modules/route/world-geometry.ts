@@ -19,7 +19,7 @@ export function unprojectPoint({ x, y }: WorldPoint): Coordinates {
   const mercatorY = (0.5 - y / WORLD_SIZE) * 2 * Math.PI;
   return {
     lat: Math.atan(Math.sinh(mercatorY)) / RADIANS_PER_DEGREE,
-    lon: (x / WORLD_SIZE - 0.5) * 360,
+    lon: (x / WORLD_SIZE - Math.floor(x / WORLD_SIZE) - 0.5) * 360,
   };
 }
 
@@ -48,13 +48,26 @@ export function isEmptyBox(box: WorldBox): boolean {
   return box.minX > box.maxX;
 }
 
-export function extendBox(box: WorldBox, { x, y }: WorldPoint): WorldBox {
+function extendBox(box: WorldBox, { x, y }: WorldPoint): WorldBox {
   return {
     minX: Math.min(box.minX, x),
     minY: Math.min(box.minY, y),
     maxX: Math.max(box.maxX, x),
     maxY: Math.max(box.maxY, y),
   };
+}
+
+/** Extends `box` the shorter way round the world, which may take it past the antimeridian. */
+export function extendWrappingBox(box: WorldBox, { x, y }: WorldPoint): WorldBox {
+  const wrapCount = isEmptyBox(box) ? 0 : Math.round((box.minX - x) / WORLD_SIZE);
+  return extendBox(box, { x: x + wrapCount * WORLD_SIZE, y });
+}
+
+/** Returns `box`, and its copy on the other side of the world if it crosses the antimeridian. */
+export function listWrappedBoxes(box: WorldBox): WorldBox[] {
+  if (box.minX >= 0 && box.maxX <= WORLD_SIZE) return [box];
+  const offset = box.minX < 0 ? WORLD_SIZE : -WORLD_SIZE;
+  return [box, { ...box, minX: box.minX + offset, maxX: box.maxX + offset }];
 }
 
 export function calculateBoundingBox(points: readonly WorldPoint[]): WorldBox {

@@ -1,0 +1,80 @@
+import { UNKNOWN_POSITION } from '@/modules/model/position';
+import type { SpeedSample, StallEvent } from '@/modules/model/survey-events';
+import { buildSample } from '@dev/sample-data/record-builders';
+import {
+  buildNorthboundSamples,
+  filterOverlays,
+  getPositionNorth,
+  selectOverlays,
+} from '@tests/support/route-overlays';
+
+const SAMPLES = buildNorthboundSamples([{}, {}, {}]);
+
+function buildSpeedSample(northM: number, speedDownMbps: number | null): SpeedSample {
+  return {
+    ...buildSample(getPositionNorth(northM)),
+    kind: 'speedSample',
+    speedDownMbps,
+    speedUpMbps: null,
+    failureReason: speedDownMbps === null ? 'busy' : null,
+  };
+}
+
+describe('route markers', () => {
+  it.each([
+    [50, false],
+    [51, true],
+  ])('marks a sample with accuracyM=%d as isImprecise=%s', (accuracyM, isImprecise) => {
+    expect(selectOverlays(buildNorthboundSamples([{ accuracyM }]))).toMatchObject([
+      { kind: 'sample', isImprecise },
+    ]);
+  });
+
+  it('marks only the start of a good route when zoomed out', () => {
+    expect(filterOverlays(selectOverlays(SAMPLES, { zoom: 15 }), 'sample')).toMatchObject([
+      { coordinates: getPositionNorth(0) },
+    ]);
+  });
+
+  it('marks every sample when zoomed in', () => {
+    expect(filterOverlays(selectOverlays(SAMPLES, { zoom: 18 }), 'sample')).toHaveLength(3);
+  });
+
+  it('marks an outage without a position as an imprecise sample', () => {
+    const samples = buildNorthboundSamples([{}, { ...UNKNOWN_POSITION, grade: 'none' }, {}]);
+    expect(selectOverlays(samples, { zoom: 5 })).toMatchObject([
+      { kind: 'sample', grade: 'none', isImprecise: true },
+    ]);
+  });
+
+  it('marks a stall where it began', () => {
+    const stall: StallEvent = { ...SAMPLES[1]!, kind: 'stall', durationMs: 900 };
+    expect(filterOverlays(selectOverlays([...SAMPLES, stall]), 'stall')).toMatchObject([
+      { durationMs: 900, coordinates: getPositionNorth(20) },
+    ]);
+  });
+
+  it('omits a speed sample without a position', () => {
+    const speedSample = { ...buildSpeedSample(0, 80), ...UNKNOWN_POSITION };
+    expect(filterOverlays(selectOverlays([...SAMPLES, speedSample]), 'speedSample')).toEqual([]);
+  });
+
+  it('keeps the slowest of speed labels that would overlap', () => {
+    const events = [
+      ...SAMPLES,
+      buildSpeedSample(0, 80),
+      buildSpeedSample(20, 3),
+      buildSpeedSample(40, 90),
+    ];
+    expect(filterOverlays(selectOverlays(events, { zoom: 17 }), 'speedSample')).toMatchObject([
+      { downMbps: 3 },
+    ]);
+  });
+
+  it('does not let a busy server hide a measured speed', () => {
+    const events = [...SAMPLES, buildSpeedSample(0, null), buildSpeedSample(20, 80)];
+    expect(filterOverlays(selectOverlays(events, { zoom: 15 }), 'speedSample')).toMatchObject([
+      { downMbps: 80 },
+    ]);
+  });
+});

@@ -2,6 +2,16 @@ import type { FileSharer, SharedFile } from '@/modules/export/file-sharer';
 
 export type FakeFileSharer = FileSharer & { sharedFiles: SharedFile[]; hasSharedCopy: boolean };
 
+/** Returns `file` with all of its chunks in `content`. */
+export async function joinChunks({
+  chunkProducers = [],
+  ...file
+}: SharedFile): Promise<SharedFile> {
+  const chunks = [file.content];
+  for (const produceChunk of chunkProducers) chunks.push(await produceChunk());
+  return { ...file, content: chunks.join('') };
+}
+
 /** `openShareSheet` stands for the system's share sheet. Like Android, it refuses a second one. */
 export function createFakeFileSharer(
   openShareSheet?: (file: SharedFile) => void | Promise<void>,
@@ -14,10 +24,11 @@ export function createFakeFileSharer(
     shareFile: async (file) => {
       if (isSheetOpen) throw new Error(`Another share is in progress, fileName=${file.fileName}`);
       isSheetOpen = true;
-      fileSharer.sharedFiles.push(file);
-      fileSharer.hasSharedCopy = true;
       try {
-        await openShareSheet?.(file);
+        const completeFile = await joinChunks(file);
+        fileSharer.sharedFiles.push(completeFile);
+        fileSharer.hasSharedCopy = true;
+        await openShareSheet?.(completeFile);
       } finally {
         isSheetOpen = false;
       }

@@ -11,20 +11,23 @@ const MUTATION_KEY = ['shareFile'];
 /** Lets the busy state render before `createFile` occupies the JavaScript thread. */
 const RENDER_DELAY_MS = 20;
 
-type CreateFile = () => SharedFile | Promise<SharedFile>;
+export type CreateFile = () => SharedFile | Promise<SharedFile>;
 
 type FileSharing = {
   /** Does nothing while another file is being created or shared. */
   shareFile: (createFile: CreateFile) => void;
+  /** Whether this hook's own file is being created or shared. */
   isSharing: boolean;
+  /** Whether any file is. */
+  isDisabled: boolean;
 };
 
 /** Reports a failure but no success, because the share sheet does not say whether it was cancelled. */
 export function useShareFile(): FileSharing {
   const { fileSharer, clock } = useServices();
   const queryClient = useQueryClient();
-  const isSharing = useIsMutating({ mutationKey: MUTATION_KEY }) > 0;
-  const { mutate } = useMutation({
+  const isDisabled = useIsMutating({ mutationKey: MUTATION_KEY }) > 0;
+  const { mutate, isPending: isSharing } = useMutation({
     mutationKey: MUTATION_KEY,
     mutationFn: async (createFile: CreateFile) => {
       await waitForDelay(clock, RENDER_DELAY_MS);
@@ -41,5 +44,5 @@ export function useShareFile(): FileSharing {
     if (queryClient.isMutating({ mutationKey: MUTATION_KEY }) === 0) mutate(createFile);
   }
 
-  return { shareFile, isSharing };
+  return { shareFile, isSharing, isDisabled };
 }

@@ -30,6 +30,12 @@ describe('deviceFileSharer', () => {
     expect(await getSharedFile().text()).toBe('São João');
   });
 
+  it('appends the produced chunks in order', async () => {
+    const chunkProducers = [async () => ' 1', async () => ' 2'];
+    await deviceFileSharer.shareFile({ ...CSV_FILE, chunkProducers });
+    expect(await getSharedFile().text()).toBe('São João 1 2');
+  });
+
   it('decodes base64 content', async () => {
     await deviceFileSharer.shareFile({ ...CSV_FILE, content: 'iVBORw==', encoding: 'base64' });
     expect([...(await getSharedFile().bytes())]).toEqual([0x89, 0x50, 0x4e, 0x47]);

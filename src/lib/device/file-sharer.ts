@@ -1,7 +1,8 @@
-import { Directory, File, Paths } from 'expo-file-system';
+import { toByteArray } from 'base64-js';
+import { Directory, File, FileMode, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 
-import type { FileSharer } from '@/modules/export/file-sharer';
+import type { FileSharer, SharedFile } from '@/modules/export/file-sharer';
 
 const SHARED_DIRECTORY_NAME = 'shared';
 
@@ -10,14 +11,32 @@ function deleteSharedCopy(): void {
   if (directory.exists) directory.delete();
 }
 
+function encodeChunk(chunk: string, encoding: SharedFile['encoding']): Uint8Array {
+  return encoding === 'base64' ? toByteArray(chunk) : new TextEncoder().encode(chunk);
+}
+
+async function writeSharedCopy(sharedFile: SharedFile): Promise<File> {
+  const { fileName, content, encoding, chunkProducers = [] } = sharedFile;
+  const file = new File(Paths.cache, SHARED_DIRECTORY_NAME, fileName);
+  file.create({ intermediates: true });
+  const handle = file.open(FileMode.Append);
+  try {
+    handle.writeBytes(encodeChunk(content, encoding));
+    for (const produceChunk of chunkProducers) {
+      handle.writeBytes(encodeChunk(await produceChunk(), encoding));
+    }
+  } finally {
+    handle.close();
+  }
+  return file;
+}
+
 export const deviceFileSharer: FileSharer = {
   // The copy outlives the call, because an Android app can read it after the share sheet closes.
-  shareFile: async ({ fileName, mimeType, content, encoding }) => {
+  shareFile: async (sharedFile) => {
     deleteSharedCopy();
-    const file = new File(Paths.cache, SHARED_DIRECTORY_NAME, fileName);
-    file.create({ intermediates: true });
-    file.write(content, { encoding });
-    await shareAsync(file.uri, { mimeType });
+    const { uri } = await writeSharedCopy(sharedFile);
+    await shareAsync(uri, { mimeType: sharedFile.mimeType });
   },
 
   deleteSharedCopy,

@@ -4,6 +4,8 @@ export type SharedFile = {
   content: string;
   /** `base64` for binary content, such as an image. */
   encoding: 'utf8' | 'base64';
+  /** Each produces more content. They run in order, so a large file is never whole in memory. */
+  chunkProducers?: readonly (() => Promise<string>)[];
 };
 
 export type FileSharer = {

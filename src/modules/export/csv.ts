@@ -1,0 +1,75 @@
+import Papa from 'papaparse';
+
+import { getTestTitle } from '@/modules/format/test-title';
+import type { TestEvent } from '@/modules/model/test-event';
+import type { Test } from '@/modules/model/test-record';
+
+import {
+  COMMON_FIELDS,
+  type ExportField,
+  type ExportValue,
+  SPEED_FIELDS,
+  SUMMARY_FIELDS,
+  SURVEY_FIELDS,
+} from './export-fields';
+import { listTestRecords } from './test-records';
+
+/** `semicolon` also writes decimal commas, as Excel expects in much of Europe and South America. */
+export type CsvDialect = 'comma' | 'semicolon';
+
+const DELIMITERS: Record<CsvDialect, string> = { comma: ',', semicolon: ';' };
+const NEWLINE = '\r\n';
+
+/** Text that a spreadsheet would evaluate. A negative number with a decimal comma is not. */
+const FORMULA_PATTERN = /^(?!-\d+,\d+$)[=+\-@\t\r]/;
+
+type CsvSerializer = {
+  /** Starts with the byte order mark, without which Excel does not read UTF-8. */
+  header: string;
+  serializeTest: (test: Test, events: readonly TestEvent[]) => string;
+};
+
+function listFields(tests: readonly Test[]): ExportField[] {
+  return [
+    ...COMMON_FIELDS,
+    ...(tests.some((test) => test.type !== 'speed') ? SURVEY_FIELDS : []),
+    ...(tests.some((test) => test.type === 'speed') ? SPEED_FIELDS : []),
+    ...SUMMARY_FIELDS,
+  ];
+}
+
+/** The table has the columns that the types of `tests` need. */
+export function createCsvSerializer(tests: readonly Test[], dialect: CsvDialect): CsvSerializer {
+  const fields = listFields(tests);
+  const config = {
+    delimiter: DELIMITERS[dialect],
+    newline: NEWLINE,
+    escapeFormulae: FORMULA_PATTERN,
+  };
+
+  function formatCell(value: ExportValue): ExportValue {
+    const needsDecimalComma =
+      dialect === 'semicolon' && typeof value === 'number' && !Number.isInteger(value);
+    return needsDecimalComma ? String(value).replace('.', ',') : value;
+  }
+
+  function serializeRows(rows: ExportValue[][]): string {
+    return Papa.unparse(rows, config) + NEWLINE;
+  }
+
+  return {
+    header:
+      Papa.BYTE_ORDER_MARK + serializeRows([['test_name', 'test_type', ...fields, 'test_id']]),
+    serializeTest: (test, events) => {
+      const title = getTestTitle(test);
+      return serializeRows(
+        listTestRecords(test, events).map((record) => [
+          title,
+          test.type,
+          ...fields.map((field) => formatCell(record[field])),
+          test.id,
+        ]),
+      );
+    },
+  };
+}

@@ -1,0 +1,77 @@
+import XmlBuilder from 'fast-xml-builder';
+
+import { getTestTitle } from '@/modules/format/test-title';
+import type { Grade } from '@/modules/model/grade';
+import type { TestEvent } from '@/modules/model/test-event';
+import type { Test } from '@/modules/model/test-record';
+
+import type { ExportRecord } from './export-fields';
+import {
+  listDegradedFeatures,
+  listEventFeatures,
+  listLineFeatures,
+  type RouteFeature,
+} from './route-features';
+
+/** XML 1.0 cannot represent these characters, even as entities. */
+const INVALID_XML_PATTERN = /[^\t\n\r\u0020-\ufffd]/g;
+
+/** KML orders a color's channels as alpha, blue, green, red. */
+const LINE_STYLES: Record<Grade | 'ungraded' | 'degraded', { color: string; width: number }> = {
+  good: { color: 'ff74a812', width: 5 },
+  fair: { color: 'ff00a8f5', width: 5 },
+  poor: { color: 'ff4328d9', width: 5 },
+  none: { color: 'ff7e685d', width: 5 },
+  ungraded: { color: 'ffcc6200', width: 2 },
+  degraded: { color: '554328d9', width: 14 },
+};
+
+function getLabel(record: ExportRecord): string {
+  switch (record.record_type) {
+    case 'weak_spot':
+      return `${record.weak_spot_kind === 'outage' ? 'No connection' : 'Slow'}, ${record.duration_s} s`;
+    case 'speed_sample':
+      return record.download_mbit_s === null ? 'Not measured' : `${record.download_mbit_s} Mbit/s`;
+    case 'stall':
+      return `Stall, ${record.duration_s} s`;
+    default:
+      return record.grade === 'none' ? 'offline' : String(record.grade ?? 'not graded');
+  }
+}
+
+function createPlacemark({ positions, record }: RouteFeature): object {
+  const coordinates = positions.map((position) => position.join(',')).join(' ');
+  const styleId = record.record_type === 'weak_spot' ? 'degraded' : (record.grade ?? 'ungraded');
+  const fields = Object.entries(record).filter(([, value]) => value !== null);
+  return {
+    name: getLabel(record),
+    styleUrl: `#${styleId}`,
+    ExtendedData: { Data: fields.map(([name, value]) => ({ '@_name': name, value })) },
+    ...(positions.length === 1
+      ? { Point: { coordinates } }
+      : { LineString: { tessellate: 1, coordinates } }),
+  };
+}
+
+/** Leaves out single samples, because map viewers limit a file to a few thousand placemarks. */
+export function serializeKml(test: Test, events: readonly TestEvent[]): string {
+  const featuresByLayerName = {
+    Route: listLineFeatures(test, events),
+    'Weak spots': listDegradedFeatures(test, events),
+    'Speed samples': listEventFeatures(events, 'speedSample'),
+    Stalls: listEventFeatures(events, 'stall'),
+  };
+  return new XmlBuilder({ ignoreAttributes: false, format: true }).build({
+    '?xml': { '@_version': '1.0', '@_encoding': 'UTF-8' },
+    kml: {
+      '@_xmlns': 'http://www.opengis.net/kml/2.2',
+      Document: {
+        name: getTestTitle(test).replace(INVALID_XML_PATTERN, ''),
+        Style: Object.entries(LINE_STYLES).map(([id, style]) => ({ '@_id': id, LineStyle: style })),
+        Folder: Object.entries(featuresByLayerName)
+          .filter(([, features]) => features.length > 0)
+          .map(([name, features]) => ({ name, Placemark: features.map(createPlacemark) })),
+      },
+    },
+  });
+}

@@ -1,0 +1,47 @@
+import { findDegradedSegments } from '@/modules/analysis/degraded-segments';
+import { isRouteSurvey } from '@/modules/history/survey-test';
+import { type Coordinates, hasCoordinates } from '@/modules/model/position';
+import { filterEvents, type TestEvent } from '@/modules/model/test-event';
+import type { Test } from '@/modules/model/test-record';
+import { listRouteSegments } from '@/modules/route/route-segments';
+
+import { type ExportRecord, roundDegrees } from './export-fields';
+import { createDegradedSegmentRecord, createEventRecord } from './survey-records';
+
+type LonLat = [lon: number, lat: number];
+
+/** One position is a point, and more are a line. */
+export type RouteFeature = { positions: LonLat[]; record: ExportRecord };
+
+function createFeature(path: readonly Coordinates[], record: ExportRecord): RouteFeature {
+  // A phone that stands still repeats its position, and a line without length is invalid.
+  const positions = path
+    .filter(({ lat, lon }, index) => lat !== path[index - 1]?.lat || lon !== path[index - 1]?.lon)
+    .map(({ lat, lon }): LonLat => [roundDegrees(lon), roundDegrees(lat)]);
+  return { positions, record };
+}
+
+/** One line for each stretch of one grade. No line crosses a pause or a gap in the positions. */
+export function listLineFeatures(test: Test, events: readonly TestEvent[]): RouteFeature[] {
+  if (!isRouteSurvey(test)) return [];
+  return listRouteSegments(events, test.type).map(({ grade, coordinates }) =>
+    createFeature(coordinates, { record_type: 'route', grade }),
+  );
+}
+
+export function listDegradedFeatures(test: Test, events: readonly TestEvent[]): RouteFeature[] {
+  if (!isRouteSurvey(test)) return [];
+  return findDegradedSegments(events, test.type)
+    .filter((segment) => segment.path.length > 0)
+    .map((segment) => createFeature(segment.path, createDegradedSegmentRecord(segment)));
+}
+
+/** One point for each event of `kind` that has a position. */
+export function listEventFeatures(
+  events: readonly TestEvent[],
+  kind: 'sample' | 'speedSample' | 'stall',
+): RouteFeature[] {
+  return filterEvents(events, kind)
+    .filter(hasCoordinates)
+    .map((event) => createFeature([event], createEventRecord(event)));
+}

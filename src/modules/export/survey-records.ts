@@ -1,0 +1,92 @@
+import type { DegradedSegment } from '@/modules/analysis/degraded-segments';
+import { UNKNOWN_POSITION } from '@/modules/model/position';
+import type { SurveyEvent } from '@/modules/model/survey-events';
+import type { RoomSummary, SurveySummary } from '@/modules/model/survey-summary';
+
+import {
+  convertToPercent,
+  convertToSeconds,
+  createPositionFields,
+  type ExportRecord,
+  formatIsoTime,
+  roundMeasurement,
+} from './export-fields';
+
+function createEventFields(event: SurveyEvent): ExportRecord {
+  switch (event.kind) {
+    case 'sample':
+      return {
+        record_type: 'sample',
+        network: event.networkType,
+        latency_ms: roundMeasurement(event.latencyMs),
+        router_ms: roundMeasurement(event.routerRttMs),
+        grade: event.grade,
+        lost: event.lost,
+        during_speed_test: event.isTransferActive,
+        failure_reason: event.probeFailure,
+      };
+    case 'speedSample':
+      return {
+        record_type: 'speed_sample',
+        network: event.networkType,
+        download_mbit_s: roundMeasurement(event.speedDownMbps),
+        upload_mbit_s: roundMeasurement(event.speedUpMbps),
+        failure_reason: event.failureReason,
+      };
+    case 'stall':
+      return { record_type: 'stall', duration_s: convertToSeconds(event.durationMs) };
+    case 'pause':
+      return { record_type: 'pause', pause_reason: event.reason };
+    case 'resume':
+      return { record_type: 'resume' };
+  }
+}
+
+export function createEventRecord(event: SurveyEvent): ExportRecord {
+  return {
+    ...createEventFields(event),
+    time: formatIsoTime(event.timestamp),
+    elapsed_s: convertToSeconds(event.elapsedMs),
+    ...('lat' in event && createPositionFields(event)),
+  };
+}
+
+export function createDegradedSegmentRecord(segment: DegradedSegment): ExportRecord {
+  return {
+    record_type: 'weak_spot',
+    time: formatIsoTime(segment.startTimestamp),
+    elapsed_s: convertToSeconds(segment.startElapsedMs),
+    ...createPositionFields({ ...UNKNOWN_POSITION, ...segment.path[0] }),
+    weak_spot_kind: segment.kind,
+    duration_s: convertToSeconds(segment.durationMs),
+    distance_m: roundMeasurement(segment.lengthM),
+    worst_latency_ms: roundMeasurement(segment.worstLatencyMs),
+    loss_percent: convertToPercent(segment.lostProbeCount / segment.probeCount),
+  };
+}
+
+export function createSurveySummaryFields(
+  summary: SurveySummary,
+  roomSummary: RoomSummary | null,
+): ExportRecord {
+  const { probeCount, lostProbeCount, gradeShares } = summary;
+  return {
+    duration_s: convertToSeconds(summary.activeDurationMs),
+    distance_m: roundMeasurement(summary.distanceM),
+    latency_ms: roundMeasurement(summary.medianLatencyMs),
+    p95_latency_ms: roundMeasurement(summary.p95LatencyMs),
+    loss_percent: probeCount === 0 ? null : convertToPercent(lostProbeCount / probeCount),
+    good_percent: convertToPercent(gradeShares?.good),
+    fair_percent: convertToPercent(gradeShares?.fair),
+    poor_percent: convertToPercent(gradeShares?.poor),
+    offline_percent: convertToPercent(gradeShares?.none),
+    download_mbit_s: roundMeasurement(summary.medianDownMbps),
+    upload_mbit_s: roundMeasurement(summary.medianUpMbps),
+    stall_count: summary.stallCount,
+    probe_region: summary.probeRegion,
+    server_name: summary.serverName,
+    best_latency_ms: roundMeasurement(roomSummary?.bestLatencyMs),
+    worst_latency_ms: roundMeasurement(roomSummary?.worstLatencyMs),
+    router_ms: roundMeasurement(roomSummary?.medianRouterRttMs),
+  };
+}

@@ -1,0 +1,40 @@
+import { findDegradedSegments } from '@/modules/analysis/degraded-segments';
+import { isRouteSurvey } from '@/modules/history/survey-test';
+import { filterEvents, type TestEvent } from '@/modules/model/test-event';
+import type { Test } from '@/modules/model/test-record';
+
+import { createPositionFields, type ExportRecord, formatIsoTime } from './export-fields';
+import { createSpeedResultFields, createThroughputRecords } from './speed-records';
+import {
+  createDegradedSegmentRecord,
+  createEventRecord,
+  createSurveySummaryFields,
+} from './survey-records';
+
+function createSummaryRecord(test: Test, events: readonly TestEvent[]): ExportRecord {
+  const [position] = filterEvents(events, 'position');
+  return {
+    record_type: test.type === 'speed' ? 'speed_result' : 'survey_summary',
+    time: formatIsoTime(test.startedAt),
+    status: test.status,
+    failure_reason: test.failureReason,
+    network: test.networkType,
+    network_name: test.carrierOrSsid,
+    drive_mode: test.driveMode,
+    data_used_bytes: Math.round(test.bytesUsed),
+    ...(position && createPositionFields(position)),
+    ...(test.speedResult && createSpeedResultFields(test.speedResult)),
+    ...(test.surveySummary && createSurveySummaryFields(test.surveySummary, test.roomSummary)),
+  };
+}
+
+/** Returns the test's summary, then its weak spots, then its events in stored order. */
+export function listTestRecords(test: Test, events: readonly TestEvent[]): ExportRecord[] {
+  const degradedSegments = isRouteSurvey(test) ? findDegradedSegments(events, test.type) : [];
+  return [
+    createSummaryRecord(test, events),
+    ...degradedSegments.map(createDegradedSegmentRecord),
+    ...filterEvents(events, 'throughput').flatMap(createThroughputRecords),
+    ...events.filter((event) => 'elapsedMs' in event).map(createEventRecord),
+  ];
+}

@@ -1,0 +1,114 @@
+import Gauge from 'lucide-react-native/icons/gauge';
+import VideoOff from 'lucide-react-native/icons/video-off';
+import type { ReactElement } from 'react';
+
+import { Card } from '@/components/card';
+import { useFormatters } from '@/components/formatters-context';
+import { IconTile } from '@/components/icon-tile';
+import { ListRow } from '@/components/list-row';
+import { Metric, MetricRow } from '@/components/metric';
+import { PagedListCard } from '@/components/paged-list-card';
+import { Section } from '@/components/section';
+import { FAILURE_PRESENTATIONS } from '@/components/speed-result/failure-presentation';
+import { hasCoordinates, type Position } from '@/modules/model/position';
+import type { SpeedSample } from '@/modules/model/survey-events';
+import { filterEvents } from '@/modules/model/test-event';
+
+import type { RouteSectionProps } from './route-detail';
+
+/** Returns undefined for an event without a position, which leaves its row inert. */
+function createPressHandler(
+  position: Position,
+  onShowOnMap: RouteSectionProps['onShowOnMap'],
+): (() => void) | undefined {
+  if (!hasCoordinates(position)) return undefined;
+  return () => onShowOnMap([{ lat: position.lat, lon: position.lon }]);
+}
+
+function SpeedSampleRow({
+  sample,
+  onPress,
+}: {
+  sample: SpeedSample;
+  onPress?: () => void;
+}): ReactElement {
+  const { formatSpeed, formatTime } = useFormatters();
+  const { speedDownMbps, speedUpMbps, failureReason } = sample;
+  const failure = failureReason && FAILURE_PRESENTATIONS[failureReason];
+  const [title = 'Not measured', ...details] = [
+    speedDownMbps === null ? null : `${formatSpeed(speedDownMbps).text} down`,
+    speedUpMbps === null ? null : `${formatSpeed(speedUpMbps).text} up`,
+    failure && failure.title,
+  ].filter((text) => text !== null);
+
+  return (
+    <ListRow
+      leading={<IconTile icon={failure?.icon ?? Gauge} tone={failure?.tone} />}
+      title={title}
+      subtitle={[formatTime(sample.timestamp), ...details].join(' · ')}
+      onPress={onPress}
+    />
+  );
+}
+
+export function SpeedSampleSection({ test, events, onShowOnMap }: RouteSectionProps): ReactElement {
+  const { formatSpeed, formatInteger } = useFormatters();
+  const { medianDownMbps, medianUpMbps } = test.surveySummary;
+  const samples = filterEvents(events, 'speedSample');
+  return (
+    <Section
+      title={
+        samples.length === 1 ? '1 speed sample' : `${formatInteger(samples.length)} speed samples`
+      }
+    >
+      <Card>
+        <MetricRow>
+          <Metric label="Typical download" quantity={formatSpeed(medianDownMbps)} />
+          <Metric label="Typical upload" quantity={formatSpeed(medianUpMbps)} />
+        </MetricRow>
+      </Card>
+      {samples.length > 0 && (
+        <PagedListCard
+          items={samples}
+          renderRow={(sample) => (
+            <SpeedSampleRow
+              key={sample.elapsedMs}
+              sample={sample}
+              onPress={createPressHandler(sample, onShowOnMap)}
+            />
+          )}
+        />
+      )}
+    </Section>
+  );
+}
+
+export function StallSection({ events, onShowOnMap }: RouteSectionProps): ReactElement {
+  const { formatDuration, formatInteger, formatTime } = useFormatters();
+  const stalls = filterEvents(events, 'stall');
+  const totalDurationMs = stalls.reduce((total, stall) => total + stall.durationMs, 0);
+  return (
+    <Section title="Streaming">
+      <Card>
+        <MetricRow>
+          <Metric label="Stalls" quantity={{ value: formatInteger(stalls.length) }} />
+          <Metric label="Time stalled" quantity={{ value: formatDuration(totalDurationMs) }} />
+        </MetricRow>
+      </Card>
+      {stalls.length > 0 && (
+        <PagedListCard
+          items={stalls}
+          renderRow={(stall) => (
+            <ListRow
+              key={stall.elapsedMs}
+              leading={<IconTile icon={VideoOff} tone="poor" />}
+              title={`Stalled for ${formatDuration(stall.durationMs)}`}
+              subtitle={formatTime(stall.timestamp)}
+              onPress={createPressHandler(stall, onShowOnMap)}
+            />
+          )}
+        />
+      )}
+    </Section>
+  );
+}

@@ -1,0 +1,82 @@
+import { type ReactElement, useMemo } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { LatencyChart } from '@/components/charts/latency-chart';
+import { useFormatters } from '@/components/formatters-context';
+import { Text } from '@/components/text';
+import { spacing } from '@/components/theme';
+import type { Formatters } from '@/modules/format/formatters';
+import { convertToGradedEvent } from '@/modules/latency-series/graded-event';
+import { createLatencySeries, type LatencySeries } from '@/modules/latency-series/latency-series';
+import { GRADE_THRESHOLDS } from '@/modules/model/grade';
+import { isGradableSample, type Sample } from '@/modules/model/survey-events';
+import { SAMPLE_INTERVAL_MS } from '@/modules/survey/survey-timing';
+
+import type { LoadedTest } from './test-loader';
+import type { SampleSelection } from './use-test-map';
+
+type LatencyGraphProps = LoadedTest & { selection: SampleSelection; height?: number };
+
+function describeSample(sample: Sample, { formatTime, formatLatency }: Formatters): string {
+  const time = formatTime(sample.timestamp);
+  if (!isGradableSample(sample)) return `${time} · Not graded`;
+  return `${time} · ${sample.lost ? 'No reply' : formatLatency(sample.latencyMs).text}`;
+}
+
+function describeResolution({ bucketCapacity }: LatencySeries, formatters: Formatters): string {
+  const interval = formatters.formatDuration(bucketCapacity * SAMPLE_INTERVAL_MS);
+  return bucketCapacity === 1 ? `Every ${interval}` : `Slowest per ${interval}`;
+}
+
+export function LatencyGraph({
+  test: { type, networkType },
+  events,
+  selection,
+  height,
+}: LatencyGraphProps): ReactElement {
+  const formatters = useFormatters();
+  const { selectedSample } = selection;
+  const series = useMemo(
+    () =>
+      createLatencySeries(
+        events.map((event) => convertToGradedEvent({ type, networkType }, event)),
+      ),
+    [events, type, networkType],
+  );
+
+  return (
+    <View style={styles.graph}>
+      <View style={styles.titleLine}>
+        <Text variant="bodyStrong" role="heading">
+          Latency
+        </Text>
+        {selectedSample === null ? (
+          <Text variant="caption" color="secondary">
+            {describeResolution(series, formatters)}
+          </Text>
+        ) : (
+          <Text variant="label">{describeSample(selectedSample, formatters)}</Text>
+        )}
+      </View>
+      <LatencyChart
+        {...selection}
+        hasLegend
+        series={series}
+        thresholds={GRADE_THRESHOLDS}
+        timeAxis={type === 'room' ? 'elapsed' : 'clock'}
+        height={height}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  graph: { gap: spacing.large },
+  titleLine: {
+    alignItems: 'baseline',
+    columnGap: spacing.medium,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+  },
+});

@@ -1,0 +1,107 @@
+import Timer from 'lucide-react-native/icons/timer';
+import WifiOff from 'lucide-react-native/icons/wifi-off';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { RoomDiagnosisNotice } from '@/components/analysis/room-diagnosis-notice';
+import { SpotLinks } from '@/components/analysis/spot-links';
+import { GradeBadge } from '@/components/badge';
+import { Card } from '@/components/card';
+import { useFormatters } from '@/components/formatters-context';
+import { GRADE_PRESENTATIONS } from '@/components/grade-presentation';
+import { MetricRow, MetricValue } from '@/components/metric';
+import { Notice } from '@/components/notice';
+import { Text } from '@/components/text';
+import { spacing } from '@/components/theme';
+import { useSpotLinks } from '@/hooks/use-spot-links';
+import { diagnoseRoom } from '@/modules/analysis/diagnosis';
+import type { SurveyTest } from '@/modules/history/survey-test';
+import type { Grade } from '@/modules/model/grade';
+import type { RoomSummary } from '@/modules/model/survey-summary';
+
+import { EmbeddedMap } from './embedded-map';
+import { SurveyLatencyCard, SurveySummaryCard } from './survey-cards';
+import type { LoadedTest } from './test-loader';
+import { useTestMap } from './use-test-map';
+
+type RoomMomentProps = { label: string; grade: Grade | null; latencyMs: number | null };
+
+function RoomMoment({ label, grade, latencyMs }: RoomMomentProps): ReactElement | null {
+  const latency = useFormatters().formatLatency(latencyMs);
+  if (grade === null) return null;
+
+  const latencyText = latencyMs === null ? 'No reply' : latency.text;
+  return (
+    <View
+      accessible
+      aria-label={`${label}: ${GRADE_PRESENTATIONS[grade].label}, ${latencyText}`}
+      style={styles.moment}
+    >
+      <Text variant="caption" color="secondary">
+        {label}
+      </Text>
+      <View style={styles.value}>
+        {latencyMs === null ? (
+          <Text variant="button">{latencyText}</Text>
+        ) : (
+          <MetricValue quantity={latency} variant="title" />
+        )}
+      </View>
+      <GradeBadge grade={grade} />
+    </View>
+  );
+}
+
+function RoomMomentsCard({ room }: { room: RoomSummary }): ReactElement {
+  if (room.bestGrade === null) {
+    return (
+      <Notice
+        icon={Timer}
+        tone="fair"
+        title="Too short to grade"
+        message="A room survey needs at least 10 seconds to find its best and worst moments."
+      />
+    );
+  }
+  return (
+    <Card>
+      <MetricRow>
+        <RoomMoment label="Best" grade={room.bestGrade} latencyMs={room.bestLatencyMs} />
+        <RoomMoment label="Last" grade={room.lastGrade} latencyMs={room.lastLatencyMs} />
+        <RoomMoment label="Worst" grade={room.worstGrade} latencyMs={room.worstLatencyMs} />
+      </MetricRow>
+    </Card>
+  );
+}
+
+export function RoomDetail({
+  test,
+  room,
+  events,
+}: LoadedTest<SurveyTest> & { room: RoomSummary }): ReactElement {
+  const { mapProps, selection } = useTestMap({ test, events });
+  const spotLinks = useSpotLinks(test);
+  return (
+    <>
+      <RoomMomentsCard room={room} />
+      {room.wasWifiLost && (
+        <Notice
+          icon={WifiOff}
+          tone="poor"
+          title="Wi-Fi lost here"
+          message="The phone dropped off Wi-Fi during this survey. That time counts as no reply."
+        />
+      )}
+      <RoomDiagnosisNotice diagnosis={diagnoseRoom(test)} />
+      <SurveySummaryCard test={test} />
+      <SpotLinks {...spotLinks} />
+      <SurveyLatencyCard test={test} events={events} selection={selection} />
+      <EmbeddedMap testId={test.id} mapProps={mapProps} />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  moment: { alignItems: 'flex-start', flexGrow: 1 },
+  value: { flexGrow: 1, justifyContent: 'center', marginBottom: spacing.tiny },
+});

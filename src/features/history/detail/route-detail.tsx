@@ -1,0 +1,74 @@
+import Database from 'lucide-react-native/icons/database';
+import MapPinOff from 'lucide-react-native/icons/map-pin-off';
+import type { ReactElement } from 'react';
+
+import { DegradedSegmentList } from '@/components/analysis/degraded-segment-list';
+import { Notice } from '@/components/notice';
+import { useAppNavigation } from '@/hooks/use-app-navigation';
+import type { SurveyTest } from '@/modules/history/survey-test';
+import type { Coordinates } from '@/modules/model/position';
+import { isGradableSample } from '@/modules/model/survey-events';
+
+import { SpeedSampleSection, StallSection } from './drive-sections';
+import { EmbeddedMap } from './embedded-map';
+import { SurveyLatencyCard, SurveySummaryCard } from './survey-cards';
+import type { LoadedTest } from './test-loader';
+import { useTestMap } from './use-test-map';
+
+export type RouteSectionProps = LoadedTest<SurveyTest> & {
+  onShowOnMap: (positions: Coordinates[]) => void;
+};
+
+/** Holds the graph's selection, so that dragging over the graph re-renders nothing below. */
+function RouteOverview({ test, events, onShowOnMap }: RouteSectionProps): ReactElement {
+  const { mapProps, degradedSegments, selection } = useTestMap({ test, events });
+  const hasProbes = events.some((event) => event.kind === 'sample' && isGradableSample(event));
+  return (
+    <>
+      <EmbeddedMap testId={test.id} mapProps={mapProps} />
+      {mapProps === null && (
+        <Notice
+          icon={MapPinOff}
+          tone="none"
+          title="No route to show"
+          message="The phone had no GPS position during this survey. Everything else was recorded."
+        />
+      )}
+      <SurveySummaryCard test={test} />
+      <SurveyLatencyCard test={test} events={events} selection={selection} />
+      {hasProbes && (
+        <DegradedSegmentList
+          segments={degradedSegments}
+          onSelect={({ path }) => onShowOnMap(path)}
+        />
+      )}
+    </>
+  );
+}
+
+/** The results of a coverage survey or a drive. */
+export function RouteDetail({ test, events }: LoadedTest<SurveyTest>): ReactElement {
+  const navigation = useAppNavigation();
+  const sectionProps: RouteSectionProps = {
+    test,
+    events,
+    onShowOnMap: (focusPositions) =>
+      navigation.navigate('FullScreenMap', { testId: test.id, focusPositions }),
+  };
+
+  return (
+    <>
+      <RouteOverview {...sectionProps} />
+      {test.surveySummary.wasDataLimitReached && (
+        <Notice
+          icon={Database}
+          tone="fair"
+          title="The data limit was reached"
+          message={`${test.driveMode === 'stream' ? 'Streaming' : 'Speed tests'} stopped there. Connection quality was recorded for the whole drive.`}
+        />
+      )}
+      {test.driveMode === 'speed30' && <SpeedSampleSection {...sectionProps} />}
+      {test.driveMode === 'stream' && <StallSection {...sectionProps} />}
+    </>
+  );
+}

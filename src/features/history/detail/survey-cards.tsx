@@ -1,0 +1,47 @@
+import type { ReactElement } from 'react';
+
+import { Card, Divider } from '@/components/card';
+import { useFormatters } from '@/components/formatters-context';
+import { GradeShareBar } from '@/components/grade-share-bar';
+import { Metric, MetricRow } from '@/components/metric';
+import type { SurveyTest } from '@/modules/history/survey-test';
+
+import { LatencyGraph } from './latency-graph';
+import type { LoadedTest } from './test-loader';
+import type { SampleSelection } from './use-test-map';
+
+export function SurveySummaryCard({ test }: { test: SurveyTest }): ReactElement {
+  const { formatLatency, formatDistance, formatElapsedTime } = useFormatters();
+  const { medianLatencyMs, distanceM, activeDurationMs, gradeShares } = test.surveySummary;
+  const routerRttMs = test.roomSummary?.medianRouterRttMs ?? null;
+  return (
+    <Card>
+      <MetricRow>
+        <Metric label="Typical" quantity={formatLatency(medianLatencyMs)} />
+        {test.type !== 'room' && <Metric label="Distance" quantity={formatDistance(distanceM)} />}
+        {routerRttMs !== null && <Metric label="Router" quantity={formatLatency(routerRttMs)} />}
+        <Metric label="Time" quantity={{ value: formatElapsedTime(activeDurationMs) }} />
+      </MetricRow>
+      <GradeShareBar shares={gradeShares} hasLegend />
+    </Card>
+  );
+}
+
+export function SurveyLatencyCard(
+  props: LoadedTest<SurveyTest> & { selection: SampleSelection },
+): ReactElement {
+  const { formatLatency, formatPercent, formatInteger } = useFormatters();
+  const { p95LatencyMs, lostProbeCount, probeCount } = props.test.surveySummary;
+  const lossRatio = probeCount === 0 ? null : lostProbeCount / probeCount;
+  return (
+    <Card>
+      <LatencyGraph {...props} />
+      <Divider />
+      <MetricRow>
+        <Metric label="95% within" quantity={formatLatency(p95LatencyMs)} />
+        <Metric label="No reply" quantity={{ value: formatPercent(lossRatio) }} />
+        <Metric label="Checks" quantity={{ value: formatInteger(probeCount) }} />
+      </MetricRow>
+    </Card>
+  );
+}

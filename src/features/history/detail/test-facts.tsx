@@ -1,0 +1,57 @@
+import type { ReactElement } from 'react';
+
+import { ListCard } from '@/components/card';
+import { useFormatters } from '@/components/formatters-context';
+import { ListRow } from '@/components/list-row';
+import { NETWORK_PRESENTATIONS } from '@/components/network-pill';
+import { Section } from '@/components/section';
+import { describeOptions } from '@/components/speed-result/options-presentation';
+import { DRIVE_MODE_LABELS } from '@/components/test-presentation';
+import { useTestSyncStatus } from '@/hooks/use-test-sync-status';
+import type { SpeedResult } from '@/modules/model/speed-result';
+import type { Test } from '@/modules/model/test-record';
+import { formatServerAddress } from '@/modules/servers/server-address';
+
+import { SYNC_PRESENTATIONS } from '../sync-presentation';
+
+function describeNetwork({ networkType, carrierOrSsid }: Test): string {
+  const { label } = NETWORK_PRESENTATIONS[networkType];
+  return carrierOrSsid === null ? label : `${label} · ${carrierOrSsid}`;
+}
+
+function describeAddress({ serverHost, serverPort }: SpeedResult): string {
+  return formatServerAddress({
+    host: serverHost,
+    portRange: { first: serverPort, last: serverPort },
+  });
+}
+
+/** When and how a test ran. A row that does not apply to it is left out. */
+export function TestFacts({ test }: { test: Test }): ReactElement {
+  const { formatDateTime, formatBytes } = useFormatters();
+  const syncStatus = useTestSyncStatus(test);
+  const { speedResult, surveySummary, driveMode } = test;
+  const dataUsed = formatBytes(test.bytesUsed).text;
+  const valuesByTitle = {
+    Started: formatDateTime(test.startedAt),
+    Network: describeNetwork(test),
+    Mode: driveMode && DRIVE_MODE_LABELS[driveMode],
+    Server: speedResult?.serverName ?? surveySummary?.serverName,
+    Address: speedResult && describeAddress(speedResult),
+    Settings: speedResult && describeOptions(speedResult),
+    'Latency server': surveySummary?.probeRegion,
+    // The platforms report no byte count for a survey's probes and video.
+    'Data used': test.type === 'speed' ? dataUsed : `About ${dataUsed}`,
+    Sync: SYNC_PRESENTATIONS[syncStatus].label,
+  };
+
+  return (
+    <Section title="Details">
+      <ListCard>
+        {Object.entries(valuesByTitle).map(([title, value]) =>
+          value ? <ListRow key={title} title={title} value={value} /> : null,
+        )}
+      </ListCard>
+    </Section>
+  );
+}

@@ -1,0 +1,98 @@
+import GitCompareArrows from 'lucide-react-native/icons/git-compare-arrows';
+import ImageIcon from 'lucide-react-native/icons/image';
+import Pencil from 'lucide-react-native/icons/pencil';
+import Share from 'lucide-react-native/icons/share';
+import Trash2 from 'lucide-react-native/icons/trash-2';
+import { type ReactElement, useState } from 'react';
+
+import { ListCard } from '@/components/card';
+import { IconTile } from '@/components/icon-tile';
+import { ListRow } from '@/components/list-row';
+import { Sheet } from '@/components/sheet';
+import { Text } from '@/components/text';
+import { useServices } from '@/hooks/app-context';
+import { hasResult } from '@/modules/analysis/comparable-tests';
+import { exportTest, listExportFormats } from '@/modules/export/export-file';
+import type { Test } from '@/modules/model/test-record';
+
+import { ExportFormatRow } from '../export-format-row';
+
+export type MenuAction = 'shareImage' | 'compare' | 'rename' | 'delete';
+
+type MenuProps = { test: Test; onAction: (action: MenuAction) => void };
+
+function ShareOptions({ test, onAction }: MenuProps): ReactElement {
+  const { fileStore } = useServices();
+  return (
+    <>
+      <ListCard>
+        {hasResult(test) && (
+          <ListRow
+            leading={<IconTile icon={ImageIcon} />}
+            title="Image"
+            subtitle="The result, without your location"
+            onPress={() => onAction('shareImage')}
+          />
+        )}
+        {listExportFormats(test).map((format) => (
+          <ExportFormatRow
+            key={format}
+            format={format}
+            createFile={() => exportTest(fileStore, test, format)}
+          />
+        ))}
+      </ListCard>
+      <Text variant="caption" color="secondary">
+        Files include where you were, if that was recorded. A CSV also names your network.
+      </Text>
+    </>
+  );
+}
+
+function MenuOptions({
+  test,
+  onAction,
+  onShare,
+}: MenuProps & { onShare: () => void }): ReactElement {
+  return (
+    <ListCard>
+      <ListRow leading={<IconTile icon={Share} />} title="Share" onPress={onShare} />
+      {hasResult(test) && (
+        <ListRow
+          leading={<IconTile icon={GitCompareArrows} />}
+          title="Compare with…"
+          onPress={() => onAction('compare')}
+        />
+      )}
+      <ListRow
+        leading={<IconTile icon={Pencil} />}
+        title="Rename"
+        trailing={null}
+        onPress={() => onAction('rename')}
+      />
+      <ListRow
+        leading={<IconTile icon={Trash2} tone="poor" />}
+        title="Delete"
+        titleColor="poor"
+        trailing={null}
+        onPress={() => onAction('delete')}
+      />
+    </ListCard>
+  );
+}
+
+export function TestMenuSheet({
+  onClose,
+  ...menuProps
+}: MenuProps & { onClose: () => void }): ReactElement {
+  const [isSharing, setIsSharing] = useState(false);
+  return (
+    <Sheet title={isSharing ? 'Share as' : 'This test'} onClose={onClose}>
+      {isSharing ? (
+        <ShareOptions {...menuProps} />
+      ) : (
+        <MenuOptions {...menuProps} onShare={() => setIsSharing(true)} />
+      )}
+    </Sheet>
+  );
+}

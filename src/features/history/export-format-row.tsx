@@ -1,0 +1,43 @@
+import type { LucideIcon } from 'lucide-react-native';
+import Earth from 'lucide-react-native/icons/earth';
+import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
+import MapIcon from 'lucide-react-native/icons/map';
+import type { ReactElement } from 'react';
+import { ActivityIndicator } from 'react-native';
+
+import { IconTile } from '@/components/icon-tile';
+import { ListRow } from '@/components/list-row';
+import { useTheme } from '@/components/theme';
+import { type CreateFile, useShareFile } from '@/hooks/use-share-file';
+import type { ExportFormat } from '@/modules/export/export-file';
+
+const FORMAT_PRESENTATIONS: Record<
+  ExportFormat,
+  { title: string; subtitle: string; icon: LucideIcon }
+> = {
+  comma: { title: 'CSV', subtitle: 'For spreadsheets that write 1.5', icon: FileSpreadsheet },
+  semicolon: {
+    title: 'CSV with semicolons',
+    subtitle: 'For spreadsheets that write 1,5',
+    icon: FileSpreadsheet,
+  },
+  geojson: { title: 'GeoJSON', subtitle: 'The route, for mapping tools', icon: MapIcon },
+  kml: { title: 'KML', subtitle: 'The coloured route, for Google Earth', icon: Earth },
+};
+
+type ExportFormatRowProps = { format: ExportFormat; createFile: CreateFile };
+
+export function ExportFormatRow({ format, createFile }: ExportFormatRowProps): ReactElement {
+  const { tones } = useTheme();
+  const { shareFile, isSharing, isDisabled } = useShareFile();
+  const { icon, ...texts } = FORMAT_PRESENTATIONS[format];
+  return (
+    <ListRow
+      {...texts}
+      leading={<IconTile icon={icon} />}
+      trailing={isSharing && <ActivityIndicator color={tones.accent.fill} />}
+      isDisabled={isDisabled}
+      onPress={() => shareFile(createFile)}
+    />
+  );
+}

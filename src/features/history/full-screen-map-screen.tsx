@@ -1,0 +1,79 @@
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { IconButton } from '@/components/icon-button';
+import { RouteMap } from '@/components/map/route-map';
+import { radii, spacing, useTheme } from '@/components/theme';
+import type { ScreenProps } from '@/hooks/use-app-navigation';
+import type { Coordinates } from '@/modules/model/position';
+
+import { LatencyGraph } from './detail/latency-graph';
+import { type LoadedTest, TestLoader } from './detail/test-loader';
+import { useTestMap } from './detail/use-test-map';
+
+const GRAPH_HEIGHT = 76;
+
+type FullScreenMapProps = LoadedTest & {
+  focusPositions?: readonly Coordinates[];
+  onBack: () => void;
+};
+
+function FullScreenMap({
+  focusPositions,
+  onBack,
+  ...loadedTest
+}: FullScreenMapProps): ReactElement {
+  const { colors } = useTheme();
+  const insets = useSafeAreaInsets();
+  const { mapProps, selection } = useTestMap(loadedTest, focusPositions);
+  const hasGraph = loadedTest.test.type !== 'speed';
+  const panelStyle = {
+    backgroundColor: colors.surface,
+    paddingBottom: insets.bottom + spacing.medium,
+  };
+
+  return (
+    <View style={styles.screen}>
+      {mapProps && (
+        <RouteMap
+          {...mapProps}
+          layout="fullScreen"
+          header={<IconButton icon={ChevronLeft} label="Back" hasSurface onPress={onBack} />}
+          insets={hasGraph ? { bottom: radii.sheet } : undefined}
+        />
+      )}
+      {hasGraph && (
+        <View style={[styles.panel, panelStyle]}>
+          <LatencyGraph {...loadedTest} selection={selection} height={GRAPH_HEIGHT} />
+        </View>
+      )}
+    </View>
+  );
+}
+
+export function FullScreenMapScreen({
+  route,
+  navigation,
+}: ScreenProps<'FullScreenMap'>): ReactElement {
+  const { testId, focusPositions } = route.params;
+  return (
+    <TestLoader
+      testId={testId}
+      renderScreen={(loadedTest) => (
+        <FullScreenMap {...loadedTest} focusPositions={focusPositions} onBack={navigation.goBack} />
+      )}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1 },
+  panel: {
+    borderTopLeftRadius: radii.sheet,
+    borderTopRightRadius: radii.sheet,
+    marginTop: -radii.sheet,
+    padding: spacing.screen,
+  },
+});

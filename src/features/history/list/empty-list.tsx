@@ -1,0 +1,86 @@
+import Route from 'lucide-react-native/icons/route';
+import SearchX from 'lucide-react-native/icons/search-x';
+import type { ReactElement } from 'react';
+import { RefreshControl, ScrollView, StyleSheet } from 'react-native';
+
+import { StateView } from '@/components/state-view';
+import { TEST_TYPE_PRESENTATIONS } from '@/components/test-presentation';
+import { spacing } from '@/components/theme';
+import { useAppNavigation } from '@/hooks/use-app-navigation';
+import { useSyncRefresh } from '@/hooks/use-sync-refresh';
+import type { HistoryFilter } from '@/modules/history/history-items';
+import type { TestType } from '@/modules/model/test-record';
+
+const EMPTY_FILTER_TITLES: Record<TestType, string> = {
+  speed: 'No speed tests yet',
+  coverage: 'No coverage surveys yet',
+  drive: 'No drive tests yet',
+  room: 'No room surveys yet',
+};
+
+type EmptyListProps = { filter: HistoryFilter; onClearFilter: () => void };
+
+function EmptyState({ filter: { type, query }, onClearFilter }: EmptyListProps): ReactElement {
+  const navigation = useAppNavigation();
+  const speedAction = {
+    label: 'Run a speed test',
+    onPress: () => navigation.navigate('Tabs', { screen: 'Speed' }),
+  };
+  const surveyAction = {
+    label: 'Start a survey',
+    onPress: () => navigation.navigate('Tabs', { screen: 'Survey' }),
+  };
+
+  if (query.trim() !== '') {
+    return (
+      <StateView
+        icon={SearchX}
+        tone="none"
+        title={`No match for “${query.trim()}”`}
+        message={
+          type === null
+            ? 'Check the spelling, or try fewer words.'
+            : 'It may be a test of another type.'
+        }
+        action={{ label: 'Show all tests', onPress: onClearFilter }}
+      />
+    );
+  }
+  if (type !== null) {
+    return (
+      <StateView
+        icon={TEST_TYPE_PRESENTATIONS[type].icon}
+        title={EMPTY_FILTER_TITLES[type]}
+        action={type === 'speed' ? speedAction : surveyAction}
+      />
+    );
+  }
+  return (
+    <StateView
+      icon={Route}
+      title="No tests yet. Run a speed test or a survey."
+      action={speedAction}
+    />
+  );
+}
+
+/** Says why no test is listed. Pulling it down syncs, for an account's first use on a new phone. */
+export function EmptyList(props: EmptyListProps): ReactElement {
+  const { isRefreshing, onRefresh } = useSyncRefresh();
+  return (
+    <ScrollView
+      keyboardDismissMode="on-drag"
+      keyboardShouldPersistTaps="handled"
+      refreshControl={
+        onRefresh && <RefreshControl refreshing={isRefreshing} onRefresh={onRefresh} />
+      }
+      contentContainerStyle={styles.content}
+    >
+      <EmptyState {...props} />
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1, paddingHorizontal: spacing.screen },
+});

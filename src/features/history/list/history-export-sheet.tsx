@@ -1,0 +1,37 @@
+import type { ReactElement } from 'react';
+
+import { ListCard } from '@/components/card';
+import { useFormatters } from '@/components/formatters-context';
+import { Sheet } from '@/components/sheet';
+import { Text } from '@/components/text';
+import { useServices } from '@/hooks/app-context';
+import { CSV_DIALECTS, exportHistory } from '@/modules/export/export-file';
+import type { Test } from '@/modules/model/test-record';
+
+import { ExportFormatRow } from '../export-format-row';
+
+type HistoryExportSheetProps = { tests: readonly Test[]; onClose: () => void };
+
+export function HistoryExportSheet({ tests, onClose }: HistoryExportSheetProps): ReactElement {
+  const { fileStore, clock } = useServices();
+  const { formatInteger } = useFormatters();
+  return (
+    <Sheet
+      title={tests.length === 1 ? 'Export 1 test' : `Export ${formatInteger(tests.length)} tests`}
+      onClose={onClose}
+    >
+      <ListCard>
+        {CSV_DIALECTS.map((dialect) => (
+          <ExportFormatRow
+            key={dialect}
+            format={dialect}
+            createFile={() => exportHistory(fileStore, tests, dialect, clock.getWallTimeMs())}
+          />
+        ))}
+      </ListCard>
+      <Text variant="caption" color="secondary">
+        The file has every measurement, with your network names and where you were.
+      </Text>
+    </Sheet>
+  );
+}

@@ -1,0 +1,128 @@
+import Circle from 'lucide-react-native/icons/circle';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Badge } from '@/components/badge';
+import { useFormatters } from '@/components/formatters-context';
+import { IconTile } from '@/components/icon-tile';
+import { NETWORK_PRESENTATIONS } from '@/components/network-pill';
+import { TEST_TYPE_PRESENTATIONS } from '@/components/test-presentation';
+import { getTextColor, Text } from '@/components/text';
+import { spacing, type Tone, useTheme } from '@/components/theme';
+import { Touchable } from '@/components/touchable';
+import { useTestSyncStatus } from '@/hooks/use-test-sync-status';
+import type { Formatters } from '@/modules/format/formatters';
+import { getTestTitle } from '@/modules/format/test-title';
+import { isRouteSurvey } from '@/modules/history/survey-test';
+import { getTestHeadline } from '@/modules/history/test-headline';
+import type { Test } from '@/modules/model/test-record';
+
+import { SYNC_PRESENTATIONS } from '../sync-presentation';
+import type { RowSelection } from './use-comparison-selection';
+
+const ACCESSIBILITY_ACTIONS = [{ name: 'delete', label: 'Delete' }];
+
+type TestRowProps = {
+  test: Test;
+  /** Null unless the user is selecting tests to compare. */
+  selection: RowSelection | null;
+  onPress: () => void;
+  onDelete: () => void;
+};
+
+/** What a test without a headline number shows instead. */
+function getStatusBadge({ status }: Test): { label: string; tone: Tone } {
+  if (status === 'failed') return { label: 'Failed', tone: 'poor' };
+  return { label: status === 'cancelled' ? 'Cancelled' : 'No result', tone: 'none' };
+}
+
+function getSubtitle(test: Test, { formatTime, formatDistance }: Formatters): string {
+  const distanceM = isRouteSurvey(test) ? test.surveySummary.distanceM : null;
+  const detail =
+    distanceM === null
+      ? NETWORK_PRESENTATIONS[test.networkType].label
+      : formatDistance(distanceM).text;
+  return `${formatTime(test.startedAt)} · ${detail}`;
+}
+
+function SelectionMark({ isSelected }: { isSelected: boolean }): ReactElement {
+  const { colors, tones } = useTheme();
+  if (isSelected) return <CircleCheck size={26} color={colors.surface} fill={tones.accent.fill} />;
+  return <Circle size={26} color={colors.textSecondary} strokeWidth={1.25} />;
+}
+
+export function TestRow({ test, selection, onPress, onDelete }: TestRowProps): ReactElement {
+  const theme = useTheme();
+  const formatters = useFormatters();
+  const sync = SYNC_PRESENTATIONS[useTestSyncStatus(test)];
+  const title = getTestTitle(test);
+  const subtitle = getSubtitle(test, formatters);
+  const headline = getTestHeadline(test, formatters);
+  const badge = getStatusBadge(test);
+  const isSelecting = selection !== null;
+
+  return (
+    <Touchable
+      role={isSelecting ? 'checkbox' : 'button'}
+      aria-label={[title, headline?.text ?? badge.label, subtitle, sync.label].join(', ')}
+      aria-checked={isSelecting ? selection === 'selected' : undefined}
+      accessibilityActions={isSelecting ? undefined : ACCESSIBILITY_ACTIONS}
+      onAccessibilityAction={onDelete}
+      disabled={selection === 'unavailable'}
+      onPress={onPress}
+      style={styles.row}
+    >
+      <IconTile
+        icon={TEST_TYPE_PRESENTATIONS[test.type].icon}
+        tone={headline ? 'accent' : 'none'}
+      />
+      <View style={styles.content}>
+        <View style={styles.text}>
+          <Text variant="bodyStrong" numberOfLines={2}>
+            {title}
+          </Text>
+          <View style={styles.subtitleLine}>
+            <Text variant="caption" color="secondary" style={styles.subtitle}>
+              {subtitle}
+            </Text>
+            <sync.icon size={14} color={getTextColor(theme, sync.color)} />
+          </View>
+        </View>
+        {headline === null ? (
+          <Badge {...badge} />
+        ) : (
+          <View style={styles.headline}>
+            <Text variant="metricSmall">{headline.value}</Text>
+            <Text variant="caption" color="secondary">
+              {headline.unit}
+            </Text>
+          </View>
+        )}
+      </View>
+      {isSelecting && <SelectionMark isSelected={selection === 'selected'} />}
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    alignItems: 'center',
+    flexDirection: 'row',
+    gap: spacing.medium,
+    minHeight: 68,
+    paddingHorizontal: spacing.large,
+    paddingVertical: 11,
+  },
+  content: {
+    alignItems: 'center',
+    columnGap: spacing.small,
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+  },
+  text: { flexBasis: 88, flexGrow: 1 },
+  subtitleLine: { alignItems: 'center', flexDirection: 'row', gap: 6 },
+  subtitle: { flexShrink: 1 },
+  headline: { alignItems: 'flex-end' },
+});

@@ -1,0 +1,46 @@
+import type { ReactElement } from 'react';
+
+import { MeasurementNote } from '@/components/measurement-note';
+import { Notice } from '@/components/notice';
+import { Screen } from '@/components/screen';
+import { StackHeader } from '@/components/screen-header';
+import { FAILURE_PRESENTATIONS } from '@/components/speed-result/failure-presentation';
+import type { ScreenProps } from '@/hooks/use-app-navigation';
+import { getTestTitle } from '@/modules/format/test-title';
+import { isSurveyTest } from '@/modules/history/survey-test';
+
+import { RoomDetail } from './detail/room-detail';
+import { RouteDetail } from './detail/route-detail';
+import { SpeedDetail } from './detail/speed-detail';
+import { TestActions } from './detail/test-actions';
+import { TestFacts } from './detail/test-facts';
+import { type LoadedTest, TestLoader } from './detail/test-loader';
+
+function TestResults({ test, events }: LoadedTest): ReactElement | null {
+  if (test.speedResult !== null)
+    return <SpeedDetail test={test} result={test.speedResult} events={events} />;
+  if (!isSurveyTest(test)) return null;
+  if (test.roomSummary !== null)
+    return <RoomDetail test={test} room={test.roomSummary} events={events} />;
+  return <RouteDetail test={test} events={events} />;
+}
+
+export function TestDetailScreen({ route, navigation }: ScreenProps<'TestDetail'>): ReactElement {
+  function renderScreen({ test, events }: LoadedTest): ReactElement {
+    const actions = <TestActions test={test} />;
+    return (
+      <Screen
+        header={
+          <StackHeader title={getTestTitle(test)} onBack={navigation.goBack} trailing={actions} />
+        }
+      >
+        {test.failureReason !== null && <Notice {...FAILURE_PRESENTATIONS[test.failureReason]} />}
+        <TestResults test={test} events={events} />
+        <TestFacts test={test} />
+        <MeasurementNote />
+      </Screen>
+    );
+  }
+
+  return <TestLoader testId={route.params.testId} renderScreen={renderScreen} />;
+}

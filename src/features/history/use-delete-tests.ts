@@ -1,0 +1,26 @@
+import { useCallback } from 'react';
+import { toast } from 'sonner-native';
+
+import { useServices, useStores } from '@/hooks/app-context';
+
+/** Returns a function that deletes tests and their routes. On failure it says so and returns false. */
+export function useDeleteTests(): (testIds: readonly string[]) => boolean {
+  const { fileSharer } = useServices();
+  const { historyStore } = useStores();
+
+  return useCallback(
+    (testIds) => {
+      try {
+        fileSharer.deleteSharedCopy();
+        testIds.forEach(historyStore.getState().deleteTest);
+        return true;
+      } catch {
+        toast.error('Couldn’t delete the test', {
+          description: 'Free up some storage on this phone, then try again.',
+        });
+        return false;
+      }
+    },
+    [fileSharer, historyStore],
+  );
+}

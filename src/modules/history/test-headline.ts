@@ -1,0 +1,40 @@
+import type { NumberFormatters, Quantity } from '@/modules/format/number-formatters';
+import type { SpeedResult } from '@/modules/model/speed-result';
+import type { Test } from '@/modules/model/test-record';
+
+import { isSurveyTest, type SurveyTest } from './survey-test';
+
+function createHeadline(value: string, unit: string): Quantity {
+  return { value, unit, text: `${value} ${unit}` };
+}
+
+function getSpeedHeadline(result: SpeedResult, { formatSpeed }: NumberFormatters): Quantity {
+  const isUpload = result.direction === 'upload';
+  const speed = formatSpeed(isUpload ? result.upMbps : result.downMbps);
+  const headline = isUpload ? createHeadline(speed.value, `${speed.unit} up`) : speed;
+  const details = isUpload ? result.upload : result.download;
+  if (!details?.limitedBy) return headline;
+  return { ...headline, value: `≥${headline.value}`, text: `at least ${headline.text}` };
+}
+
+function getSurveyHeadline(test: SurveyTest, formatters: NumberFormatters): Quantity | null {
+  const { medianLatencyMs, medianDownMbps, stallCount, gradeShares } = test.surveySummary;
+  if (test.type === 'room' && medianLatencyMs !== null) {
+    return formatters.formatLatency(medianLatencyMs);
+  }
+  if (medianDownMbps !== null) return formatters.formatSpeed(medianDownMbps);
+  if (stallCount !== null) {
+    return createHeadline(
+      formatters.formatInteger(stallCount),
+      stallCount === 1 ? 'stall' : 'stalls',
+    );
+  }
+  return gradeShares && createHeadline(formatters.formatPercent(gradeShares.good), 'good');
+}
+
+/** The one number that stands for `test` in a list. Null unless it completed with a result. */
+export function getTestHeadline(test: Test, formatters: NumberFormatters): Quantity | null {
+  if (test.status !== 'completed') return null;
+  if (isSurveyTest(test)) return getSurveyHeadline(test, formatters);
+  return test.speedResult && getSpeedHeadline(test.speedResult, formatters);
+}

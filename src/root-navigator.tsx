@@ -10,12 +10,14 @@ import { createElement, type ReactElement } from 'react';
 
 import { TabBar } from '@/components/tab-bar';
 import { useTheme } from '@/components/theme';
+import { AccountSection } from '@/features/account/account-section';
 import { CreateAccountScreen } from '@/features/account/create-account-screen';
 import { DeleteAccountScreen } from '@/features/account/delete-account-screen';
 import { ResetPasswordScreen } from '@/features/account/reset-password-screen';
 import { SignInScreen } from '@/features/account/sign-in-screen';
-import { AccountSection } from '@/features/account/account-section';
+import { FullScreenMapScreen } from '@/features/history/full-screen-map-screen';
 import { HistoryScreen } from '@/features/history/history-screen';
+import { TestDetailScreen } from '@/features/history/test-detail-screen';
 import { AboutScreen } from '@/features/settings/about-screen';
 import { SettingsScreen } from '@/features/settings/settings-screen';
 import { SpeedScreen } from '@/features/speed/speed-screen';
@@ -63,6 +65,8 @@ export function RootNavigator(): ReactElement {
     >
       <Stack.Navigator screenOptions={{ headerShown: false, orientation: 'portrait_up' }}>
         <Stack.Screen name="Tabs" component={TabNavigator} />
+        <Stack.Screen name="TestDetail" component={TestDetailScreen} />
+        <Stack.Screen name="FullScreenMap" component={FullScreenMapScreen} />
         <Stack.Screen name="About" component={AboutScreen} />
         <Stack.Screen name="SignIn" component={SignInScreen} />
         <Stack.Screen name="CreateAccount" component={CreateAccountScreen} />

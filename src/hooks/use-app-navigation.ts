@@ -4,6 +4,7 @@ import type {
   NativeStackScreenProps,
 } from '@react-navigation/native-stack';
 
+import type { Coordinates } from '@/modules/model/position';
 import type { SurveyType } from '@/modules/model/test-record';
 
 export type TabRoutes = {
@@ -21,7 +22,8 @@ export type StackRoutes = {
   SurveySetup: { surveyType: SurveyType };
   SurveyRun: undefined;
   TestDetail: { testId: string };
-  FullScreenMap: { testId: string };
+  /** Opens on `focusPositions`, or on the whole route. */
+  FullScreenMap: { testId: string; focusPositions?: Coordinates[] };
   /** Chooses the test to compare with `testId`. */
   ComparisonPicker: { testId: string };
   Comparison: { testIds: [string, string] };

@@ -1,16 +1,12 @@
-import type { Clock } from '@/lib/utils/clock';
-
-import { canReceiveFixes, type LocationFix, type LocationProvider } from './location-provider';
+import { canReceiveFixes, type LocationDependencies, type LocationFix } from './location-provider';
 
 const FIX_TIMEOUT_MS = 4000;
-
-type CurrentFixDependencies = { locationProvider: LocationProvider; clock: Clock };
 
 /** Never prompts. Resolves to null without access, or when no fix arrives within 4 s. */
 export async function getCurrentFix({
   locationProvider,
   clock,
-}: CurrentFixDependencies): Promise<LocationFix | null> {
+}: LocationDependencies): Promise<LocationFix | null> {
   if (!canReceiveFixes(await locationProvider.getAccess())) return null;
 
   return new Promise((resolve) => {

@@ -1,3 +1,4 @@
+import type { Clock } from '@/lib/utils/clock';
 import type { Unsubscribe } from '@/lib/utils/subscription';
 import type { Coordinates, Position } from '@/modules/model/position';
 
@@ -17,6 +18,8 @@ export type LocationProvider = {
   /** Delivers about one new fix a second, and none without access or reception. Never prompts. */
   watchFixes: (onFix: (fix: LocationFix) => void) => Unsubscribe;
 };
+
+export type LocationDependencies = { locationProvider: LocationProvider; clock: Clock };
 
 export function canReceiveFixes(access: LocationAccess): boolean {
   return access === 'granted' || access === 'approximate';

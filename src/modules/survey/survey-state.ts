@@ -44,6 +44,8 @@ export type SurveyRun = {
   /** The latency of that sample; null when its probe was lost. */
   latencyMs: number | null;
   summary: LiveSummary;
+  /** Null until a region has replied. */
+  probeRegion: string | null;
   bytesUsed: number;
   cellularBytesUsed: number;
   isWaitingForGps: boolean;

@@ -1,0 +1,61 @@
+import { runWithTimeoutSignal } from '@/lib/utils/abort';
+import type { Clock } from '@/lib/utils/clock';
+import type { ProbeFailure } from '@/modules/model/survey-events';
+
+import { PROBE_HEADER_NAME } from './probe-service';
+import { isServiceErrorStatus } from './service-error';
+
+const PROBE_TIMEOUT_MS = 2000;
+
+/** Allows for a cold start of the function and a TLS handshake. */
+const WARM_UP_TIMEOUT_MS = 5000;
+
+export type ProbeResponse = {
+  status: number;
+  durationMs: number;
+  hasHeader: (name: string) => boolean;
+};
+
+export type ProbeClient = {
+  /** Sends HEAD to the region's `probe` function. Resolves to null on a network error or abort. */
+  sendRequest: (region: string, signal: AbortSignal) => Promise<ProbeResponse | null>;
+};
+
+export type ProbeDependencies = { probeClient: ProbeClient; clock: Clock };
+
+export type ProbeResult =
+  | { latencyMs: number; probeFailure: null }
+  | { latencyMs: null; probeFailure: ProbeFailure };
+
+export function createFailedResult(probeFailure: ProbeFailure): ProbeResult {
+  return { latencyMs: null, probeFailure };
+}
+
+function classifyResponse({ status, durationMs, hasHeader }: ProbeResponse): ProbeResult {
+  if (isServiceErrorStatus(status)) return createFailedResult('serviceError');
+  if (status !== 200 || !hasHeader(PROBE_HEADER_NAME)) {
+    return createFailedResult('unexpectedResponse');
+  }
+  return { latencyMs: Math.round(durationMs * 10) / 10, probeFailure: null };
+}
+
+export function sendProbe(
+  { probeClient, clock }: ProbeDependencies,
+  region: string,
+): Promise<ProbeResult> {
+  return runWithTimeoutSignal(clock, PROBE_TIMEOUT_MS, async (timeoutSignal) => {
+    const response = await probeClient.sendRequest(region, timeoutSignal);
+    if (response !== null) return classifyResponse(response);
+    return createFailedResult(timeoutSignal.aborted ? 'timeout' : 'networkError');
+  });
+}
+
+/** Starts the function and opens the connection, so that the next probe times one round trip. */
+export async function warmUpRegion(
+  { probeClient, clock }: ProbeDependencies,
+  region: string,
+): Promise<void> {
+  await runWithTimeoutSignal(clock, WARM_UP_TIMEOUT_MS, (timeoutSignal) =>
+    probeClient.sendRequest(region, timeoutSignal),
+  );
+}

@@ -1,0 +1,51 @@
+import { z } from 'zod';
+
+import { serverSchema } from '@/modules/model/server';
+import { driveModeSchema } from '@/modules/model/survey-summary';
+import type { FileStore } from '@/modules/storage/file-store';
+import { parseJson, serializeJson } from '@/modules/storage/json-codec';
+import { readReplacedFile, replaceFile } from '@/modules/storage/replace-file';
+
+import type { SurveyRequest } from './survey-state';
+
+const CHECKPOINT_PATH = 'survey-checkpoint.json';
+
+const requestSchema: z.ZodType<SurveyRequest> = z.discriminatedUnion('type', [
+  z.object({ type: z.literal('coverage') }),
+  z.object({ type: z.literal('room'), spotName: z.string() }),
+  z.object({
+    type: z.literal('drive'),
+    driveMode: driveModeSchema,
+    server: serverSchema.nullable(),
+    cellularLimitBytes: z.number().nullable(),
+    shouldSpeakAlerts: z.boolean(),
+  }),
+]);
+
+/** What an unfinished run needs after a crash and its events do not hold. */
+const checkpointSchema = z.object({
+  testId: z.string(),
+  request: requestSchema,
+  probeRegion: z.string().nullable(),
+  bytesUsed: z.number(),
+  cellularBytesUsed: z.number(),
+});
+export type Checkpoint = z.infer<typeof checkpointSchema>;
+
+export function writeCheckpoint(
+  fileStore: FileStore,
+  { testId, request, probeRegion, bytesUsed, cellularBytesUsed }: Checkpoint,
+): void {
+  const text = serializeJson({ testId, request, probeRegion, bytesUsed, cellularBytesUsed });
+  replaceFile(fileStore, CHECKPOINT_PATH, text);
+}
+
+/** Resolves to null when the file is missing or damaged. */
+export async function readCheckpoint(fileStore: FileStore): Promise<Checkpoint | null> {
+  const text = await readReplacedFile(fileStore, CHECKPOINT_PATH);
+  return text === null ? null : parseJson(text, checkpointSchema);
+}
+
+export function deleteCheckpoint(fileStore: FileStore): void {
+  fileStore.deleteFile(CHECKPOINT_PATH);
+}

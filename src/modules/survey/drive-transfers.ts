@@ -1,0 +1,49 @@
+import { runOnAbort } from '@/lib/utils/abort';
+
+import type { RecordingContext } from './run-context';
+import { type SpeedSlotDependencies, startSpeedSlots } from './speed-slots';
+import { type StreamingDependencies, streamUntilAborted } from './streaming';
+import { getSpeedServer, hasUsedCellularLimit } from './drive-options';
+
+export type DriveTransferDependencies = SpeedSlotDependencies & StreamingDependencies;
+
+function startTransfers(dependencies: DriveTransferDependencies, context: RecordingContext): void {
+  const { request } = context.runStore.getState();
+  const server = getSpeedServer(request);
+  if (server !== null) startSpeedSlots(dependencies, context, server);
+  if (request.type === 'drive' && request.driveMode === 'stream') {
+    void streamUntilAborted(dependencies, context);
+  }
+}
+
+/** Runs a drive's speed slots or stream whenever its cellular limit allows them. */
+export function startDriveTransfers(
+  dependencies: DriveTransferDependencies,
+  context: RecordingContext,
+): void {
+  const { networkMonitor } = dependencies;
+  const { runStore, signal } = context;
+  let transferController: AbortController | null = null;
+  let wasLimitReached: boolean | null = null;
+
+  function applyLimit(): void {
+    // Offline counts as cellular, or every dead zone would restart the transfers.
+    const isOnCellular = ['cellular', 'none'].includes(networkMonitor.getState().type);
+    const isDataLimitReached = isOnCellular && hasUsedCellularLimit(runStore.getState());
+    if (signal.aborted || isDataLimitReached === wasLimitReached) return;
+
+    wasLimitReached = isDataLimitReached;
+    runStore.setState({ isDataLimitReached });
+    if (isDataLimitReached) {
+      transferController?.abort();
+    } else {
+      transferController = new AbortController();
+      startTransfers(dependencies, { ...context, signal: transferController.signal });
+    }
+  }
+
+  runOnAbort(signal, runStore.subscribe(applyLimit));
+  runOnAbort(signal, networkMonitor.subscribe(applyLimit));
+  runOnAbort(signal, () => transferController?.abort());
+  applyLimit();
+}

@@ -1,0 +1,130 @@
+import type { StoreApi } from 'zustand/vanilla';
+
+import type { PauseReason, SurveyEvent } from '@/modules/model/survey-events';
+import type { Test } from '@/modules/model/test-record';
+
+import { type MeasurementDependencies, startMeasurement } from './measurement';
+import type { EventTime } from './run-context';
+import { createRunLog, IDLE_READINGS } from './run-log';
+import type { RunSnapshot } from './run-snapshots';
+import { createRunWriter, type RunWriterDependencies } from './run-writer';
+import { createSpokenAlerts, type Speech } from './spoken-alerts';
+import type { SurveyRun } from './survey-state';
+
+export type RecorderDependencies = MeasurementDependencies &
+  RunWriterDependencies & { speech: Speech };
+
+/** The life cycle of one run. `start` and `finish` return false when the disk refuses the write. */
+export type Recorder = {
+  runStore: StoreApi<SurveyRun>;
+  start: () => boolean;
+  /** Replaces `start` for a run whose recording a crash ended at `crashTime`. */
+  restore: (crashTime: EventTime) => void;
+  pause: (reason: PauseReason) => void;
+  resume: () => void;
+  finish: () => boolean;
+};
+
+export function createRecorder(
+  dependencies: RecorderDependencies,
+  snapshot: RunSnapshot,
+  onTimeLimit: () => void,
+): Recorder {
+  const { clock, networkMonitor, speech } = dependencies;
+  const { request } = snapshot.checkpoint;
+  const { runStore, addEvent, addBytes, createResults } = createRunLog(snapshot);
+  const writer = createRunWriter(dependencies, snapshot.test, snapshot.events.length);
+  const alerts =
+    request.type === 'drive' && request.shouldSpeakAlerts ? createSpokenAlerts(speech) : null;
+  let measurementController: AbortController | null = null;
+
+  runStore.subscribe((run) => {
+    if (run.isDataLimitReached) alerts?.announceDataLimit();
+  });
+
+  function getCurrentTime(): EventTime {
+    return { timestamp: clock.getWallTimeMs(), elapsedMs: runStore.getState().elapsedMs };
+  }
+
+  /** Returns null unless the last event is a pause. */
+  function getPauseTimestamp(): number | null {
+    const { events } = runStore.getState();
+    const lastEvent = events[events.length - 1];
+    return lastEvent?.kind === 'pause' ? lastEvent.timestamp : null;
+  }
+
+  function saveTest(status: Test['status'], endedAt: number | null = null): boolean {
+    return writer.writeTest(runStore.getState(), { ...createResults(), status, endedAt });
+  }
+
+  function recordEvent(event: SurveyEvent): void {
+    addEvent(event);
+    if (event.kind === 'sample') alerts?.addSample(event);
+    if (!writer.writeProgress(runStore.getState())) pause('storageError');
+  }
+
+  function beginMeasuring(): void {
+    measurementController = new AbortController();
+    runStore.setState({ status: 'warmingUp', pauseReason: null });
+    void startMeasurement(dependencies, {
+      survey: snapshot.test,
+      runStore,
+      signal: measurementController.signal,
+      recordEvent,
+      onTimeLimit,
+      countBytes: (byteCount) => addBytes(byteCount, networkMonitor.getState().type === 'cellular'),
+    });
+  }
+
+  function endMeasuring(): void {
+    // Cleared first: the abort records an open stall, and a failed write of it calls `pause`.
+    const controller = measurementController;
+    measurementController = null;
+    controller?.abort();
+  }
+
+  function recordPause(reason: PauseReason, time: EventTime): void {
+    if (getPauseTimestamp() === null) addEvent({ kind: 'pause', ...time, reason });
+    const pauseReason = saveTest('paused') ? reason : 'storageError';
+    runStore.setState({ ...IDLE_READINGS, status: 'paused', pauseReason });
+  }
+
+  function pause(reason: PauseReason): void {
+    if (measurementController === null) return;
+    endMeasuring();
+    recordPause(reason, getCurrentTime());
+  }
+
+  return {
+    runStore,
+    pause,
+
+    start: () => {
+      const isSaved = saveTest('running');
+      if (isSaved) beginMeasuring();
+      return isSaved;
+    },
+
+    restore: (crashTime) => {
+      runStore.setState({ elapsedMs: crashTime.elapsedMs });
+      recordPause('crash', crashTime);
+    },
+
+    resume: () => {
+      if (measurementController !== null) return;
+      if (saveTest('running')) {
+        beginMeasuring();
+        recordEvent({ kind: 'resume', ...getCurrentTime() });
+      } else {
+        runStore.setState({ pauseReason: 'storageError' });
+      }
+    },
+
+    finish: () => {
+      endMeasuring();
+      const isSaved = saveTest('completed', getPauseTimestamp() ?? clock.getWallTimeMs());
+      if (!isSaved) recordPause('storageError', getCurrentTime());
+      return isSaved;
+    },
+  };
+}

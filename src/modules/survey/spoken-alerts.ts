@@ -1,0 +1,48 @@
+import { isGradableSample, type Sample } from '@/modules/model/survey-events';
+
+const LOST_MIN_PROBE_COUNT = 3;
+const BACK_MIN_PROBE_COUNT = 5;
+
+/** After "Connection back", the next loss is not announced sooner, so a flapping link stays quiet. */
+const LOSS_ALERT_COOLDOWN_MS = 60_000;
+
+export type Speech = { speakText: (text: string) => void };
+
+type SpokenAlerts = {
+  addSample: (sample: Sample) => void;
+  /** Speaks only on the first call. */
+  announceDataLimit: () => void;
+};
+
+export function createSpokenAlerts(speech: Speech): SpokenAlerts {
+  let consecutiveLostCount = 0;
+  let consecutiveReplyCount = 0;
+  let isLossAnnounced = false;
+  let cooldownEndElapsedMs = 0;
+  let isDataLimitAnnounced = false;
+
+  return {
+    addSample: (sample) => {
+      if (!isGradableSample(sample)) return;
+      consecutiveLostCount = sample.lost ? consecutiveLostCount + 1 : 0;
+      consecutiveReplyCount = sample.lost ? 0 : consecutiveReplyCount + 1;
+
+      if (isLossAnnounced && consecutiveReplyCount >= BACK_MIN_PROBE_COUNT) {
+        isLossAnnounced = false;
+        cooldownEndElapsedMs = sample.elapsedMs + LOSS_ALERT_COOLDOWN_MS;
+        speech.speakText('Connection back');
+      }
+
+      const canAnnounceLoss = !isLossAnnounced && sample.elapsedMs >= cooldownEndElapsedMs;
+      if (canAnnounceLoss && consecutiveLostCount >= LOST_MIN_PROBE_COUNT) {
+        isLossAnnounced = true;
+        speech.speakText('Connection lost');
+      }
+    },
+
+    announceDataLimit: () => {
+      if (!isDataLimitAnnounced) speech.speakText('Data limit reached');
+      isDataLimitAnnounced = true;
+    },
+  };
+}

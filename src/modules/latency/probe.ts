@@ -24,8 +24,7 @@ export type ProbeClient = {
 export type ProbeDependencies = { probeClient: ProbeClient; clock: Clock };
 
 export type ProbeResult =
-  | { latencyMs: number; probeFailure: null }
-  | { latencyMs: null; probeFailure: ProbeFailure };
+  { latencyMs: number; probeFailure: null } | { latencyMs: null; probeFailure: ProbeFailure };
 
 export function createFailedResult(probeFailure: ProbeFailure): ProbeResult {
   return { latencyMs: null, probeFailure };

@@ -11,4 +11,3 @@ export function hasUsedCellularLimit({ request, cellularBytesUsed }: SurveyRun):
   if (request.type !== 'drive' || request.driveMode === 'quality') return false;
   return request.cellularLimitBytes !== null && cellularBytesUsed >= request.cellularLimitBytes;
 }
-

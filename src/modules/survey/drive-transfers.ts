@@ -1,9 +1,9 @@
 import { runOnAbort } from '@/lib/utils/abort';
 
+import { getSpeedServer, hasUsedCellularLimit } from './drive-options';
 import type { RecordingContext } from './run-context';
 import { type SpeedSlotDependencies, startSpeedSlots } from './speed-slots';
 import { type StreamingDependencies, streamUntilAborted } from './streaming';
-import { getSpeedServer, hasUsedCellularLimit } from './drive-options';
 
 export type DriveTransferDependencies = SpeedSlotDependencies & StreamingDependencies;
 

@@ -3,8 +3,8 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { SurveyEvent } from '@/modules/model/survey-events';
 import type { Test } from '@/modules/model/test-record';
 
-import type { RunSnapshot } from './run-snapshots';
 import { getSpeedServer, hasUsedCellularLimit } from './drive-options';
+import type { RunSnapshot } from './run-snapshots';
 import { createSummaryAccumulator } from './summary-accumulator';
 import type { SurveyRun } from './survey-state';
 

@@ -8,8 +8,8 @@ import { readEvents } from '@/modules/storage/event-files';
 import type { FileStore } from '@/modules/storage/file-store';
 
 import { type Checkpoint, readCheckpoint } from './checkpoint';
-import type { EventTime } from './run-context';
 import { getSpeedServer } from './drive-options';
+import type { EventTime } from './run-context';
 import type { SurveyRequest } from './survey-state';
 import { SAMPLE_INTERVAL_MS } from './survey-timing';
 

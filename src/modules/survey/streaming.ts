@@ -1,4 +1,4 @@
-import { runOnAbort, runWithTimeoutSignal } from '@/lib/utils/abort';
+import { runWithTimeoutSignal } from '@/lib/utils/abort';
 import type { CancelTimeout, Clock } from '@/lib/utils/clock';
 import { waitForDelay } from '@/lib/utils/timeouts';
 import { isServiceErrorStatus } from '@/modules/latency/service-error';

@@ -8,7 +8,14 @@ import { isFinishedTest, type Test } from '@/modules/model/test-record';
 
 import { createRecorder, type Recorder, type RecorderDependencies } from './recorder';
 import { createNewSnapshot, findRecordingEnd, readSnapshot } from './run-snapshots';
-import type { FinishedRun, StartOutcome, SurveyRequest, SurveyRun, SurveyState, SurveyStore } from './survey-state';
+import type {
+  FinishedRun,
+  StartOutcome,
+  SurveyRequest,
+  SurveyRun,
+  SurveyState,
+  SurveyStore,
+} from './survey-state';
 
 type SurveyDependencies = RecorderDependencies & {
   activeRunStore: ActiveRunStore;

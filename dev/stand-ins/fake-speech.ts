@@ -1,8 +1,18 @@
+import { createStore, type StoreApi } from 'zustand/vanilla';
+
 import type { Speech } from '@/modules/survey/spoken-alerts';
 
-export type FakeSpeech = Speech & { spokenTexts: string[] };
+export type FakeSpeech = Speech & { spokenTexts: string[]; lastTextStore: StoreApi<string | null> };
 
 export function createFakeSpeech(): FakeSpeech {
   const spokenTexts: string[] = [];
-  return { spokenTexts, speakText: (text) => spokenTexts.push(text) };
+  const lastTextStore = createStore<string | null>(() => null);
+  return {
+    spokenTexts,
+    lastTextStore,
+    speakText: (text) => {
+      spokenTexts.push(text);
+      lastTextStore.setState(text);
+    },
+  };
 }

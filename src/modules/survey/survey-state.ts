@@ -67,6 +67,7 @@ export type StartOutcome =
 export type FinishedRun = { testId: string; reason: 'user' | 'timeLimit' };
 
 export type SurveyState = {
+  /** A run that a crash interrupted appears here, paused, once History has loaded. */
   run: SurveyRun | null;
   /** Set in the update that clears `run`, and cleared by the next start. */
   finishedRun: FinishedRun | null;
@@ -77,7 +78,5 @@ export type SurveyState = {
   resumeSurvey: () => void;
   /** Saves the run. When the disk refuses it, the run is paused with `storageError` instead. */
   stopSurvey: () => void;
-  /** Restores, as paused, a run that a crash interrupted. Call once History has loaded. */
-  recoverSurvey: () => Promise<void>;
 };
 export type SurveyStore = StoreApi<SurveyState>;

@@ -35,12 +35,18 @@ export function createSurveyStore(dependencies: SurveyDependencies): SurveyStore
     pauseSurvey: () => activeRecorder?.pause('user'),
     resumeSurvey: () => activeRecorder?.resume(),
     stopSurvey: () => finishRun('user'),
-    recoverSurvey,
   }));
 
   // Only a change pauses: Android still reports `background` when its permission dialog resolves.
   dependencies.visibilityMonitor.subscribe((visibility) => {
     if (visibility === 'background') activeRecorder?.pause('background');
+  });
+
+  historyStore.subscribe(({ status }, previousState) => {
+    if (status !== 'ready' || previousState.status === 'ready') return;
+    recoverInterruptedTests().catch((error: unknown) =>
+      console.warn('Reading an interrupted survey failed; the next launch retries', error),
+    );
   });
 
   function publishRun(run: SurveyRun): void {
@@ -92,7 +98,7 @@ export function createSurveyStore(dependencies: SurveyDependencies): SurveyStore
     else recorder.finish();
   }
 
-  async function recoverSurvey(): Promise<void> {
+  async function recoverInterruptedTests(): Promise<void> {
     const activeTestId = store.getState().run?.testId;
     const interruptedTests = [...historyStore.getState().testsById.values()]
       .filter((test) => test.type !== 'speed' && !isFinishedTest(test) && test.id !== activeTestId)

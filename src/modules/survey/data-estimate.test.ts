@@ -1,0 +1,41 @@
+import { buildSpeedResult, buildSurveySummary, buildTest } from '@dev/sample-data/record-builders';
+
+import { estimateBytesPerHour, findLastMeasuredSpeeds } from './data-estimate';
+
+describe('estimateBytesPerHour', () => {
+  it('is about 2 MB for quality only', () => {
+    expect(estimateBytesPerHour('quality')).toBe(1_800_000);
+  });
+
+  it('is about 1.35 GB for streaming', () => {
+    expect(estimateBytesPerHour('stream')).toBe(1_351_800_000);
+  });
+
+  it('is about 4.5 GB for speed samples at 100/20 Mbit/s', () => {
+    expect(estimateBytesPerHour('speed30', { downMbps: 100, upMbps: 20 })).toBe(4_501_800_000);
+  });
+});
+
+describe('findLastMeasuredSpeeds', () => {
+  const wifiTest = buildTest({ speedResult: buildSpeedResult({ downMbps: 900, upMbps: 400 }) });
+
+  it('takes the newest result', () => {
+    expect(findLastMeasuredSpeeds([wifiTest, buildTest()])).toEqual({ downMbps: 900, upMbps: 400 });
+  });
+
+  it('prefers an older cellular result', () => {
+    const tests = [wifiTest, buildTest({ networkType: 'cellular' })];
+    expect(findLastMeasuredSpeeds(tests)).toEqual({ downMbps: 100, upMbps: 20 });
+  });
+
+  it("takes a drive's median speeds", () => {
+    const surveySummary = buildSurveySummary({ medianDownMbps: 50, medianUpMbps: 8 });
+    const tests = [buildTest({ type: 'drive', surveySummary })];
+    expect(findLastMeasuredSpeeds(tests)).toEqual({ downMbps: 50, upMbps: 8 });
+  });
+
+  it('skips a result of one direction', () => {
+    const tests = [buildTest({ speedResult: buildSpeedResult({ upMbps: null }) })];
+    expect(findLastMeasuredSpeeds(tests)).toBeNull();
+  });
+});

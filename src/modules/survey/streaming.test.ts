@@ -1,0 +1,129 @@
+import { filterEvents } from '@/modules/model/test-event';
+import { readEvents } from '@/modules/storage/event-files';
+import type { StreamCondition } from '@dev/stand-ins/fake-video-player';
+import {
+  buildDriveRequest,
+  launchSurveyPhone,
+  recordSurvey,
+  type SurveyPhone,
+} from '@tests/support/survey-phone';
+
+const STREAM_REQUEST = buildDriveRequest({ driveMode: 'stream' });
+
+async function applyCondition(phone: SurveyPhone, condition: StreamCondition, durationMs: number) {
+  phone.videoPlayer.setState({ condition });
+  await jest.advanceTimersByTimeAsync(durationMs);
+}
+
+describe('buffering', () => {
+  it.each([
+    [500, 0],
+    [501, 1],
+  ])('for %d ms gives a stall count of %d', async (durationMs, expectedStallCount) => {
+    const phone = await recordSurvey(4000, STREAM_REQUEST);
+    await applyCondition(phone, 'throttled', durationMs);
+    await applyCondition(phone, 'normal', 2000);
+    expect(phone.getRun().summary.stallCount).toBe(expectedStallCount);
+  });
+
+  it('is placed where it began', async () => {
+    const phone = await recordSurvey(4030, STREAM_REQUEST);
+    const { lat, lon } = phone.getLastSample();
+    await applyCondition(phone, 'throttled', 10_000);
+    await applyCondition(phone, 'normal', 0);
+    expect(phone.getEvents('stall')).toMatchObject([
+      { elapsedMs: 4030, durationMs: 10_000, lat, lon },
+    ]);
+  });
+
+  it('shows as stalled while it lasts', async () => {
+    const phone = await recordSurvey(4000, STREAM_REQUEST);
+    await applyCondition(phone, 'throttled', 600);
+    expect(phone.getRun().streamStatus).toBe('stalled');
+  });
+
+  it('is not a stall during the initial loading', async () => {
+    const phone = await recordSurvey(0, STREAM_REQUEST);
+    await applyCondition(phone, 'throttled', 5000);
+    await applyCondition(phone, 'normal', 1000);
+    expect(phone.getRun()).toMatchObject({ streamStatus: 'playing', summary: { stallCount: 0 } });
+  });
+
+  it('reloads the stream under a new id after 15 s', async () => {
+    const phone = await launchSurveyPhone();
+    const playStream = jest.spyOn(phone.videoPlayer, 'playStream');
+    await phone.startRecording(STREAM_REQUEST);
+    await applyCondition(phone, 'throttled', 16_000);
+    expect(new Set(playStream.mock.calls.map(([streamId]) => streamId)).size).toBe(2);
+  });
+
+  it.each(['pauseSurvey', 'stopSurvey'] as const)('is saved by %s', async (action) => {
+    const phone = await recordSurvey(4000, STREAM_REQUEST);
+    await applyCondition(phone, 'throttled', 3000);
+    phone[action]();
+
+    const events = await readEvents(phone.fileStore, phone.getTest().id);
+    expect(filterEvents(events, 'stall')).toMatchObject([{ durationMs: 3000 }]);
+    expect(phone.getTest().surveySummary?.stallCount).toBe(1);
+  });
+});
+
+describe('a player error', () => {
+  it('is one stall for a 40 s outage, after which playback recovers', async () => {
+    const phone = await recordSurvey(4000, STREAM_REQUEST);
+    await applyCondition(phone, 'outage', 40_000);
+    await applyCondition(phone, 'normal', 3000);
+
+    expect(phone.getEvents('stall')).toMatchObject([{ elapsedMs: 4000, durationMs: 41_400 }]);
+    expect(phone.getRun().streamStatus).toBe('playing');
+  });
+
+  it('shows as a service error when the playlist has an error status', async () => {
+    const phone = await recordSurvey(4000, STREAM_REQUEST);
+    await applyCondition(phone, 'serviceError', 5000);
+    expect(phone.getRun().streamStatus).toBe('serviceError');
+  });
+
+  it('is not a stall when the service caused it', async () => {
+    const phone = await recordSurvey(4000, STREAM_REQUEST);
+    await applyCondition(phone, 'throttled', 3000);
+    await applyCondition(phone, 'serviceError', 5000);
+    await applyCondition(phone, 'normal', 3000);
+    expect(phone.getRun()).toMatchObject({ streamStatus: 'playing', summary: { stallCount: 0 } });
+  });
+
+  it('keeps the outage that preceded a service error', async () => {
+    const phone = await recordSurvey(4000, STREAM_REQUEST);
+    await applyCondition(phone, 'outage', 9000);
+    await applyCondition(phone, 'serviceError', 20_000);
+    expect(phone.getEvents('stall')).toMatchObject([{ durationMs: 9000 }]);
+  });
+});
+
+describe('the stream', () => {
+  it('counts 3 Mbit/s and the probes as data used', async () => {
+    const phone = await recordSurvey(5000, STREAM_REQUEST);
+    const initialByteCount = phone.getRun().bytesUsed;
+    await jest.advanceTimersByTimeAsync(60_000);
+    expect(phone.getRun().bytesUsed - initialByteCount).toBe(22_530_000);
+  });
+
+  it('closes during a pause', async () => {
+    const phone = await recordSurvey(4000, STREAM_REQUEST);
+    phone.pauseSurvey();
+    expect(phone.videoPlayer.getState().isStreamOpen).toBe(false);
+  });
+
+  it('starts again at its end without a stall', async () => {
+    const phone = await launchSurveyPhone();
+    const playStream = jest.spyOn(phone.videoPlayer, 'playStream');
+    await phone.startRecording(STREAM_REQUEST);
+    await jest.advanceTimersByTimeAsync(4000);
+    const [, listener] = playStream.mock.calls[0]!;
+    listener.onStatusChange('ended');
+    await jest.advanceTimersByTimeAsync(4000);
+
+    expect(playStream).toHaveBeenCalledTimes(2);
+    expect(phone.getRun()).toMatchObject({ streamStatus: 'playing', summary: { stallCount: 0 } });
+  });
+});

@@ -1,5 +1,6 @@
 import type { NativeViews } from '@/components/native-views-context';
 
+import { FakeVideoView } from './fake-video-view';
 import { SvgMapView } from './map/svg-map-view';
 
-export const FAKE_NATIVE_VIEWS: NativeViews = { MapView: SvgMapView };
+export const FAKE_NATIVE_VIEWS: NativeViews = { MapView: SvgMapView, VideoView: FakeVideoView };

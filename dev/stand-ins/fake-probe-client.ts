@@ -4,7 +4,7 @@ import { runOnAbort } from '@/lib/utils/abort';
 import type { Clock } from '@/lib/utils/clock';
 import { waitForDelay } from '@/lib/utils/timeouts';
 import type { ProbeClient, ProbeResponse } from '@/modules/latency/probe';
-import { PROBE_HEADER_NAME } from '@/modules/latency/probe-service';
+import { PROBE_HEADER_NAME, PROBE_REGIONS } from '@/modules/latency/probe-service';
 import { createSeededRandom } from '@dev/sample-data/seeded-random';
 
 const OTHER_REGION_EXTRA_DELAY_MS = 10;
@@ -48,7 +48,8 @@ export function createFakeProbeClient(clock: Clock, emulatorClient?: ProbeClient
       }
       if (response === 'emulator') {
         if (!emulatorClient) throw new Error('response=emulator requires emulatorClient');
-        return emulatorClient.sendRequest(region, signal);
+        // The emulator starts a process for each region that it serves, so only one is reachable.
+        return region === PROBE_REGIONS[0] ? emulatorClient.sendRequest(region, signal) : null;
       }
 
       const regionDelayMs = region === nearestRegion ? 0 : OTHER_REGION_EXTRA_DELAY_MS + jitterMs;

@@ -2,10 +2,13 @@ import { type ComponentType, createContext, useContext } from 'react';
 
 import type { MapViewProps } from '@/modules/route/map-view-props';
 
+import type { VideoViewProps } from './video-view-props';
+
 /** The views that need native code. An entry point provides them. */
 export type NativeViews = {
   /** Null in a build without a Google Maps API key. */
   MapView: ComponentType<MapViewProps> | null;
+  VideoView: ComponentType<VideoViewProps>;
 };
 
 export const NativeViewsContext = createContext<NativeViews | null>(null);

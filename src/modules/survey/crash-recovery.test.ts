@@ -38,8 +38,8 @@ describe('after a crash', () => {
     expect(phone.getRun()).toMatchObject({
       request,
       probeRegion: 'europe-west1',
-      bytesUsed: 4_164_000,
-      cellularBytesUsed: 1_878_000,
+      bytesUsed: 4_156_938,
+      cellularBytesUsed: 1_874_790,
     });
   });
 

@@ -15,7 +15,7 @@ describe('the cellular data limit', () => {
     expect(phone.getRun()).toMatchObject({
       isDataLimitReached: true,
       streamStatus: null,
-      cellularBytesUsed: 3_030_000,
+      cellularBytesUsed: 3_399_222,
     });
   });
 

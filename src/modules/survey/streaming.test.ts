@@ -105,7 +105,7 @@ describe('the stream', () => {
     const phone = await recordSurvey(5000, STREAM_REQUEST);
     const initialByteCount = phone.getRun().bytesUsed;
     await jest.advanceTimersByTimeAsync(60_000);
-    expect(phone.getRun().bytesUsed - initialByteCount).toBe(22_530_000);
+    expect(phone.getRun().bytesUsed - initialByteCount).toBe(22_491_480);
   });
 
   it('closes during a pause', async () => {

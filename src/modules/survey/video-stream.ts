@@ -1,4 +1,5 @@
-// The app and the `serveVideoStream` function share these values.
-
+/** The nominal rate, for display. */
 export const STREAM_BITRATE_MBPS = 3;
-export const STREAM_BYTES_PER_SECOND = (STREAM_BITRATE_MBPS * 1_000_000) / 8;
+
+/** The exact rate of the segment in functions/assets. */
+export const STREAM_BYTES_PER_SECOND = 374_358;

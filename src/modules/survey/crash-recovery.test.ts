@@ -5,7 +5,12 @@ import { readEvents } from '@/modules/storage/event-files';
 import { buildSample, buildTest } from '@dev/sample-data/record-builders';
 import { createFakeFileStore } from '@dev/stand-ins/fake-file-store';
 import { storeTest } from '@tests/support/store-test';
-import { buildDriveRequest, launchSurveyPhone, recordSurvey, type SurveyPhone } from '@tests/support/survey-phone';
+import {
+  buildDriveRequest,
+  launchSurveyPhone,
+  recordSurvey,
+  type SurveyPhone,
+} from '@tests/support/survey-phone';
 
 describe('after a crash', () => {
   it('the run is paused, with its samples and its time', async () => {
@@ -75,7 +80,12 @@ describe('after a crash', () => {
   it('the older of two unfinished runs is saved as completed', async () => {
     const fileStore = createFakeFileStore();
     for (const startedAt of [1000, 2000]) {
-      const test = buildTest({ id: `run-${startedAt}`, type: 'coverage', status: 'running', startedAt });
+      const test = buildTest({
+        id: `run-${startedAt}`,
+        type: 'coverage',
+        status: 'running',
+        startedAt,
+      });
       storeTest(fileStore, test, [buildSample()]);
     }
     const phone = await launchSurveyPhone(fileStore);

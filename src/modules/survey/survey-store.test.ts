@@ -167,11 +167,14 @@ describe('a full disk', () => {
     expect(phone.getRun()).toMatchObject({ pauseReason: 'storageError', elapsedMs: 2030 });
   });
 
-  it.each(['resumeRecording', 'stopSurvey'] as const)('keeps it paused after %s', async (action) => {
-    const phone = await recordUntilDiskIsFull();
-    await phone[action]();
-    expect(phone.getRun()).toMatchObject({ pauseReason: 'storageError', eventCount: 3 });
-  });
+  it.each(['resumeRecording', 'stopSurvey'] as const)(
+    'keeps it paused after %s',
+    async (action) => {
+      const phone = await recordUntilDiskIsFull();
+      await phone[action]();
+      expect(phone.getRun()).toMatchObject({ pauseReason: 'storageError', eventCount: 3 });
+    },
+  );
 
   it('loses no event once there is space again', async () => {
     const phone = await recordUntilDiskIsFull();

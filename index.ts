@@ -4,16 +4,25 @@ import { createElement } from 'react';
 import { App } from '@/App';
 import { createDeviceAuthPersistence } from '@/lib/device/auth-persistence';
 import { createDeviceServices } from '@/lib/device/device-services';
+import { getDeviceMapView } from '@/lib/device/map-view';
+import { DeviceVideoView } from '@/lib/device/video-view';
 import { createCloudServices } from '@/lib/firebase/cloud-services';
 import { createFirebaseClients } from '@/lib/firebase/firebase-clients';
 import { readFirebaseSettings } from '@/lib/firebase/firebase-settings';
-import { getDeviceMapView } from '@/lib/device/map-view';
+import { createFunctionUrlResolver, DEFAULT_FUNCTION_REGION } from '@/lib/firebase/function-url';
 import { createStores } from '@/modules/app/stores';
 
 const firebaseSettings = readFirebaseSettings();
 const firebaseClients = createFirebaseClients(firebaseSettings, createDeviceAuthPersistence());
-const services = { ...createDeviceServices(), ...createCloudServices(firebaseClients) };
+const getFunctionUrl = createFunctionUrlResolver(firebaseSettings.projectId);
+const videoStreamUrl =
+  process.env.EXPO_PUBLIC_VIDEO_STREAM_URL ||
+  getFunctionUrl(DEFAULT_FUNCTION_REGION, 'serveVideoStream');
+const services = {
+  ...createDeviceServices(getFunctionUrl, videoStreamUrl),
+  ...createCloudServices(firebaseClients),
+};
 const stores = createStores(services);
-const nativeViews = { MapView: getDeviceMapView() };
+const nativeViews = { MapView: getDeviceMapView(), VideoView: DeviceVideoView };
 
 registerRootComponent(() => createElement(App, { services, stores, nativeViews }));

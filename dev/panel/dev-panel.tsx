@@ -5,6 +5,7 @@ import type { PreviewPhone } from '@dev/preview/preview-phone';
 import { HistorySection } from './history-section';
 import { LinkSection } from './link-section';
 import { PhoneSection } from './phone-section';
+import { SurveySection } from './survey-section';
 import { TestLoginSection } from './test-login-section';
 
 type DevPanelProps = { phone: PreviewPhone; onRelaunch: () => void };
@@ -14,6 +15,7 @@ export function DevPanel({ phone, onRelaunch }: DevPanelProps): ReactElement {
     <>
       <PhoneSection services={phone.services} onRelaunch={onRelaunch} />
       <LinkSection linkStore={phone.linkStore} />
+      <SurveySection services={phone.services} />
       <TestLoginSection accountStore={phone.stores.accountStore} />
       <HistorySection phone={phone} />
     </>

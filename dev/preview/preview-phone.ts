@@ -1,12 +1,15 @@
 import { browserLocalPersistence } from 'firebase/auth';
 
+import { createHttpProbeClient } from '@/lib/device/probe-client';
 import { createCloudServices } from '@/lib/firebase/cloud-services';
 import { createStores, type Stores } from '@/modules/app/stores';
 import { createEmulatorClients } from '@dev/emulators/emulator-clients';
+import { createEmulatorFunctionUrlResolver } from '@dev/emulators/emulator-settings';
 import { LOOPBACK_HOST } from '@dev/endpoints';
 import { createPreviewLink, type LinkServices, type LinkStore } from '@dev/link/preview-link';
 import { downloadFile } from '@dev/stand-ins/download-file';
 import { createFakeFileSharer } from '@dev/stand-ins/fake-file-sharer';
+import { createFakeProbeClient } from '@dev/stand-ins/fake-probe-client';
 import { createFakeServices, type FakeServices } from '@dev/stand-ins/fake-services';
 
 import { loadBrowserFileStore } from './browser-file-store';
@@ -27,12 +30,16 @@ declare global {
 export async function createPreviewPhone(): Promise<PreviewPhone> {
   const fakeServices = createFakeServices();
   const { linkStore, ...linkServices } = createPreviewLink(fakeServices.networkMonitor);
+  const emulatorProbeClient = createHttpProbeClient(
+    createEmulatorFunctionUrlResolver(LOOPBACK_HOST),
+  );
   const services = {
     ...fakeServices,
     ...linkServices,
     ...createCloudServices(createEmulatorClients(LOOPBACK_HOST, browserLocalPersistence)),
     fileStore: await loadBrowserFileStore(),
     fileSharer: createFakeFileSharer(downloadFile),
+    probeClient: createFakeProbeClient(fakeServices.clock, emulatorProbeClient),
   };
   return { services, stores: createStores(services), linkStore };
 }

@@ -17,8 +17,12 @@ import {
 import { createFakeFileSharer, type FakeFileSharer } from './fake-file-sharer';
 import { createFakeFileStore, type FakeFileStore } from './fake-file-store';
 import { createFakeGatewayLocator, type FakeGatewayLocator } from './fake-gateway';
+import { createFakeLocationProvider, type FakeLocationProvider } from './fake-location-provider';
 import { createFakeNetworkMonitor, type FakeNetworkMonitor } from './fake-network-monitor';
+import { createFakeProbeClient, type FakeProbeClient } from './fake-probe-client';
 import { createFakeSockets, type FakeSockets } from './fake-sockets';
+import { createFakeSpeech, type FakeSpeech } from './fake-speech';
+import { createFakeVideoPlayer, type FakeVideoPlayer } from './fake-video-player';
 
 /** Services with the extra methods by which tests and the dev panel control them. */
 export type FakeServices = Services & {
@@ -31,10 +35,15 @@ export type FakeServices = Services & {
   keepAwake: FakeKeepAwake;
   haptics: FakeHaptics;
   linkOpener: FakeLinkOpener;
+  locationProvider: FakeLocationProvider;
+  probeClient: FakeProbeClient;
+  videoPlayer: FakeVideoPlayer;
+  speech: FakeSpeech;
 };
 
 /** A phone on Wi-Fi with an empty disk. Nothing in it performs I/O. */
 export function createFakeServices(): FakeServices {
+  const networkMonitor = createFakeNetworkMonitor();
   return {
     appVersion: '1.0.0',
     locale: DEFAULT_LOCALE,
@@ -42,13 +51,17 @@ export function createFakeServices(): FakeServices {
     createId: () => crypto.randomUUID(),
     fileStore: createFakeFileStore(),
     fileSharer: createFakeFileSharer(),
-    networkMonitor: createFakeNetworkMonitor(),
+    networkMonitor,
     sockets: createFakeSockets(systemClock),
     gatewayLocator: createFakeGatewayLocator(),
     visibilityMonitor: createStore<AppVisibility>(() => 'foreground'),
     keepAwake: createFakeKeepAwake(),
     haptics: createFakeHaptics(),
     linkOpener: createFakeLinkOpener(),
+    locationProvider: createFakeLocationProvider(systemClock),
+    probeClient: createFakeProbeClient(systemClock),
+    videoPlayer: createFakeVideoPlayer(systemClock, networkMonitor),
+    speech: createFakeSpeech(),
     ...createFakeCloudServices(),
   };
 }

@@ -11,11 +11,21 @@ import { deviceHaptics } from './haptics';
 import { deviceKeepAwake } from './keep-awake';
 import { deviceLinkOpener } from './link-opener';
 import { getDeviceLocale } from './locale';
+import { deviceLocationProvider } from './location-provider';
 import { createDeviceNetworkMonitor } from './network-monitor';
+import { createHttpProbeClient } from './probe-client';
 import { createDeviceSockets } from './sockets';
+import { deviceSpeech } from './speech';
+import { createDeviceVideoPlayer } from './video-player';
 import { createDeviceVisibilityMonitor } from './visibility-monitor';
 
-export function createDeviceServices(): Omit<Services, 'accountService' | 'syncBackend'> {
+/** The URL of a Cloud Function, deployed or emulated. */
+type GetFunctionUrl = (region: string, functionName: string) => string;
+
+export function createDeviceServices(
+  getFunctionUrl: GetFunctionUrl,
+  videoStreamUrl: string,
+): Omit<Services, 'accountService' | 'syncBackend'> {
   return {
     appVersion: Constants.expoConfig?.version ?? 'unknown',
     locale: getDeviceLocale(),
@@ -30,5 +40,9 @@ export function createDeviceServices(): Omit<Services, 'accountService' | 'syncB
     keepAwake: deviceKeepAwake,
     haptics: deviceHaptics,
     linkOpener: deviceLinkOpener,
+    locationProvider: deviceLocationProvider,
+    probeClient: createHttpProbeClient(getFunctionUrl),
+    videoPlayer: createDeviceVideoPlayer(videoStreamUrl),
+    speech: deviceSpeech,
   };
 }

@@ -1,7 +1,10 @@
 import { type AccountStore, createAccountStore } from '@/modules/account/account-store';
 import { type ActiveRunStore, createActiveRunStore } from '@/modules/active-run/active-run-store';
+import { createSpeedTestStore, type SpeedTestStore } from '@/modules/speed-test/speed-test-store';
 import { createHistoryStore, type HistoryStore } from '@/modules/storage/history-store';
 import { createSettingsStore, type SettingsStore } from '@/modules/storage/settings-store';
+import type { SurveyStore } from '@/modules/survey/survey-state';
+import { createSurveyStore } from '@/modules/survey/survey-store';
 import { createSyncStore, type SyncStore } from '@/modules/sync/sync-store';
 
 import type { Services } from './services';
@@ -10,6 +13,8 @@ export type Stores = {
   activeRunStore: ActiveRunStore;
   historyStore: HistoryStore;
   settingsStore: SettingsStore;
+  speedTestStore: SpeedTestStore;
+  surveyStore: SurveyStore;
   accountStore: AccountStore;
   syncStore: SyncStore;
 };
@@ -20,7 +25,9 @@ export function createStores(services: Services): Stores {
     historyStore: createHistoryStore(services),
     settingsStore: createSettingsStore(services),
   };
+  const speedTestStore = createSpeedTestStore({ ...services, ...baseStores });
+  const surveyStore = createSurveyStore({ ...services, ...baseStores });
   const accountStore = createAccountStore({ ...services, ...baseStores });
   const syncStore = createSyncStore({ ...services, ...baseStores, accountStore });
-  return { ...baseStores, accountStore, syncStore };
+  return { ...baseStores, speedTestStore, surveyStore, accountStore, syncStore };
 }

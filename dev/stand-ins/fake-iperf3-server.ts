@@ -1,6 +1,6 @@
 import { toByteArray } from 'base64-js';
 
-import { type CancelTimeout, systemClock } from '@/lib/utils/clock';
+import type { CancelTimeout, Clock } from '@/lib/utils/clock';
 import type { ServerAddress } from '@/modules/iperf3/client';
 import {
   encodeBytes,
@@ -62,23 +62,24 @@ const DEFAULT_BEHAVIOR: FakeServerBehavior = {
   reportsEndTime: true,
 };
 
-function createResults({ transfer, elapsedMs }: ServedTest, reportsEndTime: boolean): object {
+function createResults(test: ServedTest, reportsEndTime: boolean): object {
+  const { transfer, elapsedMs, parameters } = test;
   return {
     streams: transfer.streams.map(({ byteCount, receiver: { statistics } }) => ({
       bytes: byteCount,
       packets: statistics.highestSequenceNumber,
       errors: statistics.lostCount,
       jitter: statistics.jitterMs / 1000,
-      end_time: reportsEndTime ? elapsedMs / 1000 : undefined,
+      end_time: reportsEndTime ? elapsedMs / 1000 - (parameters.omit ?? 0) : undefined,
     })),
   };
 }
 
-function scheduleStep(test: ServedTest): void {
-  test.cancelStep = systemClock.startTimeout(() => {
+function scheduleStep(clock: Clock, test: ServedTest): void {
+  test.cancelStep = clock.startTimeout(() => {
     test.elapsedMs += STEP_MS;
     test.transfer.advanceTransfer(test.elapsedMs);
-    scheduleStep(test);
+    scheduleStep(clock, test);
   }, STEP_MS);
 }
 
@@ -104,7 +105,7 @@ export function addFakeIperf3Server(
     sendState(test.control, STATES.TEST_START);
     sendState(test.control, STATES.TEST_RUNNING);
     test.isDataMoving = test.parameters.reverse === true;
-    scheduleStep(test);
+    scheduleStep(sockets.clock, test);
   }
 
   function endTest(control: FakeClient): void {
@@ -143,7 +144,7 @@ export function addFakeIperf3Server(
         hasCookie = true;
         sendState(control, STATES.PARAM_EXCHANGE);
         // A server probe ends its test in the same write as the cookie.
-        if (toByteArray(base64).at(-1) === STATES.IPERF_DONE) control.close();
+        if (toByteArray(base64).includes(STATES.IPERF_DONE)) control.close();
       },
       onClose: () => endTest(control),
     };
@@ -176,7 +177,7 @@ export function addFakeIperf3Server(
     if (activeTest === null || behavior.udpHandshakeReply === null) return;
     const { transfer } = activeTest;
     const stream = transfer.streams.find((candidate) => candidate.client === client);
-    if (stream) return transfer.receiveDatagram(base64, stream, systemClock.getWallTimeMs());
+    if (stream) return transfer.receiveDatagram(base64, stream, sockets.clock.getWallTimeMs());
     client.send(encodeBytes(behavior.udpHandshakeReply));
     addStream(activeTest, client);
   }

@@ -26,6 +26,7 @@ export type FakeHost = {
 };
 
 export type FakeSockets = Sockets & {
+  clock: Clock;
   /** A connect to any other host is refused. */
   hostsByName: Map<string, FakeHost>;
   /** While the link is down, nothing arrives in either direction. */
@@ -111,6 +112,7 @@ export function createFakeSockets(clock: Clock): FakeSockets {
   }
 
   return {
+    clock,
     hostsByName,
     openTcpSocket,
     openUdpSocket,

@@ -16,6 +16,19 @@ type SpotLinksProps = {
   onOpenRanking: () => void;
 };
 
+type SpotRankingRowProps = { spotCount: number; onPress: () => void };
+
+export function SpotRankingRow({ spotCount, onPress }: SpotRankingRowProps): ReactElement {
+  return (
+    <ListRow
+      leading={<IconTile icon={ListOrdered} />}
+      title="Spot ranking"
+      subtitle={spotCount === 1 ? 'One spot so far' : `Your ${spotCount} spots, best first`}
+      onPress={onPress}
+    />
+  );
+}
+
 /** Offers the comparison with a spot's previous survey, and the ranking of all spots. */
 export function SpotLinks({
   previousSurvey,
@@ -37,14 +50,7 @@ export function SpotLinks({
           onPress={() => onCompare(previousSurvey)}
         />
       )}
-      {hasRanking && (
-        <ListRow
-          leading={<IconTile icon={ListOrdered} />}
-          title="Spot ranking"
-          subtitle={`Your ${spotCount} spots, best first`}
-          onPress={onOpenRanking}
-        />
-      )}
+      {hasRanking && <SpotRankingRow spotCount={spotCount} onPress={onOpenRanking} />}
     </ListCard>
   );
 }

@@ -1,0 +1,92 @@
+import type { Sample } from '@/modules/model/survey-events';
+import { drawLatenciesMs, type LatencyDistribution } from '@dev/sample-data/log-normal-latencies';
+import { buildProbeSeries } from '@dev/sample-data/probe-series';
+import { buildTest } from '@dev/sample-data/record-builders';
+import { createSeededRandom } from '@dev/sample-data/seeded-random';
+
+import { compareRooms } from './room-comparison';
+
+const ONE_MINUTE_PROBE_COUNT = 30;
+
+function buildRoom(latenciesMs: (number | null)[], overrides: Partial<Sample> = {}) {
+  const events = buildProbeSeries(latenciesMs).map((sample) => ({ ...sample, ...overrides }));
+  return { test: buildTest({ type: 'room' }), events };
+}
+
+function buildSteadyRoom(latencyMs: number | null, overrides?: Partial<Sample>) {
+  return buildRoom(Array(ONE_MINUTE_PROBE_COUNT).fill(latencyMs), overrides);
+}
+
+/** Compares 200 seeded pairs of one-minute surveys. */
+function countOutcomes(before: LatencyDistribution, after: LatencyDistribution) {
+  const counts = { better: 0, same: 0, worse: 0, mixed: 0, tooShort: 0 };
+  for (let seed = 0; seed < 200; seed++) {
+    const getRandom = createSeededRandom(seed);
+    const { outcome } = compareRooms(
+      buildRoom(drawLatenciesMs(getRandom, ONE_MINUTE_PROBE_COUNT, before)),
+      buildRoom(drawLatenciesMs(getRandom, ONE_MINUTE_PROBE_COUNT, after)),
+    );
+    counts[outcome] += 1;
+  }
+  return counts;
+}
+
+describe('200 seeded pairs of one-minute surveys', () => {
+  it.each([
+    ['independent probes', {}],
+    ['correlated probes', { correlation: 0.5 }],
+    ['strongly correlated probes', { correlation: 0.8 }],
+    ['lost probes', { lossRatio: 0.1 }],
+    ['bursts of lost probes', { lossRatio: 0.3, lossBurstLength: 5 }],
+  ])('reports a change in at most 10 from one distribution with %s', (_, options) => {
+    const distribution = { medianMs: 40, ...options };
+    expect(countOutcomes(distribution, distribution).same).toBeGreaterThanOrEqual(190);
+  });
+
+  it.each([
+    ['independent probes', {}],
+    ['lost probes', { lossRatio: 0.1 }],
+  ])('reports a doubled median as worse in at least 190 with %s', (_, options) => {
+    const counts = countOutcomes({ medianMs: 40, ...options }, { medianMs: 80, ...options });
+    expect(counts.worse).toBeGreaterThanOrEqual(190);
+  });
+
+  it('reports a halved median as better in at least 190', () => {
+    expect(countOutcomes({ medianMs: 80 }, { medianMs: 40 }).better).toBeGreaterThanOrEqual(190);
+  });
+});
+
+describe('compareRooms', () => {
+  it('reports no change for a steady difference too small to notice', () => {
+    expect(compareRooms(buildSteadyRoom(20), buildSteadyRoom(24)).outcome).toBe('same');
+  });
+
+  it('reports a room without any reply as worse', () => {
+    expect(compareRooms(buildSteadyRoom(200), buildSteadyRoom(null)).outcome).toBe('worse');
+  });
+
+  it('reports no change between two rooms without any reply', () => {
+    expect(compareRooms(buildSteadyRoom(null), buildSteadyRoom(null)).outcome).toBe('same');
+  });
+
+  it('reports quicker replies with more lost probes as mixed', () => {
+    const lossyRoom = buildRoom(Array(10).fill([20, 20, null]).flat());
+    expect(compareRooms(buildSteadyRoom(100), lossyRoom).outcome).toBe('mixed');
+  });
+
+  it('counts cellular replies in a Wi-Fi room as lost', () => {
+    const cellularRoom = buildSteadyRoom(20, { networkType: 'cellular' });
+    expect(compareRooms(buildSteadyRoom(100), cellularRoom).outcome).toBe('worse');
+  });
+
+  it('does not count service errors as probes', () => {
+    const failedRoom = buildSteadyRoom(null, { lost: false, probeFailure: 'serviceError' });
+    expect(compareRooms(buildSteadyRoom(20), failedRoom).outcome).toBe('tooShort');
+  });
+
+  it('gives no verdict for a survey of under 30 seconds', () => {
+    expect(compareRooms(buildSteadyRoom(20), buildRoom(Array(14).fill(200))).outcome).toBe(
+      'tooShort',
+    );
+  });
+});

@@ -1,0 +1,67 @@
+import { createMovementFilter, MAX_PRECISE_ACCURACY_M } from '@/modules/location/movement-filter';
+import { type Coordinates, hasCoordinates } from '@/modules/model/position';
+import { isGradableSample, type Sample } from '@/modules/model/survey-events';
+import type { TestEvent } from '@/modules/model/test-event';
+import type { ComparisonCell } from '@/modules/route/route-overlay';
+
+const CELL_SIZES_M = { coverage: 25, drive: 100 };
+const METRES_PER_DEGREE_LAT = 111_320;
+
+export type RouteType = keyof typeof CELL_SIZES_M;
+export type PositionedSample = Sample & Coordinates;
+
+/** The size of a cell in degrees. */
+export type Grid = { latStep: number; lonStep: number };
+
+/** One run's probes inside one cell. A null latency is a lost probe. */
+export type GridCell = {
+  bounds: Omit<ComparisonCell, 'change'>;
+  latenciesMs: (number | null)[];
+};
+
+/** Returns the gradable samples whose position is reliable enough to select a cell. */
+export function listPositionedSamples(
+  events: readonly TestEvent[],
+  routeType: RouteType,
+): PositionedSample[] {
+  const movementFilter = createMovementFilter(routeType);
+  const samples: PositionedSample[] = [];
+  for (const event of events) {
+    if (event.kind === 'pause') movementFilter.breakRoute();
+    if (event.kind !== 'sample' || !hasCoordinates(event)) continue;
+
+    const isOutlier = movementFilter.addSample(event).kind === 'outlier';
+    const isPrecise = (event.accuracyM ?? 0) <= MAX_PRECISE_ACCURACY_M;
+    if (!isOutlier && isPrecise && isGradableSample(event)) samples.push(event);
+  }
+  return samples;
+}
+
+/** Cells are square at `referenceLat`. */
+export function createGrid(routeType: RouteType, referenceLat: number): Grid {
+  const latStep = CELL_SIZES_M[routeType] / METRES_PER_DEGREE_LAT;
+  return { latStep, lonStep: latStep / Math.cos((referenceLat * Math.PI) / 180) };
+}
+
+/** Returns the cells by a key that identifies them on `grid`, in the order of their first visit. */
+export function groupByCell(
+  samples: readonly PositionedSample[],
+  { latStep, lonStep }: Grid,
+): Map<string, GridCell> {
+  const cellsByKey = new Map<string, GridCell>();
+  for (const { lat, lon, latencyMs } of samples) {
+    const row = Math.floor(lat / latStep);
+    const column = Math.floor(lon / lonStep);
+    const key = `${row},${column}`;
+    const cell = cellsByKey.get(key) ?? {
+      bounds: {
+        southWest: { lat: row * latStep, lon: column * lonStep },
+        northEast: { lat: (row + 1) * latStep, lon: (column + 1) * lonStep },
+      },
+      latenciesMs: [],
+    };
+    cell.latenciesMs.push(latencyMs);
+    cellsByKey.set(key, cell);
+  }
+  return cellsByKey;
+}

@@ -1,0 +1,42 @@
+import { speedTestOptionsSchema } from '@/modules/model/speed-result';
+import type { Test } from '@/modules/model/test-record';
+
+const TEST_CONDITIONS = [
+  'server',
+  'probeRegion',
+  'networkType',
+  'networkName',
+  'settings',
+] as const;
+export type TestCondition = (typeof TEST_CONDITIONS)[number];
+
+/** Returns null for a condition that is unknown or does not apply to `test`. */
+function getConditionKey(test: Test, condition: TestCondition): string | null {
+  const { speedResult, surveySummary } = test;
+  switch (condition) {
+    case 'server':
+      return speedResult?.serverHost ?? surveySummary?.serverName ?? null;
+    case 'probeRegion':
+      return surveySummary?.probeRegion ?? null;
+    case 'networkType':
+      return test.networkType;
+    case 'networkName':
+      return test.carrierOrSsid;
+    case 'settings':
+      if (speedResult === null) return test.driveMode;
+      return speedTestOptionsSchema
+        .keyof()
+        .options.map((option) => speedResult[option])
+        .join();
+  }
+}
+
+/** Returns the conditions that are known for both tests and differ. */
+export function listDifferingConditions(first: Test, second: Test): TestCondition[] {
+  return TEST_CONDITIONS.filter((condition) => {
+    if (condition === 'networkName' && first.networkType !== second.networkType) return false;
+    const firstKey = getConditionKey(first, condition);
+    const secondKey = getConditionKey(second, condition);
+    return firstKey !== null && secondKey !== null && firstKey !== secondKey;
+  });
+}

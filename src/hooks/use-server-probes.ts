@@ -1,0 +1,35 @@
+import { queryOptions, useQueries } from '@tanstack/react-query';
+import { useSyncExternalStore } from 'react';
+import { useStore } from 'zustand';
+
+import type { Server } from '@/modules/model/server';
+import type { ProbedServer } from '@/modules/servers/server-selection';
+
+import { useServices, useStores } from './app-context';
+
+/** A probe can disturb another user's test on an old iperf3, so recent replies are reused. */
+const PROBE_STALE_TIME_MS = 60_000;
+
+/** Probes `servers` in order while the phone is online and no test is measuring. */
+export function useServerProbes(servers: readonly Server[]): ProbedServer[] {
+  const { networkMonitor } = useServices();
+  const { activeRunStore, serverProber } = useStores();
+  const network = useSyncExternalStore(networkMonitor.subscribe, networkMonitor.getState);
+  const isMeasuring = useStore(activeRunStore, (state) => state.isMeasuring);
+
+  const queries = useQueries({
+    queries: servers.map((server) =>
+      queryOptions({
+        queryKey: ['serverProbe', server, network],
+        queryFn: ({ signal }) => serverProber.requestProbe(server, signal),
+        enabled: network.type !== 'none' && !isMeasuring,
+        staleTime: ({ state }) => (state.data?.status === 'unreachable' ? 0 : PROBE_STALE_TIME_MS),
+      }),
+    ),
+  });
+  return servers.map((server, index) => ({
+    server,
+    probe: queries[index]?.data ?? null,
+    isProbing: queries[index]?.isFetching ?? false,
+  }));
+}

@@ -1,0 +1,62 @@
+import type { Clock } from '@/lib/utils/clock';
+import type { ActiveRunStore } from '@/modules/active-run/active-run-store';
+import { probeServer, type ServerProbe } from '@/modules/iperf3/server-probe';
+import type { Server } from '@/modules/model/server';
+import type { Sockets } from '@/modules/sockets/sockets';
+
+/** Android connects on two threads, so a third probe would count its wait as latency. */
+const MAX_CONCURRENT_PROBE_COUNT = 2;
+
+/** The one queue for all server probes. They run in the order of their requests. */
+export type ServerProber = {
+  /** Rejects when `signal` aborts or a test starts measuring before the probe has finished. */
+  requestProbe: (server: Server, signal: AbortSignal) => Promise<ServerProbe>;
+};
+
+type ServerProberDependencies = { sockets: Sockets; clock: Clock; activeRunStore: ActiveRunStore };
+
+export function createServerProber(dependencies: ServerProberDependencies): ServerProber {
+  const { activeRunStore } = dependencies;
+  const waitingRequests: (() => void)[] = [];
+  let freeSlotCount = MAX_CONCURRENT_PROBE_COUNT;
+
+  async function acquireSlot(): Promise<void> {
+    if (freeSlotCount > 0) freeSlotCount -= 1;
+    else await new Promise<void>((resolve) => waitingRequests.push(resolve));
+  }
+
+  function releaseSlot(): void {
+    const resumeRequest = waitingRequests.shift();
+    if (resumeRequest === undefined) freeSlotCount += 1;
+    else resumeRequest();
+  }
+
+  async function requestProbe(server: Server, signal: AbortSignal): Promise<ServerProbe> {
+    const controller = new AbortController();
+
+    function abortIfInterrupted(): void {
+      if (signal.aborted || activeRunStore.getState().isMeasuring) controller.abort();
+    }
+
+    function assertNotAborted(): void {
+      if (controller.signal.aborted) throw new Error(`Probe of host=${server.host} was aborted`);
+    }
+
+    const unsubscribe = activeRunStore.subscribe(abortIfInterrupted);
+    signal.addEventListener('abort', abortIfInterrupted);
+    abortIfInterrupted();
+    await acquireSlot();
+    try {
+      assertNotAborted();
+      const probe = await probeServer(dependencies, server, controller.signal);
+      assertNotAborted();
+      return probe;
+    } finally {
+      releaseSlot();
+      unsubscribe();
+      signal.removeEventListener('abort', abortIfInterrupted);
+    }
+  }
+
+  return { requestProbe };
+}

@@ -10,7 +10,9 @@ import { createCloudServices } from '@/lib/firebase/cloud-services';
 import { createFirebaseClients } from '@/lib/firebase/firebase-clients';
 import { readFirebaseSettings } from '@/lib/firebase/firebase-settings';
 import { createFunctionUrlResolver, DEFAULT_FUNCTION_REGION } from '@/lib/firebase/function-url';
+import { systemClock } from '@/lib/utils/clock';
 import { createStores } from '@/modules/app/stores';
+import { createServerDirectory } from '@/modules/servers/server-directory';
 
 const firebaseSettings = readFirebaseSettings();
 const firebaseClients = createFirebaseClients(firebaseSettings, createDeviceAuthPersistence());
@@ -21,6 +23,11 @@ const videoStreamUrl =
 const services = {
   ...createDeviceServices(getFunctionUrl, videoStreamUrl),
   ...createCloudServices(firebaseClients),
+  serverDirectory: createServerDirectory({
+    url: getFunctionUrl(DEFAULT_FUNCTION_REGION, 'iperf'),
+    fetch,
+    clock: systemClock,
+  }),
 };
 const stores = createStores(services);
 const nativeViews = { MapView: getDeviceMapView(), VideoView: DeviceVideoView };

@@ -20,6 +20,7 @@ import { createFakeGatewayLocator, type FakeGatewayLocator } from './fake-gatewa
 import { createFakeLocationProvider, type FakeLocationProvider } from './fake-location-provider';
 import { createFakeNetworkMonitor, type FakeNetworkMonitor } from './fake-network-monitor';
 import { createFakeProbeClient, type FakeProbeClient } from './fake-probe-client';
+import { createFakeServerDirectory } from './fake-server-directory';
 import { createFakeSockets, type FakeSockets } from './fake-sockets';
 import { createFakeSpeech, type FakeSpeech } from './fake-speech';
 import { createFakeVideoPlayer, type FakeVideoPlayer } from './fake-video-player';
@@ -54,6 +55,7 @@ export function createFakeServices(): FakeServices {
     networkMonitor,
     sockets: createFakeSockets(systemClock),
     gatewayLocator: createFakeGatewayLocator(),
+    serverDirectory: createFakeServerDirectory(),
     visibilityMonitor: createStore<AppVisibility>(() => 'foreground'),
     keepAwake: createFakeKeepAwake(),
     haptics: createFakeHaptics(),

@@ -25,7 +25,7 @@ type GetFunctionUrl = (region: string, functionName: string) => string;
 export function createDeviceServices(
   getFunctionUrl: GetFunctionUrl,
   videoStreamUrl: string,
-): Omit<Services, 'accountService' | 'syncBackend'> {
+): Omit<Services, 'accountService' | 'syncBackend' | 'serverDirectory'> {
   return {
     appVersion: Constants.expoConfig?.version ?? 'unknown',
     locale: getDeviceLocale(),

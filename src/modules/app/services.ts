@@ -7,6 +7,7 @@ import type { FileSharer } from '@/modules/export/file-sharer';
 import type { Locale } from '@/modules/format/locale';
 import type { ProbeClient } from '@/modules/latency/probe';
 import type { LocationProvider } from '@/modules/location/location-provider';
+import type { ServerDirectory } from '@/modules/servers/server-directory';
 import type { Sockets } from '@/modules/sockets/sockets';
 import type { GatewayLocator } from '@/modules/speed-test/router';
 import type { FileStore } from '@/modules/storage/file-store';
@@ -25,6 +26,7 @@ export type Services = {
   networkMonitor: NetworkMonitor;
   sockets: Sockets;
   gatewayLocator: GatewayLocator;
+  serverDirectory: ServerDirectory;
   visibilityMonitor: VisibilityMonitor;
   keepAwake: KeepAwake;
   haptics: Haptics;

@@ -1,5 +1,6 @@
 import { type AccountStore, createAccountStore } from '@/modules/account/account-store';
 import { type ActiveRunStore, createActiveRunStore } from '@/modules/active-run/active-run-store';
+import { createServerProber, type ServerProber } from '@/modules/servers/server-prober';
 import { createSpeedTestStore, type SpeedTestStore } from '@/modules/speed-test/speed-test-store';
 import { createHistoryStore, type HistoryStore } from '@/modules/storage/history-store';
 import { createSettingsStore, type SettingsStore } from '@/modules/storage/settings-store';
@@ -15,6 +16,7 @@ export type Stores = {
   settingsStore: SettingsStore;
   speedTestStore: SpeedTestStore;
   surveyStore: SurveyStore;
+  serverProber: ServerProber;
   accountStore: AccountStore;
   syncStore: SyncStore;
 };
@@ -29,5 +31,6 @@ export function createStores(services: Services): Stores {
   const surveyStore = createSurveyStore({ ...services, ...baseStores });
   const accountStore = createAccountStore({ ...services, ...baseStores });
   const syncStore = createSyncStore({ ...services, ...baseStores, accountStore });
-  return { ...baseStores, speedTestStore, surveyStore, accountStore, syncStore };
+  const serverProber = createServerProber({ ...services, ...baseStores });
+  return { ...baseStores, serverProber, speedTestStore, surveyStore, accountStore, syncStore };
 }

@@ -1,0 +1,119 @@
+import {
+  assertFails,
+  assertSucceeds,
+  type RulesTestContext,
+  type RulesTestEnvironment,
+} from '@firebase/rules-unit-testing';
+
+import { createTombstone } from '@/modules/model/test-record';
+import { buildTest } from '@dev/sample-data/record-builders';
+import { buildSummaryDocument, createRulesEnvironment } from '@tests/support/rules-environment';
+
+type Database = ReturnType<RulesTestContext['firestore']>;
+type Operation = (database: Database) => Promise<unknown>;
+
+let environment: RulesTestEnvironment;
+let userId: string;
+let ownerDatabase: Database;
+
+const getUser = (database: Database) => database.doc(`users/${userId}`);
+const getTests = (database: Database) => getUser(database).collection('tests');
+const getChunks = (database: Database) => getTests(database).doc('test-1').collection('chunks');
+
+const READS: Record<string, Operation> = {
+  'get the user document': (database) => getUser(database).get(),
+  'get a test': (database) => getTests(database).doc('test-1').get(),
+  'list tests': (database) => getTests(database).get(),
+  'get a chunk': (database) => getChunks(database).doc('0').get(),
+  'list chunks': (database) => getChunks(database).get(),
+};
+
+const WRITES: Record<string, Operation> = {
+  'create a test': (database) =>
+    getTests(database)
+      .doc('test-2')
+      .set(buildSummaryDocument(userId, buildTest({ id: 'test-2' }))),
+  'update a test': (database) =>
+    getTests(database)
+      .doc('test-1')
+      .set(buildSummaryDocument(userId, buildTest({ updatedAt: 2000 }))),
+  'create a chunk': (database) => getChunks(database).doc('1').set({ events: '[]' }),
+  'update a chunk': (database) => getChunks(database).doc('0').set({ events: '[ ]' }),
+  'delete a chunk along with a tombstone': (database) =>
+    database
+      .batch()
+      .set(
+        getTests(database).doc('test-1'),
+        buildSummaryDocument(userId, createTombstone(buildTest(), 2000)),
+      )
+      .delete(getChunks(database).doc('0'))
+      .commit(),
+};
+
+const FORBIDDEN_OPERATIONS: Record<string, Operation> = {
+  'set a role': (database) => getUser(database).set({ role: 'admin' }),
+  'update the plan': (database) => getUser(database).update({ plan: 'paid' }),
+  'delete the user document': (database) => getUser(database).delete(),
+  'list users': (database) => database.collection('users').get(),
+  'delete a test document': (database) => getTests(database).doc('test-1').delete(),
+  'delete a chunk of a live test': (database) => getChunks(database).doc('0').delete(),
+  'query the tests collection group': (database) =>
+    database.collectionGroup('tests').where('userId', '==', userId).get(),
+  'query the chunks collection group': (database) => database.collectionGroup('chunks').get(),
+  'write another subcollection': (database) => getUser(database).collection('roles').add({}),
+  'write another collection': (database) => database.doc(`plans/${userId}`).set({}),
+};
+
+beforeAll(async () => {
+  environment = await createRulesEnvironment();
+});
+
+beforeEach(async () => {
+  userId = crypto.randomUUID();
+  ownerDatabase = environment.authenticatedContext(userId).firestore();
+  await environment.withSecurityRulesDisabled((context) => {
+    const database = context.firestore();
+    const summary = buildSummaryDocument(userId, buildTest({ updatedAt: 1000 }));
+    return database
+      .batch()
+      .set(getUser(database), { plan: 'free' })
+      .set(getTests(database).doc('test-1'), summary)
+      .set(getChunks(database).doc('0'), { events: '[]' })
+      .commit();
+  });
+});
+
+afterAll(() => environment.cleanup());
+
+describe.each(Object.entries({ ...READS, ...WRITES }))('a request to %s', (_, operation) => {
+  it('is allowed for the owner', () => assertSucceeds(operation(ownerDatabase)));
+
+  it('is refused for another user', () =>
+    assertFails(operation(environment.authenticatedContext('other-user').firestore())));
+
+  it('is refused when signed out', () =>
+    assertFails(operation(environment.unauthenticatedContext().firestore())));
+});
+
+describe('the owner', () => {
+  it.each(Object.entries(FORBIDDEN_OPERATIONS))('cannot %s', (_, operation) =>
+    assertFails(operation(ownerDatabase)),
+  );
+
+  it('cannot create the user document', async () => {
+    await environment.withSecurityRulesDisabled((context) => getUser(context.firestore()).delete());
+    await assertFails(getUser(ownerDatabase).set({ plan: 'paid' }));
+  });
+});
+
+describe('the owner of a deleted account', () => {
+  beforeEach(() =>
+    environment.withSecurityRulesDisabled((context) =>
+      getUser(context.firestore()).set({ deletedAt: new Date() }),
+    ),
+  );
+
+  it.each(Object.entries(WRITES))('cannot %s', (_, operation) =>
+    assertFails(operation(ownerDatabase)),
+  );
+});

@@ -1,0 +1,135 @@
+import type { Clock } from '@/lib/utils/clock';
+import type { Credentials } from '@/modules/account/account-service';
+import { createAccountStore } from '@/modules/account/account-store';
+import { createActiveRunStore } from '@/modules/active-run/active-run-store';
+import type { TestEvent } from '@/modules/model/test-event';
+import { readEvents } from '@/modules/storage/event-files';
+import { createHistoryStore } from '@/modules/storage/history-store';
+import type { SyncBackend } from '@/modules/sync/sync-backend';
+import { createSyncStore } from '@/modules/sync/sync-store';
+import { buildSample, buildTest, START_TIMESTAMP } from '@dev/sample-data/record-builders';
+import { createFakeServices, type FakeServices } from '@dev/stand-ins/fake-services';
+
+export type SyncRequest = {
+  method: keyof SyncBackend;
+  /** Undefined for `listSummaries`. */
+  testId: string | undefined;
+  /** Passes the request on to the backend. */
+  forwardRequest: () => Promise<unknown>;
+};
+export type RequestInterceptor = (request: SyncRequest) => Promise<unknown>;
+export type SyncPhone = Awaited<ReturnType<typeof launchSyncPhone>>;
+
+export function createUniqueCredentials(): Credentials {
+  return { email: `user-${crypto.randomUUID().slice(0, 8)}@example.com`, password: 'password-1' };
+}
+
+export function buildSamples(sampleCount: number, latencyMs = 30): TestEvent[] {
+  return Array.from({ length: sampleCount }, (_, index) =>
+    buildSample({ elapsedMs: index * 2000, latencyMs }),
+  );
+}
+
+function interceptBackend(backend: SyncBackend, interceptor: RequestInterceptor) {
+  const entries = Object.entries(backend).map(([method, sendRequest]) => [
+    method,
+    (key: { testId?: string }, ...parameters: unknown[]) =>
+      interceptor({
+        method: method as keyof SyncBackend,
+        testId: key.testId,
+        forwardRequest: () => Reflect.apply(sendRequest, backend, [key, ...parameters]),
+      }),
+  ]);
+  return Object.fromEntries(entries) as SyncBackend;
+}
+
+function createSyncStores(services: FakeServices) {
+  const baseStores = {
+    activeRunStore: createActiveRunStore(services),
+    historyStore: createHistoryStore(services),
+  };
+  const accountStore = createAccountStore({ ...services, ...baseStores });
+  const syncStore = createSyncStore({ ...services, ...baseStores, accountStore });
+  return { ...baseStores, accountStore, syncStore };
+}
+
+/**
+ * Launches the stores that take part in sync. Unless `overrides` has a clock, time passes only
+ * when the test says so, and no timeout or retry fires.
+ */
+export async function launchSyncPhone(overrides: Partial<FakeServices> = {}) {
+  const time = { wallTimeMs: START_TIMESTAMP, monotonicTimeMs: 0 };
+  const clock: Clock = {
+    getWallTimeMs: () => time.wallTimeMs,
+    getMonotonicTimeMs: () => time.monotonicTimeMs,
+    startTimeout: () => () => {},
+  };
+  const services = { ...createFakeServices(), clock, ...overrides };
+  let interceptor: RequestInterceptor | null = null;
+  const syncBackend = interceptBackend(services.syncBackend, (request) =>
+    interceptor === null ? request.forwardRequest() : interceptor(request),
+  );
+
+  const stores = createSyncStores({ ...services, syncBackend });
+  const { accountStore, historyStore, syncStore } = stores;
+  const { requestSync } = syncStore.getState();
+  const { loadHistory, saveTest, renameTest, deleteTest } = historyStore.getState();
+  await loadHistory();
+
+  async function authenticate(action: 'signIn' | 'createAccount', credentials: Credentials) {
+    const failure = await accountStore.getState()[action](credentials);
+    if (failure !== null) throw new Error(`${action} failed with failure=${failure}`);
+    await requestSync();
+  }
+
+  return {
+    services,
+    ...stores,
+    requestSync,
+    renameTest,
+    deleteTest,
+    signOut: accountStore.getState().signOut,
+    signIn: (credentials: Credentials) => authenticate('signIn', credentials),
+    createAccount: async (credentials = createUniqueCredentials()) => {
+      await authenticate('createAccount', credentials);
+      return { ...credentials, userId: accountStore.getState().account!.userId };
+    },
+    /** Saves a survey that ends now. */
+    saveSurvey: (id: string, events = buildSamples(3)) => {
+      const startedAt = services.clock.getWallTimeMs() - 60_000;
+      saveTest(buildTest({ id, type: 'coverage', startedAt }), events);
+    },
+    getTest: (testId: string) => historyStore.getState().testsById.get(testId),
+    readEvents: (testId: string) => readEvents(services.fileStore, testId),
+    setOnline: (isOnline: boolean) =>
+      services.networkMonitor.setNetworkType(isOnline ? 'wifi' : 'none'),
+    setWallTime: (wallTimeMs: number) => {
+      time.wallTimeMs = wallTimeMs;
+    },
+    advanceTime: (durationMs: number) => {
+      time.wallTimeMs += durationMs;
+      time.monotonicTimeMs += durationMs;
+    },
+    /** Pass null to forward every request again. */
+    interceptRequests: (nextInterceptor: RequestInterceptor | null) => {
+      interceptor = nextInterceptor;
+    },
+  };
+}
+
+/** Launches two phones that are signed in to one new account. */
+export async function launchPhonePair(createServices: () => Partial<FakeServices>) {
+  const phoneA = await launchSyncPhone(createServices());
+  const phoneB = await launchSyncPhone(createServices());
+  const login = await phoneA.createAccount();
+  await phoneB.signIn(login);
+  return { phoneA, phoneB, login };
+}
+
+/** Brings each phone online and syncs it, in order. */
+export async function syncPhones(...phones: SyncPhone[]) {
+  for (const phone of phones) {
+    phone.setOnline(true);
+    await phone.requestSync();
+  }
+}

@@ -1,3 +1,5 @@
+import type { Test } from '@/modules/model/test-record';
+
 import { listChanges } from './list-changes';
 import { isConnectionError, type PassContext, sendRequest } from './pass-context';
 import { reconcileTest } from './reconcile-test';
@@ -11,48 +13,43 @@ const MAX_CONSECUTIVE_CONNECTION_ERRORS = 2;
 /** `incomplete` means that the checkpoint's queued tests failed and all others are synced. */
 export type PassResult = 'synced' | 'incomplete' | 'accountDeleted';
 
-/** This phone's new changes come first and its failed ones last, so a failure delays no other test. */
-function listTestIdsToReconcile(context: PassContext, checkpoint: SyncCheckpoint): string[] {
-  const { testsById } = context.historyStore.getState();
-  const unsyncedTestIds = listUnsyncedTests(testsById, context.userId)
-    .sort((first, second) => first.startedAt - second.startedAt)
-    .map((test) => test.id);
-  const testIds = [...new Set([...unsyncedTestIds, ...checkpoint.queuedTestIds])];
-  return [
-    ...testIds.filter((testId) => testsById.get(testId)?.syncState !== 'error'),
-    ...testIds.filter((testId) => testsById.get(testId)?.syncState === 'error'),
-  ];
+function listUnsyncedTestIds({ historyStore, userId }: PassContext): string[] {
+  return listUnsyncedTests(historyStore.getState().testsById, userId).map((test) => test.id);
 }
 
-function markUploadAsFailed({ historyStore }: PassContext, testId: string): void {
-  const { testsById, saveTest } = historyStore.getState();
-  const test = testsById.get(testId);
-  if (test?.syncState === 'pending') saveTest({ ...test, syncState: 'error' });
+function markPendingTestsAsFailed({ historyStore }: PassContext, testIds: readonly string[]): void {
+  const { testsById, saveTests } = historyStore.getState();
+  const failedTests = testIds.flatMap((testId): Test[] => {
+    const test = testsById.get(testId);
+    return test?.syncState === 'pending' ? [{ ...test, syncState: 'error' }] : [];
+  });
+  if (failedTests.length > 0) saveTests(failedTests);
 }
 
 async function reconcileTests(
   context: PassContext,
-  checkpoint: SyncCheckpoint,
+  { queuedTestIds, unreadableTestIds }: SyncCheckpoint,
   listedDocuments: readonly SummaryDocument[],
 ): Promise<void> {
-  const { queuedTestIds, unreadableTestIds } = checkpoint;
   const documentsById = new Map(listedDocuments.map((document) => [document.testId, document]));
+  const editedTestIds = listUnsyncedTestIds(context).filter((testId) => !queuedTestIds.has(testId));
   let connectionErrorCount = 0;
 
-  for (const testId of listTestIdsToReconcile(context, checkpoint)) {
+  for (const testId of [...editedTestIds, ...queuedTestIds]) {
     queuedTestIds.delete(testId);
     unreadableTestIds.delete(testId);
     try {
       const result = await reconcileTest(context, testId, documentsById.get(testId));
       if (result === 'unreadable') {
         unreadableTestIds.add(testId);
-        markUploadAsFailed(context, testId);
+        markPendingTestsAsFailed(context, [testId]);
       }
       connectionErrorCount = 0;
     } catch (error) {
+      // The test moves to the end of the queue, so it cannot block the others in the next pass.
       queuedTestIds.add(testId);
       if (context.signal.aborted) throw error;
-      markUploadAsFailed(context, testId);
+      markPendingTestsAsFailed(context, [testId]);
       connectionErrorCount = isConnectionError(error) ? connectionErrorCount + 1 : 0;
       if (connectionErrorCount === MAX_CONSECUTIVE_CONNECTION_ERRORS) throw error;
     }
@@ -67,16 +64,18 @@ export async function runSyncPass(
   context: PassContext,
   checkpoint: SyncCheckpoint,
 ): Promise<PassResult> {
-  const { accountService, clock, fileStore, userId } = context;
-  const isDeleted = await sendRequest(context, () => accountService.isAccountDeleted(userId));
-  if (isDeleted) return 'accountDeleted';
-
-  const listedDocuments = await listChanges(context, checkpoint);
+  const { accountService, clock, fileStore, signal, userId } = context;
   try {
-    await reconcileTests(context, checkpoint, listedDocuments);
+    const isDeleted = await sendRequest(context, () => accountService.isAccountDeleted(userId));
+    if (isDeleted) return 'accountDeleted';
+
+    await reconcileTests(context, checkpoint, await listChanges(context, checkpoint));
     if (checkpoint.queuedTestIds.size > 0) return 'incomplete';
     checkpoint.lastSyncedAt = clock.getWallTimeMs();
     return 'synced';
+  } catch (error) {
+    if (!signal.aborted) markPendingTestsAsFailed(context, listUnsyncedTestIds(context));
+    throw error;
   } finally {
     saveCheckpoint(fileStore, userId, checkpoint);
   }

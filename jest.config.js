@@ -51,6 +51,8 @@ function createNodeProject(displayName, directories) {
     testEnvironment: 'node',
     testMatch: createTestPatterns(directories),
     moduleNameMapper: PATH_ALIASES,
+    // Babel turns `process.env.EXPO_PUBLIC_*` into an import of this ES module.
+    transformIgnorePatterns: ['/node_modules/(?!expo/virtual/env)'],
   };
 }
 

@@ -1,8 +1,33 @@
 import type { ReactElement } from 'react';
 
+import { NetworkPill } from '@/components/network-pill';
+import { OfflineNotice } from '@/components/notice';
 import { Screen } from '@/components/screen';
 import { TabHeader } from '@/components/screen-header';
+import { useNetworkType } from '@/hooks/use-network-type';
+import type { SurveyType } from '@/modules/model/test-record';
+
+import { ActiveRunCard } from './hub/active-run-card';
+import { SpotRankingLink } from './hub/spot-ranking-link';
+import { SurveyCard } from './hub/survey-card';
+import { useActiveRequest } from './use-run';
+
+const SURVEY_TYPES: SurveyType[] = ['coverage', 'drive', 'room'];
 
 export function SurveyHubScreen(): ReactElement {
-  return <Screen header={<TabHeader title="Survey" />}>{null}</Screen>;
+  const networkType = useNetworkType();
+  const hasActiveRun = useActiveRequest() !== null;
+
+  return (
+    <Screen
+      header={<TabHeader title="Survey" trailing={<NetworkPill networkType={networkType} />} />}
+    >
+      {hasActiveRun && <ActiveRunCard />}
+      {!hasActiveRun && networkType === 'none' && <OfflineNotice />}
+      {SURVEY_TYPES.map((surveyType) => (
+        <SurveyCard key={surveyType} surveyType={surveyType} isAvailable={!hasActiveRun} />
+      ))}
+      <SpotRankingLink />
+    </Screen>
+  );
 }

@@ -1,0 +1,62 @@
+import Database from 'lucide-react-native/icons/database';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Card } from '@/components/card';
+import { useFormatters } from '@/components/formatters-context';
+import { IconLabel } from '@/components/icon-label';
+import { IconTile } from '@/components/icon-tile';
+import { Chevron } from '@/components/list-row';
+import { TEST_TYPE_PRESENTATIONS } from '@/components/test-presentation';
+import { Text } from '@/components/text';
+import { spacing } from '@/components/theme';
+import { useAppNavigation } from '@/hooks/use-app-navigation';
+import type { SurveyType } from '@/modules/model/test-record';
+import { estimateBytesPerHour } from '@/modules/survey/data-estimate';
+
+const DESCRIPTIONS: Record<SurveyType, string> = {
+  coverage: 'Walk around and map where the connection is strong or weak.',
+  drive: 'Mount your phone and survey a whole journey.',
+  room: 'Check one spot and see its best and worst moments.',
+};
+
+type SurveyCardProps = { surveyType: SurveyType; isAvailable: boolean };
+
+export function SurveyCard({ surveyType, isAvailable }: SurveyCardProps): ReactElement {
+  const navigation = useAppNavigation();
+  const { formatBytes } = useFormatters();
+  const { label, icon } = TEST_TYPE_PRESENTATIONS[surveyType];
+  const dataWarning =
+    surveyType === 'drive'
+      ? `Streaming uses about ${formatBytes(estimateBytesPerHour('stream')).text} an hour`
+      : `About ${formatBytes(estimateBytesPerHour('quality')).text} an hour`;
+
+  function openSetup(): void {
+    navigation.navigate('SurveySetup', { surveyType });
+  }
+
+  return (
+    <Card onPress={isAvailable ? openSetup : undefined} style={styles.card}>
+      <View style={styles.titleRow}>
+        <IconTile icon={icon} tone={isAvailable ? 'accent' : 'none'} />
+        <Text variant="heading" color={isAvailable ? 'primary' : 'secondary'} style={styles.title}>
+          {label}
+        </Text>
+        {isAvailable && <Chevron />}
+      </View>
+      <Text color={isAvailable ? 'primary' : 'secondary'}>{DESCRIPTIONS[surveyType]}</Text>
+      <View style={styles.requirements}>
+        <IconLabel icon={Database} label={dataWarning} />
+        <IconLabel icon={MapPin} label="Needs your location" />
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { padding: spacing.screen },
+  titleRow: { alignItems: 'center', flexDirection: 'row', gap: spacing.medium },
+  title: { flex: 1 },
+  requirements: { gap: spacing.tiny },
+});

@@ -1,0 +1,86 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { useFormatters } from '@/components/formatters-context';
+import { GradeShareBar } from '@/components/grade-share-bar';
+import { Metric, MetricRow, MetricValue } from '@/components/metric';
+import { NetworkPill } from '@/components/network-pill';
+import { sizes, spacing } from '@/components/theme';
+import { useNetworkType } from '@/hooks/use-network-type';
+import { FOLLOW_ZOOMS } from '@/modules/route/map-camera';
+
+import { useLiveSurvey, useRun } from '../use-run';
+import { LiveReading } from './live-reading';
+import { MapRunLayout } from './map-run-layout';
+import { RunNotices } from './run-notices';
+import { NO_REPLY, useLiveLatency } from './use-live-latency';
+
+function LastLatency(): ReactElement | null {
+  const latency = useLiveLatency();
+  if (latency === null) return null;
+  return (
+    <View accessible aria-label={`Latency: ${latency.text}`}>
+      <MetricValue
+        quantity={latency}
+        variant={latency === NO_REPLY ? 'metricSmall' : 'metricMedium'}
+      />
+    </View>
+  );
+}
+
+function LiveGradeShares(): ReactElement {
+  return <GradeShareBar shares={useRun((run) => run.summary.gradeShares)} />;
+}
+
+function TimeMetric(): ReactElement {
+  const { formatElapsedTime } = useFormatters();
+  return (
+    <Metric label="Time" quantity={{ value: useRun((run) => formatElapsedTime(run.elapsedMs)) }} />
+  );
+}
+
+function DistanceMetric(): ReactElement {
+  const { formatDistance } = useFormatters();
+  return (
+    <Metric label="Distance" quantity={formatDistance(useRun((run) => run.summary.distanceM))} />
+  );
+}
+
+function DegradedSegmentMetric(): ReactElement {
+  const { formatInteger } = useFormatters();
+  const segmentCount = useLiveSurvey((state) => state.degradedSegmentCount);
+  return <Metric label="Weak spots" quantity={{ value: formatInteger(segmentCount) }} />;
+}
+
+export function CoverageRun(): ReactElement {
+  const networkType = useNetworkType();
+  return (
+    <MapRunLayout
+      followZoom={FOLLOW_ZOOMS.coverage}
+      headerPill={<NetworkPill networkType={networkType} />}
+    >
+      <View style={styles.readingRow}>
+        <LiveReading variant="metricMedium" />
+        <LastLatency />
+      </View>
+      <RunNotices />
+      <LiveGradeShares />
+      <MetricRow>
+        <TimeMetric />
+        <DistanceMetric />
+        <DegradedSegmentMetric />
+      </MetricRow>
+    </MapRunLayout>
+  );
+}
+
+const styles = StyleSheet.create({
+  readingRow: {
+    alignItems: 'center',
+    columnGap: spacing.small,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    minHeight: sizes.touchTarget,
+  },
+});

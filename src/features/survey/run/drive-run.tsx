@@ -1,0 +1,63 @@
+import Gauge from 'lucide-react-native/icons/gauge';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { useFormatters } from '@/components/formatters-context';
+import { Pill } from '@/components/pill';
+import { FAILURE_PRESENTATIONS } from '@/components/speed-result/failure-presentation';
+import { radii, spacing } from '@/components/theme';
+import { useIsCompactHeight } from '@/components/use-is-compact-height';
+import type { DriveMode } from '@/modules/model/survey-summary';
+import { FOLLOW_ZOOMS } from '@/modules/route/map-camera';
+
+import { useRun } from '../use-run';
+import { DriveMetrics } from './drive-metrics';
+import { LiveReading, ReadingSurface } from './live-reading';
+import { MapRunLayout } from './map-run-layout';
+import { RunNotices } from './run-notices';
+
+function TotalsPill(): ReactElement {
+  const { formatElapsedTime, formatDistance, formatBytes } = useFormatters();
+  const label = useRun(({ elapsedMs, summary, bytesUsed }) =>
+    [
+      formatElapsedTime(elapsedMs),
+      formatDistance(summary.distanceM).text,
+      formatBytes(bytesUsed).text,
+    ].join(' · '),
+  );
+  return <Pill label={label} />;
+}
+
+/** Says that a speed sample is running, or why the last one failed. */
+function SpeedSamplePill(): ReactElement | null {
+  const isSampling = useRun((run) => run.status === 'recording' && !run.isDataLimitReached);
+  const isTransferActive = useRun((run) => run.isTransferActive);
+  const failureReason = useRun((run) => run.summary.lastSpeedSample?.failureReason ?? null);
+  if (!isSampling) return null;
+  if (isTransferActive) return <Pill icon={Gauge} label="Testing speed" />;
+  if (failureReason === null) return null;
+
+  const { icon, title } = FAILURE_PRESENTATIONS[failureReason];
+  return <Pill icon={icon} label={title} />;
+}
+
+export function DriveRun({ driveMode }: { driveMode: DriveMode }): ReactElement {
+  const isCompact = useIsCompactHeight();
+  return (
+    <MapRunLayout
+      followZoom={FOLLOW_ZOOMS.drive}
+      headerPill={<TotalsPill />}
+      statusPill={<SpeedSamplePill />}
+    >
+      <ReadingSurface style={[styles.reading, { minHeight: isCompact ? 66 : 124 }]}>
+        <LiveReading variant={isCompact ? 'metricLarge' : 'metricExtraLarge'} />
+      </ReadingSurface>
+      <RunNotices />
+      <DriveMetrics driveMode={driveMode} />
+    </MapRunLayout>
+  );
+}
+
+const styles = StyleSheet.create({
+  reading: { borderRadius: radii.card, flexGrow: 1, padding: spacing.small },
+});

@@ -1,0 +1,58 @@
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import type { ReactElement, ReactNode } from 'react';
+
+import { useFormatters } from '@/components/formatters-context';
+import { IconButton } from '@/components/icon-button';
+import { RouteMap } from '@/components/map/route-map';
+import { useAppNavigation } from '@/hooks/use-app-navigation';
+import { useRouteMap } from '@/hooks/use-route-map';
+import type { MapPadding } from '@/modules/route/map-view-props';
+
+import { useLiveSurvey, useRun } from '../use-run';
+import { GpsPill } from './gps-pill';
+
+export type LiveMapProps = {
+  followZoom: number;
+  /** A pill beside the back button. */
+  headerPill: ReactNode;
+  /** A pill in the lower corner. */
+  statusPill?: ReactNode;
+  insets: Partial<MapPadding>;
+};
+
+export function LiveMap({
+  followZoom,
+  headerPill,
+  statusPill,
+  insets,
+}: LiveMapProps): ReactElement {
+  const navigation = useAppNavigation();
+  const { formatDistance } = useFormatters();
+  const route = useLiveSurvey((state) => state.route);
+  const degradedSegmentCount = useLiveSurvey((state) => state.degradedSegmentCount);
+  const distanceM = useRun((run) => run.summary.distanceM);
+  const isPositionCurrent = useRun((run) => run.status === 'recording' && !run.isWaitingForGps);
+  const markedPosition = isPositionCurrent ? route.lastPoint?.fix.coordinates : null;
+  const map = useRouteMap(route, { followZoom, markedPosition });
+
+  return (
+    <RouteMap
+      {...map}
+      layout="fullScreen"
+      summary={`Map of your route, ${formatDistance(distanceM).text} so far. Weak spots: ${degradedSegmentCount}`}
+      insets={insets}
+      header={
+        <>
+          <IconButton icon={ChevronLeft} label="Back" hasSurface onPress={navigation.goBack} />
+          {headerPill}
+        </>
+      }
+      status={
+        <>
+          <GpsPill />
+          {statusPill}
+        </>
+      }
+    />
+  );
+}

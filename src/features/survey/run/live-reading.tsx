@@ -1,0 +1,63 @@
+import type { ReactElement, ReactNode } from 'react';
+import { type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
+import Animated, { FadeIn, useAnimatedStyle, withTiming } from 'react-native-reanimated';
+
+import { Text } from '@/components/text';
+import { spacing, useTheme } from '@/components/theme';
+import { type TextVariant, textVariants } from '@/components/typography';
+import { useAnnouncement } from '@/components/use-announcement';
+
+import { getReading, hasCurrentGrade } from '../reading-presentation';
+import { useRun } from '../use-run';
+
+const STACKED_ICON_SIZE = 36;
+
+type LiveReadingProps = { variant: TextVariant; isStacked?: boolean };
+
+/** The current grade as an icon and a word. Each change fades in and is announced. */
+export function LiveReading({ variant, isStacked = false }: LiveReadingProps): ReactElement {
+  const { tones } = useTheme();
+  const { label, icon: Icon, tone } = useRun(getReading);
+  const hasGrade = useRun(hasCurrentGrade);
+  // The other readings are longer words than the grades, and do not fit at the largest sizes.
+  const fittingVariant = hasGrade ? variant : 'title';
+  const description = `Connection quality: ${label}`;
+  useAnnouncement(description);
+
+  return (
+    <Animated.View
+      key={label}
+      entering={FadeIn}
+      accessible
+      aria-label={description}
+      style={isStacked ? styles.column : styles.row}
+    >
+      <Icon
+        size={isStacked ? STACKED_ICON_SIZE : textVariants[fittingVariant].fontSize}
+        color={tones[tone].text}
+      />
+      <Text variant={fittingVariant} color={tone} allowFontScaling={false}>
+        {label}
+      </Text>
+    </Animated.View>
+  );
+}
+
+type ReadingSurfaceProps = { style: StyleProp<ViewStyle>; children: ReactNode };
+
+/** A surface whose tint and border ease to the color of the current grade. */
+export function ReadingSurface({ style, children }: ReadingSurfaceProps): ReactElement {
+  const { tone } = useRun(getReading);
+  const { tint, fill } = useTheme().tones[tone];
+  const colorStyle = useAnimatedStyle(() => ({
+    backgroundColor: withTiming(tint),
+    borderColor: withTiming(fill),
+  }));
+  return <Animated.View style={[styles.surface, style, colorStyle]}>{children}</Animated.View>;
+}
+
+const styles = StyleSheet.create({
+  row: { alignItems: 'center', flexDirection: 'row', gap: spacing.medium },
+  column: { alignItems: 'center' },
+  surface: { alignItems: 'center', justifyContent: 'center' },
+});

@@ -1,0 +1,68 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { GradeBadge } from '@/components/badge';
+import { Card } from '@/components/card';
+import { useFormatters } from '@/components/formatters-context';
+import { GRADE_PRESENTATIONS } from '@/components/grade-presentation';
+import { MetricValue } from '@/components/metric';
+import { Text } from '@/components/text';
+import { spacing } from '@/components/theme';
+import { textVariants } from '@/components/typography';
+import type { Grade } from '@/modules/model/grade';
+
+import { useRun } from '../use-run';
+import { NO_REPLY } from './use-live-latency';
+
+type GradeCardProps = { label: string; grade?: Grade | null; latencyMs?: number | null };
+
+function GradeCard({ label, grade = null, latencyMs = null }: GradeCardProps): ReactElement {
+  const { formatLatency } = useFormatters();
+  const latency = grade !== null && latencyMs === null ? NO_REPLY : formatLatency(latencyMs);
+  const description =
+    grade === null ? 'not measured yet' : `${GRADE_PRESENTATIONS[grade].label}, ${latency.text}`;
+
+  return (
+    <View accessible aria-label={`${label}: ${description}`} style={styles.column}>
+      <Card style={styles.card}>
+        <View style={styles.titleRow}>
+          <Text variant="caption" color="secondary">
+            {label}
+          </Text>
+          {grade !== null && <GradeBadge grade={grade} />}
+        </View>
+        <View style={styles.value}>
+          <MetricValue
+            quantity={latency}
+            variant={latency === NO_REPLY ? 'metricSmall' : 'metricMedium'}
+          />
+        </View>
+      </Card>
+    </View>
+  );
+}
+
+export function RoomGradeCards(): ReactElement {
+  const grades = useRun((run) => run.summary.roomGrades);
+  return (
+    <View style={styles.row}>
+      <GradeCard label="Best" grade={grades?.bestGrade} latencyMs={grades?.bestLatencyMs} />
+      <GradeCard label="Worst" grade={grades?.worstGrade} latencyMs={grades?.worstLatencyMs} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', gap: spacing.medium },
+  column: { flex: 1 },
+  card: { flexGrow: 1, gap: 0, justifyContent: 'space-between', padding: spacing.medium },
+  titleRow: {
+    alignContent: 'center',
+    alignItems: 'center',
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    minHeight: 26,
+  },
+  value: { justifyContent: 'center', minHeight: textVariants.metricMedium.lineHeight },
+});

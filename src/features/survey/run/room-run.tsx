@@ -1,0 +1,103 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Card } from '@/components/card';
+import { LatencyChart } from '@/components/charts/latency-chart';
+import { useFormatters } from '@/components/formatters-context';
+import { GRADE_PRESENTATIONS } from '@/components/grade-presentation';
+import { IconLabel } from '@/components/icon-label';
+import { MetricValue } from '@/components/metric';
+import { Screen } from '@/components/screen';
+import { StackHeader } from '@/components/screen-header';
+import { Text } from '@/components/text';
+import { radii, spacing } from '@/components/theme';
+import { useIsCompactHeight } from '@/components/use-is-compact-height';
+import { useAppNavigation } from '@/hooks/use-app-navigation';
+import { GRADE_THRESHOLDS } from '@/modules/model/grade';
+
+import { useLiveSurvey, useRun } from '../use-run';
+import { GpsPill } from './gps-pill';
+import { LiveReading, ReadingSurface } from './live-reading';
+import { RoomGradeCards } from './room-grade-cards';
+import { RunControls } from './run-controls';
+import { RunNotices } from './run-notices';
+import { NO_REPLY, useLiveLatency } from './use-live-latency';
+
+function CurrentLatency(): ReactElement | null {
+  const latency = useLiveLatency();
+  if (latency === null) return null;
+  return (
+    <MetricValue
+      quantity={latency === NO_REPLY ? latency : { ...latency, unit: `${latency.unit} now` }}
+    />
+  );
+}
+
+function ProgressCaption(): ReactElement {
+  const { formatElapsedTime } = useFormatters();
+  const elapsedTime = useRun((run) => formatElapsedTime(run.elapsedMs));
+  const isPaused = useRun((run) => run.status === 'paused');
+  return (
+    <Text color="secondary" isCentered style={styles.caption}>
+      {isPaused ? 'Recorded so far' : 'Walk slowly around the spot'} · {elapsedTime}
+    </Text>
+  );
+}
+
+function LostProbeLabel(): ReactElement {
+  const { formatInteger } = useFormatters();
+  const lostCount = useRun((run) => run.summary.lostProbeCount);
+  const probeCount = useRun((run) => run.summary.probeCount);
+  return (
+    <IconLabel
+      icon={GRADE_PRESENTATIONS.poor.icon}
+      iconColor={lostCount === 0 ? 'secondary' : 'poor'}
+      label={`No reply: ${formatInteger(lostCount)} of ${formatInteger(probeCount)}`}
+    />
+  );
+}
+
+function LiveLatencyChart(): ReactElement {
+  const series = useLiveSurvey((state) => state.latencySeries);
+  return (
+    <LatencyChart series={series} thresholds={GRADE_THRESHOLDS} timeAxis="elapsed" height={88} />
+  );
+}
+
+export function RoomRun({ spotName }: { spotName: string }): ReactElement {
+  const navigation = useAppNavigation();
+  const isCompact = useIsCompactHeight();
+
+  return (
+    <Screen
+      header={<StackHeader title={spotName} onBack={navigation.goBack} />}
+      footer={<RunControls />}
+    >
+      <RunNotices />
+      <View style={styles.hero}>
+        <ReadingSurface style={isCompact ? styles.banner : styles.ring}>
+          <LiveReading
+            variant={isCompact ? 'metricMedium' : 'metricLarge'}
+            isStacked={!isCompact}
+          />
+          <CurrentLatency />
+        </ReadingSurface>
+        <ProgressCaption />
+        <GpsPill />
+      </View>
+      <RoomGradeCards />
+      <Card style={styles.chartCard}>
+        <LostProbeLabel />
+        <LiveLatencyChart />
+      </Card>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  hero: { alignItems: 'center', flexGrow: 1, gap: spacing.medium, justifyContent: 'center' },
+  ring: { borderRadius: radii.full, borderWidth: 6, height: 236, width: 236 },
+  banner: { alignSelf: 'stretch', borderRadius: radii.card, flexGrow: 1, minHeight: 92 },
+  caption: { fontVariant: ['tabular-nums'] },
+  chartCard: { gap: spacing.small, padding: spacing.medium },
+});

@@ -1,0 +1,33 @@
+import type { ReactElement } from 'react';
+
+import { useFormatters } from '@/components/formatters-context';
+import { Section } from '@/components/section';
+import { SegmentedControl } from '@/components/segmented-control';
+import { useSetting } from '@/hooks/use-setting';
+
+const TITLE = 'Cellular data limit';
+const LIMITS_BYTES = [500_000_000, 2_000_000_000, 5_000_000_000, null];
+
+export function CellularLimitSection(): ReactElement {
+  const { formatBytes } = useFormatters();
+  const [limitBytes, setLimitBytes] = useSetting('cellularLimitBytes');
+  const options = LIMITS_BYTES.map((value) => ({
+    value,
+    label: value === null ? 'Off' : formatBytes(value).text,
+  }));
+  const footnote =
+    limitBytes === null
+      ? 'The drive uses cellular data until you stop it.'
+      : 'At the limit, the drive carries on with quality only. Wi-Fi doesn’t count.';
+
+  return (
+    <Section title={TITLE} footnote={footnote}>
+      <SegmentedControl
+        label={TITLE}
+        options={options}
+        selectedValue={limitBytes}
+        onChange={setLimitBytes}
+      />
+    </Section>
+  );
+}

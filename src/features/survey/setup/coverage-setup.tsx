@@ -1,0 +1,38 @@
+import type { ReactElement } from 'react';
+
+import { Button } from '@/components/button';
+import { useIsCompactHeight } from '@/components/use-is-compact-height';
+import { estimateBytesPerHour } from '@/modules/survey/data-estimate';
+
+import { RouteIllustration } from './route-illustration';
+import { SetupFrame } from './setup-frame';
+import { SurveyInstructions } from './survey-instructions';
+import { useSurveyStart } from './use-survey-start';
+
+export function CoverageSetup(): ReactElement {
+  const { canStart, isStarting, startSurvey } = useSurveyStart();
+  const isCompact = useIsCompactHeight();
+  const bytesPerHour = estimateBytesPerHour('quality');
+
+  return (
+    <SetupFrame
+      surveyType="coverage"
+      bytesPerHour={bytesPerHour}
+      footer={
+        <Button
+          label="Start"
+          isDisabled={!canStart}
+          isLoading={isStarting}
+          onPress={() => startSurvey({ type: 'coverage' })}
+        />
+      }
+    >
+      {!isCompact && <RouteIllustration />}
+      <SurveyInstructions
+        title="Walk at your usual pace"
+        subtitle="Your route is coloured good, fair or poor as you go."
+        bytesPerHour={bytesPerHour}
+      />
+    </SetupFrame>
+  );
+}

@@ -1,0 +1,51 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { Card } from '@/components/card';
+import { useFormatters } from '@/components/formatters-context';
+import { Metric } from '@/components/metric';
+import { Text } from '@/components/text';
+import { spacing } from '@/components/theme';
+import type { DriveMode } from '@/modules/model/survey-summary';
+import { ASSUMED_SPEEDS, type LinkSpeeds } from '@/modules/survey/data-estimate';
+import { STREAM_BITRATE_MBPS } from '@/modules/survey/video-stream';
+
+type DataEstimateCardProps = {
+  driveMode: DriveMode;
+  bytesPerHour: number;
+  measuredSpeeds: LinkSpeeds | null;
+};
+
+export function DataEstimateCard({
+  driveMode,
+  bytesPerHour,
+  measuredSpeeds,
+}: DataEstimateCardProps): ReactElement {
+  const { formatBytes, formatSpeed } = useFormatters();
+  const { value, unit } = formatBytes(bytesPerHour);
+  const { downMbps, upMbps } = measuredSpeeds ?? ASSUMED_SPEEDS;
+  const speeds = `${formatSpeed(downMbps).text} down and ${formatSpeed(upMbps).value} up`;
+  const speedBasis = measuredSpeeds === null ? `At ${speeds}` : `At your last result, ${speeds}`;
+  const basisByMode: Record<DriveMode, string> = {
+    quality: 'One tiny request every 2 seconds.',
+    speed30: `${speedBasis}. A faster connection uses more.`,
+    stream: `Video at ${formatSpeed(STREAM_BITRATE_MBPS).text} for the whole journey.`,
+  };
+
+  return (
+    <Card style={styles.card}>
+      <Metric
+        label="Estimated data use"
+        variant="metricMedium"
+        quantity={{ value, unit: `${unit} an hour` }}
+      />
+      <Text variant="caption" color="secondary">
+        {basisByMode[driveMode]}
+      </Text>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: spacing.tiny },
+});

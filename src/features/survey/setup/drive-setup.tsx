@@ -1,0 +1,103 @@
+import { type ReactElement, useState } from 'react';
+
+import { Button } from '@/components/button';
+import { ListCard } from '@/components/card';
+import { Dialog } from '@/components/dialog';
+import { useFormatters } from '@/components/formatters-context';
+import { Section } from '@/components/section';
+import { ServerCard } from '@/components/server-card';
+import { SwitchRow } from '@/components/switch-row';
+import { useAppNavigation } from '@/hooks/use-app-navigation';
+import { useFinishedTests } from '@/hooks/use-finished-tests';
+import { useNetworkType } from '@/hooks/use-network-type';
+import { useSelectedServer } from '@/hooks/use-selected-server';
+import { useSetting } from '@/hooks/use-setting';
+import { describeServer } from '@/modules/servers/server-address';
+import {
+  ASSUMED_SPEEDS,
+  estimateBytesPerHour,
+  findLastMeasuredSpeeds,
+} from '@/modules/survey/data-estimate';
+
+import { CellularLimitSection } from './cellular-limit-section';
+import { DataEstimateCard } from './data-estimate-card';
+import { DriveModePicker } from './drive-mode-picker';
+import { SetupFrame } from './setup-frame';
+import { useSurveyStart } from './use-survey-start';
+
+export function DriveSetup(): ReactElement {
+  const navigation = useAppNavigation();
+  const { formatBytes } = useFormatters();
+  const { canStart, isStarting, startSurvey } = useSurveyStart();
+  const { server } = useSelectedServer();
+  const isCellular = useNetworkType() === 'cellular';
+  const [driveMode, setDriveMode] = useSetting('driveMode');
+  const [cellularLimitBytes] = useSetting('cellularLimitBytes');
+  const [shouldSpeakAlerts, setShouldSpeakAlerts] = useSetting('shouldSpeakAlerts');
+  const [isConfirming, setIsConfirming] = useState(false);
+
+  const measuredSpeeds = findLastMeasuredSpeeds(useFinishedTests());
+  const bytesPerHour = estimateBytesPerHour(driveMode, measuredSpeeds ?? ASSUMED_SPEEDS);
+  const hasTransfers = driveMode !== 'quality';
+  const limitText =
+    cellularLimitBytes === null
+      ? 'You haven’t set a limit.'
+      : `It stops at your limit of ${formatBytes(cellularLimitBytes).text}.`;
+
+  function startDrive(): void {
+    setIsConfirming(false);
+    startSurvey({ type: 'drive', driveMode, server, cellularLimitBytes, shouldSpeakAlerts });
+  }
+
+  return (
+    <SetupFrame
+      surveyType="drive"
+      bytesPerHour={bytesPerHour}
+      footer={
+        <Button
+          label="Start"
+          isDisabled={!canStart}
+          isLoading={isStarting}
+          onPress={isCellular && hasTransfers ? () => setIsConfirming(true) : startDrive}
+        />
+      }
+    >
+      <DriveModePicker selectedMode={driveMode} onChange={setDriveMode} />
+      <DataEstimateCard
+        driveMode={driveMode}
+        bytesPerHour={bytesPerHour}
+        measuredSpeeds={measuredSpeeds}
+      />
+      {driveMode === 'speed30' && (
+        <ServerCard
+          server={server}
+          description={describeServer(server)}
+          onPress={() => navigation.navigate('ServerPicker')}
+        />
+      )}
+      {hasTransfers && <CellularLimitSection />}
+      <Section
+        title="While you drive"
+        footnote="Mount your phone and start before you set off. Leaving Wayping or locking the phone pauses the survey."
+      >
+        <ListCard>
+          <SwitchRow
+            title="Spoken alerts"
+            subtitle="Hear when the connection drops or returns."
+            isEnabled={shouldSpeakAlerts}
+            onChange={setShouldSpeakAlerts}
+          />
+        </ListCard>
+      </Section>
+      {isConfirming && (
+        <Dialog
+          title="Use cellular data?"
+          message={`This mode uses about ${formatBytes(bytesPerHour).text} an hour. ${limitText}`}
+          confirmLabel="Start drive"
+          onConfirm={startDrive}
+          onCancel={() => setIsConfirming(false)}
+        />
+      )}
+    </SetupFrame>
+  );
+}

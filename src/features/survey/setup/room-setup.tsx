@@ -1,0 +1,78 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { type ReactElement, useMemo } from 'react';
+import { useForm, useWatch } from 'react-hook-form';
+import { StyleSheet, View } from 'react-native';
+
+import { Button } from '@/components/button';
+import { DiscardChangesGuard } from '@/components/discard-changes-guard';
+import { FormField } from '@/components/form-field';
+import { Chip } from '@/components/pill';
+import { Section } from '@/components/section';
+import { spacing } from '@/components/theme';
+import { useFinishedTests } from '@/hooks/use-finished-tests';
+import { estimateBytesPerHour } from '@/modules/survey/data-estimate';
+import { listRecentSpotNames, spotFormSchema } from '@/modules/survey/spot-name';
+
+import { useActiveRequest } from '../use-run';
+import { SetupFrame } from './setup-frame';
+import { SurveyInstructions } from './survey-instructions';
+import { useSurveyStart } from './use-survey-start';
+
+export function RoomSetup(): ReactElement {
+  const { canStart, isStarting, startSurvey } = useSurveyStart();
+  const hasStarted = useActiveRequest() !== null;
+  const tests = useFinishedTests();
+  const recentNames = useMemo(() => listRecentSpotNames(tests), [tests]);
+  const { control, handleSubmit, setValue } = useForm({
+    resolver: zodResolver(spotFormSchema),
+    defaultValues: { spotName: '' },
+  });
+  const enteredName = useWatch({ control, name: 'spotName' }).trim();
+  const hasNewName = enteredName !== '' && !recentNames.includes(enteredName);
+  const submitForm = handleSubmit(({ spotName }) => startSurvey({ type: 'room', spotName }));
+  const bytesPerHour = estimateBytesPerHour('quality');
+
+  return (
+    <SetupFrame surveyType="room" bytesPerHour={bytesPerHour}>
+      <FormField
+        control={control}
+        name="spotName"
+        label="Spot name"
+        placeholder="Kitchen, desk, garden…"
+        autoCapitalize="sentences"
+        enterKeyHint="go"
+        onSubmitEditing={() => void submitForm()}
+      />
+      {recentNames.length > 0 && (
+        <View role="group" aria-label="Recent spots" style={styles.recentNames}>
+          {recentNames.map((name) => (
+            <Chip
+              key={name}
+              label={name}
+              isSelected={name === enteredName}
+              onPress={() => setValue('spotName', name, { shouldValidate: true })}
+            />
+          ))}
+        </View>
+      )}
+      <Button
+        label="Start"
+        isDisabled={!canStart}
+        isLoading={isStarting}
+        onPress={() => void submitForm()}
+      />
+      <Section title="How it works">
+        <SurveyInstructions
+          title="Walk slowly around the spot"
+          subtitle="Give it about a minute. Use the same name another time to see what changed."
+          bytesPerHour={bytesPerHour}
+        />
+      </Section>
+      <DiscardChangesGuard hasChanges={hasNewName && !hasStarted} />
+    </SetupFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  recentNames: { columnGap: spacing.small, flexDirection: 'row', flexWrap: 'wrap' },
+});

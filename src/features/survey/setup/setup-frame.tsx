@@ -1,0 +1,63 @@
+import type { ReactElement, ReactNode } from 'react';
+import { useStore } from 'zustand';
+
+import { useFormatters } from '@/components/formatters-context';
+import { NETWORK_PRESENTATIONS } from '@/components/network-pill';
+import { Notice, OfflineNotice } from '@/components/notice';
+import { Screen } from '@/components/screen';
+import { StackHeader } from '@/components/screen-header';
+import { TEST_TYPE_PRESENTATIONS } from '@/components/test-presentation';
+import { useStores } from '@/hooks/app-context';
+import { useAppNavigation } from '@/hooks/use-app-navigation';
+import { useNetworkType } from '@/hooks/use-network-type';
+import type { SurveyType } from '@/modules/model/test-record';
+
+import { LocationNotice } from './location-notice';
+
+type SetupFrameProps = {
+  surveyType: SurveyType;
+  bytesPerHour: number;
+  children: ReactNode;
+  footer?: ReactNode;
+};
+
+/** A setup screen, which opens with whatever blocks the survey or costs data. */
+export function SetupFrame({
+  surveyType,
+  bytesPerHour,
+  children,
+  footer,
+}: SetupFrameProps): ReactElement {
+  const navigation = useAppNavigation();
+  const { formatBytes } = useFormatters();
+  const networkType = useNetworkType();
+  const isSpeedTestActive = useStore(
+    useStores().activeRunStore,
+    (state) => state.activeTestType === 'speed',
+  );
+  const title = TEST_TYPE_PRESENTATIONS[surveyType].label;
+
+  return (
+    <Screen header={<StackHeader title={title} onBack={navigation.goBack} />} footer={footer}>
+      {networkType === 'none' && <OfflineNotice />}
+      {isSpeedTestActive && (
+        <Notice
+          icon={TEST_TYPE_PRESENTATIONS.speed.icon}
+          tone="accent"
+          title="A speed test is running"
+          message="You can start as soon as it ends."
+        />
+      )}
+      <LocationNotice />
+      {networkType === 'cellular' && (
+        <Notice
+          icon={NETWORK_PRESENTATIONS.cellular.icon}
+          tone="fair"
+          title="You’re on cellular data"
+          message={`This uses about ${formatBytes(bytesPerHour).text} an hour. Check your data allowance.`}
+        />
+      )}
+      {children}
+    </Screen>
+  );
+}

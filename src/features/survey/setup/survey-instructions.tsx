@@ -1,0 +1,35 @@
+import Database from 'lucide-react-native/icons/database';
+import Footprints from 'lucide-react-native/icons/footprints';
+import Smartphone from 'lucide-react-native/icons/smartphone';
+import type { ReactElement } from 'react';
+
+import { ListCard } from '@/components/card';
+import { useFormatters } from '@/components/formatters-context';
+import { IconTile } from '@/components/icon-tile';
+import { ListRow } from '@/components/list-row';
+
+type SurveyInstructionsProps = { title: string; subtitle: string; bytesPerHour: number };
+
+/** What to know before a survey on foot. `title` and `subtitle` say how to walk. */
+export function SurveyInstructions({
+  title,
+  subtitle,
+  bytesPerHour,
+}: SurveyInstructionsProps): ReactElement {
+  const { formatBytes } = useFormatters();
+  return (
+    <ListCard>
+      <ListRow leading={<IconTile icon={Footprints} />} title={title} subtitle={subtitle} />
+      <ListRow
+        leading={<IconTile icon={Smartphone} />}
+        title="Keep Wayping open"
+        subtitle="The screen stays awake. Leaving the app or locking the phone pauses the survey."
+      />
+      <ListRow
+        leading={<IconTile icon={Database} />}
+        title={`About ${formatBytes(bytesPerHour).text} an hour`}
+        subtitle="Wayping times one tiny reply from the internet every 2 seconds."
+      />
+    </ListCard>
+  );
+}

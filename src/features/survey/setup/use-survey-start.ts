@@ -1,0 +1,42 @@
+import { useMutation } from '@tanstack/react-query';
+import { toast } from 'sonner-native';
+import { useStore } from 'zustand';
+
+import { useStores } from '@/hooks/app-context';
+import { useNetworkType } from '@/hooks/use-network-type';
+import { canReceiveFixes } from '@/modules/location/location-provider';
+import type { SurveyRequest } from '@/modules/survey/survey-state';
+
+import { useLocationAccess } from './use-location-access';
+
+type SurveyStart = {
+  /** `SetupFrame` says why a survey cannot start. */
+  canStart: boolean;
+  isStarting: boolean;
+  startSurvey: (request: SurveyRequest) => void;
+};
+
+export function useSurveyStart(): SurveyStart {
+  const { surveyStore, activeRunStore } = useStores();
+  const isOnline = useNetworkType() !== 'none';
+  const access = useLocationAccess();
+  const isLockFree = useStore(activeRunStore, (state) => state.activeTestType === null);
+  const { mutate, isPending } = useMutation({
+    mutationFn: (request: SurveyRequest) => surveyStore.getState().startSurvey(request),
+    onSuccess: (outcome) => {
+      if (outcome === 'storageError') {
+        toast.error('The survey couldn’t be saved. Free some storage, then try again.');
+      }
+    },
+    onError: () => toast.error('The survey couldn’t start. Try again.'),
+  });
+
+  return {
+    canStart:
+      isOnline &&
+      isLockFree &&
+      (access === null || access === 'notAsked' || canReceiveFixes(access)),
+    isStarting: isPending,
+    startSurvey: mutate,
+  };
+}

@@ -1,0 +1,25 @@
+import { z } from 'zod';
+
+import { collapseWhitespace, createComparisonKey } from '@/lib/utils/text';
+import { MAX_NAME_LENGTH, type Test } from '@/modules/model/test-record';
+
+const MAX_RECENT_NAME_COUNT = 6;
+
+export const spotFormSchema = z.object({
+  spotName: z
+    .string()
+    .overwrite(collapseWhitespace)
+    .min(1, 'Name this spot, so that you can compare it later.')
+    .max(MAX_NAME_LENGTH, `Use ${MAX_NAME_LENGTH} characters or fewer.`),
+});
+
+/** Returns each spot once, in its latest spelling. `tests` is ordered newest first. */
+export function listRecentSpotNames(tests: readonly Test[]): string[] {
+  const namesByKey = new Map<string, string>();
+  for (const spotName of tests.flatMap(({ roomSummary }) => roomSummary?.spotName ?? [])) {
+    const key = createComparisonKey(spotName);
+    if (!namesByKey.has(key)) namesByKey.set(key, spotName);
+    if (namesByKey.size === MAX_RECENT_NAME_COUNT) break;
+  }
+  return [...namesByKey.values()];
+}

@@ -22,6 +22,9 @@ import { AboutScreen } from '@/features/settings/about-screen';
 import { SettingsScreen } from '@/features/settings/settings-screen';
 import { SpeedScreen } from '@/features/speed/speed-screen';
 import { SurveyHubScreen } from '@/features/survey/survey-hub-screen';
+import { SurveyRunScreen } from '@/features/survey/survey-run-screen';
+import { SurveySetupScreen } from '@/features/survey/survey-setup-screen';
+import { useOpenInterruptedSurvey } from '@/features/survey/use-open-interrupted-survey';
 import type { StackRoutes, TabRoutes } from '@/hooks/use-app-navigation';
 import { useSettingsSaveAlert } from '@/hooks/use-settings-save-alert';
 
@@ -36,6 +39,7 @@ const TAB_ICONS: Record<keyof TabRoutes, LucideIcon> = {
 };
 
 function TabNavigator(): ReactElement {
+  useOpenInterruptedSurvey();
   return (
     <Tab.Navigator
       tabBar={(tabBarProps) => <TabBar {...tabBarProps} />}
@@ -65,6 +69,8 @@ export function RootNavigator(): ReactElement {
     >
       <Stack.Navigator screenOptions={{ headerShown: false, orientation: 'portrait_up' }}>
         <Stack.Screen name="Tabs" component={TabNavigator} />
+        <Stack.Screen name="SurveySetup" component={SurveySetupScreen} />
+        <Stack.Screen name="SurveyRun" component={SurveyRunScreen} />
         <Stack.Screen name="TestDetail" component={TestDetailScreen} />
         <Stack.Screen name="FullScreenMap" component={FullScreenMapScreen} />
         <Stack.Screen name="About" component={AboutScreen} />

@@ -1,5 +1,9 @@
 import { type AccountStore, createAccountStore } from '@/modules/account/account-store';
 import { type ActiveRunStore, createActiveRunStore } from '@/modules/active-run/active-run-store';
+import {
+  createLiveSurveyStore,
+  type LiveSurveyStore,
+} from '@/modules/live-survey/live-survey-store';
 import { createServerProber, type ServerProber } from '@/modules/servers/server-prober';
 import { createSpeedTestStore, type SpeedTestStore } from '@/modules/speed-test/speed-test-store';
 import { createHistoryStore, type HistoryStore } from '@/modules/storage/history-store';
@@ -16,6 +20,7 @@ export type Stores = {
   settingsStore: SettingsStore;
   speedTestStore: SpeedTestStore;
   surveyStore: SurveyStore;
+  liveSurveyStore: LiveSurveyStore;
   serverProber: ServerProber;
   accountStore: AccountStore;
   syncStore: SyncStore;
@@ -29,8 +34,17 @@ export function createStores(services: Services): Stores {
   };
   const speedTestStore = createSpeedTestStore({ ...services, ...baseStores });
   const surveyStore = createSurveyStore({ ...services, ...baseStores });
+  const liveSurveyStore = createLiveSurveyStore({ ...baseStores, surveyStore });
   const accountStore = createAccountStore({ ...services, ...baseStores });
   const syncStore = createSyncStore({ ...services, ...baseStores, accountStore });
   const serverProber = createServerProber({ ...services, ...baseStores });
-  return { ...baseStores, serverProber, speedTestStore, surveyStore, accountStore, syncStore };
+  return {
+    ...baseStores,
+    serverProber,
+    speedTestStore,
+    surveyStore,
+    liveSurveyStore,
+    accountStore,
+    syncStore,
+  };
 }

@@ -4,17 +4,16 @@ import type { DegradedSegment } from '@/modules/analysis/degraded-segments';
 import type { Formatters } from '@/modules/format/formatters';
 import type { Grade } from '@/modules/model/grade';
 
-import { Button } from '../button';
 import { ListCard } from '../card';
 import { useFormatters } from '../formatters-context';
 import { GRADE_PRESENTATIONS } from '../grade-presentation';
 import { IconTile } from '../icon-tile';
 import { ListRow } from '../list-row';
+import { PagedListCard } from '../paged-list-card';
 import { Section } from '../section';
 import { SegmentedControl } from '../segmented-control';
 
-const INITIAL_ROW_COUNT = 5;
-const PAGE_ROW_COUNT = 25;
+const MIN_SORTABLE_COUNT = 6;
 
 const SORT_OPTIONS = [
   { value: 'time', label: 'In order' },
@@ -52,13 +51,11 @@ function GradeTile({ grade }: { grade: Grade }): ReactElement {
   return <IconTile icon={GRADE_PRESENTATIONS[grade].icon} tone={grade} />;
 }
 
-/** A long drive has hundreds of segments, so the list shows a few and grows on request. */
 export function DegradedSegmentList({
   segments,
   onSelect,
 }: DegradedSegmentListProps): ReactElement {
   const formatters = useFormatters();
-  const [rowCount, setRowCount] = useState(INITIAL_ROW_COUNT);
   const [sortKey, setSortKey] = useState<SortKey>('time');
 
   if (segments.length === 0) {
@@ -77,7 +74,6 @@ export function DegradedSegmentList({
     sortKey === 'time'
       ? segments
       : [...segments].sort((first, second) => second.durationMs - first.durationMs);
-  const nextPageRowCount = Math.min(PAGE_ROW_COUNT, segments.length - rowCount);
 
   return (
     <Section
@@ -87,7 +83,7 @@ export function DegradedSegmentList({
           : `${formatters.formatInteger(segments.length)} weak spots`
       }
     >
-      {segments.length > INITIAL_ROW_COUNT && (
+      {segments.length >= MIN_SORTABLE_COUNT && (
         <SegmentedControl
           label="Sort weak spots"
           options={SORT_OPTIONS}
@@ -95,8 +91,9 @@ export function DegradedSegmentList({
           onChange={setSortKey}
         />
       )}
-      <ListCard>
-        {sortedSegments.slice(0, rowCount).map((segment) => (
+      <PagedListCard
+        items={sortedSegments}
+        renderRow={(segment) => (
           <ListRow
             key={segment.startElapsedMs}
             leading={<GradeTile grade={segment.kind === 'outage' ? 'none' : 'poor'} />}
@@ -104,15 +101,8 @@ export function DegradedSegmentList({
             subtitle={describeSegment(formatters, segment)}
             onPress={segment.path.length > 0 ? () => onSelect(segment) : undefined}
           />
-        ))}
-        {nextPageRowCount > 0 && (
-          <Button
-            variant="link"
-            label={`Show ${nextPageRowCount} more`}
-            onPress={() => setRowCount(rowCount + PAGE_ROW_COUNT)}
-          />
         )}
-      </ListCard>
+      />
     </Section>
   );
 }

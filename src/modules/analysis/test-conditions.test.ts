@@ -31,6 +31,12 @@ describe('listDifferingConditions', () => {
     ).toEqual([]);
   });
 
+  it('ignores the UDP target of TCP tests', () => {
+    expect(
+      listDifferencesFromDefault({ speedResult: buildSpeedResult({ udpTargetMbps: 50 }) }),
+    ).toEqual([]);
+  });
+
   it('ignores a network name that is unknown', () => {
     expect(listDifferencesFromDefault({ carrierOrSsid: null })).toEqual([]);
   });

@@ -1,4 +1,4 @@
-import { speedTestOptionsSchema } from '@/modules/model/speed-result';
+import type { SpeedTestOptions } from '@/modules/model/speed-result';
 import type { Test } from '@/modules/model/test-record';
 
 const TEST_CONDITIONS = [
@@ -9,6 +9,11 @@ const TEST_CONDITIONS = [
   'settings',
 ] as const;
 export type TestCondition = (typeof TEST_CONDITIONS)[number];
+
+function getOptionsKey(options: SpeedTestOptions): string {
+  const { mode, streamCount, durationS, direction, udpTargetMbps } = options;
+  return [mode, streamCount, durationS, direction, mode === 'udp' && udpTargetMbps].join();
+}
 
 /** Returns null for a condition that is unknown or does not apply to `test`. */
 function getConditionKey(test: Test, condition: TestCondition): string | null {
@@ -23,11 +28,7 @@ function getConditionKey(test: Test, condition: TestCondition): string | null {
     case 'networkName':
       return test.carrierOrSsid;
     case 'settings':
-      if (speedResult === null) return test.driveMode;
-      return speedTestOptionsSchema
-        .keyof()
-        .options.map((option) => speedResult[option])
-        .join();
+      return speedResult === null ? test.driveMode : getOptionsKey(speedResult);
   }
 }
 

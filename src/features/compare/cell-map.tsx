@@ -1,0 +1,52 @@
+import type { ComponentProps, ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Badge } from '@/components/badge';
+import { useFormatters } from '@/components/formatters-context';
+import { RouteMap } from '@/components/map/route-map';
+import { spacing } from '@/components/theme';
+import { useRouteMap } from '@/hooks/use-route-map';
+import type { Change } from '@/modules/analysis/change';
+import type { RouteComparison } from '@/modules/analysis/route-comparison';
+import { EMPTY_ROUTE } from '@/modules/route/route';
+
+import { OUTCOME_PRESENTATIONS } from './outcome-presentation';
+
+const CHANGES: Change[] = ['better', 'same', 'worse'];
+
+type CellMapProps = Pick<ComponentProps<typeof RouteMap>, 'layout' | 'insets' | 'onExpand'> & {
+  comparison: RouteComparison;
+};
+
+function useCellShares({
+  cells,
+  cellCounts,
+}: RouteComparison): { change: Change; label: string }[] {
+  const { formatPercent } = useFormatters();
+  return CHANGES.map((change) => ({
+    change,
+    label: `${formatPercent(cellCounts[change] / cells.length)} ${change}`,
+  }));
+}
+
+export function CellMap({ comparison, ...layoutProps }: CellMapProps): ReactElement {
+  const mapState = useRouteMap(EMPTY_ROUTE, { cells: comparison.cells });
+  const labels = useCellShares(comparison).map(({ label }) => label);
+  return (
+    <RouteMap {...mapState} {...layoutProps} summary={`Map of the overlap: ${labels.join(', ')}`} />
+  );
+}
+
+export function CellLegend({ comparison }: { comparison: RouteComparison }): ReactElement {
+  return (
+    <View style={styles.legend}>
+      {useCellShares(comparison).map(({ change, label }) => (
+        <Badge key={change} label={label} {...OUTCOME_PRESENTATIONS[change]} />
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  legend: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.tiny, justifyContent: 'center' },
+});

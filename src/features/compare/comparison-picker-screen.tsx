@@ -1,0 +1,66 @@
+import GitCompareArrows from 'lucide-react-native/icons/git-compare-arrows';
+import { type ReactElement, useMemo } from 'react';
+
+import { useFormatters } from '@/components/formatters-context';
+import { IconTile } from '@/components/icon-tile';
+import { Screen } from '@/components/screen';
+import { StackHeader } from '@/components/screen-header';
+import { StateView } from '@/components/state-view';
+import { TEST_TYPE_PRESENTATIONS } from '@/components/test-presentation';
+import type { ScreenProps } from '@/hooks/use-app-navigation';
+import { useFinishedTests } from '@/hooks/use-finished-tests';
+import { useTest } from '@/hooks/use-test';
+import { listComparableTests } from '@/modules/analysis/comparable-tests';
+import { getTestTitle } from '@/modules/format/test-title';
+import { getTestHeadline } from '@/modules/history/test-headline';
+
+import { CardList } from './card-list';
+import { TestSummary } from './test-summary';
+import { useDayTimeFormatter } from './use-day-time-formatter';
+
+export function ComparisonPickerScreen({
+  route,
+  navigation,
+}: ScreenProps<'ComparisonPicker'>): ReactElement {
+  const formatters = useFormatters();
+  const formatDayTime = useDayTimeFormatter();
+  const test = useTest(route.params.testId);
+  const tests = useFinishedTests();
+  const candidates = useMemo(() => (test ? listComparableTests(test, tests) : []), [test, tests]);
+  const header = <StackHeader title="Compare with…" onBack={navigation.goBack} />;
+
+  if (test === null || candidates.length === 0) {
+    const tabName = test?.type === 'speed' ? 'Speed' : 'Survey';
+    return (
+      <Screen header={header}>
+        <StateView
+          icon={GitCompareArrows}
+          title="Nothing to compare with yet"
+          message="A comparison needs two finished tests of the same kind."
+          action={{
+            label: 'Run another test',
+            onPress: () => navigation.popTo('Tabs', { screen: tabName }),
+          }}
+        />
+      </Screen>
+    );
+  }
+
+  return (
+    <Screen header={header} isScrollable={false}>
+      <CardList
+        introduction={`Choose a test to set beside ${getTestTitle(test)} (${formatDayTime(test.startedAt)}).`}
+        items={candidates}
+        getKey={({ id }) => id}
+        onSelect={({ id }) => navigation.navigate('Comparison', { testIds: [test.id, id] })}
+        renderContent={(candidate) => (
+          <TestSummary
+            test={candidate}
+            leading={<IconTile icon={TEST_TYPE_PRESENTATIONS[candidate.type].icon} />}
+            headline={getTestHeadline(candidate, formatters)}
+          />
+        )}
+      />
+    </Screen>
+  );
+}

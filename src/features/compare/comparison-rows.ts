@@ -1,0 +1,97 @@
+import { formatMeasurement, METRIC_PRESENTATIONS } from '@/components/analysis/metric-presentation';
+import type { Change } from '@/modules/analysis/change';
+import type { Comparison } from '@/modules/analysis/comparison';
+import type { SpeedComparison } from '@/modules/analysis/speed-comparison';
+import type { Formatters } from '@/modules/format/formatters';
+import { formatReplyLatency, formatWindowLatency } from '@/modules/format/reply-latency';
+import type { RoomSummary, SurveySummary } from '@/modules/model/survey-summary';
+import type { Test } from '@/modules/model/test-record';
+
+/** A null text is a figure that the run did not measure. */
+export type ComparisonRow = {
+  label: string;
+  before: string | null;
+  after: string | null;
+  change?: Change | null;
+};
+
+type TextsByLabel = Record<string, string | null>;
+
+function listSpeedRows(formatters: Formatters, { metrics }: SpeedComparison): ComparisonRow[] {
+  return metrics.map(({ metric, before, after, change }) => ({
+    label: METRIC_PRESENTATIONS[metric].label,
+    before: before.value === null ? null : formatMeasurement(formatters, metric, before),
+    after: after.value === null ? null : formatMeasurement(formatters, metric, after),
+    change,
+  }));
+}
+
+function formatRoomFigures(formatters: Formatters, room: RoomSummary): TextsByLabel {
+  const { medianRouterRttMs } = room;
+  return {
+    Best: formatWindowLatency(formatters, room.bestGrade, room.bestLatencyMs).text,
+    Worst: formatWindowLatency(formatters, room.worstGrade, room.worstLatencyMs).text,
+    Router: medianRouterRttMs === null ? null : formatters.formatLatency(medianRouterRttMs).text,
+  };
+}
+
+function formatRouteFigures(
+  { formatDistance, formatInteger, formatSpeed }: Formatters,
+  summary: SurveySummary,
+): TextsByLabel {
+  const { distanceM, medianDownMbps, medianUpMbps, stallCount } = summary;
+  return {
+    Download: medianDownMbps === null ? null : formatSpeed(medianDownMbps).text,
+    Upload: medianUpMbps === null ? null : formatSpeed(medianUpMbps).text,
+    Stalls: stallCount === null ? null : formatInteger(stallCount),
+    Distance: distanceM === null ? null : formatDistance(distanceM).text,
+  };
+}
+
+function formatSurveyFigures(
+  formatters: Formatters,
+  { surveySummary, roomSummary }: Test,
+): TextsByLabel {
+  if (surveySummary === null) return {};
+  const { medianLatencyMs, lostProbeCount, probeCount, gradeShares } = surveySummary;
+  return {
+    'Typical latency': formatReplyLatency(formatters, medianLatencyMs).text,
+    'No reply': formatters.formatPercent(lostProbeCount / probeCount),
+    'Rated good': gradeShares && formatters.formatPercent(gradeShares.good),
+    ...(roomSummary
+      ? formatRoomFigures(formatters, roomSummary)
+      : formatRouteFigures(formatters, surveySummary)),
+  };
+}
+
+function formatWifiLoss({ roomSummary }: Test): string {
+  return roomSummary?.wasWifiLost ? 'Yes' : 'No';
+}
+
+function listSurveyRows(formatters: Formatters, { before, after }: Comparison): ComparisonRow[] {
+  const afterTexts = formatSurveyFigures(formatters, after);
+  const rows = Object.entries(formatSurveyFigures(formatters, before)).map(
+    ([label, beforeText]) => ({
+      label,
+      before: beforeText,
+      after: afterTexts[label] ?? null,
+    }),
+  );
+  if (!before.roomSummary?.wasWifiLost && !after.roomSummary?.wasWifiLost) return rows;
+  return [
+    ...rows,
+    { label: 'Wi-Fi lost', before: formatWifiLoss(before), after: formatWifiLoss(after) },
+  ];
+}
+
+/** Returns a row for each figure that at least one run measured. */
+export function listComparisonRows(
+  formatters: Formatters,
+  comparison: Comparison,
+): ComparisonRow[] {
+  const rows =
+    comparison.kind === 'speed'
+      ? listSpeedRows(formatters, comparison)
+      : listSurveyRows(formatters, comparison);
+  return rows.filter(({ before, after }) => before !== null || after !== null);
+}

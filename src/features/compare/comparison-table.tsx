@@ -1,0 +1,93 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { ListCard } from '@/components/card';
+import { useFormatters } from '@/components/formatters-context';
+import { IconLabel } from '@/components/icon-label';
+import { Text } from '@/components/text';
+import { spacing } from '@/components/theme';
+import type { Comparison } from '@/modules/analysis/comparison';
+
+import { type ComparisonRow, listComparisonRows } from './comparison-rows';
+import { CHANGE_LABELS, OUTCOME_PRESENTATIONS } from './outcome-presentation';
+import { getRunLabels, RUN_SIDES, type RunSide } from './run-labels';
+
+type TableRowProps = { row: ComparisonRow; runLabels: Record<RunSide, string> };
+
+function TableRow({ row, runLabels }: TableRowProps): ReactElement {
+  const clearChange = row.change === 'same' ? null : row.change;
+  const spokenValues = RUN_SIDES.map((side) => `${runLabels[side]} ${row[side] ?? 'not measured'}`);
+  if (clearChange) spokenValues.push(CHANGE_LABELS[clearChange]);
+
+  return (
+    <View accessible aria-label={`${row.label}: ${spokenValues.join(', ')}`} style={styles.row}>
+      <View style={styles.label}>
+        <Text>{row.label}</Text>
+        {clearChange && (
+          <IconLabel
+            icon={OUTCOME_PRESENTATIONS[clearChange].icon}
+            iconColor={OUTCOME_PRESENTATIONS[clearChange].tone}
+            label={CHANGE_LABELS[clearChange]}
+          />
+        )}
+      </View>
+      <View style={styles.values}>
+        <Text color="secondary" style={styles.value}>
+          {row.before ?? '–'}
+        </Text>
+        <Text variant="bodyStrong" style={styles.value}>
+          {row.after ?? '–'}
+        </Text>
+      </View>
+    </View>
+  );
+}
+
+export function ComparisonTable({ comparison }: { comparison: Comparison }): ReactElement {
+  const rows = listComparisonRows(useFormatters(), comparison);
+  const runLabels = getRunLabels(comparison);
+  return (
+    <ListCard>
+      <View style={styles.row}>
+        <Text variant="caption" color="secondary" style={styles.label}>
+          {comparison.kind === 'route' && 'Whole route'}
+        </Text>
+        <View aria-hidden style={styles.values}>
+          {RUN_SIDES.map((side) => (
+            <Text
+              key={side}
+              variant="caption"
+              color="secondary"
+              numberOfLines={2}
+              style={styles.value}
+            >
+              {runLabels[side]}
+            </Text>
+          ))}
+        </View>
+      </View>
+      {rows.map((row) => (
+        <TableRow key={row.label} row={row} runLabels={runLabels} />
+      ))}
+    </ListCard>
+  );
+}
+
+const styles = StyleSheet.create({
+  // The values move to their own line when large text widens the label.
+  row: {
+    alignItems: 'center',
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    paddingVertical: spacing.medium,
+  },
+  label: { maxWidth: '100%', minWidth: '44%' },
+  values: {
+    alignItems: 'center',
+    flexBasis: '54%',
+    flexDirection: 'row',
+    flexGrow: 1,
+    gap: spacing.tiny,
+  },
+  value: { flex: 1, textAlign: 'right' },
+});

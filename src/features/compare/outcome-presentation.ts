@@ -1,0 +1,29 @@
+import type { LucideIcon } from 'lucide-react-native';
+import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import CircleEqual from 'lucide-react-native/icons/circle-equal';
+import OctagonX from 'lucide-react-native/icons/octagon-x';
+import RouteOff from 'lucide-react-native/icons/route-off';
+import Timer from 'lucide-react-native/icons/timer';
+
+import type { Tone } from '@/components/theme';
+import type { Change } from '@/modules/analysis/change';
+import type { Comparison } from '@/modules/analysis/comparison';
+
+export const OUTCOME_PRESENTATIONS: Record<
+  Comparison['outcome'],
+  { icon: LucideIcon; tone: Tone }
+> = {
+  better: { icon: CircleCheck, tone: 'good' },
+  same: { icon: CircleEqual, tone: 'none' },
+  worse: { icon: OctagonX, tone: 'poor' },
+  mixed: { icon: ArrowUpDown, tone: 'accent' },
+  tooShort: { icon: Timer, tone: 'none' },
+  noOverlap: { icon: RouteOff, tone: 'none' },
+};
+
+export const CHANGE_LABELS: Record<Change, string> = {
+  better: 'Better',
+  same: 'Same',
+  worse: 'Worse',
+};

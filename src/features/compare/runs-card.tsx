@@ -1,0 +1,52 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Card } from '@/components/card';
+import { GradeShareBar } from '@/components/grade-share-bar';
+import { Text } from '@/components/text';
+import { spacing } from '@/components/theme';
+import type { Comparison } from '@/modules/analysis/comparison';
+
+import { getRunLabels, RUN_SIDES } from './run-labels';
+import { SpeedBars } from './speed-bars';
+
+type RunsCardProps = { comparison: Comparison; formatStart: (timestamp: number) => string };
+
+/** When each run took place, with its speeds or its time in each grade as bars. */
+export function RunsCard({ comparison, formatStart }: RunsCardProps): ReactElement {
+  const labels = getRunLabels(comparison);
+  return (
+    <Card style={styles.card}>
+      {RUN_SIDES.map((side) => {
+        const { startedAt, surveySummary } = comparison[side];
+        return (
+          <View key={side} style={styles.run}>
+            <View style={styles.heading}>
+              <Text variant="bodyStrong" style={styles.label}>
+                {labels[side]}
+              </Text>
+              <Text variant="caption" color="secondary">
+                {formatStart(startedAt)}
+              </Text>
+            </View>
+            {surveySummary && <GradeShareBar shares={surveySummary.gradeShares} hasLegend />}
+            {comparison.kind === 'speed' && <SpeedBars metrics={comparison.metrics} side={side} />}
+          </View>
+        );
+      })}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: spacing.large },
+  run: { gap: spacing.small },
+  heading: {
+    alignItems: 'baseline',
+    columnGap: spacing.medium,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+  },
+  label: { maxWidth: '100%' },
+});

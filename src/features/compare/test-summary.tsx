@@ -1,0 +1,46 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { MetricValue } from '@/components/metric';
+import { NETWORK_PRESENTATIONS } from '@/components/network-pill';
+import { Text } from '@/components/text';
+import { spacing } from '@/components/theme';
+import type { Quantity } from '@/modules/format/number-formatters';
+import { getTestTitle } from '@/modules/format/test-title';
+import type { Test } from '@/modules/model/test-record';
+
+import { useDayTimeFormatter } from './use-day-time-formatter';
+
+type TestSummaryProps = { test: Test; leading: ReactNode; headline: Quantity | null };
+
+export function TestSummary({ test, leading, headline }: TestSummaryProps): ReactElement {
+  const formatDayTime = useDayTimeFormatter();
+  return (
+    <View style={styles.summary}>
+      {leading}
+      <View style={styles.text}>
+        <View style={styles.titleLine}>
+          <Text variant="bodyStrong" numberOfLines={2} style={styles.title}>
+            {getTestTitle(test)}
+          </Text>
+          {headline && <MetricValue quantity={headline} />}
+        </View>
+        <Text variant="caption" color="secondary">
+          {`${formatDayTime(test.startedAt)} · ${NETWORK_PRESENTATIONS[test.networkType].label}`}
+        </Text>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  summary: { alignItems: 'center', flexDirection: 'row', gap: spacing.medium },
+  text: { flex: 1 },
+  titleLine: {
+    alignItems: 'baseline',
+    columnGap: spacing.small,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+  },
+  title: { flexGrow: 1, maxWidth: '100%' },
+});

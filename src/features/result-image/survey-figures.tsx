@@ -1,0 +1,101 @@
+import { type ReactElement, useMemo } from 'react';
+
+import { Card } from '@/components/card';
+import { useFormatters } from '@/components/formatters-context';
+import { GradeShareBar } from '@/components/grade-share-bar';
+import { Metric, MetricRow, MetricValue } from '@/components/metric';
+import { Text } from '@/components/text';
+import { findDegradedSegments } from '@/modules/analysis/degraded-segments';
+import { formatReplyLatency, formatWindowLatency } from '@/modules/format/reply-latency';
+import type { RoomSummary, SurveySummary } from '@/modules/model/survey-summary';
+import type { TestEvent } from '@/modules/model/test-event';
+import type { SurveyType } from '@/modules/model/test-record';
+
+type RouteFiguresProps = { type: SurveyType; summary: SurveySummary; events: readonly TestEvent[] };
+
+function RoomFigures({ room }: { room: RoomSummary }): ReactElement {
+  const formatters = useFormatters();
+  return (
+    <Card>
+      <MetricRow>
+        <Metric
+          label="Best"
+          quantity={formatWindowLatency(formatters, room.bestGrade, room.bestLatencyMs)}
+        />
+        <Metric
+          label="Worst"
+          quantity={formatWindowLatency(formatters, room.worstGrade, room.worstLatencyMs)}
+        />
+        {room.medianRouterRttMs !== null && (
+          <Metric label="Router" quantity={formatters.formatLatency(room.medianRouterRttMs)} />
+        )}
+      </MetricRow>
+      {room.wasWifiLost && (
+        <Text variant="label" color="poor">
+          Wi-Fi lost here
+        </Text>
+      )}
+    </Card>
+  );
+}
+
+function RouteFigures({ type, summary, events }: RouteFiguresProps): ReactElement {
+  const { formatDistance, formatInteger, formatSpeed } = useFormatters();
+  const segmentCount = useMemo(() => findDegradedSegments(events, type).length, [events, type]);
+  const { distanceM, stallCount, medianDownMbps, medianUpMbps } = summary;
+  return (
+    <Card>
+      <MetricRow>
+        {distanceM !== null && <Metric label="Distance" quantity={formatDistance(distanceM)} />}
+        <Metric label="Weak spots" quantity={{ value: formatInteger(segmentCount) }} />
+        {stallCount !== null && (
+          <Metric label="Stalls" quantity={{ value: formatInteger(stallCount) }} />
+        )}
+      </MetricRow>
+      {medianDownMbps !== null && (
+        <MetricRow>
+          <Metric label="Download" quantity={formatSpeed(medianDownMbps)} />
+          <Metric label="Upload" quantity={formatSpeed(medianUpMbps)} />
+        </MetricRow>
+      )}
+    </Card>
+  );
+}
+
+/** There is no map, because even the bare shape of a route can reveal where it is. */
+export function SurveyFigures({
+  room,
+  ...routeProps
+}: RouteFiguresProps & { room: RoomSummary | null }): ReactElement {
+  const formatters = useFormatters();
+  const { gradeShares, medianLatencyMs, activeDurationMs, lostProbeCount, probeCount } =
+    routeProps.summary;
+  return (
+    <>
+      <Card>
+        <MetricValue
+          variant="metricExtraLarge"
+          quantity={{
+            value: formatters.formatPercent(gradeShares && gradeShares.good),
+            unit: 'of the time good',
+          }}
+        />
+        <GradeShareBar shares={gradeShares} hasLegend />
+      </Card>
+      <Card>
+        <MetricRow>
+          <Metric label="Latency" quantity={formatReplyLatency(formatters, medianLatencyMs)} />
+          <Metric
+            label="No reply"
+            quantity={{ value: formatters.formatPercent(lostProbeCount / probeCount) }}
+          />
+          <Metric
+            label="Time"
+            quantity={{ value: formatters.formatElapsedTime(activeDurationMs) }}
+          />
+        </MetricRow>
+      </Card>
+      {room ? <RoomFigures room={room} /> : <RouteFigures {...routeProps} />}
+    </>
+  );
+}

@@ -15,9 +15,15 @@ import { CreateAccountScreen } from '@/features/account/create-account-screen';
 import { DeleteAccountScreen } from '@/features/account/delete-account-screen';
 import { ResetPasswordScreen } from '@/features/account/reset-password-screen';
 import { SignInScreen } from '@/features/account/sign-in-screen';
+import { ComparisonImageScreen } from '@/features/compare/comparison-image-screen';
+import { ComparisonMapScreen } from '@/features/compare/comparison-map-screen';
+import { ComparisonPickerScreen } from '@/features/compare/comparison-picker-screen';
+import { ComparisonScreen } from '@/features/compare/comparison-screen';
+import { SpotRankingScreen } from '@/features/compare/spot-ranking-screen';
 import { FullScreenMapScreen } from '@/features/history/full-screen-map-screen';
 import { HistoryScreen } from '@/features/history/history-screen';
 import { TestDetailScreen } from '@/features/history/test-detail-screen';
+import { ResultImageScreen } from '@/features/result-image/result-image-screen';
 import { AboutScreen } from '@/features/settings/about-screen';
 import { SettingsScreen } from '@/features/settings/settings-screen';
 import { SpeedScreen } from '@/features/speed/speed-screen';
@@ -73,6 +79,12 @@ export function RootNavigator(): ReactElement {
         <Stack.Screen name="SurveyRun" component={SurveyRunScreen} />
         <Stack.Screen name="TestDetail" component={TestDetailScreen} />
         <Stack.Screen name="FullScreenMap" component={FullScreenMapScreen} />
+        <Stack.Screen name="ComparisonPicker" component={ComparisonPickerScreen} />
+        <Stack.Screen name="Comparison" component={ComparisonScreen} />
+        <Stack.Screen name="ComparisonMap" component={ComparisonMapScreen} />
+        <Stack.Screen name="ComparisonImage" component={ComparisonImageScreen} />
+        <Stack.Screen name="SpotRanking" component={SpotRankingScreen} />
+        <Stack.Screen name="ResultImage" component={ResultImageScreen} />
         <Stack.Screen name="About" component={AboutScreen} />
         <Stack.Screen name="SignIn" component={SignInScreen} />
         <Stack.Screen name="CreateAccount" component={CreateAccountScreen} />

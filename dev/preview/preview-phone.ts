@@ -1,6 +1,7 @@
 import { browserLocalPersistence } from 'firebase/auth';
 
 import { createHttpProbeClient } from '@/lib/device/probe-client';
+import { deviceViewCapturer } from '@/lib/device/view-capturer';
 import { createCloudServices } from '@/lib/firebase/cloud-services';
 import { createStores, type Stores } from '@/modules/app/stores';
 import { createEmulatorClients } from '@dev/emulators/emulator-clients';
@@ -39,6 +40,7 @@ export async function createPreviewPhone(): Promise<PreviewPhone> {
     ...createCloudServices(createEmulatorClients(LOOPBACK_HOST, browserLocalPersistence)),
     fileStore: await loadBrowserFileStore(),
     fileSharer: createFakeFileSharer(downloadFile),
+    viewCapturer: deviceViewCapturer,
     probeClient: createFakeProbeClient(fakeServices.clock, emulatorProbeClient),
   };
   return { services, stores: createStores(services), linkStore };

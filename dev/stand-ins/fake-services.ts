@@ -24,6 +24,7 @@ import { createFakeServerDirectory } from './fake-server-directory';
 import { createFakeSockets, type FakeSockets } from './fake-sockets';
 import { createFakeSpeech, type FakeSpeech } from './fake-speech';
 import { createFakeVideoPlayer, type FakeVideoPlayer } from './fake-video-player';
+import { fakeViewCapturer } from './fake-view-capturer';
 
 /** Services with the extra methods by which tests and the dev panel control them. */
 export type FakeServices = Services & {
@@ -52,6 +53,7 @@ export function createFakeServices(): FakeServices {
     createId: () => crypto.randomUUID(),
     fileStore: createFakeFileStore(),
     fileSharer: createFakeFileSharer(),
+    viewCapturer: fakeViewCapturer,
     networkMonitor,
     sockets: createFakeSockets(systemClock),
     gatewayLocator: createFakeGatewayLocator(),

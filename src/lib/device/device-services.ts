@@ -17,6 +17,7 @@ import { createHttpProbeClient } from './probe-client';
 import { createDeviceSockets } from './sockets';
 import { deviceSpeech } from './speech';
 import { createDeviceVideoPlayer } from './video-player';
+import { deviceViewCapturer } from './view-capturer';
 import { createDeviceVisibilityMonitor } from './visibility-monitor';
 
 /** The URL of a Cloud Function, deployed or emulated. */
@@ -33,6 +34,7 @@ export function createDeviceServices(
     createId: randomUUID,
     fileStore: deviceFileStore,
     fileSharer: deviceFileSharer,
+    viewCapturer: deviceViewCapturer,
     networkMonitor: createDeviceNetworkMonitor(),
     sockets: createDeviceSockets(),
     gatewayLocator: deviceGatewayLocator,

@@ -4,6 +4,7 @@ import type { KeepAwake } from '@/modules/active-run/active-run-store';
 import type { Haptics, LinkOpener } from '@/modules/device/device-actions';
 import type { NetworkMonitor, VisibilityMonitor } from '@/modules/device/device-state';
 import type { FileSharer } from '@/modules/export/file-sharer';
+import type { ViewCapturer } from '@/modules/export/view-capturer';
 import type { Locale } from '@/modules/format/locale';
 import type { ProbeClient } from '@/modules/latency/probe';
 import type { LocationProvider } from '@/modules/location/location-provider';
@@ -23,6 +24,7 @@ export type Services = {
   createId: () => string;
   fileStore: FileStore;
   fileSharer: FileSharer;
+  viewCapturer: ViewCapturer;
   networkMonitor: NetworkMonitor;
   sockets: Sockets;
   gatewayLocator: GatewayLocator;

@@ -1,11 +1,8 @@
 import type { AccountService, Credentials } from '@/modules/account/account-service';
 import { createFakeCloudServices } from '@dev/stand-ins/cloud/fake-cloud-services';
 import { createEmulatorServices } from '@tests/support/emulator-services';
-import {
-  createUniqueCredentials,
-  launchSyncPhone,
-  type SyncPhone,
-} from '@tests/support/sync-phone';
+import { launchSyncPhone, type SyncPhone } from '@tests/support/sync-phone';
+import { createUniqueCredentials } from '@tests/support/unique-credentials';
 
 const { signal } = new AbortController();
 const INVALID_CREDENTIALS = { reason: 'invalidCredentials' };

@@ -3,12 +3,12 @@ import { START_TIMESTAMP } from '@dev/sample-data/record-builders';
 import { createEmulatorServices } from '@tests/support/emulator-services';
 import {
   buildSamples,
-  createUniqueCredentials,
   launchPhonePair,
   type SyncPhone,
   syncPhones,
   type SyncRequest,
 } from '@tests/support/sync-phone';
+import { createUniqueCredentials } from '@tests/support/unique-credentials';
 
 const DAY_MS = 86_400_000;
 const TWO_CHUNKS_OF_SAMPLES = buildSamples(501);

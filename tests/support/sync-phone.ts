@@ -10,6 +10,8 @@ import { createSyncStore } from '@/modules/sync/sync-store';
 import { buildSample, buildTest, START_TIMESTAMP } from '@dev/sample-data/record-builders';
 import { createFakeServices, type FakeServices } from '@dev/stand-ins/fake-services';
 
+import { createUniqueCredentials } from './unique-credentials';
+
 export type SyncRequest = {
   method: keyof SyncBackend;
   /** Undefined for `listSummaries`. */
@@ -19,10 +21,6 @@ export type SyncRequest = {
 };
 export type RequestInterceptor = (request: SyncRequest) => Promise<unknown>;
 export type SyncPhone = Awaited<ReturnType<typeof launchSyncPhone>>;
-
-export function createUniqueCredentials(): Credentials {
-  return { email: `user-${crypto.randomUUID().slice(0, 8)}@example.com`, password: 'password-1' };
-}
 
 export function buildSamples(sampleCount: number, latencyMs = 30): TestEvent[] {
   return Array.from({ length: sampleCount }, (_, index) =>

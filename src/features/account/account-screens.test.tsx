@@ -1,0 +1,152 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+
+import { BackendError } from '@/lib/utils/backend-error';
+import { buildTest } from '@dev/sample-data/record-builders';
+import { createFakeCloud } from '@dev/stand-ins/cloud/fake-cloud';
+import { createFakeCloudServices } from '@dev/stand-ins/cloud/fake-cloud-services';
+import { createFakeServices } from '@dev/stand-ins/fake-services';
+import { advanceTime, enterText, openTab, pressButton, renderApp } from '@tests/support/render-app';
+import { storeTest } from '@tests/support/store-test';
+
+const LOGIN = { email: 'name@example.com', password: 'password-1' };
+
+/** Opens Settings on a phone that has one test. The account `LOGIN` exists. */
+async function openSettings({ isSignedIn }: { isSignedIn: boolean }) {
+  const cloud = createFakeCloud();
+  const services = { ...createFakeServices(), ...createFakeCloudServices(cloud) };
+  storeTest(services.fileStore, buildTest());
+  await services.accountService.createAccount(LOGIN, new AbortController().signal);
+  if (!isSignedIn) await services.accountService.signOut();
+
+  const { historyStore } = await renderApp(services);
+  await openTab('Settings');
+  return { ...services, cloud, getTest: () => historyStore.getState().testsById.get('test-1') };
+}
+
+async function openForm(name: 'Sign in' | 'Create account' | 'Delete account data') {
+  const phone = await openSettings({ isSignedIn: name === 'Delete account data' });
+  await pressButton(name);
+  return phone;
+}
+
+async function submitCredentials(buttonName: string, { email, password } = LOGIN) {
+  await enterText('Email', email);
+  await enterText('Password', password);
+  await pressButton(buttonName);
+}
+
+describe('sign-in', () => {
+  it('says that tests and routes will be uploaded', async () => {
+    await openForm('Sign in');
+    expect(screen.getByText(/tests and routes will be uploaded/)).toBeOnTheScreen();
+  });
+
+  it('accepts an address with stray spaces and capitals', async () => {
+    await openForm('Sign in');
+    await submitCredentials('Sign in', { ...LOGIN, email: ' Name@Example.com ' });
+    expect(await screen.findByText('name@example.com')).toBeOnTheScreen();
+  });
+
+  it('reports a wrong password and keeps the typed address', async () => {
+    await openForm('Sign in');
+    await submitCredentials('Sign in', { ...LOGIN, password: 'wrong' });
+    expect(await screen.findByText('Wrong email or password')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Email')).toHaveDisplayValue('name@example.com');
+  });
+
+  it('reports a server that is silent for 10 s', async () => {
+    const { accountService } = await openForm('Sign in');
+    jest.spyOn(accountService, 'signIn').mockReturnValue(new Promise(() => {}));
+    await submitCredentials('Sign in');
+    await advanceTime(10_000);
+    expect(await screen.findByText('That took too long')).toBeOnTheScreen();
+  });
+
+  it('asks before discarding typed text', async () => {
+    await openForm('Sign in');
+    await enterText('Email', 'name');
+    await pressButton('Back');
+    expect(screen.getByRole('button', { name: 'Keep editing' })).toBeOnTheScreen();
+  });
+
+  it('sends a password reset to the typed address', async () => {
+    const { cloud } = await openForm('Sign in');
+    await enterText('Email', 'Name@example.com');
+    await pressButton('Forgot password?');
+    await pressButton('Send link');
+    await screen.findByText('Check your inbox');
+    expect(cloud.passwordResetEmails).toEqual(['name@example.com']);
+  });
+});
+
+describe('account creation', () => {
+  it('shows the rule beside a short password', async () => {
+    await openForm('Create account');
+    await submitCredentials('Create account', { email: 'new@example.com', password: 'short' });
+    expect(await screen.findByRole('alert')).toHaveTextContent('Use at least 8 characters.');
+  });
+
+  it('returns to Settings past a partly filled sign-in form', async () => {
+    await openForm('Sign in');
+    await enterText('Email', 'new');
+    await pressButton('Create an account');
+    await submitCredentials('Create account', { ...LOGIN, email: 'new@example.com' });
+    expect(await screen.findByText('new@example.com')).toBeOnTheScreen();
+  });
+});
+
+describe('the account section', () => {
+  it('shows the last sync time', async () => {
+    jest.setSystemTime(new Date(2027, 0, 8, 18, 42));
+    await openSettings({ isSignedIn: true });
+    expect(await screen.findByText('Last synced 8 Jan 2027, 18:42')).toBeOnTheScreen();
+  });
+
+  it('recovers from a failed sync with Retry', async () => {
+    const { accountService } = await openSettings({ isSignedIn: true });
+    jest
+      .spyOn(accountService, 'isAccountDeleted')
+      .mockRejectedValueOnce(new BackendError('unreachable'));
+    await pressButton('Sync now');
+    await screen.findByText('Couldn’t sync');
+
+    await pressButton('Retry');
+
+    expect(await screen.findByText('Synced')).toBeOnTheScreen();
+  });
+
+  it('leaves tests in History as not syncing after sign-out', async () => {
+    await openSettings({ isSignedIn: true });
+    await pressButton('Sign out');
+    const dialogButton = screen.getAllByRole('button', { name: 'Sign out' }).pop()!;
+    await act(async () => fireEvent.press(dialogButton));
+    await openTab('History');
+    expect(await screen.findByLabelText(/^Speed test.*Not syncing: signed out/)).toBeOnTheScreen();
+  });
+});
+
+describe('account deletion', () => {
+  it('shows a wrong password beside its field', async () => {
+    await openForm('Delete account data');
+    await enterText('Password', 'wrong');
+    await pressButton('Delete account data');
+    expect(await screen.findByRole('alert')).toHaveTextContent('Wrong password.');
+  });
+
+  it("keeps this phone's tests by default", async () => {
+    const { getTest } = await openForm('Delete account data');
+    await enterText('Password', LOGIN.password);
+    await pressButton('Delete account data');
+    await screen.findByRole('button', { name: 'Sign in' });
+    expect(getTest()).toMatchObject({ deleted: false, userId: null });
+  });
+
+  it("deletes this phone's tests on request", async () => {
+    const { getTest } = await openForm('Delete account data');
+    fireEvent(screen.getByLabelText('Keep tests on this phone'), 'valueChange', false);
+    await enterText('Password', LOGIN.password);
+    await pressButton('Delete account data');
+    await screen.findByRole('button', { name: 'Sign in' });
+    expect(getTest()?.deleted).toBe(true);
+  });
+});

@@ -1,0 +1,53 @@
+import { expect, type Page, test } from '@playwright/test';
+
+import { TEST_LOGIN } from '@dev/emulators/test-login';
+import { openAuthenticatedPhone, waitForTestLogin } from '@tests/support/account-page';
+import { openTab, pressButton } from '@tests/support/phone-page';
+import { createUniqueCredentials } from '@tests/support/unique-credentials';
+
+async function syncAndOpenHistory(page: Page) {
+  await openTab(page, 'Settings');
+  await pressButton(page, 'Sync now');
+  await page.getByText('Synced', { exact: true }).waitFor();
+  await openTab(page, 'History');
+}
+
+test('acceptance check 11: a test run on A appears on B, and deleting it on B removes it from A', async ({
+  browser,
+  page: phoneA,
+}) => {
+  const contextB = await browser.newContext();
+  const phoneB = await contextB.newPage();
+  const credentials = createUniqueCredentials();
+  await openAuthenticatedPhone(phoneA, 'Create account', credentials);
+  await openAuthenticatedPhone(phoneB, 'Sign in', credentials);
+
+  await openTab(phoneA, 'Speed');
+  await pressButton(phoneA, /^Start/);
+  await phoneA.getByRole('button', { name: 'Test again' }).waitFor({ timeout: 60_000 });
+  await syncAndOpenHistory(phoneA);
+  await syncAndOpenHistory(phoneB);
+  await pressButton(phoneB, /^Speed test, .* Mbit\/s, .*Synced$/);
+
+  await pressButton(phoneB, 'More actions');
+  await pressButton(phoneB, 'Delete');
+  await phoneB.getByRole('dialog').getByRole('button', { name: 'Delete' }).click();
+  await syncAndOpenHistory(phoneB);
+  await syncAndOpenHistory(phoneA);
+
+  await expect(phoneA.getByText('No tests yet. Run a speed test or a survey.')).toBeVisible();
+  await contextB.close();
+});
+
+test("the dev panel's test login survives a restart", async ({ page }) => {
+  await waitForTestLogin(page);
+  await page.goto('/');
+  await pressButton(page, 'Use the test login');
+  await expect(page.getByRole('button', { name: 'Use the test login' })).toBeDisabled();
+
+  await page.reload();
+
+  const phone = page.frameLocator('iframe[title=Wayping]');
+  await phone.getByRole('tab', { name: 'Settings' }).click();
+  await expect(phone.getByText(TEST_LOGIN.email)).toBeVisible();
+});

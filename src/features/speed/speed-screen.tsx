@@ -1,8 +1,22 @@
 import type { ReactElement } from 'react';
+import { useStore } from 'zustand';
 
-import { Screen } from '@/components/screen';
-import { TabHeader } from '@/components/screen-header';
+import { useStores } from '@/hooks/app-context';
+
+import { IdleView } from './idle-view';
+import { OutcomeView } from './outcome-view';
+import { RunningView } from './running-view';
 
 export function SpeedScreen(): ReactElement {
-  return <Screen header={<TabHeader title="Speed" />}>{null}</Screen>;
+  const { speedTestStore, historyStore } = useStores();
+  const isRunning = useStore(speedTestStore, (state) => state.progress !== null);
+  const outcome = useStore(speedTestStore, (state) => state.outcome);
+  const isOutcomeDeleted = useStore(
+    historyStore,
+    (state) => outcome !== null && state.testsById.get(outcome.test.id)?.deleted,
+  );
+
+  if (isRunning) return <RunningView />;
+  if (outcome === null || isOutcomeDeleted) return <IdleView />;
+  return <OutcomeView outcome={outcome} />;
 }

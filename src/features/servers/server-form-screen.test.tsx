@@ -1,0 +1,88 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+
+import { createCustomServer } from '@/modules/servers/custom-servers';
+import { advanceTime, enterText, pressButton, renderApp } from '@tests/support/render-app';
+import { createSpeedPhone, storeSettings } from '@tests/support/speed-phone';
+
+const NAS = createCustomServer('nas', {
+  name: 'NAS',
+  host: 'nas.test',
+  portRange: { first: 5201, last: 5201 },
+});
+
+async function renderForm(buttonName: 'Add server' | 'Edit NAS') {
+  const { services } = createSpeedPhone();
+  storeSettings(services, { customServers: [NAS], selectedServerId: NAS.id });
+  await renderApp(services);
+  await pressButton(/NAS/);
+  await pressButton(buttonName);
+  return services;
+}
+
+describe('server form', () => {
+  it('adds and selects a server from a pasted command', async () => {
+    await renderForm('Add server');
+    await enterText('Host', 'iperf3 -c Office.test -p 5201-5210');
+    await pressButton('Save');
+    expect(screen.getByRole('radio', { name: /office\.test:5201-5210/ })).toBeChecked();
+  });
+
+  it('moves a pasted port into the port field', async () => {
+    await renderForm('Add server');
+    await enterText('Host', '[2001:db8::1]:5202');
+    await act(async () => fireEvent(screen.getByLabelText('Host'), 'endEditing'));
+    expect(screen.getByLabelText('Host')).toHaveDisplayValue('2001:db8::1');
+    expect(screen.getByLabelText('Port')).toHaveDisplayValue('5202');
+  });
+
+  it.each([
+    ['Host', '', 'Enter the server’s host name or IP address.'],
+    ['Host', 'a b', 'A host can’t contain spaces.'],
+    ['Port', '0', 'The port must be a number from 1 to 65535.'],
+    ['Port', '65536', 'The port must be a number from 1 to 65535.'],
+  ])('shows a field error for %s %j', async (label, text, message) => {
+    await renderForm('Edit NAS');
+    await enterText(label, text);
+    await pressButton('Save');
+    expect(screen.getByRole('alert')).toHaveTextContent(message);
+  });
+
+  it('replaces an edited server', async () => {
+    await renderForm('Edit NAS');
+    await enterText('Port', '5300');
+    await pressButton('Save');
+    expect(screen.getByRole('radio', { name: /NAS/ })).toHaveTextContent(/nas\.test:5300/);
+  });
+
+  it('selects a nearby server after the selected one is removed', async () => {
+    await renderForm('Edit NAS');
+    await pressButton('Remove server');
+    await pressButton('Remove');
+    await advanceTime(500);
+    expect(screen.queryByText('NAS')).not.toBeOnTheScreen();
+    expect(screen.getByRole('radio', { name: /Near/ })).toBeChecked();
+  });
+
+  it('asks before discarding typed text', async () => {
+    await renderForm('Add server');
+    await enterText('Host', 'office.test');
+    await pressButton('Back');
+    await pressButton('Keep editing');
+    expect(screen.getByLabelText('Host')).toHaveDisplayValue('office.test');
+  });
+
+  it('closes without saving when the user discards the changes', async () => {
+    await renderForm('Edit NAS');
+    await enterText('Port', '5300');
+    await pressButton('Back');
+    await pressButton('Discard');
+    expect(screen.getByRole('radio', { name: /NAS/ })).toHaveTextContent(/nas\.test:5201/);
+  });
+
+  it('says when the server could not be written to disk', async () => {
+    const services = await renderForm('Edit NAS');
+    services.fileStore.setDiskFull(true);
+    await pressButton('Save');
+    expect(await screen.findByText('Couldn’t save that change')).toBeOnTheScreen();
+  });
+});

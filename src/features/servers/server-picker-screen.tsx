@@ -1,0 +1,97 @@
+import Plus from 'lucide-react-native/icons/plus';
+import SearchX from 'lucide-react-native/icons/search-x';
+import { type ReactElement, useCallback, useState } from 'react';
+
+import { Button } from '@/components/button';
+import { ListCard } from '@/components/card';
+import { IconButton } from '@/components/icon-button';
+import { OfflineNotice } from '@/components/notice';
+import { Screen } from '@/components/screen';
+import { StackHeader } from '@/components/screen-header';
+import { SearchField } from '@/components/search-field';
+import { Section } from '@/components/section';
+import { StateView } from '@/components/state-view';
+import { useStores } from '@/hooks/app-context';
+import type { ScreenProps } from '@/hooks/use-app-navigation';
+import { useNetworkType } from '@/hooks/use-network-type';
+import { useSelectedServer } from '@/hooks/use-selected-server';
+import { useServerProbes } from '@/hooks/use-server-probes';
+import { useServers } from '@/hooks/use-servers';
+import type { Server } from '@/modules/model/server';
+import { createServerMatcher } from '@/modules/servers/server-search';
+
+import { ServerRow } from './server-row';
+
+function getSectionTitle({ builtIn, continent }: Server): string {
+  return builtIn ? (continent ?? 'Elsewhere') : 'Your servers';
+}
+
+/** Rows keep their order while probes arrive, so that none moves under a finger. */
+export function ServerPickerScreen({ navigation }: ScreenProps<'ServerPicker'>): ReactElement {
+  const { settingsStore, speedTestStore } = useStores();
+  const [query, setQuery] = useState('');
+  const isOffline = useNetworkType() === 'none';
+  const { builtInServers, customServers } = useServers();
+  const selectedServerId = useSelectedServer().server.id;
+  const matchesQuery = createServerMatcher(query);
+  const rows = useServerProbes([...customServers, ...builtInServers]).filter(({ server }) =>
+    matchesQuery(server),
+  );
+  const sectionTitles = [...new Set(rows.map(({ server }) => getSectionTitle(server)))];
+  const openServerForm = (): void => navigation.navigate('ServerForm', {});
+
+  const selectServer = useCallback(
+    (server: Server) => {
+      settingsStore.getState().updateSettings({ selectedServerId: server.id });
+      // The previous server's failure no longer applies, so Speed returns to its Start button.
+      const { outcome, dismissOutcome } = speedTestStore.getState();
+      if (outcome?.isSaved) dismissOutcome();
+      navigation.goBack();
+    },
+    [navigation, settingsStore, speedTestStore],
+  );
+
+  return (
+    <Screen
+      header={
+        <StackHeader
+          title="Servers"
+          onBack={navigation.goBack}
+          trailing={<IconButton icon={Plus} label="Add server" onPress={openServerForm} />}
+        />
+      }
+    >
+      <SearchField label="Search servers" query={query} onChange={setQuery} />
+      {isOffline && <OfflineNotice />}
+      {sectionTitles.map((title) => (
+        <Section key={title} title={title}>
+          <ListCard>
+            {rows
+              .filter(({ server }) => getSectionTitle(server) === title)
+              .map((row) => (
+                <ServerRow
+                  key={row.server.id}
+                  {...row}
+                  isSelected={row.server.id === selectedServerId}
+                  onSelect={selectServer}
+                />
+              ))}
+          </ListCard>
+        </Section>
+      ))}
+      {rows.length === 0 && (
+        <StateView
+          icon={SearchX}
+          title="No servers match"
+          message="Try a city, a country or a provider."
+        />
+      )}
+      <Button
+        label="Add your own server"
+        variant="secondary"
+        icon={Plus}
+        onPress={openServerForm}
+      />
+    </Screen>
+  );
+}

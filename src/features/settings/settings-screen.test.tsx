@@ -1,0 +1,51 @@
+import { screen } from '@testing-library/react-native';
+
+import { buildTest } from '@dev/sample-data/record-builders';
+import { createFakeServices } from '@dev/stand-ins/fake-services';
+import { openTab, pressButton, renderApp } from '@tests/support/render-app';
+import { pressRadio } from '@tests/support/speed-phone';
+import { storeTest } from '@tests/support/store-test';
+
+async function renderSettings(test = buildTest()) {
+  const services = createFakeServices();
+  storeTest(services.fileStore, test);
+  await renderApp(services);
+  await openTab('Settings');
+  return services;
+}
+
+describe('Settings', () => {
+  it('applies the chosen units to other screens', async () => {
+    await renderSettings();
+    await pressRadio('MB/s');
+    await openTab('Speed');
+    expect(screen.getByLabelText('Last download: 12.5 MB/s')).toBeOnTheScreen();
+  });
+
+  it('shows the cellular data of this month', async () => {
+    await renderSettings(buildTest({ startedAt: Date.now(), cellularBytesUsed: 1_400_000_000 }));
+    expect(screen.getByText('1.4 GB')).toBeOnTheScreen();
+  });
+
+  it('shows the grade thresholds', async () => {
+    await renderSettings();
+    expect(screen.getByText('Under 60 ms')).toBeOnTheScreen();
+    expect(screen.getByText('60–150 ms')).toBeOnTheScreen();
+    expect(screen.getByText('Over 150 ms')).toBeOnTheScreen();
+  });
+});
+
+describe('About', () => {
+  it('shows the version', async () => {
+    await renderSettings();
+    await pressButton(/About Wayping/);
+    expect(screen.getByText('Version 1.0.0')).toBeOnTheScreen();
+  });
+
+  it('opens a credit in the browser', async () => {
+    const { linkOpener } = await renderSettings();
+    await pressButton(/About Wayping/);
+    await pressButton(/Public iperf3 servers/);
+    expect(linkOpener.openedUrls).toEqual(['https://github.com/R0GGER/public-iperf3-servers']);
+  });
+});

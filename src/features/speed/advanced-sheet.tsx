@@ -1,0 +1,100 @@
+import type { ReactElement } from 'react';
+
+import { Divider } from '@/components/card';
+import { useFormatters } from '@/components/formatters-context';
+import { Sheet } from '@/components/sheet';
+import { DIRECTION_OPTION_LABELS } from '@/components/speed-result/options-presentation';
+import { useAppNavigation } from '@/hooks/use-app-navigation';
+import { useSetting } from '@/hooks/use-setting';
+import type { Server } from '@/modules/model/server';
+import {
+  DURATION_RANGE_S,
+  type SpeedTestOptions,
+  STREAM_COUNT_RANGE,
+} from '@/modules/model/speed-result';
+
+import { OptionDropdown } from './option-dropdown';
+import { Stepper } from './stepper';
+import { UdpUnavailableNotice } from './udp-unavailable-notice';
+
+function listSteps({ min, max }: { min: number; max: number }, step: number): number[] {
+  return Array.from({ length: (max - min) / step + 1 }, (_, index) => min + index * step);
+}
+
+const MODE_LABELS = { tcp: 'TCP', udp: 'UDP' };
+const MODE_HINTS = {
+  tcp: 'How web pages and downloads travel.',
+  udp: 'How calls and games travel. Also shows loss.',
+};
+const STREAM_COUNTS = listSteps(STREAM_COUNT_RANGE, 1);
+const DURATIONS_S = listSteps(DURATION_RANGE_S, 5);
+const UDP_TARGETS_MBPS = [null, 1, 2, 5, 10, 20, 50, 100, 200, 500, 1000];
+
+type AdvancedSheetProps = { server: Server; onClose: () => void };
+
+/** Each change is saved at once. */
+export function AdvancedSheet({ server, onClose }: AdvancedSheetProps): ReactElement {
+  const navigation = useAppNavigation();
+  const { formatSpeed } = useFormatters();
+  const [options, setOptions] = useSetting('speedTestOptions');
+
+  function updateOptions(changes: Partial<SpeedTestOptions>): void {
+    setOptions({ ...options, ...changes });
+  }
+
+  function openServerPicker(): void {
+    onClose();
+    navigation.navigate('ServerPicker');
+  }
+
+  return (
+    <Sheet title="Advanced" onClose={onClose}>
+      <OptionDropdown
+        title="Mode"
+        hint={MODE_HINTS[options.mode]}
+        labelsByValue={MODE_LABELS}
+        selectedValue={options.mode}
+        onChange={(mode) => updateOptions({ mode })}
+      />
+      <UdpUnavailableNotice
+        server={server}
+        action={{ label: 'Change server', onPress: openServerPicker }}
+      />
+      {options.mode === 'udp' && server.supportsUdp && (
+        <Stepper
+          title="UDP target"
+          hint="The rate to send at. Auto finds what the link carries."
+          values={UDP_TARGETS_MBPS}
+          selectedValue={options.udpTargetMbps}
+          formatValue={(mbps) => (mbps === null ? 'Auto' : formatSpeed(mbps).text)}
+          onChange={(udpTargetMbps) => updateOptions({ udpTargetMbps })}
+        />
+      )}
+      <Divider />
+      <OptionDropdown
+        title="Direction"
+        labelsByValue={DIRECTION_OPTION_LABELS}
+        selectedValue={options.direction}
+        onChange={(direction) => updateOptions({ direction })}
+      />
+      <Divider />
+      <Stepper
+        title="Streams"
+        hint="Parallel connections. More help fill a fast link."
+        values={STREAM_COUNTS}
+        selectedValue={options.streamCount}
+        formatValue={String}
+        onChange={(streamCount) => updateOptions({ streamCount })}
+      />
+      <Divider />
+      <Stepper
+        title="Duration"
+        hint="In total. Longer is steadier, and uses more data."
+        values={DURATIONS_S}
+        selectedValue={options.durationS}
+        formatValue={(durationS) => `${durationS} s`}
+        onChange={(durationS) => updateOptions({ durationS })}
+      />
+    </Sheet>
+  );
+}

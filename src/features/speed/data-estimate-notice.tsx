@@ -1,0 +1,31 @@
+import Database from 'lucide-react-native/icons/database';
+import type { ReactElement } from 'react';
+
+import { useFormatters } from '@/components/formatters-context';
+import { Notice } from '@/components/notice';
+import { useFinishedTests } from '@/hooks/use-finished-tests';
+import { estimateSpeedTestBytes, getFixedRateMbps } from '@/modules/data-use/speed-test-estimate';
+import type { SpeedTestOptions } from '@/modules/model/speed-result';
+import { ASSUMED_SPEEDS, findLastMeasuredSpeeds } from '@/modules/survey/data-estimate';
+
+/** The cellular data that a test with `options` is expected to use. */
+export function DataEstimateNotice({ options }: { options: SpeedTestOptions }): ReactElement {
+  const { formatBytes, formatSpeed } = useFormatters();
+  const measuredSpeeds = findLastMeasuredSpeeds(useFinishedTests());
+  const byteCount = estimateSpeedTestBytes(options, measuredSpeeds ?? ASSUMED_SPEEDS);
+
+  function describeBasis(): string {
+    if (getFixedRateMbps(options) !== null) return 'At your UDP target.';
+    if (measuredSpeeds !== null) return 'At your last measured speed.';
+    return `At ${formatSpeed(ASSUMED_SPEEDS.downMbps).text}. A faster connection uses more.`;
+  }
+
+  return (
+    <Notice
+      icon={Database}
+      tone="fair"
+      title={`A test uses about ${formatBytes(byteCount).text}`}
+      message={describeBasis()}
+    />
+  );
+}

@@ -1,0 +1,55 @@
+import { useIsFocused } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { ProbeStatus } from '@/components/probe-status';
+import { Screen } from '@/components/screen';
+import { ServerCard } from '@/components/server-card';
+import { useAppNavigation } from '@/hooks/use-app-navigation';
+import { useNetworkType } from '@/hooks/use-network-type';
+import { useServerProbes } from '@/hooks/use-server-probes';
+import { describeServer } from '@/modules/servers/server-address';
+
+import { DataEstimateNotice } from './data-estimate-notice';
+import { LastResultCard } from './last-result-card';
+import { OptionsCard } from './options-card';
+import { SpeedHeader } from './speed-header';
+import { StartBlockedNotice } from './start-blocked-notice';
+import { StartButton } from './start-button';
+import { UdpUnavailableNotice } from './udp-unavailable-notice';
+import { useTestSetup } from './use-test-setup';
+
+export function IdleView(): ReactElement {
+  const navigation = useAppNavigation();
+  const isFocused = useIsFocused();
+  const networkType = useNetworkType();
+  const { server, isPreselecting, options, canStart, startTest } = useTestSetup();
+  const [probedServer] = useServerProbes(isFocused ? [server] : []);
+
+  return (
+    <Screen header={<SpeedHeader />}>
+      <View style={styles.startArea}>
+        <StartButton
+          onPress={startTest}
+          isDisabled={!canStart}
+          shouldPulse={canStart && isFocused}
+        />
+      </View>
+      <StartBlockedNotice />
+      {canStart && networkType === 'cellular' && <DataEstimateNotice options={options} />}
+      <UdpUnavailableNotice server={server} />
+      <LastResultCard />
+      <ServerCard
+        server={server}
+        description={isPreselecting ? 'Finding the nearest server…' : describeServer(server)}
+        status={probedServer && <ProbeStatus {...probedServer} />}
+        onPress={() => navigation.navigate('ServerPicker')}
+      />
+      <OptionsCard options={options} server={server} />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  startArea: { alignItems: 'center', flexGrow: 1, justifyContent: 'center' },
+});

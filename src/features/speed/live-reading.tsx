@@ -1,0 +1,38 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { useFormatters } from '@/components/formatters-context';
+import { DirectionLabel } from '@/components/speed-result/direction-label';
+import { Text } from '@/components/text';
+import { useIsCompactHeight } from '@/components/use-is-compact-height';
+import type { TransferDirection } from '@/modules/model/speed-result';
+
+import { EasedSpeed } from './eased-speed';
+import { useProgress } from './use-progress';
+
+/** The current speed as the screen's large number. */
+export function LiveReading({ direction }: { direction: TransferDirection }): ReactElement {
+  const liveMbps = useProgress('liveMbps');
+  const { text, unit } = useFormatters().formatSpeed(liveMbps);
+  const variant = useIsCompactHeight() ? 'metricExtraLarge' : 'metricHero';
+
+  return (
+    <View accessible aria-label={`Current ${direction} speed: ${text}`} style={styles.reading}>
+      <DirectionLabel direction={direction} />
+      {liveMbps === null ? (
+        <Text variant={variant} color="secondary">
+          {text}
+        </Text>
+      ) : (
+        <EasedSpeed mbps={liveMbps} variant={variant} />
+      )}
+      <Text variant="bodyLarge" color="secondary">
+        {liveMbps === null ? 'Getting ready…' : unit}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  reading: { alignItems: 'center', flexGrow: 1, justifyContent: 'center' },
+});

@@ -1,0 +1,37 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Text } from '@/components/text';
+import { spacing } from '@/components/theme';
+
+export const CONTROL_MIN_WIDTH = 176;
+
+type OptionRowProps = { title: string; hint?: string; children: ReactNode };
+
+/** An option's name and control, with a hint under both. The control wraps when they do not fit. */
+export function OptionRow({ title, hint, children }: OptionRowProps): ReactElement {
+  return (
+    <View style={styles.option}>
+      <View style={styles.row}>
+        <Text variant="bodyStrong">{title}</Text>
+        {children}
+      </View>
+      {hint !== undefined && (
+        <Text variant="caption" color="secondary">
+          {hint}
+        </Text>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  option: { gap: spacing.tiny },
+  row: {
+    alignItems: 'center',
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    gap: spacing.small,
+    justifyContent: 'space-between',
+  },
+});

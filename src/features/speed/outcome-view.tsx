@@ -1,0 +1,55 @@
+import SaveOff from 'lucide-react-native/icons/save-off';
+import type { ReactElement } from 'react';
+import { toast } from 'sonner-native';
+
+import { Notice } from '@/components/notice';
+import { Screen } from '@/components/screen';
+import { useStores } from '@/hooks/app-context';
+import { useNetworkType } from '@/hooks/use-network-type';
+import type { SpeedTestOutcome } from '@/modules/speed-test/speed-test-store';
+
+import { DataEstimateNotice } from './data-estimate-notice';
+import { OutcomeActions } from './outcome-actions';
+import { OutcomeContent } from './outcome-content';
+import { SpeedHeader } from './speed-header';
+import { StartBlockedNotice } from './start-blocked-notice';
+import { useTestSetup } from './use-test-setup';
+
+function SaveFailureNotice(): ReactElement {
+  const { speedTestStore } = useStores();
+
+  function retrySave(): void {
+    speedTestStore.getState().retrySave();
+    if (!speedTestStore.getState().outcome?.isSaved) toast.error('Still couldn’t save this test');
+  }
+
+  return (
+    <Notice
+      icon={SaveOff}
+      tone="poor"
+      title="This test isn’t saved"
+      message="Your phone’s storage may be full. Free up some space, then save it again."
+      action={{ label: 'Save again', onPress: retrySave }}
+    />
+  );
+}
+
+/** The last test, whether it completed, failed or was cancelled. */
+export function OutcomeView({ outcome }: { outcome: SpeedTestOutcome }): ReactElement {
+  const { speedTestStore } = useStores();
+  const setup = useTestSetup();
+  const hasMovedToCellular =
+    useNetworkType() === 'cellular' && outcome.test.networkType !== 'cellular';
+
+  return (
+    <Screen
+      header={<SpeedHeader onClose={() => speedTestStore.getState().dismissOutcome()} />}
+      footer={<OutcomeActions outcome={outcome} setup={setup} />}
+    >
+      {!outcome.isSaved && <SaveFailureNotice />}
+      <StartBlockedNotice />
+      {hasMovedToCellular && <DataEstimateNotice options={setup.options} />}
+      <OutcomeContent outcome={outcome} />
+    </Screen>
+  );
+}

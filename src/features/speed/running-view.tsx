@@ -1,0 +1,76 @@
+import Router from 'lucide-react-native/icons/router';
+import Timer from 'lucide-react-native/icons/timer';
+import { Fragment, type ReactElement } from 'react';
+
+import { Button } from '@/components/button';
+import { Card } from '@/components/card';
+import { useFormatters } from '@/components/formatters-context';
+import { Metric, MetricRow } from '@/components/metric';
+import { Screen } from '@/components/screen';
+import { StateView } from '@/components/state-view';
+import { useStores } from '@/hooks/app-context';
+
+import { LiveChart } from './live-chart';
+import { LiveReading } from './live-reading';
+import { PhaseBar } from './phase-bar';
+import { SpeedHeader } from './speed-header';
+import { useProgress } from './use-progress';
+
+const ROUND_TRIP_PHASES = {
+  latency: {
+    icon: Timer,
+    title: 'Measuring latency…',
+    message: 'Timing round trips to the server.',
+  },
+  router: {
+    icon: Router,
+    title: 'Checking your Wi-Fi…',
+    message: 'Timing round trips to the router.',
+  },
+};
+
+function LiveMetrics(): ReactElement {
+  const { formatBytes, formatLatency } = useFormatters();
+  const latencyMs = useProgress('latencyMs');
+  const loadedLatencyMs = useProgress('loadedLatencyMs');
+  const bytesUsed = useProgress('bytesUsed') ?? 0;
+  return (
+    <Card>
+      <MetricRow>
+        <Metric label="Latency" quantity={formatLatency(latencyMs)} />
+        <Metric label="While busy" quantity={formatLatency(loadedLatencyMs)} />
+        <Metric label="Data used" quantity={formatBytes(bytesUsed)} />
+      </MetricRow>
+    </Card>
+  );
+}
+
+/** Renders once per phase. Each live figure subscribes to its own part of the progress. */
+export function RunningView(): ReactElement {
+  const { speedTestStore } = useStores();
+  const phase = useProgress('phase') ?? 'latency';
+
+  return (
+    <Screen
+      header={<SpeedHeader />}
+      footer={
+        <Button
+          label="Cancel"
+          variant="secondary"
+          onPress={() => speedTestStore.getState().cancelTest()}
+        />
+      }
+    >
+      <PhaseBar currentPhase={phase} />
+      {phase === 'download' || phase === 'upload' ? (
+        <Fragment key={phase}>
+          <LiveReading direction={phase} />
+          <LiveChart direction={phase} />
+        </Fragment>
+      ) : (
+        <StateView {...ROUND_TRIP_PHASES[phase]} />
+      )}
+      <LiveMetrics />
+    </Screen>
+  );
+}

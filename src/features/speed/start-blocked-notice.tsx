@@ -1,0 +1,28 @@
+import type { ReactElement } from 'react';
+import { useStore } from 'zustand';
+
+import { Notice, OfflineNotice } from '@/components/notice';
+import { TEST_TYPE_PRESENTATIONS } from '@/components/test-presentation';
+import { useStores } from '@/hooks/app-context';
+import { useAppNavigation } from '@/hooks/use-app-navigation';
+import { useNetworkType } from '@/hooks/use-network-type';
+
+/** Says why a test cannot start now. Renders nothing when it can. */
+export function StartBlockedNotice(): ReactElement | null {
+  const navigation = useAppNavigation();
+  const networkType = useNetworkType();
+  const activeTestType = useStore(useStores().activeRunStore, (state) => state.activeTestType);
+  if (networkType === 'none') return <OfflineNotice />;
+  if (activeTestType === null || activeTestType === 'speed') return null;
+
+  const { label, icon } = TEST_TYPE_PRESENTATIONS[activeTestType];
+  return (
+    <Notice
+      icon={icon}
+      tone="accent"
+      title={`${label} survey in progress`}
+      message="One test runs at a time. Finish the survey first."
+      action={{ label: 'Open survey', onPress: () => navigation.navigate('SurveyRun') }}
+    />
+  );
+}

@@ -1,0 +1,31 @@
+import { useStore } from 'zustand';
+
+import { useStores } from '@/hooks/app-context';
+import { useNetworkType } from '@/hooks/use-network-type';
+import { type ServerSelection, useSelectedServer } from '@/hooks/use-selected-server';
+import { useSetting } from '@/hooks/use-setting';
+import type { SpeedTestOptions } from '@/modules/model/speed-result';
+import { resolveOptions } from '@/modules/servers/server-selection';
+
+export type TestSetup = ServerSelection & {
+  options: SpeedTestOptions;
+  canStart: boolean;
+  startTest: () => void;
+};
+
+/** The test that Start would run now. */
+export function useTestSetup(): TestSetup {
+  const { activeRunStore, speedTestStore } = useStores();
+  const isAnotherTestActive = useStore(activeRunStore, (state) => state.activeTestType !== null);
+  const isOnline = useNetworkType() !== 'none';
+  const selection = useSelectedServer();
+  const [storedOptions] = useSetting('speedTestOptions');
+  const options = resolveOptions(storedOptions, selection.server);
+
+  return {
+    ...selection,
+    options,
+    canStart: isOnline && !isAnotherTestActive,
+    startTest: () => speedTestStore.getState().startTest(selection.server, options),
+  };
+}

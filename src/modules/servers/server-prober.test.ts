@@ -1,0 +1,67 @@
+import { createActiveRunStore } from '@/modules/active-run/active-run-store';
+import { addFakeIperf3Server } from '@dev/stand-ins/fake-iperf3-server';
+import { buildServer } from '@dev/stand-ins/fake-server-directory';
+import { createFakeServices } from '@dev/stand-ins/fake-services';
+
+import { createServerProber } from './server-prober';
+
+/** Requests a probe of three servers. Each takes two round trips of 100 ms. */
+function requestProbes() {
+  const services = createFakeServices();
+  const activeRunStore = createActiveRunStore(services);
+  const prober = createServerProber({ ...services, activeRunStore });
+  const controller = new AbortController();
+  const statusesByHost: Record<string, string> = {};
+
+  for (const host of ['first', 'second', 'third']) {
+    const server = buildServer(host, { host });
+    addFakeIperf3Server(services.sockets, server).behavior.rttMs = 100;
+    prober.requestProbe(server, controller.signal).then(
+      ({ status }) => (statusesByHost[host] = status),
+      () => (statusesByHost[host] = 'rejected'),
+    );
+  }
+  return { sockets: services.sockets, activeRunStore, controller, statusesByHost };
+}
+
+describe('server prober', () => {
+  beforeEach(() => jest.useFakeTimers());
+
+  it('opens two connections at a time', async () => {
+    const { sockets } = requestProbes();
+    await jest.advanceTimersByTimeAsync(50);
+    expect(sockets.getOpenSocketCount()).toBe(2);
+  });
+
+  it('probes in the order of the requests', async () => {
+    const { statusesByHost } = requestProbes();
+    await jest.advanceTimersByTimeAsync(250);
+    expect(statusesByHost).toEqual({ first: 'available', second: 'available' });
+  });
+
+  it('starts a waiting probe when another has finished', async () => {
+    const { statusesByHost } = requestProbes();
+    await jest.advanceTimersByTimeAsync(450);
+    expect(statusesByHost.third).toBe('available');
+  });
+
+  it('closes its connections when a test starts', async () => {
+    const { sockets, activeRunStore } = requestProbes();
+    await jest.advanceTimersByTimeAsync(50);
+
+    activeRunStore.getState().acquireLock('speed');
+    await jest.advanceTimersByTimeAsync(0);
+
+    expect(sockets.getOpenSocketCount()).toBe(0);
+  });
+
+  it('rejects an aborted probe instead of reporting the server as unreachable', async () => {
+    const { controller, statusesByHost } = requestProbes();
+    await jest.advanceTimersByTimeAsync(50);
+
+    controller.abort();
+    await jest.advanceTimersByTimeAsync(1000);
+
+    expect(statusesByHost).toEqual({ first: 'rejected', second: 'rejected', third: 'rejected' });
+  });
+});

@@ -1,0 +1,20 @@
+import { test } from '@playwright/test';
+
+import { captureState } from '@tests/support/capture-state';
+import { openPhone, openTab, pressButton } from '@tests/support/phone-page';
+import { loadSampleHistory } from '@tests/support/sample-history-page';
+
+test('settings and about', async ({ page }) => {
+  await openPhone(page);
+  await loadSampleHistory(page, ['speed-cellular']);
+  await openTab(page, 'Settings');
+  await captureState(page, 'settings');
+  await page.getByText('About Wayping').scrollIntoViewIfNeeded();
+  await captureState(page, 'settings-grades');
+  await pressButton(page, /About Wayping/);
+  await captureState(page, 'about');
+  await page.getByText('Server list licence').scrollIntoViewIfNeeded();
+  await captureState(page, 'about-credits');
+  await pressButton(page, 'Server list licence');
+  await captureState(page, 'about-licence');
+});

@@ -1,0 +1,110 @@
+import { type Page, test } from '@playwright/test';
+
+import { DEFAULT_SETTINGS } from '@/modules/model/settings';
+import { failureReasonSchema } from '@/modules/model/speed-result';
+import { filterEvents } from '@/modules/model/test-event';
+import type { Test } from '@/modules/model/test-record';
+import { createInitialProgress } from '@/modules/speed-test/progress';
+import type { SpeedTestState } from '@/modules/speed-test/speed-test-store';
+import { createSampleHistory, type SampleTestId } from '@dev/sample-data/sample-history';
+import { captureState } from '@tests/support/capture-state';
+import { openPhone, pressButton } from '@tests/support/phone-page';
+import { loadSampleHistory } from '@tests/support/sample-history-page';
+
+const CANCELLATION_REASONS = ['userCancelled', 'networkChanged', 'appBackgrounded'];
+const sampleHistory = createSampleHistory(Date.now());
+
+function buildOutcome(testId: SampleTestId, overrides: Partial<Test> = {}) {
+  const sample = sampleHistory.find((entry) => entry.test.id === testId)!;
+  const series = filterEvents(sample.events, 'throughput');
+  return { test: { ...sample.test, ...overrides }, series, isSaved: true };
+}
+
+/** A real phase ends before all of its variants are captured, so the state is set directly. */
+async function setSpeedTestState(page: Page, state: Partial<SpeedTestState>) {
+  await page.evaluate((next) => window.previewPhone.stores.speedTestStore.setState(next), state);
+}
+
+async function setNetworkType(page: Page, networkType: Test['networkType']) {
+  await page.evaluate(
+    (type) => window.previewPhone.services.networkMonitor.setNetworkType(type),
+    networkType,
+  );
+}
+
+test.beforeEach(async ({ page }) => {
+  await openPhone(page);
+  await page.getByText(/ · 127\.0\.0\.1$/).waitFor();
+});
+
+test('speed: idle', async ({ page }) => {
+  await captureState(page, 'speed-first-launch');
+  await loadSampleHistory(page, ['speed-wifi', 'speed-cellular']);
+  await captureState(page, 'speed-idle');
+  await setNetworkType(page, 'cellular');
+  await captureState(page, 'speed-idle-cellular');
+  await setNetworkType(page, 'none');
+  await captureState(page, 'speed-offline');
+  await setNetworkType(page, 'wifi');
+  await page.evaluate(() =>
+    window.previewPhone.stores.activeRunStore.getState().acquireLock('drive'),
+  );
+  await captureState(page, 'speed-survey-in-progress');
+});
+
+test('speed: phases', async ({ page }) => {
+  const initialProgress = createInitialProgress(DEFAULT_SETTINGS.speedTestOptions, 'wifi');
+  const { series } = buildOutcome('speed-wifi');
+  for (const phase of initialProgress.phases) {
+    const allPoints = series.find(({ direction }) => direction === phase)?.points ?? [];
+    const points = allPoints.filter(({ elapsedMs }) => elapsedMs <= 3500);
+    const figures =
+      phase === 'latency' ? {} : { latencyMs: 12, loadedLatencyMs: 38, bytesUsed: 198e6 };
+    const liveMbps = points.at(-1)?.mbps ?? null;
+    await setSpeedTestState(page, {
+      progress: { ...initialProgress, ...figures, phase, phaseRatio: 0.7, points, liveMbps },
+    });
+    await captureState(page, `speed-phase-${phase}`);
+  }
+});
+
+test('speed: results', async ({ page }) => {
+  const outcomesByName = {
+    wifi: buildOutcome('speed-wifi'),
+    cellular: buildOutcome('speed-cellular'),
+    udp: buildOutcome('speed-udp'),
+    'one-direction-phone-limited': buildOutcome('speed-lan'),
+    partial: buildOutcome('speed-partial'),
+    unsaved: { ...buildOutcome('speed-wifi-earlier'), isSaved: false },
+  };
+  for (const [name, outcome] of Object.entries(outcomesByName)) {
+    await setNetworkType(page, outcome.test.networkType);
+    await setSpeedTestState(page, { outcome });
+    await captureState(page, `speed-result-${name}`);
+  }
+});
+
+test('speed: failures', async ({ page }) => {
+  for (const failureReason of failureReasonSchema.options) {
+    const status = CANCELLATION_REASONS.includes(failureReason) ? 'cancelled' : 'failed';
+    await setSpeedTestState(page, {
+      outcome: buildOutcome('speed-failed', { status, failureReason }),
+    });
+    await captureState(page, `speed-${status}-${failureReason}`);
+  }
+});
+
+test('speed: advanced', async ({ page }) => {
+  await pressButton(page, /Advanced/);
+  await captureState(page, 'advanced-tcp');
+  await page.getByRole('combobox', { name: /^Mode/ }).click();
+  await captureState(page, 'advanced-mode-menu', ['medium']);
+  await page.getByRole('menuitem', { name: 'UDP' }).click();
+  await captureState(page, 'advanced-udp');
+  await page.evaluate(() =>
+    window.previewPhone.stores.settingsStore
+      .getState()
+      .updateSettings({ selectedServerId: 'Example Hosting' }),
+  );
+  await captureState(page, 'advanced-server-without-udp');
+});

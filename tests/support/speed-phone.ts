@@ -1,0 +1,47 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { View } from 'react-native';
+
+import type { Services } from '@/modules/app/services';
+import { DEFAULT_SETTINGS, type Settings } from '@/modules/model/settings';
+import type { SpeedTestOptions } from '@/modules/model/speed-result';
+import { createSettingsStore } from '@/modules/storage/settings-store';
+import { addFakeIperf3Server } from '@dev/stand-ins/fake-iperf3-server';
+import { buildServer, createFakeServerDirectory } from '@dev/stand-ins/fake-server-directory';
+import { createFakeServices } from '@dev/stand-ins/fake-services';
+
+/** A phone whose list holds two scripted servers: "Far" at 40 ms, then "Near" at 10 ms. */
+export function createSpeedPhone() {
+  const far = buildServer('Far', { host: 'far.test', supportsUdp: false });
+  const near = buildServer('Near', { host: 'near.test' });
+  const services = {
+    ...createFakeServices(),
+    serverDirectory: createFakeServerDirectory([far, near]),
+  };
+  const farServer = addFakeIperf3Server(services.sockets, far);
+  const nearServer = addFakeIperf3Server(services.sockets, near);
+  farServer.behavior.rttMs = 40;
+  return { services, farServer, nearServer };
+}
+
+/** Puts settings on the disk, as an earlier launch of the app would have. */
+export function storeSettings(services: Services, settings: Partial<Settings>) {
+  createSettingsStore(services).getState().updateSettings(settings);
+}
+
+export function buildOptions(overrides: Partial<SpeedTestOptions>): SpeedTestOptions {
+  return { ...DEFAULT_SETTINGS.speedTestOptions, ...overrides };
+}
+
+export async function pressRadio(name: string | RegExp) {
+  await act(async () => fireEvent.press(screen.getByRole('radio', { name })));
+}
+
+export async function chooseDropdownOption(title: string, optionLabel: string) {
+  // The menu opens only once its field has a position, which Jest's views never report.
+  jest
+    .mocked(View.prototype.measureInWindow)
+    .mockImplementation((report) => report(20, 200, 176, 44));
+  const dropdown = screen.getByRole('combobox', { name: new RegExp(`^${title}:`) });
+  await act(async () => fireEvent.press(dropdown));
+  await act(async () => fireEvent.press(screen.getByRole('menuitem', { name: optionLabel })));
+}

@@ -24,6 +24,8 @@ import { FullScreenMapScreen } from '@/features/history/full-screen-map-screen';
 import { HistoryScreen } from '@/features/history/history-screen';
 import { TestDetailScreen } from '@/features/history/test-detail-screen';
 import { ResultImageScreen } from '@/features/result-image/result-image-screen';
+import { ServerFormScreen } from '@/features/servers/server-form-screen';
+import { ServerPickerScreen } from '@/features/servers/server-picker-screen';
 import { AboutScreen } from '@/features/settings/about-screen';
 import { SettingsScreen } from '@/features/settings/settings-screen';
 import { SpeedScreen } from '@/features/speed/speed-screen';
@@ -75,6 +77,8 @@ export function RootNavigator(): ReactElement {
     >
       <Stack.Navigator screenOptions={{ headerShown: false, orientation: 'portrait_up' }}>
         <Stack.Screen name="Tabs" component={TabNavigator} />
+        <Stack.Screen name="ServerPicker" component={ServerPickerScreen} />
+        <Stack.Screen name="ServerForm" component={ServerFormScreen} />
         <Stack.Screen name="SurveySetup" component={SurveySetupScreen} />
         <Stack.Screen name="SurveyRun" component={SurveyRunScreen} />
         <Stack.Screen name="TestDetail" component={TestDetailScreen} />

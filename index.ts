@@ -5,6 +5,8 @@ import { App } from '@/App';
 import { createDeviceAuthPersistence } from '@/lib/device/auth-persistence';
 import { createDeviceServices } from '@/lib/device/device-services';
 import { getDeviceMapView } from '@/lib/device/map-view';
+import { createHttpProbeClient } from '@/lib/device/probe-client';
+import { createDeviceVideoPlayer } from '@/lib/device/video-player';
 import { DeviceVideoView } from '@/lib/device/video-view';
 import { createCloudServices } from '@/lib/firebase/cloud-services';
 import { createFirebaseClients } from '@/lib/firebase/firebase-clients';
@@ -20,9 +22,12 @@ const getFunctionUrl = createFunctionUrlResolver(firebaseSettings.projectId);
 const videoStreamUrl =
   process.env.EXPO_PUBLIC_VIDEO_STREAM_URL ||
   getFunctionUrl(DEFAULT_FUNCTION_REGION, 'serveVideoStream');
+
 const services = {
-  ...createDeviceServices(getFunctionUrl, videoStreamUrl),
+  ...createDeviceServices(),
   ...createCloudServices(firebaseClients),
+  probeClient: createHttpProbeClient(getFunctionUrl),
+  videoPlayer: createDeviceVideoPlayer(videoStreamUrl),
   serverDirectory: createServerDirectory({
     url: getFunctionUrl(DEFAULT_FUNCTION_REGION, 'iperf'),
     fetch,

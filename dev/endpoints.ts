@@ -13,3 +13,6 @@ export const EMULATOR_PORTS = {
   firestore: emulators.firestore.port,
   functions: emulators.functions.port,
 };
+
+/** The iperf3 server that `npm run dev:device` offers to a phone. */
+export const DEVICE_IPERF3_PORT = 5201;

@@ -14,6 +14,7 @@ import { tmpdir } from 'node:os';
 import path from 'node:path';
 
 import { dependencies } from '../../package.json';
+import { TEST_LOGIN } from '../emulators/test-login';
 import { EMULATOR_PORTS, EMULATOR_PROJECT_ID } from '../endpoints';
 
 const PLATFORMS = ['ios', 'android'] as const;
@@ -21,7 +22,12 @@ type Platform = (typeof PLATFORMS)[number];
 
 const MAX_BUNDLE_BYTES = 7_000_000;
 const DEVELOPMENT_SOURCE_PATTERN = /^\/?(dev|tests|bench)\//;
-const DEVELOPMENT_STRINGS = [EMULATOR_PROJECT_ID, `:${EMULATOR_PORTS.auth}`];
+const DEVELOPMENT_STRINGS = [
+  TEST_LOGIN.email,
+  TEST_LOGIN.password,
+  EMULATOR_PROJECT_ID,
+  `:${EMULATOR_PORTS.auth}`,
+];
 
 const RELEASE_ENVIRONMENT = {
   ...process.env,

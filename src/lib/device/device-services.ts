@@ -13,20 +13,18 @@ import { deviceLinkOpener } from './link-opener';
 import { getDeviceLocale } from './locale';
 import { deviceLocationProvider } from './location-provider';
 import { createDeviceNetworkMonitor } from './network-monitor';
-import { createHttpProbeClient } from './probe-client';
 import { createDeviceSockets } from './sockets';
 import { deviceSpeech } from './speech';
-import { createDeviceVideoPlayer } from './video-player';
 import { deviceViewCapturer } from './view-capturer';
 import { createDeviceVisibilityMonitor } from './visibility-monitor';
 
-/** The URL of a Cloud Function, deployed or emulated. */
-type GetFunctionUrl = (region: string, functionName: string) => string;
+/** The services that are the same against the deployed backend and against the emulators. */
+type DeviceServices = Omit<
+  Services,
+  'accountService' | 'syncBackend' | 'serverDirectory' | 'probeClient' | 'videoPlayer'
+>;
 
-export function createDeviceServices(
-  getFunctionUrl: GetFunctionUrl,
-  videoStreamUrl: string,
-): Omit<Services, 'accountService' | 'syncBackend' | 'serverDirectory'> {
+export function createDeviceServices(): DeviceServices {
   return {
     appVersion: Constants.expoConfig?.version ?? 'unknown',
     locale: getDeviceLocale(),
@@ -43,8 +41,6 @@ export function createDeviceServices(
     haptics: deviceHaptics,
     linkOpener: deviceLinkOpener,
     locationProvider: deviceLocationProvider,
-    probeClient: createHttpProbeClient(getFunctionUrl),
-    videoPlayer: createDeviceVideoPlayer(videoStreamUrl),
     speech: deviceSpeech,
   };
 }

@@ -1,0 +1,39 @@
+// The phone's real adapters, against the emulators and the iperf3 server on the developer's computer.
+import { registerRootComponent } from 'expo';
+import Constants from 'expo-constants';
+
+import { App } from '@/App';
+import { createDeviceAuthPersistence } from '@/lib/device/auth-persistence';
+import { createDeviceServices } from '@/lib/device/device-services';
+import { getDeviceMapView } from '@/lib/device/map-view';
+import { createHttpProbeClient } from '@/lib/device/probe-client';
+import { createDeviceVideoPlayer } from '@/lib/device/video-player';
+import { DeviceVideoView } from '@/lib/device/video-view';
+import { createCloudServices } from '@/lib/firebase/cloud-services';
+import { DEFAULT_FUNCTION_REGION } from '@/lib/firebase/function-url';
+import { createStores } from '@/modules/app/stores';
+import { createEmulatorClients } from '@dev/emulators/emulator-clients';
+import { createEmulatorFunctionUrlResolver } from '@dev/emulators/emulator-settings';
+import { DEVICE_IPERF3_PORT } from '@dev/endpoints';
+import { buildServer, createFakeServerDirectory } from '@dev/stand-ins/fake-server-directory';
+
+const hostUri = Constants.expoConfig?.hostUri;
+if (hostUri === undefined) throw new Error('expoConfig.hostUri is missing; run npm run dev:device');
+
+const host = new URL(`http://${hostUri}`).hostname;
+const getFunctionUrl = createEmulatorFunctionUrlResolver(host);
+const portRange = { first: DEVICE_IPERF3_PORT, last: DEVICE_IPERF3_PORT };
+
+const services = {
+  ...createDeviceServices(),
+  ...createCloudServices(createEmulatorClients(host, createDeviceAuthPersistence())),
+  probeClient: createHttpProbeClient(getFunctionUrl),
+  videoPlayer: createDeviceVideoPlayer(getFunctionUrl(DEFAULT_FUNCTION_REGION, 'serveVideoStream')),
+  serverDirectory: createFakeServerDirectory([
+    buildServer('Your computer', { host, portRange, city: null }),
+  ]),
+};
+const stores = createStores(services);
+const nativeViews = { MapView: getDeviceMapView(), VideoView: DeviceVideoView };
+
+registerRootComponent(() => <App services={services} stores={stores} nativeViews={nativeViews} />);

@@ -4,8 +4,7 @@ import { Inter_700Bold } from '@expo-google-fonts/inter/700Bold';
 import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { QueryClient, QueryClientProvider, useQuery } from '@tanstack/react-query';
 import { loadAsync as loadFonts } from 'expo-font';
-import { StatusBar } from 'expo-status-bar';
-import { type ReactElement, useMemo, useState } from 'react';
+import { type ReactElement, type ReactNode, useMemo, useState } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
@@ -13,7 +12,7 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { ErrorBoundary } from '@/components/error-boundary';
 import { FormattersContext } from '@/components/formatters-context';
 import { type NativeViews, NativeViewsContext } from '@/components/native-views-context';
-import { useTheme } from '@/components/theme';
+import { ThemeProvider } from '@/components/theme-provider';
 import { ToastHost } from '@/components/toast-host';
 import { AppContext, type AppDependencies, useServices, useStores } from '@/hooks/app-context';
 import { useSetting } from '@/hooks/use-setting';
@@ -30,6 +29,18 @@ function createQueryClient(): QueryClient {
       mutations: { networkMode: 'always' },
     },
   });
+}
+
+function PlatformProviders({ children }: { children: ReactNode }): ReactElement {
+  return (
+    <GestureHandlerRootView>
+      <ThemeProvider>
+        <SafeAreaProvider>
+          <KeyboardProvider>{children}</KeyboardProvider>
+        </SafeAreaProvider>
+      </ThemeProvider>
+    </GestureHandlerRootView>
+  );
 }
 
 function AppContent(): ReactElement | null {
@@ -64,28 +75,22 @@ type AppProps = AppDependencies & { nativeViews: NativeViews };
 
 export function App(props: AppProps): ReactElement {
   const [queryClient] = useState(createQueryClient);
-  const { colors } = useTheme();
 
   function clearFailedQueries(): void {
     queryClient.removeQueries({ predicate: (query) => query.state.status === 'error' });
   }
 
   return (
-    <GestureHandlerRootView style={{ flex: 1, backgroundColor: colors.background }}>
-      <StatusBar style="auto" />
-      <SafeAreaProvider>
-        <KeyboardProvider>
-          <AppContext value={props}>
-            <QueryClientProvider client={queryClient}>
-              <ErrorBoundary onRetry={clearFailedQueries}>
-                <NativeViewsContext value={props.nativeViews}>
-                  <AppContent />
-                </NativeViewsContext>
-              </ErrorBoundary>
-            </QueryClientProvider>
-          </AppContext>
-        </KeyboardProvider>
-      </SafeAreaProvider>
-    </GestureHandlerRootView>
+    <PlatformProviders>
+      <AppContext value={props}>
+        <NativeViewsContext value={props.nativeViews}>
+          <QueryClientProvider client={queryClient}>
+            <ErrorBoundary onRetry={clearFailedQueries}>
+              <AppContent />
+            </ErrorBoundary>
+          </QueryClientProvider>
+        </NativeViewsContext>
+      </AppContext>
+    </PlatformProviders>
   );
 }

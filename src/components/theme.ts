@@ -1,4 +1,4 @@
-import { useColorScheme } from 'react-native';
+import { createContext, useContext } from 'react';
 
 import type { Grade } from '@/modules/model/grade';
 
@@ -87,6 +87,8 @@ export const radii = { tile: 12, button: 16, card: 20, sheet: 28, full: 999 } as
 
 export const sizes = { touchTarget: 44, buttonHeight: 54 } as const;
 
+export const ThemeContext = createContext(lightTheme);
+
 export function useTheme(): Theme {
-  return useColorScheme() === 'dark' ? darkTheme : lightTheme;
+  return useContext(ThemeContext);
 }

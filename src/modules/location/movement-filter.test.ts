@@ -68,6 +68,16 @@ describe('standing-still noise', () => {
     expect(filterRoute('coverage', entries).distanceM).toBe(0);
   });
 
+  it('adds no distance when it drifts beyond the accuracy radius', () => {
+    const entries = createEntries(1800, (index) => 12 * Math.sin(index / 20));
+    expect(filterRoute('coverage', [...Array(60).fill(0), ...entries]).distanceM).toBe(0);
+  });
+
+  it('does not shorten the walk that follows a rest', () => {
+    const entries = [...Array(60).fill(0), 3, 6, 9, 12, 15, 18];
+    expect(filterRoute('coverage', entries).distanceM).toBe(18);
+  });
+
   it('is placed at the previous point', () => {
     const { steps } = filterRoute('coverage', [0, 4]);
     expect(steps[1]).toMatchObject({ kind: 'stationary', coordinates: { lat: 52.37, lon: 4.89 } });

@@ -3,6 +3,7 @@ import type { SurveyType } from '@/modules/model/test-record';
 
 import { calculateDistanceM } from './distance';
 import { createJumpDetector, type TimedFix } from './jump-detector';
+import { createRoutePoint, type RoutePoint } from './route-point';
 
 /** A fix with a larger accuracy radius is kept, and drawn hollow. */
 export const MAX_PRECISE_ACCURACY_M = 50;
@@ -35,24 +36,24 @@ const OUTLIER_STEP: RouteStep = { kind: 'outlier', coordinates: null, distanceM:
 
 export function createMovementFilter(surveyType: SurveyType): MovementFilter {
   let jumpDetector = createJumpDetector(surveyType);
-  let lastPoint: TimedFix | null = null;
+  let lastPoint: RoutePoint | null = null;
 
   function addPoint(kind: 'start' | 'moved', fix: TimedFix, distanceM: number): RouteStep {
-    lastPoint = fix;
+    lastPoint = createRoutePoint(fix);
     return { kind, coordinates: fix.coordinates, distanceM };
   }
 
-  function addPlausibleFix(fix: TimedFix, previousPoint: TimedFix): RouteStep {
-    // The phone has moved once the two accuracy circles no longer overlap.
-    const distanceM = calculateDistanceM(previousPoint.coordinates, fix.coordinates);
-    if (distanceM > previousPoint.accuracyM + fix.accuracyM) {
-      return addPoint('moved', fix, distanceM);
+  function addPlausibleFix(fix: TimedFix, previousPoint: RoutePoint): RouteStep {
+    if (!previousPoint.isWithinNoise(fix)) {
+      return addPoint('moved', fix, calculateDistanceM(previousPoint.coordinates, fix.coordinates));
     }
 
     const isCorrection =
       previousPoint.accuracyM > MAX_PRECISE_ACCURACY_M &&
       fix.accuracyM < previousPoint.accuracyM / 2;
     if (isCorrection) return addPoint('start', fix, 0);
+
+    previousPoint.addStationaryFix(fix);
     return { kind: 'stationary', coordinates: previousPoint.coordinates, distanceM: 0 };
   }
 

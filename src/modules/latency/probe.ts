@@ -49,12 +49,16 @@ export function sendProbe(
   });
 }
 
-/** Starts the function and opens the connection, so that the next probe times one round trip. */
+/**
+ * Starts the function and opens the connection, so that the next probe times one round trip.
+ * Resolves to whether a response arrived.
+ */
 export async function warmUpRegion(
   { probeClient, clock }: ProbeDependencies,
   region: string,
-): Promise<void> {
-  await runWithTimeoutSignal(clock, WARM_UP_TIMEOUT_MS, (timeoutSignal) =>
+): Promise<boolean> {
+  const response = await runWithTimeoutSignal(clock, WARM_UP_TIMEOUT_MS, (timeoutSignal) =>
     probeClient.sendRequest(region, timeoutSignal),
   );
+  return response !== null;
 }

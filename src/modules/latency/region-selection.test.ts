@@ -33,6 +33,16 @@ describe('selectFastestRegion', () => {
     expect(await selectRegion([15, 15, LOST_DELAY_MS], 180)).toBe('australia-southeast1');
   });
 
+  it('waits for a cold start of over 5 s when no other region is good', async () => {
+    expect(await selectRegion([6000, 1000, 15], 180)).toBe('australia-southeast1');
+  });
+
+  it('waits only 5 s for an unreachable region when another is good', async () => {
+    const startTimeMs = performance.now();
+    await selectRegion(Array(3).fill(LOST_DELAY_MS), 20);
+    expect(performance.now() - startTimeMs).toBe(5000);
+  });
+
   it('selects nothing when no region replies', async () => {
     expect(await selectRegion(Array(3).fill(LOST_DELAY_MS), LOST_DELAY_MS)).toBeNull();
   });

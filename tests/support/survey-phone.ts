@@ -1,6 +1,7 @@
 import { createStores } from '@/modules/app/stores';
 import { filterEvents, type TestEvent } from '@/modules/model/test-event';
 import type { DriveRequest, SurveyRequest } from '@/modules/survey/survey-state';
+import { createFakeFileStore } from '@dev/stand-ins/fake-file-store';
 import { createFakeServices } from '@dev/stand-ins/fake-services';
 
 export function buildDriveRequest(overrides: Partial<DriveRequest> = {}): DriveRequest {
@@ -18,7 +19,8 @@ export function buildDriveRequest(overrides: Partial<DriveRequest> = {}): DriveR
  * Launches the app's stores without its screens, under Jest's fake timers. Launching again on the
  * same `fileStore` is a relaunch after a crash.
  */
-export async function launchSurveyPhone(fileStore = createFakeServices().fileStore) {
+export async function launchSurveyPhone(fileStore = createFakeFileStore()) {
+  // A new fake clock discards the timers of the previous launch, as a crash does.
   jest.useFakeTimers({ now: Date.now() });
   const services = { ...createFakeServices(), fileStore };
   const stores = createStores(services);
@@ -36,7 +38,6 @@ export async function launchSurveyPhone(fileStore = createFakeServices().fileSto
   }
 
   async function waitUntilWarmedUp() {
-    await Promise.resolve();
     while (getRun().status === 'warmingUp') await jest.advanceTimersByTimeAsync(10);
   }
 

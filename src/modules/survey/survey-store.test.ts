@@ -1,4 +1,7 @@
 import { readEvents } from '@/modules/storage/event-files';
+import { buildSample, buildTest } from '@dev/sample-data/record-builders';
+import { createFakeFileStore } from '@dev/stand-ins/fake-file-store';
+import { storeTest } from '@tests/support/store-test';
 import { buildDriveRequest, launchSurveyPhone, recordSurvey } from '@tests/support/survey-phone';
 
 describe('starting', () => {
@@ -117,10 +120,12 @@ describe('stopping', () => {
   });
 
   it('happens by itself at 24 hours', async () => {
-    const phone = await recordSurvey(0);
-    phone.networkMonitor.setNetworkType('none');
-    phone.locationProvider.setState({ movement: 'still' });
-    jest.advanceTimersByTime(86_400_000);
+    const fileStore = createFakeFileStore();
+    const test = buildTest({ type: 'coverage', status: 'running' });
+    storeTest(fileStore, test, [buildSample({ elapsedMs: 86_390_000 })]);
+    const phone = await launchSurveyPhone(fileStore);
+    await phone.resumeRecording();
+    await jest.advanceTimersByTimeAsync(60_000);
 
     expect(phone.surveyStore.getState().finishedRun?.reason).toBe('timeLimit');
     expect(phone.getTest().surveySummary?.activeDurationMs).toBe(86_400_000);

@@ -11,12 +11,13 @@ type TouchableProps = Omit<PressableProps, 'style'> & { style?: StyleProp<ViewSt
 
 /** The base of every control: a button by default, dimmed while pressed or disabled. */
 export function Touchable({ style, disabled, ...pressableProps }: TouchableProps): ReactElement {
+  const isUnavailable = disabled && !pressableProps['aria-busy'];
   return (
     <Pressable
       role="button"
       disabled={disabled}
       {...pressableProps}
-      style={({ pressed }) => [style, pressed && styles.pressed, disabled && styles.disabled]}
+      style={({ pressed }) => [style, pressed && styles.pressed, isUnavailable && styles.disabled]}
     />
   );
 }

@@ -4,6 +4,7 @@ import { getMaxFontScale, textVariants } from '@/components/typography';
 
 const OUTPUT_DIRECTORY = 'screenshots';
 const SETTLE_DELAY_MS = 400;
+const BACKGROUND_COLORS = { dark: 'rgb(10, 14, 23)', light: 'rgb(244, 246, 250)' };
 
 type PhoneScreen = {
   width: number;
@@ -32,6 +33,13 @@ async function emulateScreen(page: Page, screenName: ScreenName) {
   await page.setViewportSize({ width, height });
 }
 
+/** A busy browser delivers the change late, so this waits until the app has drawn its background. */
+async function emulateColorScheme(page: Page, colorScheme: keyof typeof BACKGROUND_COLORS) {
+  await page.emulateMedia({ colorScheme });
+  const selector = `[style*="flex: 1"][style*="background-color: ${BACKGROUND_COLORS[colorScheme]}"]`;
+  await page.locator(selector).first().waitFor({ state: 'attached' });
+}
+
 /** A browser has no system text size, so this style sheet scales each variant as a phone would. */
 function createLargeTextCss() {
   return Object.values(textVariants)
@@ -57,7 +65,7 @@ export async function captureState(
   for (const screenName of screenNames) {
     await emulateScreen(page, screenName);
     for (const colorScheme of ['dark', 'light'] as const) {
-      await page.emulateMedia({ colorScheme });
+      await emulateColorScheme(page, colorScheme);
       await saveScreenshot(page, `${screenName}-${colorScheme}`, stateName);
     }
   }

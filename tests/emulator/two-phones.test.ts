@@ -11,6 +11,8 @@ import { createEmulatorServices } from '@tests/support/emulator-services';
 import { startIperf3Server } from '@tests/support/iperf3-server';
 import { createUniqueCredentials } from '@tests/support/unique-credentials';
 
+jest.setTimeout(120_000);
+
 type AppInstance = Awaited<ReturnType<typeof launchAppInstance>>;
 
 async function launchAppInstance() {

@@ -16,6 +16,8 @@ export async function waitForTestLogin(page: Page) {
 }
 
 export async function openSettings(page: Page) {
+  // On a computer with only loopback, Firebase Auth would shorten its timeout to 5 s.
+  await page.addInitScript(() => Object.defineProperty(navigator, 'onLine', { value: true }));
   await waitForTestLogin(page);
   await openPhone(page);
   await openTab(page, 'Settings');

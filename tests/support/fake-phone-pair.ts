@@ -2,11 +2,19 @@ import { createFakeCloud } from '@dev/stand-ins/cloud/fake-cloud';
 import { createFakeCloudServices } from '@dev/stand-ins/cloud/fake-cloud-services';
 import type { FakeServices } from '@dev/stand-ins/fake-services';
 
-import { launchPhonePair } from './sync-phone';
+import { launchPhonePair, syncPhones } from './sync-phone';
 
 /** Launches two phones on one fake cloud. `userData` is their account's data in it. */
 export async function launchFakePhonePair(overrides: Partial<FakeServices> = {}) {
   const cloud = createFakeCloud();
   const pair = await launchPhonePair(() => ({ ...createFakeCloudServices(cloud), ...overrides }));
   return { ...pair, cloud, userData: cloud.dataByUserId.get(pair.login.userId)! };
+}
+
+/** Both phones have the survey `walk`. */
+export async function launchPairWithSyncedTest() {
+  const pair = await launchFakePhonePair();
+  pair.phoneA.saveSurvey('walk');
+  await syncPhones(pair.phoneA, pair.phoneB);
+  return pair;
 }

@@ -15,7 +15,7 @@ const FAILURE_PRESENTATIONS: Record<AccountFailure, FailurePresentation> = {
   offline: {
     icon: CircleOff,
     title: 'No connection',
-    message: 'Connect to Wi-Fi or mobile data, then try again.',
+    message: 'Connect to Wi-Fi or cellular data, then try again.',
   },
   unreachable: {
     icon: CloudOff,

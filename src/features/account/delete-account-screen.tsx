@@ -41,7 +41,7 @@ export function DeleteAccountScreen({ navigation }: ScreenProps<'DeleteAccount'>
         icon={Trash}
         tone="poor"
         title="Delete your account data?"
-        message="This deletes your login and every test and route on Wayping’s servers. It can’t be undone."
+        message="This permanently deletes your login, tests and routes from Wayping’s servers."
       />
       <ListCard>
         <SwitchRow

@@ -10,7 +10,8 @@ import { listUnsyncedTests } from '@/modules/sync/test-sync-status';
 type SignOutDialogProps = { userId: string; onClose: () => void };
 
 export function SignOutDialog({ userId, onClose }: SignOutDialogProps): ReactElement {
-  const { accountStore, historyStore } = useStores();
+  const { accountStore, historyStore, syncStore } = useStores();
+  const isAccountDeleted = useStore(syncStore, (state) => state.status === 'accountDeleted');
   const hasUnsyncedChanges = useStore(
     historyStore,
     (state) => listUnsyncedTests(state.testsById, userId).length > 0,
@@ -32,7 +33,7 @@ export function SignOutDialog({ userId, onClose }: SignOutDialogProps): ReactEle
       onConfirm={signOut}
       onCancel={onClose}
     >
-      {hasUnsyncedChanges && (
+      {hasUnsyncedChanges && !isAccountDeleted && (
         <Text color="fair">
           Some changes haven’t been uploaded yet. They will sync when you next sign in to this
           account.

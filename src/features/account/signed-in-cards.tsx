@@ -1,14 +1,12 @@
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import UserRound from 'lucide-react-native/icons/user-round';
 import { type ReactElement, useState } from 'react';
-import { ActivityIndicator } from 'react-native';
 import { useStore } from 'zustand';
 
 import { ListCard } from '@/components/card';
 import { IconTile } from '@/components/icon-tile';
 import { ListRow } from '@/components/list-row';
 import { Notice } from '@/components/notice';
-import { useTheme } from '@/components/theme';
 import { useStores } from '@/hooks/app-context';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
 import type { Account } from '@/modules/account/account-service';
@@ -20,7 +18,6 @@ import { SyncStatusRow } from './sync-status-row';
 
 export function SignedInCards({ account }: { account: Account }): ReactElement {
   const navigation = useAppNavigation();
-  const { tones } = useTheme();
   const { status, unreadableTestCount, requestSync } = useStore(useStores().syncStore);
   const [isConfirmingSignOut, setIsConfirmingSignOut] = useState(false);
 
@@ -36,7 +33,7 @@ export function SignedInCards({ account }: { account: Account }): ReactElement {
         <ListRow
           title={isSyncFailure(status) ? 'Retry' : 'Sync now'}
           titleColor="accent"
-          trailing={status === 'syncing' && <ActivityIndicator color={tones.accent.fill} />}
+          trailing={null}
           isDisabled={status !== 'synced' && !isSyncFailure(status)}
           onPress={() => void requestSync()}
         />

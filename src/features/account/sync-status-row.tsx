@@ -5,12 +5,13 @@ import CloudCheck from 'lucide-react-native/icons/cloud-check';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import CloudSync from 'lucide-react-native/icons/cloud-sync';
 import type { ReactElement } from 'react';
+import { ActivityIndicator } from 'react-native';
 import { useStore } from 'zustand';
 
 import { useFormatters } from '@/components/formatters-context';
 import { IconTile } from '@/components/icon-tile';
 import { ListRow } from '@/components/list-row';
-import type { Tone } from '@/components/theme';
+import { type Tone, useTheme } from '@/components/theme';
 import { useStores } from '@/hooks/app-context';
 import { describeSync } from '@/modules/sync/describe-sync';
 import type { SyncStatus } from '@/modules/sync/sync-store';
@@ -31,6 +32,7 @@ const STATUS_TILES: Record<SyncStatus, { icon: LucideIcon; tone: Tone }> = {
 export function SyncStatusRow(): ReactElement {
   const progress = useStore(useStores().syncStore);
   const { formatDateTime } = useFormatters();
+  const { tones } = useTheme();
   const { title, explanation } = describeSync(progress);
   const lastSyncText =
     progress.lastSyncedAt === null
@@ -42,6 +44,9 @@ export function SyncStatusRow(): ReactElement {
       leading={<IconTile {...STATUS_TILES[progress.status]} />}
       title={title}
       subtitle={explanation === null ? lastSyncText : `${explanation}\n${lastSyncText}`}
+      trailing={
+        progress.status === 'syncing' && <ActivityIndicator aria-hidden color={tones.accent.fill} />
+      }
     />
   );
 }

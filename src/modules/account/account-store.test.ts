@@ -1,8 +1,8 @@
 import { BackendError } from '@/lib/utils/backend-error';
 import { systemClock } from '@/lib/utils/clock';
 import { waitForDelay } from '@/lib/utils/timeouts';
-import { launchFakePhonePair } from '@tests/support/fake-phone-pair';
-import { buildSamples, syncPhones } from '@tests/support/sync-phone';
+import { launchFakePhonePair, launchPairWithSyncedTest } from '@tests/support/fake-phone-pair';
+import { buildSamples } from '@tests/support/sync-phone';
 
 jest.useFakeTimers();
 
@@ -46,9 +46,7 @@ describe('signOut', () => {
 
 describe('deleteAccount', () => {
   async function launchWithSyncedTest() {
-    const { phoneA: phone, login, userData } = await launchFakePhonePair();
-    phone.saveSurvey('walk');
-    await syncPhones(phone);
+    const { phoneA: phone, login, userData } = await launchPairWithSyncedTest();
     const deleteAccount = (changes = {}) =>
       phone.accountStore
         .getState()

@@ -1,4 +1,4 @@
-import { launchFakePhonePair } from '@tests/support/fake-phone-pair';
+import { launchFakePhonePair, launchPairWithSyncedTest } from '@tests/support/fake-phone-pair';
 import { launchSyncPhone, type SyncPhone, syncPhones } from '@tests/support/sync-phone';
 
 /** Runs a pass and returns the number of summaries that it lists. */
@@ -11,13 +11,6 @@ async function countListedSummaries(phone: SyncPhone) {
   });
   await phone.requestSync();
   return summaryCount;
-}
-
-async function launchPairWithSyncedTest() {
-  const pair = await launchFakePhonePair();
-  pair.phoneA.saveSurvey('walk');
-  await syncPhones(pair.phoneA, pair.phoneB);
-  return pair;
 }
 
 describe('listChanges', () => {

@@ -7,3 +7,12 @@ export function mergeTest(localTest: Test, remoteTest: Test): Test {
   }
   return localTest.deleted && !remoteTest.deleted ? localTest : remoteTest;
 }
+
+/** Valid for synced tests, because the server accepts one edit and one tombstone per `updatedAt`. */
+export function isSameVersion(first: Test, second: Test): boolean {
+  return (
+    first.userId === second.userId &&
+    first.updatedAt === second.updatedAt &&
+    first.deleted === second.deleted
+  );
+}

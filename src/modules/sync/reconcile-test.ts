@@ -2,7 +2,7 @@ import type { Test } from '@/modules/model/test-record';
 
 import { downloadEvents, uploadEvents } from './chunk-transfer';
 import { cloudSummarySchema, convertToCloudSummary, convertToSyncedTest } from './cloud-format';
-import { mergeTest } from './merge-test';
+import { isSameVersion, mergeTest } from './merge-test';
 import { type PassContext, sendRequest } from './pass-context';
 import type { SummaryDocument, SummaryWrite, TestKey } from './sync-backend';
 
@@ -96,10 +96,9 @@ async function pullSummary(
   localTest: Test | undefined,
   remote: RemoteVersion,
 ): Promise<AttemptResult> {
-  const { updatedAt, deleted } = remote.test;
   if (localTest?.syncState === 'synced') {
-    if (localTest.updatedAt === updatedAt && localTest.deleted === deleted) return 'reconciled';
-  } else if (localTest !== undefined && deleted) {
+    if (isSameVersion(localTest, remote.test)) return 'reconciled';
+  } else if (localTest !== undefined && remote.test.deleted) {
     const result = await deleteOrphanedChunks(context, remote);
     if (result === 'conflict' || getLocalTest(context) !== localTest) return 'conflict';
   }
@@ -129,13 +128,22 @@ async function attemptReconciliation(
   document: SummaryDocument | null,
 ): Promise<AttemptResult> {
   const localTest = getLocalTest(context);
-  // Another account's test with the same ID is neither uploaded nor replaced.
-  if (localTest !== undefined && localTest.userId !== context.userId) return 'reconciled';
-  if (document === null) return localTest ? pushTest(context, localTest, null) : 'reconciled';
+  if (document === null) {
+    return localTest?.userId === context.userId ? pushTest(context, localTest, null) : 'reconciled';
+  }
 
   const remote = parseRemoteVersion(context.key, document);
   if (remote === null) return 'unreadable';
-  return localTest !== undefined && mergeTest(localTest, remote.test) === localTest
+  if (localTest === undefined) return pullTest(context, localTest, remote);
+
+  if (localTest.userId !== context.userId) {
+    // Another phone deleted the test's account, kept the test and uploaded it to this one. The copy
+    // here is never uploaded. It is replaced, unless that would lose an edit.
+    const isReplaceable = localTest.syncState === 'synced' || localTest.deleted;
+    return isReplaceable ? pullTest(context, localTest, remote) : 'reconciled';
+  }
+
+  return mergeTest(localTest, remote.test) === localTest
     ? pushTest(context, localTest, remote)
     : pullTest(context, localTest, remote);
 }

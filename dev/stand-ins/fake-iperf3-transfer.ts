@@ -40,10 +40,12 @@ export function createFakeTransfer(parameters: TestParameters, rates: FakeLinkRa
   const pendingWrites: { byteCount: number; acceptWrite: () => void }[] = [];
   /** The link's unused capacity. */
   let creditBytes = 0;
+  let tcpChunk = '';
 
   function sendTcp(): void {
     const groupCount = Math.round(calculateByteCount(rates.downMbps, STEP_MS) / 3);
-    if (groupCount > 0) streams[0]?.client.send('AAAA'.repeat(groupCount));
+    if (tcpChunk.length !== groupCount * 4) tcpChunk = 'AAAA'.repeat(groupCount);
+    if (groupCount > 0) streams[0]?.client.send(tcpChunk);
   }
 
   function receiveTcp(elapsedMs: number): void {

@@ -60,7 +60,7 @@ export function createFakeSockets(clock: Clock): FakeSockets {
     const socket: TcpSocket = {
       write: (base64, onWritten = () => {}) => {
         if (!isLinkUp || !openSockets.has(socket)) return;
-        peer?.onData(base64, () => deliverToApp(socket, 0, onWritten));
+        peer?.onData(base64, () => void Promise.resolve().then(onWritten));
       },
       pause: () => {},
       resume: () => {},

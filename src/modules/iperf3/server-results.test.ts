@@ -1,0 +1,67 @@
+import { parseServerResults } from './server-results';
+
+const STREAM = { id: 1, bytes: 500, retransmits: 2 ** 64, jitter: 0.002, errors: 1, packets: 10 };
+
+function parseResults(results: object) {
+  return parseServerResults(JSON.stringify({ streams: [STREAM], ...results }));
+}
+
+describe('parseServerResults', () => {
+  it('adds up the bytes of all streams', () => {
+    expect(parseResults({ streams: [STREAM, STREAM] })?.byteCount).toBe(1000);
+  });
+
+  it('converts UDP statistics to counts and milliseconds', () => {
+    expect(parseResults({})?.udpStreams).toEqual([
+      { highestSequenceNumber: 10, lostCount: 1, jitterMs: 2 },
+    ]);
+  });
+
+  it('has no duration for a 3.1 server, which sends no end_time', () => {
+    expect(parseResults({})?.durationMs).toBeNull();
+  });
+
+  it.each([
+    ['no streams', []],
+    ['a negative byte count', [{ ...STREAM, bytes: -1 }]],
+    ['more lost datagrams than sent ones', [{ ...STREAM, errors: 11 }]],
+  ])('rejects results with %s', (_description, streams) => {
+    expect(parseResults({ streams })).toBeNull();
+  });
+
+  it('reads the summed intervals of several streams from text', () => {
+    const text = [
+      '[  5]   0.00-1.00   sec   512 KBytes  4.19 Mbits/sec                  (omitted)',
+      '[SUM]   0.00-1.00   sec  1.00 MBytes  8.39 Mbits/sec                  (omitted)',
+      '[SUM]   0.00-1.00   sec  1.50 MBytes  12.6 Mbits/sec                  ',
+      '[SUM]   0.00-1.00   sec  1.50 MBytes  12.6 Mbits/sec                  receiver',
+    ].join('\n');
+    expect(
+      parseResults({ streams: [STREAM, STREAM], server_output_text: text })?.intervals,
+    ).toEqual([
+      { endMs: 1000, byteCount: 1_048_576, isOmitted: true },
+      { endMs: 1000, byteCount: 1_572_864, isOmitted: false },
+    ]);
+  });
+
+  it('reads the intervals of a single stream from text', () => {
+    const text = '[  5]   1.00-2.00   sec  0.00 Bytes  0.00 bits/sec  0.011 ms  0/0 (0%)';
+    expect(parseResults({ server_output_text: text })?.intervals).toEqual([
+      { endMs: 2000, byteCount: 0, isOmitted: false },
+    ]);
+  });
+
+  it('reads the intervals of a server that logs JSON', () => {
+    const output = { intervals: [{ sum: { end: 1, bytes: 700, omitted: false } }] };
+    expect(parseResults({ server_output_json: output })?.intervals).toEqual([
+      { endMs: 1000, byteCount: 700, isOmitted: false },
+    ]);
+  });
+
+  it('ignores intervals in an unknown format', () => {
+    expect(parseResults({ server_output_json: 7 })).toMatchObject({
+      byteCount: 500,
+      intervals: [],
+    });
+  });
+});

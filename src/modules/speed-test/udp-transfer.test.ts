@@ -1,0 +1,122 @@
+import { STATES } from '@/modules/iperf3/protocol';
+import { createSpeedTestHarness } from '@tests/support/speed-test-harness';
+
+jest.useFakeTimers();
+
+describe.each([
+  ['download', 'downMbps'],
+  ['upload', 'upMbps'],
+] as const)('a UDP %s', (direction, speedKey) => {
+  async function runOnLink(linkMbps: number, udpTargetMbps: number | null) {
+    const { runTest, behavior, server } = createSpeedTestHarness();
+    behavior[speedKey] = linkMbps;
+    const { result, elapsedMs } = await runTest({
+      mode: 'udp',
+      durationS: 5,
+      direction,
+      udpTargetMbps,
+    });
+    return { ...result[direction], mbps: result[speedKey], elapsedMs, tests: server.tests };
+  }
+
+  it('reads 10 Mbit/s with 80% loss when 80% of 50 Mbit/s on 4 streams is dropped', async () => {
+    expect(await runOnLink(10, 50)).toMatchObject({
+      mbps: expect.closeTo(10, 0),
+      udpLossRatio: expect.closeTo(0.8, 2),
+      udpTargetMbps: 50,
+      limitedBy: null,
+    });
+  });
+
+  it('is limited by its target when the link delivers all of it', async () => {
+    expect(await runOnLink(10, 2)).toMatchObject({
+      mbps: expect.closeTo(2, 1),
+      udpLossRatio: 0,
+      limitedBy: 'udpTarget',
+    });
+  });
+
+  it('finds the rate of the link when the target is Auto', async () => {
+    expect(await runOnLink(8, null)).toMatchObject({
+      mbps: expect.closeTo(8, 0),
+      udpTargetMbps: expect.closeTo(8, 0),
+      limitedBy: null,
+    });
+  });
+
+  it('counts the search toward the duration', async () => {
+    expect((await runOnLink(8, null)).elapsedMs).toBeLessThan(5700);
+  });
+});
+
+describe('a UDP test', () => {
+  it('divides the target among the streams', async () => {
+    const { runTest, server } = createSpeedTestHarness();
+    await runTest({ mode: 'udp', direction: 'download', udpTargetMbps: 2, streamCount: 4 });
+    expect(server.tests[1]?.parameters.bandwidth).toBe(500_000);
+  });
+
+  it('measures for 2 s even when the search has used most of the duration', async () => {
+    const { runTest, behavior } = createSpeedTestHarness();
+    Object.assign(behavior, { downMbps: 8, upMbps: 1 });
+    const { series } = await runTest({ mode: 'udp', durationS: 5 });
+    expect(series[0]?.points.at(-1)?.elapsedMs).toBe(2000);
+  });
+
+  it('keeps the last accepted target when the server limits the bitrate', async () => {
+    const { runTest, behavior, server } = createSpeedTestHarness();
+    behavior.interceptState = (state, control) => {
+      const bandwidth = server.tests.at(-1)?.parameters.bandwidth ?? 0;
+      const isRejected = state === STATES.CREATE_STREAMS && bandwidth > 2_000_000;
+      if (isRejected) control.close();
+      return isRejected;
+    };
+    const { result } = await runTest({ mode: 'udp', direction: 'download', durationS: 5 });
+    expect(result.download).toMatchObject({ udpTargetMbps: 5, limitedBy: 'udpTarget' });
+  });
+
+  it.each([
+    ['3.12 and later', [0x36, 0x37, 0x38, 0x39]],
+    ['big-endian 3.12', [0x39, 0x38, 0x37, 0x36]],
+    ['3.1 to 3.11', [0xb1, 0x68, 0xde, 0x3a]],
+    ['big-endian 3.1', [0x3a, 0xde, 0x68, 0xb1]],
+  ])('accepts the handshake reply of %s servers', async (_version, reply) => {
+    const { runTest, behavior } = createSpeedTestHarness();
+    behavior.udpHandshakeReply = reply;
+    const report = await runTest({ mode: 'udp', direction: 'download', udpTargetMbps: 1 });
+    expect(report.failureReason).toBeNull();
+  });
+
+  it('fails as udpBlocked within 10 s when no handshake is answered', async () => {
+    const { runTest, behavior } = createSpeedTestHarness();
+    behavior.udpHandshakeReply = null;
+    const { failureReason, elapsedMs } = await runTest({ mode: 'udp' });
+    expect(failureReason).toBe('udpBlocked');
+    expect(elapsedMs).toBeLessThan(10_000);
+  });
+
+  it('fails as udpBlocked when the handshake passes but no data does', async () => {
+    const { runTest, behavior } = createSpeedTestHarness();
+    behavior.downMbps = 0;
+    expect((await runTest({ mode: 'udp' })).failureReason).toBe('udpBlocked');
+  });
+
+  it('starts again after one lost handshake', async () => {
+    const { runTest, behavior } = createSpeedTestHarness();
+    const { udpHandshakeReply } = behavior;
+    behavior.udpHandshakeReply = null;
+    setTimeout(() => Object.assign(behavior, { udpHandshakeReply }), 1000);
+    const report = await runTest({ mode: 'udp', direction: 'download', udpTargetMbps: 1 });
+    expect(report.failureReason).toBeNull();
+  });
+
+  it.each([2000, 7000])(
+    'leaves no socket open when the link fails after %d ms',
+    async (delayMs) => {
+      const { runTest, sockets } = createSpeedTestHarness();
+      setTimeout(() => sockets.setLinkUp(false), delayMs);
+      const { failureReason } = await runTest({ mode: 'udp', udpTargetMbps: 1 });
+      expect([failureReason, sockets.getOpenSocketCount()]).toEqual(['connectionLost', 0]);
+    },
+  );
+});

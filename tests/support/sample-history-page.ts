@@ -11,7 +11,7 @@ export async function loadSampleHistory(page: Page, testIds?: SampleTestId[]) {
   );
   // Playwright serializes one string much faster than thousands of objects.
   await page.evaluate((json) => {
-    const { importTest } = window.previewPhone.stores.historyStore.getState();
-    for (const { test, events } of JSON.parse(json)) importTest(test, events);
+    const { saveTest } = window.previewPhone.stores.historyStore.getState();
+    for (const { test, events } of JSON.parse(json)) saveTest(test, events);
   }, JSON.stringify(recordedTests));
 }

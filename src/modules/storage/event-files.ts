@@ -5,10 +5,10 @@ import { type Test, testSchema } from '@/modules/model/test-record';
 
 import type { FileStore } from './file-store';
 import { parseJson, serializeJsonLines, splitLines } from './json-codec';
-import { replaceFile, TEMPORARY_FILE_SUFFIX } from './replace-file';
 
 const EVENT_DIRECTORY = 'events';
 const EVENT_FILE_SUFFIX = '.jsonl';
+const TEMPORARY_FILE_PATH = 'events.tmp';
 const SUMMARY_LINE_PREFIX = '{"kind":"summary"';
 
 const summaryLineSchema = z.object({ kind: z.literal('summary'), test: testSchema });
@@ -30,12 +30,8 @@ export function appendEvent(fileStore: FileStore, testId: string, event: TestEve
   fileStore.appendText(getEventFilePath(testId), serializeJsonLines([event]));
 }
 
-export function appendSummary(
-  fileStore: FileStore,
-  test: Test,
-  newEvents: readonly TestEvent[],
-): void {
-  fileStore.appendText(getEventFilePath(test.id), serializeTest(test, newEvents));
+export function appendSummary(fileStore: FileStore, test: Test): void {
+  fileStore.appendText(getEventFilePath(test.id), serializeTest(test, []));
 }
 
 export function replaceEventFile(
@@ -43,7 +39,8 @@ export function replaceEventFile(
   test: Test,
   events: readonly TestEvent[],
 ): void {
-  replaceFile(fileStore, getEventFilePath(test.id), serializeTest(test, events));
+  fileStore.writeText(TEMPORARY_FILE_PATH, serializeTest(test, events));
+  fileStore.moveFile(TEMPORARY_FILE_PATH, getEventFilePath(test.id));
 }
 
 export function deleteEventFile(fileStore: FileStore, testId: string): void {
@@ -75,11 +72,7 @@ export function listEventFileTestIds(fileStore: FileStore): string[] {
     .map((fileName) => fileName.slice(0, -EVENT_FILE_SUFFIX.length));
 }
 
-/** A temporary event file is an interrupted pull. It may be partial, and sync pulls it again. */
-export function deleteTemporaryEventFiles(fileStore: FileStore): void {
-  for (const fileName of fileStore.listFileNames(EVENT_DIRECTORY)) {
-    if (fileName.endsWith(TEMPORARY_FILE_SUFFIX)) {
-      fileStore.deleteFile(`${EVENT_DIRECTORY}/${fileName}`);
-    }
-  }
+/** An interrupted `replaceEventFile` leaves a file that may be partial. Sync pulls it again. */
+export function deleteTemporaryEventFile(fileStore: FileStore): void {
+  fileStore.deleteFile(TEMPORARY_FILE_PATH);
 }

@@ -6,7 +6,7 @@ import { createTombstone, reviseTest, type Test } from '@/modules/model/test-rec
 
 import { appendSummary, deleteEventFile, replaceEventFile } from './event-files';
 import type { FileStore } from './file-store';
-import { appendToIndex, loadIndex } from './test-index';
+import { appendToIndex, readIndex, repairFiles, replaceIndexedTest } from './test-index';
 
 /** Every write reaches the disk before the state. It throws when the disk refuses it. */
 export type HistoryState = {
@@ -14,8 +14,8 @@ export type HistoryState = {
   /** Includes unfinished tests and tombstones. */
   testsById: ReadonlyMap<string, Test>;
   loadHistory: () => Promise<void>;
-  /** Stores `test` exactly as given, after appending `newEvents` to its event file. */
-  saveTest: (test: Test, newEvents?: readonly TestEvent[]) => void;
+  /** Stores `test` exactly as given. `events` replace its events, completely or not at all. */
+  saveTest: (test: Test, events?: readonly TestEvent[]) => void;
   /** Stores each of `tests` exactly as given, with one state update. */
   saveTests: (tests: readonly Test[]) => void;
   /** Stores a test from another phone with all of its events, completely or not at all. */
@@ -38,11 +38,11 @@ export function createHistoryStore({ fileStore, clock }: HistoryDependencies): H
     function indexTests(tests: readonly Test[]): void {
       appendToIndex(fileStore, tests);
       const testsById = new Map(get().testsById);
+      for (const test of tests) testsById.set(test.id, test);
+      set({ testsById });
       for (const test of tests) {
-        testsById.set(test.id, test);
         if (test.deleted) deleteEventFile(fileStore, test.id);
       }
-      set({ testsById });
     }
 
     return {
@@ -52,32 +52,37 @@ export function createHistoryStore({ fileStore, clock }: HistoryDependencies): H
       loadHistory: async () => {
         set({ status: 'loading' });
         try {
-          set({ status: 'ready', testsById: await loadIndex(fileStore) });
+          const index = await readIndex(fileStore);
+          // A test that was saved during the read is newer than what the read returned.
+          for (const test of get().testsById.values()) replaceIndexedTest(index, test);
+          repairFiles(fileStore, index);
+          set({ status: 'ready', testsById: index.testsById });
         } catch (error) {
           console.warn('Loading the test index failed', error);
           set({ status: 'error' });
         }
       },
 
-      saveTest: (test, newEvents = []) => {
-        if (!test.deleted) appendSummary(fileStore, test, newEvents);
+      saveTest: (test, events) => {
+        if (events === undefined) return get().saveTests([test]);
+        replaceEventFile(fileStore, test, events);
         indexTests([test]);
       },
 
       saveTests: (tests) => {
         for (const test of tests) {
-          if (!test.deleted) appendSummary(fileStore, test, []);
+          if (!test.deleted) appendSummary(fileStore, test);
         }
         indexTests(tests);
       },
 
-      importTest: (test, events) => {
-        replaceEventFile(fileStore, test, events);
-        indexTests([test]);
-      },
+      importTest: (test, events) => get().saveTest(test, events),
 
       renameTest: (testId, name) => {
         const test = getTest(testId);
+        // A revision that changes nothing would still win against an edit on another phone.
+        if (test.deleted || name === test.name) return;
+
         // A room survey's name is its spot, so correcting the name regroups it with that spot.
         const roomSummary = test.roomSummary && {
           ...test.roomSummary,
@@ -86,8 +91,10 @@ export function createHistoryStore({ fileStore, clock }: HistoryDependencies): H
         get().saveTest(reviseTest(test, { name, roomSummary }, clock.getWallTimeMs()));
       },
 
-      deleteTest: (testId) =>
-        get().saveTest(createTombstone(getTest(testId), clock.getWallTimeMs())),
+      deleteTest: (testId) => {
+        const test = getTest(testId);
+        if (!test.deleted) get().saveTest(createTombstone(test, clock.getWallTimeMs()));
+      },
     };
   });
 }

@@ -1,6 +1,6 @@
 import type { FileStore } from './file-store';
 
-export const TEMPORARY_FILE_SUFFIX = '.tmp';
+const TEMPORARY_FILE_SUFFIX = '.tmp';
 
 /** After a crash at any point, either the previous text or the new text is complete on disk. */
 export function replaceFile(fileStore: FileStore, path: string, text: string): void {

@@ -1,3 +1,4 @@
+import { z } from 'zod';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { DEFAULT_SETTINGS, type Settings, settingsSchema } from '@/modules/model/settings';
@@ -17,6 +18,15 @@ export type SettingsState = {
 };
 export type SettingsStore = StoreApi<SettingsState>;
 
+/** A missing or invalid setting gets its default, and does not reset the others. */
+function parseSettings(text: string): Settings {
+  const storedValues = parseJson(text, z.record(z.string(), z.unknown())) ?? {};
+  const validEntries = Object.entries(settingsSchema.shape)
+    .filter(([key, schema]) => schema.safeParse(storedValues[key]).success)
+    .map(([key]) => [key, storedValues[key]]);
+  return settingsSchema.parse({ ...DEFAULT_SETTINGS, ...Object.fromEntries(validEntries) });
+}
+
 export function createSettingsStore({ fileStore }: { fileStore: FileStore }): SettingsStore {
   return createStore<SettingsState>((set, get) => ({
     settings: DEFAULT_SETTINGS,
@@ -24,7 +34,7 @@ export function createSettingsStore({ fileStore }: { fileStore: FileStore }): Se
 
     loadSettings: async () => {
       const text = await readReplacedFile(fileStore, SETTINGS_PATH);
-      if (text !== null) set({ settings: parseJson(text, settingsSchema) ?? DEFAULT_SETTINGS });
+      if (text !== null) set({ settings: parseSettings(text) });
     },
 
     updateSettings: (changes) => {

@@ -2,81 +2,108 @@ import { isFinishedTest, type Test, testSchema } from '@/modules/model/test-reco
 
 import {
   deleteEventFile,
-  deleteTemporaryEventFiles,
+  deleteTemporaryEventFile,
   listEventFileTestIds,
   readLastSummary,
 } from './event-files';
 import type { FileStore } from './file-store';
-import { parseJson, serializeJsonLines, splitLines } from './json-codec';
+import { parseJson, serializeJson, serializeJsonLines, splitLines } from './json-codec';
 import { readReplacedFile, replaceFile } from './replace-file';
 
 const INDEX_PATH = 'index.jsonl';
 
 type TestIndex = {
   testsById: Map<string, Test>;
-  /** Damaged lines and lines of a newer schema version. They are never discarded. */
-  unparsedLines: string[];
+  /**
+   * What compaction writes, in order: the last line of each test by its ID, and each line that is
+   * damaged or has a newer schema version by its line index.
+   */
+  linesByKey: Map<string | number, string>;
+  /** Whether the last write to the index was interrupted. */
   isTruncated: boolean;
   needsCompaction: boolean;
+  /** Deleted tests whose event file still exists. */
+  obsoleteEventFileIds: string[];
 };
 
 export function appendToIndex(fileStore: FileStore, tests: readonly Test[]): void {
   fileStore.appendText(INDEX_PATH, serializeJsonLines(tests));
 }
 
-/** Loads every test, tombstones included, and repairs what a crash left behind. */
-export async function loadIndex(fileStore: FileStore): Promise<Map<string, Test>> {
-  const index = parseIndex(await readReplacedFile(fileStore, INDEX_PATH));
-  deleteTemporaryEventFiles(fileStore);
-  await reconcileWithEventFiles(fileStore, index);
-  if (index.needsCompaction) compactIndex(fileStore, index);
-  return index.testsById;
+/** Reads every test, tombstones included, and restores those that a crash kept from the index. */
+export async function readIndex(fileStore: FileStore): Promise<TestIndex> {
+  const index = parseIndex((await readReplacedFile(fileStore, INDEX_PATH)) ?? '');
+  for (const testId of listEventFileTestIds(fileStore)) {
+    if (index.testsById.get(testId)?.deleted) index.obsoleteEventFileIds.push(testId);
+    else if (mayBeOutdated(index, testId)) await restoreFromEventFile(fileStore, index, testId);
+  }
+  return index;
 }
 
-function parseIndex(text: string | null): TestIndex {
+function setLine({ testsById, linesByKey }: TestIndex, test: Test, line: string): void {
+  testsById.set(test.id, test);
+  // Deleting first moves the line to the end.
+  linesByKey.delete(test.id);
+  linesByKey.set(test.id, line);
+}
+
+export function replaceIndexedTest(index: TestIndex, test: Test): void {
+  setLine(index, test, serializeJson(test));
+  index.needsCompaction = true;
+}
+
+function parseIndex(text: string): TestIndex {
   const lines = splitLines(text);
-  const testsById = new Map<string, Test>();
-  const unparsedLines: string[] = [];
-  let isTruncated = false;
-
-  for (const line of lines) {
-    const test = parseJson(line, testSchema);
-    if (test === null) unparsedLines.push(line);
-    else testsById.set(test.id, test);
-    isTruncated = test === null;
-  }
-
-  const hasSupersededLines = lines.length > testsById.size + unparsedLines.length;
-  return {
-    testsById,
-    unparsedLines,
-    isTruncated,
-    needsCompaction: isTruncated || hasSupersededLines,
+  const index: TestIndex = {
+    testsById: new Map(),
+    linesByKey: new Map(),
+    isTruncated: false,
+    needsCompaction: false,
+    obsoleteEventFileIds: [],
   };
+  lines.forEach((line, lineIndex) => {
+    const test = parseJson(line, testSchema);
+    if (test === null) index.linesByKey.set(lineIndex, line);
+    else setLine(index, test, line);
+  });
+
+  index.isTruncated = index.linesByKey.has(lines.length - 1) && !text.endsWith('\n');
+  index.needsCompaction = index.isTruncated || index.linesByKey.size < lines.length;
+  return index;
 }
 
 /** A summary reaches its event file before the index, so after a crash the file can be ahead. */
-async function reconcileWithEventFiles(fileStore: FileStore, index: TestIndex): Promise<void> {
-  for (const testId of listEventFileTestIds(fileStore)) {
-    const indexedTest = index.testsById.get(testId);
-    if (indexedTest?.deleted) {
-      deleteEventFile(fileStore, testId);
-    } else if (indexedTest === undefined || !isFinishedTest(indexedTest) || index.isTruncated) {
-      const lastSummary = await readLastSummary(fileStore, testId);
-      if (lastSummary !== null && lastSummary.updatedAt >= (indexedTest?.updatedAt ?? 0)) {
-        index.testsById.set(testId, lastSummary);
-        index.needsCompaction = true;
-      }
-    }
+function mayBeOutdated({ testsById, isTruncated }: TestIndex, testId: string): boolean {
+  const test = testsById.get(testId);
+  return test === undefined || isTruncated || !isFinishedTest(test);
+}
+
+async function restoreFromEventFile(
+  fileStore: FileStore,
+  index: TestIndex,
+  testId: string,
+): Promise<void> {
+  try {
+    const lastSummary = await readLastSummary(fileStore, testId);
+    const indexedUpdatedAt = index.testsById.get(testId)?.updatedAt ?? 0;
+    if (lastSummary !== null && lastSummary.updatedAt >= indexedUpdatedAt)
+      replaceIndexedTest(index, lastSummary);
+  } catch (error) {
+    // One unreadable file must not hide the other tests.
+    console.warn(`Reading the event file of testId=${testId} failed`, error);
   }
 }
 
-function compactIndex(fileStore: FileStore, { testsById, unparsedLines }: TestIndex): void {
-  const text = unparsedLines.join('\n') + serializeJsonLines([...testsById.values()]);
+/** Deletes what a crash left behind, and removes superseded lines from the index. */
+export function repairFiles(fileStore: FileStore, index: TestIndex): void {
   try {
-    replaceFile(fileStore, INDEX_PATH, text);
+    deleteTemporaryEventFile(fileStore);
+    for (const testId of index.obsoleteEventFileIds) deleteEventFile(fileStore, testId);
+    // The final newline tells the next launch that a damaged last line is not new.
+    if (index.needsCompaction)
+      replaceFile(fileStore, INDEX_PATH, `${[...index.linesByKey.values()].join('\n')}\n`);
   } catch (error) {
     // History must open on a full disk. The previous index is intact, and the next launch retries.
-    console.warn(`Compaction of ${INDEX_PATH} failed`, error);
+    console.warn('Repairing the stored files failed', error);
   }
 }

@@ -1,0 +1,10 @@
+import { systemClock } from '@/lib/utils/clock';
+import type { FileStore } from '@/modules/storage/file-store';
+import { createHistoryStore } from '@/modules/storage/history-store';
+
+/** Returns the state of a new history store that has loaded `fileStore`, as after a launch. */
+export async function launchHistory(fileStore: FileStore) {
+  const historyStore = createHistoryStore({ fileStore, clock: systemClock });
+  await historyStore.getState().loadHistory();
+  return historyStore.getState();
+}

@@ -1,0 +1,152 @@
+import Papa from 'papaparse';
+
+import { UNKNOWN_POSITION } from '@/modules/model/position';
+import type { TestEvent } from '@/modules/model/test-event';
+import type { Test } from '@/modules/model/test-record';
+import { buildProbeSeries } from '@dev/sample-data/probe-series';
+import {
+  buildSample,
+  buildSpeedResult,
+  buildTest,
+  buildTransferDetails,
+  START_TIMESTAMP,
+} from '@dev/sample-data/record-builders';
+import { createSampleHistory } from '@dev/sample-data/sample-history';
+
+import { createCsvSerializer, type CsvDialect } from './csv';
+import { listTestRecords } from './test-records';
+
+const DRIVE = buildTest({ type: 'drive' });
+
+function createCsv(test: Test, events: TestEvent[] = [], dialect: CsvDialect = 'comma') {
+  const { header, serializeTest } = createCsvSerializer([test], dialect);
+  return header + serializeTest(test, events);
+}
+
+function findRow(csv: string, recordType: string) {
+  const { data } = Papa.parse<Record<string, string>>(csv, { header: true, skipEmptyLines: true });
+  return data.find((row) => row.record_type === recordType)!;
+}
+
+describe('CSV records', () => {
+  it('has one row for every sample', () => {
+    expect(createCsv(DRIVE, buildProbeSeries([20, null, 30])).match(/,sample,/g)).toHaveLength(3);
+  });
+
+  it('writes a sample with its position, latency and grade', () => {
+    expect(
+      findRow(createCsv(DRIVE, [buildSample({ latencyMs: 31.23456 })]), 'sample'),
+    ).toMatchObject({
+      latitude_deg: '52.37',
+      longitude_deg: '4.89',
+      latency_ms: '31.235',
+      grade: 'good',
+    });
+  });
+
+  it('leaves a value that was not measured empty', () => {
+    const sample = buildSample({ ...UNKNOWN_POSITION, latencyMs: null, lost: true });
+    expect(findRow(createCsv(DRIVE, [sample]), 'sample')).toMatchObject({
+      latitude_deg: '',
+      latency_ms: '',
+      lost: 'true',
+    });
+  });
+
+  it('writes a speed sample', () => {
+    const event = {
+      ...buildSample(),
+      kind: 'speedSample',
+      speedDownMbps: 142,
+      speedUpMbps: null,
+      failureReason: 'busy',
+    } as const;
+    expect(findRow(createCsv(DRIVE, [event]), 'speed_sample')).toMatchObject({
+      download_mbit_s: '142',
+      upload_mbit_s: '',
+      failure_reason: 'busy',
+    });
+  });
+
+  it('writes a stall', () => {
+    const stall = { ...buildSample(), kind: 'stall', durationMs: 1500 } as const;
+    expect(findRow(createCsv(DRIVE, [stall]), 'stall')).toMatchObject({
+      duration_s: '1.5',
+      latitude_deg: '52.37',
+    });
+  });
+
+  it('writes a weak spot', () => {
+    const samples = buildProbeSeries([20, 20, null, null, null, 20]);
+    expect(findRow(createCsv(DRIVE, samples), 'weak_spot')).toMatchObject({
+      weak_spot_kind: 'outage',
+      elapsed_s: '4',
+      duration_s: '6',
+    });
+  });
+
+  it('writes a speed result with the details of each direction', () => {
+    const speedResult = buildSpeedResult({
+      upload: buildTransferDetails({ limitedBy: 'udpTarget', udpLossRatio: 0.07 }),
+    });
+    expect(findRow(createCsv(buildTest({ speedResult })), 'speed_result')).toMatchObject({
+      download_mbit_s: '100',
+      upload_mbit_s: '20',
+      upload_limited_by: 'udpTarget',
+      upload_udp_loss_percent: '7',
+    });
+  });
+
+  it('has a column for every field of every kind of test', () => {
+    const missingFields = createSampleHistory(START_TIMESTAMP).flatMap(({ test, events }) => {
+      const columns = createCsvSerializer([test], 'comma').header.split(',');
+      return listTestRecords(test, events)
+        .flatMap(Object.entries)
+        .filter(([field, value]) => value !== null && !columns.includes(field));
+    });
+    expect(missingFields).toEqual([]);
+  });
+});
+
+describe('CSV cells', () => {
+  it('starts with the byte order mark that Excel needs', () => {
+    expect(createCsv(DRIVE)).toMatch(/^\ufefftest_name,/);
+  });
+
+  it('writes ISO times with an offset', () => {
+    const { time } = findRow(createCsv(DRIVE), 'survey_summary');
+    expect(time).toMatch(/^\d{4}-\d\d-\d\dT\d\d:\d\d:\d\d\.\d{3}[+-]\d\d:\d\d$/);
+    expect(new Date(time!).toISOString()).toBe('2026-06-15T12:00:00.000Z');
+  });
+
+  it.each([
+    ['comma', ',-23.55052,-46,'],
+    ['semicolon', ';-23,55052;-46;'],
+  ] as const)('keeps negative coordinates numeric in the %s dialect', (dialect, expectedText) => {
+    expect(createCsv(DRIVE, [buildSample({ lat: -23.55052, lon: -46 })], dialect)).toContain(
+      expectedText,
+    );
+  });
+
+  describe.each(['comma', 'semicolon'] as const)('in the %s dialect', (dialect) => {
+    it.each(['Sala, "São João" 客厅', '</name>&', '../x', 'a;b', 'Floor 1.5'])(
+      'keeps the name %s',
+      (name) => {
+        expect(
+          findRow(createCsv({ ...DRIVE, name }, [], dialect), 'survey_summary').test_name,
+        ).toBe(name);
+      },
+    );
+
+    it.each(['=1+1', '+1', '-1+1', '@SUM(A1)', '=1\n+1'])(
+      'keeps %j from being a formula',
+      (text) => {
+        const csv = createCsv({ ...DRIVE, name: text, carrierOrSsid: text }, [], dialect);
+        expect(findRow(csv, 'survey_summary')).toMatchObject({
+          test_name: `'${text}`,
+          network_name: `'${text}`,
+        });
+      },
+    );
+  });
+});

@@ -1,0 +1,111 @@
+import { UNKNOWN_POSITION } from '@/modules/model/position';
+import type { Sample } from '@/modules/model/survey-events';
+import type { TestEvent } from '@/modules/model/test-event';
+import { buildProbeSeries } from '@dev/sample-data/probe-series';
+import { buildSample, buildTest } from '@dev/sample-data/record-builders';
+
+import { serializeGeoJson } from './geojson';
+import { serializeKml } from './kml';
+
+const DRIVE = buildTest({ type: 'drive' });
+const PAUSE = { kind: 'pause', timestamp: 0, elapsedMs: 3000, reason: 'user' } as const;
+const OUTAGE_LATENCIES_MS = [20, null, null, null, 20];
+
+/** The sample at `index` of a drive that goes south. */
+function buildDriveSample(index: number, overrides: Partial<Sample> = {}) {
+  return buildSample({
+    elapsedMs: index * 2000,
+    lat: -23.55 - index * 0.0003,
+    lon: -46.6,
+    ...overrides,
+  });
+}
+
+function listGeometries(events: TestEvent[], recordType: string) {
+  const { features } = JSON.parse(serializeGeoJson(DRIVE, events)) as {
+    features: { geometry: object; properties: { record_type: string } }[];
+  };
+  return features
+    .filter(({ properties }) => properties.record_type === recordType)
+    .map(({ geometry }) => geometry);
+}
+
+describe('GeoJSON', () => {
+  it('writes a sample as a point, longitude first', () => {
+    expect(listGeometries([buildSample({ lat: -23.55052, lon: -46.63331 })], 'sample')).toEqual([
+      { type: 'Point', coordinates: [-46.63331, -23.55052] },
+    ]);
+  });
+
+  it('leaves out a sample without a position', () => {
+    expect(listGeometries([buildSample(UNKNOWN_POSITION)], 'sample')).toEqual([]);
+  });
+
+  it.each([
+    ['a pause', PAUSE],
+    ['a sample without a position', buildDriveSample(2, UNKNOWN_POSITION)],
+  ])('splits the line at %s', (_, gapEvent) => {
+    const events = [
+      buildDriveSample(0),
+      buildDriveSample(1),
+      gapEvent,
+      buildDriveSample(3),
+      buildDriveSample(4),
+    ];
+    expect(listGeometries(events, 'route').map((geometry) => JSON.stringify(geometry))).toEqual([
+      '{"type":"LineString","coordinates":[[-46.6,-23.55],[-46.6,-23.5503]]}',
+      '{"type":"LineString","coordinates":[[-46.6,-23.5509],[-46.6,-23.5512]]}',
+    ]);
+  });
+
+  it('writes a weak spot as a line', () => {
+    const samples = buildProbeSeries(OUTAGE_LATENCIES_MS, { speedMps: 14 });
+    expect(listGeometries(samples, 'weak_spot')).toMatchObject([{ type: 'LineString' }]);
+  });
+
+  it('writes a weak spot without length as a point', () => {
+    expect(listGeometries(buildProbeSeries(OUTAGE_LATENCIES_MS), 'weak_spot')).toEqual([
+      { type: 'Point', coordinates: [4.89, 52.37] },
+    ]);
+  });
+
+  it('keeps the name', () => {
+    const name = 'Sala, "São João" 客厅';
+    expect(JSON.parse(serializeGeoJson({ ...DRIVE, name }, [])).name).toBe(name);
+  });
+});
+
+describe('KML', () => {
+  const poorSamples = [0, 1].map((index) => buildDriveSample(index, { grade: 'poor' }));
+
+  it('writes a line, longitude first', () => {
+    expect(serializeKml(DRIVE, poorSamples)).toContain(
+      '<coordinates>-46.6,-23.55 -46.6,-23.5503</coordinates>',
+    );
+  });
+
+  it('draws a poor stretch in red', () => {
+    expect(serializeKml(DRIVE, poorSamples)).toMatch(
+      /<Style id="poor">\s*<LineStyle>\s*<color>ff4328d9<.*<styleUrl>#poor</s,
+    );
+  });
+
+  it('names a weak spot by its kind and duration', () => {
+    expect(serializeKml(DRIVE, buildProbeSeries(OUTAGE_LATENCIES_MS))).toContain(
+      '<name>No connection, 6 s</name>',
+    );
+  });
+
+  it('names a stall by its duration', () => {
+    const stall = { ...buildSample(), kind: 'stall', durationMs: 1500 } as const;
+    expect(serializeKml(DRIVE, [stall])).toContain('<name>Stall, 1.5 s</name>');
+  });
+
+  it.each([
+    ['</name>&', '&lt;/name&gt;&amp;'],
+    ['Sala, "São João" 客厅 🏠', 'Sala, &quot;São João&quot; 客厅 🏠'],
+    ['a\u0007b', 'ab'],
+  ])('writes the name %j as text', (name, expectedXml) => {
+    expect(serializeKml({ ...DRIVE, name }, [])).toContain(`<name>${expectedXml}</name>`);
+  });
+});

@@ -1,8 +1,10 @@
+import Gauge from 'lucide-react-native/icons/gauge';
 import OctagonX from 'lucide-react-native/icons/octagon-x';
 import Pause from 'lucide-react-native/icons/pause';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import type { Formatters } from '@/modules/format/formatters';
 import type { LatencySeries } from '@/modules/latency-series/latency-series';
 import type { Sample } from '@/modules/model/survey-events';
 
@@ -16,14 +18,24 @@ import { findPeakLatency } from './latency-scale';
 
 const DEFAULT_HEIGHT = 104;
 
+/** The time of day, or the time since the start. */
+export type TimeAxis = 'clock' | 'elapsed';
+
 type LatencyChartProps = Omit<LatencyPlotProps, 'buckets' | 'width' | 'height'> & {
   series: LatencySeries;
-  /** Labels the ends with the time of day, or with the time since the start. */
-  timeAxis: 'clock' | 'elapsed';
+  timeAxis: TimeAxis;
   height?: number;
-  /** Explains the marks for lost probes and pauses, when there are any. */
+  /** Explains lost probes, pauses and gaps, when there are any. */
   hasLegend?: boolean;
 };
+
+export function formatSampleTime(
+  { timestamp, elapsedMs }: Sample,
+  timeAxis: TimeAxis,
+  { formatTime, formatElapsedTime }: Formatters,
+): string {
+  return timeAxis === 'clock' ? formatTime(timestamp) : formatElapsedTime(elapsedMs);
+}
 
 /** Latency over a survey's active time, with the grade thresholds, lost probes and pauses. */
 export function LatencyChart({
@@ -33,19 +45,16 @@ export function LatencyChart({
   hasLegend = false,
   ...plotProps
 }: LatencyChartProps): ReactElement {
-  const { formatTime, formatElapsedTime, formatLatency, formatInteger } = useFormatters();
+  const formatters = useFormatters();
+  const { formatElapsedTime, formatLatency, formatInteger } = formatters;
   const peakMs = findPeakLatency(buckets);
   const lostCount = buckets.reduce((total, bucket) => total + bucket.lostCount, 0);
   const hasPause = buckets.slice(0, -1).some((bucket) => bucket.hasPause);
+  const hasTransferGap = buckets.some(
+    ({ peakSample, firstSample }) => peakSample === null && firstSample.isTransferActive,
+  );
   const peakText = peakMs === null ? 'no replies' : `slowest reply ${formatLatency(peakMs).text}`;
   const lossText = `${formatInteger(lostCount)} with no reply`;
-
-  function formatSampleTime(sample: Sample | null | undefined): string {
-    if (!sample) return formatElapsedTime(0);
-    return timeAxis === 'clock'
-      ? formatTime(sample.timestamp)
-      : formatElapsedTime(sample.elapsedMs);
-  }
 
   return (
     <View style={styles.chart}>
@@ -59,14 +68,15 @@ export function LatencyChart({
       <View style={styles.timeAxis}>
         {[buckets[0]?.firstSample, lastSample].map((sample, index) => (
           <Text key={index} variant="axis" color="secondary">
-            {formatSampleTime(sample)}
+            {sample ? formatSampleTime(sample, timeAxis, formatters) : formatElapsedTime(0)}
           </Text>
         ))}
       </View>
-      {hasLegend && (lostCount > 0 || hasPause) && (
+      {hasLegend && (lostCount > 0 || hasPause || hasTransferGap) && (
         <View style={styles.legend}>
           {lostCount > 0 && <IconLabel icon={OctagonX} iconColor="poor" label={lossText} />}
-          {hasPause && <IconLabel icon={Pause} label="Paused at the grey line" />}
+          {hasPause && <IconLabel icon={Pause} label="Grey line: pause" />}
+          {hasTransferGap && <IconLabel icon={Gauge} label="Gaps: speed tests" />}
         </View>
       )}
     </View>

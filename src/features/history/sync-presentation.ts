@@ -3,7 +3,6 @@ import CloudAlert from 'lucide-react-native/icons/cloud-alert';
 import CloudCheck from 'lucide-react-native/icons/cloud-check';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
-import Smartphone from 'lucide-react-native/icons/smartphone';
 
 import type { TextColor } from '@/components/text';
 import type { TestSyncStatus } from '@/modules/sync/test-sync-status';
@@ -11,7 +10,7 @@ import type { TestSyncStatus } from '@/modules/sync/test-sync-status';
 type SyncPresentation = { label: string; icon: LucideIcon; color: TextColor };
 
 export const SYNC_PRESENTATIONS: Record<TestSyncStatus, SyncPresentation> = {
-  local: { label: 'On this phone only', icon: Smartphone, color: 'secondary' },
+  local: { label: 'On this phone only', icon: CloudOff, color: 'secondary' },
   pending: { label: 'Waiting to sync', icon: CloudUpload, color: 'accent' },
   synced: { label: 'Synced', icon: CloudCheck, color: 'secondary' },
   error: { label: 'Sync failed', icon: CloudAlert, color: 'poor' },

@@ -12,11 +12,13 @@ export type HistoryItem =
   | { kind: 'test'; key: string; test: Test; isFirstOfDay: boolean; isLastOfDay: boolean };
 
 export function filterTests(tests: readonly Test[], { type, query }: HistoryFilter): Test[] {
-  const matchesQuery = createSearchMatcher(query);
-  return tests.filter(
-    (test) =>
-      (type === null || test.type === type) && (query === '' || matchesQuery(getTestTitle(test))),
-  );
+  const testsOfType = tests.filter((test) => type === null || test.type === type);
+  if (query === '') return testsOfType;
+
+  // Matching is slow and most titles repeat, so each is matched once.
+  const titles = [...new Set(testsOfType.map(getTestTitle))];
+  const matchingTitles = new Set(titles.filter(createSearchMatcher(query)));
+  return testsOfType.filter((test) => matchingTitles.has(getTestTitle(test)));
 }
 
 /** Puts a heading before the tests of each local day. `tests` is ordered newest first. */

@@ -1,11 +1,12 @@
 import { type ReactElement, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { LatencyChart } from '@/components/charts/latency-chart';
+import { formatSampleTime, LatencyChart, type TimeAxis } from '@/components/charts/latency-chart';
 import { useFormatters } from '@/components/formatters-context';
 import { Text } from '@/components/text';
 import { spacing } from '@/components/theme';
 import type { Formatters } from '@/modules/format/formatters';
+import { formatReplyLatency } from '@/modules/format/reply-latency';
 import { convertToGradedEvent } from '@/modules/latency-series/graded-event';
 import { createLatencySeries, type LatencySeries } from '@/modules/latency-series/latency-series';
 import { GRADE_THRESHOLDS } from '@/modules/model/grade';
@@ -17,10 +18,10 @@ import type { SampleSelection } from './use-test-map';
 
 type LatencyGraphProps = LoadedTest & { selection: SampleSelection; height?: number };
 
-function describeSample(sample: Sample, { formatTime, formatLatency }: Formatters): string {
-  const time = formatTime(sample.timestamp);
-  if (!isGradableSample(sample)) return `${time} · Not graded`;
-  return `${time} · ${sample.lost ? 'No reply' : formatLatency(sample.latencyMs).text}`;
+function describeSample(sample: Sample, timeAxis: TimeAxis, formatters: Formatters): string {
+  const latency = formatReplyLatency(formatters, sample.latencyMs).text;
+  const time = formatSampleTime(sample, timeAxis, formatters);
+  return `${time} · ${isGradableSample(sample) ? latency : 'Not graded'}`;
 }
 
 function describeResolution({ bucketCapacity }: LatencySeries, formatters: Formatters): string {
@@ -36,6 +37,7 @@ export function LatencyGraph({
 }: LatencyGraphProps): ReactElement {
   const formatters = useFormatters();
   const { selectedSample } = selection;
+  const timeAxis = type === 'room' ? 'elapsed' : 'clock';
   const series = useMemo(
     () =>
       createLatencySeries(
@@ -55,7 +57,7 @@ export function LatencyGraph({
             {describeResolution(series, formatters)}
           </Text>
         ) : (
-          <Text variant="label">{describeSample(selectedSample, formatters)}</Text>
+          <Text variant="label">{describeSample(selectedSample, timeAxis, formatters)}</Text>
         )}
       </View>
       <LatencyChart
@@ -63,7 +65,7 @@ export function LatencyGraph({
         hasLegend
         series={series}
         thresholds={GRADE_THRESHOLDS}
-        timeAxis={type === 'room' ? 'elapsed' : 'clock'}
+        timeAxis={timeAxis}
         height={height}
       />
     </View>

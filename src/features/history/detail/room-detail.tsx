@@ -13,8 +13,10 @@ import { MetricRow, MetricValue } from '@/components/metric';
 import { Notice } from '@/components/notice';
 import { Text } from '@/components/text';
 import { spacing } from '@/components/theme';
+import { useIsCompactHeight } from '@/components/use-is-compact-height';
 import { useSpotLinks } from '@/hooks/use-spot-links';
 import { diagnoseRoom } from '@/modules/analysis/diagnosis';
+import { formatReplyLatency } from '@/modules/format/reply-latency';
 import type { SurveyTest } from '@/modules/history/survey-test';
 import type { Grade } from '@/modules/model/grade';
 import type { RoomSummary } from '@/modules/model/survey-summary';
@@ -27,25 +29,21 @@ import { useTestMap } from './use-test-map';
 type RoomMomentProps = { label: string; grade: Grade | null; latencyMs: number | null };
 
 function RoomMoment({ label, grade, latencyMs }: RoomMomentProps): ReactElement | null {
-  const latency = useFormatters().formatLatency(latencyMs);
+  const latency = formatReplyLatency(useFormatters(), latencyMs);
+  const numberVariant = useIsCompactHeight() ? 'metricSmall' : 'title';
   if (grade === null) return null;
 
-  const latencyText = latencyMs === null ? 'No reply' : latency.text;
   return (
     <View
       accessible
-      aria-label={`${label}: ${GRADE_PRESENTATIONS[grade].label}, ${latencyText}`}
+      aria-label={`${label}: ${GRADE_PRESENTATIONS[grade].label}, ${latency.text}`}
       style={styles.moment}
     >
       <Text variant="caption" color="secondary">
         {label}
       </Text>
       <View style={styles.value}>
-        {latencyMs === null ? (
-          <Text variant="button">{latencyText}</Text>
-        ) : (
-          <MetricValue quantity={latency} variant="title" />
-        )}
+        <MetricValue quantity={latency} variant={latencyMs === null ? 'button' : numberVariant} />
       </View>
       <GradeBadge grade={grade} />
     </View>

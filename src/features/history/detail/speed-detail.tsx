@@ -5,6 +5,7 @@ import { Card } from '@/components/card';
 import { ThroughputChart } from '@/components/charts/throughput-chart';
 import { useFormatters } from '@/components/formatters-context';
 import { DirectionLabel } from '@/components/speed-result/direction-label';
+import { LatencyCard } from '@/components/speed-result/latency-card';
 import { SpeedResultCards } from '@/components/speed-result/speed-result-cards';
 import { LoadedLatencyCard } from '@/components/speed-result/transfer-details-cards';
 import { assessSpeedResult } from '@/modules/analysis/speed-assessment';
@@ -39,15 +40,17 @@ export function SpeedDetail({
 }: LoadedTest & { result: SpeedResult }): ReactElement {
   const { mapProps } = useTestMap({ test, events });
   const series = filterEvents(events, 'throughput').filter(({ points }) => points.length > 0);
-  const hasMeasurement = (result.downMbps ?? result.upMbps ?? result.latencyMs) !== null;
+  const hasSpeed = result.downMbps !== null || result.upMbps !== null;
+  const cardProps = { result, networkType: test.networkType };
   return (
     <>
-      {hasMeasurement && <SpeedResultCards result={result} networkType={test.networkType} />}
+      {hasSpeed && <SpeedResultCards {...cardProps} />}
+      {!hasSpeed && result.latencyMs !== null && <LatencyCard {...cardProps} />}
       {test.status === 'completed' && (
         <SpeedAssessmentCard assessment={assessSpeedResult(result)} />
       )}
       {series.length > 0 && <ThroughputCard series={series} />}
-      <LoadedLatencyCard result={result} networkType={test.networkType} />
+      <LoadedLatencyCard {...cardProps} />
       <EmbeddedMap testId={test.id} mapProps={mapProps} />
     </>
   );

@@ -8,6 +8,7 @@ import { Section } from '@/components/section';
 import { describeOptions } from '@/components/speed-result/options-presentation';
 import { DRIVE_MODE_LABELS } from '@/components/test-presentation';
 import { useTestSyncStatus } from '@/hooks/use-test-sync-status';
+import { getProbeRegionName } from '@/modules/format/probe-region-name';
 import type { SpeedResult } from '@/modules/model/speed-result';
 import type { Test } from '@/modules/model/test-record';
 import { formatServerAddress } from '@/modules/servers/server-address';
@@ -39,7 +40,7 @@ export function TestFacts({ test }: { test: Test }): ReactElement {
     Server: speedResult?.serverName ?? surveySummary?.serverName,
     Address: speedResult && describeAddress(speedResult),
     Settings: speedResult && describeOptions(speedResult),
-    'Latency server': surveySummary?.probeRegion,
+    'Latency server': surveySummary?.probeRegion && getProbeRegionName(surveySummary.probeRegion),
     // The platforms report no byte count for a survey's probes and video.
     'Data used': test.type === 'speed' ? dataUsed : `About ${dataUsed}`,
     Sync: SYNC_PRESENTATIONS[syncStatus].label,

@@ -1,10 +1,6 @@
-import Trash2 from 'lucide-react-native/icons/trash-2';
-import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement } from 'react';
 
-import { Screen } from '@/components/screen';
-import { StackHeader } from '@/components/screen-header';
-import { LoadingView, StateView } from '@/components/state-view';
+import { TestLoadingScreen } from '@/components/test-loading-screen';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
 import { useTest } from '@/hooks/use-test';
 import { useTestEvents } from '@/hooks/use-test-events';
@@ -24,27 +20,12 @@ export function TestLoader({ testId, renderScreen }: TestLoaderProps): ReactElem
   if (test !== null && events !== undefined) return renderScreen({ test, events });
 
   return (
-    <Screen
-      header={<StackHeader title={test === null ? 'Test' : getTestTitle(test)} onBack={goBack} />}
-    >
-      {test === null && (
-        <StateView
-          icon={Trash2}
-          tone="none"
-          title="This test was deleted"
-          action={{ label: 'Go back', onPress: goBack }}
-        />
-      )}
-      {test !== null && isError && (
-        <StateView
-          icon={TriangleAlert}
-          tone="fair"
-          title="Couldn’t open this test"
-          message="Its measurements couldn’t be read from this phone’s storage."
-          action={{ label: 'Try again', onPress: () => void refetch() }}
-        />
-      )}
-      {test !== null && !isError && <LoadingView label="Loading the test…" />}
-    </Screen>
+    <TestLoadingScreen
+      title={test === null ? 'Test' : getTestTitle(test)}
+      isDeleted={test === null}
+      isError={isError}
+      onBack={goBack}
+      onRetry={() => void refetch()}
+    />
   );
 }

@@ -1,4 +1,4 @@
-import { type ReactElement, useCallback, useDeferredValue, useMemo, useState } from 'react';
+import { type ReactElement, useCallback, useMemo, useState } from 'react';
 
 import { Screen } from '@/components/screen';
 import { TabHeader } from '@/components/screen-header';
@@ -26,8 +26,7 @@ export function HistoryBrowser(): ReactElement {
     [finishedTests, pendingTestIds],
   );
   const [filter, setFilter] = useState(NO_FILTER);
-  const appliedFilter = useDeferredValue(filter);
-  const listedTests = useMemo(() => filterTests(tests, appliedFilter), [tests, appliedFilter]);
+  const listedTests = useMemo(() => filterTests(tests, filter), [tests, filter]);
   const selection = useComparisonSelection(tests);
   const { selectedTests } = selection;
   const [isExportOpen, setIsExportOpen] = useState(false);
@@ -37,6 +36,8 @@ export function HistoryBrowser(): ReactElement {
   );
 
   if (tests.length === 0) {
+    // The filter's controls are hidden here, so it must not outlast them and hide the next test.
+    if (filter !== NO_FILTER) setFilter(NO_FILTER);
     return (
       <Screen isScrollable={false} header={<TabHeader title="History" />}>
         <EmptyList filter={NO_FILTER} onClearFilter={() => setFilter(NO_FILTER)} />
@@ -62,11 +63,11 @@ export function HistoryBrowser(): ReactElement {
       }
     >
       {listedTests.length === 0 ? (
-        <EmptyList filter={appliedFilter} onClearFilter={() => setFilter(NO_FILTER)} />
+        <EmptyList filter={filter} onClearFilter={() => setFilter(NO_FILTER)} />
       ) : (
         <TestList
           tests={listedTests}
-          filter={appliedFilter}
+          filter={filter}
           selectedTests={selectedTests}
           onPressTest={selectedTests === null ? openTest : selection.toggleTest}
           onDeleteTest={requestDeletion}

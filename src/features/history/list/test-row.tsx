@@ -9,7 +9,7 @@ import { IconTile } from '@/components/icon-tile';
 import { NETWORK_PRESENTATIONS } from '@/components/network-pill';
 import { TEST_TYPE_PRESENTATIONS } from '@/components/test-presentation';
 import { getTextColor, Text } from '@/components/text';
-import { spacing, type Tone, useTheme } from '@/components/theme';
+import { sizes, spacing, type Tone, useTheme } from '@/components/theme';
 import { Touchable } from '@/components/touchable';
 import { useTestSyncStatus } from '@/hooks/use-test-sync-status';
 import type { Formatters } from '@/modules/format/formatters';
@@ -48,8 +48,8 @@ function getSubtitle(test: Test, { formatTime, formatDistance }: Formatters): st
 
 function SelectionMark({ isSelected }: { isSelected: boolean }): ReactElement {
   const { colors, tones } = useTheme();
-  if (isSelected) return <CircleCheck size={26} color={colors.surface} fill={tones.accent.fill} />;
-  return <Circle size={26} color={colors.textSecondary} strokeWidth={1.25} />;
+  if (isSelected) return <CircleCheck size={30} color={colors.surface} fill={tones.accent.fill} />;
+  return <Circle size={30} color={colors.textSecondary} strokeWidth={1.25} />;
 }
 
 export function TestRow({ test, selection, onPress, onDelete }: TestRowProps): ReactElement {
@@ -73,10 +73,16 @@ export function TestRow({ test, selection, onPress, onDelete }: TestRowProps): R
       onPress={onPress}
       style={styles.row}
     >
-      <IconTile
-        icon={TEST_TYPE_PRESENTATIONS[test.type].icon}
-        tone={headline ? 'accent' : 'none'}
-      />
+      {isSelecting ? (
+        <View style={styles.selectionMark}>
+          <SelectionMark isSelected={selection === 'selected'} />
+        </View>
+      ) : (
+        <IconTile
+          icon={TEST_TYPE_PRESENTATIONS[test.type].icon}
+          tone={headline ? 'accent' : 'none'}
+        />
+      )}
       <View style={styles.content}>
         <View style={styles.text}>
           <Text variant="bodyStrong" numberOfLines={2}>
@@ -100,7 +106,6 @@ export function TestRow({ test, selection, onPress, onDelete }: TestRowProps): R
           </View>
         )}
       </View>
-      {isSelecting && <SelectionMark isSelected={selection === 'selected'} />}
     </Touchable>
   );
 }
@@ -121,6 +126,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
   },
+  selectionMark: { alignItems: 'center', width: sizes.touchTarget },
   text: { flexBasis: 88, flexGrow: 1 },
   subtitleLine: { alignItems: 'center', flexDirection: 'row', gap: 6 },
   subtitle: { flexShrink: 1 },

@@ -8,7 +8,7 @@ import { calculateGrade, type ProbeLatenciesMs } from './grade';
 export type GradedSurvey = Pick<Test, 'type' | 'networkType'>;
 
 /** The last five gradable probes of a survey. */
-export type GradeWindow = {
+type GradeWindow = {
   /** Returns the grade that `sample` gets. Its own `grade` field is ignored. */
   addSample: (sample: Sample) => Grade | null;
   getLatenciesMs: () => ProbeLatenciesMs;

@@ -24,7 +24,7 @@ export type RouteStep =
   | { kind: 'start' | 'moved' | 'stationary'; coordinates: Coordinates; distanceM: number }
   | { kind: 'outlier' | 'noFix'; coordinates: null; distanceM: 0 };
 
-export type MovementFilter = {
+type MovementFilter = {
   /** Takes every sample of a survey in order, gradable or not, at a constant cost. */
   addSample: (sample: Position & { elapsedMs: number }) => RouteStep;
   /** Call at each pause event. The next point is a `start`, so paused distance is not counted. */

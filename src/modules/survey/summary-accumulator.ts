@@ -28,7 +28,7 @@ type RunDetails = Pick<
   'activeDurationMs' | 'probeRegion' | 'serverName' | 'wasDataLimitReached'
 >;
 
-export type SummaryAccumulator = {
+type SummaryAccumulator = {
   /** Takes a survey's events in stored order, at a constant cost. */
   addEvent: (event: TestEvent) => void;
   /** Has a constant cost. */

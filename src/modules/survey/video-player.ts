@@ -7,7 +7,7 @@ export type PlayerListener = {
   onBufferedPosition: (bufferedPositionS: number) => void;
 };
 
-export type StopPlayback = () => void;
+type StopPlayback = () => void;
 
 /** `streamId` makes every URL of a stream unique, so no cache on the path can serve it. */
 export type VideoPlayer = {

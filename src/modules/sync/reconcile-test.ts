@@ -119,7 +119,7 @@ async function pullTest(
   if (download === 'conflict' || download === 'unreadable') return download;
   if (getLocalTest(context) !== localTest) return 'conflict';
 
-  context.historyStore.getState().importTest(remote.test, download);
+  context.historyStore.getState().saveTest(remote.test, download);
   return 'reconciled';
 }
 

@@ -1,5 +1,3 @@
-import dayjs from 'dayjs';
-
 import type { Position } from '@/modules/model/position';
 
 // The CSV columns in order, which are also the GeoJSON properties. Each name ends with its unit.
@@ -70,11 +68,6 @@ export type ExportValue = string | number | boolean | null | undefined;
 
 /** A field is null when it was not measured, and absent when it does not apply to the record. */
 export type ExportRecord = Partial<Record<ExportField, ExportValue>>;
-
-/** ISO 8601 with the phone's UTC offset at that time. */
-export function formatIsoTime(timestamp: number): string {
-  return dayjs(timestamp).format('YYYY-MM-DDTHH:mm:ss.SSSZ');
-}
 
 /** Rounds to three decimals. */
 export function roundMeasurement(value: number | null = null): number | null {

@@ -8,9 +8,9 @@ import {
   convertToSeconds,
   createPositionFields,
   type ExportRecord,
-  formatIsoTime,
   roundMeasurement,
 } from './export-fields';
+import { formatIsoTime } from './iso-time';
 
 function createEventFields(event: SurveyEvent): ExportRecord {
   switch (event.kind) {

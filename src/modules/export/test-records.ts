@@ -3,7 +3,8 @@ import { isRouteSurvey } from '@/modules/history/survey-test';
 import { filterEvents, type TestEvent } from '@/modules/model/test-event';
 import type { Test } from '@/modules/model/test-record';
 
-import { createPositionFields, type ExportRecord, formatIsoTime } from './export-fields';
+import { createPositionFields, type ExportRecord } from './export-fields';
+import { formatIsoTime } from './iso-time';
 import { createSpeedResultFields, createThroughputRecords } from './speed-records';
 import {
   createDegradedSegmentRecord,

@@ -11,6 +11,7 @@ const EVENT_FILE_SUFFIX = '.jsonl';
 const TEMPORARY_FILE_PATH = 'events.tmp';
 const SUMMARY_LINE_PREFIX = '{"kind":"summary"';
 
+const eventLineSchema = z.compile(testEventSchema);
 const summaryLineSchema = z.object({ kind: z.literal('summary'), test: testSchema });
 
 function getEventFilePath(testId: string): string {
@@ -52,7 +53,7 @@ export async function readEvents(fileStore: FileStore, testId: string): Promise<
   const lines = await readEventLines(fileStore, testId);
   return lines
     .filter((line) => !line.startsWith(SUMMARY_LINE_PREFIX))
-    .map((line) => parseJson(line, testEventSchema))
+    .map((line) => parseJson(line, eventLineSchema))
     .filter((event) => event !== null);
 }
 

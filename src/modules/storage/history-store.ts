@@ -18,8 +18,6 @@ export type HistoryState = {
   saveTest: (test: Test, events?: readonly TestEvent[]) => void;
   /** Stores each of `tests` exactly as given, with one state update. */
   saveTests: (tests: readonly Test[]) => void;
-  /** Stores a test from another phone with all of its events, completely or not at all. */
-  importTest: (test: Test, events: readonly TestEvent[]) => void;
   renameTest: (testId: string, name: string | null) => void;
   deleteTest: (testId: string) => void;
 };
@@ -75,8 +73,6 @@ export function createHistoryStore({ fileStore, clock }: HistoryDependencies): H
         }
         indexTests(tests);
       },
-
-      importTest: (test, events) => get().saveTest(test, events),
 
       renameTest: (testId, name) => {
         const test = getTest(testId);

@@ -12,7 +12,11 @@ export function createRenameSchema(testType: TestType): RenameSchema {
       .string()
       .overwrite(collapseWhitespace)
       .min(testType === 'room' ? 1 : 0, 'Enter a name for this spot.')
-      .max(MAX_NAME_LENGTH, `Use ${MAX_NAME_LENGTH} characters or fewer.`)
+      // Zod's `max` counts code points, but the limit is in UTF-16 code units.
+      .refine(
+        (name) => name.length <= MAX_NAME_LENGTH,
+        `Use ${MAX_NAME_LENGTH} characters or fewer.`,
+      )
       .transform((name) => (name === '' ? null : name)),
   });
 }

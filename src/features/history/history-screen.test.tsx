@@ -1,0 +1,123 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+
+import { advanceTime, enterText, pressButton } from '@tests/support/render-app';
+import { listHistoryRows, renderHistory } from '@tests/support/render-history';
+
+const SPEED_ROW = 'Speed test, 492 Mbit/s';
+const ROOM_ROW = 'Living room, 22 ms';
+
+async function deleteRow(name: RegExp) {
+  const row = screen.getByRole('button', { name });
+  await act(async () =>
+    fireEvent(row, 'accessibilityAction', { nativeEvent: { actionName: 'delete' } }),
+  );
+}
+
+describe('History list', () => {
+  it('marks failed and cancelled tests instead of showing a number', async () => {
+    await renderHistory(['speed-cancelled', 'speed-partial']);
+    expect(listHistoryRows()).toEqual(['Speed test, Cancelled', 'Speed test, Failed']);
+  });
+
+  it('filters by type', async () => {
+    await renderHistory(['speed-wifi', 'living-room']);
+    await pressButton('Room');
+    expect(listHistoryRows()).toEqual([ROOM_ROW]);
+  });
+
+  it('searches by name', async () => {
+    await renderHistory(['speed-wifi', 'living-room']);
+    await pressButton('Search');
+    await enterText('Search by name', 'LIVING ');
+    expect(listHistoryRows()).toEqual([ROOM_ROW]);
+  });
+
+  it('offers to show all tests when a search matches none', async () => {
+    await renderHistory(['speed-wifi']);
+    await pressButton('Search');
+    await enterText('Search by name', 'Attic');
+    await pressButton('Show all tests');
+    expect(listHistoryRows()).toEqual([SPEED_ROW]);
+  });
+
+  it('loads again after a load error', async () => {
+    const { historyStore } = await renderHistory(['speed-wifi']);
+    act(() => historyStore.setState({ status: 'error', testsById: new Map() }));
+    await pressButton('Try again');
+    expect(listHistoryRows()).toEqual([SPEED_ROW]);
+  });
+
+  it('exports every test into one file', async () => {
+    const { fileSharer } = await renderHistory(['speed-wifi', 'living-room']);
+    await pressButton('Export all tests');
+    await pressButton(/^CSV with semicolons/);
+    await advanceTime(100);
+    expect(fileSharer.sharedFiles[0]?.content).toMatch(/Speed test;speed;.*Living room;room;/s);
+  });
+});
+
+describe('deleting from the list', () => {
+  async function deleteSpeedTest() {
+    const app = await renderHistory(['speed-wifi', 'living-room']);
+    const filesBeforeDeletion = new Map(app.fileStore.textsByPath);
+    await deleteRow(/^Speed test/);
+    return { ...app, filesBeforeDeletion };
+  }
+
+  it('hides the row at once', async () => {
+    await deleteSpeedTest();
+    expect(listHistoryRows()).toEqual([ROOM_ROW]);
+  });
+
+  it('changes no file until Undo expires', async () => {
+    const { fileStore, filesBeforeDeletion } = await deleteSpeedTest();
+    await advanceTime(7900);
+    expect(fileStore.textsByPath).toEqual(filesBeforeDeletion);
+  });
+
+  it('removes the event file when Undo expires', async () => {
+    const { fileStore } = await deleteSpeedTest();
+    await advanceTime(8000);
+    expect(fileStore.listFileNames('events')).toEqual(['living-room.jsonl']);
+  });
+
+  it('expires Undo when the user leaves the app', async () => {
+    const { fileStore, visibilityMonitor } = await deleteSpeedTest();
+    await act(async () => visibilityMonitor.setState('background'));
+    expect(fileStore.listFileNames('events')).toEqual(['living-room.jsonl']);
+  });
+
+  it('restores every pending test on Undo', async () => {
+    await deleteSpeedTest();
+    await deleteRow(/^Living room/);
+    await act(async () => fireEvent.press(screen.getByText('Undo')));
+    await advanceTime(8000);
+    expect(listHistoryRows()).toEqual([SPEED_ROW, ROOM_ROW]);
+  });
+
+  it('says so when the deletion fails', async () => {
+    const { fileStore } = await deleteSpeedTest();
+    fileStore.setDiskFull(true);
+    await advanceTime(8000);
+    expect(screen.getByText('Couldn’t delete the test')).toBeOnTheScreen();
+  });
+});
+
+describe('selecting tests to compare', () => {
+  async function selectRows(...names: RegExp[]) {
+    await renderHistory(['speed-wifi', 'kitchen', 'living-room']);
+    await pressButton('Compare');
+    for (const name of names) fireEvent.press(screen.getByRole('checkbox', { name }));
+  }
+
+  it('disables the tests of another type', async () => {
+    await selectRows(/^Kitchen/);
+    expect(screen.getByRole('checkbox', { name: /^Speed test/ })).toBeDisabled();
+  });
+
+  it('opens the comparison of two tests', async () => {
+    await selectRows(/^Kitchen/, /^Living room/);
+    await pressButton('Compare');
+    expect(await screen.findByRole('heading', { name: 'Compare' })).toBeOnTheScreen();
+  });
+});

@@ -4,7 +4,8 @@ rules_version = '2';
 //
 // The field checks mirror cloudSummarySchema in src/modules/sync/cloud-format.ts, and
 // tests/emulator/rules-schema.test.ts fails when the two differ. Reading a missing field is an
-// error, which denies the request, so every field is required.
+// error, which denies the request, so every field is required. Firestore also denies a request
+// after 1,000 expressions; the costliest valid test needs about 750.
 service cloud.firestore {
   match /databases/{database}/documents {
     match /users/{userId} {
@@ -183,8 +184,9 @@ service cloud.firestore {
         && summary.wasWifiLost is bool;
     }
 
+    // A name has up to 80 characters. size() counts UTF-16 code units, and an emoji has two.
     function isName(value) {
-      return value is string && value.size() <= 80;
+      return value is string && value.size() <= 160;
     }
 
     function isText(value) {

@@ -6,7 +6,11 @@ import {
 
 import { createTombstone, MAX_NAME_LENGTH } from '@/modules/model/test-record';
 import { MAX_CHUNK_COUNT, MAX_CHUNK_LENGTH } from '@/modules/sync/cloud-format';
-import { buildSpeedResult, buildTest } from '@dev/sample-data/record-builders';
+import {
+  buildSpeedResult,
+  buildTest,
+  buildTransferDetails,
+} from '@dev/sample-data/record-builders';
 import { buildSummaryDocument, createRulesEnvironment } from '@tests/support/rules-environment';
 
 const TOMBSTONE = createTombstone(buildTest(), 0);
@@ -39,7 +43,7 @@ afterAll(() => environment.cleanup());
 
 describe('a new test', () => {
   it.each([
-    ['the longest name', { name: '客'.repeat(MAX_NAME_LENGTH) }],
+    ['the longest name in emoji', { name: '🏠'.repeat(MAX_NAME_LENGTH) }],
     ['an updatedAt far ahead of the server', { updatedAt: Date.UTC(2100, 0, 1) }],
   ])('is allowed with %s', (_, changes) => assertSucceeds(writeTest(changes)));
 
@@ -49,10 +53,25 @@ describe('a new test', () => {
     ['a role', { role: 'admin' }],
     ['a plan', { plan: 'paid' }],
     ['a forged serverUpdatedAt', { serverUpdatedAt: new Date(Date.UTC(2100, 0, 1)) }],
-    ['a name that is too long', { name: 'x'.repeat(MAX_NAME_LENGTH + 1) }],
+    ['a name that is too long', { name: '🏠'.repeat(MAX_NAME_LENGTH + 1) }],
     ['the status running', { status: 'running' }],
     ['a newer schemaVersion', { schemaVersion: 2 }],
   ])('is refused with %s', (_, changes) => assertFails(writeTest(changes)));
+
+  it('stays within the expression limit when each field takes its longest check', () => {
+    const details = buildTransferDetails({ loadedLatencyMs: null, loadedRouterRttMs: null });
+    const speedResult = buildSpeedResult({
+      udpTargetMbps: 50,
+      downMbps: null,
+      upMbps: null,
+      latencyMs: null,
+      jitterMs: null,
+      routerRttMs: null,
+      download: details,
+      upload: details,
+    });
+    return assertSucceeds(writeTest({ name: 'Desk', serverId: 'server-1', speedResult }));
+  });
 
   it('is refused with an id that is not a valid file name', () =>
     assertFails(writeDocument('a.b', { ...buildSummaryDocument(userId), id: 'a.b' })));

@@ -108,7 +108,7 @@ describe.each([
     ['an unknown key', () => createSummary({ role: 'admin' })],
     ['an invalid enum value', () => createSummary({ status: 'running' })],
     ['a foreign userId', () => createSummary({ userId: 'other-user' })],
-    ['a long name', () => createSummary({ name: 'x'.repeat(81) })],
+    ['a long name', () => createSummary({ name: 'x'.repeat(161) })],
     [
       'a long host',
       () => createSummary({ speedResult: buildSpeedResult({ serverHost: 'x'.repeat(301) }) }),

@@ -9,7 +9,8 @@ import {
 } from '@/modules/sync/cloud-format';
 import type { SummaryDocument, SummaryWrite, TestKey } from '@/modules/sync/sync-backend';
 
-const MAX_TEXT_LENGTH = 300;
+const MAX_NAME_CODE_UNITS = 2 * MAX_NAME_LENGTH;
+const MAX_TEXT_CODE_UNITS = 300;
 const NAME_KEYS = ['name', 'spotName'];
 
 /** Lists the entries of `value` and of every object nested in it. */
@@ -27,7 +28,7 @@ function hasValidFields(summary: CloudSummary): boolean {
     fields.every(
       ([key, value]) =>
         typeof value !== 'string' ||
-        value.length <= (NAME_KEYS.includes(key) ? MAX_NAME_LENGTH : MAX_TEXT_LENGTH),
+        value.length <= (NAME_KEYS.includes(key) ? MAX_NAME_CODE_UNITS : MAX_TEXT_CODE_UNITS),
     )
   );
 }

@@ -52,6 +52,14 @@ describe('listChanges', () => {
     expect(await countListedSummaries(await launchSyncPhone(phoneB.services))).toBe(0);
   });
 
+  it('counts the time that the app was closed towards that minute', async () => {
+    const { phoneB } = await launchPairWithSyncedTest();
+    phoneB.advanceTime(60_001);
+    const relaunchedPhone = await launchSyncPhone(phoneB.services);
+    await syncPhones(relaunchedPhone);
+    expect(await countListedSummaries(relaunchedPhone)).toBe(0);
+  });
+
   it('keeps a separate cursor for each account', async () => {
     const { phoneA, phoneB, login } = await launchFakePhonePair();
     await phoneB.signOut();

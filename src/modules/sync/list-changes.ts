@@ -45,9 +45,10 @@ export async function listChanges(
     (newest.serverUpdatedAtUs !== cursor?.serverUpdatedAtUs || newest.testId !== cursor.testId);
   if (hasCursorMoved) {
     checkpoint.cursor = { serverUpdatedAtUs: newest.serverUpdatedAtUs, testId: newest.testId };
-    checkpoint.cursorMovedAtMs = clock.getMonotonicTimeMs();
+    checkpoint.cursorMovedAt = clock.getWallTimeMs();
+    checkpoint.cursorMovedAtMonotonicMs = clock.getMonotonicTimeMs();
     checkpoint.isCursorSettled = false;
-  } else if (startedAtMs - checkpoint.cursorMovedAtMs > OVERLAP_MS) {
+  } else if (startedAtMs - checkpoint.cursorMovedAtMonotonicMs > OVERLAP_MS) {
     checkpoint.isCursorSettled = true;
   }
   return documents;

@@ -16,6 +16,8 @@ const storedCheckpointSchema = z.object({
   appVersion: z.string(),
   /** The newest cloud change that this phone has listed. */
   cursor: z.object({ serverUpdatedAtUs: z.number(), testId: z.string() }).nullable(),
+  /** Unix milliseconds on this phone. */
+  cursorMovedAt: z.number(),
   /** Whether every change before the cursor is known to have been listed. */
   isCursorSettled: z.boolean(),
   /** Tests that a pass has yet to reconcile, so that the cursor can move past them. */
@@ -28,8 +30,8 @@ type StoredCheckpoint = z.infer<typeof storedCheckpointSchema>;
 
 /** How far this phone has synced one account. A pass updates it in place. */
 export type SyncCheckpoint = StoredCheckpoint & {
-  /** On the monotonic clock, which a wrong date cannot affect. A launch counts as a move. */
-  cursorMovedAtMs: number;
+  /** `cursorMovedAt` on the monotonic clock, so that setting the date cannot settle the cursor. */
+  cursorMovedAtMonotonicMs: number;
 };
 
 type CheckpointDependencies = { appVersion: string; clock: Clock; fileStore: FileStore };
@@ -43,6 +45,7 @@ function createEmptyCheckpoint(appVersion: string): StoredCheckpoint {
     schemaVersion: SCHEMA_VERSION,
     appVersion,
     cursor: null,
+    cursorMovedAt: 0,
     isCursorSettled: false,
     queuedTestIds: new Set(),
     unreadableTestIds: new Set(),
@@ -61,7 +64,12 @@ export async function loadCheckpoint(
   if (checkpoint.appVersion !== appVersion) {
     for (const testId of checkpoint.unreadableTestIds) checkpoint.queuedTestIds.add(testId);
   }
-  return { ...checkpoint, appVersion, cursorMovedAtMs: clock.getMonotonicTimeMs() };
+  const cursorAgeMs = Math.max(0, clock.getWallTimeMs() - checkpoint.cursorMovedAt);
+  return {
+    ...checkpoint,
+    appVersion,
+    cursorMovedAtMonotonicMs: clock.getMonotonicTimeMs() - cursorAgeMs,
+  };
 }
 
 export function saveCheckpoint(

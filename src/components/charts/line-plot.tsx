@@ -1,6 +1,7 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useId } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { LineChart } from 'react-native-gifted-charts';
+import { LinearGradient, Stop } from 'react-native-svg';
 
 /** Room above `maxValue`, so that the line's stroke is not clipped there. */
 const TOP_PADDING = 10;
@@ -24,6 +25,7 @@ export function LinePlot({
   color,
   hasFill = false,
 }: LinePlotProps): ReactElement {
+  const gradientId = useId();
   return (
     <View style={styles.plot}>
       <LineChart
@@ -45,10 +47,13 @@ export function LinePlot({
         color={color}
         thickness={2.5}
         strokeLinecap="round"
-        startFillColor={color}
-        endFillColor={color}
-        startOpacity={0.35}
-        endOpacity={0}
+        areaGradientId={gradientId}
+        areaGradientComponent={() => (
+          <LinearGradient id={gradientId} x1="0" y1="0" x2="0" y2="1">
+            <Stop offset="0" stopColor={color} stopOpacity={0.35} />
+            <Stop offset="1" stopColor={color} stopOpacity={0} />
+          </LinearGradient>
+        )}
       />
     </View>
   );

@@ -13,6 +13,7 @@ import { calculateAxisTicks, downsampleThroughput } from './throughput-scale';
 
 const AXIS_LABEL_WIDTH = 40;
 const MARKER_SIZE = 10;
+const ZERO_FRACTION_PATTERN = /[.,]00?$/;
 
 type ThroughputChartProps = {
   direction: TransferDirection;
@@ -30,7 +31,7 @@ function GridLines({ ticksMbps }: { ticksMbps: readonly number[] }): ReactElemen
       {ticksMbps.map((tickMbps) => (
         <View key={tickMbps} style={[styles.gridSection, { borderColor: colors.border }]}>
           <Text variant="axis" color="secondary">
-            {formatSpeed(tickMbps).value}
+            {formatSpeed(tickMbps).value.replace(ZERO_FRACTION_PATTERN, '')}
           </Text>
         </View>
       ))}

@@ -5,15 +5,21 @@ import type { TransferDirection } from '@/modules/model/speed-result';
 
 import { Text } from '../text';
 import { spacing, useTheme } from '../theme';
+import type { TextVariant } from '../typography';
 import { DIRECTION_PRESENTATIONS } from './direction-presentation';
 
-export function DirectionLabel({ direction }: { direction: TransferDirection }): ReactElement {
+type DirectionLabelProps = { direction: TransferDirection; variant?: TextVariant };
+
+export function DirectionLabel({
+  direction,
+  variant = 'bodyStrong',
+}: DirectionLabelProps): ReactElement {
   const { label, icon: Icon, tone } = DIRECTION_PRESENTATIONS[direction];
   const color = useTheme().tones[tone].text;
   return (
     <View style={styles.row}>
       <Icon size={16} color={color} />
-      <Text variant="bodyStrong" color={tone}>
+      <Text variant={variant} color={tone} numberOfLines={1} adjustsFontSizeToFit>
         {label}
       </Text>
     </View>
@@ -21,5 +27,5 @@ export function DirectionLabel({ direction }: { direction: TransferDirection }):
 }
 
 const styles = StyleSheet.create({
-  row: { alignItems: 'center', flexDirection: 'row', gap: spacing.tiny },
+  row: { alignItems: 'center', columnGap: spacing.tiny, flexDirection: 'row', flexWrap: 'wrap' },
 });

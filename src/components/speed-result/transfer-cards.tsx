@@ -17,8 +17,8 @@ import { DirectionLabel } from './direction-label';
 import { DIRECTION_PRESENTATIONS, listDirections } from './direction-presentation';
 import { formatTransferSpeed } from './transfer-speed';
 
-/** Keeps the unit from widening a card: on a narrow phone it wraps under the number instead. */
-const MIN_VALUE_WIDTH = 100;
+/** A longer value, such as "1,020", fits half of a small phone only in smaller type. */
+const MAX_LARGE_VALUE_LENGTH = 4;
 
 type TransferCardsProps = { result: SpeedResult; series?: readonly ThroughputSeries[] };
 
@@ -35,8 +35,8 @@ function TransferCard({
   return (
     <Card style={styles.card}>
       <View accessible aria-label={`${label}: ${speed.text}`} style={styles.figures}>
-        <DirectionLabel direction={direction} />
-        <View style={styles.value}>
+        <DirectionLabel direction={direction} variant="label" />
+        <View>
           {speed.isLowerBound && (
             <Text variant="caption" color="secondary">
               at least
@@ -44,7 +44,7 @@ function TransferCard({
           )}
           <MetricValue
             quantity={speed}
-            variant={speed.value.length > 4 ? 'metricMedium' : 'metricLarge'}
+            variant={speed.value.length > MAX_LARGE_VALUE_LENGTH ? 'metricMedium' : 'metricLarge'}
           />
           {!speed.isMeasured && (
             <Text variant="caption" color="secondary">
@@ -70,8 +70,7 @@ export function TransferCards({ result, series }: TransferCardsProps): ReactElem
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.medium },
-  card: { flexGrow: 1, gap: spacing.small, minWidth: '47%', paddingVertical: spacing.medium },
+  row: { flexDirection: 'row', gap: spacing.medium },
+  card: { flex: 1, gap: spacing.small, paddingVertical: spacing.medium },
   figures: { flexGrow: 1, justifyContent: 'space-between' },
-  value: { minWidth: '100%', width: MIN_VALUE_WIDTH },
 });

@@ -58,7 +58,7 @@ describe('server form', () => {
     await renderForm('Edit NAS');
     await pressButton('Remove server');
     await pressButton('Remove');
-    await advanceTime(500);
+    await advanceTime(1000);
     expect(screen.queryByText('NAS')).not.toBeOnTheScreen();
     expect(screen.getByRole('radio', { name: /Near/ })).toBeChecked();
   });

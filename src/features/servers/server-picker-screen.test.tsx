@@ -7,7 +7,7 @@ import { createSpeedPhone, pressRadio } from '@tests/support/speed-phone';
 
 async function openPicker() {
   await pressButton(/Near/);
-  await advanceTime(500);
+  await advanceTime(1000);
 }
 
 async function renderPicker(services: Services = createSpeedPhone().services) {

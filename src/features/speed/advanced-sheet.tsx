@@ -80,7 +80,7 @@ export function AdvancedSheet({ server, onClose }: AdvancedSheetProps): ReactEle
       <Divider />
       <Stepper
         title="Streams"
-        hint="Parallel connections. More help fill a fast link."
+        hint="Parallel connections. Fast links need several."
         values={STREAM_COUNTS}
         selectedValue={options.streamCount}
         formatValue={String}

@@ -8,7 +8,7 @@ import { storeTest } from '@tests/support/store-test';
 describe('server preselection', () => {
   it('stores the nearby server with the lowest latency', async () => {
     const { settingsStore } = await renderApp(createSpeedPhone().services);
-    await advanceTime(500);
+    await advanceTime(1000);
     expect(settingsStore.getState().settings.selectedServerId).toBe('Near');
   });
 
@@ -16,7 +16,7 @@ describe('server preselection', () => {
     const { services } = createSpeedPhone();
     storeSettings(services, { selectedServerId: 'Far' });
     await renderApp(services);
-    await advanceTime(500);
+    await advanceTime(1000);
     expect(screen.getByRole('button', { name: /Far/ })).toHaveTextContent(/40 ms.*far\.test/);
   });
 
@@ -24,7 +24,7 @@ describe('server preselection', () => {
     const { services } = createSpeedPhone();
     services.sockets.hostsByName.clear();
     const { settingsStore } = await renderApp(services);
-    await advanceTime(500);
+    await advanceTime(1000);
     expect(settingsStore.getState().settings.selectedServerId).toBeNull();
   });
 
@@ -32,7 +32,7 @@ describe('server preselection', () => {
     const { services } = createSpeedPhone();
     storeSettings(services, { selectedServerId: 'Retired' });
     const { settingsStore } = await renderApp(services);
-    await advanceTime(500);
+    await advanceTime(1000);
     expect(settingsStore.getState().settings.selectedServerId).toBe('Near');
   });
 
@@ -41,7 +41,7 @@ describe('server preselection', () => {
     services.serverDirectory.fetchServers = () => Promise.reject(new Error('status=503'));
     storeSettings(services, { selectedServerId: 'Newer' });
     const { settingsStore } = await renderApp(services);
-    await advanceTime(500);
+    await advanceTime(1000);
     expect(settingsStore.getState().settings.selectedServerId).toBe('Newer');
   });
 });

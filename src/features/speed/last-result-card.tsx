@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
 
 import { Card } from '@/components/card';
 import { useFormatters } from '@/components/formatters-context';
@@ -7,19 +8,32 @@ import { Chevron } from '@/components/list-row';
 import { Metric, MetricRow } from '@/components/metric';
 import { listDirections } from '@/components/speed-result/direction-presentation';
 import { formatTransferSpeed } from '@/components/speed-result/transfer-speed';
+import { Text } from '@/components/text';
 import { spacing } from '@/components/theme';
+import { useStores } from '@/hooks/app-context';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
 import { useFinishedTests } from '@/hooks/use-finished-tests';
 
-/** Opens the last completed speed test. Renders nothing before the first one. */
+/** Opens the last completed speed test. Before the first one, says what Start does. */
 export function LastResultCard(): ReactElement | null {
   const navigation = useAppNavigation();
   const formatters = useFormatters();
+  const isHistoryLoading = useStore(
+    useStores().historyStore,
+    (state) => state.status === 'loading',
+  );
   const test = useFinishedTests().find(
     ({ type, status }) => type === 'speed' && status === 'completed',
   );
   const result = test?.speedResult;
-  if (!result) return null;
+  if (isHistoryLoading) return null;
+  if (!result) {
+    return (
+      <Text color="secondary" isCentered style={styles.introduction}>
+        See how fast this connection is, and what it’s good for.
+      </Text>
+    );
+  }
 
   return (
     <Card
@@ -47,4 +61,5 @@ export function LastResultCard(): ReactElement | null {
 const styles = StyleSheet.create({
   card: { alignItems: 'center', flexDirection: 'row', paddingVertical: spacing.medium },
   metrics: { flex: 1 },
+  introduction: { alignSelf: 'center', marginBottom: spacing.medium, maxWidth: 250 },
 });

@@ -23,7 +23,7 @@ function SelectedOption({ label, isOpen }: { label: string; isOpen?: boolean }):
   const { colors } = useTheme();
   const Chevron = isOpen ? ChevronUp : ChevronDown;
   return (
-    <View style={styles.option}>
+    <View style={[styles.option, styles.selectedOption]}>
       <Text variant="bodyStrong" style={styles.label}>
         {label}
       </Text>
@@ -100,13 +100,13 @@ export function OptionDropdown<Value extends string>({
 }
 
 const styles = StyleSheet.create({
-  field: { borderRadius: radii.tile, minWidth: CONTROL_MIN_WIDTH },
+  field: { borderRadius: radii.tile },
+  selectedOption: { minWidth: CONTROL_MIN_WIDTH },
   hidden: { display: 'none' },
   menu: { borderRadius: radii.tile, borderWidth: 1, overflow: 'hidden' },
   option: {
     alignItems: 'center',
     flexDirection: 'row',
-    flexGrow: 1,
     gap: spacing.small,
     justifyContent: 'space-between',
     minHeight: sizes.touchTarget,

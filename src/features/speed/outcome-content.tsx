@@ -62,7 +62,7 @@ export function OutcomeContent({
     <>
       {failure !== null && <Notice {...failure} />}
       <SpeedResultCards result={result} networkType={test.networkType} series={series} />
-      <SpeedAssessmentCard assessment={assessSpeedResult(result)} />
+      {failure === null && <SpeedAssessmentCard assessment={assessSpeedResult(result)} />}
       <MeasurementNote />
       <TestConditions test={test} result={result} />
     </>

@@ -42,8 +42,12 @@ export function StartButton({ onPress, isDisabled, shouldPulse }: StartButtonPro
 
   return (
     <View style={[styles.centered, { width: diameter, height: diameter }]}>
-      <Animated.View style={[styles.ring, { backgroundColor: tint }, outerRingStyle]} />
-      <Animated.View style={[styles.ring, { backgroundColor: tint }, innerRingStyle]} />
+      {!isDisabled && (
+        <>
+          <Animated.View style={[styles.ring, { backgroundColor: tint }, outerRingStyle]} />
+          <Animated.View style={[styles.ring, { backgroundColor: tint }, innerRingStyle]} />
+        </>
+      )}
       <Touchable
         aria-label="Start"
         disabled={isDisabled}

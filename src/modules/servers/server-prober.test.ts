@@ -5,7 +5,7 @@ import { createFakeServices } from '@dev/stand-ins/fake-services';
 
 import { createServerProber } from './server-prober';
 
-/** Requests a probe of three servers. Each takes two round trips of 100 ms. */
+/** Requests a probe of three servers. Probing starts at 400 ms, and each takes 200 ms. */
 function requestProbes() {
   const services = createFakeServices();
   const activeRunStore = createActiveRunStore(services);
@@ -27,27 +27,33 @@ function requestProbes() {
 describe('server prober', () => {
   beforeEach(() => jest.useFakeTimers());
 
+  it('lets the requesting screen render before it connects', async () => {
+    const { sockets } = requestProbes();
+    await jest.advanceTimersByTimeAsync(399);
+    expect(sockets.getOpenSocketCount()).toBe(0);
+  });
+
   it('opens two connections at a time', async () => {
     const { sockets } = requestProbes();
-    await jest.advanceTimersByTimeAsync(50);
+    await jest.advanceTimersByTimeAsync(450);
     expect(sockets.getOpenSocketCount()).toBe(2);
   });
 
   it('probes in the order of the requests', async () => {
     const { statusesByHost } = requestProbes();
-    await jest.advanceTimersByTimeAsync(250);
+    await jest.advanceTimersByTimeAsync(650);
     expect(statusesByHost).toEqual({ first: 'available', second: 'available' });
   });
 
   it('starts a waiting probe when another has finished', async () => {
     const { statusesByHost } = requestProbes();
-    await jest.advanceTimersByTimeAsync(450);
+    await jest.advanceTimersByTimeAsync(850);
     expect(statusesByHost.third).toBe('available');
   });
 
   it('closes its connections when a test starts', async () => {
     const { sockets, activeRunStore } = requestProbes();
-    await jest.advanceTimersByTimeAsync(50);
+    await jest.advanceTimersByTimeAsync(450);
 
     activeRunStore.getState().acquireLock('speed');
     await jest.advanceTimersByTimeAsync(0);
@@ -57,7 +63,7 @@ describe('server prober', () => {
 
   it('rejects an aborted probe instead of reporting the server as unreachable', async () => {
     const { controller, statusesByHost } = requestProbes();
-    await jest.advanceTimersByTimeAsync(50);
+    await jest.advanceTimersByTimeAsync(450);
 
     controller.abort();
     await jest.advanceTimersByTimeAsync(1000);

@@ -1,4 +1,5 @@
 import type { Clock } from '@/lib/utils/clock';
+import { waitForDelay } from '@/lib/utils/timeouts';
 import type { ActiveRunStore } from '@/modules/active-run/active-run-store';
 import { probeServer, type ServerProbe } from '@/modules/iperf3/server-probe';
 import type { Server } from '@/modules/model/server';
@@ -6,6 +7,9 @@ import type { Sockets } from '@/modules/sockets/sockets';
 
 /** Android connects on two threads, so a third probe would count its wait as latency. */
 const MAX_CONCURRENT_PROBE_COUNT = 2;
+
+/** A screen requests probes as it opens, and its rendering time would count as latency. */
+const START_DELAY_MS = 400;
 
 /** The one queue for all server probes. They run in the order of their requests. */
 export type ServerProber = {
@@ -16,7 +20,7 @@ export type ServerProber = {
 type ServerProberDependencies = { sockets: Sockets; clock: Clock; activeRunStore: ActiveRunStore };
 
 export function createServerProber(dependencies: ServerProberDependencies): ServerProber {
-  const { activeRunStore } = dependencies;
+  const { activeRunStore, clock } = dependencies;
   const waitingRequests: (() => void)[] = [];
   let freeSlotCount = MAX_CONCURRENT_PROBE_COUNT;
 
@@ -45,6 +49,7 @@ export function createServerProber(dependencies: ServerProberDependencies): Serv
     const unsubscribe = activeRunStore.subscribe(abortIfInterrupted);
     signal.addEventListener('abort', abortIfInterrupted);
     abortIfInterrupted();
+    await waitForDelay(clock, START_DELAY_MS, controller.signal);
     await acquireSlot();
     try {
       assertNotAborted();

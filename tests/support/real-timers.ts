@@ -1,0 +1,13 @@
+// Import this first in a screen test that uses real sockets.
+import { timeoutManager } from '@tanstack/react-query';
+
+// React's scheduler keeps the timer functions that exist when it loads, so a later switch stops it.
+jest.useRealTimers();
+
+// The query cache's five-minute timers would otherwise keep Jest from exiting.
+timeoutManager.setTimeoutProvider({
+  setTimeout: (callback, delayMs) => setTimeout(callback, delayMs).unref(),
+  clearTimeout,
+  setInterval,
+  clearInterval,
+});

@@ -13,13 +13,8 @@ import {
 export type RouteMarker = { content: MarkerContent; minZoom: number };
 
 /** In screen points. Powers of two, so that no cell spans two tiles of the overlay index. */
-const CELL_SIZES: Record<MarkerContent['kind'], number> = {
-  sample: 16,
-  position: 16,
-  degradedSegment: 32,
-  speedSample: 64,
-  stall: 64,
-};
+const CELL_SIZE = 16;
+const DEGRADED_SEGMENT_CELL_SIZE = 32;
 
 /** Ranks markers of one kind. Higher is worse, and takes precedence where markers collide. */
 export function getMarkerSeverity(content: MarkerContent): number {
@@ -46,8 +41,8 @@ export function createMarkerLayer(zoom: number): OverlayLayer<RouteMarker> {
       if (zoom < minZoom) return;
 
       const point = projectCoordinates(content.coordinates);
-      const cellSize = convertToWorldLength(CELL_SIZES[content.kind], zoom);
-      const id = `${content.kind} ${createGridKey(point, cellSize)}`;
+      const cellSize = content.kind === 'degradedSegment' ? DEGRADED_SEGMENT_CELL_SIZE : CELL_SIZE;
+      const id = `${content.kind} ${createGridKey(point, convertToWorldLength(cellSize, zoom))}`;
       const severity = getMarkerSeverity(content);
       if (severity <= (severitiesById.get(id) ?? -Infinity)) return;
 

@@ -7,7 +7,7 @@ const TILE_SIZE = 1024;
 /** An overlay that spans more tiles than this, such as a long gap, is checked by every search. */
 const MAX_TILE_SPAN = 4;
 
-type Entry = { overlay: RouteOverlay; box: WorldBox };
+type Entry = { overlay: RouteOverlay; box: WorldBox; lastSearchId: number };
 
 export type OverlayIndex = {
   /** Replaces an overlay with the same id in the same tile. */
@@ -20,6 +20,7 @@ export function createOverlayIndex(zoom: number): OverlayIndex {
   const tileSize = convertToWorldLength(TILE_SIZE, zoom);
   const tilesByKey = new Map<string, Map<string, Entry>>();
   const oversizedEntries: Entry[] = [];
+  let searchId = 0;
 
   function listTileKeys({ minX, minY, maxX, maxY }: WorldBox): string[] {
     const tileKeys = [];
@@ -33,7 +34,7 @@ export function createOverlayIndex(zoom: number): OverlayIndex {
 
   return {
     insertOverlay: (overlay, box) => {
-      const entry = { overlay, box };
+      const entry = { overlay, box, lastSearchId: 0 };
       if (Math.max(box.maxX - box.minX, box.maxY - box.minY) > MAX_TILE_SPAN * tileSize) {
         oversizedEntries.push(entry);
         return;
@@ -45,13 +46,19 @@ export function createOverlayIndex(zoom: number): OverlayIndex {
     },
 
     findOverlays: (box) => {
-      const overlaysById = new Map<string, RouteOverlay>();
+      const overlays: RouteOverlay[] = [];
+      searchId += 1;
+
       function collectEntry(entry: Entry): void {
-        if (hasIntersection(entry.box, box)) overlaysById.set(entry.overlay.id, entry.overlay);
+        // An entry is in every tile that it touches.
+        if (entry.lastSearchId === searchId) return;
+        entry.lastSearchId = searchId;
+        if (hasIntersection(entry.box, box)) overlays.push(entry.overlay);
       }
+
       oversizedEntries.forEach(collectEntry);
       for (const tileKey of listTileKeys(box)) tilesByKey.get(tileKey)?.forEach(collectEntry);
-      return [...overlaysById.values()];
+      return overlays;
     },
   };
 }

@@ -66,7 +66,7 @@ describe('route markers', () => {
       buildSpeedSample(20, 3),
       buildSpeedSample(40, 90),
     ];
-    expect(filterOverlays(selectOverlays(events, { zoom: 17 }), 'speedSample')).toMatchObject([
+    expect(filterOverlays(selectOverlays(events, { zoom: 16.6 }), 'speedSample')).toMatchObject([
       { downMbps: 3 },
     ]);
   });

@@ -13,7 +13,7 @@ import { useLiveSurvey, useRun } from '../use-run';
 import { LiveReading } from './live-reading';
 import { MapRunLayout } from './map-run-layout';
 import { RunNotices } from './run-notices';
-import { NO_REPLY, useLiveLatency } from './use-live-latency';
+import { useLiveLatency } from './use-live-latency';
 
 function LastLatency(): ReactElement | null {
   const latency = useLiveLatency();
@@ -22,7 +22,7 @@ function LastLatency(): ReactElement | null {
     <View accessible aria-label={`Latency: ${latency.text}`}>
       <MetricValue
         quantity={latency}
-        variant={latency === NO_REPLY ? 'metricSmall' : 'metricMedium'}
+        variant={latency.unit === '' ? 'metricSmall' : 'metricMedium'}
       />
     </View>
   );

@@ -4,32 +4,26 @@ import { StyleSheet, View } from 'react-native';
 import { useFormatters } from '@/components/formatters-context';
 import { useNativeViews } from '@/components/native-views-context';
 import { Text, type TextColor } from '@/components/text';
-import { radii, spacing } from '@/components/theme';
-import { useIsCompactHeight } from '@/components/use-is-compact-height';
+import { spacing } from '@/components/theme';
 import type { DriveMode } from '@/modules/model/survey-summary';
 import type { StreamStatus } from '@/modules/survey/survey-state';
 
 import { useLiveSurvey, useRun } from '../use-run';
-import { NO_REPLY, useLiveLatency } from './use-live-latency';
+import { useLargePrintVariant } from './use-large-print-variant';
+import { useLiveLatency } from './use-live-latency';
 
 const STREAM_PRESENTATIONS: Record<StreamStatus, { label: string; color: TextColor }> = {
-  loading: { label: 'Video loading', color: 'secondary' },
-  playing: { label: 'Video playing', color: 'secondary' },
-  stalled: { label: 'Video stalling', color: 'poor' },
-  serviceError: { label: 'No video', color: 'secondary' },
+  loading: { label: 'Loading', color: 'secondary' },
+  playing: { label: 'Playing', color: 'primary' },
+  stalled: { label: 'Stalling', color: 'poor' },
+  serviceError: { label: 'Stopped', color: 'secondary' },
 };
 
-type LargeMetricProps = { label: string; value: string; color?: TextColor };
-
-/** Readable at arm's length. */
-function LargeMetric({ label, value, color }: LargeMetricProps): ReactElement {
-  const isCompact = useIsCompactHeight();
+function LargeMetric({ label, value }: { label: string; value: string }): ReactElement {
   return (
     <View accessible aria-label={`${label}: ${value}`} style={styles.column}>
-      <Text variant={isCompact ? 'body' : 'bodyLarge'} color="secondary">
-        {label}
-      </Text>
-      <Text variant={isCompact ? 'metricLarge' : 'metricExtraLarge'} color={color}>
+      <Text color="secondary">{label}</Text>
+      <Text variant={useLargePrintVariant()} numberOfLines={1} adjustsFontSizeToFit>
         {value}
       </Text>
     </View>
@@ -38,15 +32,14 @@ function LargeMetric({ label, value, color }: LargeMetricProps): ReactElement {
 
 function QualityMetrics(): ReactElement {
   const { formatInteger, formatLatency } = useFormatters();
-  const hasNoReply = useLiveLatency() === NO_REPLY;
+  const latency = useLiveLatency();
   const latencyMs = useRun((run) => run.latencyMs);
   const segmentCount = useLiveSurvey((state) => state.degradedSegmentCount);
+  // "No reply" is too wide for large print, so it takes the label's place.
+  const label = latency !== null && latencyMs === null ? latency.text : 'Latency, ms';
   return (
     <>
-      <LargeMetric
-        label={hasNoReply ? NO_REPLY.text : 'Latency, ms'}
-        value={formatLatency(latencyMs).value}
-      />
+      <LargeMetric label={label} value={formatLatency(latencyMs).value} />
       <LargeMetric label="Weak spots" value={formatInteger(segmentCount)} />
     </>
   );
@@ -73,23 +66,24 @@ function SpeedMetrics(): ReactElement {
 function StreamMetrics(): ReactElement {
   const { VideoView } = useNativeViews();
   const { formatInteger } = useFormatters();
-  const isCompact = useIsCompactHeight();
-  const stallCount = useRun((run) => run.summary.stallCount ?? 0);
+  const endedStallCount = useRun((run) => run.summary.stallCount ?? 0);
   const streamStatus = useRun((run) => run.streamStatus ?? 'loading');
+  const stallCount = endedStallCount + (streamStatus === 'stalled' ? 1 : 0);
   const { label, color } = STREAM_PRESENTATIONS[streamStatus];
 
   return (
     <>
-      <LargeMetric
-        label="Stalls"
-        value={formatInteger(stallCount)}
-        color={streamStatus === 'stalled' ? 'poor' : 'primary'}
-      />
-      <View style={styles.column}>
-        <Text variant={isCompact ? 'body' : 'bodyLarge'} color={color}>
-          {label}
-        </Text>
-        <VideoView style={[styles.video, { height: isCompact ? 46 : 62 }]} />
+      <LargeMetric label="Stalls" value={formatInteger(stallCount)} />
+      <View accessible aria-label={`Video: ${label}`} style={styles.column}>
+        <View style={styles.videoLabel}>
+          <Text color="secondary">Video</Text>
+          <VideoView style={styles.video} />
+        </View>
+        <View style={styles.videoStatus}>
+          <Text variant="title" color={color} numberOfLines={1} adjustsFontSizeToFit>
+            {label}
+          </Text>
+        </View>
       </View>
     </>
   );
@@ -114,5 +108,7 @@ export function DriveMetrics({ driveMode }: { driveMode: DriveMode }): ReactElem
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: spacing.medium },
   column: { flex: 1, justifyContent: 'space-between' },
-  video: { aspectRatio: 16 / 9, borderRadius: radii.tile, overflow: 'hidden' },
+  videoLabel: { alignItems: 'center', flexDirection: 'row', gap: spacing.small },
+  video: { borderRadius: spacing.tiny, height: 18, overflow: 'hidden', width: 32 },
+  videoStatus: { flexGrow: 1, justifyContent: 'center' },
 });

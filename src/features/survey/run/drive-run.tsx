@@ -15,6 +15,7 @@ import { DriveMetrics } from './drive-metrics';
 import { LiveReading, ReadingSurface } from './live-reading';
 import { MapRunLayout } from './map-run-layout';
 import { RunNotices } from './run-notices';
+import { useLargePrintVariant } from './use-large-print-variant';
 
 function TotalsPill(): ReactElement {
   const { formatElapsedTime, formatDistance, formatBytes } = useFormatters();
@@ -43,14 +44,15 @@ function SpeedSamplePill(): ReactElement | null {
 
 export function DriveRun({ driveMode }: { driveMode: DriveMode }): ReactElement {
   const isCompact = useIsCompactHeight();
+  const variant = useLargePrintVariant();
   return (
     <MapRunLayout
       followZoom={FOLLOW_ZOOMS.drive}
       headerPill={<TotalsPill />}
       statusPill={<SpeedSamplePill />}
     >
-      <ReadingSurface style={[styles.reading, { minHeight: isCompact ? 66 : 124 }]}>
-        <LiveReading variant={isCompact ? 'metricLarge' : 'metricExtraLarge'} />
+      <ReadingSurface style={[styles.reading, !isCompact && styles.tallReading]}>
+        <LiveReading variant={variant} />
       </ReadingSurface>
       <RunNotices />
       <DriveMetrics driveMode={driveMode} />
@@ -60,4 +62,5 @@ export function DriveRun({ driveMode }: { driveMode: DriveMode }): ReactElement 
 
 const styles = StyleSheet.create({
   reading: { borderRadius: radii.card, flexGrow: 1, padding: spacing.small },
+  tallReading: { minHeight: 124 },
 });

@@ -9,16 +9,15 @@ import { MetricValue } from '@/components/metric';
 import { Text } from '@/components/text';
 import { spacing } from '@/components/theme';
 import { textVariants } from '@/components/typography';
+import { formatWindowLatency } from '@/modules/format/reply-latency';
 import type { Grade } from '@/modules/model/grade';
 
 import { useRun } from '../use-run';
-import { NO_REPLY } from './use-live-latency';
 
 type GradeCardProps = { label: string; grade?: Grade | null; latencyMs?: number | null };
 
 function GradeCard({ label, grade = null, latencyMs = null }: GradeCardProps): ReactElement {
-  const { formatLatency } = useFormatters();
-  const latency = grade !== null && latencyMs === null ? NO_REPLY : formatLatency(latencyMs);
+  const latency = formatWindowLatency(useFormatters(), grade, latencyMs);
   const description =
     grade === null ? 'not measured yet' : `${GRADE_PRESENTATIONS[grade].label}, ${latency.text}`;
 
@@ -34,7 +33,7 @@ function GradeCard({ label, grade = null, latencyMs = null }: GradeCardProps): R
         <View style={styles.value}>
           <MetricValue
             quantity={latency}
-            variant={latency === NO_REPLY ? 'metricSmall' : 'metricMedium'}
+            variant={latency.unit === '' ? 'metricSmall' : 'metricMedium'}
           />
         </View>
       </Card>

@@ -21,14 +21,14 @@ import { LiveReading, ReadingSurface } from './live-reading';
 import { RoomGradeCards } from './room-grade-cards';
 import { RunControls } from './run-controls';
 import { RunNotices } from './run-notices';
-import { NO_REPLY, useLiveLatency } from './use-live-latency';
+import { useLiveLatency } from './use-live-latency';
 
 function CurrentLatency(): ReactElement | null {
   const latency = useLiveLatency();
   if (latency === null) return null;
   return (
     <MetricValue
-      quantity={latency === NO_REPLY ? latency : { ...latency, unit: `${latency.unit} now` }}
+      quantity={latency.unit === '' ? latency : { ...latency, unit: `${latency.unit} now` }}
     />
   );
 }

@@ -1,16 +1,14 @@
 import { useFormatters } from '@/components/formatters-context';
 import type { Quantity } from '@/modules/format/number-formatters';
+import { formatReplyLatency } from '@/modules/format/reply-latency';
 
 import { hasCurrentGrade } from '../reading-presentation';
 import { useRun } from '../use-run';
 
-export const NO_REPLY: Quantity = { value: 'No reply', unit: '', text: 'No reply' };
-
-/** The last probe's latency or NO_REPLY. Null while the run has no grade. */
+/** The last probe's latency, or "No reply" without a unit. Null while the run has no grade. */
 export function useLiveLatency(): Quantity | null {
-  const { formatLatency } = useFormatters();
+  const formatters = useFormatters();
   const hasGrade = useRun(hasCurrentGrade);
   const latencyMs = useRun((run) => run.latencyMs);
-  if (!hasGrade) return null;
-  return latencyMs === null ? NO_REPLY : formatLatency(latencyMs);
+  return hasGrade ? formatReplyLatency(formatters, latencyMs) : null;
 }

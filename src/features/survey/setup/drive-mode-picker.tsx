@@ -1,17 +1,15 @@
 import type { LucideIcon } from 'lucide-react-native';
-import Circle from 'lucide-react-native/icons/circle';
-import CircleDot from 'lucide-react-native/icons/circle-dot';
 import Gauge from 'lucide-react-native/icons/gauge';
 import Route from 'lucide-react-native/icons/route';
 import TvMinimalPlay from 'lucide-react-native/icons/tv-minimal-play';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { ListCard } from '@/components/card';
 import { IconTile } from '@/components/icon-tile';
 import { ListRow } from '@/components/list-row';
 import { DRIVE_MODE_LABELS } from '@/components/test-presentation';
-import { useTheme } from '@/components/theme';
+import { radii, useTheme } from '@/components/theme';
 import { Touchable } from '@/components/touchable';
 import { type DriveMode, driveModeSchema } from '@/modules/model/survey-summary';
 
@@ -31,7 +29,7 @@ export function DriveModePicker({ selectedMode, onChange }: DriveModePickerProps
         {driveModeSchema.options.map((mode) => {
           const isSelected = mode === selectedMode;
           const tone = isSelected ? 'accent' : 'none';
-          const RadioIcon = isSelected ? CircleDot : Circle;
+          const radioStyle = { borderColor: tones[tone].fill, borderWidth: isSelected ? 7 : 1.5 };
           return (
             <Touchable
               key={mode}
@@ -43,13 +41,7 @@ export function DriveModePicker({ selectedMode, onChange }: DriveModePickerProps
                 leading={<IconTile icon={MODE_DETAILS[mode].icon} tone={tone} />}
                 title={DRIVE_MODE_LABELS[mode]}
                 subtitle={MODE_DETAILS[mode].description}
-                trailing={
-                  <RadioIcon
-                    size={22}
-                    color={tones[tone].text}
-                    strokeWidth={isSelected ? 4 : 1.5}
-                  />
-                }
+                trailing={<View style={[styles.radio, radioStyle]} />}
               />
             </Touchable>
           );
@@ -58,3 +50,7 @@ export function DriveModePicker({ selectedMode, onChange }: DriveModePickerProps
     </View>
   );
 }
+
+const styles = StyleSheet.create({
+  radio: { borderRadius: radii.full, height: 22, width: 22 },
+});

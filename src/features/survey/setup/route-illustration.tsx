@@ -12,18 +12,21 @@ const ROW_COUNT = 8;
 const PARK_BLOCK_INDEXES = [13, 26, 38, 51];
 
 const ROUTE_PARTS: { grade: Grade; path: string }[] = [
-  { grade: 'good', path: 'M50 250H100V200H130M300 150H340' },
-  { grade: 'fair', path: 'M130 200H190M250 165V150H300' },
-  { grade: 'poor', path: 'M190 200H250V165' },
+  { grade: 'good', path: 'M80 250H150V215M275 150H315' },
+  { grade: 'fair', path: 'M150 215V200H195M250 170V150H275' },
+  { grade: 'poor', path: 'M195 200H250V170' },
 ];
 
 /** A drawing of what a coverage survey produces. It takes the height that the screen has left. */
 export function RouteIllustration(): ReactElement {
-  const { colorScheme, tones } = useTheme();
+  const { colorScheme, colors, tones } = useTheme();
   const palette = MAP_PALETTES[colorScheme];
 
   return (
-    <View aria-hidden style={[styles.frame, { backgroundColor: palette.road }]}>
+    <View
+      aria-hidden
+      style={[styles.frame, { backgroundColor: palette.road, borderColor: colors.border }]}
+    >
       <Svg viewBox="25 25 350 350" preserveAspectRatio="xMidYMid slice" style={styles.drawing}>
         {Array.from({ length: COLUMN_COUNT * ROW_COUNT }, (_, index) => (
           <Rect
@@ -33,7 +36,7 @@ export function RouteIllustration(): ReactElement {
             width={BLOCK_SIZE - 8}
             height={BLOCK_SIZE - 8}
             rx={5}
-            fill={PARK_BLOCK_INDEXES.includes(index) ? palette.park : palette.building}
+            fill={PARK_BLOCK_INDEXES.includes(index) ? palette.park : palette.land}
           />
         ))}
         {ROUTE_PARTS.map(({ grade, path }) => (
@@ -47,14 +50,21 @@ export function RouteIllustration(): ReactElement {
             strokeLinejoin="round"
           />
         ))}
-        <Circle cx={340} cy={150} r={20} fill={tones.accent.tint} />
-        <Circle cx={340} cy={150} r={8} fill={tones.accent.fill} stroke="#FFFFFF" strokeWidth={3} />
+        <Circle cx={315} cy={150} r={20} fill={tones.accent.tint} />
+        <Circle cx={315} cy={150} r={8} fill={tones.accent.fill} stroke="#FFFFFF" strokeWidth={3} />
       </Svg>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  frame: { borderRadius: radii.card, flexGrow: 1, minHeight: 150, overflow: 'hidden' },
+  frame: {
+    borderRadius: radii.card,
+    borderWidth: 1,
+    flexGrow: 1,
+    maxHeight: 440,
+    minHeight: 150,
+    overflow: 'hidden',
+  },
   drawing: { height: '100%', position: 'absolute', width: '100%' },
 });

@@ -1,0 +1,172 @@
+import { act, screen } from '@testing-library/react-native';
+import { ScreenStackItem } from 'react-native-screens';
+
+import { addFakeIperf3Server } from '@dev/stand-ins/fake-iperf3-server';
+import { createFakeServices } from '@dev/stand-ins/fake-services';
+import { advanceTime, pressButton, renderApp } from '@tests/support/render-app';
+import {
+  getMapShapes,
+  openSetup,
+  startCoverage,
+  startDrive,
+  startRoom,
+} from '@tests/support/survey-screens';
+
+describe('coverage run', () => {
+  it('shows the latency, time and distance', async () => {
+    await startCoverage();
+    await advanceTime(9500);
+    expect(screen.getByLabelText('Latency: 30 ms')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Time: 0:09')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Distance: 11 m')).toBeOnTheScreen();
+  });
+
+  it('does not render the map for a tick of the clock', async () => {
+    await startCoverage();
+    await advanceTime(4500);
+    const shapes = getMapShapes();
+
+    await advanceTime(1000);
+
+    expect(screen.getByLabelText('Time: 0:05')).toBeOnTheScreen();
+    expect(getMapShapes()).toBe(shapes);
+  });
+
+  it('counts going offline as a weak spot', async () => {
+    const { networkMonitor } = await startCoverage();
+    await advanceTime(3000);
+    act(() => networkMonitor.setNetworkType('none'));
+    await advanceTime(6000);
+    expect(screen.getByLabelText('Connection quality: Offline')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Weak spots: 1')).toBeOnTheScreen();
+  });
+
+  it('says that it is waiting for GPS', async () => {
+    const { locationProvider } = await startCoverage();
+    await advanceTime(1000);
+    locationProvider.setState({ hasReception: false });
+    await advanceTime(13_000);
+    expect(screen.getByText('Waiting for GPS')).toBeOnTheScreen();
+  });
+
+  it('gives no grade for an error of the probe service', async () => {
+    const { probeClient } = await startCoverage();
+    await advanceTime(3000);
+    probeClient.setState({ response: 'serviceError' });
+    await advanceTime(2000);
+    expect(screen.getByText('Our test service has a problem')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Connection quality: No grade')).toBeOnTheScreen();
+  });
+
+  it('stops the time while paused', async () => {
+    await startCoverage();
+    await advanceTime(3500);
+    await pressButton('Pause');
+    await advanceTime(5000);
+    expect(screen.getByLabelText('Time: 0:03')).toBeOnTheScreen();
+  });
+
+  it('keeps recording after Back, and the hub returns to it', async () => {
+    await startCoverage();
+    await pressButton('Back');
+    await advanceTime(6500);
+    await pressButton('Return to survey');
+    expect(screen.getByLabelText('Time: 0:06')).toBeOnTheScreen();
+  });
+
+  it('stays open when full storage prevents saving', async () => {
+    const { fileStore } = await startCoverage();
+    await advanceTime(3000);
+    fileStore.setDiskFull(true);
+    await pressButton('Stop');
+    expect(screen.getByText('Storage is full')).toBeOnTheScreen();
+  });
+
+  it('opens by itself after a crash', async () => {
+    const { fileStore } = await startCoverage();
+    await advanceTime(5000);
+    screen.unmount();
+    jest.clearAllTimers();
+
+    await renderApp({ ...createFakeServices(), fileStore });
+
+    expect(await screen.findByText('Survey recovered')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Time: 0:06')).toBeOnTheScreen();
+  });
+});
+
+describe('drive run', () => {
+  it('lets the screen rotate', async () => {
+    await startDrive('Quality only');
+    expect(screen.UNSAFE_getAllByType(ScreenStackItem).at(-1)?.props.screenOrientation).toBe(
+      'default',
+    );
+  });
+
+  it('shows the last speed sample', async () => {
+    const services = createFakeServices();
+    const server = addFakeIperf3Server(
+      services.sockets,
+      services.serverDirectory.bundledServers[0]!,
+    );
+    Object.assign(server.behavior, { downMbps: 8, upMbps: 2 });
+    await startDrive('Speed every 30 s', services);
+    await advanceTime(8000);
+    expect(screen.getByLabelText('Download, Mbit/s: 8.00')).toBeOnTheScreen();
+  });
+
+  it('says why a speed sample failed', async () => {
+    await startDrive('Speed every 30 s');
+    await advanceTime(12_000);
+    expect(screen.getByText('The server refused the test')).toBeOnTheScreen();
+  });
+
+  it('says that the video is stalling', async () => {
+    const { videoPlayer } = await startDrive('Streaming');
+    await advanceTime(3000);
+    act(() => videoPlayer.setState({ condition: 'throttled' }));
+    await advanceTime(1000);
+    expect(screen.getByLabelText('Video: Stalling')).toBeOnTheScreen();
+  });
+
+  it('shows quality once the data limit is reached', async () => {
+    const { settingsStore, networkMonitor } = await openSetup('Drive');
+    act(() =>
+      settingsStore
+        .getState()
+        .updateSettings({ driveMode: 'stream', cellularLimitBytes: 1_000_000 }),
+    );
+    await pressButton('Start');
+    act(() => networkMonitor.setNetworkType('cellular'));
+    await advanceTime(8000);
+    expect(screen.getByText('Data limit reached')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Latency, ms: 30')).toBeOnTheScreen();
+  });
+});
+
+describe('room run', () => {
+  it('shows "No reply" as the worst of five replies and five lost probes', async () => {
+    const { probeClient } = await startRoom('Kitchen');
+    await advanceTime(9000);
+    probeClient.setState({ lossPercent: 100 });
+    await advanceTime(12_000);
+    expect(screen.getByLabelText('Worst: Poor, No reply')).toBeOnTheScreen();
+    expect(screen.getByText('No reply: 5 of 10')).toBeOnTheScreen();
+  });
+
+  it('says that Wi-Fi was lost', async () => {
+    const { networkMonitor } = await startRoom('Kitchen');
+    await advanceTime(3000);
+    act(() => networkMonitor.setNetworkType('cellular'));
+    await advanceTime(2000);
+    expect(screen.getByText('Wi-Fi lost here')).toBeOnTheScreen();
+  });
+
+  it('leads to the spot ranking from the hub once finished', async () => {
+    await startRoom('Kitchen');
+    await advanceTime(12_000);
+    await pressButton('Finish');
+    await pressButton('Back');
+    expect(screen.getByRole('button', { name: /^Spot ranking/ })).toBeOnTheScreen();
+  });
+});

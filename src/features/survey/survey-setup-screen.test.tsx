@@ -1,0 +1,164 @@
+import { act, screen } from '@testing-library/react-native';
+
+import { buildSpeedResult, buildTest } from '@dev/sample-data/record-builders';
+import { APP_SETTINGS_URL } from '@dev/stand-ins/fake-device-actions';
+import type { FakeLocationState } from '@dev/stand-ins/fake-location-provider';
+import { createFakeServices } from '@dev/stand-ins/fake-services';
+import { advanceTime, enterText, pressButton } from '@tests/support/render-app';
+import { storeTest } from '@tests/support/store-test';
+import {
+  openSetup,
+  selectOption,
+  startCoverage,
+  startDrive,
+  startRoom,
+} from '@tests/support/survey-screens';
+
+function createServicesWithLocation(locationState: Partial<FakeLocationState>) {
+  const services = createFakeServices();
+  services.locationProvider.setState(locationState);
+  return services;
+}
+
+function createCellularServices() {
+  const services = createFakeServices();
+  services.networkMonitor.setNetworkType('cellular');
+  return services;
+}
+
+function getStartButton() {
+  return screen.getByRole('button', { name: 'Start' });
+}
+
+describe('survey setup', () => {
+  it.each(['Drive', 'Room'])('blocks %s when location is denied', async (surveyLabel) => {
+    await openSetup(surveyLabel, createServicesWithLocation({ access: 'denied' }));
+    expect(getStartButton()).toBeDisabled();
+  });
+
+  it('links to the settings when location is denied', async () => {
+    const { linkOpener } = await openSetup(
+      'Coverage',
+      createServicesWithLocation({ access: 'denied' }),
+    );
+    await pressButton('Open settings');
+    expect(linkOpener.openedUrls).toEqual([APP_SETTINGS_URL]);
+  });
+
+  it('enables Start once location is switched on', async () => {
+    const { locationProvider } = await openSetup(
+      'Coverage',
+      createServicesWithLocation({ access: 'servicesOff' }),
+    );
+    expect(screen.getByText('Location is switched off')).toBeOnTheScreen();
+
+    locationProvider.setState({ access: 'granted' });
+    await advanceTime(1100);
+
+    expect(getStartButton()).toBeEnabled();
+  });
+
+  it('warns of an approximate location without blocking', async () => {
+    await openSetup('Coverage', createServicesWithLocation({ access: 'approximate' }));
+    expect(screen.getByText('Your location is only approximate')).toBeOnTheScreen();
+    expect(getStartButton()).toBeEnabled();
+  });
+
+  it('shows the permission message when the prompt at Start is refused', async () => {
+    await startCoverage(createServicesWithLocation({ access: 'notAsked', promptAnswer: 'denied' }));
+    await advanceTime(1100);
+    expect(screen.getByText('Location is needed to place results on the route')).toBeOnTheScreen();
+  });
+
+  it('blocks Start while offline', async () => {
+    const { networkMonitor } = await openSetup('Coverage');
+    act(() => networkMonitor.setNetworkType('none'));
+    expect(screen.getByText('No connection – tests need a network.')).toBeOnTheScreen();
+    expect(getStartButton()).toBeDisabled();
+  });
+
+  it('blocks Start while a speed test runs', async () => {
+    const { activeRunStore } = await openSetup('Coverage');
+    await act(async () => activeRunStore.getState().acquireLock('speed'));
+    expect(screen.getByText('A speed test is running')).toBeOnTheScreen();
+    expect(getStartButton()).toBeDisabled();
+  });
+
+  it('says so when full storage prevents the start', async () => {
+    const { fileStore } = await openSetup('Coverage');
+    fileStore.setDiskFull(true);
+    await pressButton('Start');
+    expect(await screen.findByText(/^The survey couldn’t be saved/)).toBeOnTheScreen();
+  });
+
+  it('shows the estimated data use on cellular', async () => {
+    await openSetup('Room', createCellularServices());
+    expect(screen.getByText(/^This uses about 1.8 MB an hour/)).toBeOnTheScreen();
+  });
+});
+
+describe('drive setup', () => {
+  it.each([
+    ['Streaming', '1.3 GB'],
+    ['Speed every 30 s', '4.5 GB'],
+  ])('asks before starting %s on cellular', async (modeLabel, estimate) => {
+    const { surveyStore } = await startDrive(modeLabel, createCellularServices());
+    expect(
+      screen.getByText(`This mode uses about ${estimate} an hour. It stops at your limit of 2 GB.`),
+    ).toBeOnTheScreen();
+    expect(surveyStore.getState().run).toBeNull();
+  });
+
+  it('starts with the chosen limit once confirmed', async () => {
+    const { surveyStore } = await openSetup('Drive', createCellularServices());
+    await selectOption('Streaming');
+    await selectOption('500 MB');
+    await pressButton('Start');
+    await pressButton('Start drive');
+    expect(surveyStore.getState().run?.request).toMatchObject({
+      driveMode: 'stream',
+      cellularLimitBytes: 500_000_000,
+    });
+  });
+
+  it('starts quality mode on cellular without a question', async () => {
+    await startDrive('Quality only', createCellularServices());
+    expect(screen.getByRole('button', { name: 'Stop' })).toBeOnTheScreen();
+  });
+
+  it('estimates speed mode from the last measured speed', async () => {
+    const services = createFakeServices();
+    storeTest(
+      services.fileStore,
+      buildTest({ speedResult: buildSpeedResult({ downMbps: 30, upMbps: 10 }) }),
+    );
+    await openSetup('Drive', services);
+    await selectOption('Speed every 30 s');
+    expect(screen.getByLabelText('Estimated data use: 1.5 GB an hour')).toBeOnTheScreen();
+  });
+});
+
+describe('room setup', () => {
+  it('requires a spot name', async () => {
+    const { surveyStore } = await startRoom('   ');
+    expect(screen.getByRole('alert')).toHaveTextContent(
+      'Name this spot, so that you can compare it later.',
+    );
+    expect(surveyStore.getState().run).toBeNull();
+  });
+
+  it('fills in a recent spot name', async () => {
+    const services = createFakeServices();
+    storeTest(services.fileStore, buildTest({ type: 'room' }));
+    await openSetup('Room', services);
+    await pressButton('Kitchen');
+    expect(screen.getByLabelText('Spot name')).toHaveDisplayValue('Kitchen');
+  });
+
+  it('asks before discarding a typed name', async () => {
+    await openSetup('Room');
+    await enterText('Spot name', 'Attic');
+    await pressButton('Back');
+    expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
+  });
+});

@@ -75,7 +75,14 @@ export function RootNavigator(): ReactElement {
     <NavigationContainer
       theme={{ ...baseTheme, colors: { ...baseTheme.colors, background: colors.background } }}
     >
-      <Stack.Navigator screenOptions={{ headerShown: false, orientation: 'portrait_up' }}>
+      <Stack.Navigator
+        screenOptions={{
+          headerShown: false,
+          orientation: 'portrait_up',
+          // From iOS 26, a swipe anywhere goes back by default, which competes with panning a map.
+          fullScreenGestureEnabled: false,
+        }}
+      >
         <Stack.Screen name="Tabs" component={TabNavigator} />
         <Stack.Screen name="ServerPicker" component={ServerPickerScreen} />
         <Stack.Screen name="ServerForm" component={ServerFormScreen} />

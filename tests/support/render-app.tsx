@@ -11,7 +11,9 @@ const LAUNCH_TIMEOUT_MS = 20_000;
 export async function renderApp(services: Services) {
   const stores = createStores(services);
   render(<App services={services} stores={stores} nativeViews={FAKE_NATIVE_VIEWS} />);
-  await screen.findByRole('tab', { name: 'Speed' }, { timeout: LAUNCH_TIMEOUT_MS });
+  // A recovered survey opens over the tabs.
+  const tabOptions = { includeHiddenElements: true };
+  await screen.findAllByRole('tab', tabOptions, { timeout: LAUNCH_TIMEOUT_MS });
   return stores;
 }
 

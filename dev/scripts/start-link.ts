@@ -21,9 +21,7 @@ function startFixedReplyServer({ first: port }: PortRange, reply: string | Uint8
 
 async function startLink(): Promise<void> {
   const { working, udpBlocked, busy, notIperf3 } = LINK_PORT_RANGES;
-  const ports = [...working, udpBlocked].flatMap((range) =>
-    listPorts(range, range.first, Infinity),
-  );
+  const ports = [...working, udpBlocked].flatMap((range) => listPorts(range));
   await Promise.all(ports.map((port) => spawnIperf3Server({ host: LOOPBACK_HOST, port })));
   startFixedReplyServer(busy, Uint8Array.of(STATES.ACCESS_DENIED));
   startFixedReplyServer(notIperf3, 'HTTP/1.1 400 Bad Request\r\n\r\n');

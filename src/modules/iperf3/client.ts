@@ -7,8 +7,6 @@ import { listPorts } from './ports';
 import { SILENCE_TIMEOUT_MS, type TestParameters } from './protocol';
 import { openSession, type Session } from './session';
 
-const MAX_PORT_COUNT = 100;
-
 /** A server restarts its listener after every test, and refuses or resets connections meanwhile. */
 export const LISTENER_RESTART_DELAY_MS = 100;
 const LISTENER_RETRY_PERIOD_MS = 1500;
@@ -45,7 +43,7 @@ export function createIperf3Client(
   async function openOnFreePort(parameters: TestParameters): Promise<Session> {
     const deadlineMs = clock.getMonotonicTimeMs() + SILENCE_TIMEOUT_MS;
     let isAnyPortBusy = false;
-    for (const port of listPorts(server.portRange, endpoint.port, MAX_PORT_COUNT)) {
+    for (const port of listPorts(server.portRange, endpoint.port)) {
       try {
         const request = { endpoint: { ...endpoint, port }, parameters, signal };
         return await openSession(dependencies, request);

@@ -11,7 +11,7 @@ import { createCookie, encodeBytes, frameJson, STATES, type TestParameters } fro
 
 const CONNECT_TIMEOUT_MS = 3000;
 const ANSWER_TIMEOUT_MS = 2000;
-const MAX_PORT_COUNT = 3;
+const PROBED_PORT_COUNT = 3;
 const EMPTY_TEST_PARAMETERS: TestParameters = { tcp: true, time: 1, parallel: 1, len: 4096 };
 
 export type ServerProbe =
@@ -91,7 +91,7 @@ export async function probeServer(
   signal: AbortSignal,
 ): Promise<ServerProbe> {
   let serverProbe = UNREACHABLE;
-  for (const port of listPorts(portRange, portRange.first, MAX_PORT_COUNT)) {
+  for (const port of listPorts(portRange, portRange.first, PROBED_PORT_COUNT)) {
     const probe = await probePortWithoutDnsTime(dependencies, { host, port }, signal);
     if (probe.status === 'hostFailed') break;
     if (probe.status === 'portFailed') continue;

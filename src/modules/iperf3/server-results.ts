@@ -5,7 +5,7 @@ import { parseJson } from '@/modules/storage/json-codec';
 
 import type { UdpStreamStatistics } from './udp-statistics';
 
-const quantitySchema = z.number().nonnegative();
+const quantitySchema = z.number().min(0).max(Number.MAX_SAFE_INTEGER);
 
 const streamSchema = z
   .object({
@@ -75,7 +75,7 @@ export function parseServerResults(text: string): ServerResults | null {
   const durationMs = max(streams.map((stream) => stream.end_time)) * 1000;
   return {
     byteCount: sum(streams.map((stream) => stream.bytes)),
-    durationMs: durationMs > 0 ? durationMs : null,
+    durationMs: durationMs >= 1 ? durationMs : null,
     udpStreams: streams.map((stream) => ({
       highestSequenceNumber: stream.packets,
       lostCount: stream.errors,

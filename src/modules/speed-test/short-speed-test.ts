@@ -7,10 +7,12 @@ import type { SocketDependencies } from '@/modules/sockets/sockets';
 
 import { measureTcpDownload } from './tcp-download';
 import { measureTcpUpload } from './tcp-upload';
-import type { TransferRequest } from './transfer';
+import type { TransferRequest, TransferResult } from './transfer';
 
 const STREAM_COUNT = 4;
-const DIRECTION_DURATION_MS = 2500;
+
+/** The total for both directions. */
+export const SHORT_SPEED_TEST_DURATION_MS = 5000;
 
 export type ShortSpeedTestRequest = {
   server: ServerAddress;
@@ -25,6 +27,9 @@ export type ShortSpeedTestRequest = {
 export type ShortSpeedTestResult = {
   downMbps: number | null;
   upMbps: number | null;
+  /** True when the phone was the limit, so that the network is at least this fast. */
+  isDownLowerBound: boolean;
+  isUpLowerBound: boolean;
   /** `userCancelled` when the signal aborted. */
   failureReason: FailureReason | null;
   /** The `firstPort` for the next test: the same port after a success, another after a failure. */
@@ -55,7 +60,7 @@ export async function runShortSpeedTest(
 
   const request: TransferRequest = {
     streamCount: STREAM_COUNT,
-    durationMs: DIRECTION_DURATION_MS,
+    durationMs: SHORT_SPEED_TEST_DURATION_MS / 2,
     onStart: () => setTransferActive(true),
     onPoint: ({ mbps }) => {
       // A transfer that has stalled in a dead zone does not load the link.
@@ -64,19 +69,29 @@ export async function runShortSpeedTest(
     },
   };
 
-  let downMbps: number | null = null;
+  let download: TransferResult | undefined;
+  let upload: TransferResult | undefined;
+  let failureReason: FailureReason | null = null;
   signal.addEventListener('abort', reportBytesUsed);
   try {
-    downMbps = (await measureTcpDownload({ client, clock }, request)).mbps;
+    download = await measureTcpDownload({ client, clock }, request);
     setTransferActive(false);
-    const upMbps = (await measureTcpUpload({ client, clock }, request)).mbps;
-    return { downMbps, upMbps, failureReason: null, nextPort: client.getPort() };
+    upload = await measureTcpUpload({ client, clock }, request);
   } catch (error) {
-    const nextPort = getNextPort(server.portRange, client.getPort());
-    return { downMbps, upMbps: null, failureReason: getFailureReason(error), nextPort };
+    failureReason = getFailureReason(error);
   } finally {
     signal.removeEventListener('abort', reportBytesUsed);
     setTransferActive(false);
     reportBytesUsed();
   }
+
+  const port = client.getPort();
+  return {
+    downMbps: download?.mbps ?? null,
+    upMbps: upload?.mbps ?? null,
+    isDownLowerBound: download?.limitedBy === 'device',
+    isUpLowerBound: upload?.limitedBy === 'device',
+    failureReason,
+    nextPort: failureReason === null ? port : getNextPort(server.portRange, port),
+  };
 }

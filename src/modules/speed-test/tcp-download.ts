@@ -3,7 +3,7 @@ import type { Clock } from '@/lib/utils/clock';
 import type { TestParameters } from '@/modules/iperf3/protocol';
 import type { TcpSocket } from '@/modules/sockets/sockets';
 
-import { estimateTcpMbps } from './throughput';
+import { estimateDownloadMbps } from './throughput';
 import {
   NO_UDP_DETAILS,
   type TransferDependencies,
@@ -70,7 +70,7 @@ export function measureTcpDownload(
 
     return {
       ...NO_UDP_DETAILS,
-      mbps: estimateTcpMbps(monitor.samples, durationMs),
+      mbps: estimateDownloadMbps(monitor.samples, durationMs),
       points: monitor.points,
       limitedBy: isDeviceLimited ? 'device' : null,
     };

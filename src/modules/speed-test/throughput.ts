@@ -1,6 +1,12 @@
 import type { ServerInterval } from '@/modules/iperf3/server-results';
 import type { ThroughputPoint } from '@/modules/model/speed-result';
 
+/** How long after the ramp-up a download's window may start, as a share of the ramp-up. */
+const START_RANGE_RATIO = { min: 0.25, max: 0.75 };
+
+/** Servers end a test with a fragment of an interval, whose rate is mostly noise. */
+const MIN_INTERVAL_MS = 400;
+
 /** The bytes transferred from the start of a test until `elapsedMs`. */
 export type ByteSample = { elapsedMs: number; byteCount: number };
 
@@ -25,20 +31,25 @@ export function getRampUpMs(durationMs: number): number {
  * window therefore starts at the sample shortly after the ramp-up that gives the lowest rate, and
  * ends at the sample from `durationMs` on that gives the highest.
  */
-export function estimateTcpMbps(samples: readonly ByteSample[], durationMs: number): number {
+export function estimateDownloadMbps(samples: readonly ByteSample[], durationMs: number): number {
   const rampUpMs = getRampUpMs(durationMs);
-  const earlySamples = samples.filter(({ elapsedMs }) => elapsedMs <= rampUpMs * 1.25);
+  const ends = samples.filter(({ elapsedMs }) => elapsedMs >= durationMs);
+
+  // Samples continue through the exchange of results, which takes about as long as a retransmission.
+  const exchangeMs = Math.max(...ends.map(({ elapsedMs }) => elapsedMs)) - durationMs;
+  const startRangeMs = Math.min(
+    Math.max(exchangeMs, rampUpMs * START_RANGE_RATIO.min),
+    rampUpMs * START_RANGE_RATIO.max,
+  );
+  const earlySamples = samples.filter(({ elapsedMs }) => elapsedMs <= rampUpMs + startRangeMs);
   const settledSamples = earlySamples.filter(({ elapsedMs }) => elapsedMs >= rampUpMs);
   // A blocked JavaScript thread can leave no sample in the preferred range.
   const starts = settledSamples.length > 0 ? settledSamples : earlySamples.slice(-1);
-  const ends = samples.filter(({ elapsedMs }) => elapsedMs >= durationMs);
+
   return Math.min(
     ...starts.map((start) => Math.max(...ends.map((end) => calculateMbpsBetween(start, end)))),
   );
 }
-
-/** Servers end a test with a fragment of an interval, whose rate is mostly noise. */
-const MIN_INTERVAL_MS = 400;
 
 /** The speed that the server received in each interval of an upload. */
 export function convertIntervalsToPoints(
@@ -57,4 +68,23 @@ export function convertIntervalsToPoints(
     previousEndMs = elapsedMs;
   }
   return points;
+}
+
+/**
+ * The server's mean rate after the ramp-up, which `total` covers. A retransmission just after the
+ * ramp-up releases earlier bytes into the first interval, so that interval counts for no more than
+ * the fastest of the others in `points`.
+ */
+export function estimateUploadMbps(
+  total: ByteSample,
+  points: readonly ThroughputPoint[],
+  rampUpMs: number,
+): number {
+  const meanMbps = calculateMbps(total.byteCount, total.elapsedMs);
+  const [first, second] = points.filter(({ elapsedMs }) => elapsedMs >= rampUpMs + MIN_INTERVAL_MS);
+  if (first === undefined || second === undefined) return meanMbps;
+
+  const otherRatesMbps = points.filter((point) => point !== first).map(({ mbps }) => mbps);
+  const excessMbps = Math.max(0, first.mbps - Math.max(...otherRatesMbps));
+  return Math.max(0, meanMbps - (excessMbps * (first.elapsedMs - rampUpMs)) / total.elapsedMs);
 }

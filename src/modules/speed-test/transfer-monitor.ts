@@ -47,6 +47,7 @@ export function createTransferMonitor(
   const controller = new AbortController();
   const end = createDeferred();
   let isRunning = false;
+  let isSampling = false;
   let byteCount = 0;
   let startMs = 0;
   let nextSampleMs = 0;
@@ -95,6 +96,7 @@ export function createTransferMonitor(
   }
 
   scope.signal.addEventListener('abort', () => {
+    isSampling = false;
     cancelSampleTimer?.();
     endTransfer();
   });
@@ -114,6 +116,7 @@ export function createTransferMonitor(
     runTransfer: () => {
       if (!scope.signal.aborted) {
         isRunning = true;
+        isSampling = true;
         startMs = clock.getMonotonicTimeMs();
         takeSample();
         onStart?.({ server: endpoint, durationMs, signal: controller.signal });
@@ -122,7 +125,7 @@ export function createTransferMonitor(
     },
 
     pollTimerLagMs: () => {
-      if (samples.length === 0 || scope.signal.aborted) return 0;
+      if (!isSampling) return 0;
       const elapsedMs = getElapsedMs();
       const lagMs = elapsedMs - nextSampleMs;
       if (isRunning && elapsedMs >= durationMs) takeSample();

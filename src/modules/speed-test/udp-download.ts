@@ -22,6 +22,7 @@ export function runUdpDownload(
     let windowStartMs: number | null = null;
     let windowMs = request.durationMs;
     let windowByteCount = 0;
+    let lastCheckedArrivalMs = 0;
     let hasOverflowed = false;
 
     function countBytes(byteCount: number, arrivalTimeMs: number): void {
@@ -29,12 +30,17 @@ export function runUdpDownload(
       const offsetMs = arrivalTimeMs - windowStartMs;
       if (offsetMs < windowMs) windowByteCount += byteCount;
       monitor.addBytes(byteCount);
-      if (monitor.pollTimerLagMs() > 0 && monitor.isRunning()) {
-        hasOverflowed = clock.getWallTimeMs() - arrivalTimeMs > MAX_EVENT_BACKLOG_MS;
-        if (!hasOverflowed) return;
-        windowMs = monitor.getElapsedMs();
-        monitor.endTransfer();
-      }
+    }
+
+    function checkBacklog(arrivalTimeMs: number): void {
+      lastCheckedArrivalMs = arrivalTimeMs;
+      monitor.pollTimerLagMs();
+      const backlogMs = clock.getWallTimeMs() - arrivalTimeMs;
+      if (backlogMs <= MAX_EVENT_BACKLOG_MS || !monitor.isRunning()) return;
+      hasOverflowed = true;
+      // The queued events cover at least the backlog, even if the clock has only just started.
+      windowMs = Math.min(windowMs, Math.max(monitor.getElapsedMs(), MAX_EVENT_BACKLOG_MS));
+      monitor.endTransfer();
     }
 
     function createStreamHandler(): DatagramHandler {
@@ -45,6 +51,7 @@ export function runUdpDownload(
         if (header === null) return;
         recordDatagram(header, arrivalTimeMs);
         countBytes(getDecodedByteCount(base64), arrivalTimeMs);
+        if (arrivalTimeMs !== lastCheckedArrivalMs) checkBacklog(arrivalTimeMs);
       };
     }
 

@@ -1,0 +1,100 @@
+import { systemClock } from '@/lib/utils/clock';
+import type { TcpSocket } from '@/modules/sockets/sockets';
+import { createSpeedTestHarness } from '@tests/support/speed-test-harness';
+
+jest.useFakeTimers();
+
+const DOWNLOAD = { direction: 'download', durationS: 5 } as const;
+
+/** The app's timers fire `lagMs` late, as when they queue behind data events. */
+function createLaggingHarness(lagMs: number) {
+  const harness = createSpeedTestHarness();
+  harness.dependencies.clock = {
+    ...systemClock,
+    startTimeout: (callback, delayMs) => systemClock.startTimeout(callback, delayMs + lagMs),
+  };
+  return harness;
+}
+
+function overrideTcpSockets(
+  { sockets }: ReturnType<typeof createSpeedTestHarness>,
+  createOverrides: (socket: TcpSocket) => Partial<TcpSocket>,
+) {
+  const { openTcpSocket } = sockets;
+  sockets.openTcpSocket = (...parameters) => {
+    const socket = openTcpSocket(...parameters);
+    return { ...socket, ...createOverrides(socket) };
+  };
+}
+
+describe('a TCP download on a saturated thread', () => {
+  it('is limited by the device', async () => {
+    const { result } = await createLaggingHarness(400).runTest(DOWNLOAD);
+    expect(result.download?.limitedBy).toBe('device');
+  });
+
+  it('pauses its stream and resumes it', async () => {
+    const harness = createLaggingHarness(400);
+    const calls: string[] = [];
+    overrideTcpSockets(harness, () => ({
+      pause: () => calls.push('pause'),
+      resume: () => calls.push('resume'),
+    }));
+    await harness.runTest({ ...DOWNLOAD, streamCount: 1 });
+    expect(calls.slice(0, 3)).toEqual(['pause', 'resume', 'pause']);
+  });
+
+  it('ends on time', async () => {
+    const { bytesUsed } = await createLaggingHarness(2000).runTest(DOWNLOAD);
+    expect(bytesUsed / 12_500_000).toBeCloseTo(5, 1);
+  });
+});
+
+describe('the device limit', () => {
+  it('is not reported for timers that are one frame late', async () => {
+    const { result } = await createLaggingHarness(17).runTest(DOWNLOAD);
+    expect(result.download?.limitedBy).toBeNull();
+  });
+
+  it('is reported for a TCP upload that spends its time writing', async () => {
+    const harness = createSpeedTestHarness();
+    let writingMs = 0;
+    const getMonotonicTimeMs = () => performance.now() + writingMs;
+    harness.dependencies.clock = { ...systemClock, getMonotonicTimeMs };
+    overrideTcpSockets(harness, (socket) => ({
+      write: (...parameters) => {
+        writingMs += 18;
+        socket.write(...parameters);
+      },
+    }));
+    const { result } = await harness.runTest({ direction: 'upload' });
+    expect(result.upload?.limitedBy).toBe('device');
+  });
+
+  it('ends a UDP download early once its events are a second behind', async () => {
+    const { dependencies, runTest } = createSpeedTestHarness();
+    let backlogMs = 0;
+    dependencies.clock = { ...systemClock, getWallTimeMs: () => Date.now() + backlogMs };
+    setTimeout(() => (backlogMs = 1500), 3000);
+    expect(
+      await runTest({ ...DOWNLOAD, mode: 'udp', udpTargetMbps: 2, durationS: 60 }),
+    ).toMatchObject({
+      elapsedMs: expect.closeTo(3000, -3),
+      result: { downMbps: expect.closeTo(2, 1), download: { limitedBy: 'device' } },
+    });
+  });
+
+  it('is reported for a UDP upload that cannot send at its target', async () => {
+    const { sockets, runTest } = createSpeedTestHarness();
+    const { openUdpSocket } = sockets;
+    sockets.openUdpSocket = async (...parameters) => {
+      const socket = (await openUdpSocket(...parameters))!;
+      return {
+        ...socket,
+        send: (base64, onSent = () => {}) => socket.send(base64, () => setTimeout(onSent, 500)),
+      };
+    };
+    const { result } = await runTest({ mode: 'udp', direction: 'upload', udpTargetMbps: 10 });
+    expect(result.upload?.limitedBy).toBe('device');
+  });
+});

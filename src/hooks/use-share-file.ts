@@ -1,4 +1,9 @@
-import { useIsMutating, useMutation, useQueryClient } from '@tanstack/react-query';
+import {
+  type QueryClient,
+  useIsMutating,
+  useMutation,
+  useQueryClient,
+} from '@tanstack/react-query';
 import { toast } from 'sonner-native';
 
 import { waitForDelay } from '@/lib/utils/timeouts';
@@ -22,6 +27,10 @@ type FileSharing = {
   isDisabled: boolean;
 };
 
+export function isShareInProgress(queryClient: QueryClient): boolean {
+  return queryClient.isMutating({ mutationKey: MUTATION_KEY }) > 0;
+}
+
 /** Reports a failure but no success, because the share sheet does not say whether it was cancelled. */
 export function useShareFile(): FileSharing {
   const { fileSharer, clock } = useServices();
@@ -41,7 +50,7 @@ export function useShareFile(): FileSharing {
   });
 
   function shareFile(createFile: CreateFile): void {
-    if (queryClient.isMutating({ mutationKey: MUTATION_KEY }) === 0) mutate(createFile);
+    if (!isShareInProgress(queryClient)) mutate(createFile);
   }
 
   return { shareFile, isSharing, isDisabled };

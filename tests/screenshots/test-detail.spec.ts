@@ -50,6 +50,12 @@ test('full-screen map', async ({ page }) => {
   await captureState(page, 'detail-map-3d');
 });
 
+test('weak spot on the map', async ({ page }) => {
+  await openDetail(page, 'drive-quality');
+  await pressButton(page, /^No connection/);
+  await captureState(page, 'detail-map-weak-spot');
+});
+
 test('detail menu and share', async ({ page }) => {
   await openDetail(page, 'canal-walk');
   await pressButton(page, 'More actions');

@@ -95,6 +95,16 @@ describe('deleting from the list', () => {
     expect(listHistoryRows()).toEqual([SPEED_ROW, ROOM_ROW]);
   });
 
+  it('keeps a file that is being shared when Undo expires', async () => {
+    const { fileSharer } = await deleteSpeedTest();
+    jest.spyOn(fileSharer, 'shareFile').mockReturnValue(new Promise(() => {}));
+    const deleteSharedCopy = jest.spyOn(fileSharer, 'deleteSharedCopy');
+    await pressButton('Export all tests');
+    await pressButton(/^CSV with semicolons/);
+    await advanceTime(8000);
+    expect(deleteSharedCopy).not.toHaveBeenCalled();
+  });
+
   it('says so when the deletion fails', async () => {
     const { fileStore } = await deleteSpeedTest();
     fileStore.setDiskFull(true);

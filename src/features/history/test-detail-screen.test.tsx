@@ -1,5 +1,7 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
+import { buildSample } from '@dev/sample-data/record-builders';
+import { FAKE_NATIVE_VIEWS } from '@dev/stand-ins/fake-native-views';
 import { advanceTime, enterText, pressButton } from '@tests/support/render-app';
 import { listHistoryRows, renderTestDetail } from '@tests/support/render-history';
 
@@ -34,6 +36,16 @@ describe('test detail', () => {
   it('explains a survey without positions', async () => {
     await renderTestDetail('no-positions');
     expect(screen.getByText('No route to show')).toBeOnTheScreen();
+  });
+
+  it('marks the touched moment of the graph on the map', async () => {
+    await renderTestDetail('too-short');
+    const graph = screen.getByRole('img', { name: /^Latency graph/ });
+
+    fireEvent(graph, 'selectSample', buildSample({ lat: 52.3701 }));
+
+    const { shapes } = screen.UNSAFE_getByType(FAKE_NATIVE_VIEWS.MapView!).props;
+    expect(shapes.at(-1)).toMatchObject({ id: 'marked', coordinates: { lat: 52.3701, lon: 4.89 } });
   });
 
   it('says so when another phone deletes the open test', async () => {

@@ -1,17 +1,21 @@
+import { useQueryClient } from '@tanstack/react-query';
 import { useCallback } from 'react';
 import { toast } from 'sonner-native';
 
 import { useServices, useStores } from '@/hooks/app-context';
+import { isShareInProgress } from '@/hooks/use-share-file';
 
 /** Returns a function that deletes tests and their routes. On failure it says so and returns false. */
 export function useDeleteTests(): (testIds: readonly string[]) => boolean {
   const { fileSharer } = useServices();
   const { historyStore } = useStores();
+  const queryClient = useQueryClient();
 
   return useCallback(
     (testIds) => {
       try {
-        fileSharer.deleteSharedCopy();
+        // The last shared file may hold these routes, unless it was created while Undo was offered.
+        if (!isShareInProgress(queryClient)) fileSharer.deleteSharedCopy();
         testIds.forEach(historyStore.getState().deleteTest);
         return true;
       } catch {
@@ -21,6 +25,6 @@ export function useDeleteTests(): (testIds: readonly string[]) => boolean {
         return false;
       }
     },
-    [fileSharer, historyStore],
+    [fileSharer, historyStore, queryClient],
   );
 }

@@ -32,11 +32,6 @@ function getSegmentName({ kind, lostProbeCount }: DegradedSegment): string {
   return lostProbeCount > 1 ? 'Slow or patchy' : 'Slow';
 }
 
-function getSegmentTitle({ formatDistance }: Formatters, segment: DegradedSegment): string {
-  const name = getSegmentName(segment);
-  return segment.lengthM ? `${name} · ${formatDistance(segment.lengthM).text}` : name;
-}
-
 function describeSegment(formatters: Formatters, segment: DegradedSegment): string {
   const { startTimestamp, durationMs, worstLatencyMs, lostProbeCount, probeCount } = segment;
   const parts = [formatters.formatTime(startTimestamp), formatters.formatDuration(durationMs)];
@@ -97,7 +92,8 @@ export function DegradedSegmentList({
           <ListRow
             key={segment.startElapsedMs}
             leading={<GradeTile grade={segment.kind === 'outage' ? 'none' : 'poor'} />}
-            title={getSegmentTitle(formatters, segment)}
+            title={getSegmentName(segment)}
+            value={segment.lengthM ? formatters.formatDistance(segment.lengthM).text : undefined}
             subtitle={describeSegment(formatters, segment)}
             onPress={segment.path.length > 0 ? () => onSelect(segment) : undefined}
           />

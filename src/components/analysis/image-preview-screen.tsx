@@ -42,7 +42,7 @@ export function ImagePreviewScreen({
     >
       <View style={styles.preview}>
         {/* The frame rounds the corners, because some apps show transparent pixels as black. */}
-        <View style={[styles.frame, { borderColor: colors.border }]}>
+        <View style={styles.frame}>
           <View
             ref={imageRef}
             collapsable={false}
@@ -76,14 +76,14 @@ export function ImagePreviewScreen({
 }
 
 const styles = StyleSheet.create({
-  // The card has its own padding, so it takes back some of the screen's margin.
+  // The margin cancels the image's padding, so its cards are as wide as on other screens.
   preview: {
     flexGrow: 1,
     gap: spacing.medium,
     justifyContent: 'center',
-    marginHorizontal: -spacing.small,
+    marginHorizontal: -spacing.medium,
   },
-  frame: { borderRadius: radii.sheet, borderWidth: 1, overflow: 'hidden' },
+  frame: { borderRadius: radii.sheet, overflow: 'hidden' },
   image: { gap: spacing.medium, paddingHorizontal: spacing.medium, paddingVertical: spacing.large },
   header: {
     alignItems: 'center',

@@ -39,10 +39,11 @@ function RequirementRow({ requirement }: { requirement: Requirement }): ReactEle
   const formatters = useFormatters();
   const { metric, value, grade } = requirement;
   const measurement =
-    value === null ? 'not measured' : formatMeasurement(formatters, metric, requirement);
+    value === null ? 'Not measured' : formatMeasurement(formatters, metric, requirement);
   return (
     <ListRow
-      title={`${METRIC_PRESENTATIONS[metric].label} · ${measurement}`}
+      title={METRIC_PRESENTATIONS[metric].label}
+      value={measurement}
       subtitle={`Good is ${describeGoodLimit(formatters, requirement)}`}
       trailing={grade && <GradeBadge grade={grade} />}
     />

@@ -23,7 +23,7 @@ function useCellShares({
   cellCounts,
 }: RouteComparison): { change: Change; label: string }[] {
   const { formatPercent } = useFormatters();
-  return CHANGES.map((change) => ({
+  return CHANGES.filter((change) => cellCounts[change] > 0).map((change) => ({
     change,
     label: `${formatPercent(cellCounts[change] / cells.length)} ${change}`,
   }));

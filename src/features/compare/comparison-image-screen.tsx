@@ -14,6 +14,9 @@ import { RunsCard } from './runs-card';
 
 const TITLE = 'Comparison';
 
+/** Messaging apps crop a taller image. */
+const MAX_TABLE_ROW_COUNT = 3;
+
 type ComparisonImageProps = { comparison: Comparison; onBack: () => void };
 
 function ComparisonImage({ comparison, onBack }: ComparisonImageProps): ReactElement {
@@ -24,7 +27,7 @@ function ComparisonImage({ comparison, onBack }: ComparisonImageProps): ReactEle
       <OutcomeBanner comparison={comparison} />
       <ConditionsNotice comparison={comparison} />
       <RunsCard comparison={comparison} formatStart={formatDateTime} />
-      <ComparisonTable comparison={comparison} />
+      <ComparisonTable comparison={comparison} maxRowCount={MAX_TABLE_ROW_COUNT} />
     </ImagePreviewScreen>
   );
 }

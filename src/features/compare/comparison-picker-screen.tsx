@@ -49,7 +49,7 @@ export function ComparisonPickerScreen({
   return (
     <Screen header={header} isScrollable={false}>
       <CardList
-        introduction={`Choose a test to set beside ${getTestTitle(test)} (${formatDayTime(test.startedAt)}).`}
+        introduction={`Choose a test to compare with ${getTestTitle(test)} (${formatDayTime(test.startedAt)}).`}
         items={candidates}
         getKey={({ id }) => id}
         onSelect={({ id }) => navigation.navigate('Comparison', { testIds: [test.id, id] })}

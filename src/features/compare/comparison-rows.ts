@@ -2,6 +2,7 @@ import { formatMeasurement, METRIC_PRESENTATIONS } from '@/components/analysis/m
 import type { Change } from '@/modules/analysis/change';
 import type { Comparison } from '@/modules/analysis/comparison';
 import type { SpeedComparison } from '@/modules/analysis/speed-comparison';
+import { isThroughputMetric } from '@/modules/analysis/speed-metrics';
 import type { Formatters } from '@/modules/format/formatters';
 import { formatReplyLatency, formatWindowLatency } from '@/modules/format/reply-latency';
 import type { RoomSummary, SurveySummary } from '@/modules/model/survey-summary';
@@ -17,8 +18,16 @@ export type ComparisonRow = {
 
 type TextsByLabel = Record<string, string | null>;
 
-function listSpeedRows(formatters: Formatters, { metrics }: SpeedComparison): ComparisonRow[] {
-  return metrics.map(({ metric, before, after, change }) => ({
+/** Events that change what a survey's other figures mean. */
+const INCIDENTS = [
+  { label: 'Wi-Fi lost', hasOccurred: (test: Test) => test.roomSummary?.wasWifiLost },
+  { label: 'Hit data limit', hasOccurred: (test: Test) => test.surveySummary?.wasDataLimitReached },
+];
+
+/** The speeds have their own card. */
+function listDelayRows(formatters: Formatters, { metrics }: SpeedComparison): ComparisonRow[] {
+  const delays = metrics.filter(({ metric }) => !isThroughputMetric(metric));
+  return delays.map(({ metric, before, after, change }) => ({
     label: METRIC_PRESENTATIONS[metric].label,
     before: before.value === null ? null : formatMeasurement(formatters, metric, before),
     after: after.value === null ? null : formatMeasurement(formatters, metric, after),
@@ -64,11 +73,18 @@ function formatSurveyFigures(
   };
 }
 
-function formatWifiLoss({ roomSummary }: Test): string {
-  return roomSummary?.wasWifiLost ? 'Yes' : 'No';
+function listIncidentRows({ before, after }: Comparison): ComparisonRow[] {
+  return INCIDENTS.filter(({ hasOccurred }) => hasOccurred(before) || hasOccurred(after)).map(
+    ({ label, hasOccurred }) => ({
+      label,
+      before: hasOccurred(before) ? 'Yes' : 'No',
+      after: hasOccurred(after) ? 'Yes' : 'No',
+    }),
+  );
 }
 
-function listSurveyRows(formatters: Formatters, { before, after }: Comparison): ComparisonRow[] {
+function listSurveyRows(formatters: Formatters, comparison: Comparison): ComparisonRow[] {
+  const { before, after } = comparison;
   const afterTexts = formatSurveyFigures(formatters, after);
   const rows = Object.entries(formatSurveyFigures(formatters, before)).map(
     ([label, beforeText]) => ({
@@ -77,11 +93,7 @@ function listSurveyRows(formatters: Formatters, { before, after }: Comparison): 
       after: afterTexts[label] ?? null,
     }),
   );
-  if (!before.roomSummary?.wasWifiLost && !after.roomSummary?.wasWifiLost) return rows;
-  return [
-    ...rows,
-    { label: 'Wi-Fi lost', before: formatWifiLoss(before), after: formatWifiLoss(after) },
-  ];
+  return [...rows, ...listIncidentRows(comparison)];
 }
 
 /** Returns a row for each figure that at least one run measured. */
@@ -91,7 +103,7 @@ export function listComparisonRows(
 ): ComparisonRow[] {
   const rows =
     comparison.kind === 'speed'
-      ? listSpeedRows(formatters, comparison)
+      ? listDelayRows(formatters, comparison)
       : listSurveyRows(formatters, comparison);
   return rows.filter(({ before, after }) => before !== null || after !== null);
 }

@@ -43,8 +43,10 @@ function TableRow({ row, runLabels }: TableRowProps): ReactElement {
   );
 }
 
-export function ComparisonTable({ comparison }: { comparison: Comparison }): ReactElement {
-  const rows = listComparisonRows(useFormatters(), comparison);
+type ComparisonTableProps = { comparison: Comparison; maxRowCount?: number };
+
+export function ComparisonTable({ comparison, maxRowCount }: ComparisonTableProps): ReactElement {
+  const rows = listComparisonRows(useFormatters(), comparison).slice(0, maxRowCount);
   const runLabels = getRunLabels(comparison);
   return (
     <ListCard>

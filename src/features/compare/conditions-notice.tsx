@@ -9,6 +9,7 @@ import { DRIVE_MODE_LABELS } from '@/components/test-presentation';
 import type { Comparison } from '@/modules/analysis/comparison';
 import type { TestCondition } from '@/modules/analysis/test-conditions';
 import type { Formatters } from '@/modules/format/formatters';
+import { getProbeRegionName } from '@/modules/format/probe-region-name';
 import type { Test } from '@/modules/model/test-record';
 
 import { capitalizeText, joinPhrases } from './sentences';
@@ -33,7 +34,11 @@ const CONDITION_PRESENTATIONS: Record<TestCondition, ConditionPresentation> = {
     name: 'server',
     describeValue: (test) => (test.speedResult ?? test.surveySummary)?.serverName,
   },
-  probeRegion: { name: 'latency server', describeValue: (test) => test.surveySummary?.probeRegion },
+  probeRegion: {
+    name: 'latency server',
+    describeValue: ({ surveySummary }) =>
+      surveySummary?.probeRegion && getProbeRegionName(surveySummary.probeRegion),
+  },
   networkType: {
     name: 'network',
     describeValue: (test) => NETWORK_PRESENTATIONS[test.networkType].label,

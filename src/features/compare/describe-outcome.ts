@@ -76,7 +76,7 @@ function describeRoomOutcome(formatters: Formatters, { outcome, probes }: RoomCo
   const phrases = [describeLatencyChange(formatters, probes), lossPhrases[lossChange]].filter(
     (phrase) => phrase !== null,
   );
-  return `${capitalizeText(joinPhrases(phrases))}. The surveys’ own variation doesn’t explain that.`;
+  return `${capitalizeText(joinPhrases(phrases))}. That’s beyond the surveys’ own variation.`;
 }
 
 function describeRouteOutcome(formatters: Formatters, comparison: RouteComparison): string {
@@ -86,7 +86,10 @@ function describeRouteOutcome(formatters: Formatters, comparison: RouteCompariso
 
   const sharePhrases = (['better', 'worse'] as const)
     .filter((change) => cellCounts[change] > 0)
-    .map((change) => `${formatters.formatPercent(cellCounts[change] / cells.length)} is ${change}`);
+    .map(
+      (change) =>
+        `${formatters.formatPercent(cellCounts[change] / cells.length)} of the way is ${change}`,
+    );
   const phrases = sharePhrases.concat(describeLatencyChange(formatters, probes) ?? []);
   if (phrases.length === 0)
     return 'Where the routes overlap, any difference is within their own variation.';

@@ -24,6 +24,6 @@ export const OUTCOME_PRESENTATIONS: Record<
 
 export const CHANGE_LABELS: Record<Change, string> = {
   better: 'Better',
-  same: 'Same',
+  same: 'No clear change',
   worse: 'Worse',
 };

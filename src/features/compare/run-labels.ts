@@ -5,12 +5,14 @@ import { getTestTitle } from '@/modules/format/test-title';
 export const RUN_SIDES = ['before', 'after'] as const;
 export type RunSide = (typeof RUN_SIDES)[number];
 
+export const RUN_SIDE_LABELS: Record<RunSide, string> = { before: 'Before', after: 'After' };
+
 export function comparesTwoSpots({ kind, before, after }: Comparison): boolean {
   return kind === 'room' && !isSameSpot(before, after);
 }
 
 /** Two different spots are not a before and an after, so they go by their names. */
 export function getRunLabels(comparison: Comparison): Record<RunSide, string> {
-  if (!comparesTwoSpots(comparison)) return { before: 'Before', after: 'After' };
+  if (!comparesTwoSpots(comparison)) return RUN_SIDE_LABELS;
   return { before: getTestTitle(comparison.before), after: getTestTitle(comparison.after) };
 }

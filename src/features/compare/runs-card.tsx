@@ -8,29 +8,32 @@ import { spacing } from '@/components/theme';
 import type { Comparison } from '@/modules/analysis/comparison';
 
 import { getRunLabels, RUN_SIDES } from './run-labels';
-import { SpeedBars } from './speed-bars';
+import { SpeedRunsCard } from './speed-runs-card';
 
 type RunsCardProps = { comparison: Comparison; formatStart: (timestamp: number) => string };
 
-/** When each run took place, with its speeds or its time in each grade as bars. */
+/** When each run took place, with its speeds or its time in each grade. */
 export function RunsCard({ comparison, formatStart }: RunsCardProps): ReactElement {
+  if (comparison.kind === 'speed') {
+    return <SpeedRunsCard comparison={comparison} formatStart={formatStart} />;
+  }
+
   const labels = getRunLabels(comparison);
   return (
     <Card style={styles.card}>
       {RUN_SIDES.map((side) => {
-        const { startedAt, surveySummary } = comparison[side];
+        const { name, startedAt, surveySummary } = comparison[side];
         return (
           <View key={side} style={styles.run}>
             <View style={styles.heading}>
               <Text variant="bodyStrong" style={styles.label}>
-                {labels[side]}
+                {comparison.kind === 'route' && name ? `${labels[side]} · ${name}` : labels[side]}
               </Text>
               <Text variant="caption" color="secondary">
                 {formatStart(startedAt)}
               </Text>
             </View>
             {surveySummary && <GradeShareBar shares={surveySummary.gradeShares} hasLegend />}
-            {comparison.kind === 'speed' && <SpeedBars metrics={comparison.metrics} side={side} />}
           </View>
         );
       })}

@@ -58,6 +58,11 @@ function RouteFigures({ type, summary, events }: RouteFiguresProps): ReactElemen
           <Metric label="Upload" quantity={formatSpeed(medianUpMbps)} />
         </MetricRow>
       )}
+      {summary.wasDataLimitReached && (
+        <Text variant="caption" color="secondary">
+          Transfers stopped part-way, at the data limit.
+        </Text>
+      )}
     </Card>
   );
 }

@@ -1,6 +1,6 @@
 import { buildSurveySummary, buildTest } from '@dev/sample-data/record-builders';
 
-import { canCompareTests } from './comparable-tests';
+import { canCompareTests, listComparableTests } from './comparable-tests';
 
 describe('canCompareTests', () => {
   const room = buildTest({ id: 'first', type: 'room' });
@@ -24,5 +24,18 @@ describe('canCompareTests', () => {
   it('refuses a survey without a probe', () => {
     const surveySummary = buildSurveySummary({ probeCount: 0 });
     expect(canCompareTests(room, buildTest({ type: 'room', surveySummary }))).toBe(false);
+  });
+});
+
+describe('listComparableTests', () => {
+  it('lists the tests of the same title first', () => {
+    const tests = [
+      buildTest({ id: 'other', name: 'Office' }),
+      buildTest({ id: 'same', name: 'home' }),
+    ];
+    expect(listComparableTests(buildTest({ name: 'Home' }), tests)).toMatchObject([
+      { id: 'same' },
+      { id: 'other' },
+    ]);
   });
 });

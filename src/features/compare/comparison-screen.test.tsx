@@ -1,0 +1,81 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+
+import type { SampleTestId } from '@dev/sample-data/sample-history';
+import { pressButton } from '@tests/support/render-app';
+import { renderHistory } from '@tests/support/render-history';
+
+async function compareListedTests() {
+  await pressButton('Compare');
+  fireEvent.press(screen.getAllByRole('checkbox')[0]);
+  fireEvent.press(screen.getAllByRole('checkbox')[1]);
+  await pressButton('Compare');
+}
+
+async function renderComparison(...testIds: [SampleTestId, SampleTestId]) {
+  const app = await renderHistory(testIds);
+  await compareListedTests();
+  await screen.findByLabelText('Share as image');
+  return app;
+}
+
+describe('comparison', () => {
+  it('shows two speed tests side by side', async () => {
+    await renderComparison('speed-wifi', 'speed-wifi-earlier');
+    expect(screen.getByLabelText('Download before: 38.4 Mbit/s')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Download after: 492 Mbit/s')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Latency: Before 110 ms, After 12 ms, Better')).toBeOnTheScreen();
+  });
+
+  it('warns about each condition that differs', async () => {
+    await renderComparison('speed-lan', 'speed-cellular');
+    expect(
+      screen.getByText(
+        /^The server, network and settings changed.*NAS → Example Net.*Wi-Fi → Cellular/,
+      ),
+    ).toBeOnTheScreen();
+  });
+
+  it('names two different spots instead of a before and an after', async () => {
+    await renderComparison('living-room', 'garden-shed');
+    expect(screen.getByText('Living room is better than Garden shed')).toBeOnTheScreen();
+    expect(screen.queryByText('Before')).toBeNull();
+  });
+
+  it('maps the cells of two routes', async () => {
+    await renderComparison('canal-walk', 'canal-walk-earlier');
+    expect(screen.getByLabelText(/^Map of the overlap: \d+% better, \d+% same/)).toBeOnTheScreen();
+  });
+
+  it('says that routes do not overlap instead of mapping them', async () => {
+    await renderComparison('park-walk', 'no-positions');
+    expect(screen.getByText('These routes don’t overlap')).toBeOnTheScreen();
+    expect(screen.queryByLabelText(/^Map/)).toBeNull();
+  });
+
+  it('says when a compared test is deleted', async () => {
+    const { historyStore } = await renderComparison('kitchen', 'kitchen-earlier');
+    act(() => historyStore.getState().deleteTest('kitchen'));
+    expect(await screen.findByText('This test was deleted')).toBeOnTheScreen();
+  });
+
+  it('loads on a retry after a failed read', async () => {
+    const { fileStore } = await renderHistory(['kitchen', 'kitchen-earlier']);
+    jest.spyOn(fileStore, 'readText').mockRejectedValueOnce(new Error('EIO'));
+    await compareListedTests();
+    await pressButton('Try again');
+    expect(await screen.findByText('Kitchen got better')).toBeOnTheScreen();
+  });
+});
+
+describe('comparison image', () => {
+  it('warns about conditions without naming the servers', async () => {
+    await renderComparison('speed-lan', 'speed-cellular');
+    await pressButton('Share as image');
+    expect(
+      await screen.findByText(
+        'The server, network and settings changed, which can affect the result.',
+      ),
+    ).toBeOnTheScreen();
+    expect(screen.queryByText(/NAS|nas\.example/)).toBeNull();
+  });
+});

@@ -1,0 +1,66 @@
+import { compareRuns } from '@/modules/analysis/comparison';
+import { createFormatters } from '@/modules/format/formatters';
+import type { ProbeLatenciesMs } from '@/modules/latency/grade';
+import { buildProbeSeries } from '@dev/sample-data/probe-series';
+import { buildTest } from '@dev/sample-data/record-builders';
+import { DEFAULT_LOCALE } from '@dev/stand-ins/default-locale';
+
+import { describeOutcome, getOutcomeTitle } from './describe-outcome';
+
+const formatters = createFormatters(DEFAULT_LOCALE, 'mbit');
+
+/** Each latency lasts for 20 probes. */
+function buildRun(type: 'room' | 'coverage', latenciesMs: ProbeLatenciesMs) {
+  const probeLatenciesMs = latenciesMs.flatMap((latencyMs) => Array(20).fill(latencyMs));
+  return {
+    test: buildTest({ type }),
+    events: buildProbeSeries(probeLatenciesMs, { speedMps: 2.5 }),
+  };
+}
+
+function getOutcomeText(
+  type: 'room' | 'coverage',
+  before: ProbeLatenciesMs,
+  after: ProbeLatenciesMs,
+) {
+  const comparison = compareRuns(buildRun(type, before), buildRun(type, after));
+  return `${getOutcomeTitle(comparison)}: ${describeOutcome(formatters, comparison)}`;
+}
+
+describe('rooms', () => {
+  it('gives the size of a latency change', () => {
+    expect(getOutcomeText('room', [132], [41])).toMatch(
+      'Kitchen got better: Typical latency is 91 ms lower.',
+    );
+  });
+
+  it('names lost probes as the change', () => {
+    expect(getOutcomeText('room', [40], [null])).toMatch(
+      'Kitchen got worse: More replies went missing.',
+    );
+  });
+
+  it('says that there is no clear change', () => {
+    expect(getOutcomeText('room', [40], [41])).toMatch('No clear change: Any difference is');
+  });
+
+  it('explains why a single outage is no clear change', () => {
+    expect(getOutcomeText('room', [40, 40, 40], [40, null, 40])).toMatch(
+      'No clear change: One survey missed more replies',
+    );
+  });
+});
+
+describe('routes', () => {
+  it('gives the share that changed and the latency change', () => {
+    expect(getOutcomeText('coverage', [30, 30], [200, 200])).toBe(
+      'The route got worse: Where the routes overlap, 100% of the way is worse and typical latency is 170 ms higher.',
+    );
+  });
+
+  it('says that there is no clear change', () => {
+    expect(getOutcomeText('coverage', [30, 30], [31, 31])).toMatch(
+      'No clear change: Where the routes overlap, any difference',
+    );
+  });
+});

@@ -1,0 +1,120 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { formatMeasurement } from '@/components/analysis/metric-presentation';
+import { Badge } from '@/components/badge';
+import { ListCard } from '@/components/card';
+import { useFormatters } from '@/components/formatters-context';
+import { MetricValue } from '@/components/metric';
+import { DirectionLabel } from '@/components/speed-result/direction-label';
+import { DIRECTION_PRESENTATIONS } from '@/components/speed-result/direction-presentation';
+import { Text } from '@/components/text';
+import { radii, spacing, useTheme } from '@/components/theme';
+import type { Comparison } from '@/modules/analysis/comparison';
+import type { MetricComparison, SpeedComparison } from '@/modules/analysis/speed-comparison';
+import { isThroughputMetric } from '@/modules/analysis/speed-metrics';
+import type { TransferDirection } from '@/modules/model/speed-result';
+
+import { CHANGE_LABELS, OUTCOME_PRESENTATIONS } from './outcome-presentation';
+import { RUN_SIDE_LABELS, RUN_SIDES, type RunSide } from './run-labels';
+
+type SpeedPairProps = { direction: TransferDirection; speeds: MetricComparison };
+
+/** One speed, with a bar that is full for the faster of the two runs. */
+function SpeedColumn({
+  direction,
+  speeds,
+  side,
+}: SpeedPairProps & { side: RunSide }): ReactElement {
+  const formatters = useFormatters();
+  const { colors, tones } = useTheme();
+  const { label, tone } = DIRECTION_PRESENTATIONS[direction];
+  const { value: mbps, isLowerBound } = speeds[side];
+  const maxMbps = Math.max(speeds.before.value ?? 0, speeds.after.value ?? 0);
+  const barPercent = mbps ? (100 * mbps) / maxMbps : 0;
+  const spokenSpeed =
+    mbps === null ? 'not measured' : formatMeasurement(formatters, direction, speeds[side]);
+
+  return (
+    <View
+      accessible
+      aria-label={`${label} ${side}: ${spokenSpeed}`}
+      style={[styles.column, styles.speed]}
+    >
+      {isLowerBound && (
+        <Text variant="caption" color="secondary">
+          at least
+        </Text>
+      )}
+      <MetricValue
+        quantity={formatters.formatSpeed(mbps)}
+        variant="title"
+        color={side === 'before' ? 'secondary' : 'primary'}
+      />
+      <View style={[styles.bar, { backgroundColor: colors.surfaceRaised }]}>
+        <View
+          style={[styles.bar, { backgroundColor: tones[tone].fill, width: `${barPercent}%` }]}
+        />
+      </View>
+    </View>
+  );
+}
+
+function SpeedPair({ direction, speeds }: SpeedPairProps): ReactElement {
+  const { change } = speeds;
+  return (
+    <View style={styles.section}>
+      <View style={styles.heading}>
+        <DirectionLabel direction={direction} />
+        {change && <Badge label={CHANGE_LABELS[change]} {...OUTCOME_PRESENTATIONS[change]} />}
+      </View>
+      <View style={styles.columns}>
+        {RUN_SIDES.map((side) => (
+          <SpeedColumn key={side} direction={direction} speeds={speeds} side={side} />
+        ))}
+      </View>
+    </View>
+  );
+}
+
+type SpeedRunsCardProps = {
+  comparison: Comparison & SpeedComparison;
+  formatStart: (timestamp: number) => string;
+};
+
+export function SpeedRunsCard({ comparison, formatStart }: SpeedRunsCardProps): ReactElement {
+  const measuredMetrics = comparison.metrics.filter(
+    ({ before, after }) => before.value !== null || after.value !== null,
+  );
+  return (
+    <ListCard>
+      <View style={[styles.section, styles.columns]}>
+        {RUN_SIDES.map((side) => (
+          <View key={side} accessible style={styles.column}>
+            <Text variant="bodyStrong">{RUN_SIDE_LABELS[side]}</Text>
+            <Text variant="caption" color="secondary">
+              {[formatStart(comparison[side].startedAt), comparison[side].name]
+                .filter(Boolean)
+                .join('\n')}
+            </Text>
+          </View>
+        ))}
+      </View>
+      {measuredMetrics.map(
+        (speeds) =>
+          isThroughputMetric(speeds.metric) && (
+            <SpeedPair key={speeds.metric} direction={speeds.metric} speeds={speeds} />
+          ),
+      )}
+    </ListCard>
+  );
+}
+
+const styles = StyleSheet.create({
+  section: { gap: spacing.tiny, paddingBottom: spacing.large, paddingTop: spacing.medium },
+  heading: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between' },
+  columns: { flexDirection: 'row', gap: spacing.medium },
+  column: { flex: 1 },
+  speed: { gap: spacing.tiny, justifyContent: 'flex-end' },
+  bar: { borderRadius: radii.full, height: 6 },
+});

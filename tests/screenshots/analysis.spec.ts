@@ -1,0 +1,95 @@
+import { type Page, test } from '@playwright/test';
+
+import type { SampleTestId } from '@dev/sample-data/sample-history';
+import { captureState } from '@tests/support/capture-state';
+import { editStoredTest } from '@tests/support/edit-stored-test';
+import { openSampleHistory, pressMenuItem } from '@tests/support/history-page';
+import { pressButton } from '@tests/support/phone-page';
+
+const DETAIL_STATES: [stateName: string, testId: SampleTestId, text: RegExp][] = [
+  ['diagnosis-beyond-router', 'speed-wifi', /beyond your Wi-Fi/],
+  ['diagnosis-wifi', 'speed-wifi-earlier', /in your Wi-Fi/],
+  ['weak-spots', 'drive-stream', /^\d+ weak spots$/],
+  ['weak-spots-none', 'park-walk', /No weak spots/],
+];
+
+const VERDICT_STATES: [stateName: string, testId: SampleTestId, buttonName: string][] = [
+  ['good', 'speed-wifi', 'Streaming: Good'],
+  ['fair', 'speed-wifi', 'Gaming: Fair'],
+  ['none', 'speed-lan', 'Video calls: No verdict'],
+];
+
+const ROUTER_RTTS_MS_BY_CAUSE = { wifi: 120, both: 45, 'beyond-router': 3 };
+
+const IMAGE_TEST_IDS: SampleTestId[] = [
+  'speed-wifi',
+  'speed-lan',
+  'kitchen',
+  'canal-walk',
+  'drive-speed',
+];
+
+async function openDetail(page: Page, testId: SampleTestId) {
+  await openSampleHistory(page, [testId]);
+  await pressButton(page, / · /);
+}
+
+/** Scrolls on the small phone, where the text is furthest down. */
+async function captureAtText(page: Page, stateName: string, text: RegExp) {
+  await page.setViewportSize({ width: 320, height: 568 });
+  await page.getByText(text).evaluate((element) => {
+    element.style.scrollMarginTop = '120px';
+    element.scrollIntoView();
+  });
+  await captureState(page, `analysis-${stateName}`);
+}
+
+for (const [stateName, testId, text] of DETAIL_STATES) {
+  test(`analysis ${stateName}`, async ({ page }) => {
+    await openDetail(page, testId);
+    await captureAtText(page, stateName, text);
+  });
+}
+
+for (const [stateName, testId, buttonName] of VERDICT_STATES) {
+  test(`analysis verdict-${stateName}`, async ({ page }) => {
+    await openDetail(page, testId);
+    await pressButton(page, buttonName);
+    await captureState(page, `analysis-verdict-${stateName}`);
+  });
+}
+
+for (const [cause, medianRouterRttMs] of Object.entries(ROUTER_RTTS_MS_BY_CAUSE)) {
+  test(`analysis room-${cause}`, async ({ page }) => {
+    await openDetail(page, 'kitchen-earlier');
+    await editStoredTest(page, 'kitchen-earlier', (room) => ({
+      ...room,
+      roomSummary: { ...room.roomSummary!, medianRouterRttMs },
+    }));
+    await captureAtText(page, `room-${cause}`, /so the delay is/);
+  });
+}
+
+test('analysis spot-ranking', async ({ page }) => {
+  await openSampleHistory(page);
+  await pressButton(page, /^Kitchen.*18:30/);
+  await captureAtText(page, 'spot-links', /Compare with last time/);
+  await pressButton(page, /^Spot ranking/);
+  await captureState(page, 'analysis-spot-ranking');
+
+  await page.evaluate(() => {
+    const { testsById, deleteTest } = window.previewPhone.stores.historyStore.getState();
+    for (const testId of testsById.keys()) deleteTest(testId);
+  });
+  await captureState(page, 'analysis-spot-ranking-empty');
+});
+
+for (const testId of IMAGE_TEST_IDS) {
+  test(`analysis image-${testId}`, async ({ page }) => {
+    await openDetail(page, testId);
+    await pressMenuItem(page, 'Share');
+    await pressButton(page, /^Image/);
+    await page.getByRole('button', { name: 'Share image' }).waitFor();
+    await captureState(page, `analysis-image-${testId}`);
+  });
+}

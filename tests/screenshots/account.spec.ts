@@ -45,6 +45,14 @@ async function captureWithText(page: Page, text: string, stateName: string) {
   await captureState(page, stateName);
 }
 
+async function openDeletionForm(page: Page) {
+  const credentials = createUniqueCredentials();
+  await openAuthenticatedPhone(page, 'Create account', credentials);
+  await page.getByText('Account created').waitFor({ state: 'detached' });
+  await pressButton(page, 'Delete account data');
+  return credentials;
+}
+
 test('sign-in form', async ({ page }) => {
   await openSettings(page);
   await captureWithText(page, 'Sync across your phones', 'account-signed-out');
@@ -124,10 +132,7 @@ test('restoring the sign-in', async ({ page }) => {
 });
 
 test('delete account', async ({ page }) => {
-  const credentials = createUniqueCredentials();
-  await openAuthenticatedPhone(page, 'Create account', credentials);
-  await page.getByText('Account created').waitFor({ state: 'detached' });
-  await pressButton(page, 'Delete account data');
+  const credentials = await openDeletionForm(page);
   await captureState(page, 'delete-account-confirmation');
 
   await page.getByRole('switch').click();
@@ -138,4 +143,17 @@ test('delete account', async ({ page }) => {
   await fillField(page, 'Password', credentials.password);
   await pressButton(page, 'Delete account data');
   await captureWithText(page, 'Account data deleted', 'delete-account-done');
+});
+
+test('delete account failures', async ({ page }) => {
+  const { password } = await openDeletionForm(page);
+  await fillField(page, 'Password', password);
+
+  await page.route(/deleteAccountData/, (route) => route.fulfill({ status: 401 }), { times: 1 });
+  await pressButton(page, 'Delete account data');
+  await captureWithText(page, 'sign-in has expired', 'delete-account-sign-in-expired');
+
+  await page.evaluate(() => window.previewPhone.services.fileStore.setDiskFull(true));
+  await pressButton(page, 'Delete account data');
+  await captureWithText(page, 'storage is full', 'delete-account-storage-full');
 });

@@ -1,4 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { RefreshControl } from 'react-native';
 
 import { BackendError } from '@/lib/utils/backend-error';
 import { buildTest } from '@dev/sample-data/record-builders';
@@ -122,6 +123,27 @@ describe('the account section', () => {
     await act(async () => fireEvent.press(dialogButton));
     await openTab('History');
     expect(await screen.findByLabelText(/^Speed test.*Not syncing: signed out/)).toBeOnTheScreen();
+  });
+});
+
+describe('pull-to-refresh in History', () => {
+  async function pullToRefresh() {
+    await openTab('History');
+    await act(async () => fireEvent(screen.UNSAFE_getByType(RefreshControl), 'refresh'));
+  }
+
+  it('runs a pass', async () => {
+    const { syncBackend } = await openSettings({ isSignedIn: true });
+    const listSummaries = jest.spyOn(syncBackend, 'listSummaries');
+    await pullToRefresh();
+    expect(listSummaries).toHaveBeenCalledTimes(1);
+  });
+
+  it('says why it cannot sync', async () => {
+    const { networkMonitor } = await openSettings({ isSignedIn: true });
+    await act(async () => networkMonitor.setNetworkType('none'));
+    await pullToRefresh();
+    expect(await screen.findByText('Sync continues when you are back online.')).toBeOnTheScreen();
   });
 });
 

@@ -64,12 +64,16 @@ export function DeleteAccountScreen({ navigation }: ScreenProps<'DeleteAccount'>
       {failure !== null && failure !== 'invalidCredentials' && (
         <AccountFailureNotice failure={failure} />
       )}
-      <Button
-        label="Delete account data"
-        variant="destructive"
-        isLoading={isSubmitting}
-        onPress={() => void handleSubmit(submitInput)()}
-      />
+      {account === null && failure !== null ? (
+        <Button label="Back to Settings" variant="secondary" onPress={navigation.goBack} />
+      ) : (
+        <Button
+          label="Delete account data"
+          variant="destructive"
+          isLoading={isSubmitting}
+          onPress={() => void handleSubmit(submitInput)()}
+        />
+      )}
     </Screen>
   );
 }

@@ -30,7 +30,7 @@ export type DegradedSegment = {
   path: Coordinates[];
 };
 
-export type DegradedSegmentDetector = {
+type DegradedSegmentDetector = {
   /** Takes a survey's events in stored order, at a constant cost. */
   addEvent: (event: TestEvent) => void;
   /** Includes a stretch that has not ended. Has a constant cost. */

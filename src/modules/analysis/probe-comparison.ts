@@ -8,7 +8,7 @@ import { BETTER_HALF_RATIO, compareSeries } from './series-comparison';
 /** A probe is lost when the next one is due, so this ranks it below every reply. */
 export const LOST_PROBE_LATENCY_MS = SAMPLE_INTERVAL_MS;
 
-export type ProbeStatistics = { medianLatencyMs: number | null; lossRatio: number | null };
+type ProbeStatistics = { medianLatencyMs: number | null; lossRatio: number | null };
 
 export type ProbeComparison = {
   before: ProbeStatistics;

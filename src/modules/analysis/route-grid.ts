@@ -11,7 +11,7 @@ export type RouteType = keyof typeof CELL_SIZES_M;
 export type PositionedSample = Sample & Coordinates;
 
 /** The size of a cell in degrees. */
-export type Grid = { latStep: number; lonStep: number };
+type Grid = { latStep: number; lonStep: number };
 
 /** One run's probes inside one cell. A null latency is a lost probe. */
 export type GridCell = {

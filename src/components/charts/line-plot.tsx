@@ -6,6 +6,12 @@ import { LinearGradient, Stop } from 'react-native-svg';
 /** Room above `maxValue`, so that the line's stroke is not clipped there. */
 const TOP_PADDING = 10;
 
+/**
+ * The chart creates three label views for each point of its first series, which slows a running
+ * test. That series is therefore an invisible baseline, and the values are the second.
+ */
+const BASELINE_POINTS = [{ value: 0 }, { value: 0 }];
+
 type LinePlotProps = {
   /** At least two, evenly spaced from the left edge to `width`. Null leaves a gap. */
   values: readonly (number | null)[];
@@ -29,12 +35,18 @@ export function LinePlot({
   return (
     <View style={styles.plot}>
       <LineChart
-        areaChart={hasFill}
+        areaChart2={hasFill}
         adjustToWidth
         disableScroll
         hideAxesAndRules
         hideDataPoints
-        data={values.map((value) => ({ value: value ?? undefined }))}
+        // Even without `isAnimated`, the chart runs five JavaScript animations of this length.
+        animationDuration={0}
+        data={BASELINE_POINTS}
+        color1="transparent"
+        data2={values.map((value) => ({ value: value ?? undefined }))}
+        color2={color}
+        spacing2={width / (values.length - 1)}
         interpolateMissingValues={false}
         maxValue={maxValue}
         width={width}
@@ -44,7 +56,6 @@ export function LinePlot({
         yAxisThickness={0}
         yAxisLabelWidth={0}
         yAxisExtraHeight={TOP_PADDING}
-        color={color}
         thickness={2.5}
         strokeLinecap="round"
         areaGradientId={gradientId}

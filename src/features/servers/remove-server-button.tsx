@@ -25,7 +25,7 @@ export function RemoveServerButton({ server, onRemove }: RemoveServerButtonProps
       />
       {isConfirming && (
         <Dialog
-          title={`Remove ${server.name}?`}
+          title={`Remove “${server.name}”?`}
           message="Tests that used it stay in History."
           confirmLabel="Remove"
           isDestructive

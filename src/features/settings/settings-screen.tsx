@@ -47,7 +47,7 @@ export function SettingsScreen({ accountSection }: { accountSection: ReactNode }
   return (
     <Screen header={<TabHeader title="Settings" />}>
       {accountSection}
-      <Section title="Speed units" footnote="Providers quote Mbit/s. 8 Mbit/s is 1 MB/s.">
+      <Section title="Speed units" footnote="1 MB/s is 8 Mbit/s, the unit that providers quote.">
         <SegmentedControl
           label="Speed units"
           options={UNIT_OPTIONS}

@@ -11,7 +11,7 @@ import type { SpeedTestState } from '@/modules/speed-test/speed-test-store';
 import { useProgress } from './use-progress';
 
 /** The chart renders on the thread that also counts the test's bytes. */
-const REDRAW_INTERVAL_MS = 500;
+const REDRAW_INTERVAL_MS = 1000;
 
 /** Returns the points up to the first one of the current redraw interval. */
 function selectDrawnPoints({ progress }: SpeedTestState): ThroughputPoint[] {

@@ -10,15 +10,15 @@ import type { TransferDirection } from '@/modules/model/speed-result';
 import { EasedSpeed } from './eased-speed';
 import { useProgress } from './use-progress';
 
-/** The current speed as the screen's large number. */
-export function LiveReading({ direction }: { direction: TransferDirection }): ReactElement {
+type LiveReadingProps = { direction: TransferDirection };
+
+function LiveSpeed({ direction }: LiveReadingProps): ReactElement {
   const liveMbps = useProgress('liveMbps');
   const { text, unit } = useFormatters().formatSpeed(liveMbps);
   const variant = useIsCompactHeight() ? 'metricExtraLarge' : 'metricHero';
 
   return (
-    <View accessible aria-label={`Current ${direction} speed: ${text}`} style={styles.reading}>
-      <DirectionLabel direction={direction} />
+    <View accessible aria-label={`Current ${direction} speed: ${text}`} style={styles.speed}>
       {liveMbps === null ? (
         <Text variant={variant} color="secondary">
           {text}
@@ -33,6 +33,17 @@ export function LiveReading({ direction }: { direction: TransferDirection }): Re
   );
 }
 
+/** The current speed as the screen's large number. */
+export function LiveReading({ direction }: LiveReadingProps): ReactElement {
+  return (
+    <View style={styles.reading}>
+      <DirectionLabel direction={direction} variant="button" />
+      <LiveSpeed direction={direction} />
+    </View>
+  );
+}
+
 const styles = StyleSheet.create({
   reading: { alignItems: 'center', flexGrow: 1, justifyContent: 'center' },
+  speed: { alignItems: 'center', alignSelf: 'stretch' },
 });

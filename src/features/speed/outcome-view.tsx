@@ -1,11 +1,14 @@
 import SaveOff from 'lucide-react-native/icons/save-off';
 import type { ReactElement } from 'react';
+import { Platform } from 'react-native';
 import { toast } from 'sonner-native';
 
+import { Button } from '@/components/button';
 import { Notice } from '@/components/notice';
 import { Screen } from '@/components/screen';
-import { useStores } from '@/hooks/app-context';
+import { useServices, useStores } from '@/hooks/app-context';
 import { useNetworkType } from '@/hooks/use-network-type';
+import type { Test } from '@/modules/model/test-record';
 import type { SpeedTestOutcome } from '@/modules/speed-test/speed-test-store';
 
 import { DataEstimateNotice } from './data-estimate-notice';
@@ -14,6 +17,11 @@ import { OutcomeContent } from './outcome-content';
 import { SpeedHeader } from './speed-header';
 import { StartBlockedNotice } from './start-blocked-notice';
 import { useTestSetup } from './use-test-setup';
+
+/** iOS reports a denied Local Network permission as a missing route. */
+function mayLackLocalNetworkAccess({ failureReason, speedResult }: Test): boolean {
+  return Platform.OS === 'ios' && failureReason === 'unreachable' && !speedResult?.isBuiltInServer;
+}
 
 function SaveFailureNotice(): ReactElement {
   const { speedTestStore } = useStores();
@@ -37,6 +45,7 @@ function SaveFailureNotice(): ReactElement {
 /** The last test, whether it completed, failed or was cancelled. */
 export function OutcomeView({ outcome }: { outcome: SpeedTestOutcome }): ReactElement {
   const { speedTestStore } = useStores();
+  const { linkOpener } = useServices();
   const setup = useTestSetup();
   const hasMovedToCellular =
     useNetworkType() === 'cellular' && outcome.test.networkType !== 'cellular';
@@ -50,6 +59,9 @@ export function OutcomeView({ outcome }: { outcome: SpeedTestOutcome }): ReactEl
       <StartBlockedNotice />
       {hasMovedToCellular && <DataEstimateNotice options={setup.options} />}
       <OutcomeContent outcome={outcome} />
+      {mayLackLocalNetworkAccess(outcome.test) && (
+        <Button label="Open Settings" variant="link" onPress={linkOpener.openAppSettings} />
+      )}
     </Screen>
   );
 }

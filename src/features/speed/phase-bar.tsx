@@ -1,11 +1,17 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Animated, { Easing, useAnimatedStyle, withTiming } from 'react-native-reanimated';
+import Animated, {
+  Easing,
+  useAnimatedStyle,
+  useSharedValue,
+  withTiming,
+} from 'react-native-reanimated';
 
 import { Text } from '@/components/text';
 import { radii, spacing, useTheme } from '@/components/theme';
 import { useAnnouncement } from '@/components/use-announcement';
-import type { SpeedTestPhase } from '@/modules/speed-test/progress';
+import { useStores } from '@/hooks/app-context';
+import type { SpeedTestPhase, SpeedTestProgress } from '@/modules/speed-test/progress';
 
 import { useProgress } from './use-progress';
 
@@ -17,14 +23,33 @@ const PHASE_LABELS: Record<SpeedTestPhase, string> = {
 };
 const FILL_TIMING = { duration: 250, easing: Easing.linear };
 
-type PhaseSegmentProps = { phase: SpeedTestPhase; isCurrent: boolean; completedRatio: number };
+function getCompletedRatio(progress: SpeedTestProgress | null, phase: SpeedTestPhase): number {
+  if (progress === null) return 1;
+  if (phase === progress.phase) return progress.phaseRatio;
+  return progress.phases.indexOf(phase) < progress.phases.indexOf(progress.phase) ? 1 : 0;
+}
 
-function PhaseSegment({ phase, isCurrent, completedRatio }: PhaseSegmentProps): ReactElement {
+type PhaseSegmentProps = { phase: SpeedTestPhase; isCurrent: boolean };
+
+/** Fills without rendering, because a render between two timed round trips delays the second. */
+function PhaseSegment({ phase, isCurrent }: PhaseSegmentProps): ReactElement {
+  const { speedTestStore } = useStores();
   const { colors, tones } = useTheme();
   const { fill } = phase === 'upload' ? tones.upload : tones.accent;
-  const fillStyle = useAnimatedStyle(() => ({
-    transform: [{ scaleX: withTiming(completedRatio, FILL_TIMING) }],
-  }));
+  const completedRatio = useSharedValue(
+    getCompletedRatio(speedTestStore.getState().progress, phase),
+  );
+  const fillStyle = useAnimatedStyle(() => ({ transform: [{ scaleX: completedRatio.get() }] }));
+
+  useEffect(
+    () =>
+      speedTestStore.subscribe(({ progress }, previousState) => {
+        const ratio = getCompletedRatio(progress, phase);
+        if (ratio === getCompletedRatio(previousState.progress, phase)) return;
+        completedRatio.set(withTiming(ratio, FILL_TIMING));
+      }),
+    [speedTestStore, completedRatio, phase],
+  );
 
   return (
     <View style={styles.segment}>
@@ -40,20 +65,14 @@ function PhaseSegment({ phase, isCurrent, completedRatio }: PhaseSegmentProps): 
 
 export function PhaseBar({ currentPhase }: { currentPhase: SpeedTestPhase }): ReactElement {
   const phases = useProgress('phases') ?? [];
-  const phaseRatio = useProgress('phaseRatio') ?? 0;
-  const currentIndex = phases.indexOf(currentPhase);
-  const label = `${PHASE_LABELS[currentPhase]}, step ${currentIndex + 1} of ${phases.length}`;
+  const stepNumber = phases.indexOf(currentPhase) + 1;
+  const label = `${PHASE_LABELS[currentPhase]}, step ${stepNumber} of ${phases.length}`;
   useAnnouncement(label);
 
   return (
     <View accessible role="progressbar" aria-label={label} style={styles.bar}>
-      {phases.map((phase, index) => (
-        <PhaseSegment
-          key={phase}
-          phase={phase}
-          isCurrent={phase === currentPhase}
-          completedRatio={Math.min(1, Math.max(0, currentIndex + phaseRatio - index))}
-        />
+      {phases.map((phase) => (
+        <PhaseSegment key={phase} phase={phase} isCurrent={phase === currentPhase} />
       ))}
     </View>
   );

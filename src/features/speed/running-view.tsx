@@ -29,20 +29,15 @@ const ROUND_TRIP_PHASES = {
   },
 };
 
-function LiveMetrics(): ReactElement {
-  const { formatBytes, formatLatency } = useFormatters();
-  const latencyMs = useProgress('latencyMs');
-  const loadedLatencyMs = useProgress('loadedLatencyMs');
+type LiveLatencyProps = { label: string; field: 'latencyMs' | 'loadedLatencyMs' };
+
+function LiveLatency({ label, field }: LiveLatencyProps): ReactElement {
+  return <Metric label={label} quantity={useFormatters().formatLatency(useProgress(field))} />;
+}
+
+function LiveDataUse(): ReactElement {
   const bytesUsed = useProgress('bytesUsed') ?? 0;
-  return (
-    <Card>
-      <MetricRow>
-        <Metric label="Latency" quantity={formatLatency(latencyMs)} />
-        <Metric label="While busy" quantity={formatLatency(loadedLatencyMs)} />
-        <Metric label="Data used" quantity={formatBytes(bytesUsed)} />
-      </MetricRow>
-    </Card>
-  );
+  return <Metric label="Data used" quantity={useFormatters().formatBytes(bytesUsed)} />;
 }
 
 /** Renders once per phase. Each live figure subscribes to its own part of the progress. */
@@ -70,7 +65,13 @@ export function RunningView(): ReactElement {
       ) : (
         <StateView {...ROUND_TRIP_PHASES[phase]} />
       )}
-      <LiveMetrics />
+      <Card>
+        <MetricRow>
+          <LiveLatency label="Latency" field="latencyMs" />
+          <LiveLatency label="While busy" field="loadedLatencyMs" />
+          <LiveDataUse />
+        </MetricRow>
+      </Card>
     </Screen>
   );
 }

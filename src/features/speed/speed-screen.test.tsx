@@ -2,6 +2,7 @@ import { act, screen } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 
 import type { SpeedTestOptions } from '@/modules/model/speed-result';
+import { buildServer } from '@dev/stand-ins/fake-server-directory';
 import { advanceTime, pressButton, renderApp } from '@tests/support/render-app';
 import { buildOptions, createSpeedPhone, storeSettings } from '@tests/support/speed-phone';
 
@@ -107,6 +108,19 @@ describe('a failure', () => {
     nearServer.behavior.interceptConnect = () => connectFailure;
     await runTest(11_000);
     expect(screen.getByRole('heading', { name: title })).toBeOnTheScreen();
+  });
+
+  it('links to the system settings when iOS finds no route to a custom server', async () => {
+    const { services, nearServer } = createSpeedPhone();
+    const customServer = buildServer('NAS', { host: 'near.test', builtIn: false });
+    storeSettings(services, { customServers: [customServer], selectedServerId: 'NAS' });
+    nearServer.behavior.interceptConnect = () => 'unreachable';
+    await renderApp(services);
+    await runTest(11_000);
+
+    await pressButton('Open Settings');
+
+    expect(services.linkOpener.openedUrls).toEqual(['app-settings:']);
   });
 
   it('tests on another server in one tap when all ports are busy', async () => {

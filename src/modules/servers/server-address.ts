@@ -1,9 +1,7 @@
 import { IPv4, IPv6 } from 'ipaddr.js';
 
+import { MAX_PORT_COUNT } from '@/modules/iperf3/ports';
 import { type PortRange, portRangeSchema, type Server } from '@/modules/model/server';
-
-/** A busy server is tried on each of its ports, so a wide range would take minutes to fail. */
-export const MAX_PORT_COUNT = 100;
 
 const MAX_INPUT_LENGTH = 1000;
 const MAX_HOST_LENGTH = 253;
@@ -33,7 +31,7 @@ export type ParseResult<Value> =
   { isValid: true; value: Value } | { isValid: false; error: AddressError };
 
 /** `portRange` is null when the text names no port. */
-export type ServerAddress = { host: string; portRange: PortRange | null };
+type ParsedAddress = { host: string; portRange: PortRange | null };
 
 type AddressParts = { hostText: string; portText?: string };
 
@@ -105,7 +103,7 @@ export function parsePortRange(text: string): ParseResult<PortRange> {
 }
 
 /** Parses a host name or IP address with optional ports, a URL, or an `iperf3 -c` command. */
-export function parseServerAddress(text: string): ParseResult<ServerAddress> {
+export function parseServerAddress(text: string): ParseResult<ParsedAddress> {
   if (text.length > MAX_INPUT_LENGTH) return rejectValue('hostTooLong');
 
   const { hostText, portText } = splitAddress(normalizeInput(text));

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { runWithTimeoutSignal } from '@/lib/utils/abort';
 import type { Clock } from '@/lib/utils/clock';
 import { type Server, serverSchema } from '@/modules/model/server';
 
@@ -31,17 +32,14 @@ export function createServerDirectory({
   fetch,
   clock,
 }: ServerDirectoryDependencies): ServerDirectory {
-  async function fetchServers(): Promise<Server[]> {
-    const controller = new AbortController();
-    const cancelTimeout = clock.startTimeout(() => controller.abort(), FETCH_TIMEOUT_MS);
-    try {
-      const response = await fetch(url, { signal: controller.signal });
-      if (!response.ok) throw new Error(`GET ${url} returned status=${response.status}`);
-      return serverListSchema.parse(await response.json()).servers;
-    } finally {
-      cancelTimeout();
-    }
+  async function requestServers(signal: AbortSignal): Promise<Server[]> {
+    const response = await fetch(url, { signal });
+    if (!response.ok) throw new Error(`GET ${url} returned status=${response.status}`);
+    return serverListSchema.parse(await response.json()).servers;
   }
 
-  return { bundledServers: BUILT_IN_SERVERS, fetchServers };
+  return {
+    bundledServers: BUILT_IN_SERVERS,
+    fetchServers: () => runWithTimeoutSignal(clock, FETCH_TIMEOUT_MS, requestServers),
+  };
 }

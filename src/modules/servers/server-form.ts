@@ -1,13 +1,13 @@
 import { z } from 'zod';
 
-import { collapseWhitespace } from '@/lib/utils/text';
+import { MAX_PORT_COUNT } from '@/modules/iperf3/ports';
+import { nameSchema } from '@/modules/model/name-schema';
 import type { Server } from '@/modules/model/server';
 import { MAX_NAME_LENGTH } from '@/modules/model/test-record';
 
 import {
   type AddressError,
   formatPortRange,
-  MAX_PORT_COUNT,
   parsePortRange,
   type ParseResult,
   parseServerAddress,
@@ -40,10 +40,7 @@ function createParsedField<Value>(
 /** A port pasted into the host field takes precedence over the port field. */
 export const serverFormSchema = z
   .object({
-    name: z
-      .string()
-      .overwrite(collapseWhitespace)
-      .max(MAX_NAME_LENGTH, `Use ${MAX_NAME_LENGTH} characters or fewer.`),
+    name: nameSchema,
     address: createParsedField(parseServerAddress),
     ports: createParsedField((text) => parsePortRange(text.trim() || DEFAULT_PORT_TEXT)),
   })

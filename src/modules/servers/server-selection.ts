@@ -10,7 +10,7 @@ const RECENT_FAILURE_WINDOW_MS = 10 * 60_000;
 export type ProbedServer = { server: Server; probe: ServerProbe | null; isProbing: boolean };
 
 /** Returns the available server with the lowest latency, or null when none is available. */
-export function findFastestServer(probedServers: readonly ProbedServer[]): Server | null {
+function findFastestServer(probedServers: readonly ProbedServer[]): Server | null {
   let fastestServer: Server | null = null;
   let lowestLatencyMs = Infinity;
   for (const { server, probe } of probedServers) {

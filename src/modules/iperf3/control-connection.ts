@@ -52,7 +52,7 @@ export async function openControlConnection(
     serverClose.resolve();
     if (!receivedStates.has(STATES.PARAM_EXCHANGE)) scope.fail('refused');
     // Servers up to 3.16 reject parameters by closing, without SERVER_ERROR.
-    else if (!receivedStates.has(STATES.CREATE_STREAMS)) scope.fail('serverError');
+    else if (!receivedStates.has(STATES.TEST_START)) scope.fail('serverError');
     else if (!receivedStates.has(STATES.DISPLAY_RESULTS)) scope.fail('connectionLost');
   }
 

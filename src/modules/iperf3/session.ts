@@ -30,7 +30,7 @@ const UDP_HANDSHAKE_TIMEOUT_MS = 2000;
 export type Session = {
   /** The server's IP address and port. */
   endpoint: Endpoint;
-  /** Its signal also aborts when the session closes. */
+  /** Its signal also aborts when `close` is called. */
   scope: FailureScope;
   /** Resolves when the test is running. Download data can arrive before that. */
   openTcpStreams: (onData?: (base64: string) => void) => Promise<TcpSocket[]>;
@@ -40,6 +40,8 @@ export type Session = {
   exchangeResults: () => Promise<ServerResults>;
   /** Frees the server and closes every socket, whether or not the test finished. */
   close: () => Promise<void>;
+  /** Resolves when `close` has finished. Data can arrive until then. */
+  closed: Promise<void>;
 };
 
 type SessionRequest = { endpoint: Endpoint; parameters: TestParameters; signal: AbortSignal };
@@ -90,6 +92,7 @@ function createSession(
   { endpoint, scope, control, cookie, streamCount }: SessionParts,
 ): Session {
   const openSockets: (TcpSocket | UdpSocket)[] = [];
+  const closure = createDeferred();
   let hasTestEnded = false;
 
   async function openTcpStream(onData?: (base64: string) => void): Promise<TcpSocket> {
@@ -137,6 +140,7 @@ function createSession(
   return {
     endpoint,
     scope,
+    closed: closure.promise,
     openTcpStreams: (onData) => openStreams(() => openTcpStream(onData)),
     openUdpStreams: (createHandler) => openStreams(() => openUdpStream(createHandler?.())),
 
@@ -154,6 +158,7 @@ function createSession(
       scope.fail('aborted');
       await control.close();
       for (const socket of openSockets) socket.close();
+      closure.resolve();
     },
   };
 }

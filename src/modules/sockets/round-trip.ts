@@ -1,7 +1,10 @@
+import { waitForDelay } from '@/lib/utils/timeouts';
+
 import type { Endpoint, SocketDependencies } from './sockets';
 import { connectTcp } from './tcp-connect';
 
 const DEFAULT_TIMEOUT_MS = 2000;
+const RENDER_DELAY_MS = 20;
 const SERIES_ATTEMPT_COUNT = 10;
 const SERIES_MAX_DURATION_MS = 3000;
 
@@ -20,6 +23,17 @@ export async function measureRoundTrip(
   return result.status === 'connected' || result.status === 'refused' ? result.elapsedMs : null;
 }
 
+/** For use after a progress update, whose render would otherwise count as network delay. */
+export async function measureRoundTripAfterRender(
+  dependencies: SocketDependencies,
+  endpoint: Endpoint,
+  signal: AbortSignal,
+  timeoutMs?: number,
+): Promise<number | null> {
+  await waitForDelay(dependencies.clock, RENDER_DELAY_MS, signal);
+  return measureRoundTrip(dependencies, endpoint, signal, timeoutMs);
+}
+
 /** Returns the answered ones of ten sequential round trips. No attempt starts after 3 s. */
 export async function measureRoundTripSeries(
   dependencies: SocketDependencies,
@@ -33,7 +47,7 @@ export async function measureRoundTripSeries(
 
   for (let attempt = 1; attempt <= SERIES_ATTEMPT_COUNT; attempt += 1) {
     if (signal.aborted || clock.getMonotonicTimeMs() >= deadlineMs) break;
-    const roundTripMs = await measureRoundTrip(dependencies, endpoint, signal);
+    const roundTripMs = await measureRoundTripAfterRender(dependencies, endpoint, signal);
     if (roundTripMs !== null) roundTripsMs.push(roundTripMs);
     onProgress(attempt / SERIES_ATTEMPT_COUNT);
   }

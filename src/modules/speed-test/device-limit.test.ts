@@ -1,5 +1,6 @@
 import { systemClock } from '@/lib/utils/clock';
 import type { TcpSocket } from '@/modules/sockets/sockets';
+import { addFakeRouter } from '@dev/stand-ins/fake-gateway';
 import { createSpeedTestHarness } from '@tests/support/speed-test-harness';
 
 jest.useFakeTimers();
@@ -31,6 +32,13 @@ describe('a TCP download on a saturated thread', () => {
   it('is limited by the device', async () => {
     const { result } = await createLaggingHarness(400).runTest(DOWNLOAD);
     expect(result.download?.limitedBy).toBe('device');
+  });
+
+  it('has no loaded latency, which would be the delay of the phone', async () => {
+    const harness = createLaggingHarness(400);
+    addFakeRouter(harness.dependencies, { rttMs: 3 });
+    const { result } = await harness.runTest(DOWNLOAD);
+    expect(result.download).toMatchObject({ loadedLatencyMs: null, loadedRouterRttMs: null });
   });
 
   it('pauses its stream and resumes it', async () => {

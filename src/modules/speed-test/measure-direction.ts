@@ -6,12 +6,20 @@ import type {
 } from '@/modules/model/speed-result';
 import type { Endpoint, SocketDependencies } from '@/modules/sockets/sockets';
 
-import { startLoadedLatencyProbes } from './loaded-latency';
+import { createLoadedLatencySampler } from './loaded-latency';
 import { getDirectionDurationMs, type SpeedTestProgress } from './progress';
 import { measureTcpDownload } from './tcp-download';
 import { measureTcpUpload } from './tcp-upload';
-import type { TransferDependencies, TransferRequest, TransferResult } from './transfer';
+import type {
+  ActiveTransfer,
+  TransferDependencies,
+  TransferRequest,
+  TransferResult,
+} from './transfer';
 import { measureUdpTransfer } from './udp-transfer';
+
+/** The link's queue is still empty when a transfer starts. */
+const FIRST_PROBE_DELAY_MS = 500;
 
 type DirectionRequest = {
   direction: TransferDirection;
@@ -31,9 +39,10 @@ export async function measureDirection(
   const { clock } = dependencies;
   const startMs = clock.getMonotonicTimeMs();
   const durationMs = getDirectionDurationMs(options);
+  const serverSampler = createLoadedLatencySampler(dependencies);
+  const routerSampler = createLoadedLatencySampler(dependencies);
   let livePoints: ThroughputPoint[] = [];
-  let getLoadedLatencyMs = (): number | null => null;
-  let getLoadedRouterRttMs = (): number | null => null;
+  let transfer: ActiveTransfer | null = null;
 
   function reportLiveSpeed(liveMbps: number | null): void {
     onProgress({
@@ -41,8 +50,14 @@ export async function measureDirection(
       phaseRatio: Math.min(1, (clock.getMonotonicTimeMs() - startMs) / durationMs),
       liveMbps,
       points: livePoints,
-      loadedLatencyMs: getLoadedLatencyMs(),
+      loadedLatencyMs: serverSampler.getMedianMs(),
     });
+  }
+
+  function sendProbes({ server, signal }: ActiveTransfer): void {
+    const router = getRouter();
+    void serverSampler.sendProbe(server, signal);
+    if (router !== null) void routerSampler.sendProbe(router, signal);
   }
 
   function measureTransfer(request: TransferRequest): Promise<TransferResult> {
@@ -63,24 +78,26 @@ export async function measureDirection(
   const { mbps, points, ...details } = await measureTransfer({
     streamCount: options.streamCount,
     durationMs,
-    onStart: ({ server, signal, durationMs: transferDurationMs }) => {
-      getLoadedLatencyMs = startLoadedLatencyProbes(dependencies, () => server, signal);
-      getLoadedRouterRttMs = startLoadedLatencyProbes(dependencies, getRouter, signal);
-      onProgress({ transferDurationMs });
+    onStart: (activeTransfer) => {
+      transfer = activeTransfer;
+      onProgress({ transferDurationMs: transfer.durationMs });
     },
     onPoint: (point) => {
       livePoints = [...livePoints, point];
       reportLiveSpeed(point.mbps);
+      if (transfer !== null && point.elapsedMs >= FIRST_PROBE_DELAY_MS) sendProbes(transfer);
     },
   });
 
+  // On a saturated phone the answers wait behind data events, which is not the network's delay.
+  const isDeviceLimited = details.limitedBy === 'device';
   return {
     mbps,
     points,
     details: {
       ...details,
-      loadedLatencyMs: getLoadedLatencyMs(),
-      loadedRouterRttMs: getLoadedRouterRttMs(),
+      loadedLatencyMs: isDeviceLimited ? null : serverSampler.getMedianMs(),
+      loadedRouterRttMs: isDeviceLimited ? null : routerSampler.getMedianMs(),
     },
   };
 }

@@ -15,6 +15,15 @@ describe('a TCP speed test', () => {
     });
   });
 
+  it('does not count the render of a progress update as latency', async () => {
+    const { runTest, dependencies } = createSpeedTestHarness();
+    let renderingMs = 0;
+    const getMonotonicTimeMs = () => performance.now() + renderingMs;
+    dependencies.clock = { ...dependencies.clock, getMonotonicTimeMs };
+    const onProgress = () => Promise.resolve().then(() => (renderingMs += 8));
+    expect((await runTest({}, { onProgress })).result.latencyMs).toBe(10);
+  });
+
   it('splits the duration between the directions', async () => {
     const { elapsedMs } = await createSpeedTestHarness().runTest({ durationS: 20 });
     expect(elapsedMs).toBeGreaterThan(20_000);

@@ -28,16 +28,31 @@ function createPhone(networkType: NetworkType = 'wifi') {
     return store.getState().startTest(TEST_SERVER, DEFAULT_SETTINGS.speedTestOptions);
   }
 
-  /** Calls `interrupt` 3 s into the test, during the download. */
-  async function runTest(interrupt?: () => void) {
+  async function runHalfOfDownload() {
     startTest();
-    await jest.advanceTimersByTimeAsync(3000);
+    while ((store.getState().progress?.points.length ?? Infinity) < 10) {
+      await jest.advanceTimersByTimeAsync(25);
+    }
+  }
+
+  /** Calls `interrupt` halfway through the download. */
+  async function runTest(interrupt?: () => void) {
+    await runHalfOfDownload();
     interrupt?.();
     await jest.advanceTimersByTimeAsync(9000);
     return store.getState().outcome!.test;
   }
 
-  return { ...services, server, activeRunStore, historyStore, store, startTest, runTest };
+  return {
+    ...services,
+    server,
+    activeRunStore,
+    historyStore,
+    store,
+    startTest,
+    runHalfOfDownload,
+    runTest,
+  };
 }
 
 describe('starting a speed test', () => {
@@ -71,15 +86,14 @@ describe('the progress of a speed test', () => {
   });
 
   it('shows live figures during a transfer', async () => {
-    const { store, startTest } = createPhone();
-    startTest();
-    await jest.advanceTimersByTimeAsync(3000);
+    const { store, runHalfOfDownload } = createPhone();
+    await runHalfOfDownload();
     expect(store.getState().progress).toMatchObject({
       phaseRatio: expect.closeTo(0.5, 1),
       liveMbps: expect.closeTo(100, 0),
       latencyMs: 10,
       loadedLatencyMs: 10,
-      bytesUsed: expect.closeTo(31_000_000, -6),
+      bytesUsed: expect.closeTo(31_250_000, -6),
     });
   });
 });
@@ -135,7 +149,7 @@ describe('an interrupted speed test', () => {
     expect(await runTest(store.getState().cancelTest)).toMatchObject({
       status: 'cancelled',
       failureReason: 'userCancelled',
-      bytesUsed: expect.closeTo(33_000_000, -6),
+      bytesUsed: expect.closeTo(31_250_000, -6),
     });
   });
 

@@ -37,7 +37,7 @@ export type TransferMonitor = {
 /** `warmUpMs` is left out of the live speed. */
 export function createTransferMonitor(
   clock: Clock,
-  { endpoint, scope }: Session,
+  { endpoint, scope, closed }: Session,
   { durationMs, onStart, onPoint }: TransferRequest,
   warmUpMs = 0,
 ): TransferMonitor {
@@ -95,10 +95,10 @@ export function createTransferMonitor(
     if (elapsedMs >= durationMs) endTransfer();
   }
 
-  scope.signal.addEventListener('abort', () => {
+  scope.signal.addEventListener('abort', endTransfer);
+  void closed.then(() => {
     isSampling = false;
     cancelSampleTimer?.();
-    endTransfer();
   });
 
   return {

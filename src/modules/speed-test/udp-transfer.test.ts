@@ -67,7 +67,8 @@ describe('a UDP test', () => {
     const { runTest, behavior, server } = createSpeedTestHarness();
     behavior.interceptState = (state, control) => {
       const bandwidth = server.tests.at(-1)?.parameters.bandwidth ?? 0;
-      const isRejected = state === STATES.CREATE_STREAMS && bandwidth > 2_000_000;
+      const isStartState = state === STATES.TEST_START || state === STATES.TEST_RUNNING;
+      const isRejected = isStartState && bandwidth > 2_000_000;
       if (isRejected) control.close();
       return isRejected;
     };

@@ -14,7 +14,7 @@ import {
 import { createSampleHistory } from '@dev/sample-data/sample-history';
 
 import { createCsvSerializer, type CsvDialect } from './csv';
-import { listTestRecords } from './test-records';
+import { listExportRecords } from './export-records';
 
 const DRIVE = buildTest({ type: 'drive' });
 
@@ -100,7 +100,7 @@ describe('CSV records', () => {
   it('has a column for every field of every kind of test', () => {
     const missingFields = createSampleHistory(START_TIMESTAMP).flatMap(({ test, events }) => {
       const columns = createCsvSerializer([test], 'comma').header.split(',');
-      return listTestRecords(test, events)
+      return listExportRecords(test, events)
         .flatMap(Object.entries)
         .filter(([field, value]) => value !== null && !columns.includes(field));
     });

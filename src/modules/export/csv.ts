@@ -12,7 +12,7 @@ import {
   SUMMARY_FIELDS,
   SURVEY_FIELDS,
 } from './export-fields';
-import { listTestRecords } from './test-records';
+import { listExportRecords } from './export-records';
 
 /** `semicolon` also writes decimal commas, as Excel expects in much of Europe and South America. */
 export type CsvDialect = 'comma' | 'semicolon';
@@ -63,7 +63,7 @@ export function createCsvSerializer(tests: readonly Test[], dialect: CsvDialect)
     serializeTest: (test, events) => {
       const title = getTestTitle(test);
       return serializeRows(
-        listTestRecords(test, events).map((record) => [
+        listExportRecords(test, events).map((record) => [
           title,
           test.type,
           ...fields.map((field) => formatCell(record[field])),

@@ -9,7 +9,7 @@ import { readReplacedFile, replaceFile } from './replace-file';
 
 const SETTINGS_PATH = 'settings.json';
 
-export type SettingsState = {
+type SettingsState = {
   settings: Settings;
   /** Counts failed writes. A failed change still applies, and the next write includes it. */
   failedSaveCount: number;

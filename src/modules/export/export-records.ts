@@ -30,7 +30,7 @@ function createSummaryRecord(test: Test, events: readonly TestEvent[]): ExportRe
 }
 
 /** Returns the test's summary, then its weak spots, then its events in stored order. */
-export function listTestRecords(test: Test, events: readonly TestEvent[]): ExportRecord[] {
+export function listExportRecords(test: Test, events: readonly TestEvent[]): ExportRecord[] {
   const degradedSegments = isRouteSurvey(test) ? findDegradedSegments(events, test.type) : [];
   return [
     createSummaryRecord(test, events),

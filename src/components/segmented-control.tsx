@@ -11,6 +11,8 @@ type SegmentedControlProps<Value> = {
   options: readonly { value: Value; label: string }[];
   selectedValue: Value;
   onChange: (value: Value) => void;
+  /** Set inside a row, where Yoga would stretch a control with growing segments to the full width. */
+  fitsContent?: boolean;
 };
 
 export function SegmentedControl<Value>({
@@ -18,6 +20,7 @@ export function SegmentedControl<Value>({
   options,
   selectedValue,
   onChange,
+  fitsContent = false,
 }: SegmentedControlProps<Value>): ReactElement {
   const { colors } = useTheme();
   return (
@@ -35,7 +38,7 @@ export function SegmentedControl<Value>({
             aria-label={option.label}
             aria-checked={isSelected}
             onPress={() => onChange(option.value)}
-            style={styles.touchTarget}
+            style={[styles.touchTarget, !fitsContent && styles.growing]}
           >
             <View
               style={[
@@ -65,8 +68,8 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     paddingHorizontal: spacing.tiny,
   },
+  growing: { flexGrow: 1 },
   touchTarget: {
-    flexGrow: 1,
     flexShrink: 1,
     minHeight: sizes.touchTarget,
     minWidth: sizes.touchTarget,

@@ -17,7 +17,7 @@ const sampleHistory = createSampleHistory(Date.now());
 function buildOutcome(testId: SampleTestId, overrides: Partial<Test> = {}) {
   const sample = sampleHistory.find((entry) => entry.test.id === testId)!;
   const series = filterEvents(sample.events, 'throughput');
-  return { test: { ...sample.test, ...overrides }, series, isSaved: true };
+  return { test: { ...sample.test, serverId: 'Example Net', ...overrides }, series, isSaved: true };
 }
 
 /** A real phase ends before all of its variants are captured, so the state is set directly. */

@@ -41,7 +41,7 @@ export const FAILURE_PRESENTATIONS: Record<FailureReason, FailurePresentation> =
   unreachable: {
     icon: RouteOff,
     tone: 'poor',
-    title: 'The server couldn’t be reached',
+    title: 'The server was unreachable',
     message:
       'This network had no route to it. For a server on your own network, Wayping needs Local Network access.',
   },
@@ -55,7 +55,7 @@ export const FAILURE_PRESENTATIONS: Record<FailureReason, FailurePresentation> =
     icon: CircleQuestionMark,
     tone: 'poor',
     title: 'That wasn’t an iperf3 reply',
-    message: 'Something answered at this address and port, but not as a speed test server does.',
+    message: 'Something other than a speed test server answered on that port.',
   },
   serverError: {
     icon: ServerCrash,

@@ -2,7 +2,7 @@ import Check from 'lucide-react-native/icons/check';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import { type ReactElement, useMemo, useRef } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StatusBar, StyleSheet, View } from 'react-native';
 import { Dropdown, type IDropdownRef } from 'react-native-element-dropdown';
 
 import { Text } from '@/components/text';
@@ -103,7 +103,13 @@ const styles = StyleSheet.create({
   field: { borderRadius: radii.tile },
   selectedOption: { minWidth: CONTROL_MIN_WIDTH },
   hidden: { display: 'none' },
-  menu: { borderRadius: radii.tile, borderWidth: 1, overflow: 'hidden' },
+  menu: {
+    borderRadius: radii.tile,
+    borderWidth: 1,
+    overflow: 'hidden',
+    // The library adds Android's status bar height, which an edge-to-edge position already includes.
+    transform: [{ translateY: -(StatusBar.currentHeight ?? 0) }],
+  },
   option: {
     alignItems: 'center',
     flexDirection: 'row',

@@ -56,6 +56,7 @@ function recordSurvey(scenario: SurveyScenario, recording: Recording): RecordedT
         probeRegion: 'europe-west1',
         serverName: driveMode === 'speed30' ? 'Example Net' : null,
         wasDataLimitReached: false,
+        hasStreamPlayed: driveMode === 'stream',
       }),
       bytesUsed: (estimateBytesPerHour(driveMode ?? 'quality') * durationS) / 3600,
     },

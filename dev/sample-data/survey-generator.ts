@@ -1,11 +1,8 @@
 import { createGradeWindow } from '@/modules/latency/grade-window';
 import { type Position, UNKNOWN_POSITION } from '@/modules/model/position';
 import type { Sample, SpeedSample, StallEvent, SurveyEvent } from '@/modules/model/survey-events';
-import {
-  SAMPLE_INTERVAL_MS,
-  SPEED_SLOT_DURATION_S,
-  SPEED_SLOT_INTERVAL_MS,
-} from '@/modules/survey/survey-timing';
+import { SHORT_SPEED_TEST_DURATION_MS } from '@/modules/speed-test/short-speed-test';
+import { SAMPLE_INTERVAL_MS, SPEED_SLOT_INTERVAL_MS } from '@/modules/survey/survey-timing';
 
 import { createSeededRandom } from './seeded-random';
 import { createStreetPath, TRAVEL_SPEEDS_MPS } from './street-grid';
@@ -67,6 +64,8 @@ function createSpeedSample(sample: Sample): SpeedSample {
     ...getTimeAndPosition(sample),
     speedDownMbps,
     speedUpMbps: speedDownMbps === null ? null : speedDownMbps / 6.5,
+    isDownLowerBound: false,
+    isUpLowerBound: false,
     failureReason: sample.lost ? 'timeout' : null,
     networkType: sample.networkType,
   };
@@ -111,7 +110,7 @@ export function generateSurveyEvents(
       isTransferActive:
         driveMode === 'speed30' &&
         !isLost &&
-        elapsedMs % SPEED_SLOT_INTERVAL_MS < SPEED_SLOT_DURATION_S * 1000,
+        elapsedMs % SPEED_SLOT_INTERVAL_MS < SHORT_SPEED_TEST_DURATION_MS,
     };
     return { ...sample, grade: gradeWindow.addSample(sample) };
   }

@@ -54,7 +54,7 @@ function RouteFigures({ type, summary, events }: RouteFiguresProps): ReactElemen
       </MetricRow>
       {medianDownMbps !== null && (
         <MetricRow>
-          <Metric label="Download" quantity={formatSpeed(medianDownMbps)} />
+          <Metric label="Download, when connected" quantity={formatSpeed(medianDownMbps)} />
           <Metric label="Upload" quantity={formatSpeed(medianUpMbps)} />
         </MetricRow>
       )}

@@ -14,6 +14,6 @@ export type FileSharer = {
    * file. Calls must not overlap.
    */
   shareFile: (file: SharedFile) => Promise<void>;
-  /** Deletes the copy that the last `shareFile` call left for the receiving app to read. */
+  /** Deletes the copy that `shareFile` left for the receiving app, unless that call is still open. */
   deleteSharedCopy: () => void;
 };

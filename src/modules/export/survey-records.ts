@@ -31,6 +31,8 @@ function createEventFields(event: SurveyEvent): ExportRecord {
         network: event.networkType,
         download_mbit_s: roundMeasurement(event.speedDownMbps),
         upload_mbit_s: roundMeasurement(event.speedUpMbps),
+        download_limited_by: event.isDownLowerBound ? 'device' : null,
+        upload_limited_by: event.isUpLowerBound ? 'device' : null,
         failure_reason: event.failureReason,
       };
     case 'stall':

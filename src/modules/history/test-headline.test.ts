@@ -38,6 +38,21 @@ describe('getTestHeadline', () => {
     },
   );
 
+  it.each(['room', 'drive'] as const)(
+    'is the good share for a %s survey that lost most probes',
+    (type) => {
+      const surveySummary = buildSurveySummary({
+        probeCount: 30,
+        lostProbeCount: 24,
+        medianDownMbps: 100,
+        gradeShares: { good: 0.2, fair: 0, poor: 0, none: 0.8 },
+      });
+      expect(getTestHeadline(buildTest({ type, surveySummary }), formatters)?.text).toBe(
+        '20% good',
+      );
+    },
+  );
+
   it('is null for a survey that graded nothing', () => {
     const test = buildTest({
       type: 'coverage',

@@ -4,6 +4,9 @@ import type { Test } from '@/modules/model/test-record';
 
 import { isSurveyTest, type SurveyTest } from './survey-test';
 
+/** Medians describe only the moments with a connection. Above this loss, that misleads. */
+const MAX_LOSS_RATIO_FOR_MEDIAN = 0.1;
+
 function createHeadline(value: string, unit: string): Quantity {
   return { value, unit, text: `${value} ${unit}` };
 }
@@ -19,10 +22,12 @@ function getSpeedHeadline(result: SpeedResult, { formatSpeed }: NumberFormatters
 
 function getSurveyHeadline(test: SurveyTest, formatters: NumberFormatters): Quantity | null {
   const { medianLatencyMs, medianDownMbps, stallCount, gradeShares } = test.surveySummary;
-  if (test.type === 'room' && medianLatencyMs !== null) {
+  const { lostProbeCount, probeCount } = test.surveySummary;
+  const canShowMedian = lostProbeCount <= probeCount * MAX_LOSS_RATIO_FOR_MEDIAN;
+  if (canShowMedian && test.type === 'room' && medianLatencyMs !== null) {
     return formatters.formatLatency(medianLatencyMs);
   }
-  if (medianDownMbps !== null) return formatters.formatSpeed(medianDownMbps);
+  if (canShowMedian && medianDownMbps !== null) return formatters.formatSpeed(medianDownMbps);
   if (stallCount !== null) {
     return createHeadline(
       formatters.formatInteger(stallCount),

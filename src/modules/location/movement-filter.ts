@@ -34,6 +34,10 @@ type MovementFilter = {
 const NO_FIX_STEP: RouteStep = { kind: 'noFix', coordinates: null, distanceM: 0 };
 const OUTLIER_STEP: RouteStep = { kind: 'outlier', coordinates: null, distanceM: 0 };
 
+export function hasPreciseAccuracy({ accuracyM }: Pick<Position, 'accuracyM'>): boolean {
+  return (accuracyM ?? 0) <= MAX_PRECISE_ACCURACY_M;
+}
+
 export function createMovementFilter(surveyType: SurveyType): MovementFilter {
   let jumpDetector = createJumpDetector(surveyType);
   let lastPoint: RoutePoint | null = null;

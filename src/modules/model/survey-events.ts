@@ -45,6 +45,9 @@ export const speedSampleSchema = positionedEventSchema.extend({
   kind: z.literal('speedSample'),
   speedDownMbps: z.number().nullable(),
   speedUpMbps: z.number().nullable(),
+  /** Whether the phone, and not the network, limited that direction. */
+  isDownLowerBound: z.boolean(),
+  isUpLowerBound: z.boolean(),
   failureReason: failureReasonSchema.nullable(),
   networkType: networkTypeSchema,
 });

@@ -29,14 +29,22 @@ const checkpointSchema = z.object({
   probeRegion: z.string().nullable(),
   bytesUsed: z.number(),
   cellularBytesUsed: z.number(),
+  hasStreamPlayed: z.boolean(),
 });
 export type Checkpoint = z.infer<typeof checkpointSchema>;
 
 export function writeCheckpoint(
   fileStore: FileStore,
-  { testId, request, probeRegion, bytesUsed, cellularBytesUsed }: Checkpoint,
+  { testId, request, probeRegion, bytesUsed, cellularBytesUsed, hasStreamPlayed }: Checkpoint,
 ): void {
-  const text = serializeJson({ testId, request, probeRegion, bytesUsed, cellularBytesUsed });
+  const text = serializeJson({
+    testId,
+    request,
+    probeRegion,
+    bytesUsed,
+    cellularBytesUsed,
+    hasStreamPlayed,
+  });
   replaceFile(fileStore, CHECKPOINT_PATH, text);
 }
 

@@ -1,7 +1,8 @@
 import type { DriveMode } from '@/modules/model/survey-summary';
 import type { Test } from '@/modules/model/test-record';
+import { SHORT_SPEED_TEST_DURATION_MS } from '@/modules/speed-test/short-speed-test';
 
-import { SAMPLE_INTERVAL_MS, SPEED_SLOT_DURATION_S, SPEED_SLOT_INTERVAL_MS } from './survey-timing';
+import { SAMPLE_INTERVAL_MS, SPEED_SLOT_INTERVAL_MS } from './survey-timing';
 import { STREAM_BYTES_PER_SECOND } from './video-stream';
 
 /** A HEAD request and its response with TLS and TCP overhead. The platforms report no count. */
@@ -37,7 +38,10 @@ export function estimateBytesPerHour(mode: DriveMode, speeds = ASSUMED_SPEEDS): 
   const meanBytesPerSecond = (((speeds.downMbps + speeds.upMbps) / 2) * 1_000_000) / 8;
   const transferBytesByMode = {
     quality: 0,
-    speed30: (HOUR_MS / SPEED_SLOT_INTERVAL_MS) * SPEED_SLOT_DURATION_S * meanBytesPerSecond,
+    speed30:
+      (HOUR_MS / SPEED_SLOT_INTERVAL_MS) *
+      (SHORT_SPEED_TEST_DURATION_MS / 1000) *
+      meanBytesPerSecond,
     stream: (HOUR_MS / 1000) * STREAM_BYTES_PER_SECOND,
   };
   return (HOUR_MS / SAMPLE_INTERVAL_MS) * ESTIMATED_PROBE_BYTES + transferBytesByMode[mode];

@@ -4,6 +4,7 @@ import type { PauseReason, SurveyEvent } from '@/modules/model/survey-events';
 import type { Test } from '@/modules/model/test-record';
 
 import { type MeasurementDependencies, startMeasurement } from './measurement';
+import { createNetworkTally } from './network-tally';
 import type { EventTime } from './run-context';
 import { createRunLog, IDLE_READINGS } from './run-log';
 import type { RunSnapshot } from './run-snapshots';
@@ -34,6 +35,7 @@ export function createRecorder(
   const { request } = snapshot.checkpoint;
   const { runStore, addEvent, addBytes, createResults } = createRunLog(snapshot);
   const writer = createRunWriter(dependencies, snapshot.test, snapshot.events.length);
+  const networkTally = createNetworkTally(snapshot);
   const alerts =
     request.type === 'drive' && request.shouldSpeakAlerts ? createSpokenAlerts(speech) : null;
   let measurementController: AbortController | null = null;
@@ -54,12 +56,23 @@ export function createRecorder(
   }
 
   function saveTest(status: Test['status'], endedAt: number | null = null): boolean {
-    return writer.writeTest(runStore.getState(), { ...createResults(), status, endedAt });
+    // A room is graded against the network on which its survey started.
+    const network = request.type === 'room' ? {} : networkTally.getMainNetwork();
+    return writer.writeTest(runStore.getState(), {
+      ...createResults(),
+      ...network,
+      status,
+      endedAt,
+    });
   }
 
   function recordEvent(event: SurveyEvent): void {
     addEvent(event);
-    if (event.kind === 'sample') alerts?.addSample(event);
+    if (event.kind === 'sample') {
+      const { type: networkType, carrierOrSsid } = networkMonitor.getState();
+      networkTally.addSample({ networkType, carrierOrSsid });
+      alerts?.addSample(event);
+    }
     if (!writer.writeProgress(runStore.getState())) pause('storageError');
   }
 

@@ -69,6 +69,7 @@ export function createRunLog(snapshot: RunSnapshot): RunLog {
           activeDurationMs: run.elapsedMs,
           probeRegion: run.probeRegion,
           serverName: getSpeedServer(run.request)?.name ?? null,
+          hasStreamPlayed: run.hasStreamPlayed,
           wasDataLimitReached: hasUsedCellularLimit(run),
         }),
       };

@@ -30,6 +30,16 @@ describe('the probe region', () => {
     const latenciesMs = phone.getEvents('sample').map((sample) => sample.latencyMs);
     expect(latenciesMs).toEqual([null, null, 30, 30]);
   });
+
+  it('stays unselected when the link drops during the selection', async () => {
+    const phone = await launchSurveyPhone();
+    phone.probeClient.setState({ lossPercent: 100 });
+    await phone.startRecording();
+    const reply = { status: 200, durationMs: 200, hasHeader: () => true };
+    jest.spyOn(phone.probeClient, 'sendRequest').mockResolvedValueOnce(reply);
+    await jest.advanceTimersByTimeAsync(20_000);
+    expect(phone.getRun().probeRegion).toBeNull();
+  });
 });
 
 describe('warm-up', () => {

@@ -43,21 +43,21 @@ export function createRunProber(
     return networkMonitor.getState().type === 'none';
   }
 
-  async function selectRegion(defaultRegion: string | null): Promise<void> {
+  async function selectRegion(): Promise<void> {
     isSelectingRegion = true;
-    const probeRegion = (await selectFastestRegion(probeDependencies)) ?? defaultRegion;
+    const probeRegion = await selectFastestRegion(probeDependencies);
     if (!signal.aborted) runStore.setState({ probeRegion });
     isSelectingRegion = false;
   }
 
   /**
-   * A run that starts in a dead zone has no region. Its failures are recorded, and its first reply
+   * A run that starts in a dead zone has no region. Its failures are recorded, and a reply
    * starts the selection instead, because the fallback region's latency would be misleading.
    */
   async function sendProbeWithoutRegion(): Promise<ProbeResult | null> {
     const result = await sendProbe(probeDependencies, FALLBACK_REGION);
     if (result.probeFailure !== null) return result;
-    if (!isSelectingRegion) void selectRegion(FALLBACK_REGION);
+    if (!isSelectingRegion) void selectRegion();
     return null;
   }
 
@@ -65,7 +65,7 @@ export function createRunProber(
     warmUp: async () => {
       if (isOffline()) return;
       const { probeRegion } = runStore.getState();
-      if (probeRegion === null) await selectRegion(null);
+      if (probeRegion === null) await selectRegion();
       else await warmUpRegion(probeDependencies, probeRegion);
     },
 

@@ -25,6 +25,7 @@ function createCheckpoint(test: Test, request: SurveyRequest): Checkpoint {
     probeRegion: test.surveySummary?.probeRegion ?? null,
     bytesUsed: test.bytesUsed,
     cellularBytesUsed: test.cellularBytesUsed,
+    hasStreamPlayed: typeof test.surveySummary?.stallCount === 'number',
   };
 }
 

@@ -66,6 +66,21 @@ describe('speed slots', () => {
     });
   });
 
+  it('record that the phone limited a direction', async () => {
+    jest.spyOn(shortSpeedTest, 'runShortSpeedTest').mockResolvedValueOnce({
+      downMbps: 900,
+      upMbps: 50,
+      isDownLowerBound: true,
+      isUpLowerBound: false,
+      failureReason: null,
+      nextPort: 5201,
+    });
+    const phone = await recordSpeedDrive(1000);
+    expect(phone.getEvents('speedSample')).toMatchObject([
+      { isDownLowerBound: true, isUpLowerBound: false },
+    ]);
+  });
+
   it('record an offline slot as unreachable', async () => {
     const phone = await recordSpeedDrive(29_000);
     phone.networkMonitor.setNetworkType('none');

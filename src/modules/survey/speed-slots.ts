@@ -16,11 +16,16 @@ export type SpeedSlotDependencies = {
   clock: Clock;
 };
 
-type SlotResult = Pick<SpeedSample, 'speedDownMbps' | 'speedUpMbps' | 'failureReason'>;
+type SlotResult = Pick<
+  SpeedSample,
+  'speedDownMbps' | 'speedUpMbps' | 'isDownLowerBound' | 'isUpLowerBound' | 'failureReason'
+>;
 
 const OFFLINE_RESULT: SlotResult = {
   speedDownMbps: null,
   speedUpMbps: null,
+  isDownLowerBound: false,
+  isUpLowerBound: false,
   failureReason: 'unreachable',
 };
 
@@ -38,7 +43,7 @@ export function startSpeedSlots(
   let isSlotRunning = false;
 
   async function measureSpeeds(): Promise<SlotResult> {
-    const { downMbps, upMbps, failureReason, nextPort } = await runShortSpeedTest(dependencies, {
+    const { downMbps, upMbps, nextPort, ...outcome } = await runShortSpeedTest(dependencies, {
       server,
       firstPort,
       signal,
@@ -48,7 +53,7 @@ export function startSpeedSlots(
       },
     });
     firstPort = nextPort;
-    return { speedDownMbps: downMbps, speedUpMbps: upMbps, failureReason };
+    return { speedDownMbps: downMbps, speedUpMbps: upMbps, ...outcome };
   }
 
   async function runSlot(): Promise<void> {

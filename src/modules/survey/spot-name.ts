@@ -1,16 +1,13 @@
 import { z } from 'zod';
 
-import { collapseWhitespace, createComparisonKey } from '@/lib/utils/text';
-import { MAX_NAME_LENGTH, type Test } from '@/modules/model/test-record';
+import { createComparisonKey } from '@/lib/utils/text';
+import { nameSchema } from '@/modules/model/name-schema';
+import type { Test } from '@/modules/model/test-record';
 
 const MAX_RECENT_NAME_COUNT = 6;
 
 export const spotFormSchema = z.object({
-  spotName: z
-    .string()
-    .overwrite(collapseWhitespace)
-    .min(1, 'Name this spot, so that you can compare it later.')
-    .max(MAX_NAME_LENGTH, `Use ${MAX_NAME_LENGTH} characters or fewer.`),
+  spotName: nameSchema.min(1, 'Name this spot, so that you can compare it later.'),
 });
 
 /** Returns each spot once, in its latest spelling. `tests` is ordered newest first. */

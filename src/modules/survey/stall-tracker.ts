@@ -28,6 +28,15 @@ export function createStallTracker(clock: Clock, context: RecordingContext): Sta
   const { runStore, signal, getTimeAndPosition } = context;
   let interruption: Interruption | null = null;
 
+  function startInterruption(): void {
+    const start = getTimeAndPosition();
+    const cancelStatusUpdate = clock.startTimeout(
+      () => runStore.setState({ streamStatus: 'stalled' }),
+      MAX_TOLERATED_BUFFERING_MS,
+    );
+    interruption = { start, confirmedElapsedMs: start.elapsedMs, cancelStatusUpdate };
+  }
+
   function endInterruption(endElapsedMs = getTimeAndPosition().elapsedMs): void {
     if (interruption === null) return;
     const { start, cancelStatusUpdate } = interruption;
@@ -48,23 +57,24 @@ export function createStallTracker(clock: Clock, context: RecordingContext): Sta
 
   return {
     reportPlaying: () => {
-      runStore.setState({ streamStatus: 'playing' });
+      runStore.setState({ streamStatus: 'playing', hasStreamPlayed: true });
       endInterruption();
     },
 
     reportInterruption: () => {
-      if (interruption !== null || runStore.getState().streamStatus !== 'playing') return;
-      const start = getTimeAndPosition();
-      const cancelStatusUpdate = clock.startTimeout(
-        () => runStore.setState({ streamStatus: 'stalled' }),
-        MAX_TOLERATED_BUFFERING_MS,
-      );
-      interruption = { start, confirmedElapsedMs: start.elapsedMs, cancelStatusUpdate };
+      if (interruption === null && runStore.getState().streamStatus === 'playing')
+        startInterruption();
     },
 
     reportNetworkError: () => {
-      if (interruption === null) runStore.setState({ streamStatus: 'loading' });
-      else interruption.confirmedElapsedMs = getTimeAndPosition().elapsedMs;
+      if (interruption !== null) {
+        interruption.confirmedElapsedMs = getTimeAndPosition().elapsedMs;
+      } else if (runStore.getState().hasStreamPlayed) {
+        // A stream that cannot reload, as after a resume inside an outage, is stalled.
+        startInterruption();
+      } else {
+        runStore.setState({ streamStatus: 'loading' });
+      }
     },
 
     reportServiceError: () => {

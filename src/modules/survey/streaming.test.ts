@@ -49,6 +49,19 @@ describe('buffering', () => {
     expect(phone.getRun()).toMatchObject({ streamStatus: 'playing', summary: { stallCount: 0 } });
   });
 
+  it('leaves the stall count unmeasured when the stream never plays', async () => {
+    const phone = await recordSurvey(0, STREAM_REQUEST);
+    await applyCondition(phone, 'throttled', 20_000);
+    phone.stopSurvey();
+    expect(phone.getTest().surveySummary?.stallCount).toBeNull();
+  });
+
+  it('gives a saved stall count of 0 when it never occurs', async () => {
+    const phone = await recordSurvey(4000, STREAM_REQUEST);
+    phone.stopSurvey();
+    expect(phone.getTest().surveySummary?.stallCount).toBe(0);
+  });
+
   it('reloads the stream under a new id after 15 s', async () => {
     const phone = await launchSurveyPhone();
     const playStream = jest.spyOn(phone.videoPlayer, 'playStream');
@@ -76,6 +89,15 @@ describe('a player error', () => {
 
     expect(phone.getEvents('stall')).toMatchObject([{ elapsedMs: 4000, durationMs: 41_400 }]);
     expect(phone.getRun().streamStatus).toBe('playing');
+  });
+
+  it('is a stall when a resume falls inside the outage', async () => {
+    const phone = await recordSurvey(4000, STREAM_REQUEST);
+    phone.pauseSurvey();
+    await applyCondition(phone, 'outage', 0);
+    await phone.resumeRecording();
+    await jest.advanceTimersByTimeAsync(20_000);
+    expect(phone.getRun().streamStatus).toBe('stalled');
   });
 
   it('shows as a service error when the playlist has an error status', async () => {

@@ -21,6 +21,7 @@ function summarize(type: SurveyType, entries: (number | Partial<Sample> | 'pause
     probeRegion: null,
     serverName: null,
     wasDataLimitReached: false,
+    hasStreamPlayed: false,
   });
   return { ...surveySummary, ...roomSummary };
 }
@@ -35,6 +36,10 @@ describe('a survey summary', () => {
       medianLatencyMs: 30,
       p95LatencyMs: expect.closeTo(120),
     });
+  });
+
+  it('has no distance when every fix is too imprecise to show movement', () => {
+    expect(summarize('coverage', repeatEntry(5, { accuracyM: 2000 })).distanceM).toBeNull();
   });
 
   it('counts offline samples as lost probes', () => {

@@ -1,6 +1,6 @@
 import { calculateMedian, calculateQuantile } from '@/lib/utils/statistics';
 import { getGradedLatencyMs } from '@/modules/latency/grade-window';
-import { createMovementFilter } from '@/modules/location/movement-filter';
+import { createMovementFilter, hasPreciseAccuracy } from '@/modules/location/movement-filter';
 import type { Grade, GradeShares } from '@/modules/model/grade';
 import { isGradableSample, type Sample, type SpeedSample } from '@/modules/model/survey-events';
 import type { SurveySummary } from '@/modules/model/survey-summary';
@@ -26,7 +26,7 @@ export type LiveSummary = Pick<
 type RunDetails = Pick<
   SurveySummary,
   'activeDurationMs' | 'probeRegion' | 'serverName' | 'wasDataLimitReached'
->;
+> & { hasStreamPlayed: boolean };
 
 type SummaryAccumulator = {
   /** Takes a survey's events in stored order, at a constant cost. */
@@ -64,7 +64,9 @@ export function createSummaryAccumulator(survey: SummarizedSurvey): SummaryAccum
 
   function addSample(sample: Sample): void {
     const step = movementFilter.addSample(sample);
-    if (step.coordinates !== null) distanceM = (distanceM ?? 0) + step.distanceM;
+    // Imprecise fixes hide a short route, so they cannot establish a distance of 0.
+    const isPrecise = step.coordinates !== null && hasPreciseAccuracy(sample);
+    if (isPrecise || step.kind === 'moved') distanceM = (distanceM ?? 0) + step.distanceM;
     roomAccumulator?.addSample(sample);
     if (!isGradableSample(sample)) return;
 
@@ -108,10 +110,12 @@ export function createSummaryAccumulator(survey: SummarizedSurvey): SummaryAccum
       roomGrades: roomAccumulator?.getGrades() ?? null,
     }),
 
-    createSummaries: (runDetails) => ({
+    createSummaries: ({ hasStreamPlayed, ...runDetails }) => ({
       surveySummary: {
         ...runDetails,
         ...getTotals(),
+        // A stream that never played could not stall, so its count is not a measurement.
+        stallCount: hasStreamPlayed || stallCount > 0 ? stallCount : null,
         medianLatencyMs: calculateMedian(latenciesMs),
         p95LatencyMs: calculateQuantile(latenciesMs, 0.95),
         medianDownMbps: calculateMedian(downSpeedsMbps),

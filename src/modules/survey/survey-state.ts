@@ -59,6 +59,7 @@ export type SurveyRun = {
   isDataLimitReached: boolean;
   /** Null while no stream is open. */
   streamStatus: StreamStatus | null;
+  hasStreamPlayed: boolean;
 };
 
 export type StartOutcome =

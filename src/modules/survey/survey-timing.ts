@@ -2,8 +2,5 @@ export const SAMPLE_INTERVAL_MS = 2000;
 
 export const SPEED_SLOT_INTERVAL_MS = 30_000;
 
-/** The total for both directions. */
-export const SPEED_SLOT_DURATION_S = 5;
-
 /** A run stops and saves itself after this much recording time. */
 export const MAX_SURVEY_DURATION_MS = 24 * 60 * 60 * 1000;

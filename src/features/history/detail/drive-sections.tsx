@@ -1,3 +1,5 @@
+import type { LucideIcon } from 'lucide-react-native';
+import CircleOff from 'lucide-react-native/icons/circle-off';
 import Gauge from 'lucide-react-native/icons/gauge';
 import VideoOff from 'lucide-react-native/icons/video-off';
 import type { ReactElement } from 'react';
@@ -7,9 +9,12 @@ import { useFormatters } from '@/components/formatters-context';
 import { IconTile } from '@/components/icon-tile';
 import { ListRow } from '@/components/list-row';
 import { Metric, MetricRow } from '@/components/metric';
+import { Notice } from '@/components/notice';
 import { PagedListCard } from '@/components/paged-list-card';
 import { Section } from '@/components/section';
 import { FAILURE_PRESENTATIONS } from '@/components/speed-result/failure-presentation';
+import { Text } from '@/components/text';
+import type { Tone } from '@/components/theme';
 import { hasCoordinates, type Position } from '@/modules/model/position';
 import type { SpeedSample } from '@/modules/model/survey-events';
 import { filterEvents } from '@/modules/model/test-event';
@@ -25,6 +30,14 @@ function createPressHandler(
   return () => onShowOnMap([{ lat: position.lat, lon: position.lon }]);
 }
 
+function getFailurePresentation({
+  networkType,
+  failureReason,
+}: SpeedSample): { title: string; icon: LucideIcon; tone: Tone } | null {
+  if (networkType === 'none') return { title: 'No connection', icon: CircleOff, tone: 'none' };
+  return failureReason && FAILURE_PRESENTATIONS[failureReason];
+}
+
 function SpeedSampleRow({
   sample,
   onPress,
@@ -33,11 +46,19 @@ function SpeedSampleRow({
   onPress?: () => void;
 }): ReactElement {
   const { formatSpeed, formatTime } = useFormatters();
-  const { speedDownMbps, speedUpMbps, failureReason } = sample;
-  const failure = failureReason && FAILURE_PRESENTATIONS[failureReason];
+  const failure = getFailurePresentation(sample);
+
+  function describeSpeed(
+    mbps: number | null,
+    isLowerBound: boolean,
+    suffix: string,
+  ): string | null {
+    return mbps === null ? null : `${isLowerBound ? '≥' : ''}${formatSpeed(mbps).text} ${suffix}`;
+  }
+
   const [title = 'Not measured', ...details] = [
-    speedDownMbps === null ? null : `${formatSpeed(speedDownMbps).text} down`,
-    speedUpMbps === null ? null : `${formatSpeed(speedUpMbps).text} up`,
+    describeSpeed(sample.speedDownMbps, sample.isDownLowerBound, 'down'),
+    describeSpeed(sample.speedUpMbps, sample.isUpLowerBound, 'up'),
     failure && failure.title,
   ].filter((text) => text !== null);
 
@@ -55,6 +76,7 @@ export function SpeedSampleSection({ test, events, onShowOnMap }: RouteSectionPr
   const { formatSpeed, formatInteger } = useFormatters();
   const { medianDownMbps, medianUpMbps } = test.surveySummary;
   const samples = filterEvents(events, 'speedSample');
+  const failedCount = samples.filter((sample) => sample.speedDownMbps === null).length;
   return (
     <Section
       title={
@@ -66,6 +88,12 @@ export function SpeedSampleSection({ test, events, onShowOnMap }: RouteSectionPr
           <Metric label="Typical download" quantity={formatSpeed(medianDownMbps)} />
           <Metric label="Typical upload" quantity={formatSpeed(medianUpMbps)} />
         </MetricRow>
+        {failedCount > 0 && (
+          <Text
+            variant="caption"
+            color="secondary"
+          >{`Not counting ${formatInteger(failedCount)} that didn’t get through.`}</Text>
+        )}
       </Card>
       {samples.length > 0 && (
         <PagedListCard
@@ -83,10 +111,21 @@ export function SpeedSampleSection({ test, events, onShowOnMap }: RouteSectionPr
   );
 }
 
-export function StallSection({ events, onShowOnMap }: RouteSectionProps): ReactElement {
+export function StallSection({ test, events, onShowOnMap }: RouteSectionProps): ReactElement {
   const { formatDuration, formatInteger, formatTime } = useFormatters();
   const stalls = filterEvents(events, 'stall');
   const totalDurationMs = stalls.reduce((total, stall) => total + stall.durationMs, 0);
+
+  if (test.surveySummary.stallCount === null) {
+    return (
+      <Notice
+        icon={VideoOff}
+        tone="fair"
+        title="The video never started"
+        message="Stalls couldn’t be counted. Connection quality was still recorded."
+      />
+    );
+  }
   return (
     <Section title="Streaming">
       <Card>

@@ -34,7 +34,7 @@ export function createFakeFileSharer(
       }
     },
     deleteSharedCopy: () => {
-      fileSharer.hasSharedCopy = false;
+      if (!isSheetOpen) fileSharer.hasSharedCopy = false;
     },
   };
   return fileSharer;

@@ -1,9 +1,11 @@
 import { File } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 
-import { deviceFileSharer } from './file-sharer';
+import { createDeviceFileSharer } from './file-sharer';
 
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
+
+const deviceFileSharer = createDeviceFileSharer();
 
 const CSV_FILE = {
   fileName: 'walk.csv',
@@ -52,6 +54,12 @@ describe('deviceFileSharer', () => {
     await deviceFileSharer.shareFile(CSV_FILE);
     deviceFileSharer.deleteSharedCopy();
     expect(getSharedFile().exists).toBe(false);
+  });
+
+  it('keeps the copy while it is being shared', async () => {
+    jest.mocked(shareAsync).mockImplementationOnce(async () => deviceFileSharer.deleteSharedCopy());
+    await deviceFileSharer.shareFile(CSV_FILE);
+    expect(getSharedFile().exists).toBe(true);
   });
 
   it('rejects when the share sheet cannot open', async () => {

@@ -31,13 +31,23 @@ async function writeSharedCopy(sharedFile: SharedFile): Promise<File> {
   return file;
 }
 
-export const deviceFileSharer: FileSharer = {
-  // The copy outlives the call, because an Android app can read it after the share sheet closes.
-  shareFile: async (sharedFile) => {
-    deleteSharedCopy();
-    const { uri } = await writeSharedCopy(sharedFile);
-    await shareAsync(uri, { mimeType: sharedFile.mimeType });
-  },
+export function createDeviceFileSharer(): FileSharer {
+  let isSharing = false;
 
-  deleteSharedCopy,
-};
+  return {
+    // The copy outlives the call, because an Android app can read it after the share sheet closes.
+    shareFile: async (sharedFile) => {
+      isSharing = true;
+      try {
+        deleteSharedCopy();
+        const { uri } = await writeSharedCopy(sharedFile);
+        await shareAsync(uri, { mimeType: sharedFile.mimeType });
+      } finally {
+        isSharing = false;
+      }
+    },
+    deleteSharedCopy: () => {
+      if (!isSharing) deleteSharedCopy();
+    },
+  };
+}

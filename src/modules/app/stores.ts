@@ -29,22 +29,24 @@ export type Stores = {
 export function createStores(services: Services): Stores {
   const baseStores = {
     activeRunStore: createActiveRunStore(services),
-    historyStore: createHistoryStore(services),
+    // The last exported file can hold the route of the deleted test.
+    historyStore: createHistoryStore({
+      ...services,
+      onTestDeleted: services.fileSharer.deleteSharedCopy,
+    }),
     settingsStore: createSettingsStore(services),
   };
-  const speedTestStore = createSpeedTestStore({ ...services, ...baseStores });
-  const surveyStore = createSurveyStore({ ...services, ...baseStores });
-  const liveSurveyStore = createLiveSurveyStore({ ...baseStores, surveyStore });
-  const accountStore = createAccountStore({ ...services, ...baseStores });
-  const syncStore = createSyncStore({ ...services, ...baseStores, accountStore });
-  const serverProber = createServerProber({ ...services, ...baseStores });
+  const dependencies = { ...services, ...baseStores };
+  const surveyStore = createSurveyStore(dependencies);
+  const accountStore = createAccountStore(dependencies);
+
   return {
     ...baseStores,
-    serverProber,
-    speedTestStore,
     surveyStore,
-    liveSurveyStore,
     accountStore,
-    syncStore,
+    speedTestStore: createSpeedTestStore(dependencies),
+    serverProber: createServerProber(dependencies),
+    liveSurveyStore: createLiveSurveyStore({ ...dependencies, surveyStore }),
+    syncStore: createSyncStore({ ...dependencies, accountStore }),
   };
 }

@@ -23,9 +23,18 @@ export type HistoryState = {
 };
 export type HistoryStore = StoreApi<HistoryState>;
 
-type HistoryDependencies = { fileStore: FileStore; clock: Clock };
+type HistoryDependencies = {
+  fileStore: FileStore;
+  clock: Clock;
+  /** Called after a stored test is deleted, on this phone or by sync. */
+  onTestDeleted?: () => void;
+};
 
-export function createHistoryStore({ fileStore, clock }: HistoryDependencies): HistoryStore {
+export function createHistoryStore({
+  fileStore,
+  clock,
+  onTestDeleted,
+}: HistoryDependencies): HistoryStore {
   return createStore<HistoryState>((set, get) => {
     function getTest(testId: string): Test {
       const test = get().testsById.get(testId);
@@ -36,11 +45,15 @@ export function createHistoryStore({ fileStore, clock }: HistoryDependencies): H
     function indexTests(tests: readonly Test[]): void {
       appendToIndex(fileStore, tests);
       const testsById = new Map(get().testsById);
+      const hasDeletion = tests.some(
+        ({ id, deleted }) => deleted && testsById.get(id)?.deleted === false,
+      );
       for (const test of tests) testsById.set(test.id, test);
       set({ testsById });
       for (const test of tests) {
         if (test.deleted) deleteEventFile(fileStore, test.id);
       }
+      if (hasDeletion) onTestDeleted?.();
     }
 
     return {

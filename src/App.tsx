@@ -54,7 +54,7 @@ function AppContent(): ReactElement | null {
       Promise.all([
         launchApp(services, stores),
         loadFonts({ Inter_400Regular, Inter_600SemiBold, Inter_700Bold }),
-      ]),
+      ]).finally(services.splashScreen.hideSplashScreen),
     staleTime: Infinity,
     gcTime: Infinity,
     throwOnError: true,

@@ -81,3 +81,8 @@
 input:not(.panel input) {
   outline: none;
 }
+
+/* react-native-web ignores thumbColor on a switch that is on. */
+div:has(+ input[role='switch']) {
+  background-color: #fff !important;
+}

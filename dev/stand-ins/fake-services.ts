@@ -62,6 +62,7 @@ export function createFakeServices(): FakeServices {
     keepAwake: createFakeKeepAwake(),
     haptics: createFakeHaptics(),
     linkOpener: createFakeLinkOpener(),
+    splashScreen: { hideSplashScreen: () => {} },
     locationProvider: createFakeLocationProvider(systemClock),
     probeClient: createFakeProbeClient(systemClock),
     videoPlayer: createFakeVideoPlayer(systemClock, networkMonitor),

@@ -64,6 +64,6 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
   },
-  row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.medium },
+  row: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.small, rowGap: spacing.medium },
   column: { flexGrow: 1, maxWidth: '100%' },
 });

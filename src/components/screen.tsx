@@ -28,12 +28,15 @@ export function Screen({
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const isAboveTabBar = useContext(BottomTabBarHeightContext) !== undefined;
+  const bottomInset = isAboveTabBar ? 0 : insets.bottom;
+  // Without a footer, content scrolls under the home indicator and ends above it.
+  const scrollInset = isScrollable && !footer ? bottomInset : 0;
   const frameStyle = {
     backgroundColor: colors.background,
     paddingTop: insets.top,
     paddingLeft: insets.left,
     paddingRight: insets.right,
-    paddingBottom: isAboveTabBar ? 0 : insets.bottom,
+    paddingBottom: bottomInset - scrollInset,
   };
 
   return (
@@ -43,7 +46,7 @@ export function Screen({
         <KeyboardAwareScrollView
           bottomOffset={KEYBOARD_OFFSET}
           keyboardShouldPersistTaps="handled"
-          contentContainerStyle={styles.content}
+          contentContainerStyle={[styles.content, { paddingBottom: scrollInset + spacing.medium }]}
           style={styles.fill}
         >
           {children}
@@ -61,7 +64,6 @@ const styles = StyleSheet.create({
   content: {
     flexGrow: 1,
     gap: spacing.medium,
-    paddingBottom: spacing.medium,
     paddingHorizontal: spacing.screen,
   },
   footer: {

@@ -1,11 +1,14 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 
 import { Text } from './text';
 import { spacing, useTheme } from './theme';
 import { Touchable } from './touchable';
 import { fontFamilies } from './typography';
+
+/** VoiceOver announces tabs only inside a `tabbar`, a role that Android rejects. */
+const BAR_ROLE = Platform.OS === 'ios' ? 'tabbar' : 'tablist';
 
 export function TabBar({
   state,
@@ -21,7 +24,7 @@ export function TabBar({
   };
 
   return (
-    <View role="tablist" style={[styles.bar, barStyle]}>
+    <View accessibilityRole={BAR_ROLE} style={[styles.bar, barStyle]}>
       {state.routes.map((route, index) => {
         const isSelected = index === state.index;
         const color = isSelected ? tones.accent.text : colors.textSecondary;

@@ -5,6 +5,7 @@ import { StyleSheet, TextInput, type TextInputProps, View } from 'react-native';
 import { Text } from './text';
 import { radii, sizes, spacing, useTheme } from './theme';
 import { fontFamilies, getMaxFontScale, textVariants } from './typography';
+import { useAnnouncement } from './use-announcement';
 
 export type TextFieldProps = Omit<TextInputProps, 'style' | 'onFocus' | 'onBlur'> & {
   label: string;
@@ -31,6 +32,7 @@ export function TextField({
 }: TextFieldProps): ReactElement {
   const { colors, tones, colorScheme } = useTheme();
   const [isFocused, setIsFocused] = useState(false);
+  useAnnouncement(errorMessage ?? null);
   const validBorderColor = isFocused ? tones.accent.fill : colors.border;
   const borderColor = errorMessage === undefined ? validBorderColor : tones.poor.fill;
 

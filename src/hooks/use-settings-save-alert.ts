@@ -1,6 +1,7 @@
 import { useEffect } from 'react';
-import { toast } from 'sonner-native';
 import { useStore } from 'zustand';
+
+import { showErrorToast } from '@/hooks/toasts';
 
 import { useStores } from './app-context';
 
@@ -9,7 +10,7 @@ export function useSettingsSaveAlert(): void {
   const failedSaveCount = useStore(useStores().settingsStore, (state) => state.failedSaveCount);
   useEffect(() => {
     if (failedSaveCount === 0) return;
-    toast.error('Couldn’t save that change', {
+    showErrorToast('Couldn’t save that change', {
       id: 'settingsSaveFailure',
       description: 'It lasts until you close Wayping. Free up some storage to keep it.',
     });

@@ -4,8 +4,8 @@ import {
   useMutation,
   useQueryClient,
 } from '@tanstack/react-query';
-import { toast } from 'sonner-native';
 
+import { showErrorToast } from '@/hooks/toasts';
 import { waitForDelay } from '@/lib/utils/timeouts';
 import type { SharedFile } from '@/modules/export/file-sharer';
 
@@ -27,7 +27,7 @@ type FileSharing = {
   isDisabled: boolean;
 };
 
-export function isShareInProgress(queryClient: QueryClient): boolean {
+function isShareInProgress(queryClient: QueryClient): boolean {
   return queryClient.isMutating({ mutationKey: MUTATION_KEY }) > 0;
 }
 
@@ -43,7 +43,7 @@ export function useShareFile(): FileSharing {
       await fileSharer.shareFile(await createFile());
     },
     onError: () =>
-      toast.error('Couldn’t share the file', {
+      showErrorToast('Couldn’t share the file', {
         description: 'Check that this phone has free storage, then try again.',
       }),
     gcTime: 0,

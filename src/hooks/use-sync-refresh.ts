@@ -1,7 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
-import { toast } from 'sonner-native';
 import { useStore } from 'zustand';
 
+import { showToast } from '@/hooks/toasts';
 import { describeSync } from '@/modules/sync/describe-sync';
 
 import { useStores } from './app-context';
@@ -21,7 +21,7 @@ export function useSyncRefresh(): SyncRefresh {
     onSuccess: () => {
       const progress = syncStore.getState();
       const { title, explanation } = describeSync(progress);
-      if (explanation !== null) toast(title, { description: explanation });
+      if (explanation !== null) showToast(title, { description: explanation });
     },
   });
   return { isRefreshing: isPending, onRefresh: isSignedIn ? () => mutate() : undefined };

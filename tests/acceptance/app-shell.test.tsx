@@ -13,6 +13,12 @@ describe('app shell', () => {
     expect(screen.getByRole('heading', { name })).toBeOnTheScreen();
   });
 
+  it('hides the splash screen once it has launched', async () => {
+    const splashScreen = { hideSplashScreen: jest.fn() };
+    await renderApp({ ...createFakeServices(), splashScreen });
+    expect(splashScreen.hideSplashScreen).toHaveBeenCalledTimes(1);
+  });
+
   it('launches on a retry after a failed launch', async () => {
     jest.spyOn(console, 'error').mockImplementation(() => {});
     const services = createFakeServices();

@@ -34,7 +34,7 @@ function SignedOutCard(): ReactElement {
       <ListRow
         leading={<IconTile icon={CloudSync} />}
         title="Sync across your phones"
-        subtitle="Without an account, your tests and routes stay on this phone."
+        subtitle="Without an account, your tests and routes are never sent to Wayping."
       />
       <ButtonRow>
         <Button label="Sign in" onPress={() => navigation.navigate('SignIn')} />

@@ -9,6 +9,7 @@ import { DiscardChangesGuard } from '@/components/discard-changes-guard';
 import { Screen } from '@/components/screen';
 import { StackHeader } from '@/components/screen-header';
 import { StateView } from '@/components/state-view';
+import { useAnnouncement } from '@/components/use-announcement';
 import { useStores } from '@/hooks/app-context';
 import type { ScreenProps } from '@/hooks/use-app-navigation';
 import { resetPasswordFormSchema } from '@/modules/account/account-forms';
@@ -29,6 +30,7 @@ export function ResetPasswordScreen({
   });
   const submitForm = handleSubmit(submission.submitInput);
   const header = <StackHeader title="Reset password" onBack={navigation.goBack} />;
+  useAnnouncement(submission.hasSucceeded ? 'Check your inbox' : null);
 
   if (submission.hasSucceeded) {
     return (

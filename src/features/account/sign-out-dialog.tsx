@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
-import { toast } from 'sonner-native';
 import { useStore } from 'zustand';
 
 import { Dialog } from '@/components/dialog';
 import { Text } from '@/components/text';
 import { useStores } from '@/hooks/app-context';
+import { showErrorToast } from '@/hooks/toasts';
 import { listUnsyncedTests } from '@/modules/sync/test-sync-status';
 
 type SignOutDialogProps = { userId: string; onClose: () => void };
@@ -22,7 +22,7 @@ export function SignOutDialog({ userId, onClose }: SignOutDialogProps): ReactEle
     accountStore
       .getState()
       .signOut()
-      .catch(() => toast.error('Couldn’t sign out. Try again.'));
+      .catch(() => showErrorToast('Couldn’t sign out. Try again.'));
   }
 
   return (

@@ -1,6 +1,6 @@
 import { useEffect } from 'react';
-import { toast } from 'sonner-native';
 
+import { showSuccessToast } from '@/hooks/toasts';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
 
 /** Closes every account screen and shows `message`, once `hasSucceeded` is true. */
@@ -8,7 +8,7 @@ export function useReturnToSettings(hasSucceeded: boolean, message: string): voi
   const navigation = useAppNavigation();
   useEffect(() => {
     if (!hasSucceeded) return;
-    toast.success(message);
+    showSuccessToast(message);
     navigation.popToTop();
   }, [hasSucceeded, message, navigation]);
 }

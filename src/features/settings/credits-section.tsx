@@ -1,6 +1,5 @@
 import ExternalLink from 'lucide-react-native/icons/external-link';
 import { type ReactElement, useState } from 'react';
-import { toast } from 'sonner-native';
 
 import { ListCard } from '@/components/card';
 import { ListRow } from '@/components/list-row';
@@ -9,6 +8,7 @@ import { Sheet } from '@/components/sheet';
 import { Text } from '@/components/text';
 import { useTheme } from '@/components/theme';
 import { useServices } from '@/hooks/app-context';
+import { showErrorToast } from '@/hooks/toasts';
 import { SERVER_LIST_SOURCE } from '@/modules/servers/built-in-servers';
 
 const CREDITS = [
@@ -33,7 +33,7 @@ export function CreditsSection(): ReactElement {
   function openWebPage(url: string): void {
     linkOpener
       .openWebPage(url)
-      .catch(() => toast.error('Couldn’t open the page', { description: url }));
+      .catch(() => showErrorToast('Couldn’t open the page', { description: url }));
   }
 
   return (

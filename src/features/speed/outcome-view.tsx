@@ -1,12 +1,12 @@
 import SaveOff from 'lucide-react-native/icons/save-off';
 import type { ReactElement } from 'react';
 import { Platform } from 'react-native';
-import { toast } from 'sonner-native';
 
 import { Button } from '@/components/button';
 import { Notice } from '@/components/notice';
 import { Screen } from '@/components/screen';
 import { useServices, useStores } from '@/hooks/app-context';
+import { showErrorToast } from '@/hooks/toasts';
 import { useNetworkType } from '@/hooks/use-network-type';
 import type { Test } from '@/modules/model/test-record';
 import type { SpeedTestOutcome } from '@/modules/speed-test/speed-test-store';
@@ -28,7 +28,8 @@ function SaveFailureNotice(): ReactElement {
 
   function retrySave(): void {
     speedTestStore.getState().retrySave();
-    if (!speedTestStore.getState().outcome?.isSaved) toast.error('Still couldn’t save this test');
+    if (!speedTestStore.getState().outcome?.isSaved)
+      showErrorToast('Still couldn’t save this test');
   }
 
   return (

@@ -4,7 +4,7 @@ import { randomUUID } from 'expo-crypto';
 import { systemClock } from '@/lib/utils/clock';
 import type { Services } from '@/modules/app/services';
 
-import { deviceFileSharer } from './file-sharer';
+import { createDeviceFileSharer } from './file-sharer';
 import { deviceFileStore } from './file-store';
 import { deviceGatewayLocator } from './gateway-locator';
 import { deviceHaptics } from './haptics';
@@ -15,6 +15,7 @@ import { deviceLocationProvider } from './location-provider';
 import { createDeviceNetworkMonitor } from './network-monitor';
 import { createDeviceSockets } from './sockets';
 import { deviceSpeech } from './speech';
+import { createDeviceSplashScreen } from './splash-screen';
 import { deviceViewCapturer } from './view-capturer';
 import { createDeviceVisibilityMonitor } from './visibility-monitor';
 
@@ -31,7 +32,7 @@ export function createDeviceServices(): DeviceServices {
     clock: systemClock,
     createId: randomUUID,
     fileStore: deviceFileStore,
-    fileSharer: deviceFileSharer,
+    fileSharer: createDeviceFileSharer(),
     viewCapturer: deviceViewCapturer,
     networkMonitor: createDeviceNetworkMonitor(),
     sockets: createDeviceSockets(),
@@ -40,6 +41,7 @@ export function createDeviceServices(): DeviceServices {
     keepAwake: deviceKeepAwake,
     haptics: deviceHaptics,
     linkOpener: deviceLinkOpener,
+    splashScreen: createDeviceSplashScreen(),
     locationProvider: deviceLocationProvider,
     speech: deviceSpeech,
   };

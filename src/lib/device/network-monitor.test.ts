@@ -1,4 +1,5 @@
 import NetInfo from '@react-native-community/netinfo';
+import { AppState } from 'react-native';
 
 import { createDeviceNetworkMonitor } from './network-monitor';
 
@@ -54,6 +55,17 @@ describe('device network monitor', () => {
     const monitor = createDeviceNetworkMonitor();
     await monitor.refreshState();
     expect(monitor.getState().type).toBe('cellular');
+  });
+
+  it('reads the SSID again when the user returns to the app', async () => {
+    jest
+      .mocked(NetInfo.refresh)
+      .mockResolvedValue({ type: 'wifi', isConnected: true, details: { ssid: 'Office' } } as never);
+    const monitor = createDeviceNetworkMonitor();
+    const [, listener] = jest.mocked(AppState.addEventListener).mock.lastCall!;
+    listener('active');
+    await jest.runAllTimersAsync();
+    expect(monitor.getState().carrierOrSsid).toBe('Office');
   });
 
   it('disables the reachability requests', () => {

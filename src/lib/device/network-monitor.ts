@@ -1,4 +1,5 @@
 import NetInfo, { type NetInfoState } from '@react-native-community/netinfo';
+import { AppState } from 'react-native';
 import { createStore } from 'zustand/vanilla';
 
 import type { NetworkMonitor } from '@/modules/device/device-state';
@@ -40,9 +41,14 @@ export function createDeviceNetworkMonitor(): NetworkMonitor {
   const { getState, setState, subscribe } = createStore<NetworkState>(() => OFFLINE_STATE);
   NetInfo.addEventListener((state) => setState(convertNetInfoState(state)));
 
-  return {
-    getState,
-    subscribe,
-    refreshState: async () => setState(convertNetInfoState(await NetInfo.refresh())),
-  };
+  async function refreshState(): Promise<void> {
+    setState(convertNetInfoState(await NetInfo.refresh()));
+  }
+
+  // No event reports another Wi-Fi chosen in Settings, or an SSID that location access reveals.
+  AppState.addEventListener('change', (status) => {
+    if (status === 'active') void refreshState();
+  });
+
+  return { getState, subscribe, refreshState };
 }

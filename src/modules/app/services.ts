@@ -1,7 +1,7 @@
 import type { Clock } from '@/lib/utils/clock';
 import type { AccountService } from '@/modules/account/account-service';
 import type { KeepAwake } from '@/modules/active-run/active-run-store';
-import type { Haptics, LinkOpener } from '@/modules/device/device-actions';
+import type { Haptics, LinkOpener, SplashScreen } from '@/modules/device/device-actions';
 import type { NetworkMonitor, VisibilityMonitor } from '@/modules/device/device-state';
 import type { FileSharer } from '@/modules/export/file-sharer';
 import type { ViewCapturer } from '@/modules/export/view-capturer';
@@ -33,6 +33,7 @@ export type Services = {
   keepAwake: KeepAwake;
   haptics: Haptics;
   linkOpener: LinkOpener;
+  splashScreen: SplashScreen;
   locationProvider: LocationProvider;
   probeClient: ProbeClient;
   videoPlayer: VideoPlayer;

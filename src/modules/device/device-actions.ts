@@ -6,3 +6,5 @@ export type LinkOpener = {
   /** Opens Wayping's page in the system settings. */
   openAppSettings: () => Promise<void>;
 };
+
+export type SplashScreen = { hideSplashScreen: () => void };

@@ -81,7 +81,11 @@ describe('formatPercent', () => {
   });
 
   it('does not round a small share down to 0%', () => {
-    expect(british.formatPercent(0.001)).toBe('<1%');
+    expect(british.formatPercent(0.0001)).toBe('<0.1%');
+  });
+
+  it('shows a decimal below 1%, where packet loss starts to matter', () => {
+    expect(british.formatPercent(0.004)).toBe('0.4%');
   });
 
   it('does not round an incomplete share up to 100%', () => {

@@ -89,7 +89,8 @@ export function createNumberFormatters(locale: Locale, units: SpeedUnits): Numbe
     // Rounding must not hide a short outage, so only an exact 0 or 1 reads "0%" or "100%".
     formatPercent: (ratio) => {
       if (ratio === null) return NOT_MEASURED.text;
-      if (ratio > 0 && ratio < 0.005) return `<${formatFixed(1, 0)}%`;
+      if (ratio > 0 && ratio < 0.0005) return `<${formatFixed(0.1, 1)}%`;
+      if (ratio < 0.01) return `${formatShortNumber(ratio * 100)}%`;
       if (ratio < 1 && ratio >= 0.995) return `>${formatFixed(99, 0)}%`;
       return `${formatFixed(ratio * 100, 0)}%`;
     },

@@ -1,11 +1,10 @@
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import { createElement, useCallback, useEffect, useState } from 'react';
 import { StyleSheet } from 'react-native';
-import { toast } from 'sonner-native';
 
 import { spacing, useTheme } from '@/components/theme';
-import { useAnnouncement } from '@/components/use-announcement';
 import { useServices } from '@/hooks/app-context';
+import { showToast } from '@/hooks/toasts';
 
 import { useDeleteTests } from '../use-delete-tests';
 
@@ -25,7 +24,6 @@ export function useUndoableDeletion(): UndoableDeletion {
   const [pendingTestIds, setPendingTestIds] = useState<readonly string[]>([]);
   const pendingCount = pendingTestIds.length;
   const message = pendingCount === 1 ? 'Test deleted' : `${pendingCount} tests deleted`;
-  useAnnouncement(pendingCount === 0 ? null : message);
 
   useEffect(() => {
     if (pendingTestIds.length === 0) return;
@@ -47,13 +45,12 @@ export function useUndoableDeletion(): UndoableDeletion {
 
   useEffect(() => {
     if (pendingCount === 0) return;
-    const toastId = toast(message, {
+    return showToast(message, {
       duration: Infinity,
       icon: createElement(Trash2, { size: 20, color: iconColor }),
       action: { label: 'Undo', onClick: () => setPendingTestIds([]) },
       styles: singleLineToastStyles,
     });
-    return () => void toast.dismiss(toastId);
   }, [pendingCount, message, iconColor]);
 
   const requestDeletion = useCallback(

@@ -82,6 +82,16 @@ describe('coverage run', () => {
     expect(screen.getByText('Storage is full')).toBeOnTheScreen();
   });
 
+  it('says that a survey was saved at the time limit', async () => {
+    const { surveyStore } = await startCoverage();
+    const { testId } = surveyStore.getState().run!;
+    await act(async () => {
+      surveyStore.getState().stopSurvey();
+      surveyStore.setState({ finishedRun: { testId, reason: 'timeLimit' } });
+    });
+    expect(await screen.findByText('The survey reached 24 hours and was saved.')).toBeOnTheScreen();
+  });
+
   it('opens by itself after a crash', async () => {
     const { fileStore } = await startCoverage();
     await advanceTime(5000);

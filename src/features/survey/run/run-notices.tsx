@@ -65,7 +65,7 @@ const WIFI_LOST_NOTICE: RunNotice = {
   message: 'Replies over cellular don’t count for this spot.',
 };
 
-function listNotices(run: SurveyRun): RunNotice[] {
+export function listNotices(run: SurveyRun): RunNotice[] {
   if (run.pauseReason === 'user') return [];
   if (run.pauseReason !== null) return [PAUSE_NOTICES[run.pauseReason]];
   return [

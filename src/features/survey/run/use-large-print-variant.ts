@@ -1,10 +1,17 @@
 import { useWindowDimensions } from 'react-native';
 
 import type { TextVariant } from '@/components/typography';
+import { useIsCompactHeight } from '@/components/use-is-compact-height';
+
+import { useRun } from '../use-run';
+import { listNotices } from './run-notices';
 
 const NARROW_MAX_WIDTH = 360;
 
-/** The largest type that fits the drive screen, which is read at arm's length. */
+/** The largest type at which the drive screen needs no scrolling. */
 export function useLargePrintVariant(): TextVariant {
-  return useWindowDimensions().width < NARROW_MAX_WIDTH ? 'metricLarge' : 'metricExtraLarge';
+  const isNarrow = useWindowDimensions().width < NARROW_MAX_WIDTH;
+  const isCompact = useIsCompactHeight();
+  const hasNotice = useRun((run) => listNotices(run).length > 0);
+  return isNarrow || (isCompact && hasNotice) ? 'metricLarge' : 'metricExtraLarge';
 }

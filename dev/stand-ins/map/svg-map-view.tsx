@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import Svg, { Polygon, Polyline } from 'react-native-svg';
 
 import { useNetworkType } from '@/hooks/use-network-type';
-import { MapMarkerIcon } from '@/lib/device/map-marker-icon';
+import { getMarkerAnchor, MapMarkerIcon } from '@/lib/device/map-marker-icon';
 import type { MapCamera } from '@/modules/route/map-camera';
 import type { MapViewProps, PolygonShape, PolylineShape } from '@/modules/route/map-view-props';
 import { GRID_ORIGIN } from '@dev/sample-data/street-grid';
@@ -17,9 +17,6 @@ const PERSPECTIVE_FACTOR = 1.9;
 
 /** The size of the ground relative to the map, so that it still fills the map when tilted. */
 const TILTED_GROUND_FACTOR = 3.4;
-
-/** Wider than any marker, which is centered in it. */
-const MARKER_BOX_SIZE = 160;
 
 type GroundShapeProps = { shape: PolylineShape | PolygonShape; camera: MapCamera };
 
@@ -105,9 +102,19 @@ export function SvgMapView(props: MapViewProps): ReactElement {
           .map(({ id, coordinates, appearance }) => {
             const offset = projectToScreen(coordinates, camera);
             const { x, y } = tiltOffset(offset, pitchDegrees, perspective);
+            const anchor = getMarkerAnchor(appearance);
             return (
               <View key={id} style={[styles.layer, styles.markerBox, { left: x, top: y }]}>
-                <MapMarkerIcon appearance={appearance} />
+                <View
+                  style={{
+                    transform: [
+                      { translateX: `${-100 * anchor.x}%` },
+                      { translateY: `${-100 * anchor.y}%` },
+                    ],
+                  }}
+                >
+                  <MapMarkerIcon appearance={appearance} />
+                </View>
               </View>
             );
           })}
@@ -119,11 +126,6 @@ export function SvgMapView(props: MapViewProps): ReactElement {
 const styles = StyleSheet.create({
   map: { flex: 1, overflow: 'hidden', userSelect: 'none' },
   layer: { pointerEvents: 'none', position: 'absolute' },
-  markerBox: {
-    alignItems: 'center',
-    height: MARKER_BOX_SIZE,
-    justifyContent: 'center',
-    margin: -MARKER_BOX_SIZE / 2,
-    width: MARKER_BOX_SIZE,
-  },
+  // Wider than any marker, so that a label keeps its own width.
+  markerBox: { alignItems: 'flex-start', width: 160 },
 });

@@ -16,17 +16,18 @@ const CELL_TONES: Record<ComparisonCell['change'], Tone> = {
   worse: 'poor',
 };
 
-/** Where the route crosses itself, the worse grade is on top. */
-const GRADE_Z_INDEXES: Record<Grade, number> = { good: 1, fair: 2, poor: 3, none: 4 };
-const RESULT_Z_INDEXES = { degradedSegment: 5, speedSample: 6, stall: 6, position: 7 };
+/** A worse grade is on top of a better one, and no label covers an outage. */
+const GRADE_Z_INDEXES: Record<Grade, number> = { good: 1, fair: 2, poor: 5, none: 6 };
+const RESULT_Z_INDEXES = { speedSample: 3, stall: 3, degradedSegment: 4, position: 7 };
 
 function getGradeZIndex(grade: Grade | null): number {
   return grade === null ? 0 : GRADE_Z_INDEXES[grade];
 }
 
+/** A label stands beside the route, so that it hides no grade. */
 function createLabelAppearance(text: string, color: string, fillColor: string): MarkerAppearance {
   const label = { text, color, fontFamily: fontFamilies.bold };
-  return { size: 26, fillColor, borderColor: color, borderWidth: 1.5, label };
+  return { size: 25, fillColor, borderColor: color, borderWidth: 1.5, tip: 'topLeft', label };
 }
 
 function createMarkerAppearance(
@@ -54,7 +55,10 @@ function createMarkerAppearance(
       return createLabelAppearance(durationText, colors.onAccent, tones.poor.text);
     }
     case 'degradedSegment':
-      return createLabelAppearance('!', colors.onAccent, tones.poor.text);
+      return {
+        ...createLabelAppearance('!', colors.onAccent, tones.poor.text),
+        tip: 'bottomRight',
+      };
     case 'position': {
       const { fill: fillColor, tint: haloColor } = tones.accent;
       return { size: 20, fillColor, borderColor: '#FFFFFF', borderWidth: 3, haloColor };

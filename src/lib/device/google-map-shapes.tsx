@@ -6,9 +6,7 @@ import { type LatLng, Marker, Polygon, Polyline } from 'react-native-maps';
 import type { Coordinates } from '@/modules/model/position';
 import type { MapShape, MarkerShape, PolylineShape } from '@/modules/route/map-view-props';
 
-import { MapMarkerIcon } from './map-marker-icon';
-
-const CENTER_ANCHOR = { x: 0.5, y: 0.5 };
+import { getMarkerAnchor, MapMarkerIcon } from './map-marker-icon';
 
 /** In screen points. */
 const DASH_LENGTH = 6;
@@ -51,7 +49,7 @@ function GoogleMarker({ shape }: { shape: MarkerShape }): ReactElement {
   return (
     <Marker
       coordinate={convertToLatLng(shape.coordinates)}
-      anchor={CENTER_ANCHOR}
+      anchor={getMarkerAnchor(shape.appearance)}
       tappable={false}
       tracksViewChanges={!hasLayout}
       zIndex={shape.zIndex}

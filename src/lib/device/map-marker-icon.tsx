@@ -3,14 +3,36 @@ import { StyleSheet, Text, View } from 'react-native';
 
 import type { MarkerAppearance } from '@/modules/route/map-view-props';
 
+const ANCHORS = {
+  // iOS ignores an anchor of exactly (0, 0), which equals the native prop's default.
+  topLeft: { x: 0.01, y: 0.01 },
+  center: { x: 0.5, y: 0.5 },
+  bottomRight: { x: 1, y: 1 },
+};
+
+const TIP_STYLES = {
+  topLeft: { borderTopLeftRadius: 1 },
+  bottomRight: { borderBottomRightRadius: 1 },
+};
+
+/** Returns the point of the icon that is on the position, as fractions of the icon's size. */
+export function getMarkerAnchor({ tip }: MarkerAppearance): { x: number; y: number } {
+  return ANCHORS[tip ?? 'center'];
+}
+
 type MapMarkerIconProps = { appearance: MarkerAppearance; onLayout?: () => void };
 
 export function MapMarkerIcon({ appearance, onLayout }: MapMarkerIconProps): ReactElement {
-  const { size, fillColor, borderColor, borderWidth, haloColor, label } = appearance;
-  const haloStyle = haloColor !== undefined && { backgroundColor: haloColor, padding: 0.7 * size };
+  const { size, fillColor, borderColor, borderWidth, haloColor, tip, label } = appearance;
+  const haloStyle = haloColor !== undefined && {
+    backgroundColor: haloColor,
+    borderRadius: 2 * size,
+    padding: 0.7 * size,
+  };
   const bodyStyle = {
     backgroundColor: fillColor,
     borderColor,
+    borderRadius: size / 2,
     borderWidth,
     height: size,
     minWidth: size,
@@ -18,8 +40,8 @@ export function MapMarkerIcon({ appearance, onLayout }: MapMarkerIconProps): Rea
 
   return (
     // Android sizes a marker's bitmap by its first native child, so this view must not be flattened.
-    <View collapsable={false} onLayout={onLayout} style={[styles.round, haloStyle]}>
-      <View style={[styles.round, bodyStyle]}>
+    <View collapsable={false} onLayout={onLayout} style={haloStyle}>
+      <View style={[styles.body, bodyStyle, tip && TIP_STYLES[tip]]}>
         {label && (
           <Text
             allowFontScaling={false}
@@ -35,6 +57,6 @@ export function MapMarkerIcon({ appearance, onLayout }: MapMarkerIconProps): Rea
 }
 
 const styles = StyleSheet.create({
-  round: { alignItems: 'center', borderRadius: 999, justifyContent: 'center' },
+  body: { alignItems: 'center', justifyContent: 'center' },
   label: { fontSize: 14, paddingHorizontal: 8 },
 });

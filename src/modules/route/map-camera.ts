@@ -10,8 +10,8 @@ export type MapSize = { width: number; height: number };
 /** A walk is close enough for Google's 3D buildings. A drive shows about its last minute. */
 export const FOLLOW_ZOOMS = { coverage: 17, drive: 15.4 } as const;
 
-/** The fraction of the map's width or height that the fitted box fills. */
-const FIT_FRACTION = 0.78;
+/** The fraction of the map's width or height that the fitted box fills. Labels use the rest. */
+const FIT_FRACTION = 0.72;
 const MAX_FIT_ZOOM = 18.5;
 const SINGLE_POSITION_ZOOM = 16;
 

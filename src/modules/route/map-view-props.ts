@@ -26,6 +26,8 @@ export type MarkerAppearance = {
   fillColor: string;
   borderColor: string;
   borderWidth: number;
+  /** The pointed corner that touches the position. Without one, the marker is centered on it. */
+  tip?: 'topLeft' | 'bottomRight';
   haloColor?: string;
   label?: { text: string; color: string; fontFamily: string };
 };

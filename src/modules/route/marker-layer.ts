@@ -12,9 +12,8 @@ import {
 /** A marker is hidden below `minZoom`. */
 export type RouteMarker = { content: MarkerContent; minZoom: number };
 
-/** In screen points. Powers of two, so that no cell spans two tiles of the overlay index. */
+/** In screen points. A power of two, so that no cell spans two tiles of the overlay index. */
 const CELL_SIZE = 16;
-const DEGRADED_SEGMENT_CELL_SIZE = 32;
 
 /** Ranks markers of one kind. Higher is worse, and takes precedence where markers collide. */
 export function getMarkerSeverity(content: MarkerContent): number {
@@ -33,6 +32,7 @@ export function getMarkerSeverity(content: MarkerContent): number {
 
 /** Keeps the worst marker of each kind in each cell of a grid. */
 export function createMarkerLayer(zoom: number): OverlayLayer<RouteMarker> {
+  const cellSize = convertToWorldLength(CELL_SIZE, zoom);
   const index = createOverlayIndex(zoom);
   const severitiesById = new Map<string, number>();
 
@@ -41,8 +41,7 @@ export function createMarkerLayer(zoom: number): OverlayLayer<RouteMarker> {
       if (zoom < minZoom) return;
 
       const point = projectCoordinates(content.coordinates);
-      const cellSize = content.kind === 'degradedSegment' ? DEGRADED_SEGMENT_CELL_SIZE : CELL_SIZE;
-      const id = `${content.kind} ${createGridKey(point, convertToWorldLength(cellSize, zoom))}`;
+      const id = `${content.kind} ${createGridKey(point, cellSize)}`;
       const severity = getMarkerSeverity(content);
       if (severity <= (severitiesById.get(id) ?? -Infinity)) return;
 

@@ -1,5 +1,7 @@
 import { type Page, test } from '@playwright/test';
 
+import type { SpeedResult } from '@/modules/model/speed-result';
+import { buildSpeedResult, buildTransferDetails } from '@dev/sample-data/record-builders';
 import type { SampleTestId } from '@dev/sample-data/sample-history';
 import { captureState } from '@tests/support/capture-state';
 import { editStoredTest } from '@tests/support/edit-stored-test';
@@ -32,6 +34,12 @@ const IMAGE_TEST_IDS: SampleTestId[] = [
 async function openDetail(page: Page, testId: SampleTestId) {
   await openSampleHistory(page, [testId]);
   await pressButton(page, / · /);
+}
+
+async function openSpeedDetail(page: Page, overrides: Partial<SpeedResult>) {
+  await openDetail(page, 'speed-wifi');
+  const speedResult = buildSpeedResult(overrides);
+  await editStoredTest(page, 'speed-wifi', (speedTest) => ({ ...speedTest, speedResult }));
 }
 
 /** Scrolls on the small phone, where the text is furthest down. */
@@ -69,6 +77,23 @@ for (const [cause, medianRouterRttMs] of Object.entries(ROUTER_RTTS_MS_BY_CAUSE)
     await captureAtText(page, `room-${cause}`, /so the delay is/);
   });
 }
+
+test('analysis local-server', async ({ page }) => {
+  await openSpeedDetail(page, { serverHost: 'nas.local', isBuiltInServer: false, latencyMs: 85 });
+  await captureAtText(page, 'local-server', /its own link to the router/);
+});
+
+test('analysis device-limit', async ({ page }) => {
+  const details = buildTransferDetails({
+    limitedBy: 'device',
+    loadedLatencyMs: null,
+    loadedRouterRttMs: null,
+  });
+  await openSpeedDetail(page, { downMbps: 871, upMbps: 790, download: details, upload: details });
+  await captureAtText(page, 'device-limit', /Some verdicts are missing/);
+  await pressButton(page, 'Browsing: No verdict');
+  await captureState(page, 'analysis-verdict-device-limit');
+});
 
 test('analysis spot-ranking', async ({ page }) => {
   await openSampleHistory(page);

@@ -1,9 +1,16 @@
 import type { Diagnosis } from '@/modules/analysis/diagnosis';
+import type { ServerScope } from '@/modules/analysis/server-scope';
 import type { Formatters } from '@/modules/format/formatters';
+
+const CAUSES_BEYOND_ROUTER: Record<ServerScope, string> = {
+  internet: 'your provider or a distant server',
+  local: 'the server or its own link to the router',
+};
 
 export function describeDiagnosis(
   { formatLatency }: Formatters,
   { cause, routerRttMs, internetRttMs }: Diagnosis,
+  serverScope: ServerScope,
 ): string {
   const routerRtt = formatLatency(routerRttMs).text;
   if (internetRttMs === null) {
@@ -15,8 +22,8 @@ export function describeDiagnosis(
     case 'wifi':
       return `${routerShare}, so the delay is most likely in your Wi-Fi.`;
     case 'both':
-      return `${routerShare}, so the delay is partly your Wi-Fi and partly your provider or a distant server.`;
+      return `${routerShare}, so the delay is partly your Wi-Fi and partly ${CAUSES_BEYOND_ROUTER[serverScope]}.`;
     case 'beyondRouter':
-      return `Your router answered in ${routerRtt}, so the delay is most likely beyond your Wi-Fi: your provider or a distant server.`;
+      return `Your router answered in ${routerRtt}, so the delay is most likely beyond your Wi-Fi: ${CAUSES_BEYOND_ROUTER[serverScope]}.`;
   }
 }

@@ -24,7 +24,7 @@ export function RoomDiagnosisNotice({ diagnosis }: RoomDiagnosisNoticeProps): Re
     <Notice
       {...CAUSE_PRESENTATIONS[diagnosis.cause]}
       tone="accent"
-      message={describeDiagnosis(formatters, diagnosis)}
+      message={describeDiagnosis(formatters, diagnosis, 'internet')}
     />
   );
 }

@@ -62,3 +62,42 @@ describe('explanation of a verdict', () => {
     expect(screen.getByText(/^Download speed was at least 10.0 Mbit\/s/)).toBeOnTheScreen();
   });
 });
+
+describe('a server on the local network', () => {
+  const LOCAL_SERVER = { serverHost: '192.168.1.20', isBuiltInServer: false };
+
+  it('says that the verdicts describe the local network only', () => {
+    renderCard(LOCAL_SERVER);
+    expect(screen.getByText(/describe your local network only/)).toBeOnTheScreen();
+  });
+
+  it.each([3, 70])(
+    'names the server, not the provider, beyond a router at %d ms',
+    (routerRttMs) => {
+      renderCard({ ...LOCAL_SERVER, routerRttMs, latencyMs: 180 });
+      expect(screen.getByText(/the server or its own link to the router\.$/)).toBeOnTheScreen();
+    },
+  );
+});
+
+describe('a test that the phone limited', () => {
+  const details = buildTransferDetails({ limitedBy: 'device', loadedLatencyMs: null });
+  const LIMITED_RESULT = { downMbps: 900, upMbps: 800, download: details, upload: details };
+
+  it('says on the card why verdicts are missing', () => {
+    renderCard(LIMITED_RESULT);
+    expect(screen.getByText(/missing because this phone couldn’t keep up/)).toBeOnTheScreen();
+  });
+
+  it.each(['Browsing', 'Video calls', 'Gaming'])('names the phone as the cause for %s', (label) => {
+    renderCard(LIMITED_RESULT);
+    pressVerdict(`${label}: No verdict`);
+    expect(screen.getByText(/^This phone couldn’t.*latency while busy/)).toBeOnTheScreen();
+  });
+
+  it('names the phone as the cause of a speed that is too low to grade', () => {
+    renderCard({ ...LIMITED_RESULT, downMbps: 10 });
+    pressVerdict('Streaming: No verdict');
+    expect(screen.getByText(/but this phone couldn’t move data any faster/)).toBeOnTheScreen();
+  });
+});

@@ -1,3 +1,4 @@
+import Smartphone from 'lucide-react-native/icons/smartphone';
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -6,12 +7,14 @@ import type { LatencyPhase, SpeedAssessment } from '@/modules/analysis/speed-ass
 
 import { Card } from '../card';
 import { useFormatters } from '../formatters-context';
+import { IconLabel } from '../icon-label';
 import { Chevron } from '../list-row';
 import { Text } from '../text';
 import { sizes, spacing } from '../theme';
 import { Touchable } from '../touchable';
 import { ACTIVITY_PRESENTATIONS } from './activity-presentation';
 import { describeDiagnosis } from './diagnosis-presentation';
+import { LocalNetworkNote } from './local-network-note';
 import { getVerdictLabel, VerdictRow } from './verdict-row';
 import { VerdictSheet } from './verdict-sheet';
 
@@ -21,21 +24,35 @@ const DELAY_HEADLINES: Record<LatencyPhase, string> = {
   upload: 'Slower to respond while uploading',
 };
 
-function getHeadline({ delayedPhase, isFast }: SpeedAssessment): string {
-  if (delayedPhase === null) return 'What this connection is good for';
+function getHeadline({ delayedPhase, isFast, serverScope }: SpeedAssessment): string {
+  const subject = serverScope === 'local' ? 'your local network' : 'this connection';
+  if (delayedPhase === null) return `What ${subject} is good for`;
   const headline = DELAY_HEADLINES[delayedPhase];
   return isFast ? `Fast, but ${headline.toLowerCase()}` : headline;
+}
+
+function isPreventedByDevice({ grade, decidingRequirement }: ActivityVerdict): boolean {
+  return grade === null && decidingRequirement.isDeviceLimited;
 }
 
 /** The diagnosis of a speed result, and a verdict for each activity that opens its explanation. */
 export function SpeedAssessmentCard({ assessment }: { assessment: SpeedAssessment }): ReactElement {
   const formatters = useFormatters();
   const [selectedVerdict, setSelectedVerdict] = useState<ActivityVerdict | null>(null);
-  const { diagnosis, verdicts } = assessment;
+  const { diagnosis, serverScope, verdicts } = assessment;
 
   return (
     <Card title={getHeadline(assessment)} style={styles.card}>
-      {diagnosis && <Text color="secondary">{describeDiagnosis(formatters, diagnosis)}</Text>}
+      {diagnosis && (
+        <Text color="secondary">{describeDiagnosis(formatters, diagnosis, serverScope)}</Text>
+      )}
+      {serverScope === 'local' && <LocalNetworkNote />}
+      {verdicts.some(isPreventedByDevice) && (
+        <IconLabel
+          icon={Smartphone}
+          label="Some verdicts are missing because this phone couldn’t keep up with the connection."
+        />
+      )}
       <View>
         {verdicts.map((verdict) => (
           <Touchable

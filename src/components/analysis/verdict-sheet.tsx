@@ -23,13 +23,19 @@ function describeGoodLimit(formatters: Formatters, { metric, goodLimit }: Requir
 }
 
 function describeDecidingRequirement(formatters: Formatters, requirement: Requirement): string {
-  const { metric, value, grade } = requirement;
+  const { metric, value, grade, isDeviceLimited } = requirement;
   const { subject } = METRIC_PRESENTATIONS[metric];
+  if (value === null && isDeviceLimited) {
+    return `This phone couldn’t move data fast enough to keep the connection busy, so ${subject.toLowerCase()} couldn’t be measured. That isn’t a fault of the connection.`;
+  }
   if (value === null) return `${subject} wasn’t measured in this test.`;
 
   const measurement = formatMeasurement(formatters, metric, requirement);
   if (grade === null) {
-    return `${subject} was ${measurement}, but the test didn’t reach the connection’s limit.`;
+    const cause = isDeviceLimited
+      ? 'this phone couldn’t move data any faster'
+      : 'the test didn’t reach the connection’s limit';
+    return `${subject} was ${measurement}, but ${cause}.`;
   }
   if (grade === 'good') return `Every need is met. ${subject} has the least to spare.`;
   return `${subject} holds it back: it was ${measurement}, and good is ${describeGoodLimit(formatters, requirement)}.`;

@@ -4,6 +4,7 @@ import type { SpeedResult } from '@/modules/model/speed-result';
 import { type Activity, ACTIVITY_THRESHOLDS, type Threshold } from './activity-thresholds';
 import {
   getMeasurement,
+  isDeviceLimitedMetric,
   isThroughputMetric,
   type Measurement,
   type SpeedMetric,
@@ -12,7 +13,8 @@ import {
 export type VerdictGrade = Exclude<Grade, 'none'>;
 
 /** `grade` is null when the value was not measured, or is a lower bound short of good. */
-export type Requirement = Threshold & Measurement & { grade: VerdictGrade | null };
+export type Requirement = Threshold &
+  Measurement & { grade: VerdictGrade | null; isDeviceLimited: boolean };
 
 export type ActivityVerdict = {
   activity: Activity;
@@ -38,7 +40,14 @@ function gradeRequirement(threshold: Threshold, result: SpeedResult): Requiremen
   const { value, isLowerBound } = getMeasurement(result, threshold.metric);
   const grade = getGuaranteedGrade(threshold, value);
   const couldBeBetter = value === null || (isLowerBound && grade !== 'good');
-  return { ...threshold, value, isLowerBound, grade: couldBeBetter ? null : grade };
+  const isDeviceLimited = isDeviceLimitedMetric(result, threshold.metric);
+  return {
+    ...threshold,
+    value,
+    isLowerBound,
+    isDeviceLimited,
+    grade: couldBeBetter ? null : grade,
+  };
 }
 
 /** 1 is exactly at the limit for good, and more is better. */

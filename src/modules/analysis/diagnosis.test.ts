@@ -3,10 +3,14 @@ import { buildRoomSummary, buildSurveySummary, buildTest } from '@dev/sample-dat
 
 import { diagnoseDelay, diagnoseRoom } from './diagnosis';
 
-function buildRoom(medianLatencyMs: number | null, roomOverrides: Partial<RoomSummary>) {
+function buildRoom(
+  medianLatencyMs: number | null,
+  roomOverrides: Partial<RoomSummary>,
+  lostProbeCount = 0,
+) {
   return buildTest({
     type: 'room',
-    surveySummary: buildSurveySummary({ medianLatencyMs }),
+    surveySummary: buildSurveySummary({ medianLatencyMs, lostProbeCount }),
     roomSummary: buildRoomSummary(roomOverrides),
   });
 }
@@ -56,6 +60,19 @@ describe('diagnoseRoom', () => {
 
   it('returns null without a router reply', () => {
     expect(diagnoseRoom(buildRoom(180, { medianRouterRttMs: null }))).toBeNull();
+  });
+
+  it.each([70, null])('does not clear Wi-Fi that was lost, at a median of %s ms', (latencyMs) => {
+    expect(diagnoseRoom(buildRoom(latencyMs, { wasWifiLost: true }))).toBeNull();
+  });
+
+  it('does not clear the Wi-Fi when 6 of 30 probes were lost', () => {
+    expect(diagnoseRoom(buildRoom(180, { medianRouterRttMs: 3 }, 6))).toBeNull();
+  });
+
+  it('points to slow Wi-Fi that was also lost', () => {
+    const room = buildRoom(110, { medianRouterRttMs: 90, wasWifiLost: true }, 20);
+    expect(diagnoseRoom(room)?.cause).toBe('wifi');
   });
 
   it('returns null for a survey that was too short to grade', () => {

@@ -7,6 +7,9 @@ const SLOW_ROUTER_MIN_RTT_MS = 30;
 /** Every reply crosses the Wi-Fi, so a router this much slower than the internet is just busy. */
 const MAX_PLAUSIBLE_ROUTER_RATIO = 2;
 
+/** From this share of lost probes, the medians of the replies leave out too much of a survey. */
+const HIGH_LOSS_RATIO = 0.2;
+
 export type DelayCause = 'wifi' | 'beyondRouter' | 'both';
 
 export type Diagnosis = {
@@ -28,13 +31,19 @@ export function diagnoseDelay(routerRttMs: number | null, internetRttMs: number)
   return { cause: getDelayCause(routerRttMs, internetRttMs), routerRttMs, internetRttMs };
 }
 
+/** A quick router does not clear Wi-Fi that dropped, or that could have lost the missing probes. */
 export function diagnoseRoom({ roomSummary, surveySummary }: Test): Diagnosis | null {
-  const routerRttMs = roomSummary?.medianRouterRttMs ?? null;
-  const isTooShort = roomSummary?.worstGrade === null;
-  if (routerRttMs === null || surveySummary === null || isTooShort) return null;
+  if (roomSummary === null || surveySummary === null) return null;
+  const { medianRouterRttMs: routerRttMs, wasWifiLost, worstGrade } = roomSummary;
+  const { medianLatencyMs: internetRttMs, lostProbeCount, probeCount } = surveySummary;
+  const isTooShort = worstGrade === null;
+  if (routerRttMs === null || isTooShort) return null;
 
-  const internetRttMs = surveySummary.medianLatencyMs;
-  if (internetRttMs !== null) return diagnoseDelay(routerRttMs, internetRttMs);
-  if (routerRttMs >= SLOW_ROUTER_MIN_RTT_MS) return null;
-  return { cause: 'beyondRouter', routerRttMs, internetRttMs };
+  const isRouterQuick = routerRttMs < SLOW_ROUTER_MIN_RTT_MS;
+  if (isRouterQuick && wasWifiLost) return null;
+  if (internetRttMs === null) {
+    return isRouterQuick ? { cause: 'beyondRouter', routerRttMs, internetRttMs } : null;
+  }
+  if (isRouterQuick && lostProbeCount / probeCount >= HIGH_LOSS_RATIO) return null;
+  return diagnoseDelay(routerRttMs, internetRttMs);
 }

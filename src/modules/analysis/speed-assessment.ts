@@ -4,12 +4,15 @@ import type { SpeedResult, TransferDirection } from '@/modules/model/speed-resul
 import { ACTIVITIES } from './activity-thresholds';
 import { type ActivityVerdict, gradeActivity } from './activity-verdicts';
 import { diagnoseDelay, type Diagnosis } from './diagnosis';
+import { getServerScope, type ServerScope } from './server-scope';
 import { isThroughputMetric } from './speed-metrics';
 
 export type LatencyPhase = 'idle' | TransferDirection;
 
 export type SpeedAssessment = {
   verdicts: ActivityVerdict[];
+  /** With a local server, the verdicts describe the local network only. */
+  serverScope: ServerScope;
   /** Whether both speeds are good for every activity. */
   isFast: boolean;
   /** The phase that added the most delay; null when none added enough to leave the good grade. */
@@ -54,12 +57,13 @@ export function assessSpeedResult(result: SpeedResult): SpeedAssessment {
     .filter(({ addedDelayMs }) => gradeLatency(addedDelayMs) !== 'good')
     .sort((first, second) => second.addedDelayMs - first.addedDelayMs);
 
-  if (largestDelay === undefined) return { verdicts, isFast, delayedPhase: null, diagnosis: null };
-  const { phase, routerRttMs, latencyMs } = largestDelay;
   return {
     verdicts,
+    serverScope: getServerScope(result),
     isFast,
-    delayedPhase: phase,
-    diagnosis: diagnoseDelay(routerRttMs, latencyMs),
+    delayedPhase: largestDelay?.phase ?? null,
+    diagnosis: largestDelay
+      ? diagnoseDelay(largestDelay.routerRttMs, largestDelay.latencyMs)
+      : null,
   };
 }

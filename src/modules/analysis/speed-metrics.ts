@@ -26,3 +26,10 @@ export function getMeasurement(result: SpeedResult, metric: SpeedMetric): Measur
   const isLowerBound = isThroughputMetric(metric) && Boolean(result[metric]?.limitedBy);
   return { value: values[metric], isLowerBound };
 }
+
+/** Whether the phone's own limit capped a speed, or kept loaded latency from being measured. */
+export function isDeviceLimitedMetric(result: SpeedResult, metric: SpeedMetric): boolean {
+  if (isThroughputMetric(metric)) return result[metric]?.limitedBy === 'device';
+  const limits = [result.download?.limitedBy, result.upload?.limitedBy];
+  return metric === 'loadedLatency' && limits.includes('device');
+}

@@ -1,8 +1,10 @@
 import { type Page, test } from '@playwright/test';
 
-import { buildSpeedResult } from '@dev/sample-data/record-builders';
+import { buildSpeedResult, buildTest } from '@dev/sample-data/record-builders';
+import { type RecordedTest, recordTest } from '@dev/sample-data/recorded-tests';
 import type { SampleTestId } from '@dev/sample-data/sample-history';
 import { SPEED_SCENARIOS } from '@dev/sample-data/speed-scenarios';
+import { SURVEY_SCENARIOS } from '@dev/sample-data/survey-scenarios';
 import { captureState } from '@tests/support/capture-state';
 import { editStoredTest } from '@tests/support/edit-stored-test';
 import { openSampleHistory, pressMenuItem } from '@tests/support/history-page';
@@ -30,6 +32,20 @@ async function compareListedTests(page: Page, expectedTitle: string) {
   await page.getByRole('heading', { name: expectedTitle }).waitFor();
 }
 
+async function compareRecordedTests(page: Page, runs: RecordedTest[], expectedTitle: string) {
+  await openSampleHistory(page, []);
+  await page.evaluate((json) => {
+    const { saveTest } = window.previewPhone.stores.historyStore.getState();
+    for (const run of JSON.parse(json)) saveTest(run.test, run.events);
+  }, JSON.stringify(runs));
+  await compareListedTests(page, expectedTitle);
+}
+
+/** Runs are a week apart, and that with index 0 is the earlier. */
+function getRecording(index: number) {
+  return { id: `run-${index}`, startedAt: Date.now() - (2 - index) * WEEK_MS };
+}
+
 for (const [stateName, testIds, title] of COMPARISONS) {
   test(`compare ${stateName}`, async ({ page }) => {
     await openSampleHistory(page, testIds);
@@ -44,6 +60,34 @@ test('compare speed-same', async ({ page }) => {
   await editStoredTest(page, 'speed-wifi-earlier', (speedTest) => ({ ...speedTest, speedResult }));
   await compareListedTests(page, 'No clear change');
   await captureState(page, 'compare-speed-same');
+});
+
+test('compare speed-inconclusive', async ({ page }) => {
+  const runs = [20, 28].map((upMbps, index) => ({
+    test: buildTest({ ...getRecording(index), speedResult: buildSpeedResult({ upMbps }) }),
+    events: [],
+  }));
+  await compareRecordedTests(page, runs, 'Not enough data to tell');
+  await captureState(page, 'compare-speed-inconclusive');
+});
+
+test('compare route-same', async ({ page }) => {
+  const runs = [0, 1].map((seed) =>
+    recordTest(SURVEY_SCENARIOS['canal-walk'], { ...getRecording(seed), seed }),
+  );
+  await compareRecordedTests(page, runs, 'No clear change');
+  await captureState(page, 'compare-route-same');
+});
+
+test('compare drive-slower', async ({ page }) => {
+  const runs = [38, 52].map((baseLatencyMs, seed) =>
+    recordTest(
+      { ...SURVEY_SCENARIOS['drive-speed'], baseLatencyMs, zones: [] },
+      { ...getRecording(seed), seed },
+    ),
+  );
+  await compareRecordedTests(page, runs, 'The route got worse');
+  await captureState(page, 'compare-drive-slower');
 });
 
 test('compare room-worse and its image', async ({ page }) => {

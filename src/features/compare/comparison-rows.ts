@@ -1,5 +1,5 @@
 import { formatMeasurement, METRIC_PRESENTATIONS } from '@/components/analysis/metric-presentation';
-import type { Change } from '@/modules/analysis/change';
+import type { FigureChange } from '@/modules/analysis/change';
 import type { Comparison } from '@/modules/analysis/comparison';
 import type { SpeedComparison } from '@/modules/analysis/speed-comparison';
 import { isThroughputMetric } from '@/modules/analysis/speed-metrics';
@@ -13,7 +13,7 @@ export type ComparisonRow = {
   label: string;
   before: string | null;
   after: string | null;
-  change?: Change | null;
+  change?: FigureChange | null;
 };
 
 type TextsByLabel = Record<string, string | null>;

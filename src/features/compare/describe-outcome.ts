@@ -1,4 +1,5 @@
 import { METRIC_PRESENTATIONS } from '@/components/analysis/metric-presentation';
+import { CLEAR_CHANGES, type FigureChange } from '@/modules/analysis/change';
 import type { Comparison } from '@/modules/analysis/comparison';
 import type { ProbeComparison } from '@/modules/analysis/probe-comparison';
 import type { RoomComparison } from '@/modules/analysis/room-comparison';
@@ -13,12 +14,22 @@ import { capitalizeText, joinPhrases } from './sentences';
 /** From this difference in loss ratio, the user needs to know why it is not called a change. */
 const NOTABLE_LOSS_DIFFERENCE = 0.1;
 
+const LOSS_PHRASES = { better: 'fewer replies went missing', worse: 'more replies went missing' };
+const SPIKE_PHRASES = {
+  better: 'fewer replies were very slow',
+  worse: 'more replies were very slow',
+};
+
 const FIXED_TITLES = {
   same: 'No clear change',
   mixed: 'Partly better, partly worse',
+  inconclusive: 'Not enough data to tell',
   tooShort: 'Too short to tell',
   noOverlap: 'These routes don’t overlap',
 };
+
+/** `subject` names a figure in the middle of a sentence. */
+type Figure = { subject: string; change: FigureChange | null };
 
 export function getOutcomeTitle(comparison: Comparison): string {
   const { kind, outcome, before, after } = comparison;
@@ -31,36 +42,49 @@ export function getOutcomeTitle(comparison: Comparison): string {
   return `${subjects[kind]} got ${outcome}`;
 }
 
+function listSubjects(figures: readonly Figure[], change: FigureChange): string[] {
+  return figures.filter((figure) => figure.change === change).map(({ subject }) => subject);
+}
+
+function describeInconclusiveFigures(figures: readonly Figure[]): string | null {
+  const subjects = listSubjects(figures, 'inconclusive');
+  if (subjects.length === 0) return null;
+  return `There are too few comparable readings to tell whether ${joinPhrases(subjects)} really changed.`;
+}
+
 function describeSpeedOutcome({ outcome, metrics }: SpeedComparison): string {
   if (outcome === 'same')
-    return 'The figures that can be compared differ no more than these tests vary by themselves.';
+    return 'In the figures that can be compared, any difference is too small to notice, or within the tests’ own variation.';
 
-  const sentences = (['better', 'worse'] as const).flatMap((change) => {
-    const subjects = metrics
-      .filter((entry) => entry.change === change)
-      .map(({ metric }) => METRIC_PRESENTATIONS[metric].subject.toLowerCase());
+  const figures = metrics.map(({ metric, change }) => ({
+    subject: METRIC_PRESENTATIONS[metric].subject.toLowerCase(),
+    change,
+  }));
+  const sentences = CLEAR_CHANGES.flatMap((change) => {
+    const subjects = listSubjects(figures, change);
     return subjects.length === 0
       ? []
       : capitalizeText(`${joinPhrases(subjects)} got clearly ${change}.`);
   });
-  return sentences.join(' ');
+  return sentences.concat(describeInconclusiveFigures(figures) ?? []).join(' ');
 }
 
 function describeLatencyChange(
   { formatLatency }: Formatters,
   { before, after, latencyChange }: ProbeComparison,
 ): string | null {
-  if (latencyChange === 'same' || before.medianLatencyMs === null || after.medianLatencyMs === null)
-    return null;
+  if (latencyChange !== 'better' && latencyChange !== 'worse') return null;
+  if (before.medianLatencyMs === null || after.medianLatencyMs === null) return null;
   const difference = formatLatency(Math.abs(after.medianLatencyMs - before.medianLatencyMs));
   return `typical latency is ${difference.text} ${latencyChange === 'better' ? 'lower' : 'higher'}`;
 }
 
-function describeRoomOutcome(formatters: Formatters, { outcome, probes }: RoomComparison): string {
+function describeRoomOutcome(formatters: Formatters, comparison: RoomComparison): string {
+  const { outcome, probes, outageChange, spikeChange } = comparison;
   if (outcome === 'tooShort')
     return 'Each survey needs at least 30 seconds to show how much it varies.';
 
-  const { before, after, lossChange } = probes;
+  const { before, after, latencyChange, lossChange } = probes;
   if (outcome === 'same') {
     const lossDifference = Math.abs((after.lossRatio ?? 0) - (before.lossRatio ?? 0));
     return lossDifference >= NOTABLE_LOSS_DIFFERENCE
@@ -68,34 +92,47 @@ function describeRoomOutcome(formatters: Formatters, { outcome, probes }: RoomCo
       : 'Any difference is too small to notice, or within the surveys’ own variation.';
   }
 
-  const lossPhrases = {
-    better: 'fewer replies went missing',
-    same: null,
-    worse: 'more replies went missing',
-  };
-  const phrases = [describeLatencyChange(formatters, probes), lossPhrases[lossChange]].filter(
+  const burstPhrases = CLEAR_CHANGES.map((change) => {
+    if (lossChange === change || outageChange === change) return LOSS_PHRASES[change];
+    return spikeChange === change && latencyChange !== change ? SPIKE_PHRASES[change] : null;
+  });
+  const phrases = [describeLatencyChange(formatters, probes), ...burstPhrases].filter(
     (phrase) => phrase !== null,
   );
   return `${capitalizeText(joinPhrases(phrases))}. That’s beyond the surveys’ own variation.`;
 }
 
 function describeRouteOutcome(formatters: Formatters, comparison: RouteComparison): string {
-  const { outcome, cells, cellCounts, probes } = comparison;
+  const { outcome, cells, cellCounts, probes, driveChanges } = comparison;
   if (outcome === 'noOverlap')
     return 'They share too little ground with a known position. Follow the same route to see what changed.';
 
-  const sharePhrases = (['better', 'worse'] as const)
-    .filter((change) => cellCounts[change] > 0)
-    .map(
-      (change) =>
-        `${formatters.formatPercent(cellCounts[change] / cells.length)} of the way is ${change}`,
-    );
-  const phrases = sharePhrases.concat(describeLatencyChange(formatters, probes) ?? []);
-  if (phrases.length === 0)
-    return 'Where the routes overlap, any difference is within their own variation.';
+  const driveFigures = [
+    { subject: 'download speed', change: driveChanges.download },
+    { subject: 'upload speed', change: driveChanges.upload },
+    { subject: 'video playback', change: driveChanges.stalls },
+  ];
+  const sharePhrases = CLEAR_CHANGES.filter((change) => cellCounts[change] > 0).map(
+    (change) =>
+      `${formatters.formatPercent(cellCounts[change] / cells.length)} of the way is ${change}`,
+  );
+  const drivePhrases = CLEAR_CHANGES.flatMap((change) =>
+    listSubjects(driveFigures, change).map((subject) => `${subject} is ${change}`),
+  );
+  const phrases = sharePhrases.concat(
+    describeLatencyChange(formatters, probes) ?? [],
+    drivePhrases,
+  );
+  const changeSentence =
+    phrases.length === 0 ? null : `Where the routes overlap, ${joinPhrases(phrases)}.`;
+  if (outcome === 'same') {
+    return changeSentence === null
+      ? 'Where the routes overlap, any difference is too small to notice, or within their own variation.'
+      : `${changeSentence} That could be chance.`;
+  }
 
-  const sentence = `Where the routes overlap, ${joinPhrases(phrases)}.`;
-  return outcome === 'same' ? `${sentence} That little could be chance.` : sentence;
+  const figures = [{ subject: 'latency', change: probes.latencyChange }, ...driveFigures];
+  return [changeSentence, describeInconclusiveFigures(figures)].filter(Boolean).join(' ');
 }
 
 export function describeOutcome(formatters: Formatters, comparison: Comparison): string {

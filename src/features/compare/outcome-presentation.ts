@@ -2,12 +2,13 @@ import type { LucideIcon } from 'lucide-react-native';
 import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import CircleEqual from 'lucide-react-native/icons/circle-equal';
+import CircleQuestionMark from 'lucide-react-native/icons/circle-question-mark';
 import OctagonX from 'lucide-react-native/icons/octagon-x';
 import RouteOff from 'lucide-react-native/icons/route-off';
 import Timer from 'lucide-react-native/icons/timer';
 
 import type { Tone } from '@/components/theme';
-import type { Change } from '@/modules/analysis/change';
+import type { FigureChange } from '@/modules/analysis/change';
 import type { Comparison } from '@/modules/analysis/comparison';
 
 export const OUTCOME_PRESENTATIONS: Record<
@@ -18,12 +19,14 @@ export const OUTCOME_PRESENTATIONS: Record<
   same: { icon: CircleEqual, tone: 'none' },
   worse: { icon: OctagonX, tone: 'poor' },
   mixed: { icon: ArrowUpDown, tone: 'accent' },
+  inconclusive: { icon: CircleQuestionMark, tone: 'none' },
   tooShort: { icon: Timer, tone: 'none' },
   noOverlap: { icon: RouteOff, tone: 'none' },
 };
 
-export const CHANGE_LABELS: Record<Change, string> = {
+export const CHANGE_LABELS: Record<FigureChange, string> = {
   better: 'Better',
   same: 'No clear change',
   worse: 'Worse',
+  inconclusive: 'Can’t tell',
 };

@@ -2,7 +2,7 @@ import { calculateMean } from '@/lib/utils/statistics';
 import { calculateReplyMedianMs, type ProbeLatenciesMs } from '@/modules/latency/grade';
 import { SAMPLE_INTERVAL_MS } from '@/modules/survey/survey-timing';
 
-import { type Change, compareDelays } from './change';
+import { type Change, compareDelays, confirmChange, type FigureChange } from './change';
 import { BETTER_HALF_RATIO, compareSeries } from './series-comparison';
 
 /** A probe is lost when the next one is due, so this ranks it below every reply. */
@@ -13,7 +13,7 @@ type ProbeStatistics = { medianLatencyMs: number | null; lossRatio: number | nul
 export type ProbeComparison = {
   before: ProbeStatistics;
   after: ProbeStatistics;
-  latencyChange: Change;
+  latencyChange: FigureChange;
   lossChange: Change;
 };
 
@@ -53,10 +53,9 @@ export function compareProbes(
   return {
     before,
     after,
-    latencyChange: seriesChange === compareMedians(before, after) ? seriesChange : 'same',
-    lossChange: compareSeries(
-      listLossIndicators(beforeLatenciesMs),
-      listLossIndicators(afterLatenciesMs),
-    ),
+    latencyChange: confirmChange(compareMedians(before, after), seriesChange),
+    lossChange:
+      compareSeries(listLossIndicators(beforeLatenciesMs), listLossIndicators(afterLatenciesMs)) ??
+      'same',
   };
 }

@@ -17,6 +17,11 @@ function buildSteadyRoom(latencyMs: number | null, overrides?: Partial<Sample>) 
   return buildRoom(Array(ONE_MINUTE_PROBE_COUNT).fill(latencyMs), overrides);
 }
 
+/** A one-minute survey at 30 ms that ends with `probeCount` probes of `latencyMs`. */
+function buildRoomWithBurst(probeCount: number, latencyMs: number | null) {
+  return buildRoom(Array(ONE_MINUTE_PROBE_COUNT).fill(30).fill(latencyMs, -probeCount));
+}
+
 /** Compares 200 seeded pairs of one-minute surveys. */
 function countOutcomes(before: LatencyDistribution, after: LatencyDistribution) {
   const counts = { better: 0, same: 0, worse: 0, mixed: 0, tooShort: 0 };
@@ -88,5 +93,45 @@ describe('compareRooms', () => {
     expect(compareRooms(buildSteadyRoom(20), buildRoom(Array(14).fill(200))).outcome).toBe(
       'tooShort',
     );
+  });
+});
+
+describe('bursts', () => {
+  it.each([17, 24, 27])(
+    'reports the end of an outage of %d in 30 probes as better',
+    (lostCount) => {
+      expect(compareRooms(buildRoomWithBurst(lostCount, null), buildSteadyRoom(30)).outcome).toBe(
+        'better',
+      );
+    },
+  );
+
+  it('adds up separate outages', () => {
+    const room = buildRoom(Array(30).fill(null).fill(30, 12, 18));
+    expect(compareRooms(buildSteadyRoom(30), room).outcome).toBe('worse');
+  });
+
+  it('reports a one-minute outage in ten minutes as worse', () => {
+    const room = buildRoom(Array(300).fill(30).fill(null, 100, 130));
+    expect(compareRooms(buildRoom(Array(300).fill(30)), room).outcome).toBe('worse');
+  });
+
+  it('reports no change for an outage that the shorter survey could have missed', () => {
+    const room = buildRoom(Array(300).fill(30).fill(null, 100, 130));
+    expect(compareRooms(buildSteadyRoom(30), room).outcome).toBe('same');
+  });
+
+  it('reports a long latency spike as worse', () => {
+    expect(compareRooms(buildSteadyRoom(30), buildRoomWithBurst(24, 800)).outcome).toBe('worse');
+  });
+
+  it('reports a latency spike that became an outage as worse', () => {
+    expect(compareRooms(buildRoomWithBurst(20, 800), buildRoomWithBurst(20, null)).outcome).toBe(
+      'worse',
+    );
+  });
+
+  it('reports no change for a ten-second outage', () => {
+    expect(compareRooms(buildSteadyRoom(30), buildRoomWithBurst(5, null)).outcome).toBe('same');
   });
 });

@@ -115,3 +115,51 @@ describe('outcome', () => {
     expect(outcomes.filter((outcome) => outcome === 'same').length).toBeGreaterThanOrEqual(38);
   });
 });
+
+describe('a stretch of a 20 km drive', () => {
+  /** Probes are 50 m apart. */
+  function buildDrive(latencyMs: number | null = 30, startIndex = 0, endIndex = 0) {
+    return buildProbeSeries(Array(400).fill(30).fill(latencyMs, startIndex, endIndex), DRIVE);
+  }
+
+  function getOutcome(before: Sample[], after: Sample[]) {
+    return compareSamples(before, after, 'drive').outcome;
+  }
+
+  it('is worse with a new outage of 1.35 km', () => {
+    expect(getOutcome(buildDrive(), buildDrive(null, 100, 127))).toBe('worse');
+  });
+
+  it('is better when 1.35 km is no longer slow', () => {
+    expect(getOutcome(buildDrive(600, 100, 127), buildDrive())).toBe('better');
+  });
+
+  it('is mixed when an outage moved', () => {
+    expect(getOutcome(buildDrive(null, 100, 127), buildDrive(null, 300, 327))).toBe('mixed');
+  });
+
+  it('is same with a new outage of 200 m', () => {
+    expect(getOutcome(buildDrive(), buildDrive(null, 100, 104))).toBe('same');
+  });
+
+  it('is same for at least 36 of 40 pairs with frequent outages at random positions', () => {
+    const getRandom = createSeededRandom(1);
+    const distribution = { medianMs: 40, lossRatio: 0.3, lossBurstLength: 5 };
+    const drawDrive = () => buildProbeSeries(drawLatenciesMs(getRandom, 400, distribution), DRIVE);
+    const outcomes = Array.from({ length: 40 }, () => getOutcome(drawDrive(), drawDrive()));
+    expect(outcomes.filter((outcome) => outcome === 'same').length).toBeGreaterThanOrEqual(36);
+  });
+
+  it('is worse with a new outage of 1.35 km in at least 38 of 40 noisy pairs', () => {
+    const getRandom = createSeededRandom(1);
+    const drawProbes = () =>
+      drawLatenciesMs(getRandom, 400, { medianMs: 40, correlation: 0.8, lossRatio: 0.02 });
+    const outcomes = Array.from({ length: 40 }, () =>
+      getOutcome(
+        buildProbeSeries(drawProbes(), DRIVE),
+        buildProbeSeries(drawProbes().fill(null, 100, 127), DRIVE),
+      ),
+    );
+    expect(outcomes.filter((outcome) => outcome === 'worse').length).toBeGreaterThanOrEqual(38);
+  });
+});

@@ -2,8 +2,9 @@ import { calculateMedian } from '@/lib/utils/statistics';
 import { calculateReplyMedianMs, type ProbeLatenciesMs } from '@/modules/latency/grade';
 import type { ComparisonCell } from '@/modules/route/route-overlay';
 
-import { type Change, combineChanges, compareDelays, type OverallChange } from './change';
+import { type Change, combineFigureChanges, compareDelays, type OverallChange } from './change';
 import type { ComparedRun } from './compared-run';
+import { compareDrives, type DriveChanges } from './drive-comparison';
 import {
   compareProbes,
   getLogLatency,
@@ -12,12 +13,14 @@ import {
 } from './probe-comparison';
 import {
   createGrid,
+  type Grid,
   type GridCell,
   groupByCell,
   listPositionedSamples,
   type PositionedSample,
   type RouteType,
 } from './route-grid';
+import { listSignificantChanges } from './route-stretches';
 
 /** Routes that only cross share one or two cells. */
 const MIN_SHARED_CELL_COUNT = 3;
@@ -31,16 +34,14 @@ const NOISE_CELL_OFFSET = 3;
 /** 99% of normally distributed differences are smaller than this multiple of their median size. */
 const NOISE_MEDIAN_MULTIPLE = 3.82;
 
-/** An upper estimate of the share of cells that chance alone changes in one direction. */
-const CHANCE_CELL_RATIO = 0.03;
-
 export type RouteComparison = {
   kind: 'route';
-  outcome: OverallChange | 'noOverlap';
+  outcome: OverallChange | 'inconclusive' | 'noOverlap';
   cells: ComparisonCell[];
   cellCounts: Record<Change, number>;
   /** Of the shared cells, each counted once however long a run stayed in it. */
   probes: ProbeComparison;
+  driveChanges: DriveChanges;
 };
 
 /** A null latency means that the run had no connection in the cell. */
@@ -59,13 +60,10 @@ function getCellLatencyMs({ latenciesMs }: GridCell): number | null {
 }
 
 function findSharedCells(
-  before: ComparedRun,
-  after: ComparedRun,
-  routeType: RouteType,
+  beforeSamples: readonly PositionedSample[],
+  afterSamples: readonly PositionedSample[],
+  grid: Grid,
 ): SharedCell[] {
-  const beforeSamples = dropIsolatedLosses(listPositionedSamples(before.events, routeType));
-  const afterSamples = dropIsolatedLosses(listPositionedSamples(after.events, routeType));
-  const grid = createGrid(routeType, Math.trunc(beforeSamples[0]?.lat ?? 0));
   const afterCellsByKey = groupByCell(afterSamples, grid);
 
   const sharedCells: SharedCell[] = [];
@@ -99,19 +97,17 @@ function compareCell({ bounds, beforeMs, afterMs }: SharedCell, minFactor: numbe
   return { ...bounds, change: compareDelays(beforeDelayMs, afterDelayMs, toleranceMs) };
 }
 
-/** Returns the changes whose cell count is four standard deviations above what chance explains. */
-function listWidespreadChanges(cellCounts: Record<Change, number>, totalCount: number): Change[] {
-  const chanceCount = CHANCE_CELL_RATIO * totalCount;
-  const minCount = chanceCount + 4 * Math.sqrt(chanceCount);
-  return (['better', 'worse'] as const).filter((change) => cellCounts[change] > minCount);
-}
-
 export function compareRoutes(
   before: ComparedRun,
   after: ComparedRun,
   routeType: RouteType,
 ): RouteComparison {
-  const sharedCells = findSharedCells(before, after, routeType);
+  const grid = createGrid(routeType, before.events);
+  const sharedCells = findSharedCells(
+    dropIsolatedLosses(listPositionedSamples(before.events, routeType)),
+    dropIsolatedLosses(listPositionedSamples(after.events, routeType)),
+    grid,
+  );
   const beforeLatenciesMs = sharedCells.map(({ beforeMs }) => beforeMs);
   const afterLatenciesMs = sharedCells.map(({ afterMs }) => afterMs);
   const noise = Math.max(estimateCellNoise(beforeLatenciesMs), estimateCellNoise(afterLatenciesMs));
@@ -122,11 +118,13 @@ export function compareRoutes(
   for (const { change } of cells) cellCounts[change] += 1;
 
   const probes = compareProbes(beforeLatenciesMs, afterLatenciesMs);
-  const change = combineChanges([
+  const driveChanges = compareDrives(before, after, grid);
+  const change = combineFigureChanges([
     probes.latencyChange,
     probes.lossChange,
-    ...listWidespreadChanges(cellCounts, cells.length),
+    ...listSignificantChanges(cells, routeType),
+    ...Object.values(driveChanges),
   ]);
   const outcome = cells.length < MIN_SHARED_CELL_COUNT ? 'noOverlap' : change;
-  return { kind: 'route', outcome, cells, cellCounts, probes };
+  return { kind: 'route', outcome, cells, cellCounts, probes, driveChanges };
 }

@@ -1,7 +1,7 @@
 import { createMovementFilter, MAX_PRECISE_ACCURACY_M } from '@/modules/location/movement-filter';
 import { type Coordinates, hasCoordinates } from '@/modules/model/position';
 import { isGradableSample, type Sample } from '@/modules/model/survey-events';
-import type { TestEvent } from '@/modules/model/test-event';
+import { filterEvents, type TestEvent } from '@/modules/model/test-event';
 import type { ComparisonCell } from '@/modules/route/route-overlay';
 
 const CELL_SIZES_M = { coverage: 25, drive: 100 };
@@ -11,7 +11,7 @@ export type RouteType = keyof typeof CELL_SIZES_M;
 export type PositionedSample = Sample & Coordinates;
 
 /** The size of a cell in degrees. */
-type Grid = { latStep: number; lonStep: number };
+export type Grid = { latStep: number; lonStep: number };
 
 /** One run's probes inside one cell. A null latency is a lost probe. */
 export type GridCell = {
@@ -37,30 +37,36 @@ export function listPositionedSamples(
   return samples;
 }
 
-/** Cells are square at `referenceLat`. */
-export function createGrid(routeType: RouteType, referenceLat: number): Grid {
+/** Cells are square at the latitude where `events` start. */
+export function createGrid(routeType: RouteType, events: readonly TestEvent[]): Grid {
+  const referenceLat = Math.trunc(filterEvents(events, 'sample').find(hasCoordinates)?.lat ?? 0);
   const latStep = CELL_SIZES_M[routeType] / METRES_PER_DEGREE_LAT;
   return { latStep, lonStep: latStep / Math.cos((referenceLat * Math.PI) / 180) };
 }
 
-/** Returns the cells by a key that identifies them on `grid`, in the order of their first visit. */
+export function getCellKey({ lat, lon }: Coordinates, { latStep, lonStep }: Grid): string {
+  return `${Math.floor(lat / latStep)},${Math.floor(lon / lonStep)}`;
+}
+
+function getCellBounds({ lat, lon }: Coordinates, { latStep, lonStep }: Grid): GridCell['bounds'] {
+  const row = Math.floor(lat / latStep);
+  const column = Math.floor(lon / lonStep);
+  return {
+    southWest: { lat: row * latStep, lon: column * lonStep },
+    northEast: { lat: (row + 1) * latStep, lon: (column + 1) * lonStep },
+  };
+}
+
+/** Returns the cells by their key, in the order of their first visit. */
 export function groupByCell(
   samples: readonly PositionedSample[],
-  { latStep, lonStep }: Grid,
+  grid: Grid,
 ): Map<string, GridCell> {
   const cellsByKey = new Map<string, GridCell>();
-  for (const { lat, lon, latencyMs } of samples) {
-    const row = Math.floor(lat / latStep);
-    const column = Math.floor(lon / lonStep);
-    const key = `${row},${column}`;
-    const cell = cellsByKey.get(key) ?? {
-      bounds: {
-        southWest: { lat: row * latStep, lon: column * lonStep },
-        northEast: { lat: (row + 1) * latStep, lon: (column + 1) * lonStep },
-      },
-      latenciesMs: [],
-    };
-    cell.latenciesMs.push(latencyMs);
+  for (const sample of samples) {
+    const key = getCellKey(sample, grid);
+    const cell = cellsByKey.get(key) ?? { bounds: getCellBounds(sample, grid), latenciesMs: [] };
+    cell.latenciesMs.push(sample.latencyMs);
     cellsByKey.set(key, cell);
   }
   return cellsByKey;

@@ -67,14 +67,15 @@ function getCriticalT(degreesOfFreedom: number): number {
 /**
  * Tests whether two time series, in which lower is better, differ by more than their own variation
  * explains. This is Yuen's t-test on the means of the lowest `keptRatio` of each. A series counts
- * by its effective length, because successive values are correlated.
+ * by its effective length, because successive values are correlated. Returns null when a series is
+ * too short to show its variation.
  */
 export function compareSeries(
   beforeSeries: readonly number[],
   afterSeries: readonly number[],
   keptRatio = 1,
-): Change {
-  if (Math.min(beforeSeries.length, afterSeries.length) < MIN_SERIES_LENGTH) return 'same';
+): Change | null {
+  if (Math.min(beforeSeries.length, afterSeries.length) < MIN_SERIES_LENGTH) return null;
 
   const before = estimateLevel(beforeSeries, keptRatio);
   const after = estimateLevel(afterSeries, keptRatio);

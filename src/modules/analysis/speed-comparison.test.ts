@@ -11,9 +11,9 @@ import type { SpeedMetric } from './speed-metrics';
 const LIMITED_BY_DEVICE = buildTransferDetails({ limitedBy: 'device' });
 
 /** The download swings by `swingRatio` around its speed. */
-function buildRun(overrides: Partial<SpeedResult>, swingRatio = 0.02) {
+function buildRun(overrides: Partial<SpeedResult>, swingRatio = 0.02, pointCount = 20) {
   const speedResult = buildSpeedResult(overrides);
-  const points = Array.from({ length: 20 }, (_, index) => ({
+  const points = Array.from({ length: pointCount }, (_, index) => ({
     elapsedMs: index * 250,
     mbps: speedResult.downMbps! * (1 + swingRatio * Math.sin(index / 2)),
   }));
@@ -39,6 +39,14 @@ describe('speeds', () => {
     expect(outcome).toBe('same');
   });
 
+  it('reports a large rise as better however widely the transfers swing', () => {
+    const { outcome } = compareSpeedTests(
+      buildRun({ downMbps: 10 }, 0.9, 10),
+      buildRun({ downMbps: 50 }, 0.9, 10),
+    );
+    expect(outcome).toBe('better');
+  });
+
   it('reports no change for a steady difference of under 10%', () => {
     expect(getChange('download', { downMbps: 100 }, { downMbps: 92 })).toBe('same');
   });
@@ -57,6 +65,31 @@ describe('speeds', () => {
     expect(
       getChange('download', { downMbps: 500, download: LIMITED_BY_DEVICE }, { downMbps: 100 }),
     ).toBe('worse');
+  });
+});
+
+describe.each([0, 3, 4])('speeds with a series of %d points', (pointCount) => {
+  function getOutcome(beforeMbps: number, afterMbps: number) {
+    return compareSpeedTests(
+      buildRun({ downMbps: beforeMbps }, 0.02, pointCount),
+      buildRun({ downMbps: afterMbps }, 0.02, pointCount),
+    ).outcome;
+  }
+
+  it('reports a rise from 2 to 50 Mbit/s as better', () => {
+    expect(getOutcome(2, 50)).toBe('better');
+  });
+
+  it('reports a halved speed as worse', () => {
+    expect(getOutcome(100, 50)).toBe('worse');
+  });
+
+  it('reports a rise of 40% as inconclusive', () => {
+    expect(getOutcome(100, 140)).toBe('inconclusive');
+  });
+
+  it('reports no change for a difference of under 10%', () => {
+    expect(getOutcome(100, 105)).toBe('same');
   });
 });
 

@@ -2,14 +2,12 @@ import type { TransferDirection } from '@/modules/model/speed-result';
 import { filterEvents } from '@/modules/model/test-event';
 
 import {
-  type Change,
-  combineChanges,
+  combineFigureChanges,
   compareDelays,
-  compareSpeeds,
+  type FigureChange,
   type OverallChange,
 } from './change';
 import type { ComparedRun } from './compared-run';
-import { BETTER_HALF_RATIO, compareSeries } from './series-comparison';
 import {
   getMeasurement,
   isThroughputMetric,
@@ -17,6 +15,9 @@ import {
   SPEED_METRICS,
   type SpeedMetric,
 } from './speed-metrics';
+import { compareThroughputs } from './throughput-comparison';
+
+const LARGE_SPEED_CHANGE_FACTOR = 2;
 
 /** Queues fill differently in every transfer. */
 const LOADED_LATENCY_TOLERANCE_MS = 50;
@@ -29,12 +30,12 @@ export type MetricComparison = {
   before: Measurement;
   after: Measurement;
   /** Null when a missing value or a lower bound leaves the order of the two unknown. */
-  change: Change | null;
+  change: FigureChange | null;
 };
 
 export type SpeedComparison = {
   kind: 'speed';
-  outcome: OverallChange;
+  outcome: OverallChange | 'inconclusive';
   metrics: MetricComparison[];
 };
 
@@ -43,10 +44,9 @@ function getRunMeasurement({ test }: ComparedRun, metric: SpeedMetric): Measurem
   return getMeasurement(test.speedResult, metric);
 }
 
-/** Negated, because `compareSeries` takes lower as better. */
-function listNegatedSpeeds({ events }: ComparedRun, direction: TransferDirection): number[] {
+function listSpeedsMbps({ events }: ComparedRun, direction: TransferDirection): number[] {
   const series = filterEvents(events, 'throughput').find((entry) => entry.direction === direction);
-  return series?.points.map(({ mbps }) => -mbps) ?? [];
+  return series?.points.map(({ mbps }) => mbps) ?? [];
 }
 
 /** Jitter is the variation of idle latency. */
@@ -59,21 +59,25 @@ function getMetricChange(
   metric: SpeedMetric,
   beforeRun: ComparedRun,
   afterRun: ComparedRun,
-): Change | null {
+): FigureChange | null {
   const before = getRunMeasurement(beforeRun, metric);
   const after = getRunMeasurement(afterRun, metric);
   if (before.value === null || after.value === null) return null;
 
   if (isThroughputMetric(metric)) {
-    const change = compareSpeeds(before.value, after.value);
-    if (before.isLowerBound && change !== 'worse') return null;
-    if (after.isLowerBound && change !== 'better') return null;
-    const seriesChange = compareSeries(
-      listNegatedSpeeds(beforeRun, metric),
-      listNegatedSpeeds(afterRun, metric),
-      BETTER_HALF_RATIO,
+    return compareThroughputs(
+      {
+        mbps: before.value,
+        isLowerBound: before.isLowerBound,
+        seriesMbps: listSpeedsMbps(beforeRun, metric),
+      },
+      {
+        mbps: after.value,
+        isLowerBound: after.isLowerBound,
+        seriesMbps: listSpeedsMbps(afterRun, metric),
+      },
+      LARGE_SPEED_CHANGE_FACTOR,
     );
-    return seriesChange === change ? change : 'same';
   }
 
   // A test stores no variation of jitter or loaded latency, so these must at least halve or double.
@@ -93,6 +97,6 @@ export function compareSpeedTests(before: ComparedRun, after: ComparedRun): Spee
     after: getRunMeasurement(after, metric),
     change: getMetricChange(metric, before, after),
   }));
-  const outcome = combineChanges(metrics.flatMap(({ change }) => change ?? []));
+  const outcome = combineFigureChanges(metrics.map(({ change }) => change));
   return { kind: 'speed', outcome, metrics };
 }

@@ -63,6 +63,20 @@ describe('a UDP test', () => {
     expect(series[0]?.points.at(-1)?.elapsedMs).toBe(2000);
   });
 
+  it('does not mistake a 150 ms dropout in the search for the limit of the link', async () => {
+    const { runTest, behavior, server } = createSpeedTestHarness();
+    behavior.downMbps = 8;
+    behavior.interceptState = (state) => {
+      if (state === STATES.TEST_RUNNING && server.tests.length === 2) {
+        setTimeout(() => (behavior.downMbps = 0), 200);
+        setTimeout(() => (behavior.downMbps = 8), 350);
+      }
+      return false;
+    };
+    const { result } = await runTest({ mode: 'udp', direction: 'download', durationS: 5 });
+    expect(result.downMbps).toBeCloseTo(8, 0);
+  });
+
   it('keeps the last accepted target when the server limits the bitrate', async () => {
     const { runTest, behavior, server } = createSpeedTestHarness();
     behavior.interceptState = (state, control) => {

@@ -8,21 +8,39 @@ const PROBE_TIMEOUT_MS = 5000;
 /** Collects the round trips to one host during one transfer. */
 export type LoadedLatencySampler = {
   /**
-   * Does nothing while a probe is pending, because Android runs two connects at a time and the
-   * server and the router need one each.
+   * Call it at a regular interval. It skips the probe while another is pending, because Android runs
+   * two connects at a time and the server and the router need one each.
    */
   sendProbe: (endpoint: Endpoint, signal: AbortSignal) => Promise<void>;
   getMedianMs: () => number | null;
 };
 
+/**
+ * Probes are skipped only in slow periods, so leaving them out would lower the median. Each takes
+ * the value of the next probe, not of the pending one, whose delay may be just a lost packet.
+ */
 export function createLoadedLatencySampler(dependencies: SocketDependencies): LoadedLatencySampler {
+  const { clock } = dependencies;
   const roundTripsMs: number[] = [];
+  let latestMs: number | null = null;
+  let skippedCount = 0;
   let isProbePending = false;
 
+  function repeatLatest(count: number): number[] {
+    return latestMs === null ? [] : Array(count).fill(latestMs);
+  }
+
   return {
-    getMedianMs: () => calculateMedian(roundTripsMs),
+    getMedianMs: () => calculateMedian([...roundTripsMs, ...repeatLatest(skippedCount)]),
+
     sendProbe: async (endpoint, signal) => {
-      if (isProbePending) return;
+      if (isProbePending) {
+        skippedCount += 1;
+        return;
+      }
+      const weight = 1 + skippedCount;
+      const startMs = clock.getMonotonicTimeMs();
+      skippedCount = 0;
       isProbePending = true;
       const roundTripMs = await measureRoundTripAfterRender(
         dependencies,
@@ -31,7 +49,12 @@ export function createLoadedLatencySampler(dependencies: SocketDependencies): Lo
         PROBE_TIMEOUT_MS,
       );
       isProbePending = false;
-      if (roundTripMs !== null) roundTripsMs.push(roundTripMs);
+
+      const waitedMs = clock.getMonotonicTimeMs() - startMs;
+      if (roundTripMs !== null) latestMs = roundTripMs;
+      // The wait for an answer that did not come is a lower bound of its round trip.
+      else if (skippedCount > 0) latestMs = Math.max(latestMs ?? 0, waitedMs);
+      roundTripsMs.push(...repeatLatest(weight));
     },
   };
 }

@@ -13,6 +13,7 @@ jest.useFakeTimers();
 async function runSlot({ dependencies, controller } = createSpeedTestHarness(), firstPort = 5201) {
   const startMs = Date.now();
   const activeChanges: boolean[] = [];
+  let lastActiveMs = 0;
   let bytesUsed = 0;
   const result = await advanceUntilSettled(
     runShortSpeedTest(dependencies, {
@@ -20,10 +21,13 @@ async function runSlot({ dependencies, controller } = createSpeedTestHarness(), 
       firstPort,
       signal: controller.signal,
       onBytesUsed: (byteCount) => (bytesUsed += byteCount),
-      onTransferActiveChange: (isActive) => activeChanges.push(isActive),
+      onTransferActiveChange: (isActive) => {
+        activeChanges.push(isActive);
+        lastActiveMs = Date.now() - startMs;
+      },
     }),
   );
-  return { ...result, activeChanges, bytesUsed, elapsedMs: Date.now() - startMs };
+  return { ...result, activeChanges, lastActiveMs, bytesUsed, elapsedMs: Date.now() - startMs };
 }
 
 describe('runShortSpeedTest', () => {
@@ -41,6 +45,24 @@ describe('runShortSpeedTest', () => {
 
   it('reports when each direction moves data', async () => {
     expect((await runSlot()).activeChanges).toEqual([true, false, true, false]);
+  });
+
+  it('reports an upload as active while full send buffers accept no write', async () => {
+    const harness = createSpeedTestHarness();
+    harness.behavior.writeMbps = 0;
+    expect((await runSlot(harness)).lastActiveMs).toBeGreaterThan(5000);
+  });
+
+  it('stops reporting an upload as active 3 s after its end in a dead zone', async () => {
+    const harness = createSpeedTestHarness();
+    setTimeout(() => harness.sockets.setLinkUp(false), 4000);
+    expect((await runSlot(harness)).lastActiveMs).toBeCloseTo(8000, -3);
+  });
+
+  it('stops reporting a download as active once it has stalled for a second', async () => {
+    const harness = createSpeedTestHarness();
+    setTimeout(() => harness.sockets.setLinkUp(false), 500);
+    expect((await runSlot(harness)).lastActiveMs).toBeCloseTo(1500, -3);
   });
 
   it('stays on the port that worked', async () => {

@@ -1,7 +1,8 @@
+import type { CancelTimeout } from '@/lib/utils/clock';
 import { createIperf3Client, type ServerAddress } from '@/modules/iperf3/client';
 import { getFailureReason } from '@/modules/iperf3/iperf3-error';
 import { getNextPort } from '@/modules/iperf3/ports';
-import type { FailureReason } from '@/modules/model/speed-result';
+import type { FailureReason, ThroughputPoint } from '@/modules/model/speed-result';
 import { createMeteredSockets } from '@/modules/sockets/metered-sockets';
 import type { SocketDependencies } from '@/modules/sockets/sockets';
 
@@ -13,6 +14,9 @@ const STREAM_COUNT = 4;
 
 /** The total for both directions. */
 export const SHORT_SPEED_TEST_DURATION_MS = 5000;
+
+/** An upload whose results take longer than this is in a dead zone, not still draining. */
+const MAX_UPLOAD_DRAIN_MS = 3000;
 
 export type ShortSpeedTestRequest = {
   server: ServerAddress;
@@ -61,22 +65,42 @@ export async function runShortSpeedTest(
   const request: TransferRequest = {
     streamCount: STREAM_COUNT,
     durationMs: SHORT_SPEED_TEST_DURATION_MS / 2,
-    onStart: () => setTransferActive(true),
-    onPoint: ({ mbps }) => {
-      // A transfer that has stalled in a dead zone does not load the link.
+  };
+
+  function measureDownload(): Promise<TransferResult> {
+    function onPoint({ mbps }: ThroughputPoint): void {
+      // A download that has stalled in a dead zone does not load the link.
       setTransferActive(mbps > 0);
       reportBytesUsed();
-    },
-  };
+    }
+    return measureTcpDownload(
+      { client, clock },
+      { ...request, onStart: () => setTransferActive(true), onPoint },
+    );
+  }
+
+  // Full send buffers accept no write while they load the link, so only the results end an upload.
+  function measureUpload(): Promise<TransferResult> {
+    let cancelTimeout: CancelTimeout | undefined;
+    function onStart(): void {
+      setTransferActive(true);
+      const timeoutMs = request.durationMs + MAX_UPLOAD_DRAIN_MS;
+      cancelTimeout = clock.startTimeout(() => setTransferActive(false), timeoutMs);
+    }
+    return measureTcpUpload(
+      { client, clock },
+      { ...request, onStart, onPoint: reportBytesUsed },
+    ).finally(() => cancelTimeout?.());
+  }
 
   let download: TransferResult | undefined;
   let upload: TransferResult | undefined;
   let failureReason: FailureReason | null = null;
   signal.addEventListener('abort', reportBytesUsed);
   try {
-    download = await measureTcpDownload({ client, clock }, request);
+    download = await measureDownload();
     setTransferActive(false);
-    upload = await measureTcpUpload({ client, clock }, request);
+    upload = await measureUpload();
   } catch (error) {
     failureReason = getFailureReason(error);
   } finally {

@@ -40,6 +40,15 @@ describe('the Node TCP module', () => {
     expect(() => module.write(1, 'AQID', 0)).toThrow('No socket with id 1');
   });
 
+  it('throws when a paused socket is destroyed, which leaks a thread on Android', async () => {
+    const { module, connectSocket, destroySocket } = createModule();
+    await connectSocket(1);
+    module.pause(1);
+    expect(() => module.destroy(1)).toThrow('leaks its reader thread');
+    module.resume(1);
+    await destroySocket(1);
+  });
+
   it('starts only two connects at a time, as Android does', async () => {
     const resolveTarget = jest.fn(createTargetResolver());
     const { connectSocket, destroySocket } = createModule(resolveTarget);

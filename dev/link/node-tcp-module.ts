@@ -103,7 +103,12 @@ export function createNodeTcpModule(resolveTarget: TargetResolver): NativeTcp {
     module: {
       connect: (id, host, port, { connectTimeout }) =>
         execute(() => connectSocket(id, { host, port }, connectTimeout)),
-      destroy: (id) => execute(() => destroySocket(id)),
+      destroy: (id) => {
+        if (socketsById.get(id)?.isPaused()) {
+          throw new Error(`Destroying the paused socket with id ${id} leaks its reader thread`);
+        }
+        execute(() => destroySocket(id));
+      },
       setNoDelay: (id, isEnabled) => getSocket(id).setNoDelay(isEnabled),
       pause: (id) => getSocket(id).pause(),
       resume: (id) => getSocket(id).resume(),

@@ -17,11 +17,18 @@ export type TcpRelay = { runCommand: (command: TcpCommand) => void; closeSockets
 export function createTcpRelay(link: ShapedLink, sendEvent: (event: TcpEvent) => void): TcpRelay {
   const { module, events } = createNodeTcpModule(createTargetResolver());
   const socketsById = new Map<number, RelayedSocket>();
+  const pausedIds = new Set<number>();
 
   function getSocket(id: number): RelayedSocket {
     const socket = socketsById.get(id);
     if (socket === undefined) throw new Error(`No socket with id ${id}`);
     return socket;
+  }
+
+  function setPaused(id: number, isPaused: boolean): void {
+    if (isPaused) pausedIds.add(id);
+    else pausedIds.delete(id);
+    module[isPaused ? 'pause' : 'resume'](id);
   }
 
   function forwardEvent(event: TcpEvent, byteCount = 0): Promise<void> | undefined {
@@ -34,9 +41,9 @@ export function createTcpRelay(link: ShapedLink, sendEvent: (event: TcpEvent) =>
   events.addListener('data', async (payload) => {
     const { id, data } = payload;
     // Reading one chunk at a time makes TCP slow the server to the link's rate.
-    module.pause(id);
+    setPaused(id, true);
     await forwardEvent({ name: 'data', payload }, getDecodedByteCount(data));
-    if (socketsById.get(id)?.isPausedByApp === false) module.resume(id);
+    if (socketsById.get(id)?.isPausedByApp === false) setPaused(id, false);
   });
 
   function connectSocket(id: number, host: string, port: number, connectTimeout: number): void {
@@ -60,7 +67,10 @@ export function createTcpRelay(link: ShapedLink, sendEvent: (event: TcpEvent) =>
   }
 
   function destroySocket(id: number): void {
-    void socketsById.get(id)?.sendUp(0, () => module.destroy(id));
+    void socketsById.get(id)?.sendUp(0, () => {
+      if (pausedIds.has(id)) setPaused(id, false);
+      module.destroy(id);
+    });
     socketsById.delete(id);
     sendEvent({ name: 'close', payload: { id } });
   }
@@ -79,7 +89,7 @@ export function createTcpRelay(link: ShapedLink, sendEvent: (event: TcpEvent) =>
       case 'pause':
       case 'resume':
         getSocket(id).isPausedByApp = command.kind === 'pause';
-        return module[command.kind](id);
+        return setPaused(id, command.kind === 'pause');
       case 'destroy':
         return destroySocket(id);
     }

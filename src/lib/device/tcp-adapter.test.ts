@@ -61,6 +61,16 @@ describe('the TCP adapter', () => {
     },
   );
 
+  it('resumes a paused socket before destroying it, or Android leaks its reader thread', () => {
+    const { socket } = openSocket();
+    emitTcpEvent('connect', CONNECTION);
+    socket.pause();
+    socket.close();
+    expect(nativeTcp.resume.mock.invocationCallOrder[0]).toBeLessThan(
+      nativeTcp.destroy.mock.invocationCallOrder[0]!,
+    );
+  });
+
   it('destroys a closed socket again when its connect still succeeds', () => {
     openSocket().socket.close();
     emitTcpEvent('connect', CONNECTION);

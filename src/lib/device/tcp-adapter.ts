@@ -16,6 +16,7 @@ type SocketEntry = {
   /** A socket is `abandoned` when it was closed with its connect still pending. */
   status: 'connecting' | 'abandoned' | 'open' | 'closed';
   hasPeerClosed: boolean;
+  isPaused: boolean;
   writeCallbacksByMessageId: Map<number, () => void>;
 };
 
@@ -31,6 +32,8 @@ export function createTcpAdapter({ module, events }: NativeTcp): Pick<Sockets, '
   function destroySocket(id: number, entry: SocketEntry): void {
     entry.status = 'closed';
     entriesById.delete(id);
+    // Android's reader thread never exits if its socket is destroyed while paused.
+    if (entry.isPaused) module.resume(id);
     // Android keeps even a socket that failed to connect until it is destroyed.
     module.destroy(id);
   }
@@ -84,10 +87,14 @@ export function createTcpAdapter({ module, events }: NativeTcp): Pick<Sockets, '
         module.write(id, base64, messageId);
       },
       pause: () => {
-        if (entry.status === 'open') module.pause(id);
+        if (entry.status !== 'open') return;
+        entry.isPaused = true;
+        module.pause(id);
       },
       resume: () => {
-        if (entry.status === 'open') module.resume(id);
+        if (entry.status !== 'open') return;
+        entry.isPaused = false;
+        module.resume(id);
       },
       close: () => {
         if (entry.status === 'open') destroySocket(id, entry);
@@ -105,6 +112,7 @@ export function createTcpAdapter({ module, events }: NativeTcp): Pick<Sockets, '
         handlers,
         status: 'connecting',
         hasPeerClosed: false,
+        isPaused: false,
         writeCallbacksByMessageId: new Map(),
       };
       entriesById.set(id, entry);

@@ -31,6 +31,16 @@ describe('the UDP adapter', () => {
     expect(onDatagram).not.toHaveBeenCalled();
   });
 
+  it('closes a second socket only after the first has closed', async () => {
+    const { openUdpSocket } = createDeviceSockets();
+    for (const port of [5201, 5202]) {
+      (await openUdpSocket({ host: '127.0.0.1', port }, jest.fn()))?.close();
+    }
+    expect(nativeUdp.close).toHaveBeenCalledTimes(1);
+    nativeUdp.close.mock.lastCall[1]();
+    expect(nativeUdp.close).toHaveBeenCalledTimes(2);
+  });
+
   it('closes a socket that cannot be bound, and returns null', async () => {
     nativeUdp.bind.mockImplementationOnce((...parameters) => parameters.at(-1)('No buffer space'));
     const { socket } = await openSocket();

@@ -11,7 +11,18 @@ function ignoreResult(): void {}
 
 /** Create one adapter for each native module, because the adapter assigns the socket ids. */
 export function createUdpAdapter({ module, events }: NativeUdp): Pick<Sockets, 'openUdpSocket'> {
+  const closingIds: number[] = [];
   let nextSocketId = 0;
+
+  // One at a time, because Android would edit its unsynchronized socket table from two threads.
+  function closeNextSocket(): void {
+    const [id] = closingIds;
+    if (id === undefined) return;
+    module.close(id, () => {
+      closingIds.shift();
+      closeNextSocket();
+    });
+  }
 
   return {
     openUdpSocket: async (peer, onDatagram) => {
@@ -29,7 +40,8 @@ export function createUdpAdapter({ module, events }: NativeUdp): Pick<Sockets, '
           if (isClosed) return;
           isClosed = true;
           subscription.remove();
-          module.close(id, ignoreResult);
+          closingIds.push(id);
+          if (closingIds.length === 1) closeNextSocket();
         },
       };
 

@@ -59,8 +59,8 @@ describe('a TCP download on a saturated thread', () => {
 });
 
 describe('the device limit', () => {
-  it('is not reported for timers that are one frame late', async () => {
-    const { result } = await createLaggingHarness(17).runTest(DOWNLOAD);
+  it('is not reported for timers that are two frames late', async () => {
+    const { result } = await createLaggingHarness(34).runTest(DOWNLOAD);
     expect(result.download?.limitedBy).toBeNull();
   });
 

@@ -11,6 +11,9 @@ const SAMPLE_INTERVAL_MS = 50;
 const POINT_INTERVAL_MS = 250;
 const POINTS_PER_LIVE_WINDOW = 4;
 
+/** Phones fire timers once per frame, so even an idle thread is this late. */
+const DISPLAY_FRAME_MS = 17;
+
 /** Timers spend about 2% of a transfer overdue when the network is the limit, and 80% otherwise. */
 const SATURATED_LAG_RATIO = 0.5;
 
@@ -80,7 +83,7 @@ export function createTransferMonitor(
 
   function takeSample(): void {
     const elapsedMs = getElapsedMs();
-    const lagMs = Math.max(0, elapsedMs - nextSampleMs);
+    const lagMs = Math.max(0, elapsedMs - nextSampleMs - DISPLAY_FRAME_MS);
     if (byteCount !== samples[samples.length - 1]?.byteCount) lastActivityMs = elapsedMs;
     samples.push({ elapsedMs, byteCount });
 

@@ -61,16 +61,20 @@ function GoogleMarker({ shape }: { shape: MarkerShape }): ReactElement {
 
 type GoogleMapShapeProps = { shape: MapShape; zoom: number };
 
+/**
+ * Changed content gets a new native view. An untracked marker keeps its bitmap, and Android restores
+ * a polyline's or polygon's first props whenever it re-adds it, as on returning to the screen.
+ */
 export const GoogleMapShape = memo(function GoogleMapShape({ shape, zoom }: GoogleMapShapeProps) {
   switch (shape.kind) {
     case 'polyline':
-      return <GooglePolyline shape={shape} zoom={zoom} />;
+      return <GooglePolyline key={JSON.stringify(shape)} shape={shape} zoom={zoom} />;
     case 'marker':
-      // An untracked marker keeps its bitmap, so a new appearance needs a new marker.
       return <GoogleMarker key={JSON.stringify(shape.appearance)} shape={shape} />;
     case 'polygon':
       return (
         <Polygon
+          key={JSON.stringify(shape)}
           coordinates={shape.path.map(convertToLatLng)}
           fillColor={shape.fillColor}
           strokeColor={shape.borderColor}

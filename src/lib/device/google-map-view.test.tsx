@@ -174,6 +174,20 @@ describe('GoogleMapView shapes', () => {
     });
   });
 
+  it('replaces a polyline whose path changes', () => {
+    renderReadyMap({ shapes: [buildGap(1)] });
+    const firstPolyline = screen.UNSAFE_getByType(Polyline);
+    screen.rerender(createMap({ shapes: [buildGap(2)] }));
+    expect(screen.UNSAFE_getByType(Polyline) === firstPolyline).toBe(false);
+  });
+
+  it('keeps its children in place when the shapes are reordered', () => {
+    const shapes = ['a', 'b'].map((id) => ({ ...buildLabel(id), id }));
+    renderReadyMap({ shapes });
+    screen.rerender(createMap({ shapes: [...shapes].reverse() }));
+    expect(screen.getAllByText(/^[ab]$/).map(({ props }) => props.children)).toEqual(['a', 'b']);
+  });
+
   it('stops tracking a marker once it has a layout', () => {
     renderReadyMap({ shapes: [buildLabel('142')] });
     fireEvent(screen.getByText('142'), 'layout');

@@ -29,6 +29,8 @@ function ThemedGoogleMap({
   // Android drops camera commands until the map is ready.
   const [isReady, setIsReady] = useState(false);
   const mapStyle = useMemo(() => createGoogleMapStyle(palette), [palette]);
+  // Fabric moves a child by removing and inserting it, which erases a polygon on iOS.
+  const sortedShapes = [...shapes].sort((first, second) => (first.id < second.id ? -1 : 1));
 
   useEffect(() => {
     if (isReady) mapRef.current?.animateCamera({ pitch: pitchDegrees });
@@ -68,7 +70,7 @@ function ThemedGoogleMap({
       onRegionChangeComplete={reportCamera}
       style={StyleSheet.absoluteFill}
     >
-      {shapes.map((shape) => (
+      {sortedShapes.map((shape) => (
         <GoogleMapShape key={shape.id} shape={shape} zoom={Math.round(camera.zoom)} />
       ))}
     </MapView>

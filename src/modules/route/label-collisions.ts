@@ -31,11 +31,15 @@ function findCollidingLabels(
 
 /** Where labels would cover each other, keeps the one with the worst result. */
 export function removeCollidingLabels(overlays: RouteOverlay[], zoom: number): RouteOverlay[] {
-  // Results and degraded segments are labelled on opposite sides of the route.
-  const resultLabels = overlays.filter(
-    (overlay) => overlay.kind === 'speedSample' || overlay.kind === 'stall',
+  const labels = overlays.filter(
+    (overlay) =>
+      overlay.kind === 'speedSample' ||
+      overlay.kind === 'stall' ||
+      overlay.kind === 'degradedSegment',
   );
-  const segmentLabels = overlays.filter((overlay) => overlay.kind === 'degradedSegment');
+  // Results and degraded segments are labelled on opposite sides of the route.
+  const resultLabels = labels.filter(({ kind }) => kind !== 'degradedSegment');
+  const segmentLabels = labels.filter(({ kind }) => kind === 'degradedSegment');
   const collidingLabels = new Set([
     ...findCollidingLabels(resultLabels, zoom),
     ...findCollidingLabels(segmentLabels, zoom),

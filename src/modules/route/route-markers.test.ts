@@ -54,6 +54,18 @@ describe('route markers', () => {
     ]);
   });
 
+  it('puts a stall that began during an impossible jump on the route', () => {
+    const stall: StallEvent = {
+      ...SAMPLES[1]!,
+      ...getPositionNorth(50_000),
+      kind: 'stall',
+      durationMs: 900,
+    };
+    expect(filterOverlays(selectOverlays([...SAMPLES, stall]), 'stall')).toMatchObject([
+      { coordinates: getPositionNorth(20) },
+    ]);
+  });
+
   it('omits a speed sample without a position', () => {
     const speedSample = { ...buildSpeedSample(0, 80), ...UNKNOWN_POSITION };
     expect(filterOverlays(selectOverlays([...SAMPLES, speedSample]), 'speedSample')).toEqual([]);

@@ -4,6 +4,7 @@ import type { TestType } from '@/modules/model/test-record';
 import { createLineLayer } from './line-layer';
 import { createMarkerLayer, type RouteMarker } from './marker-layer';
 import { createOverlaySource, type OverlaySource } from './overlay-source';
+import { correctResultPosition } from './result-position';
 import { createResultMarker, listPointMarkers } from './route-markers';
 import { createPointTracer, type RoutePoint } from './route-points';
 import {
@@ -60,7 +61,7 @@ export function createRouteBuilder(testType: TestType): RouteBuilder {
       const point = tracePoint?.(event);
       if (point) addPoint(point);
 
-      const content = createResultMarker(event);
+      const content = createResultMarker(correctResultPosition(event, points));
       if (content !== null) markers.push({ content, minZoom: 0 });
       if (content?.kind === 'position')
         box = extendWrappingBox(box, projectCoordinates(content.coordinates));

@@ -88,6 +88,11 @@ describe('route map content', () => {
     expect(screen.getByRole('img', { name: 'A route of 40 m' })).toBeOnTheScreen();
   });
 
+  it('does not let the 2D and 3D segments grow over the other controls', () => {
+    renderComponent(<TestMap />);
+    expect(screen.getByRole('radio', { name: '3D' })).not.toHaveStyle({ flexGrow: 1 });
+  });
+
   it('keeps the other shapes identical when a position is marked', () => {
     renderComponent(<TestMap />);
     const previousShapes = getViewProps().shapes;

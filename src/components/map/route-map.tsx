@@ -76,6 +76,7 @@ export function RouteMap(props: RouteMapProps): ReactElement {
   const pitchControl = isMapMounted && (
     <SegmentedControl
       label="Map view"
+      fitsContent
       options={PITCH_OPTIONS}
       selectedValue={pitchDegrees}
       onChange={setPitchDegrees}

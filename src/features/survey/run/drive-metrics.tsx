@@ -5,6 +5,7 @@ import { useFormatters } from '@/components/formatters-context';
 import { useNativeViews } from '@/components/native-views-context';
 import { Text, type TextColor } from '@/components/text';
 import { spacing } from '@/components/theme';
+import { textVariants } from '@/components/typography';
 import type { DriveMode } from '@/modules/model/survey-summary';
 import type { StreamStatus } from '@/modules/survey/survey-state';
 
@@ -66,6 +67,7 @@ function SpeedMetrics(): ReactElement {
 function StreamMetrics(): ReactElement {
   const { VideoView } = useNativeViews();
   const { formatInteger } = useFormatters();
+  const { lineHeight } = textVariants[useLargePrintVariant()];
   const endedStallCount = useRun((run) => run.summary.stallCount ?? 0);
   const streamStatus = useRun((run) => run.streamStatus ?? 'loading');
   const stallCount = endedStallCount + (streamStatus === 'stalled' ? 1 : 0);
@@ -79,7 +81,7 @@ function StreamMetrics(): ReactElement {
           <Text color="secondary">Video</Text>
           <VideoView style={styles.video} />
         </View>
-        <View style={styles.videoStatus}>
+        <View style={[styles.videoStatus, { height: lineHeight }]}>
           <Text variant="title" color={color} numberOfLines={1} adjustsFontSizeToFit>
             {label}
           </Text>
@@ -110,5 +112,5 @@ const styles = StyleSheet.create({
   column: { flex: 1, justifyContent: 'space-between' },
   videoLabel: { alignItems: 'center', flexDirection: 'row', gap: spacing.small },
   video: { borderRadius: spacing.tiny, height: 18, overflow: 'hidden', width: 32 },
-  videoStatus: { flexGrow: 1, justifyContent: 'center' },
+  videoStatus: { justifyContent: 'center' },
 });

@@ -17,6 +17,8 @@ export function MapRunLayout({ children, ...mapProps }: MapRunLayoutProps): Reac
   const { colors } = useTheme();
   const { width, height } = useWindowDimensions();
   const isLandscape = width > height;
+  // Yoga would stretch the bottom panel to its maximum height around a growing child.
+  const growthStyle = { flexGrow: isLandscape ? 1 : 0 };
 
   return (
     <View style={[styles.screen, isLandscape && styles.landscapeScreen]}>
@@ -32,7 +34,11 @@ export function MapRunLayout({ children, ...mapProps }: MapRunLayoutProps): Reac
           { backgroundColor: colors.surface, borderColor: colors.border },
         ]}
       >
-        <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
+        <ScrollView
+          alwaysBounceVertical={false}
+          style={growthStyle}
+          contentContainerStyle={[styles.content, growthStyle]}
+        >
           {children}
         </ScrollView>
         <View style={styles.controls}>
@@ -60,7 +66,6 @@ const styles = StyleSheet.create({
     width: '52%',
   },
   content: {
-    flexGrow: 1,
     gap: spacing.medium,
     padding: spacing.screen,
     paddingBottom: spacing.tiny,

@@ -22,7 +22,7 @@ function GradeCard({ label, grade = null, latencyMs = null }: GradeCardProps): R
     grade === null ? 'not measured yet' : `${GRADE_PRESENTATIONS[grade].label}, ${latency.text}`;
 
   return (
-    <View accessible aria-label={`${label}: ${description}`} style={styles.column}>
+    <View accessible aria-label={`${label}: ${description}`} style={styles.cell}>
       <Card style={styles.card}>
         <View style={styles.titleRow}>
           <Text variant="caption" color="secondary">
@@ -53,8 +53,8 @@ export function RoomGradeCards(): ReactElement {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: spacing.medium },
-  column: { flex: 1 },
-  card: { flexGrow: 1, gap: 0, justifyContent: 'space-between', padding: spacing.medium },
+  cell: { flex: 1, flexDirection: 'row' },
+  card: { flex: 1, gap: 0, justifyContent: 'space-between', padding: spacing.medium },
   titleRow: {
     alignContent: 'center',
     alignItems: 'center',

@@ -97,7 +97,7 @@ export function RoomRun({ spotName }: { spotName: string }): ReactElement {
 const styles = StyleSheet.create({
   hero: { alignItems: 'center', flexGrow: 1, gap: spacing.medium, justifyContent: 'center' },
   ring: { borderRadius: radii.full, borderWidth: 6, height: 236, width: 236 },
-  banner: { alignSelf: 'stretch', borderRadius: radii.card, flexGrow: 1, minHeight: 92 },
+  banner: { alignSelf: 'stretch', borderRadius: radii.card, minHeight: 92 },
   caption: { fontVariant: ['tabular-nums'] },
   chartCard: { gap: spacing.small, padding: spacing.medium },
 });

@@ -67,7 +67,7 @@ test('compare speed-inconclusive', async ({ page }) => {
     test: buildTest({ ...getRecording(index), speedResult: buildSpeedResult({ upMbps }) }),
     events: [],
   }));
-  await compareRecordedTests(page, runs, 'Not enough data to tell');
+  await compareRecordedTests(page, runs, 'Not enough data');
   await captureState(page, 'compare-speed-inconclusive');
 });
 

@@ -1,4 +1,3 @@
-import Smartphone from 'lucide-react-native/icons/smartphone';
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -7,7 +6,6 @@ import type { LatencyPhase, SpeedAssessment } from '@/modules/analysis/speed-ass
 
 import { Card } from '../card';
 import { useFormatters } from '../formatters-context';
-import { IconLabel } from '../icon-label';
 import { Chevron } from '../list-row';
 import { Text } from '../text';
 import { sizes, spacing } from '../theme';
@@ -48,10 +46,9 @@ export function SpeedAssessmentCard({ assessment }: { assessment: SpeedAssessmen
       )}
       {serverScope === 'local' && <LocalNetworkNote />}
       {verdicts.some(isPreventedByDevice) && (
-        <IconLabel
-          icon={Smartphone}
-          label="Some verdicts are missing because this phone couldn’t keep up with the connection."
-        />
+        <Text color="secondary">
+          Some verdicts are missing because this phone couldn’t keep up with the connection.
+        </Text>
       )}
       <View>
         {verdicts.map((verdict) => (

@@ -23,7 +23,7 @@ const SPIKE_PHRASES = {
 const FIXED_TITLES = {
   same: 'No clear change',
   mixed: 'Partly better, partly worse',
-  inconclusive: 'Not enough data to tell',
+  inconclusive: 'Not enough data',
   tooShort: 'Too short to tell',
   noOverlap: 'These routes don’t overlap',
 };

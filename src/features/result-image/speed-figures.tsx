@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 
+import { LocalNetworkNote } from '@/components/analysis/local-network-note';
 import { VerdictRow } from '@/components/analysis/verdict-row';
 import { Card } from '@/components/card';
 import { LatencyCard } from '@/components/speed-result/latency-card';
@@ -16,13 +17,15 @@ type SpeedFiguresProps = {
 };
 
 export function SpeedFigures({ result, networkType, events }: SpeedFiguresProps): ReactElement {
-  const verdicts = assessSpeedResult(result).verdicts.filter(({ grade }) => grade !== null);
+  const assessment = assessSpeedResult(result);
+  const verdicts = assessment.verdicts.filter(({ grade }) => grade !== null);
   return (
     <>
       <TransferCards result={result} series={filterEvents(events, 'throughput')} />
       <LatencyCard result={result} networkType={networkType} />
       {verdicts.length > 0 && (
         <Card>
+          {assessment.serverScope === 'local' && <LocalNetworkNote />}
           {verdicts.map((verdict) => (
             <VerdictRow key={verdict.activity} verdict={verdict} />
           ))}

@@ -4,14 +4,14 @@ import { PREVIEW_URL } from './dev/endpoints';
 import { getChromiumPath } from './dev/scripts/prerequisites';
 
 export default defineConfig({
-  // The loopback iperf3 servers and the link settings are shared, so tests run one at a time.
-  workers: 1,
+  workers: '75%',
   timeout: 180_000,
   expect: { timeout: 30_000 },
   reporter: 'list',
   projects: [
-    { name: 'browser', testDir: 'tests/browser' },
-    { name: 'screenshots', testDir: 'tests/screenshots' },
+    // These measure the shared iperf3 servers, so they run one at a time.
+    { name: 'browser', testDir: 'tests/browser', workers: 1 },
+    { name: 'screenshots', testDir: 'tests/screenshots', fullyParallel: true },
   ],
   use: {
     baseURL: PREVIEW_URL,

@@ -1,9 +1,11 @@
-import type { CDPSession, Page } from '@playwright/test';
+import { type CDPSession, expect, type Page } from '@playwright/test';
 
 import { getMaxFontScale, textVariants } from '@/components/typography';
 
 const OUTPUT_DIRECTORY = 'screenshots';
 const SETTLE_DELAY_MS = 400;
+const FRAME_DELAY_MS = 100;
+const THEME_TIMEOUT_MS = 3000;
 const BACKGROUND_COLORS = { dark: 'rgb(10, 14, 23)', light: 'rgb(244, 246, 250)' };
 
 type PhoneScreen = {
@@ -33,11 +35,15 @@ async function emulateScreen(page: Page, screenName: ScreenName) {
   await page.setViewportSize({ width, height });
 }
 
-/** A busy browser delivers the change late, so this waits until the app has drawn its background. */
+/** Chromium drops the change event when a render reads the media query first, so this retries. */
 async function emulateColorScheme(page: Page, colorScheme: keyof typeof BACKGROUND_COLORS) {
-  await page.emulateMedia({ colorScheme });
   const selector = `[style*="flex: 1"][style*="background-color: ${BACKGROUND_COLORS[colorScheme]}"]`;
-  await page.locator(selector).first().waitFor({ state: 'attached' });
+  await expect(async () => {
+    await page.emulateMedia({ colorScheme: colorScheme === 'dark' ? 'light' : 'dark' });
+    await page.waitForTimeout(FRAME_DELAY_MS);
+    await page.emulateMedia({ colorScheme });
+    await page.locator(selector).first().waitFor({ state: 'attached', timeout: THEME_TIMEOUT_MS });
+  }).toPass();
 }
 
 /** A browser has no system text size, so this style sheet scales each variant as a phone would. */

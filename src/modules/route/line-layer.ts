@@ -85,7 +85,7 @@ export function createLineLayer(zoom: number): OverlayLayer<RoutePoint> {
     findOverlays: (box) => {
       const overlays = closedLines.findOverlays(box);
       if (openLine !== null && hasIntersection(calculateBoundingBox(openLine.vertices), box)) {
-        overlays.push(createOverlay(openLine));
+        return overlays.concat(createOverlay(openLine));
       }
       return overlays;
     },

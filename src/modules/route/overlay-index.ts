@@ -12,7 +12,7 @@ type Entry = { overlay: RouteOverlay; box: WorldBox; lastSearchId: number };
 export type OverlayIndex = {
   /** Replaces an overlay with the same id in the same tile. */
   insertOverlay: (overlay: RouteOverlay, box: WorldBox) => void;
-  findOverlays: (box: WorldBox) => RouteOverlay[];
+  findOverlays: (box: WorldBox) => readonly RouteOverlay[];
 };
 
 /** A spatial index whose search cost depends on the searched box, not on the route's length. */
@@ -21,6 +21,7 @@ export function createOverlayIndex(zoom: number): OverlayIndex {
   const tilesByKey = new Map<string, Map<string, Entry>>();
   const oversizedEntries: Entry[] = [];
   let searchId = 0;
+  let lastSearch: { boxKey: string; overlays: RouteOverlay[] } | null = null;
 
   function listTileKeys({ minX, minY, maxX, maxY }: WorldBox): string[] {
     const tileKeys = [];
@@ -34,6 +35,7 @@ export function createOverlayIndex(zoom: number): OverlayIndex {
 
   return {
     insertOverlay: (overlay, box) => {
+      lastSearch = null;
       const entry = { overlay, box, lastSearchId: 0 };
       if (Math.max(box.maxX - box.minX, box.maxY - box.minY) > MAX_TILE_SPAN * tileSize) {
         oversizedEntries.push(entry);
@@ -46,7 +48,11 @@ export function createOverlayIndex(zoom: number): OverlayIndex {
     },
 
     findOverlays: (box) => {
+      const boxKey = JSON.stringify(box);
+      if (lastSearch?.boxKey === boxKey) return lastSearch.overlays;
+
       const overlays: RouteOverlay[] = [];
+      lastSearch = { boxKey, overlays };
       searchId += 1;
 
       function collectEntry(entry: Entry): void {

@@ -4,11 +4,11 @@ import type { WorldBox } from './world-geometry';
 /** The overlays that represent a list of items at one integer zoom level. */
 export type OverlayLayer<Item> = {
   addItem: (item: Item) => void;
-  findOverlays: (box: WorldBox) => RouteOverlay[];
+  findOverlays: (box: WorldBox) => readonly RouteOverlay[];
 };
 
 /** Returns the overlays that intersect `box`, at the detail of the integer level `zoom`. */
-export type OverlaySource = (box: WorldBox, zoom: number) => RouteOverlay[];
+export type OverlaySource = (box: WorldBox, zoom: number) => readonly RouteOverlay[];
 
 /**
  * The caller may append to `items` at any time. A level's layer is created by its first search, and

@@ -16,8 +16,14 @@ const MAX_OVERLAY_COUNT = 299;
 /** The searched region relative to the map's size. It covers a tilted view and a short pan. */
 const OVERSCAN_FACTOR = 2.5;
 
+/** In screen points. The region moves in steps, so that most searches repeat the previous one. */
+const SEARCH_STEP = 64;
+
 function calculateSearchBox({ center, zoom }: MapCamera, { width, height }: MapSize): WorldBox {
-  const { x, y } = projectCoordinates(center);
+  const step = convertToWorldLength(SEARCH_STEP, zoom);
+  const point = projectCoordinates(center);
+  const x = Math.round(point.x / step) * step;
+  const y = Math.round(point.y / step) * step;
   const halfWidth = convertToWorldLength((OVERSCAN_FACTOR * width) / 2, zoom);
   const halfHeight = convertToWorldLength((OVERSCAN_FACTOR * height) / 2, zoom);
   return { minX: x - halfWidth, minY: y - halfHeight, maxX: x + halfWidth, maxY: y + halfHeight };

@@ -5,8 +5,18 @@ import { createFakeFileStore, type FakeFileStore } from '@dev/stand-ins/fake-fil
 /** Keeps the preview's files in IndexedDB, so that reloading the page is like relaunching the app. */
 export async function loadBrowserFileStore(): Promise<FakeFileStore> {
   const textsByPath = new Map(await indexedDb.entries<string, string>());
-  return createFakeFileStore(textsByPath, (path, text) => {
-    void (text === null ? indexedDb.del(path) : indexedDb.set(path, text));
+  const changedPaths = new Set<string>();
+
+  // One transaction for each file would take many seconds for a large sample history.
+  function storeChanges(): void {
+    void indexedDb.setMany([...textsByPath].filter(([path]) => changedPaths.has(path)));
+    void indexedDb.delMany([...changedPaths].filter((path) => !textsByPath.has(path)));
+    changedPaths.clear();
+  }
+
+  return createFakeFileStore(textsByPath, (path) => {
+    if (changedPaths.size === 0) queueMicrotask(storeChanges);
+    changedPaths.add(path);
   });
 }
 

@@ -19,6 +19,7 @@
   border-radius: 32px;
   box-shadow: 0 0 0 10px #05070c;
   box-sizing: border-box;
+  max-height: calc(100vh - 56px);
   overflow: hidden;
 }
 @media (prefers-color-scheme: dark) {
@@ -85,4 +86,13 @@ input:not(.panel input) {
 /* react-native-web ignores thumbColor on a switch that is on. */
 div:has(+ input[role='switch']) {
   background-color: #fff !important;
+}
+
+/*
+ * A phone keeps the layout of a covered screen. With `display: none`, FlashList measures its rows
+ * as 0 high and mounts hundreds more to fill the screen.
+ */
+[aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
 }

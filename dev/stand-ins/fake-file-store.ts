@@ -5,16 +5,16 @@ export type FakeFileStore = FileStore & {
   setDiskFull: (isDiskFull: boolean) => void;
 };
 
-/** `onChange` receives each written file's text, or null for a deleted file. */
+/** `onChange` receives the path of each written or deleted file. */
 export function createFakeFileStore(
   textsByPath = new Map<string, string>(),
-  onChange?: (path: string, text: string | null) => void,
+  onChange?: (path: string) => void,
 ): FakeFileStore {
   let isDiskFull = false;
 
   function setText(path: string, text: string): void {
     textsByPath.set(path, text);
-    onChange?.(path, text);
+    onChange?.(path);
   }
 
   function writeText(path: string, text: string): void {
@@ -24,7 +24,7 @@ export function createFakeFileStore(
 
   function deleteFile(path: string): void {
     textsByPath.delete(path);
-    onChange?.(path, null);
+    onChange?.(path);
   }
 
   return {

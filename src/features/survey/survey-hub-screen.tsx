@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
 import { NetworkPill } from '@/components/network-pill';
@@ -17,12 +18,13 @@ const SURVEY_TYPES: SurveyType[] = ['coverage', 'drive', 'room'];
 export function SurveyHubScreen(): ReactElement {
   const networkType = useNetworkType();
   const hasActiveRun = useActiveRequest() !== null;
+  const isFocused = useIsFocused();
 
   return (
     <Screen
       header={<TabHeader title="Survey" trailing={<NetworkPill networkType={networkType} />} />}
     >
-      {hasActiveRun && <ActiveRunCard />}
+      {hasActiveRun && isFocused && <ActiveRunCard />}
       {!hasActiveRun && networkType === 'none' && <OfflineNotice />}
       {SURVEY_TYPES.map((surveyType) => (
         <SurveyCard key={surveyType} surveyType={surveyType} isAvailable={!hasActiveRun} />

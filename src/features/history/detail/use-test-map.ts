@@ -8,7 +8,7 @@ import { isRouteSurvey } from '@/modules/history/survey-test';
 import { type Coordinates, hasCoordinates } from '@/modules/model/position';
 import type { Sample } from '@/modules/model/survey-events';
 import type { Test } from '@/modules/model/test-record';
-import { buildRoute } from '@/modules/route/route';
+import { buildRoute, type Route } from '@/modules/route/route';
 import type { RouteMapState } from '@/modules/route/route-map-state';
 
 import type { LoadedTest } from './test-loader';
@@ -26,6 +26,20 @@ export type TestMap = {
   selection: SampleSelection;
 };
 
+type MapContent = { route: Route; degradedSegments: readonly DegradedSegment[] };
+
+/** The detail and its full-screen map get the same `events` array, so the route is built once. */
+const mapContentsByEvents = new WeakMap<LoadedTest['events'], MapContent>();
+
+function getMapContent({ test, events }: LoadedTest): MapContent {
+  const content = mapContentsByEvents.get(events) ?? {
+    route: buildRoute(events, test.type),
+    degradedSegments: isRouteSurvey(test) ? findDegradedSegments(events, test.type) : [],
+  };
+  mapContentsByEvents.set(events, content);
+  return content;
+}
+
 function describeMap(test: Test, segmentCount: number, formatters: Formatters): string {
   if (!isRouteSurvey(test)) return 'Map of where this test ran';
   const { distanceM, gradeShares } = test.surveySummary;
@@ -41,12 +55,7 @@ export function useTestMap(
 ): TestMap {
   const formatters = useFormatters();
   const [selectedSample, onSelectSample] = useState<Sample | null>(null);
-  const route = useMemo(() => buildRoute(events, test.type), [events, test.type]);
-  const routeType = isRouteSurvey(test) ? test.type : null;
-  const degradedSegments = useMemo(
-    () => (routeType === null ? [] : findDegradedSegments(events, routeType)),
-    [events, routeType],
-  );
+  const { route, degradedSegments } = getMapContent({ test, events });
   const degradedPositions = useMemo(
     () => degradedSegments.flatMap(({ path }) => path[Math.floor(path.length / 2)] ?? []),
     [degradedSegments],

@@ -16,7 +16,7 @@ export function IconLabel({
   const theme = useTheme();
   return (
     <View style={styles.row}>
-      <Icon size={14} color={getTextColor(theme, iconColor)} />
+      <Icon size={14} color={getTextColor(theme, iconColor)} style={styles.icon} />
       <Text variant="caption" color="secondary" style={styles.label}>
         {label}
       </Text>
@@ -26,5 +26,6 @@ export function IconLabel({
 
 const styles = StyleSheet.create({
   row: { alignItems: 'center', flexDirection: 'row', gap: 6 },
+  icon: { flexShrink: 0 },
   label: { flexShrink: 1 },
 });

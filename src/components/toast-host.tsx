@@ -16,6 +16,8 @@ export function ToastHost(): ReactElement {
     <Toaster
       theme={colorScheme}
       position="bottom-center"
+      // The overlay is modal to VoiceOver, so it would hide the app while a toast shows.
+      fullWindowOverlay={false}
       offset={insets.bottom + BOTTOM_OFFSET}
       toastOptions={{
         style: {

@@ -70,7 +70,7 @@ export function SpotRankingScreen({ navigation }: ScreenProps<'SpotRanking'>): R
   return (
     <Screen header={header} isScrollable={false} footer={<Button {...surveyAction} />}>
       <CardList
-        introduction="Each spot’s latest survey, ranked by its grades and then by typical latency."
+        introduction="Each spot’s latest survey, best first. A mesh node belongs in a good spot on the way to a poor one, not in the poor one."
         items={spots}
         getKey={({ test }) => test.id}
         onSelect={({ test }) => navigation.push('TestDetail', { testId: test.id })}

@@ -164,6 +164,15 @@ describe('room run', () => {
     expect(screen.getByText('No reply: 5 of 10')).toBeOnTheScreen();
   });
 
+  it.each([
+    [20_000, /Walk slowly around for 30 s/],
+    [31_000, /Long enough to compare/],
+  ])('after %d ms says %s', async (durationMs, expectedText) => {
+    await startRoom('Kitchen');
+    await advanceTime(durationMs);
+    expect(screen.getByText(expectedText)).toBeOnTheScreen();
+  });
+
   it('says that Wi-Fi was lost', async () => {
     const { networkMonitor } = await startRoom('Kitchen');
     await advanceTime(3000);

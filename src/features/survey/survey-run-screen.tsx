@@ -1,9 +1,9 @@
 import { type ReactElement, useEffect } from 'react';
-import { toast } from 'sonner-native';
 import { useStore } from 'zustand';
 
 import { useAnnouncement } from '@/components/use-announcement';
 import { useStores } from '@/hooks/app-context';
+import { showToast } from '@/hooks/toasts';
 import type { ScreenProps } from '@/hooks/use-app-navigation';
 
 import { CoverageRun } from './run/coverage-run';
@@ -25,7 +25,7 @@ export function SurveyRunScreen({ navigation }: ScreenProps<'SurveyRun'>): React
   useEffect(() => {
     if (finishedRun === null) return;
     if (finishedRun.reason === 'timeLimit') {
-      toast('The survey reached 24 hours and was saved.', {
+      showToast('The survey reached 24 hours and was saved.', {
         duration: Infinity,
         closeButton: true,
       });

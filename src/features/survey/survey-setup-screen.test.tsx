@@ -99,13 +99,11 @@ describe('survey setup', () => {
 
 describe('drive setup', () => {
   it.each([
-    ['Streaming', '1.3 GB'],
-    ['Speed every 30 s', '4.5 GB'],
-  ])('asks before starting %s on cellular', async (modeLabel, estimate) => {
+    ['Streaming', /1\.3 GB an hour\. Your 2 GB limit lasts about 1 h 29 min/],
+    ['Speed every 30 s', /4\.5 GB an hour\. Your 2 GB limit lasts about 27 min/],
+  ])('asks before starting %s on cellular', async (modeLabel, expectedText) => {
     const { surveyStore } = await startDrive(modeLabel, createCellularServices());
-    expect(
-      screen.getByText(`This mode uses about ${estimate} an hour. It stops at your limit of 2 GB.`),
-    ).toBeOnTheScreen();
+    expect(screen.getByText(expectedText)).toBeOnTheScreen();
     expect(surveyStore.getState().run).toBeNull();
   });
 

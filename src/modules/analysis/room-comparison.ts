@@ -9,7 +9,7 @@ import type { ComparedRun } from './compared-run';
 import { compareProbes, type ProbeComparison } from './probe-comparison';
 
 /** 30 seconds. A shorter survey can sit inside one slow swing and look steadier than it is. */
-const MIN_PROBE_COUNT = 15;
+export const MIN_COMPARABLE_PROBE_COUNT = 15;
 
 /** A latency spike is a poor reply that takes this multiple of the lower of the two medians. */
 const SPIKE_MEDIAN_MULTIPLE = 3;
@@ -53,7 +53,8 @@ export function compareRooms(before: ComparedRun, after: ComparedRun): RoomCompa
   const beforeLatenciesMs = listLatenciesMs(before);
   const afterLatenciesMs = listLatenciesMs(after);
   const probes = compareProbes(beforeLatenciesMs, afterLatenciesMs);
-  const isTooShort = Math.min(beforeLatenciesMs.length, afterLatenciesMs.length) < MIN_PROBE_COUNT;
+  const isTooShort =
+    Math.min(beforeLatenciesMs.length, afterLatenciesMs.length) < MIN_COMPARABLE_PROBE_COUNT;
   const outageChange = compareBursts(
     listLossFlags(beforeLatenciesMs),
     listLossFlags(afterLatenciesMs),

@@ -3,6 +3,7 @@ import type { TestEvent } from '@/modules/model/test-event';
 import type { Test } from '@/modules/model/test-record';
 
 import {
+  describeRoute,
   listDegradedFeatures,
   listEventFeatures,
   listLineFeatures,
@@ -28,6 +29,7 @@ export function serializeGeoJson(test: Test, events: readonly TestEvent[]): stri
   return JSON.stringify({
     type: 'FeatureCollection',
     name: getTestTitle(test),
+    description: describeRoute(test),
     features: features.map(createGeoJsonFeature),
   });
 }

@@ -7,6 +7,7 @@ import type { Test } from '@/modules/model/test-record';
 
 import type { ExportRecord } from './export-fields';
 import {
+  describeRoute,
   listDegradedFeatures,
   listEventFeatures,
   listLineFeatures,
@@ -27,13 +28,14 @@ const LINE_STYLES: Record<Grade | 'ungraded' | 'degraded', { color: string; widt
 };
 
 function getLabel(record: ExportRecord): string {
+  const duration = `${Number(Number(record.duration_s).toFixed(1))} s`;
   switch (record.record_type) {
     case 'weak_spot':
-      return `${record.weak_spot_kind === 'outage' ? 'No connection' : 'Slow'}, ${record.duration_s} s`;
+      return `${record.weak_spot_kind === 'outage' ? 'No connection' : 'Slow'}, ${duration}`;
     case 'speed_sample':
       return record.download_mbit_s === null ? 'Not measured' : `${record.download_mbit_s} Mbit/s`;
     case 'stall':
-      return `Stall, ${record.duration_s} s`;
+      return `Stall, ${duration}`;
     default:
       return record.grade === 'none' ? 'offline' : String(record.grade ?? 'not graded');
   }
@@ -67,6 +69,7 @@ export function serializeKml(test: Test, events: readonly TestEvent[]): string {
       '@_xmlns': 'http://www.opengis.net/kml/2.2',
       Document: {
         name: getTestTitle(test).replace(INVALID_XML_PATTERN, ''),
+        description: describeRoute(test).replace(INVALID_XML_PATTERN, ''),
         Style: Object.entries(LINE_STYLES).map(([id, style]) => ({ '@_id': id, LineStyle: style })),
         Folder: Object.entries(featuresByLayerName)
           .filter(([, features]) => features.length > 0)

@@ -6,6 +6,7 @@ import type { Test } from '@/modules/model/test-record';
 import { listRouteSegments } from '@/modules/route/route-segments';
 
 import { type ExportRecord, roundDegrees } from './export-fields';
+import { formatIsoTime } from './iso-time';
 import { createDegradedSegmentRecord, createEventRecord } from './survey-records';
 
 type LonLat = [lon: number, lat: number];
@@ -44,4 +45,10 @@ export function listEventFeatures(
   return filterEvents(events, kind)
     .filter(hasCoordinates)
     .map((event) => createFeature([event], createEventRecord(event)));
+}
+
+/** Says when and on which network a route was recorded, for a reader who has only the file. */
+export function describeRoute({ startedAt, networkType, carrierOrSsid }: Test): string {
+  const carrier = networkType === 'cellular' && carrierOrSsid !== null ? ` (${carrierOrSsid})` : '';
+  return `Recorded with Wayping at ${formatIsoTime(startedAt)} on ${networkType}${carrier}`;
 }

@@ -109,3 +109,17 @@ describe('KML', () => {
     expect(serializeKml({ ...DRIVE, name }, [])).toContain(`<name>${expectedXml}</name>`);
   });
 });
+
+describe.each([
+  ['GeoJSON', serializeGeoJson],
+  ['KML', serializeKml],
+])('the %s description', (_, serializeRoute) => {
+  it('names the carrier', () => {
+    const test = { ...DRIVE, networkType: 'cellular', carrierOrSsid: 'Example Mobile' } as const;
+    expect(serializeRoute(test, [])).toContain('on cellular (Example Mobile)');
+  });
+
+  it('omits the SSID', () => {
+    expect(serializeRoute({ ...DRIVE, carrierOrSsid: 'Attic' }, [])).not.toContain('Attic');
+  });
+});

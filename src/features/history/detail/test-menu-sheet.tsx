@@ -43,7 +43,7 @@ function ShareOptions({ test, onAction }: MenuProps): ReactElement {
         ))}
       </ListCard>
       <Text variant="caption" color="secondary">
-        Files include where you were, if that was recorded. A CSV also names your network.
+        Files include where you were and your carrier. A CSV also names your Wi-Fi.
       </Text>
     </>
   );

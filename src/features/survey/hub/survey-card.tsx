@@ -18,7 +18,7 @@ import { estimateBytesPerHour } from '@/modules/survey/data-estimate';
 const DESCRIPTIONS: Record<SurveyType, string> = {
   coverage: 'Walk around and map where the connection is strong or weak.',
   drive: 'Mount your phone and survey a whole journey.',
-  room: 'Check one spot and see its best and worst moments.',
+  room: 'Check a spot’s best and worst moments, and compare spots to place a router or mesh node.',
 };
 
 type SurveyCardProps = { surveyType: SurveyType; isAvailable: boolean };
@@ -27,10 +27,9 @@ export function SurveyCard({ surveyType, isAvailable }: SurveyCardProps): ReactE
   const navigation = useAppNavigation();
   const { formatBytes } = useFormatters();
   const { label, icon } = TEST_TYPE_PRESENTATIONS[surveyType];
-  const dataWarning =
-    surveyType === 'drive'
-      ? `Streaming uses about ${formatBytes(estimateBytesPerHour('stream')).text} an hour`
-      : `About ${formatBytes(estimateBytesPerHour('quality')).text} an hour`;
+  const probeWarning = `About ${formatBytes(estimateBytesPerHour('quality')).text} an hour`;
+  const streamWarning = `${formatBytes(estimateBytesPerHour('stream')).text} when streaming`;
+  const dataWarning = surveyType === 'drive' ? `${probeWarning}, ${streamWarning}` : probeWarning;
 
   function openSetup(): void {
     navigation.navigate('SurveySetup', { surveyType });

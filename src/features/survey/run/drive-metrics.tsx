@@ -50,15 +50,20 @@ function SpeedMetrics(): ReactElement {
   const { formatSpeed } = useFormatters();
   const sample = useRun((run) => run.summary.lastSpeedSample);
   const { unit } = formatSpeed(0);
+
+  function formatValue(mbps: number | null = null, isLowerBound = false): string {
+    return `${isLowerBound ? '≥' : ''}${formatSpeed(mbps).value}`;
+  }
+
   return (
     <>
       <LargeMetric
         label={`Download, ${unit}`}
-        value={formatSpeed(sample?.speedDownMbps ?? null).value}
+        value={formatValue(sample?.speedDownMbps, sample?.isDownLowerBound)}
       />
       <LargeMetric
         label={`Upload, ${unit}`}
-        value={formatSpeed(sample?.speedUpMbps ?? null).value}
+        value={formatValue(sample?.speedUpMbps, sample?.isUpLowerBound)}
       />
     </>
   );

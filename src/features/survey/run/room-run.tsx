@@ -13,6 +13,7 @@ import { Text } from '@/components/text';
 import { radii, spacing } from '@/components/theme';
 import { useIsCompactHeight } from '@/components/use-is-compact-height';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
+import { MIN_COMPARABLE_PROBE_COUNT } from '@/modules/analysis/room-comparison';
 import { GRADE_THRESHOLDS } from '@/modules/model/grade';
 
 import { useLiveSurvey, useRun } from '../use-run';
@@ -37,9 +38,11 @@ function ProgressCaption(): ReactElement {
   const { formatElapsedTime } = useFormatters();
   const elapsedTime = useRun((run) => formatElapsedTime(run.elapsedMs));
   const isPaused = useRun((run) => run.status === 'paused');
+  const isComparable = useRun((run) => run.summary.probeCount >= MIN_COMPARABLE_PROBE_COUNT);
+  const instruction = isComparable ? 'Long enough to compare' : 'Walk slowly around for 30 s';
   return (
     <Text color="secondary" isCentered style={styles.caption}>
-      {isPaused ? 'Recorded so far' : 'Walk slowly around the spot'} · {elapsedTime}
+      {isPaused ? 'Recorded so far' : instruction} · {elapsedTime}
     </Text>
   );
 }

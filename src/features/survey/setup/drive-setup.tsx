@@ -27,7 +27,7 @@ import { useSurveyStart } from './use-survey-start';
 
 export function DriveSetup(): ReactElement {
   const navigation = useAppNavigation();
-  const { formatBytes } = useFormatters();
+  const { formatBytes, formatDuration } = useFormatters();
   const { canStart, isStarting, startSurvey } = useSurveyStart();
   const { server } = useSelectedServer();
   const isCellular = useNetworkType() === 'cellular';
@@ -40,9 +40,13 @@ export function DriveSetup(): ReactElement {
   const bytesPerHour = estimateBytesPerHour(driveMode, measuredSpeeds ?? ASSUMED_SPEEDS);
   const hasTransfers = driveMode !== 'quality';
   const limitText =
-    cellularLimitBytes === null
-      ? 'You haven’t set a limit.'
-      : `It stops at your limit of ${formatBytes(cellularLimitBytes).text}.`;
+    cellularLimitBytes === null ? 'You haven’t set a limit.' : describeLimit(cellularLimitBytes);
+
+  function describeLimit(limitBytes: number): string {
+    const minuteCount = Math.max(1, Math.round((60 * limitBytes) / bytesPerHour));
+    const duration = formatDuration(minuteCount * 60_000);
+    return `Your ${formatBytes(limitBytes).text} limit lasts about ${duration}. After that, the drive records quality only.`;
+  }
 
   function startDrive(): void {
     setIsConfirming(false);

@@ -2,10 +2,10 @@ import LocateOff from 'lucide-react-native/icons/locate-off';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import MapPinOff from 'lucide-react-native/icons/map-pin-off';
 import type { ReactElement } from 'react';
-import { toast } from 'sonner-native';
 
 import { type Action, Notice } from '@/components/notice';
 import { useServices } from '@/hooks/app-context';
+import { showErrorToast } from '@/hooks/toasts';
 
 import { useLocationAccess } from './use-location-access';
 
@@ -14,7 +14,7 @@ function createAction(label: string, openSystemUi: () => Promise<unknown>): Acti
     label,
     onPress: () => {
       openSystemUi().catch(() =>
-        toast.error('Allow location for Wayping in your phone’s settings.'),
+        showErrorToast('Allow location for Wayping in your phone’s settings.'),
       );
     },
   };

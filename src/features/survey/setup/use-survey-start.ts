@@ -1,8 +1,8 @@
 import { useMutation } from '@tanstack/react-query';
-import { toast } from 'sonner-native';
 import { useStore } from 'zustand';
 
 import { useStores } from '@/hooks/app-context';
+import { showErrorToast } from '@/hooks/toasts';
 import { useNetworkType } from '@/hooks/use-network-type';
 import { canReceiveFixes } from '@/modules/location/location-provider';
 import type { SurveyRequest } from '@/modules/survey/survey-state';
@@ -25,10 +25,10 @@ export function useSurveyStart(): SurveyStart {
     mutationFn: (request: SurveyRequest) => surveyStore.getState().startSurvey(request),
     onSuccess: (outcome) => {
       if (outcome === 'storageError') {
-        toast.error('The survey couldn’t be saved. Free some storage, then try again.');
+        showErrorToast('The survey couldn’t be saved. Free some storage, then try again.');
       }
     },
-    onError: () => toast.error('The survey couldn’t start. Try again.'),
+    onError: () => showErrorToast('The survey couldn’t start. Try again.'),
   });
 
   return {

@@ -10,6 +10,7 @@ import { createSampleHistory, type SampleTestId } from '@dev/sample-data/sample-
 import { captureState } from '@tests/support/capture-state';
 import { openPhone, pressButton } from '@tests/support/phone-page';
 import { loadSampleHistory } from '@tests/support/sample-history-page';
+import { setNetworkType } from '@tests/support/survey-page';
 
 const CANCELLATION_REASONS = ['userCancelled', 'networkChanged', 'appBackgrounded'];
 const sampleHistory = createSampleHistory(Date.now());
@@ -23,13 +24,6 @@ function buildOutcome(testId: SampleTestId, overrides: Partial<Test> = {}) {
 /** A real phase ends before all of its variants are captured, so the state is set directly. */
 async function setSpeedTestState(page: Page, state: Partial<SpeedTestState>) {
   await page.evaluate((next) => window.previewPhone.stores.speedTestStore.setState(next), state);
-}
-
-async function setNetworkType(page: Page, networkType: Test['networkType']) {
-  await page.evaluate(
-    (type) => window.previewPhone.services.networkMonitor.setNetworkType(type),
-    networkType,
-  );
 }
 
 test.beforeEach(async ({ page }) => {

@@ -74,7 +74,7 @@ export async function launchSyncPhone(overrides: Partial<FakeServices> = {}) {
   const { loadHistory, saveTest, renameTest, deleteTest } = historyStore.getState();
   await loadHistory();
 
-  async function authenticate(action: 'signIn' | 'createAccount', credentials: Credentials) {
+  async function submitCredentials(action: 'signIn' | 'createAccount', credentials: Credentials) {
     const failure = await accountStore.getState()[action](credentials);
     if (failure !== null) throw new Error(`${action} failed with failure=${failure}`);
     await requestSync();
@@ -87,9 +87,9 @@ export async function launchSyncPhone(overrides: Partial<FakeServices> = {}) {
     renameTest,
     deleteTest,
     signOut: accountStore.getState().signOut,
-    signIn: (credentials: Credentials) => authenticate('signIn', credentials),
+    signIn: (credentials: Credentials) => submitCredentials('signIn', credentials),
     createAccount: async (credentials = createUniqueCredentials()) => {
-      await authenticate('createAccount', credentials);
+      await submitCredentials('createAccount', credentials);
       return { ...credentials, userId: accountStore.getState().account!.userId };
     },
     /** Saves a survey that ends now. */

@@ -1,4 +1,4 @@
-import { createMovementFilter, MAX_PRECISE_ACCURACY_M } from '@/modules/location/movement-filter';
+import { createMovementFilter, hasPreciseAccuracy } from '@/modules/location/movement-filter';
 import { type Coordinates, hasCoordinates } from '@/modules/model/position';
 import { isGradableSample, type Sample } from '@/modules/model/survey-events';
 import { filterEvents, type TestEvent } from '@/modules/model/test-event';
@@ -31,7 +31,7 @@ export function listPositionedSamples(
     if (event.kind !== 'sample' || !hasCoordinates(event)) continue;
 
     const isOutlier = movementFilter.addSample(event).kind === 'outlier';
-    const isPrecise = (event.accuracyM ?? 0) <= MAX_PRECISE_ACCURACY_M;
+    const isPrecise = hasPreciseAccuracy(event);
     if (!isOutlier && isPrecise && isGradableSample(event)) samples.push(event);
   }
   return samples;

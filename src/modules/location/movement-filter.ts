@@ -6,7 +6,7 @@ import { createJumpDetector, type TimedFix } from './jump-detector';
 import { createRoutePoint, type RoutePoint } from './route-point';
 
 /** A fix with a larger accuracy radius is kept, and drawn hollow. */
-export const MAX_PRECISE_ACCURACY_M = 50;
+const MAX_PRECISE_ACCURACY_M = 50;
 
 /** Receivers understate their noise below this radius. It also replaces a missing radius. */
 const MIN_ACCURACY_M = 4;

@@ -1,4 +1,4 @@
-import { createMovementFilter, MAX_PRECISE_ACCURACY_M } from '@/modules/location/movement-filter';
+import { createMovementFilter, hasPreciseAccuracy } from '@/modules/location/movement-filter';
 import type { Grade } from '@/modules/model/grade';
 import { type Coordinates, hasCoordinates } from '@/modules/model/position';
 import type { Sample } from '@/modules/model/survey-events';
@@ -24,7 +24,7 @@ export type RoutePoint = {
   precedingGap: RouteGap | null;
 };
 
-export function createVertex({ lat, lon }: Coordinates): Vertex {
+function createVertex({ lat, lon }: Coordinates): Vertex {
   const coordinates = { lat, lon };
   const { x, y } = projectCoordinates(coordinates);
   return { x, y, coordinates };
@@ -54,7 +54,7 @@ export function createPointTracer(surveyType: SurveyType): (event: TestEvent) =>
       vertex: step.kind === 'stationary' && lastPoint !== null ? lastPoint.vertex : fix,
       fix,
       sample,
-      isImprecise: (sample.accuracyM ?? 0) > MAX_PRECISE_ACCURACY_M,
+      isImprecise: !hasPreciseAccuracy(sample),
       precedingGap: openGap,
     };
     openGap = null;

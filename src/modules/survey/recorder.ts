@@ -15,15 +15,15 @@ import type { SurveyRun } from './survey-state';
 export type RecorderDependencies = MeasurementDependencies &
   RunWriterDependencies & { speech: Speech };
 
-/** The life cycle of one run. `start` and `finish` return false when the disk refuses the write. */
+/** The life cycle of one run. `startRun` and `finishRun` return false when their write fails. */
 export type Recorder = {
   runStore: StoreApi<SurveyRun>;
-  start: () => boolean;
-  /** Replaces `start` for a run whose recording a crash ended at `crashTime`. */
-  restore: (crashTime: EventTime) => void;
-  pause: (reason: PauseReason) => void;
-  resume: () => void;
-  finish: () => boolean;
+  startRun: () => boolean;
+  /** Replaces `startRun` for a run whose recording a crash ended at `crashTime`. */
+  restoreRun: (crashTime: EventTime) => void;
+  pauseRun: (reason: PauseReason) => void;
+  resumeRun: () => void;
+  finishRun: () => boolean;
 };
 
 export function createRecorder(
@@ -73,7 +73,7 @@ export function createRecorder(
       networkTally.addSample({ networkType, carrierOrSsid });
       alerts?.addSample(event);
     }
-    if (!writer.writeProgress(runStore.getState())) pause('storageError');
+    if (!writer.writeProgress(runStore.getState())) pauseRun('storageError');
   }
 
   function beginMeasuring(): void {
@@ -90,7 +90,7 @@ export function createRecorder(
   }
 
   function endMeasuring(): void {
-    // Cleared first: the abort records an open stall, and a failed write of it calls `pause`.
+    // Cleared first: the abort records an open stall, and a failed write of it calls `pauseRun`.
     const controller = measurementController;
     measurementController = null;
     controller?.abort();
@@ -102,7 +102,7 @@ export function createRecorder(
     runStore.setState({ ...IDLE_READINGS, status: 'paused', pauseReason });
   }
 
-  function pause(reason: PauseReason): void {
+  function pauseRun(reason: PauseReason): void {
     if (measurementController === null) return;
     endMeasuring();
     recordPause(reason, getCurrentTime());
@@ -110,20 +110,20 @@ export function createRecorder(
 
   return {
     runStore,
-    pause,
+    pauseRun,
 
-    start: () => {
+    startRun: () => {
       const isSaved = saveTest('running');
       if (isSaved) beginMeasuring();
       return isSaved;
     },
 
-    restore: (crashTime) => {
+    restoreRun: (crashTime) => {
       runStore.setState({ elapsedMs: crashTime.elapsedMs });
       recordPause('crash', crashTime);
     },
 
-    resume: () => {
+    resumeRun: () => {
       if (measurementController !== null) return;
       if (saveTest('running')) {
         beginMeasuring();
@@ -133,7 +133,7 @@ export function createRecorder(
       }
     },
 
-    finish: () => {
+    finishRun: () => {
       endMeasuring();
       const isSaved = saveTest('completed', getPauseTimestamp() ?? clock.getWallTimeMs());
       if (!isSaved) recordPause('storageError', getCurrentTime());

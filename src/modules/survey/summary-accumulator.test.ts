@@ -9,7 +9,7 @@ const LOST = { latencyMs: null, lost: true, probeFailure: 'timeout' } as const;
 const OFFLINE = { ...LOST, probeFailure: 'offline', networkType: 'none', grade: 'none' } as const;
 
 /** A number is a reply with that latency. */
-function summarize(type: SurveyType, entries: (number | Partial<Sample> | 'pause')[]) {
+function summarizeSurvey(type: SurveyType, entries: (number | Partial<Sample> | 'pause')[]) {
   const survey = { type, name: 'Kitchen', networkType: 'wifi', driveMode: null } as const;
   const { addEvent, createSummaries } = createSummaryAccumulator(survey);
   for (const entry of entries) {
@@ -32,25 +32,25 @@ function repeatEntry<Entry>(count: number, entry: Entry): Entry[] {
 
 describe('a survey summary', () => {
   it('has the median and 95th percentile of the replies', () => {
-    expect(summarize('coverage', [10, 20, LOST, 30, 40, 140])).toMatchObject({
+    expect(summarizeSurvey('coverage', [10, 20, LOST, 30, 40, 140])).toMatchObject({
       medianLatencyMs: 30,
       p95LatencyMs: expect.closeTo(120),
     });
   });
 
   it('has no distance when every fix is too imprecise to show movement', () => {
-    expect(summarize('coverage', repeatEntry(5, { accuracyM: 2000 })).distanceM).toBeNull();
+    expect(summarizeSurvey('coverage', repeatEntry(5, { accuracyM: 2000 })).distanceM).toBeNull();
   });
 
   it('counts offline samples as lost probes', () => {
-    expect(summarize('coverage', [20, LOST, OFFLINE])).toMatchObject({
+    expect(summarizeSurvey('coverage', [20, LOST, OFFLINE])).toMatchObject({
       probeCount: 3,
       lostProbeCount: 2,
     });
   });
 
   it('has the share of each grade', () => {
-    const { gradeShares } = summarize('coverage', [20, 20, { grade: 'poor' }, OFFLINE]);
+    const { gradeShares } = summarizeSurvey('coverage', [20, 20, { grade: 'poor' }, OFFLINE]);
     expect(gradeShares).toEqual({ good: 0.5, fair: 0, poor: 0.25, none: 0.25 });
   });
 
@@ -58,11 +58,13 @@ describe('a survey summary', () => {
     ['under own load', { latencyMs: 900, isTransferActive: true, grade: null }],
     ['with a service error', { latencyMs: null, probeFailure: 'serviceError', grade: null }],
   ] as const)('omits a sample %s', (_description, sample) => {
-    expect(summarize('drive', [20, sample])).toEqual(summarize('drive', [20]));
+    expect(summarizeSurvey('drive', [20, sample])).toEqual(summarizeSurvey('drive', [20]));
   });
 
   it('has null for everything that was not measured', () => {
-    expect(summarize('coverage', [{ ...LOST, ...UNKNOWN_POSITION, grade: null }])).toMatchObject({
+    expect(
+      summarizeSurvey('coverage', [{ ...LOST, ...UNKNOWN_POSITION, grade: null }]),
+    ).toMatchObject({
       distanceM: null,
       gradeShares: null,
       medianLatencyMs: null,
@@ -74,7 +76,7 @@ describe('a survey summary', () => {
 
 describe('a room summary', () => {
   it('has no grades for fewer than five probes', () => {
-    expect(summarize('room', repeatEntry(4, 20))).toMatchObject({
+    expect(summarizeSurvey('room', repeatEntry(4, 20))).toMatchObject({
       bestGrade: null,
       lastGrade: null,
       worstGrade: null,
@@ -83,7 +85,7 @@ describe('a room summary', () => {
 
   it('has the medians of the best, last and worst windows', () => {
     const entries = [...repeatEntry(5, 20), ...repeatEntry(5, 200), ...repeatEntry(5, 80)];
-    expect(summarize('room', entries)).toMatchObject({
+    expect(summarizeSurvey('room', entries)).toMatchObject({
       bestGrade: 'good',
       bestLatencyMs: 20,
       lastGrade: 'fair',
@@ -94,37 +96,39 @@ describe('a room summary', () => {
   });
 
   it('does not take the best from an incomplete first window', () => {
-    expect(summarize('room', [5, ...repeatEntry(5, 40)]).bestLatencyMs).toBe(40);
+    expect(summarizeSurvey('room', [5, ...repeatEntry(5, 40)]).bestLatencyMs).toBe(40);
   });
 
   it('ranks by grade before median', () => {
-    expect(summarize('room', [LOST, LOST, 10, 10, ...repeatEntry(5, 100)])).toMatchObject({
+    expect(summarizeSurvey('room', [LOST, LOST, 10, 10, ...repeatEntry(5, 100)])).toMatchObject({
       worstGrade: 'poor',
       worstLatencyMs: 10,
     });
   });
 
   it('has a poor worst without a latency after five replies and five lost probes', () => {
-    expect(summarize('room', [...repeatEntry(5, 20), ...repeatEntry(5, LOST)])).toMatchObject({
-      worstGrade: 'poor',
-      worstLatencyMs: null,
-    });
+    expect(summarizeSurvey('room', [...repeatEntry(5, 20), ...repeatEntry(5, LOST)])).toMatchObject(
+      {
+        worstGrade: 'poor',
+        worstLatencyMs: null,
+      },
+    );
   });
 
   it('ranks offline below poor', () => {
-    expect(summarize('room', [...repeatEntry(5, 900), OFFLINE])).toMatchObject({
+    expect(summarizeSurvey('room', [...repeatEntry(5, 900), OFFLINE])).toMatchObject({
       worstGrade: 'none',
       worstLatencyMs: null,
     });
   });
 
   it('forms no window across a pause', () => {
-    expect(summarize('room', [20, 20, 20, 'pause', 20, 20, 20]).bestGrade).toBeNull();
+    expect(summarizeSurvey('room', [20, 20, 20, 'pause', 20, 20, 20]).bestGrade).toBeNull();
   });
 
   it('is not improved by cellular samples after Wi-Fi is lost', () => {
     const cellularSamples = repeatEntry(10, { latencyMs: 15, networkType: 'cellular' } as const);
-    expect(summarize('room', [120, 120, 120, 70, 70, ...cellularSamples])).toMatchObject({
+    expect(summarizeSurvey('room', [120, 120, 120, 70, 70, ...cellularSamples])).toMatchObject({
       wasWifiLost: true,
       bestLatencyMs: 120,
       lastGrade: 'poor',

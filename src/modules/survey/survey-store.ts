@@ -32,14 +32,14 @@ export function createSurveyStore(dependencies: SurveyDependencies): SurveyStore
     run: null,
     finishedRun: null,
     startSurvey,
-    pauseSurvey: () => activeRecorder?.pause('user'),
-    resumeSurvey: () => activeRecorder?.resume(),
+    pauseSurvey: () => activeRecorder?.pauseRun('user'),
+    resumeSurvey: () => activeRecorder?.resumeRun(),
     stopSurvey: () => finishRun('user'),
   }));
 
   // Only a change pauses: Android still reports `background` when its permission dialog resolves.
   dependencies.visibilityMonitor.subscribe((visibility) => {
-    if (visibility === 'background') activeRecorder?.pause('background');
+    if (visibility === 'background') activeRecorder?.pauseRun('background');
   });
 
   historyStore.subscribe(({ status }, previousState) => {
@@ -63,7 +63,7 @@ export function createSurveyStore(dependencies: SurveyDependencies): SurveyStore
   }
 
   function finishRun(reason: FinishedRun['reason']): void {
-    if (!activeRecorder?.finish()) return;
+    if (!activeRecorder?.finishRun()) return;
     const { testId } = activeRecorder.runStore.getState();
     activeRecorder = null;
     releaseLock();
@@ -80,7 +80,7 @@ export function createSurveyStore(dependencies: SurveyDependencies): SurveyStore
 
     const snapshot = createNewSnapshot(dependencies, request);
     const recorder = createRecorder(dependencies, snapshot, () => finishRun('timeLimit'));
-    if (!recorder.start()) {
+    if (!recorder.startRun()) {
       releaseLock();
       return 'storageError';
     }
@@ -93,9 +93,9 @@ export function createSurveyStore(dependencies: SurveyDependencies): SurveyStore
   async function recoverTest(test: Test): Promise<void> {
     const snapshot = await readSnapshot(fileStore, test);
     const recorder = createRecorder(dependencies, snapshot, () => finishRun('timeLimit'));
-    recorder.restore(findRecordingEnd(snapshot));
+    recorder.restoreRun(findRecordingEnd(snapshot));
     if (acquireLock(test.type)) activateRecorder(recorder);
-    else recorder.finish();
+    else recorder.finishRun();
   }
 
   async function recoverInterruptedTests(): Promise<void> {

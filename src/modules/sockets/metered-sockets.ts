@@ -2,11 +2,24 @@ import { getDecodedByteCount } from '@/lib/utils/base64';
 
 import type { Sockets } from './sockets';
 
+const MEGABYTE = 1_000_000;
+
 export type MeteredSockets = Sockets & { getByteCount: () => number };
 
-/** Counts every payload byte that `sockets` sends or receives. Packet headers are not visible. */
-export function createMeteredSockets(sockets: Sockets): MeteredSockets {
+/**
+ * Counts every payload byte that `sockets` sends or receives. Packet headers are not visible.
+ * `onMegabyte` is called from socket events, so it keeps pace even when timers are delayed.
+ */
+export function createMeteredSockets(sockets: Sockets, onMegabyte?: () => void): MeteredSockets {
   let byteCount = 0;
+  let notifiedByteCount = 0;
+
+  function countBytes(base64: string): void {
+    byteCount += getDecodedByteCount(base64);
+    if (byteCount - notifiedByteCount < MEGABYTE) return;
+    notifiedByteCount = byteCount;
+    onMegabyte?.();
+  }
 
   return {
     getByteCount: () => byteCount,
@@ -15,7 +28,7 @@ export function createMeteredSockets(sockets: Sockets): MeteredSockets {
       const socket = sockets.openTcpSocket(endpoint, timeoutMs, {
         ...handlers,
         onData: (base64) => {
-          byteCount += getDecodedByteCount(base64);
+          countBytes(base64);
           handlers.onData(base64);
         },
       });
@@ -23,7 +36,7 @@ export function createMeteredSockets(sockets: Sockets): MeteredSockets {
         ...socket,
         write: (base64, onWritten) =>
           socket.write(base64, () => {
-            byteCount += getDecodedByteCount(base64);
+            countBytes(base64);
             onWritten?.();
           }),
       };
@@ -31,14 +44,14 @@ export function createMeteredSockets(sockets: Sockets): MeteredSockets {
 
     openUdpSocket: async (peer, onDatagram) => {
       const socket = await sockets.openUdpSocket(peer, (base64, arrivalTimeMs) => {
-        byteCount += getDecodedByteCount(base64);
+        countBytes(base64);
         onDatagram(base64, arrivalTimeMs);
       });
       if (socket === null) return null;
       return {
         ...socket,
         send: (base64, onSent) => {
-          byteCount += getDecodedByteCount(base64);
+          countBytes(base64);
           socket.send(base64, onSent);
         },
       };

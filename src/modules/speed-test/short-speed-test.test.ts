@@ -1,5 +1,7 @@
 import { getEventListeners } from 'node:events';
 
+import { sum } from 'simple-statistics';
+
 import {
   advanceUntilSettled,
   createSpeedTestHarness,
@@ -14,20 +16,20 @@ async function runSlot({ dependencies, controller } = createSpeedTestHarness(), 
   const startMs = Date.now();
   const activeChanges: boolean[] = [];
   let lastActiveMs = 0;
-  let bytesUsed = 0;
+  const byteCounts: number[] = [];
   const result = await advanceUntilSettled(
     runShortSpeedTest(dependencies, {
       server: TEST_SERVER,
       firstPort,
       signal: controller.signal,
-      onBytesUsed: (byteCount) => (bytesUsed += byteCount),
+      onBytesUsed: (byteCount) => byteCounts.push(byteCount),
       onTransferActiveChange: (isActive) => {
         activeChanges.push(isActive);
         lastActiveMs = Date.now() - startMs;
       },
     }),
   );
-  return { ...result, activeChanges, lastActiveMs, bytesUsed, elapsedMs: Date.now() - startMs };
+  return { ...result, activeChanges, lastActiveMs, byteCounts, elapsedMs: Date.now() - startMs };
 }
 
 describe('runShortSpeedTest', () => {
@@ -40,7 +42,11 @@ describe('runShortSpeedTest', () => {
   });
 
   it('reports every byte once', async () => {
-    expect((await runSlot()).bytesUsed / 1_000_000).toBeCloseTo(37.5, 0);
+    expect(sum((await runSlot()).byteCounts) / 1_000_000).toBeCloseTo(37.5, 0);
+  });
+
+  it('reports after each megabyte, without waiting for a timer', async () => {
+    expect(Math.max(...(await runSlot()).byteCounts)).toBeLessThan(1_500_000);
   });
 
   it('reports when each direction moves data', async () => {

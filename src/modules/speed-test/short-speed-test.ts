@@ -22,7 +22,7 @@ export type ShortSpeedTestRequest = {
   server: ServerAddress;
   firstPort: number;
   signal: AbortSignal;
-  /** Receives the bytes used since the previous call: 4 times a second, on abort and at the end. */
+  /** Receives the newly used bytes: 4 times a second, after each megabyte, on abort and at the end. */
   onBytesUsed: (byteCount: number) => void;
   /** Reports whether test data is moving. */
   onTransferActiveChange: (isActive: boolean) => void;
@@ -45,7 +45,7 @@ export async function runShortSpeedTest(
   { sockets: unmeteredSockets, clock }: SocketDependencies,
   { server, firstPort, signal, onBytesUsed, onTransferActiveChange }: ShortSpeedTestRequest,
 ): Promise<ShortSpeedTestResult> {
-  const sockets = createMeteredSockets(unmeteredSockets);
+  const sockets = createMeteredSockets(unmeteredSockets, reportBytesUsed);
   const client = createIperf3Client({ sockets, clock }, { server, firstPort, signal });
   let reportedByteCount = 0;
   let isTransferActive = false;

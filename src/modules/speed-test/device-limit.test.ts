@@ -1,4 +1,5 @@
 import { systemClock } from '@/lib/utils/clock';
+import { encodeBytes, STATES } from '@/modules/iperf3/protocol';
 import type { TcpSocket } from '@/modules/sockets/sockets';
 import { addFakeRouter } from '@dev/stand-ins/fake-gateway';
 import { createSpeedTestHarness } from '@tests/support/speed-test-harness';
@@ -50,6 +51,25 @@ describe('a TCP download on a saturated thread', () => {
     }));
     await harness.runTest({ ...DOWNLOAD, streamCount: 1 });
     expect(calls.slice(0, 3)).toEqual(['pause', 'resume', 'pause']);
+  });
+
+  it('keeps its speed when the results time out while data is still arriving', async () => {
+    const harness = createLaggingHarness(400);
+    overrideTcpSockets(harness, (socket) => ({
+      write: (base64) => {
+        const isDownload = harness.server.tests.at(-1)?.parameters.reverse;
+        if (!isDownload || base64 !== encodeBytes([STATES.TEST_END])) socket.write(base64);
+      },
+    }));
+    expect((await harness.runTest(DOWNLOAD)).result.downMbps).toBeCloseTo(100, -1);
+  });
+
+  it('has no speed when the link disappears before the end', async () => {
+    const { runTest, sockets } = createLaggingHarness(400);
+    const report = await runTest(DOWNLOAD, {
+      onProgress: ({ points = [] }) => points.length === 8 && sockets.setLinkUp(false),
+    });
+    expect(report).toMatchObject({ failureReason: 'connectionLost', result: { downMbps: null } });
   });
 
   it('ends on time', async () => {

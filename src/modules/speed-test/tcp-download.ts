@@ -1,5 +1,6 @@
 import { getDecodedByteCount } from '@/lib/utils/base64';
 import type { Clock } from '@/lib/utils/clock';
+import { hasFailure } from '@/modules/iperf3/iperf3-error';
 import type { TestParameters } from '@/modules/iperf3/protocol';
 import type { TcpSocket } from '@/modules/sockets/sockets';
 
@@ -56,7 +57,9 @@ export function measureTcpDownload(
   return client.runSession(parameters, async (session) => {
     const monitor = createTransferMonitor(clock, session, request);
     let backpressure: Backpressure | null = null;
+    let chunkCount = 0;
     const streams = await session.openTcpStreams((base64) => {
+      chunkCount += 1;
       monitor.addBytes(getDecodedByteCount(base64));
       if (monitor.pollTimerLagMs() > MAX_TIMER_LAG_MS) backpressure?.pauseUntilDrained();
     });
@@ -66,7 +69,13 @@ export function measureTcpDownload(
     const isDeviceLimited =
       monitor.isThreadSaturated() ||
       backpressure.getPausedMs() >= durationMs * DEVICE_LIMITED_PAUSE_RATIO;
-    await session.exchangeResults();
+    const chunkCountAtEnd = chunkCount;
+    await session.exchangeResults().catch((error: unknown) => {
+      // The server's answer only confirms that the link held, and it can time out behind a backlog
+      // of data events. Data that is still arriving confirms the same.
+      const isBehindBacklog = isDeviceLimited && chunkCount > chunkCountAtEnd;
+      if (!isBehindBacklog || !hasFailure(error, 'connectionLost')) throw error;
+    });
 
     return {
       ...NO_UDP_DETAILS,

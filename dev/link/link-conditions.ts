@@ -23,7 +23,8 @@ export const DEFAULT_LINK_CONDITIONS: LinkConditions = {
   isOnline: true,
 };
 
-const WORKING_SERVER_EXTRA_RTTS_MS = [0, 15, 70, 220];
+/** For the working servers and then the one that blocks UDP, which is never the one to suggest. */
+const SERVER_EXTRA_RTTS_MS = [0, 15, 70, 220, 280];
 
 function includesPort({ first, last }: PortRange, port: number): boolean {
   return port >= first && port <= last;
@@ -38,8 +39,10 @@ export type Route = {
 };
 
 export function getRoute({ rttMs, routerRttMs }: LinkConditions, port: number): Route {
-  const serverIndex = LINK_PORT_RANGES.working.findIndex((range) => includesPort(range, port));
-  const serverRttMs = rttMs + (WORKING_SERVER_EXTRA_RTTS_MS[serverIndex] ?? 0);
+  const serverIndex = [...LINK_PORT_RANGES.working, LINK_PORT_RANGES.udpBlocked].findIndex(
+    (range) => includesPort(range, port),
+  );
+  const serverRttMs = rttMs + (SERVER_EXTRA_RTTS_MS[serverIndex] ?? 0);
   return {
     oneWayDelayMs: (port === GATEWAY_ENDPOINT.port ? routerRttMs : serverRttMs) / 2,
     isRateLimited: port !== GATEWAY_ENDPOINT.port,

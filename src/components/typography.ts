@@ -42,6 +42,7 @@ export type TextVariant = keyof typeof textVariants;
 /** Reading text follows the system's text size up to 200%. Text that is already large grows less. */
 export function getMaxFontScale(fontSize: number): number {
   if (fontSize >= 36) return 1;
-  if (fontSize >= 20 || fontSize <= 11) return 1.3;
+  if (fontSize >= 32 || fontSize <= 11) return 1.3;
+  if (fontSize >= 20) return 1.6;
   return 2;
 }

@@ -40,7 +40,7 @@ export async function openControlConnection(
   }
 
   function handleMessage(message: ControlMessage): void {
-    if (message.kind === 'failure') scope.fail(message.reason);
+    if (message.kind === 'failure') scope.reportFailure(message.reason);
     if (message.kind === 'results') results.resolve(message.results);
     if (message.kind === 'state') {
       receivedStates.add(message.state);
@@ -50,10 +50,10 @@ export async function openControlConnection(
 
   function handleClose(): void {
     serverClose.resolve();
-    if (!receivedStates.has(STATES.PARAM_EXCHANGE)) scope.fail('refused');
+    if (!receivedStates.has(STATES.PARAM_EXCHANGE)) scope.reportFailure('refused');
     // Servers up to 3.16 reject parameters by closing, without SERVER_ERROR.
-    else if (!receivedStates.has(STATES.TEST_START)) scope.fail('serverError');
-    else if (!receivedStates.has(STATES.DISPLAY_RESULTS)) scope.fail('connectionLost');
+    else if (!receivedStates.has(STATES.TEST_START)) scope.reportFailure('serverError');
+    else if (!receivedStates.has(STATES.DISPLAY_RESULTS)) scope.reportFailure('connectionLost');
   }
 
   function waitForAnswer<Value>(answer: Promise<Value>): Promise<Value> {
@@ -68,7 +68,7 @@ export async function openControlConnection(
     onClose: handleClose,
   });
   if (connection.status !== 'connected') {
-    scope.fail(connection.status);
+    scope.reportFailure(connection.status);
     throw new Iperf3Error(connection.status);
   }
   const { socket, remoteAddress } = connection;

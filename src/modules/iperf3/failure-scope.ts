@@ -7,7 +7,7 @@ import { Iperf3Error, type Iperf3Failure } from './iperf3-error';
 export type FailureScope = {
   /** Aborts on the first failure. */
   signal: AbortSignal;
-  fail: (failure: Iperf3Failure) => void;
+  reportFailure: (failure: Iperf3Failure) => void;
   getFailure: () => Iperf3Failure | null;
   /** Rejects with an Iperf3Error if the scope has failed, or fails before `promise` settles. */
   waitFor: <Value>(promise: Promise<Value>) => Promise<Value>;
@@ -25,7 +25,7 @@ export function createFailureScope(clock: Clock, parentSignal: AbortSignal): Fai
   const rejection = createDeferred<never>();
   let firstFailure: Iperf3Failure | null = null;
 
-  function fail(failure: Iperf3Failure): void {
+  function reportFailure(failure: Iperf3Failure): void {
     if (firstFailure !== null) return;
     firstFailure = failure;
     parentSignal.removeEventListener('abort', abortScope);
@@ -34,7 +34,7 @@ export function createFailureScope(clock: Clock, parentSignal: AbortSignal): Fai
   }
 
   function abortScope(): void {
-    fail('aborted');
+    reportFailure('aborted');
   }
 
   function waitFor<Value>(promise: Promise<Value>): Promise<Value> {
@@ -48,11 +48,11 @@ export function createFailureScope(clock: Clock, parentSignal: AbortSignal): Fai
 
   return {
     signal: controller.signal,
-    fail,
+    reportFailure,
     getFailure: () => firstFailure,
     waitFor,
     waitWithTimeout: (promise, timeoutMs, failure) => {
-      const cancelTimeout = clock.startTimeout(() => fail(failure), timeoutMs);
+      const cancelTimeout = clock.startTimeout(() => reportFailure(failure), timeoutMs);
       return waitFor(promise).finally(cancelTimeout);
     },
   };

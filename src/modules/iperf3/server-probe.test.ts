@@ -57,6 +57,17 @@ describe('probeServer', () => {
     expect((await runProbe('alias.test')).latencyMs).toBe(10);
   });
 
+  it('reports the lowest of three timings', async () => {
+    const { runProbe, sockets } = createProbeHarness();
+    const { openTcpSocket } = sockets;
+    const eventDelaysMs = [80, 5, 120];
+    sockets.openTcpSocket = (endpoint, timeoutMs, handlers) => {
+      jest.advanceTimersByTime(eventDelaysMs.shift()!);
+      return openTcpSocket(endpoint, timeoutMs, handlers);
+    };
+    expect((await runProbe()).latencyMs).toBe(15);
+  });
+
   it('closes its socket as soon as it is aborted', async () => {
     const { behavior, controller, dependencies, sockets } = createProbeHarness();
     behavior.interceptConnect = () => SILENT_PEER;

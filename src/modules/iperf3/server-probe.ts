@@ -11,6 +11,7 @@ import { createCookie, encodeBytes, frameJson, STATES, type TestParameters } fro
 
 const CONNECT_TIMEOUT_MS = 3000;
 const ANSWER_TIMEOUT_MS = 2000;
+const TIMING_COUNT = 3;
 const PROBED_PORT_COUNT = 3;
 const EMPTY_TEST_PARAMETERS: TestParameters = { tcp: true, time: 1, parallel: 1, len: 4096 };
 
@@ -66,18 +67,26 @@ async function probePort(
   return { status: 'portFailed' };
 }
 
-/** The first connect to a host name includes DNS, so the resolved address is timed again. */
-async function probePortWithoutDnsTime(
+/**
+ * Keeps the lowest of several timings: the first includes DNS, and any can include the time that
+ * the JavaScript thread spent rendering another server's result.
+ */
+async function probePortRepeatedly(
   dependencies: SocketDependencies,
   { host, port }: Endpoint,
   signal: AbortSignal,
 ): Promise<PortProbe> {
   const probe = await probePort(dependencies, { host, port }, signal);
-  if (!('remoteAddress' in probe) || probe.remoteAddress === host) return probe;
+  if (!('remoteAddress' in probe)) return probe;
 
-  await waitForDelay(dependencies.clock, LISTENER_RESTART_DELAY_MS, signal);
-  const secondProbe = await probePort(dependencies, { host: probe.remoteAddress, port }, signal);
-  return 'latencyMs' in secondProbe ? { ...probe, latencyMs: secondProbe.latencyMs } : probe;
+  let { latencyMs } = probe;
+  for (let timingIndex = 1; timingIndex < TIMING_COUNT; timingIndex += 1) {
+    await waitForDelay(dependencies.clock, LISTENER_RESTART_DELAY_MS, signal);
+    const nextProbe = await probePort(dependencies, { host: probe.remoteAddress, port }, signal);
+    if (!('latencyMs' in nextProbe)) break;
+    latencyMs = Math.min(latencyMs, nextProbe.latencyMs);
+  }
+  return { ...probe, latencyMs };
 }
 
 /**
@@ -92,7 +101,7 @@ export async function probeServer(
 ): Promise<ServerProbe> {
   let serverProbe = UNREACHABLE;
   for (const port of listPorts(portRange, portRange.first, PROBED_PORT_COUNT)) {
-    const probe = await probePortWithoutDnsTime(dependencies, { host, port }, signal);
+    const probe = await probePortRepeatedly(dependencies, { host, port }, signal);
     if (probe.status === 'hostFailed') break;
     if (probe.status === 'portFailed') continue;
     serverProbe = { status: probe.status, latencyMs: probe.latencyMs };

@@ -101,7 +101,7 @@ function createSession(
       signal: scope.signal,
       onData,
       onClose: () => {
-        if (!hasTestEnded) scope.fail('connectionLost');
+        if (!hasTestEnded) scope.reportFailure('connectionLost');
       },
     });
     if (connection.status !== 'connected') {
@@ -155,7 +155,7 @@ function createSession(
     },
 
     close: async () => {
-      scope.fail('aborted');
+      scope.reportFailure('aborted');
       await control.close();
       for (const socket of openSockets) socket.close();
       closure.resolve();

@@ -94,7 +94,7 @@ export function createTransferMonitor(
 
     totalLagMs += lagMs;
     if (elapsedMs >= nextPointMs) addPoint({ elapsedMs, byteCount });
-    if (elapsedMs - lastActivityMs >= SILENCE_TIMEOUT_MS) scope.fail('connectionLost');
+    if (elapsedMs - lastActivityMs >= SILENCE_TIMEOUT_MS) scope.reportFailure('connectionLost');
     if (elapsedMs >= durationMs) endTransfer();
   }
 

@@ -5,7 +5,7 @@ import { createFakeServices } from '@dev/stand-ins/fake-services';
 
 import { createServerProber } from './server-prober';
 
-/** Requests a probe of three servers. Probing starts at 400 ms, and each takes 200 ms. */
+/** Requests a probe of three servers. Probing starts at 400 ms, and each takes 800 ms. */
 function requestProbes() {
   const services = createFakeServices();
   const activeRunStore = createActiveRunStore(services);
@@ -41,13 +41,13 @@ describe('server prober', () => {
 
   it('probes in the order of the requests', async () => {
     const { statusesByHost } = requestProbes();
-    await jest.advanceTimersByTimeAsync(650);
+    await jest.advanceTimersByTimeAsync(1250);
     expect(statusesByHost).toEqual({ first: 'available', second: 'available' });
   });
 
   it('starts a waiting probe when another has finished', async () => {
     const { statusesByHost } = requestProbes();
-    await jest.advanceTimersByTimeAsync(850);
+    await jest.advanceTimersByTimeAsync(2050);
     expect(statusesByHost.third).toBe('available');
   });
 

@@ -58,6 +58,8 @@ function createNodeProject(displayName, directories) {
 
 module.exports = {
   testTimeout: 60_000,
+  // Many tests wait on iperf3 or the emulators, so four workers suit even two cores.
+  maxWorkers: 4,
   projects: [
     createPhoneProject('ios', [
       'src/components',

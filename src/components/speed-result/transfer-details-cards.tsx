@@ -7,18 +7,21 @@ import type { SpeedResult, TransferDetails } from '@/modules/model/speed-result'
 import { Card } from '../card';
 import { useFormatters } from '../formatters-context';
 import { Metric, MetricRow } from '../metric';
+import { Text } from '../text';
 import { spacing } from '../theme';
 import { DirectionLabel } from './direction-label';
 import { listDirections } from './direction-presentation';
 
 type TransferDetailsCardProps = {
   title: string;
+  footnote?: string;
   result: SpeedResult;
   renderMetrics: (details: TransferDetails) => ReactNode;
 };
 
 function TransferDetailsCard({
   title,
+  footnote,
   result,
   renderMetrics,
 }: TransferDetailsCardProps): ReactElement | null {
@@ -35,6 +38,11 @@ function TransferDetailsCard({
           </View>
         );
       })}
+      {footnote !== undefined && (
+        <Text variant="caption" color="secondary">
+          {footnote}
+        </Text>
+      )}
     </Card>
   );
 }
@@ -45,6 +53,7 @@ export function UdpCard({ result }: { result: SpeedResult }): ReactElement {
   return (
     <TransferDetailsCard
       title="UDP"
+      footnote="A target above the connection’s speed causes loss by itself."
       result={result}
       renderMetrics={(details) => (
         <MetricRow>

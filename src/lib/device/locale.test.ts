@@ -8,17 +8,15 @@ jest.mock('expo-localization', () => ({
 }));
 
 function getLocaleFor(systemLocale: object) {
-  jest
-    .mocked(getLocales)
-    .mockReturnValue([
-      {
-        languageTag: 'pt-BR',
-        languageCode: 'pt',
-        regionCode: 'BR',
-        measurementSystem: 'metric',
-        ...systemLocale,
-      },
-    ] as never);
+  jest.mocked(getLocales).mockReturnValue([
+    {
+      languageTag: 'pt-BR',
+      languageCode: 'pt',
+      regionCode: 'BR',
+      measurementSystem: 'metric',
+      ...systemLocale,
+    },
+  ] as never);
   return getDeviceLocale();
 }
 

@@ -80,7 +80,10 @@ async function simulateSteps(steps: Step[]) {
     } else if (action === 'relaunch') {
       phone.setOnline(false);
       const services = { ...phone.services, networkMonitor: createFakeNetworkMonitor() };
-      const relaunchedPhone = { ...(await launchSyncPhone(services)), setWallTime: phone.setWallTime };
+      const relaunchedPhone = {
+        ...(await launchSyncPhone(services)),
+        setWallTime: phone.setWallTime,
+      };
       clients[phoneIndex] = holdRequests(relaunchedPhone, heldRequests);
     } else {
       void syncPhones(phone);

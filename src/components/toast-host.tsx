@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Toaster } from 'sonner-native';
 
-import { radii, sizes, spacing, useTheme } from './theme';
+import { radii, spacing, useTheme } from './theme';
 import { textVariants } from './typography';
 
 /** Clears the tab bar, and a screen's footer button. */
@@ -10,7 +10,7 @@ const BOTTOM_OFFSET = 72;
 
 /** Shows the messages sent with sonner-native's `toast`. */
 export function ToastHost(): ReactElement {
-  const { colors, tones, colorScheme } = useTheme();
+  const { colors, colorScheme } = useTheme();
   const insets = useSafeAreaInsets();
   return (
     <Toaster
@@ -28,14 +28,6 @@ export function ToastHost(): ReactElement {
         },
         titleStyle: { ...textVariants.bodyStrong, color: colors.text },
         descriptionStyle: { ...textVariants.caption, color: colors.textSecondary },
-        actionButtonStyle: {
-          backgroundColor: tones.accent.fill,
-          borderWidth: 0,
-          justifyContent: 'center',
-          minHeight: sizes.touchTarget,
-          paddingHorizontal: spacing.screen,
-        },
-        actionButtonTextStyle: { ...textVariants.bodyStrong, color: colors.onAccent },
       }}
     />
   );

@@ -2,6 +2,7 @@ import Trash2 from 'lucide-react-native/icons/trash-2';
 import { createElement, useCallback, useEffect, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { Button } from '@/components/button';
 import { spacing, useTheme } from '@/components/theme';
 import { useServices } from '@/hooks/app-context';
 import { showToast } from '@/hooks/toasts';
@@ -48,7 +49,12 @@ export function useUndoableDeletion(): UndoableDeletion {
     return showToast(message, {
       duration: Infinity,
       icon: createElement(Trash2, { size: 20, color: iconColor }),
-      action: { label: 'Undo', onClick: () => setPendingTestIds([]) },
+      // The library's own action button has no accessibility role.
+      action: createElement(Button, {
+        label: 'Undo',
+        variant: 'link',
+        onPress: () => setPendingTestIds([]),
+      }),
       styles: singleLineToastStyles,
     });
   }, [pendingCount, message, iconColor]);

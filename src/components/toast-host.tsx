@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Toaster } from 'sonner-native';
 
-import { radii, spacing, useTheme } from './theme';
+import { radii, useTheme } from './theme';
 import { textVariants } from './typography';
 
 /** Clears the tab bar, and a screen's footer button. */

@@ -10,11 +10,10 @@ async function printUrlWhenReady(): Promise<void> {
 }
 
 startDevProcesses('firebase.json', [
-  { name: 'link', command: 'tsx dev/scripts/start-link.ts' },
+  { command: ['tsx', 'dev/scripts/start-link.ts'] },
   {
-    name: 'preview',
-    command: `expo start dev/preview --localhost --port ${PREVIEW_PORT}`,
-    env: { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', EXPO_UNSTABLE_HEADLESS: '1' },
+    command: ['expo', 'start', 'dev/preview', '--localhost', '--port', `${PREVIEW_PORT}`],
+    environment: { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', EXPO_UNSTABLE_HEADLESS: '1' },
   },
 ]);
 void printUrlWhenReady();

@@ -10,9 +10,8 @@ import { seedEmulatorsWhenReady } from './readiness';
 if (existsSync('.env.local')) process.loadEnvFile('.env.local');
 
 startDevProcesses('firebase.lan.json', [
-  { name: 'iperf3', command: `iperf3 --server --port ${DEVICE_IPERF3_PORT}` },
-  // Raw mode gives Expo the terminal, where it shows the QR code.
-  { name: 'expo', command: 'expo start dev/device --dev-client', raw: true },
+  { command: ['iperf3', '--server', '--port', `${DEVICE_IPERF3_PORT}`] },
+  { command: ['expo', 'start', 'dev/device', '--dev-client'] },
 ]);
 void seedEmulatorsWhenReady().then(() =>
   console.log(`Test login: ${TEST_LOGIN.email}, password ${TEST_LOGIN.password}`),

@@ -19,7 +19,7 @@ const NOT_MEASURED: Quantity = { value: '–', unit: '', text: '–' };
 const METRES_PER_MILE = 1609.344;
 const METRES_PER_FOOT = 0.3048;
 
-function createQuantity(value: string, unit: string): Quantity {
+export function createQuantity(value: string, unit: string): Quantity {
   return { value, unit, text: `${value} ${unit}` };
 }
 

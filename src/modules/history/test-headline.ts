@@ -1,4 +1,8 @@
-import type { NumberFormatters, Quantity } from '@/modules/format/number-formatters';
+import {
+  createQuantity,
+  type NumberFormatters,
+  type Quantity,
+} from '@/modules/format/number-formatters';
 import type { SpeedResult } from '@/modules/model/speed-result';
 import type { Test } from '@/modules/model/test-record';
 
@@ -7,14 +11,10 @@ import { isSurveyTest, type SurveyTest } from './survey-test';
 /** Medians describe only the moments with a connection. Above this loss, that misleads. */
 const MAX_LOSS_RATIO_FOR_MEDIAN = 0.1;
 
-function createHeadline(value: string, unit: string): Quantity {
-  return { value, unit, text: `${value} ${unit}` };
-}
-
 function getSpeedHeadline(result: SpeedResult, { formatSpeed }: NumberFormatters): Quantity {
   const isUpload = result.direction === 'upload';
   const speed = formatSpeed(isUpload ? result.upMbps : result.downMbps);
-  const headline = isUpload ? createHeadline(speed.value, `${speed.unit} up`) : speed;
+  const headline = isUpload ? createQuantity(speed.value, `${speed.unit} up`) : speed;
   const details = isUpload ? result.upload : result.download;
   if (!details?.limitedBy) return headline;
   return { ...headline, value: `≥${headline.value}`, text: `at least ${headline.text}` };
@@ -29,12 +29,12 @@ function getSurveyHeadline(test: SurveyTest, formatters: NumberFormatters): Quan
   }
   if (canShowMedian && medianDownMbps !== null) return formatters.formatSpeed(medianDownMbps);
   if (stallCount !== null) {
-    return createHeadline(
+    return createQuantity(
       formatters.formatInteger(stallCount),
       stallCount === 1 ? 'stall' : 'stalls',
     );
   }
-  return gradeShares && createHeadline(formatters.formatPercent(gradeShares.good), 'good');
+  return gradeShares && createQuantity(formatters.formatPercent(gradeShares.good), 'good');
 }
 
 /** The one number that stands for `test` in a list. Null unless it completed with a result. */

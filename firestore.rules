@@ -143,7 +143,7 @@ service cloud.firestore {
       return summary.keys().hasOnly([
           'activeDurationMs', 'distanceM', 'probeCount', 'lostProbeCount', 'gradeShares',
           'medianLatencyMs', 'p95LatencyMs', 'probeRegion', 'medianDownMbps', 'medianUpMbps',
-          'serverName', 'stallCount', 'wasDataLimitReached'
+          'isDownLowerBound', 'isUpLowerBound', 'serverName', 'stallCount', 'wasDataLimitReached'
         ])
         && summary.activeDurationMs is number
         && isNullableNumber(summary.distanceM)
@@ -155,6 +155,8 @@ service cloud.firestore {
         && isNullableText(summary.probeRegion)
         && isNullableNumber(summary.medianDownMbps)
         && isNullableNumber(summary.medianUpMbps)
+        && summary.isDownLowerBound is bool
+        && summary.isUpLowerBound is bool
         && isNullableText(summary.serverName)
         && isNullableNumber(summary.stallCount)
         && summary.wasDataLimitReached is bool;

@@ -1,6 +1,7 @@
+import type { Position } from '@/modules/model/position';
 // Valid records with plain values, for tests, benchmarks and sample data to override.
 import type { SpeedResult, TransferDetails } from '@/modules/model/speed-result';
-import type { Sample } from '@/modules/model/survey-events';
+import type { Sample, SpeedSample } from '@/modules/model/survey-events';
 import type { RoomSummary, SurveySummary } from '@/modules/model/survey-summary';
 import { createRunningTest, type Test } from '@/modules/model/test-record';
 import { NETWORK_STATES } from '@dev/stand-ins/fake-network-monitor';
@@ -53,6 +54,8 @@ export function buildSurveySummary(overrides: Partial<SurveySummary> = {}): Surv
     probeRegion: 'europe-west1',
     medianDownMbps: null,
     medianUpMbps: null,
+    isDownLowerBound: false,
+    isUpLowerBound: false,
     serverName: null,
     stallCount: null,
     wasDataLimitReached: false,
@@ -92,17 +95,16 @@ export function buildTest(overrides: Partial<Test> = {}): Test {
   };
 }
 
+function buildTimeAndPosition(elapsedMs = 0): Position & Pick<Sample, 'timestamp' | 'elapsedMs'> {
+  const timestamp = START_TIMESTAMP + elapsedMs;
+  return { timestamp, elapsedMs, lat: 52.37, lon: 4.89, altM: 2, accuracyM: 5 };
+}
+
 /** A good sample on Wi-Fi. Its timestamp follows `elapsedMs`. */
 export function buildSample(overrides: Partial<Sample> = {}): Sample {
-  const { elapsedMs = 0 } = overrides;
   return {
     kind: 'sample',
-    timestamp: START_TIMESTAMP + elapsedMs,
-    elapsedMs,
-    lat: 52.37,
-    lon: 4.89,
-    altM: 2,
-    accuracyM: 5,
+    ...buildTimeAndPosition(overrides.elapsedMs),
     latencyMs: 30,
     lost: false,
     probeFailure: null,
@@ -110,6 +112,21 @@ export function buildSample(overrides: Partial<Sample> = {}): Sample {
     networkType: 'wifi',
     isTransferActive: false,
     routerRttMs: null,
+    ...overrides,
+  };
+}
+
+/** A drive's speed sample of 100/20 Mbit/s. */
+export function buildSpeedSample(overrides: Partial<SpeedSample> = {}): SpeedSample {
+  return {
+    kind: 'speedSample',
+    ...buildTimeAndPosition(overrides.elapsedMs),
+    speedDownMbps: 100,
+    speedUpMbps: 20,
+    isDownLowerBound: false,
+    isUpLowerBound: false,
+    failureReason: null,
+    networkType: 'wifi',
     ...overrides,
   };
 }

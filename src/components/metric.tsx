@@ -7,7 +7,7 @@ import type { TextVariant } from './typography';
 
 type MetricValueProps = {
   /** A formatter's Quantity, or text without a unit. */
-  quantity: { value: string; unit?: string };
+  quantity: { value: string; unit?: string; text?: string };
   variant?: TextVariant;
   color?: TextColor;
 };
@@ -37,9 +37,9 @@ export function Metric({
   label,
   ...valueProps
 }: MetricValueProps & { label: string }): ReactElement {
-  const { value, unit = '' } = valueProps.quantity;
+  const { value, unit = '', text = `${value} ${unit}`.trim() } = valueProps.quantity;
   return (
-    <View accessible aria-label={`${label}: ${value} ${unit}`.trim()}>
+    <View accessible aria-label={`${label}: ${text}`}>
       <Text variant="caption" color="secondary">
         {label}
       </Text>

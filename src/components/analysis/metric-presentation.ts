@@ -16,21 +16,12 @@ export const METRIC_PRESENTATIONS: Record<SpeedMetric, MetricPresentation> = {
   jitter: { label: 'Jitter', subject: 'Jitter', quantityKind: 'delay' },
 };
 
-export function formatMetricValue(
-  formatters: Formatters,
-  metric: SpeedMetric,
-  value: number | null,
-): string {
-  return METRIC_PRESENTATIONS[metric].quantityKind === 'speed'
-    ? formatters.formatSpeed(value).text
-    : formatters.formatLatency(value).text;
-}
-
 export function formatMeasurement(
-  formatters: Formatters,
+  { formatSpeed, formatLatency }: Formatters,
   metric: SpeedMetric,
   { value, isLowerBound }: Measurement,
 ): string {
-  const valueText = formatMetricValue(formatters, metric, value);
-  return isLowerBound ? `at least ${valueText}` : valueText;
+  return METRIC_PRESENTATIONS[metric].quantityKind === 'speed'
+    ? formatSpeed(value, isLowerBound).text
+    : formatLatency(value).text;
 }

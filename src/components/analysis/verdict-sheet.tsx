@@ -12,14 +12,13 @@ import { ListRow } from '../list-row';
 import { Notice } from '../notice';
 import { Sheet } from '../sheet';
 import { ACTIVITY_PRESENTATIONS } from './activity-presentation';
-import { formatMeasurement, formatMetricValue, METRIC_PRESENTATIONS } from './metric-presentation';
+import { formatMeasurement, METRIC_PRESENTATIONS } from './metric-presentation';
 import { getVerdictLabel } from './verdict-row';
 
 function describeGoodLimit(formatters: Formatters, { metric, goodLimit }: Requirement): string {
-  const limit = formatMetricValue(formatters, metric, goodLimit);
   return METRIC_PRESENTATIONS[metric].quantityKind === 'speed'
-    ? `${limit} or more`
-    : `under ${limit}`;
+    ? `${formatters.formatNominalSpeed(goodLimit).text} or more`
+    : `under ${formatters.formatLatency(goodLimit).text}`;
 }
 
 function describeDecidingRequirement(formatters: Formatters, requirement: Requirement): string {

@@ -13,7 +13,6 @@ import { calculateAxisTicks, downsampleThroughput } from './throughput-scale';
 
 const AXIS_LABEL_WIDTH = 40;
 const MARKER_SIZE = 10;
-const ZERO_FRACTION_PATTERN = /[.,]00?$/;
 
 type ThroughputChartProps = {
   direction: TransferDirection;
@@ -25,13 +24,13 @@ type ThroughputChartProps = {
 
 function GridLines({ ticksMbps }: { ticksMbps: readonly number[] }): ReactElement {
   const { colors } = useTheme();
-  const { formatSpeed } = useFormatters();
+  const { formatNominalSpeed } = useFormatters();
   return (
     <View style={styles.grid}>
       {ticksMbps.map((tickMbps) => (
         <View key={tickMbps} style={[styles.gridSection, { borderColor: colors.border }]}>
           <Text variant="axis" color="secondary">
-            {formatSpeed(tickMbps).value.replace(ZERO_FRACTION_PATTERN, '')}
+            {formatNominalSpeed(tickMbps).value}
           </Text>
         </View>
       ))}

@@ -44,7 +44,7 @@ function createMarkerAppearance(
     }
     case 'speedSample': {
       if (marker.downMbps !== null) {
-        const speedText = formatSpeed(marker.downMbps).value;
+        const speedText = formatSpeed(marker.downMbps, marker.isLowerBound).value;
         return createLabelAppearance(speedText, colors.background, colors.text);
       }
       const failureText = marker.failureReason === 'busy' ? 'Busy' : 'Failed';

@@ -15,7 +15,7 @@ import { Text } from '../text';
 import { spacing, useTheme } from '../theme';
 import { DirectionLabel } from './direction-label';
 import { DIRECTION_PRESENTATIONS, listDirections } from './direction-presentation';
-import { formatTransferSpeed } from './transfer-speed';
+import { describeSpeed, getTransferSpeed } from './transfer-speed';
 
 /** A longer value, such as "1,020", fits half of a small phone only in smaller type. */
 const MAX_LARGE_VALUE_LENGTH = 4;
@@ -29,12 +29,18 @@ function TransferCard({
 }: TransferCardsProps & { direction: TransferDirection }): ReactElement {
   const { label, tone } = DIRECTION_PRESENTATIONS[direction];
   const color = useTheme().tones[tone].fill;
-  const speed = formatTransferSpeed(result, direction, useFormatters());
+  const formatters = useFormatters();
+  const speed = getTransferSpeed(result, direction);
+  const quantity = formatters.formatSpeed(speed.value);
   const points = series.find((entry) => entry.direction === direction)?.points ?? [];
 
   return (
     <Card style={styles.card}>
-      <View accessible aria-label={`${label}: ${speed.text}`} style={styles.figures}>
+      <View
+        accessible
+        aria-label={`${label}: ${describeSpeed(formatters, speed)}`}
+        style={styles.figures}
+      >
         <DirectionLabel direction={direction} variant="label" />
         <View>
           {speed.isLowerBound && (
@@ -43,17 +49,19 @@ function TransferCard({
             </Text>
           )}
           <MetricValue
-            quantity={speed}
-            variant={speed.value.length > MAX_LARGE_VALUE_LENGTH ? 'metricMedium' : 'metricLarge'}
+            quantity={quantity}
+            variant={
+              quantity.value.length > MAX_LARGE_VALUE_LENGTH ? 'metricMedium' : 'metricLarge'
+            }
           />
-          {!speed.isMeasured && (
+          {speed.value === null && (
             <Text variant="caption" color="secondary">
               Not measured
             </Text>
           )}
         </View>
       </View>
-      {speed.isMeasured && points.length > 0 && <Sparkline points={points} color={color} />}
+      {speed.value !== null && points.length > 0 && <Sparkline points={points} color={color} />}
     </Card>
   );
 }

@@ -48,10 +48,11 @@ function formatRouteFigures(
   { formatDistance, formatInteger, formatSpeed }: Formatters,
   summary: SurveySummary,
 ): TextsByLabel {
-  const { distanceM, medianDownMbps, medianUpMbps, stallCount } = summary;
+  const { distanceM, medianDownMbps, medianUpMbps, isDownLowerBound, isUpLowerBound, stallCount } =
+    summary;
   return {
-    Download: medianDownMbps === null ? null : formatSpeed(medianDownMbps).text,
-    Upload: medianUpMbps === null ? null : formatSpeed(medianUpMbps).text,
+    Download: medianDownMbps === null ? null : formatSpeed(medianDownMbps, isDownLowerBound).text,
+    Upload: medianUpMbps === null ? null : formatSpeed(medianUpMbps, isUpLowerBound).text,
     Stalls: stallCount === null ? null : formatInteger(stallCount),
     Distance: distanceM === null ? null : formatDistance(distanceM).text,
   };

@@ -21,12 +21,12 @@ type ConditionPresentation = {
 
 function describeSettings(
   { driveMode, speedResult }: Test,
-  { formatSpeed }: Formatters,
+  { formatNominalSpeed }: Formatters,
 ): string | null {
   if (speedResult === null) return driveMode && DRIVE_MODE_LABELS[driveMode];
   const { mode, udpTargetMbps } = speedResult;
   if (mode === 'tcp' || udpTargetMbps === null) return describeOptions(speedResult);
-  return `${describeOptions(speedResult)} · ${formatSpeed(udpTargetMbps).text}`;
+  return `${describeOptions(speedResult)} · ${formatNominalSpeed(udpTargetMbps).text}`;
 }
 
 const CONDITION_PRESENTATIONS: Record<TestCondition, ConditionPresentation> = {

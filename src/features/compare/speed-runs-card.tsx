@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { formatMeasurement } from '@/components/analysis/metric-presentation';
 import { Badge } from '@/components/badge';
 import { ListCard } from '@/components/card';
 import { useFormatters } from '@/components/formatters-context';
 import { MetricValue } from '@/components/metric';
 import { DirectionLabel } from '@/components/speed-result/direction-label';
 import { DIRECTION_PRESENTATIONS } from '@/components/speed-result/direction-presentation';
+import { describeSpeed } from '@/components/speed-result/transfer-speed';
 import { Text } from '@/components/text';
 import { radii, spacing, useTheme } from '@/components/theme';
 import type { Comparison } from '@/modules/analysis/comparison';
@@ -32,13 +32,11 @@ function SpeedColumn({
   const { value: mbps, isLowerBound } = speeds[side];
   const maxMbps = Math.max(speeds.before.value ?? 0, speeds.after.value ?? 0);
   const barPercent = mbps ? (100 * mbps) / maxMbps : 0;
-  const spokenSpeed =
-    mbps === null ? 'not measured' : formatMeasurement(formatters, direction, speeds[side]);
 
   return (
     <View
       accessible
-      aria-label={`${label} ${side}: ${spokenSpeed}`}
+      aria-label={`${label} ${side}: ${describeSpeed(formatters, speeds[side])}`}
       style={[styles.column, styles.speed]}
     >
       {isLowerBound && (

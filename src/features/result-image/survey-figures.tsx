@@ -42,7 +42,8 @@ function RoomFigures({ room }: { room: RoomSummary }): ReactElement {
 function RouteFigures({ type, summary, events }: RouteFiguresProps): ReactElement {
   const { formatDistance, formatInteger, formatSpeed } = useFormatters();
   const segmentCount = useMemo(() => findDegradedSegments(events, type).length, [events, type]);
-  const { distanceM, stallCount, medianDownMbps, medianUpMbps } = summary;
+  const { distanceM, stallCount, medianDownMbps, medianUpMbps, isDownLowerBound, isUpLowerBound } =
+    summary;
   return (
     <Card>
       <MetricRow>
@@ -54,8 +55,11 @@ function RouteFigures({ type, summary, events }: RouteFiguresProps): ReactElemen
       </MetricRow>
       {medianDownMbps !== null && (
         <MetricRow>
-          <Metric label="Download, when connected" quantity={formatSpeed(medianDownMbps)} />
-          <Metric label="Upload" quantity={formatSpeed(medianUpMbps)} />
+          <Metric
+            label="Download, when connected"
+            quantity={formatSpeed(medianDownMbps, isDownLowerBound)}
+          />
+          <Metric label="Upload" quantity={formatSpeed(medianUpMbps, isUpLowerBound)} />
         </MetricRow>
       )}
       {summary.wasDataLimitReached && (

@@ -35,7 +35,7 @@ type AdvancedSheetProps = { server: Server; onClose: () => void };
 /** Each change is saved at once. */
 export function AdvancedSheet({ server, onClose }: AdvancedSheetProps): ReactElement {
   const navigation = useAppNavigation();
-  const { formatSpeed } = useFormatters();
+  const { formatNominalSpeed } = useFormatters();
   const [options, setOptions] = useSetting('speedTestOptions');
 
   function updateOptions(changes: Partial<SpeedTestOptions>): void {
@@ -66,7 +66,7 @@ export function AdvancedSheet({ server, onClose }: AdvancedSheetProps): ReactEle
           hint="The rate to send at. Auto finds what the link carries."
           values={UDP_TARGETS_MBPS}
           selectedValue={options.udpTargetMbps}
-          formatValue={(mbps) => (mbps === null ? 'Auto' : formatSpeed(mbps).text)}
+          formatValue={(mbps) => (mbps === null ? 'Auto' : formatNominalSpeed(mbps).text)}
           onChange={(udpTargetMbps) => updateOptions({ udpTargetMbps })}
         />
       )}

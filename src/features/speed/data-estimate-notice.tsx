@@ -10,14 +10,14 @@ import { ASSUMED_SPEEDS, findLastMeasuredSpeeds } from '@/modules/survey/data-es
 
 /** The cellular data that a test with `options` is expected to use. */
 export function DataEstimateNotice({ options }: { options: SpeedTestOptions }): ReactElement {
-  const { formatBytes, formatSpeed } = useFormatters();
+  const { formatBytes, formatNominalSpeed } = useFormatters();
   const measuredSpeeds = findLastMeasuredSpeeds(useFinishedTests());
   const byteCount = estimateSpeedTestBytes(options, measuredSpeeds ?? ASSUMED_SPEEDS);
 
   function describeBasis(): string {
     if (getFixedRateMbps(options) !== null) return 'At your UDP target.';
     if (measuredSpeeds !== null) return 'At your last measured speed.';
-    return `At ${formatSpeed(ASSUMED_SPEEDS.downMbps).text}. A faster connection uses more.`;
+    return `At ${formatNominalSpeed(ASSUMED_SPEEDS.downMbps).text}. A faster connection uses more.`;
   }
 
   return (

@@ -7,7 +7,7 @@ import { useFormatters } from '@/components/formatters-context';
 import { Chevron } from '@/components/list-row';
 import { Metric, MetricRow } from '@/components/metric';
 import { listDirections } from '@/components/speed-result/direction-presentation';
-import { formatTransferSpeed } from '@/components/speed-result/transfer-speed';
+import { getTransferSpeed } from '@/components/speed-result/transfer-speed';
 import { Text } from '@/components/text';
 import { spacing } from '@/components/theme';
 import { useStores } from '@/hooks/app-context';
@@ -17,7 +17,7 @@ import { useFinishedTests } from '@/hooks/use-finished-tests';
 /** Opens the last completed speed test. Before the first one, says what Start does. */
 export function LastResultCard(): ReactElement | null {
   const navigation = useAppNavigation();
-  const formatters = useFormatters();
+  const { formatSpeed } = useFormatters();
   const isHistoryLoading = useStore(
     useStores().historyStore,
     (state) => state.status === 'loading',
@@ -43,12 +43,8 @@ export function LastResultCard(): ReactElement | null {
       <View style={styles.metrics}>
         <MetricRow>
           {listDirections(result).map((direction) => {
-            const { value, unit, isLowerBound } = formatTransferSpeed(
-              result,
-              direction,
-              formatters,
-            );
-            const quantity = { value: isLowerBound ? `≥ ${value}` : value, unit };
+            const { value, isLowerBound } = getTransferSpeed(result, direction);
+            const quantity = formatSpeed(value, isLowerBound);
             return <Metric key={direction} label={`Last ${direction}`} quantity={quantity} />;
           })}
         </MetricRow>

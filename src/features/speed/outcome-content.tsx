@@ -9,7 +9,7 @@ import { listDirections } from '@/components/speed-result/direction-presentation
 import { FAILURE_PRESENTATIONS } from '@/components/speed-result/failure-presentation';
 import { describeOptions } from '@/components/speed-result/options-presentation';
 import { SpeedResultCards } from '@/components/speed-result/speed-result-cards';
-import { formatTransferSpeed } from '@/components/speed-result/transfer-speed';
+import { describeSpeed, getTransferSpeed } from '@/components/speed-result/transfer-speed';
 import { StateView } from '@/components/state-view';
 import { Text } from '@/components/text';
 import { useAnnouncement } from '@/components/use-announcement';
@@ -21,7 +21,7 @@ import type { SpeedTestOutcome } from '@/modules/speed-test/speed-test-store';
 
 function describeResult(result: SpeedResult, formatters: Formatters): string {
   const speeds = listDirections(result).map(
-    (direction) => `${direction} ${formatTransferSpeed(result, direction, formatters).text}`,
+    (direction) => `${direction} ${describeSpeed(formatters, getTransferSpeed(result, direction))}`,
   );
   const latency = formatters.formatLatency(result.latencyMs).text;
   return `Test complete: ${speeds.join(', ')}, latency ${latency}`;

@@ -1,15 +1,16 @@
-import { median, sum } from 'simple-statistics';
+import { sum } from 'simple-statistics';
 
 import { hasCoordinates } from '@/modules/model/position';
 import type { TransferDirection } from '@/modules/model/speed-result';
 import type { SurveySummary } from '@/modules/model/survey-summary';
 import { filterEvents } from '@/modules/model/test-event';
+import { calculateMedianSpeed } from '@/modules/survey/median-speed';
 
 import { MIN_INTERRUPTION_CHANGE_MS } from './burst-comparison';
 import type { Change, FigureChange } from './change';
 import type { ComparedRun } from './compared-run';
 import { getCellKey, type Grid } from './route-grid';
-import { compareThroughputs, type Throughput } from './throughput-comparison';
+import { compareThroughputs } from './throughput-comparison';
 
 /** Two drives sample at different positions, where speeds can differ severalfold by chance. */
 const LARGE_SPEED_CHANGE_FACTOR = 5;
@@ -17,10 +18,7 @@ const LARGE_SPEED_CHANGE_FACTOR = 5;
 /** The standard score for a two-sided significance level of 1%. */
 const CRITICAL_Z = 2.58;
 
-const SPEED_FIELDS = {
-  download: { median: 'medianDownMbps', speed: 'speedDownMbps', lowerBound: 'isDownLowerBound' },
-  upload: { median: 'medianUpMbps', speed: 'speedUpMbps', lowerBound: 'isUpLowerBound' },
-} as const;
+const MEDIAN_FIELDS = { download: 'medianDownMbps', upload: 'medianUpMbps' } as const;
 
 /** A change is null unless both runs measured its figure. */
 export type DriveChanges = Record<TransferDirection | 'stalls', FigureChange | null>;
@@ -60,33 +58,15 @@ function selectOverlap(run: ComparedRun, otherRun: ComparedRun, grid: Grid): Com
   };
 }
 
-function getMedianThroughput(
-  { events }: ComparedRun,
-  direction: TransferDirection,
-): Throughput | null {
-  const fields = SPEED_FIELDS[direction];
-  const speeds = filterEvents(events, 'speedSample').flatMap((sample) => {
-    const mbps = sample[fields.speed];
-    return mbps === null ? [] : { mbps, isLowerBound: sample[fields.lowerBound] };
-  });
-  if (speeds.length === 0) return null;
-
-  const seriesMbps = speeds.map(({ mbps }) => mbps);
-  const medianMbps = median(seriesMbps);
-  // A speed above the median cannot move it, however much higher it really was.
-  const isLowerBound = speeds.some((speed) => speed.isLowerBound && speed.mbps <= medianMbps);
-  return { mbps: medianMbps, isLowerBound, seriesMbps };
-}
-
 function compareSpeedSamples(
   beforeRun: ComparedRun,
   afterRun: ComparedRun,
   direction: TransferDirection,
 ): FigureChange | null {
-  if (!isMeasuredByAll([beforeRun, afterRun], SPEED_FIELDS[direction].median)) return null;
+  if (!isMeasuredByAll([beforeRun, afterRun], MEDIAN_FIELDS[direction])) return null;
 
-  const before = getMedianThroughput(beforeRun, direction);
-  const after = getMedianThroughput(afterRun, direction);
+  const before = calculateMedianSpeed(filterEvents(beforeRun.events, 'speedSample'), direction);
+  const after = calculateMedianSpeed(filterEvents(afterRun.events, 'speedSample'), direction);
   if (before === null || after === null) return 'inconclusive';
   return compareThroughputs(before, after, LARGE_SPEED_CHANGE_FACTOR) ?? 'inconclusive';
 }

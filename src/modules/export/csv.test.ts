@@ -7,6 +7,8 @@ import { buildProbeSeries } from '@dev/sample-data/probe-series';
 import {
   buildSample,
   buildSpeedResult,
+  buildSpeedSample,
+  buildSurveySummary,
   buildTest,
   buildTransferDetails,
   START_TIMESTAMP,
@@ -54,17 +56,23 @@ describe('CSV records', () => {
   });
 
   it('writes a speed sample', () => {
-    const event = {
-      ...buildSample(),
-      kind: 'speedSample',
+    const event = buildSpeedSample({
       speedDownMbps: 142,
       speedUpMbps: null,
       failureReason: 'busy',
-    } as const;
+    });
     expect(findRow(createCsv(DRIVE, [event]), 'speed_sample')).toMatchObject({
       download_mbit_s: '142',
       upload_mbit_s: '',
       failure_reason: 'busy',
+    });
+  });
+
+  it('marks a median speed that is a lower bound', () => {
+    const surveySummary = buildSurveySummary({ medianUpMbps: 20, isUpLowerBound: true });
+    expect(findRow(createCsv({ ...DRIVE, surveySummary }), 'survey_summary')).toMatchObject({
+      download_limited_by: '',
+      upload_limited_by: 'device',
     });
   });
 

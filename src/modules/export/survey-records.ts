@@ -84,6 +84,8 @@ export function createSurveySummaryFields(
     offline_percent: convertToPercent(gradeShares?.none),
     download_mbit_s: roundMeasurement(summary.medianDownMbps),
     upload_mbit_s: roundMeasurement(summary.medianUpMbps),
+    download_limited_by: summary.isDownLowerBound ? 'device' : null,
+    upload_limited_by: summary.isUpLowerBound ? 'device' : null,
     stall_count: summary.stallCount,
     probe_region: summary.probeRegion,
     server_name: summary.serverName,

@@ -34,6 +34,29 @@ describe('formatSpeed', () => {
   it('shows a dash for a speed that was not measured', () => {
     expect(british.formatSpeed(null).text).toBe('–');
   });
+
+  it('marks a lower bound', () => {
+    expect(british.formatSpeed(100, true)).toEqual({
+      value: '≥100',
+      unit: 'Mbit/s',
+      text: 'at least 100 Mbit/s',
+    });
+  });
+});
+
+describe('formatNominalSpeed', () => {
+  it.each([
+    [0.5, '0.5'],
+    [5, '5'],
+    [51.26, '51.3'],
+    [1000, '1,000'],
+  ])('shows %p Mbit/s without trailing zeros', (mbps, expected) => {
+    expect(british.formatNominalSpeed(mbps).value).toBe(expected);
+  });
+
+  it('converts to megabytes per second', () => {
+    expect(createFormatters(DEFAULT_LOCALE, 'mbyte').formatNominalSpeed(5).text).toBe('0.625 MB/s');
+  });
 });
 
 describe('formatLatency', () => {

@@ -2,13 +2,16 @@ import type { SpeedUnits } from '@/modules/model/settings';
 
 import type { Locale } from './locale';
 
-/** A formatted measurement. `text` is the value followed by the unit. */
+/** A formatted measurement. `text` is the whole of it, for a sentence or a screen reader. */
 export type Quantity = { value: string; unit: string; text: string };
 
 /** Each quantity formatter shows null, a value that was not measured, as a dash. */
 export type NumberFormatters = {
   formatInteger: (value: number) => string;
-  formatSpeed: (mbps: number | null) => Quantity;
+  /** A lower bound has the value "≥5.00" and the text "at least 5.00 Mbit/s". */
+  formatSpeed: (mbps: number | null, isLowerBound?: boolean) => Quantity;
+  /** For a setting, a threshold or an axis, where trailing zeros are not significant. */
+  formatNominalSpeed: (mbps: number) => Quantity;
   formatLatency: (latencyMs: number | null) => Quantity;
   formatDistance: (distanceM: number | null) => Quantity;
   formatBytes: (byteCount: number) => Quantity;
@@ -18,6 +21,10 @@ export type NumberFormatters = {
 const NOT_MEASURED: Quantity = { value: '–', unit: '', text: '–' };
 const METRES_PER_MILE = 1609.344;
 const METRES_PER_FOOT = 0.3048;
+const SPEED_UNITS: Record<SpeedUnits, { speedUnit: string; mbpsPerUnit: number }> = {
+  mbit: { speedUnit: 'Mbit/s', mbpsPerUnit: 1 },
+  mbyte: { speedUnit: 'MB/s', mbpsPerUnit: 8 },
+};
 
 export function createQuantity(value: string, unit: string): Quantity {
   return { value, unit, text: `${value} ${unit}` };
@@ -25,6 +32,8 @@ export function createQuantity(value: string, unit: string): Quantity {
 
 export function createNumberFormatters(locale: Locale, units: SpeedUnits): NumberFormatters {
   const formatsByFractionDigitCount = new Map<number, Intl.NumberFormat>();
+  const nominalFormat = new Intl.NumberFormat(locale.languageTag, { maximumFractionDigits: 3 });
+  const { speedUnit, mbpsPerUnit } = SPEED_UNITS[units];
 
   function formatFixed(value: number, fractionDigitCount: number): string {
     // Constructing an Intl.NumberFormat costs far more than using one, especially on Android.
@@ -55,11 +64,16 @@ export function createNumberFormatters(locale: Locale, units: SpeedUnits): Numbe
   return {
     formatInteger: (value) => formatFixed(value, 0),
 
-    formatSpeed: (mbps) => {
+    formatSpeed: (mbps, isLowerBound = false) => {
       if (mbps === null) return NOT_MEASURED;
-      return units === 'mbit'
-        ? createQuantity(formatThreeSignificantDigits(mbps), 'Mbit/s')
-        : createQuantity(formatThreeSignificantDigits(mbps / 8), 'MB/s');
+      const speed = createQuantity(formatThreeSignificantDigits(mbps / mbpsPerUnit), speedUnit);
+      if (!isLowerBound) return speed;
+      return { ...speed, value: `≥${speed.value}`, text: `at least ${speed.text}` };
+    },
+
+    formatNominalSpeed: (mbps) => {
+      const roundedValue = Number((mbps / mbpsPerUnit).toPrecision(3));
+      return createQuantity(nominalFormat.format(roundedValue), speedUnit);
     },
 
     formatLatency: (latencyMs) => {

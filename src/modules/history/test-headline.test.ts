@@ -25,6 +25,13 @@ describe('getTestHeadline', () => {
     ['30 ms', { type: 'room' }],
     ['100% good', { type: 'coverage' }],
     ['42.0 Mbit/s', { type: 'drive', surveySummary: buildSurveySummary({ medianDownMbps: 42 }) }],
+    [
+      'at least 42.0 Mbit/s',
+      {
+        type: 'drive',
+        surveySummary: buildSurveySummary({ medianDownMbps: 42, isDownLowerBound: true }),
+      },
+    ],
     ['1 stall', { type: 'drive', surveySummary: buildSurveySummary({ stallCount: 1 }) }],
     ['0 stalls', { type: 'drive', surveySummary: buildSurveySummary({ stallCount: 0 }) }],
   ])('reads "%s"', (expectedText, fields) => {

@@ -12,22 +12,23 @@ import { isSurveyTest, type SurveyTest } from './survey-test';
 const MAX_LOSS_RATIO_FOR_MEDIAN = 0.1;
 
 function getSpeedHeadline(result: SpeedResult, { formatSpeed }: NumberFormatters): Quantity {
-  const isUpload = result.direction === 'upload';
-  const speed = formatSpeed(isUpload ? result.upMbps : result.downMbps);
-  const headline = isUpload ? createQuantity(speed.value, `${speed.unit} up`) : speed;
-  const details = isUpload ? result.upload : result.download;
-  if (!details?.limitedBy) return headline;
-  return { ...headline, value: `≥${headline.value}`, text: `at least ${headline.text}` };
+  if (result.direction !== 'upload') {
+    return formatSpeed(result.downMbps, Boolean(result.download?.limitedBy));
+  }
+  const { value, unit, text } = formatSpeed(result.upMbps, Boolean(result.upload?.limitedBy));
+  return { value, unit: `${unit} up`, text: `${text} up` };
 }
 
 function getSurveyHeadline(test: SurveyTest, formatters: NumberFormatters): Quantity | null {
   const { medianLatencyMs, medianDownMbps, stallCount, gradeShares } = test.surveySummary;
-  const { lostProbeCount, probeCount } = test.surveySummary;
+  const { lostProbeCount, probeCount, isDownLowerBound } = test.surveySummary;
   const canShowMedian = lostProbeCount <= probeCount * MAX_LOSS_RATIO_FOR_MEDIAN;
   if (canShowMedian && test.type === 'room' && medianLatencyMs !== null) {
     return formatters.formatLatency(medianLatencyMs);
   }
-  if (canShowMedian && medianDownMbps !== null) return formatters.formatSpeed(medianDownMbps);
+  if (canShowMedian && medianDownMbps !== null) {
+    return formatters.formatSpeed(medianDownMbps, isDownLowerBound);
+  }
   if (stallCount !== null) {
     return createQuantity(
       formatters.formatInteger(stallCount),

@@ -1,6 +1,6 @@
 import { UNKNOWN_POSITION } from '@/modules/model/position';
-import type { SpeedSample, StallEvent } from '@/modules/model/survey-events';
-import { buildSample } from '@dev/sample-data/record-builders';
+import type { StallEvent } from '@/modules/model/survey-events';
+import { buildSpeedSample } from '@dev/sample-data/record-builders';
 import {
   buildNorthboundSamples,
   filterOverlays,
@@ -10,14 +10,9 @@ import {
 
 const SAMPLES = buildNorthboundSamples([{}, {}, {}]);
 
-function buildSpeedSample(northM: number, speedDownMbps: number | null): SpeedSample {
-  return {
-    ...buildSample(getPositionNorth(northM)),
-    kind: 'speedSample',
-    speedDownMbps,
-    speedUpMbps: null,
-    failureReason: speedDownMbps === null ? 'busy' : null,
-  };
+function buildSpeedSampleAt(northM: number, speedDownMbps: number | null) {
+  const failureReason = speedDownMbps === null ? 'busy' : null;
+  return buildSpeedSample({ ...getPositionNorth(northM), speedDownMbps, failureReason });
 }
 
 describe('route markers', () => {
@@ -67,16 +62,23 @@ describe('route markers', () => {
   });
 
   it('omits a speed sample without a position', () => {
-    const speedSample = { ...buildSpeedSample(0, 80), ...UNKNOWN_POSITION };
+    const speedSample = { ...buildSpeedSampleAt(0, 80), ...UNKNOWN_POSITION };
     expect(filterOverlays(selectOverlays([...SAMPLES, speedSample]), 'speedSample')).toEqual([]);
+  });
+
+  it('keeps the lower bound of a speed that the device limited', () => {
+    const speedSample = { ...buildSpeedSampleAt(0, 80), isDownLowerBound: true };
+    expect(filterOverlays(selectOverlays([...SAMPLES, speedSample]), 'speedSample')).toMatchObject([
+      { isLowerBound: true },
+    ]);
   });
 
   it('keeps the slowest of speed labels that would overlap', () => {
     const events = [
       ...SAMPLES,
-      buildSpeedSample(0, 80),
-      buildSpeedSample(20, 3),
-      buildSpeedSample(40, 90),
+      buildSpeedSampleAt(0, 80),
+      buildSpeedSampleAt(20, 3),
+      buildSpeedSampleAt(40, 90),
     ];
     expect(filterOverlays(selectOverlays(events, { zoom: 16.6 }), 'speedSample')).toMatchObject([
       { downMbps: 3 },
@@ -84,7 +86,7 @@ describe('route markers', () => {
   });
 
   it('does not let a busy server hide a measured speed', () => {
-    const events = [...SAMPLES, buildSpeedSample(0, null), buildSpeedSample(20, 80)];
+    const events = [...SAMPLES, buildSpeedSampleAt(0, null), buildSpeedSampleAt(20, 80)];
     expect(filterOverlays(selectOverlays(events, { zoom: 15 }), 'speedSample')).toMatchObject([
       { downMbps: 80 },
     ]);

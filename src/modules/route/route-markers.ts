@@ -58,8 +58,8 @@ export function createResultMarker(event: TestEvent): MarkerContent | null {
   const coordinates = { lat: event.lat, lon: event.lon };
   switch (event.kind) {
     case 'speedSample': {
-      const { speedDownMbps: downMbps, failureReason } = event;
-      return { kind: 'speedSample', coordinates, downMbps, failureReason };
+      const { speedDownMbps: downMbps, isDownLowerBound: isLowerBound, failureReason } = event;
+      return { kind: 'speedSample', coordinates, downMbps, isLowerBound, failureReason };
     }
     case 'stall':
       return { kind: 'stall', coordinates, durationMs: event.durationMs };

@@ -10,7 +10,12 @@ export type ComparisonCell = {
 
 export type MarkerContent = { coordinates: Coordinates } & (
   | { kind: 'sample'; grade: Grade | null; isImprecise: boolean }
-  | { kind: 'speedSample'; downMbps: number | null; failureReason: FailureReason | null }
+  | {
+      kind: 'speedSample';
+      downMbps: number | null;
+      isLowerBound: boolean;
+      failureReason: FailureReason | null;
+    }
   | { kind: 'stall'; durationMs: number }
   | { kind: 'degradedSegment' }
   | { kind: 'position' }

@@ -7,6 +7,7 @@ import type { SurveySummary } from '@/modules/model/survey-summary';
 import type { TestEvent } from '@/modules/model/test-event';
 import type { SurveyType, Test } from '@/modules/model/test-record';
 
+import { calculateMedianSpeed } from './median-speed';
 import { createRoomAccumulator, type RoomGrades } from './room-accumulator';
 
 /** A room survey's `name` is its spot name. */
@@ -49,18 +50,29 @@ function calculateGradeShares(counts: Record<Grade, number>): GradeShares | null
   };
 }
 
+function summarizeSpeeds(
+  samples: readonly SpeedSample[],
+): Pick<SurveySummary, 'medianDownMbps' | 'medianUpMbps' | 'isDownLowerBound' | 'isUpLowerBound'> {
+  const download = calculateMedianSpeed(samples, 'download');
+  const upload = calculateMedianSpeed(samples, 'upload');
+  return {
+    medianDownMbps: download?.mbps ?? null,
+    medianUpMbps: upload?.mbps ?? null,
+    isDownLowerBound: download?.isLowerBound ?? false,
+    isUpLowerBound: upload?.isLowerBound ?? false,
+  };
+}
+
 export function createSummaryAccumulator(survey: SummarizedSurvey): SummaryAccumulator {
   const movementFilter = createMovementFilter(survey.type);
   const roomAccumulator = survey.type === 'room' ? createRoomAccumulator(survey) : null;
   const gradeCounts = { good: 0, fair: 0, poor: 0, none: 0 };
   const latenciesMs: number[] = [];
   const routerRttsMs: number[] = [];
-  const downSpeedsMbps: number[] = [];
-  const upSpeedsMbps: number[] = [];
+  const speedSamples: SpeedSample[] = [];
   let distanceM: number | null = null;
   let probeCount = 0;
   let stallCount = 0;
-  let lastSpeedSample: SpeedSample | null = null;
 
   function addSample(sample: Sample): void {
     const step = movementFilter.addSample(sample);
@@ -77,12 +89,6 @@ export function createSummaryAccumulator(survey: SummarizedSurvey): SummaryAccum
     if (sample.grade !== null) gradeCounts[sample.grade] += 1;
   }
 
-  function addSpeedSample(speedSample: SpeedSample): void {
-    lastSpeedSample = speedSample;
-    if (speedSample.speedDownMbps !== null) downSpeedsMbps.push(speedSample.speedDownMbps);
-    if (speedSample.speedUpMbps !== null) upSpeedsMbps.push(speedSample.speedUpMbps);
-  }
-
   function getTotals(): Omit<LiveSummary, 'lastSpeedSample' | 'roomGrades'> {
     return {
       distanceM,
@@ -96,7 +102,7 @@ export function createSummaryAccumulator(survey: SummarizedSurvey): SummaryAccum
   return {
     addEvent: (event) => {
       if (event.kind === 'sample') addSample(event);
-      if (event.kind === 'speedSample') addSpeedSample(event);
+      if (event.kind === 'speedSample') speedSamples.push(event);
       if (event.kind === 'stall') stallCount += 1;
       if (event.kind === 'pause') {
         movementFilter.breakRoute();
@@ -106,7 +112,7 @@ export function createSummaryAccumulator(survey: SummarizedSurvey): SummaryAccum
 
     getLiveSummary: () => ({
       ...getTotals(),
-      lastSpeedSample,
+      lastSpeedSample: speedSamples.at(-1) ?? null,
       roomGrades: roomAccumulator?.getGrades() ?? null,
     }),
 
@@ -118,8 +124,7 @@ export function createSummaryAccumulator(survey: SummarizedSurvey): SummaryAccum
         stallCount: hasStreamPlayed || stallCount > 0 ? stallCount : null,
         medianLatencyMs: calculateMedian(latenciesMs),
         p95LatencyMs: calculateQuantile(latenciesMs, 0.95),
-        medianDownMbps: calculateMedian(downSpeedsMbps),
-        medianUpMbps: calculateMedian(upSpeedsMbps),
+        ...summarizeSpeeds(speedSamples),
       },
       roomSummary: roomAccumulator && {
         ...roomAccumulator.getGrades(),

@@ -53,7 +53,8 @@ function SpeedSampleRow({
     isLowerBound: boolean,
     suffix: string,
   ): string | null {
-    return mbps === null ? null : `${isLowerBound ? '≥' : ''}${formatSpeed(mbps).text} ${suffix}`;
+    const { value, unit } = formatSpeed(mbps, isLowerBound);
+    return mbps === null ? null : `${value} ${unit} ${suffix}`;
   }
 
   const [title = 'Not measured', ...details] = [
@@ -74,7 +75,7 @@ function SpeedSampleRow({
 
 export function SpeedSampleSection({ test, events, onShowOnMap }: RouteSectionProps): ReactElement {
   const { formatSpeed, formatInteger } = useFormatters();
-  const { medianDownMbps, medianUpMbps } = test.surveySummary;
+  const { medianDownMbps, medianUpMbps, isDownLowerBound, isUpLowerBound } = test.surveySummary;
   const samples = filterEvents(events, 'speedSample');
   const failedCount = samples.filter((sample) => sample.speedDownMbps === null).length;
   return (
@@ -85,8 +86,11 @@ export function SpeedSampleSection({ test, events, onShowOnMap }: RouteSectionPr
     >
       <Card>
         <MetricRow>
-          <Metric label="Typical download" quantity={formatSpeed(medianDownMbps)} />
-          <Metric label="Typical upload" quantity={formatSpeed(medianUpMbps)} />
+          <Metric
+            label="Typical download"
+            quantity={formatSpeed(medianDownMbps, isDownLowerBound)}
+          />
+          <Metric label="Typical upload" quantity={formatSpeed(medianUpMbps, isUpLowerBound)} />
         </MetricRow>
         {failedCount > 0 && (
           <Text

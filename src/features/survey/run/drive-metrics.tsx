@@ -51,19 +51,15 @@ function SpeedMetrics(): ReactElement {
   const sample = useRun((run) => run.summary.lastSpeedSample);
   const { unit } = formatSpeed(0);
 
-  function formatValue(mbps: number | null = null, isLowerBound = false): string {
-    return `${isLowerBound ? '≥' : ''}${formatSpeed(mbps).value}`;
-  }
-
   return (
     <>
       <LargeMetric
         label={`Download, ${unit}`}
-        value={formatValue(sample?.speedDownMbps, sample?.isDownLowerBound)}
+        value={formatSpeed(sample?.speedDownMbps ?? null, sample?.isDownLowerBound).value}
       />
       <LargeMetric
         label={`Upload, ${unit}`}
-        value={formatValue(sample?.speedUpMbps, sample?.isUpLowerBound)}
+        value={formatSpeed(sample?.speedUpMbps ?? null, sample?.isUpLowerBound).value}
       />
     </>
   );

@@ -21,15 +21,15 @@ export function DataEstimateCard({
   bytesPerHour,
   measuredSpeeds,
 }: DataEstimateCardProps): ReactElement {
-  const { formatBytes, formatSpeed } = useFormatters();
+  const { formatBytes, formatNominalSpeed } = useFormatters();
   const { value, unit } = formatBytes(bytesPerHour);
   const { downMbps, upMbps } = measuredSpeeds ?? ASSUMED_SPEEDS;
-  const speeds = `${formatSpeed(downMbps).text} down and ${formatSpeed(upMbps).value} up`;
+  const speeds = `${formatNominalSpeed(downMbps).text} down and ${formatNominalSpeed(upMbps).value} up`;
   const speedBasis = measuredSpeeds === null ? `At ${speeds}` : `At your last result, ${speeds}`;
   const basisByMode: Record<DriveMode, string> = {
     quality: 'One tiny request every 2 seconds.',
     speed30: `${speedBasis}. A faster connection uses more.`,
-    stream: `Video at ${formatSpeed(STREAM_BITRATE_MBPS).text} for the whole journey.`,
+    stream: `Video at ${formatNominalSpeed(STREAM_BITRATE_MBPS).text} for the whole journey.`,
   };
 
   return (

@@ -146,6 +146,14 @@ describe('CSV cells', () => {
       },
     );
 
+    it('keeps a name from being a date', () => {
+      const csv = createCsv({ ...DRIVE, name: '1/2', carrierOrSsid: '3-4' }, [], dialect);
+      expect(findRow(csv, 'survey_summary')).toMatchObject({
+        test_name: "'1/2",
+        network_name: "'3-4",
+      });
+    });
+
     it.each(['=1+1', '+1', '-1+1', '@SUM(A1)', '=1\n+1'])(
       'keeps %j from being a formula',
       (text) => {

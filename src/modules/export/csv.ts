@@ -13,6 +13,7 @@ import {
   SURVEY_FIELDS,
 } from './export-fields';
 import { listExportRecords } from './export-records';
+import { escapeNumericText } from './numeric-text';
 
 /** `semicolon` also writes decimal commas, as Excel expects in much of Europe and South America. */
 export type CsvDialect = 'comma' | 'semicolon';
@@ -22,6 +23,8 @@ const NEWLINE = '\r\n';
 
 /** Text that a spreadsheet would evaluate. A negative number with a decimal comma is not. */
 const FORMULA_PATTERN = /^(?!-\d+,\d+$)[=+\-@\t\r]/;
+
+const NAME_FIELDS = new Set<ExportField>(['server_name', 'network_name']);
 
 type CsvSerializer = {
   /** Starts with the byte order mark, without which Excel does not read UTF-8. */
@@ -47,7 +50,8 @@ export function createCsvSerializer(tests: readonly Test[], dialect: CsvDialect)
     escapeFormulae: FORMULA_PATTERN,
   };
 
-  function formatCell(value: ExportValue): ExportValue {
+  function formatCell(field: ExportField, value: ExportValue): ExportValue {
+    if (typeof value === 'string' && NAME_FIELDS.has(field)) return escapeNumericText(value);
     const needsDecimalComma =
       dialect === 'semicolon' && typeof value === 'number' && !Number.isInteger(value);
     return needsDecimalComma ? String(value).replace('.', ',') : value;
@@ -61,12 +65,12 @@ export function createCsvSerializer(tests: readonly Test[], dialect: CsvDialect)
     header:
       Papa.BYTE_ORDER_MARK + serializeRows([['test_name', 'test_type', ...fields, 'test_id']]),
     serializeTest: (test, events) => {
-      const title = getTestTitle(test);
+      const title = escapeNumericText(getTestTitle(test));
       return serializeRows(
         listExportRecords(test, events).map((record) => [
           title,
           test.type,
-          ...fields.map((field) => formatCell(record[field])),
+          ...fields.map((field) => formatCell(field, record[field])),
           test.id,
         ]),
       );

@@ -1,4 +1,9 @@
-import { collapseWhitespace, createComparisonKey, createSearchMatcher } from './text';
+import {
+  collapseWhitespace,
+  createComparisonKey,
+  createSearchMatcher,
+  normalizeCharacters,
+} from './text';
 
 describe('collapseWhitespace', () => {
   it('removes outer and repeated white space', () => {
@@ -6,7 +11,17 @@ describe('collapseWhitespace', () => {
   });
 });
 
+describe('normalizeCharacters', () => {
+  it('removes the direction isolates around pasted text', () => {
+    expect(normalizeCharacters('\u2068user@example.com\u2069')).toBe('user@example.com');
+  });
+});
+
 describe('createComparisonKey', () => {
+  it('ignores invisible characters', () => {
+    expect(createComparisonKey('\u200e Kit\u00adchen')).toBe('kitchen');
+  });
+
   it('ignores case and accents', () => {
     expect(createComparisonKey('São JOÃO')).toBe('sao joao');
   });

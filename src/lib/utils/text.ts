@@ -1,6 +1,14 @@
 const COMBINING_MARK_PATTERN = /[\u0300-\u036f]/g;
 const TYPOGRAPHIC_APOSTROPHE_PATTERN = /[\u2018\u2019]/g;
 
+/** Soft hyphens, and the zero-width and direction marks that come along with pasted text. */
+const INVISIBLE_CHARACTER_PATTERN = /[\u00ad\u200b-\u200f\u202a-\u202e\u2060-\u2069]/g;
+
+/** Removes invisible characters, and converts the full-width ones of East Asian keyboards to ASCII. */
+export function normalizeCharacters(text: string): string {
+  return text.normalize('NFKC').replace(INVISIBLE_CHARACTER_PATTERN, '');
+}
+
 /** Trims `text` and replaces each run of white space with one space. */
 export function collapseWhitespace(text: string): string {
   return text.trim().replace(/\s+/g, ' ');
@@ -8,7 +16,7 @@ export function collapseWhitespace(text: string): string {
 
 /** Returns a key that is equal for texts that differ only in case, accents or spacing. */
 export function createComparisonKey(text: string): string {
-  return collapseWhitespace(text)
+  return collapseWhitespace(text.replace(INVISIBLE_CHARACTER_PATTERN, ''))
     .toLowerCase()
     .normalize('NFKD')
     .replace(COMBINING_MARK_PATTERN, '')

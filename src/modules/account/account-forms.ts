@@ -1,13 +1,11 @@
 import { z } from 'zod';
 
+import { normalizeCharacters } from '@/lib/utils/text';
+
 export const MIN_PASSWORD_LENGTH = 8;
 
-/** White space, and the zero-width and direction marks that come along with pasted text. */
-const INVISIBLE_CHARACTER_PATTERN = /[\s\u200b-\u200f\u202a-\u202e]/g;
-
-/** NFKC turns the full-width characters of East Asian keyboards into ASCII. */
 function normalizeEmail(text: string): string {
-  return text.normalize('NFKC').replace(INVISIBLE_CHARACTER_PATTERN, '').toLowerCase();
+  return normalizeCharacters(text).replace(/\s/g, '').toLowerCase();
 }
 
 const emailSchema = z

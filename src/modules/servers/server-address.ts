@@ -1,12 +1,12 @@
 import { IPv4, IPv6 } from 'ipaddr.js';
 
+import { normalizeCharacters } from '@/lib/utils/text';
 import { MAX_PORT_COUNT } from '@/modules/iperf3/ports';
 import { type PortRange, portRangeSchema, type Server } from '@/modules/model/server';
 
 const MAX_INPUT_LENGTH = 1000;
 const MAX_HOST_LENGTH = 253;
 
-const INVISIBLE_CHARACTER_PATTERN = /[\u00ad\u200b-\u200f\u202a-\u202e\u2060-\u2069]/g;
 const TYPOGRAPHIC_DASH_PATTERN = /[\u2010-\u2015\u2212]/g;
 const QUOTE_PATTERN = /["'`\u2018\u2019\u201c\u201d]/g;
 const CLIENT_OPTION_PATTERN = /\s(?:--?client[\s=]+|-c\s*)(\S+)/;
@@ -45,9 +45,7 @@ function rejectValue(error: AddressError): ParseResult<never> {
 
 /** Undoes what keyboards, chat apps and web pages do to an address. */
 function normalizeInput(text: string): string {
-  return text
-    .normalize('NFKC')
-    .replace(INVISIBLE_CHARACTER_PATTERN, '')
+  return normalizeCharacters(text)
     .replace(QUOTE_PATTERN, '')
     .replace(TYPOGRAPHIC_DASH_PATTERN, '-')
     .trim();

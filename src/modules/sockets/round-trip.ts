@@ -1,5 +1,6 @@
 import { waitForDelay } from '@/lib/utils/timeouts';
 
+import { excludeLostHandshakes, type Handshake } from './lost-handshakes';
 import type { Endpoint, SocketDependencies } from './sockets';
 import { connectTcp } from './tcp-connect';
 
@@ -34,7 +35,7 @@ export async function measureRoundTripAfterRender(
   return measureRoundTrip(dependencies, endpoint, signal, timeoutMs);
 }
 
-/** Returns the answered ones of ten sequential round trips. No attempt starts after 3 s. */
+/** Returns ten sequential round trips, except for the lost ones. No attempt starts after 3 s. */
 export async function measureRoundTripSeries(
   dependencies: SocketDependencies,
   endpoint: Endpoint,
@@ -43,13 +44,13 @@ export async function measureRoundTripSeries(
 ): Promise<number[]> {
   const { clock } = dependencies;
   const deadlineMs = clock.getMonotonicTimeMs() + SERIES_MAX_DURATION_MS;
-  const roundTripsMs: number[] = [];
+  const handshakes: Handshake[] = [];
 
   for (let attempt = 1; attempt <= SERIES_ATTEMPT_COUNT; attempt += 1) {
     if (signal.aborted || clock.getMonotonicTimeMs() >= deadlineMs) break;
-    const roundTripMs = await measureRoundTripAfterRender(dependencies, endpoint, signal);
-    if (roundTripMs !== null) roundTripsMs.push(roundTripMs);
+    const elapsedMs = await measureRoundTripAfterRender(dependencies, endpoint, signal);
+    if (elapsedMs !== null) handshakes.push({ elapsedMs, isAnswered: true });
     onProgress(attempt / SERIES_ATTEMPT_COUNT);
   }
-  return roundTripsMs;
+  return excludeLostHandshakes(handshakes).map(({ elapsedMs }) => elapsedMs);
 }

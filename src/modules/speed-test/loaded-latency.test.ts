@@ -42,6 +42,10 @@ describe('loaded latency', () => {
     expect(await measureMedianMs((elapsedMs) => (isLost(elapsedMs) ? 1050 : 50))).toBe(50);
   });
 
+  it('is not raised by consecutive lost packets', async () => {
+    expect(await measureMedianMs((elapsedMs) => (elapsedMs < 750 ? 50 : 1070))).toBe(50);
+  });
+
   it('is null when every probe fails at once', async () => {
     expect(
       await measureMedianMs(

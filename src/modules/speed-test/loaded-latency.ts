@@ -1,4 +1,5 @@
 import { calculateMedian } from '@/lib/utils/statistics';
+import { excludeLostHandshakes, type Handshake } from '@/modules/sockets/lost-handshakes';
 import { measureRoundTripAfterRender } from '@/modules/sockets/round-trip';
 import type { Endpoint, SocketDependencies } from '@/modules/sockets/sockets';
 
@@ -21,17 +22,20 @@ export type LoadedLatencySampler = {
  */
 export function createLoadedLatencySampler(dependencies: SocketDependencies): LoadedLatencySampler {
   const { clock } = dependencies;
-  const roundTripsMs: number[] = [];
-  let latestMs: number | null = null;
+  const handshakes: Handshake[] = [];
+  let latest: Handshake | null = null;
   let skippedCount = 0;
   let isProbePending = false;
 
-  function repeatLatest(count: number): number[] {
-    return latestMs === null ? [] : Array(count).fill(latestMs);
+  function repeatLatest(count: number): Handshake[] {
+    return latest === null ? [] : Array(count).fill(latest);
   }
 
   return {
-    getMedianMs: () => calculateMedian([...roundTripsMs, ...repeatLatest(skippedCount)]),
+    getMedianMs: () => {
+      const timedHandshakes = excludeLostHandshakes([...handshakes, ...repeatLatest(skippedCount)]);
+      return calculateMedian(timedHandshakes.map(({ elapsedMs }) => elapsedMs));
+    },
 
     sendProbe: async (endpoint, signal) => {
       if (isProbePending) {
@@ -50,11 +54,14 @@ export function createLoadedLatencySampler(dependencies: SocketDependencies): Lo
       );
       isProbePending = false;
 
-      const waitedMs = clock.getMonotonicTimeMs() - startMs;
-      if (roundTripMs !== null) latestMs = roundTripMs;
-      // The wait for an answer that did not come is a lower bound of its round trip.
-      else if (skippedCount > 0) latestMs = Math.max(latestMs ?? 0, waitedMs);
-      roundTripsMs.push(...repeatLatest(weight));
+      if (roundTripMs !== null) {
+        latest = { elapsedMs: roundTripMs, isAnswered: true };
+      } else if (skippedCount > 0) {
+        const waitedMs = clock.getMonotonicTimeMs() - startMs;
+        if (waitedMs > (latest?.elapsedMs ?? 0))
+          latest = { elapsedMs: waitedMs, isAnswered: false };
+      }
+      handshakes.push(...repeatLatest(weight));
     },
   };
 }

@@ -61,6 +61,7 @@ export function runUdpDownload(
 
     return {
       mbps: calculateMbps(windowByteCount, windowMs),
+      receivingMs: windowMs,
       points: monitor.points,
       streams,
       sentCount: results.byteCount / DATAGRAM_BYTES,

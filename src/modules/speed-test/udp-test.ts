@@ -10,6 +10,8 @@ export type UdpTestRequest = TransferRequest & { targetMbps: number; idleRttMs: 
 
 export type UdpTestResult = {
   mbps: number;
+  /** The time over which `mbps` is the mean. */
+  receivingMs: number;
   points: ThroughputPoint[];
   streams: UdpStreamStatistics[];
   sentCount: number;

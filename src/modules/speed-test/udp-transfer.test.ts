@@ -77,6 +77,37 @@ describe('a UDP test', () => {
     expect(result.downMbps).toBeCloseTo(8, 0);
   });
 
+  it("does not mistake a shaper's initial burst for the download rate of the link", async () => {
+    const { runTest, behavior } = createSpeedTestHarness();
+    behavior.interceptState = (state) => {
+      if (state === STATES.TEST_RUNNING) {
+        behavior.downMbps = 100;
+        setTimeout(() => (behavior.downMbps = 8), 130);
+      }
+      return false;
+    };
+    const { result } = await runTest({ mode: 'udp', direction: 'download', durationS: 5 });
+    expect(result.download?.udpTargetMbps).toBeCloseTo(8, 0);
+  });
+
+  it('lets a full queue drain before it ends an upload', async () => {
+    const { runTest, behavior, sockets } = createSpeedTestHarness();
+    const host = sockets.hostsByName.get('iperf.test')!;
+    const { receiveDatagram } = host;
+    let lastArrivalMs = 0;
+    let endDelayMs = 0;
+    host.receiveDatagram = (...parameters) => {
+      lastArrivalMs = Date.now();
+      receiveDatagram?.(...parameters);
+    };
+    behavior.interceptState = (state) => {
+      if (state === STATES.EXCHANGE_RESULTS) endDelayMs = Date.now() - lastArrivalMs;
+      return false;
+    };
+    await runTest({ mode: 'udp', direction: 'upload', durationS: 5, udpTargetMbps: 10 });
+    expect(endDelayMs).toBeGreaterThanOrEqual(10);
+  });
+
   it('keeps the last accepted target when the server limits the bitrate', async () => {
     const { runTest, behavior, server } = createSpeedTestHarness();
     behavior.interceptState = (state, control) => {

@@ -14,6 +14,13 @@ const MAX_PENDING_SENDS = 64;
 /** Catching up after a longer stall would send a burst that overflows the link's queue. */
 const MAX_CATCH_UP_MS = 40;
 
+/**
+ * A full queue would drop a TEST_END that followed the last datagram at once, and the server would
+ * count the wait for its retransmission as test time.
+ */
+const TEST_END_DELAY_MS = 10;
+const TIMING_TOLERANCE_MS = 5;
+
 /** A rate below this share of the rate that was offered to it marks the bottleneck. */
 const BOTTLENECK_RATIO = 0.95;
 
@@ -72,15 +79,21 @@ export function runUdpUpload(
     const sending = sendDatagrams(clock, monitor, streams, targetMbps);
     await transfer;
     const sendingMs = monitor.getElapsedMs();
+    await waitForDelay(clock, TEST_END_DELAY_MS);
+    const endDelayMs = monitor.getElapsedMs() - sendingMs;
     const results = await session.exchangeResults();
     const sentCount = await sending;
 
     // The server's clock starts one round trip before the first datagram reaches it.
-    const receivingMs = Math.max(sendingMs, (results.durationMs ?? 0) - idleRttMs);
+    const drainMs = (results.durationMs ?? 0) - idleRttMs - sendingMs;
+    // Without a queue to drain, nothing arrived during the end delay.
+    const receivingMs =
+      drainMs > endDelayMs + TIMING_TOLERANCE_MS ? sendingMs + drainMs : sendingMs;
     const mbps = calculateMbps(results.byteCount, receivingMs);
     const sentMbps = calculateMbps(sentCount * DATAGRAM_BYTES, sendingMs);
     return {
       mbps,
+      receivingMs,
       points: convertIntervalsToPoints(results.intervals, 0),
       streams: results.udpStreams,
       sentCount,

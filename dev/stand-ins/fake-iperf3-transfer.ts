@@ -6,6 +6,7 @@ import {
   encodeDatagram,
 } from '@/modules/iperf3/udp-datagram';
 import { createUdpStreamReceiver, type UdpStreamReceiver } from '@/modules/iperf3/udp-statistics';
+import { calculateByteCount } from '@/modules/speed-test/throughput';
 
 import type { FakeClient } from './fake-sockets';
 
@@ -30,10 +31,6 @@ export type FakeTransfer = {
   /** Moves the data of the step that ends `elapsedMs` into the test. */
   advanceTransfer: (elapsedMs: number) => void;
 };
-
-function calculateByteCount(mbps: number, durationMs: number): number {
-  return (mbps * durationMs * 1000) / 8;
-}
 
 export function createFakeTransfer(parameters: TestParameters, rates: FakeLinkRates): FakeTransfer {
   const streams: FakeStream[] = [];

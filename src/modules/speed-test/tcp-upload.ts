@@ -90,7 +90,7 @@ export function measureTcpUpload(
       monitor.isThreadSaturated() || getWritingMs() >= durationMs * DEVICE_LIMITED_WRITE_RATIO;
     return {
       ...NO_UDP_DETAILS,
-      mbps: estimateUploadMbps(total, points, rampUpMs),
+      mbps: estimateUploadMbps(total, points, durationMs),
       points,
       limitedBy: isDeviceLimited ? 'device' : null,
     };

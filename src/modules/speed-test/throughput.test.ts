@@ -50,7 +50,8 @@ describe('the estimate of a 5 s upload', () => {
   function estimateUpload(ratesMbps: number[]) {
     const points = ratesMbps.map((mbps, index) => ({ elapsedMs: (index + 1) * 1000, mbps }));
     const byteCount = ratesMbps.slice(2).reduce((sum, mbps) => sum + mbps * 125_000, 0);
-    return estimateUploadMbps({ byteCount, elapsedMs: 3000 }, points, 2000);
+    const elapsedMs = (ratesMbps.length - 2) * 1000;
+    return estimateUploadMbps({ byteCount, elapsedMs }, points, 5000);
   }
 
   it('leaves out bytes that a retransmission carried over from the ramp-up', () => {
@@ -61,8 +62,16 @@ describe('the estimate of a 5 s upload', () => {
     expect(estimateUpload([60, 90, 90, 0, 90])).toBe(60);
   });
 
+  it('counts an outage in the last second', () => {
+    expect(estimateUpload([60, 90, 90, 90, 0])).toBe(60);
+  });
+
+  it('is not lowered by a lost packet while a long queue drains after the duration', () => {
+    expect(estimateUpload([2, 2, 2, 2, 2, 1])).toBe(2);
+  });
+
   it('is the mean when the server reports no intervals', () => {
-    expect(estimateUploadMbps({ byteCount: 1_250_000, elapsedMs: 10_000 }, [], 2000)).toBe(1);
+    expect(estimateUploadMbps({ byteCount: 1_250_000, elapsedMs: 10_000 }, [], 5000)).toBe(1);
   });
 });
 

@@ -6,12 +6,17 @@ const START_RANGE_RATIO = { min: 0.25, max: 0.75 };
 
 /** Servers end a test with a fragment of an interval, whose rate is mostly noise. */
 const MIN_INTERVAL_MS = 400;
+const INTERVAL_END_TOLERANCE_MS = 50;
 
 /** The bytes transferred from the start of a test until `elapsedMs`. */
 export type ByteSample = { elapsedMs: number; byteCount: number };
 
 export function calculateMbps(byteCount: number, durationMs: number): number {
   return (byteCount * 8) / (durationMs * 1000);
+}
+
+export function calculateByteCount(mbps: number, durationMs: number): number {
+  return (mbps * durationMs * 1000) / 8;
 }
 
 export function calculateMbpsBetween(start: ByteSample, end: ByteSample): number {
@@ -70,21 +75,46 @@ export function convertIntervalsToPoints(
   return points;
 }
 
+/** The bytes that `points` add up to at each of their ends, counted from `startMs`. */
+function accumulatePoints(points: readonly ThroughputPoint[], startMs: number): ByteSample[] {
+  const samples: ByteSample[] = [];
+  let byteCount = 0;
+  let previousEndMs = startMs;
+  for (const { elapsedMs, mbps } of points) {
+    byteCount += calculateByteCount(mbps, elapsedMs - previousEndMs);
+    previousEndMs = elapsedMs;
+    samples.push({ elapsedMs: elapsedMs - startMs, byteCount });
+  }
+  return samples;
+}
+
 /**
- * The server's mean rate after the ramp-up, which `total` covers. A retransmission just after the
- * ramp-up releases earlier bytes into the first interval, so that interval counts for no more than
- * the fastest of the others in `points`.
+ * The server's mean rate after the ramp-up, with the same care for retransmissions as a download.
+ * `total` covers that time and the draining of the link's queue after `durationMs`.
+ *
+ * The first interval counts for no more than the fastest of the others in `points`, and the window
+ * ends at the interval from `durationMs` on that gives the highest rate.
  */
 export function estimateUploadMbps(
   total: ByteSample,
   points: readonly ThroughputPoint[],
-  rampUpMs: number,
+  durationMs: number,
 ): number {
-  const meanMbps = calculateMbps(total.byteCount, total.elapsedMs);
-  const [first, second] = points.filter(({ elapsedMs }) => elapsedMs >= rampUpMs + MIN_INTERVAL_MS);
-  if (first === undefined || second === undefined) return meanMbps;
+  const rampUpMs = getRampUpMs(durationMs);
+  const countedPoints = points.filter(({ elapsedMs }) => elapsedMs >= rampUpMs + MIN_INTERVAL_MS);
+  const [first, second] = countedPoints;
+  if (first === undefined || second === undefined) {
+    return calculateMbps(total.byteCount, total.elapsedMs);
+  }
 
   const otherRatesMbps = points.filter((point) => point !== first).map(({ mbps }) => mbps);
   const excessMbps = Math.max(0, first.mbps - Math.max(...otherRatesMbps));
-  return Math.max(0, meanMbps - (excessMbps * (first.elapsedMs - rampUpMs)) / total.elapsedMs);
+  const excessByteCount = calculateByteCount(excessMbps, first.elapsedMs - rampUpMs);
+  const intervalEnds = accumulatePoints(countedPoints, rampUpMs).filter(
+    ({ elapsedMs }) => rampUpMs + elapsedMs >= durationMs - INTERVAL_END_TOLERANCE_MS,
+  );
+  const ratesMbps = [...intervalEnds, total].map(({ byteCount, elapsedMs }) =>
+    calculateMbps(byteCount - excessByteCount, elapsedMs),
+  );
+  return Math.max(0, ...ratesMbps);
 }

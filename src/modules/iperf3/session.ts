@@ -129,11 +129,14 @@ function createSession(
     return socket;
   }
 
-  async function openStreams<Stream>(openStream: () => Promise<Stream>): Promise<Stream[]> {
+  async function openStreams<Stream>(
+    openStream: () => Promise<Stream>,
+    startState: number,
+  ): Promise<Stream[]> {
     await control.waitForState(STATES.CREATE_STREAMS);
     const streams: Stream[] = [];
     while (streams.length < streamCount) streams.push(await openStream());
-    await control.waitForState(STATES.TEST_RUNNING);
+    await control.waitForState(startState);
     return streams;
   }
 
@@ -141,8 +144,11 @@ function createSession(
     endpoint,
     scope,
     closed: closure.promise,
-    openTcpStreams: (onData) => openStreams(() => openTcpStream(onData)),
-    openUdpStreams: (createHandler) => openStreams(() => openUdpStream(createHandler?.())),
+    openTcpStreams: (onData) => openStreams(() => openTcpStream(onData), STATES.TEST_RUNNING),
+    // Servers that use Nagle's algorithm, such as 3.9, deliver TEST_RUNNING a round trip after their
+    // clock starts, and a UDP download that overfills the link can drop it indefinitely.
+    openUdpStreams: (createHandler) =>
+      openStreams(() => openUdpStream(createHandler?.()), STATES.TEST_START),
 
     exchangeResults: async () => {
       hasTestEnded = true;

@@ -1,4 +1,4 @@
-import { STATES } from '@/modules/iperf3/protocol';
+import { encodeBytes, STATES } from '@/modules/iperf3/protocol';
 import { createSpeedTestHarness } from '@tests/support/speed-test-harness';
 
 jest.useFakeTimers();
@@ -106,6 +106,17 @@ describe('a UDP test', () => {
     };
     await runTest({ mode: 'udp', direction: 'upload', durationS: 5, udpTargetMbps: 10 });
     expect(endDelayMs).toBeGreaterThanOrEqual(10);
+  });
+
+  it('completes when a download delays TEST_RUNNING until its end', async () => {
+    const { runTest, behavior, server } = createSpeedTestHarness();
+    behavior.interceptState = (state, control) => {
+      if (server.tests.length < 2) return false;
+      if (state === STATES.EXCHANGE_RESULTS) control.send(encodeBytes([STATES.TEST_RUNNING]));
+      return state === STATES.TEST_RUNNING;
+    };
+    const report = await runTest({ mode: 'udp', direction: 'download', udpTargetMbps: 1 });
+    expect(report.failureReason).toBeNull();
   });
 
   it('keeps the last accepted target when the server limits the bitrate', async () => {

@@ -129,14 +129,10 @@ function createSession(
     return socket;
   }
 
-  async function openStreams<Stream>(
-    openStream: () => Promise<Stream>,
-    startState: number,
-  ): Promise<Stream[]> {
+  async function openStreams<Stream>(openStream: () => Promise<Stream>): Promise<Stream[]> {
     await control.waitForState(STATES.CREATE_STREAMS);
     const streams: Stream[] = [];
     while (streams.length < streamCount) streams.push(await openStream());
-    await control.waitForState(startState);
     return streams;
   }
 
@@ -144,11 +140,16 @@ function createSession(
     endpoint,
     scope,
     closed: closure.promise,
-    openTcpStreams: (onData) => openStreams(() => openTcpStream(onData), STATES.TEST_RUNNING),
-    // Servers that use Nagle's algorithm, such as 3.9, deliver TEST_RUNNING a round trip after their
-    // clock starts, and a UDP download that overfills the link can drop it indefinitely.
-    openUdpStreams: (createHandler) =>
-      openStreams(() => openUdpStream(createHandler?.()), STATES.TEST_START),
+
+    openTcpStreams: async (onData) => {
+      const streams = await openStreams(() => openTcpStream(onData));
+      await control.waitForState(STATES.TEST_RUNNING);
+      return streams;
+    },
+
+    // The server starts with its last handshake reply. Nagle's algorithm delays the states that say
+    // so on servers such as 3.9, and a download that overfills the link can then drop them indefinitely.
+    openUdpStreams: (createHandler) => openStreams(() => openUdpStream(createHandler?.())),
 
     exchangeResults: async () => {
       hasTestEnded = true;

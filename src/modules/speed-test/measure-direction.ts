@@ -21,6 +21,9 @@ import { measureUdpTransfer } from './udp-transfer';
 /** The link's queue is still empty when a transfer starts. */
 const FIRST_PROBE_DELAY_MS = 500;
 
+/** Above this loss, every handshake of a transfer can be a retransmitted one. */
+const MAX_LOSS_RATIO_FOR_LATENCY = 0.25;
+
 type DirectionRequest = {
   direction: TransferDirection;
   options: SpeedTestOptions;
@@ -91,13 +94,15 @@ export async function measureDirection(
 
   // On a saturated phone the answers wait behind data events, which is not the network's delay.
   const isDeviceLimited = details.limitedBy === 'device';
+  const isLatencyValid =
+    !isDeviceLimited && (details.udpLossRatio ?? 0) <= MAX_LOSS_RATIO_FOR_LATENCY;
   return {
     mbps,
     points,
     details: {
       ...details,
-      loadedLatencyMs: isDeviceLimited ? null : serverSampler.getMedianMs(),
-      loadedRouterRttMs: isDeviceLimited ? null : routerSampler.getMedianMs(),
+      loadedLatencyMs: isLatencyValid ? serverSampler.getMedianMs() : null,
+      loadedRouterRttMs: isLatencyValid ? routerSampler.getMedianMs() : null,
     },
   };
 }

@@ -28,6 +28,10 @@ describe.each([
     });
   });
 
+  it('has no loaded latency when most of the handshakes would be lost', async () => {
+    expect((await runOnLink(1, 5)).loadedLatencyMs).toBeNull();
+  });
+
   it('is limited by its target when the link delivers all of it', async () => {
     expect(await runOnLink(10, 2)).toMatchObject({
       mbps: expect.closeTo(2, 1),
@@ -108,12 +112,13 @@ describe('a UDP test', () => {
     expect(endDelayMs).toBeGreaterThanOrEqual(10);
   });
 
-  it('completes when a download delays TEST_RUNNING until its end', async () => {
+  it('completes when a download delays the start states until its end', async () => {
     const { runTest, behavior, server } = createSpeedTestHarness();
+    const startStates: number[] = [STATES.TEST_START, STATES.TEST_RUNNING];
     behavior.interceptState = (state, control) => {
       if (server.tests.length < 2) return false;
-      if (state === STATES.EXCHANGE_RESULTS) control.send(encodeBytes([STATES.TEST_RUNNING]));
-      return state === STATES.TEST_RUNNING;
+      if (state === STATES.EXCHANGE_RESULTS) control.send(encodeBytes(startStates));
+      return startStates.includes(state);
     };
     const report = await runTest({ mode: 'udp', direction: 'download', udpTargetMbps: 1 });
     expect(report.failureReason).toBeNull();

@@ -1,7 +1,7 @@
 import type { FailureReason } from '@/modules/model/speed-result';
 import type { ConnectFailure } from '@/modules/sockets/sockets';
 
-export type Iperf3Failure = FailureReason | ConnectFailure | 'aborted';
+export type Iperf3Failure = FailureReason | ConnectFailure | 'aborted' | 'udpHandshakeLost';
 
 /** Unwinds a test in progress. The speed test's entry points return it as a `FailureReason`. */
 export class Iperf3Error extends Error {
@@ -22,5 +22,6 @@ export function hasFailure(error: unknown, ...failures: Iperf3Failure[]): error 
 export function getFailureReason(error: unknown): FailureReason {
   if (!(error instanceof Iperf3Error)) throw error;
   if (error.failure === 'aborted') return 'userCancelled';
+  if (error.failure === 'udpHandshakeLost') return 'connectionLost';
   return error.failure === 'localNetworkDenied' ? 'unreachable' : error.failure;
 }

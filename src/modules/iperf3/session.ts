@@ -24,7 +24,8 @@ import type { ServerResults } from './server-results';
 
 const RESET_CHECK_DELAY_MS = 500;
 const UDP_HANDSHAKE = [0x39, 0x38, 0x37, 0x36];
-const UDP_HANDSHAKE_TIMEOUT_MS = 2000;
+const FIRST_UDP_HANDSHAKE_TIMEOUT_MS = 2000;
+const UDP_HANDSHAKE_MARGIN_MS = 300;
 
 /** One iperf3 test, in one direction, on a port that has accepted it. */
 export type Session = {
@@ -94,6 +95,7 @@ function createSession(
   const openSockets: (TcpSocket | UdpSocket)[] = [];
   const closure = createDeferred();
   let hasTestEnded = false;
+  let udpRttMs: number | null = null;
 
   async function openTcpStream(onData?: (base64: string) => void): Promise<TcpSocket> {
     const connection = await connectTcp(dependencies, endpoint, {
@@ -112,6 +114,17 @@ function createSession(
     return connection.socket;
   }
 
+  /** After one reply, UDP is not blocked, and the round trip shows how long to wait for the next. */
+  async function waitForUdpReply(reply: Promise<void>): Promise<void> {
+    if (udpRttMs !== null) {
+      const timeoutMs = 2 * udpRttMs + UDP_HANDSHAKE_MARGIN_MS;
+      return scope.waitWithTimeout(reply, timeoutMs, 'udpHandshakeLost');
+    }
+    const startMs = dependencies.clock.getMonotonicTimeMs();
+    await scope.waitWithTimeout(reply, FIRST_UDP_HANDSHAKE_TIMEOUT_MS, 'udpBlocked');
+    udpRttMs = dependencies.clock.getMonotonicTimeMs() - startMs;
+  }
+
   async function openUdpStream(onDatagram?: DatagramHandler): Promise<UdpSocket> {
     const reply = createDeferred();
     let hasReply = false;
@@ -125,7 +138,7 @@ function createSession(
     openSockets.push(socket);
     // Never retransmitted: the server would count a duplicate as test data.
     socket.send(encodeBytes(UDP_HANDSHAKE));
-    await scope.waitWithTimeout(reply.promise, UDP_HANDSHAKE_TIMEOUT_MS, 'udpBlocked');
+    await waitForUdpReply(reply.promise);
     return socket;
   }
 

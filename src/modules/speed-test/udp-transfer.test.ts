@@ -172,6 +172,26 @@ describe('a UDP test', () => {
     expect(report.failureReason).toBeNull();
   });
 
+  function runWithLostSecondHandshakes(lossCount: number) {
+    const { runTest, sockets } = createSpeedTestHarness();
+    const { openUdpSocket } = sockets;
+    let socketCount = 0;
+    sockets.openUdpSocket = (endpoint, onDatagram) => {
+      socketCount += 1;
+      const isReplyLost = socketCount % 2 === 0 && socketCount <= 2 * lossCount;
+      return openUdpSocket(endpoint, isReplyLost ? () => {} : onDatagram);
+    };
+    return runTest({ mode: 'udp', direction: 'download', udpTargetMbps: 1 });
+  }
+
+  it('completes on a link that loses a handshake in five consecutive attempts', async () => {
+    expect((await runWithLostSecondHandshakes(5)).failureReason).toBeNull();
+  });
+
+  it('does not report UDP as blocked when some handshakes are answered', async () => {
+    expect((await runWithLostSecondHandshakes(Infinity)).failureReason).toBe('connectionLost');
+  });
+
   it.each([2000, 7000])(
     'leaves no socket open when the link fails after %d ms',
     async (delayMs) => {

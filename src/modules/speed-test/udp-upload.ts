@@ -7,6 +7,7 @@ import { calculateMbps, convertIntervalsToPoints } from './throughput';
 import type { TransferDependencies } from './transfer';
 import { createTransferMonitor, type TransferMonitor } from './transfer-monitor';
 import { createUdpParameters, type UdpTestRequest, type UdpTestResult } from './udp-test';
+import { findReceivingWindow } from './udp-upload-window';
 
 const PACING_INTERVAL_MS = 1;
 const MAX_PENDING_SENDS = 64;
@@ -19,7 +20,6 @@ const MAX_CATCH_UP_MS = 40;
  * count the wait for its retransmission as test time.
  */
 const TEST_END_DELAY_MS = 10;
-const TIMING_TOLERANCE_MS = 5;
 
 /** A rate below this share of the rate that was offered to it marks the bottleneck. */
 const BOTTLENECK_RATIO = 0.95;
@@ -84,16 +84,12 @@ export function runUdpUpload(
     const results = await session.exchangeResults();
     const sentCount = await sending;
 
-    // The server's clock starts one round trip before the first datagram reaches it.
-    const drainMs = (results.durationMs ?? 0) - idleRttMs - sendingMs;
-    // Without a queue to drain, nothing arrived during the end delay.
-    const receivingMs =
-      drainMs > endDelayMs + TIMING_TOLERANCE_MS ? sendingMs + drainMs : sendingMs;
-    const mbps = calculateMbps(results.byteCount, receivingMs);
+    const received = findReceivingWindow(results, { sendingMs, endDelayMs, idleRttMs });
+    const mbps = calculateMbps(received.byteCount, received.elapsedMs);
     const sentMbps = calculateMbps(sentCount * DATAGRAM_BYTES, sendingMs);
     return {
       mbps,
-      receivingMs,
+      receivingMs: received.elapsedMs,
       points: convertIntervalsToPoints(results.intervals, 0),
       streams: results.udpStreams,
       sentCount,

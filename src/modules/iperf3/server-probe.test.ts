@@ -44,6 +44,14 @@ describe('probeServer', () => {
     expect(await runProbe()).toEqual({ status: 'unreachable', latencyMs: null });
   });
 
+  it('reports a one-port server as available while its listener restarts', async () => {
+    const { behavior, controller, dependencies } = createProbeHarness();
+    behavior.interceptConnect = jest.fn().mockReturnValueOnce('refused');
+    const server = { ...TEST_SERVER, portRange: { first: 5201, last: 5201 } };
+    const probe = await advanceUntilSettled(probeServer(dependencies, server, controller.signal));
+    expect(probe.status).toBe('available');
+  });
+
   it('leaves the DNS look-up out of the round trip', async () => {
     const { runProbe, sockets } = createProbeHarness();
     const host = sockets.hostsByName.get(TEST_SERVER.host)!;

@@ -22,8 +22,7 @@ const UNREACHABLE: ServerProbe = { status: 'unreachable', latencyMs: null };
 
 type PortProbe =
   | { status: 'available' | 'busy'; latencyMs: number; remoteAddress: string }
-  | { status: 'portFailed' }
-  | { status: 'hostFailed' };
+  | { status: 'refused' | 'portFailed' | 'hostFailed' };
 
 /**
  * Requests an empty test and ends it in the same write. A bare connect would count as an error on
@@ -37,6 +36,7 @@ async function probePort(
   const end = createDeferred();
   const endProbe = (): void => end.resolve();
   const receivedBytes: number[] = [];
+  let hasPeerClosed = false;
 
   const connection = await connectTcp(dependencies, endpoint, {
     timeoutMs: CONNECT_TIMEOUT_MS,
@@ -46,9 +46,12 @@ async function probePort(
       // An idle server sends PARAM_EXCHANGE and CREATE_STREAMS, and then closes.
       if (receivedBytes[0] !== STATES.PARAM_EXCHANGE || receivedBytes.length > 2) endProbe();
     },
-    onClose: endProbe,
+    onClose: () => {
+      hasPeerClosed = true;
+      endProbe();
+    },
   });
-  if (connection.status === 'refused') return { status: 'portFailed' };
+  if (connection.status === 'refused') return { status: 'refused' };
   if (connection.status !== 'connected') return { status: 'hostFailed' };
 
   const { socket, remoteAddress, elapsedMs: latencyMs } = connection;
@@ -64,7 +67,19 @@ async function probePort(
   const [state] = receivedBytes;
   if (state === STATES.PARAM_EXCHANGE) return { status: 'available', latencyMs, remoteAddress };
   if (state === STATES.ACCESS_DENIED) return { status: 'busy', latencyMs, remoteAddress };
-  return { status: 'portFailed' };
+  return { status: hasPeerClosed && state === undefined ? 'refused' : 'portFailed' };
+}
+
+/** A server refuses or resets connections for a moment after each test, whoever ran it. */
+async function probePortWithRetry(
+  dependencies: SocketDependencies,
+  endpoint: Endpoint,
+  signal: AbortSignal,
+): Promise<PortProbe> {
+  const probe = await probePort(dependencies, endpoint, signal);
+  if (probe.status !== 'refused') return probe;
+  await waitForDelay(dependencies.clock, LISTENER_RESTART_DELAY_MS, signal);
+  return probePort(dependencies, endpoint, signal);
 }
 
 /**
@@ -76,7 +91,7 @@ async function probePortRepeatedly(
   { host, port }: Endpoint,
   signal: AbortSignal,
 ): Promise<PortProbe> {
-  const probe = await probePort(dependencies, { host, port }, signal);
+  const probe = await probePortWithRetry(dependencies, { host, port }, signal);
   if (!('remoteAddress' in probe)) return probe;
 
   let { latencyMs } = probe;
@@ -103,7 +118,7 @@ export async function probeServer(
   for (const port of listPorts(portRange, portRange.first, PROBED_PORT_COUNT)) {
     const probe = await probePortRepeatedly(dependencies, { host, port }, signal);
     if (probe.status === 'hostFailed') break;
-    if (probe.status === 'portFailed') continue;
+    if (!('latencyMs' in probe)) continue;
     serverProbe = { status: probe.status, latencyMs: probe.latencyMs };
     if (probe.status === 'available') break;
   }

@@ -56,6 +56,8 @@ function getTimeAndPosition(sample: Sample): Omit<StallEvent, 'kind' | 'duration
   return { timestamp, elapsedMs, lat, lon, altM, accuracyM };
 }
 
+const DEVICE_LIMIT_MBPS = 150;
+
 /** The speed falls as the latency rises. */
 function createSpeedSample(sample: Sample): SpeedSample {
   const speedDownMbps = sample.latencyMs === null ? null : 220_000 / sample.latencyMs ** 2;
@@ -64,7 +66,7 @@ function createSpeedSample(sample: Sample): SpeedSample {
     ...getTimeAndPosition(sample),
     speedDownMbps,
     speedUpMbps: speedDownMbps === null ? null : speedDownMbps / 6.5,
-    isDownLowerBound: false,
+    isDownLowerBound: speedDownMbps !== null && speedDownMbps > DEVICE_LIMIT_MBPS,
     isUpLowerBound: false,
     failureReason: sample.lost ? 'timeout' : null,
     networkType: sample.networkType,

@@ -1,5 +1,5 @@
 import { Children, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Text, type TextColor } from './text';
 import { spacing } from './theme';
@@ -50,8 +50,9 @@ export function Metric({
 
 /** Metrics in columns. They wrap on a narrow screen or with large text. */
 export function MetricRow({ children }: { children: ReactNode }): ReactElement {
+  const { fontScale } = useWindowDimensions();
   return (
-    <View style={styles.row}>
+    <View style={[styles.row, { columnGap: spacing.small * fontScale }]}>
       {Children.map(children, (metric) => metric && <View style={styles.column}>{metric}</View>)}
     </View>
   );
@@ -64,6 +65,6 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
   },
-  row: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.small, rowGap: spacing.medium },
+  row: { flexDirection: 'row', flexWrap: 'wrap', rowGap: spacing.medium },
   column: { flexGrow: 1, maxWidth: '100%' },
 });

@@ -32,6 +32,9 @@ async function emulateScreen(page: Page, screenName: ScreenName) {
   const session = sessionsByPage.get(page) ?? (await page.context().newCDPSession(page));
   sessionsByPage.set(page, session);
   await session.send('Emulation.setSafeAreaInsetsOverride', { insets });
+  // An open sheet misses a change of its content during a resize, so a second resize follows.
+  await page.setViewportSize({ width, height: height + 1 });
+  await page.waitForTimeout(SETTLE_DELAY_MS);
   await page.setViewportSize({ width, height });
 }
 
@@ -76,8 +79,8 @@ export async function captureState(
     }
   }
 
-  await emulateScreen(page, 'medium');
   const largeTextStyle = await page.addStyleTag({ content: createLargeTextCss() });
+  await emulateScreen(page, 'medium');
   await saveScreenshot(page, 'large-text', stateName);
   await largeTextStyle.evaluate((element: Element) => element.remove());
 }

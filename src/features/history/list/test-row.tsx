@@ -1,7 +1,7 @@
 import Circle from 'lucide-react-native/icons/circle';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Badge } from '@/components/badge';
 import { useFormatters } from '@/components/formatters-context';
@@ -22,6 +22,9 @@ import { SYNC_PRESENTATIONS } from '../sync-presentation';
 import type { RowSelection } from './use-comparison-selection';
 
 const ACCESSIBILITY_ACTIONS = [{ name: 'delete', label: 'Delete' }];
+
+/** With less room for the title, at the default text size, the headline wraps below it. */
+const MIN_TITLE_WIDTH = 92;
 
 type TestRowProps = {
   test: Test;
@@ -55,6 +58,7 @@ function SelectionMark({ isSelected }: { isSelected: boolean }): ReactElement {
 export function TestRow({ test, selection, onPress, onDelete }: TestRowProps): ReactElement {
   const theme = useTheme();
   const formatters = useFormatters();
+  const { fontScale } = useWindowDimensions();
   const sync = SYNC_PRESENTATIONS[useTestSyncStatus(test)];
   const title = getTestTitle(test);
   const subtitle = getSubtitle(test, formatters);
@@ -84,7 +88,7 @@ export function TestRow({ test, selection, onPress, onDelete }: TestRowProps): R
         />
       )}
       <View style={styles.content}>
-        <View style={styles.text}>
+        <View style={[styles.text, { flexBasis: MIN_TITLE_WIDTH * fontScale }]}>
           <Text variant="bodyStrong" numberOfLines={2}>
             {title}
           </Text>
@@ -127,7 +131,7 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
   },
   selectionMark: { alignItems: 'center', width: sizes.touchTarget },
-  text: { flexBasis: 88, flexGrow: 1 },
+  text: { flexGrow: 1, flexShrink: 1 },
   subtitleLine: { alignItems: 'center', flexDirection: 'row', gap: 6 },
   subtitle: { flexShrink: 1 },
   headline: { alignItems: 'flex-end' },

@@ -23,8 +23,8 @@ import type { RowSelection } from './use-comparison-selection';
 
 const ACCESSIBILITY_ACTIONS = [{ name: 'delete', label: 'Delete' }];
 
-/** With less room for the title, at the default text size, the headline wraps below it. */
-const MIN_TITLE_WIDTH = 92;
+/** From this text size, the title needs the whole width and the headline goes below it. */
+const STACKED_FONT_SCALE = 1.5;
 
 type TestRowProps = {
   test: Test;
@@ -58,7 +58,7 @@ function SelectionMark({ isSelected }: { isSelected: boolean }): ReactElement {
 export function TestRow({ test, selection, onPress, onDelete }: TestRowProps): ReactElement {
   const theme = useTheme();
   const formatters = useFormatters();
-  const { fontScale } = useWindowDimensions();
+  const isStacked = useWindowDimensions().fontScale >= STACKED_FONT_SCALE;
   const sync = SYNC_PRESENTATIONS[useTestSyncStatus(test)];
   const title = getTestTitle(test);
   const subtitle = getSubtitle(test, formatters);
@@ -88,7 +88,7 @@ export function TestRow({ test, selection, onPress, onDelete }: TestRowProps): R
         />
       )}
       <View style={styles.content}>
-        <View style={[styles.text, { flexBasis: MIN_TITLE_WIDTH * fontScale }]}>
+        <View style={isStacked ? styles.stackedText : styles.text}>
           <Text variant="bodyStrong" numberOfLines={2}>
             {title}
           </Text>
@@ -102,7 +102,7 @@ export function TestRow({ test, selection, onPress, onDelete }: TestRowProps): R
         {headline === null ? (
           <Badge {...badge} />
         ) : (
-          <View style={styles.headline}>
+          <View style={isStacked ? styles.stackedHeadline : styles.headline}>
             <Text variant="metricSmall">{headline.value}</Text>
             <Text variant="caption" color="secondary">
               {headline.unit}
@@ -131,8 +131,10 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
   },
   selectionMark: { alignItems: 'center', width: sizes.touchTarget },
-  text: { flexGrow: 1, flexShrink: 1 },
+  text: { flexBasis: 88, flexGrow: 1 },
   subtitleLine: { alignItems: 'center', flexDirection: 'row', gap: 6 },
   subtitle: { flexShrink: 1 },
   headline: { alignItems: 'flex-end' },
+  stackedText: { width: '100%' },
+  stackedHeadline: { alignItems: 'baseline', flexDirection: 'row', gap: spacing.small },
 });

@@ -160,8 +160,8 @@ function createSession(
       return streams;
     },
 
-    // The server starts with its last handshake reply. Nagle's algorithm delays the states that say
-    // so on servers such as 3.9, and a download that overfills the link can then drop them indefinitely.
+    // The test starts with the last handshake reply. On servers such as 3.9, Nagle's algorithm delays
+    // TEST_RUNNING, and a download that overfills the link can then drop it indefinitely.
     openUdpStreams: (createHandler) => openStreams(() => openUdpStream(createHandler?.())),
 
     exchangeResults: async () => {

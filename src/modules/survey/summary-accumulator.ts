@@ -112,7 +112,7 @@ export function createSummaryAccumulator(survey: SummarizedSurvey): SummaryAccum
 
     getLiveSummary: () => ({
       ...getTotals(),
-      lastSpeedSample: speedSamples.at(-1) ?? null,
+      lastSpeedSample: speedSamples[speedSamples.length - 1] ?? null,
       roomGrades: roomAccumulator?.getGrades() ?? null,
     }),
 

@@ -1,6 +1,7 @@
 import type { ThroughputSeries, TransferDirection } from '@/modules/model/speed-result';
 import type { TestEvent } from '@/modules/model/test-event';
 import type { Test } from '@/modules/model/test-record';
+import { calculateByteCount } from '@/modules/speed-test/throughput';
 import { estimateBytesPerHour } from '@/modules/survey/data-estimate';
 import { createSummaryAccumulator } from '@/modules/survey/summary-accumulator';
 import { NETWORK_STATES } from '@dev/stand-ins/fake-network-monitor';
@@ -96,7 +97,7 @@ function recordSpeedTest(scenario: SpeedScenario, recording: Recording): Recorde
     ...testFields,
     networkType,
     speedResult,
-    bytesUsed: (((downMbps ?? 0) + (upMbps ?? 0)) * transferMs * 1000) / 8,
+    bytesUsed: calculateByteCount((downMbps ?? 0) + (upMbps ?? 0), transferMs),
   });
   return { test, events };
 }

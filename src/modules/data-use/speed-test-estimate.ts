@@ -1,4 +1,5 @@
 import type { SpeedTestOptions } from '@/modules/model/speed-result';
+import { calculateByteCount } from '@/modules/speed-test/throughput';
 import type { LinkSpeeds } from '@/modules/survey/data-estimate';
 
 /** UDP with a fixed target sends at that rate, whatever the link carries. */
@@ -12,5 +13,5 @@ export function estimateSpeedTestBytes(
 ): number {
   const mbpsByDirection = { both: (downMbps + upMbps) / 2, download: downMbps, upload: upMbps };
   const meanMbps = getFixedRateMbps(options) ?? mbpsByDirection[options.direction];
-  return (meanMbps * 1_000_000 * options.durationS) / 8;
+  return calculateByteCount(meanMbps, options.durationS * 1000);
 }

@@ -1,6 +1,6 @@
 import type { DegradedSegment } from '@/modules/analysis/degraded-segments';
 import { UNKNOWN_POSITION } from '@/modules/model/position';
-import type { SurveyEvent } from '@/modules/model/survey-events';
+import type { SpeedSample, SurveyEvent } from '@/modules/model/survey-events';
 import type { RoomSummary, SurveySummary } from '@/modules/model/survey-summary';
 
 import {
@@ -11,6 +11,13 @@ import {
   roundMeasurement,
 } from './export-fields';
 import { formatIsoTime } from './iso-time';
+
+function createLimitFields(speeds: SpeedSample | SurveySummary): ExportRecord {
+  return {
+    download_limited_by: speeds.isDownLowerBound ? 'device' : null,
+    upload_limited_by: speeds.isUpLowerBound ? 'device' : null,
+  };
+}
 
 function createEventFields(event: SurveyEvent): ExportRecord {
   switch (event.kind) {
@@ -31,8 +38,7 @@ function createEventFields(event: SurveyEvent): ExportRecord {
         network: event.networkType,
         download_mbit_s: roundMeasurement(event.speedDownMbps),
         upload_mbit_s: roundMeasurement(event.speedUpMbps),
-        download_limited_by: event.isDownLowerBound ? 'device' : null,
-        upload_limited_by: event.isUpLowerBound ? 'device' : null,
+        ...createLimitFields(event),
         failure_reason: event.failureReason,
       };
     case 'stall':
@@ -84,8 +90,7 @@ export function createSurveySummaryFields(
     offline_percent: convertToPercent(gradeShares?.none),
     download_mbit_s: roundMeasurement(summary.medianDownMbps),
     upload_mbit_s: roundMeasurement(summary.medianUpMbps),
-    download_limited_by: summary.isDownLowerBound ? 'device' : null,
-    upload_limited_by: summary.isUpLowerBound ? 'device' : null,
+    ...createLimitFields(summary),
     stall_count: summary.stallCount,
     probe_region: summary.probeRegion,
     server_name: summary.serverName,

@@ -1,3 +1,4 @@
+import { getMeasurement } from '@/modules/analysis/speed-metrics';
 import {
   createQuantity,
   type NumberFormatters,
@@ -12,11 +13,10 @@ import { isSurveyTest, type SurveyTest } from './survey-test';
 const MAX_LOSS_RATIO_FOR_MEDIAN = 0.1;
 
 function getSpeedHeadline(result: SpeedResult, { formatSpeed }: NumberFormatters): Quantity {
-  if (result.direction !== 'upload') {
-    return formatSpeed(result.downMbps, Boolean(result.download?.limitedBy));
-  }
-  const { value, unit, text } = formatSpeed(result.upMbps, Boolean(result.upload?.limitedBy));
-  return { value, unit: `${unit} up`, text: `${text} up` };
+  const isUpload = result.direction === 'upload';
+  const { value, isLowerBound } = getMeasurement(result, isUpload ? 'upload' : 'download');
+  const speed = formatSpeed(value, isLowerBound);
+  return isUpload ? { ...speed, unit: `${speed.unit} up`, text: `${speed.text} up` } : speed;
 }
 
 function getSurveyHeadline(test: SurveyTest, formatters: NumberFormatters): Quantity | null {

@@ -1,6 +1,7 @@
 import type { DriveMode } from '@/modules/model/survey-summary';
 import type { Test } from '@/modules/model/test-record';
 import { SHORT_SPEED_TEST_DURATION_MS } from '@/modules/speed-test/short-speed-test';
+import { calculateByteCount } from '@/modules/speed-test/throughput';
 
 import { SAMPLE_INTERVAL_MS, SPEED_SLOT_INTERVAL_MS } from './survey-timing';
 import { STREAM_BYTES_PER_SECOND } from './video-stream';
@@ -35,13 +36,11 @@ export function findLastMeasuredSpeeds(tests: readonly Test[]): LinkSpeeds | nul
 
 /** Coverage and room surveys use as much as mode `quality`. Only `speed30` depends on `speeds`. */
 export function estimateBytesPerHour(mode: DriveMode, speeds = ASSUMED_SPEEDS): number {
-  const meanBytesPerSecond = (((speeds.downMbps + speeds.upMbps) / 2) * 1_000_000) / 8;
+  const meanMbps = (speeds.downMbps + speeds.upMbps) / 2;
+  const bytesPerSlot = calculateByteCount(meanMbps, SHORT_SPEED_TEST_DURATION_MS);
   const transferBytesByMode = {
     quality: 0,
-    speed30:
-      (HOUR_MS / SPEED_SLOT_INTERVAL_MS) *
-      (SHORT_SPEED_TEST_DURATION_MS / 1000) *
-      meanBytesPerSecond,
+    speed30: (HOUR_MS / SPEED_SLOT_INTERVAL_MS) * bytesPerSlot,
     stream: (HOUR_MS / 1000) * STREAM_BYTES_PER_SECOND,
   };
   return (HOUR_MS / SAMPLE_INTERVAL_MS) * ESTIMATED_PROBE_BYTES + transferBytesByMode[mode];

@@ -85,7 +85,8 @@ function scheduleStep(clock: Clock, test: ServedTest): void {
 
 /**
  * A scripted iperf3 server for fake-clock tests and for faults that a real one cannot be made to
- * show. It serves one test at a time, and expects each client message in a write of its own.
+ * show. It serves one test at a time, and expects each client message in a write of its own,
+ * or its length in one and its body in the next.
  */
 export function addFakeIperf3Server(
   sockets: FakeSockets,
@@ -116,9 +117,11 @@ export function addFakeIperf3Server(
   }
 
   function handleControlMessage(port: number, control: FakeClient, message: Uint8Array): void {
+    if (message.length === LENGTH_PREFIX_BYTES) return;
     const isJson = message.length > LENGTH_PREFIX_BYTES;
     if (isJson && activeTest === null) {
-      const parameters = JSON.parse(new TextDecoder().decode(message.slice(LENGTH_PREFIX_BYTES)));
+      const body = message[0] === 0 ? message.slice(LENGTH_PREFIX_BYTES) : message;
+      const parameters = JSON.parse(new TextDecoder().decode(body));
       const transfer = createFakeTransfer(parameters, behavior);
       activeTest = { control, parameters, transfer, elapsedMs: 0, isDataMoving: false };
       tests.push({ port, parameters });

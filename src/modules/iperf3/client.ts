@@ -2,7 +2,7 @@ import { waitForDelay } from '@/lib/utils/timeouts';
 import type { Server } from '@/modules/model/server';
 import type { Endpoint, SocketDependencies } from '@/modules/sockets/sockets';
 
-import { hasFailure, Iperf3Error } from './iperf3-error';
+import { hasFailure, type Iperf3Error } from './iperf3-error';
 import { listPorts } from './ports';
 import { SILENCE_TIMEOUT_MS, type TestParameters } from './protocol';
 import { openSession, type Session } from './session';
@@ -17,6 +17,9 @@ export type ServerAddress = Pick<Server, 'host' | 'portRange'>;
 /** Runs consecutive tests on one server. Each starts at the address and port of the previous one. */
 export type Iperf3Client = {
   getPort: () => number;
+  getEndpoint: () => Endpoint;
+  /** The lowest `Session.getRttMs` of the finished sessions. Null before the first. */
+  getRttMs: () => number | null;
   /** Rejects with an Iperf3Error. The session is closed by the time the promise settles. */
   runSession: <Result>(
     parameters: TestParameters,
@@ -38,22 +41,23 @@ export function createIperf3Client(
 ): Iperf3Client {
   const { clock } = dependencies;
   let endpoint: Endpoint = { host: server.host, port: firstPort };
-  let hasRunSession = false;
+  let rttMs: number | null = null;
 
   async function openOnFreePort(parameters: TestParameters): Promise<Session> {
     const deadlineMs = clock.getMonotonicTimeMs() + SILENCE_TIMEOUT_MS;
-    let isAnyPortBusy = false;
+    let portError: Iperf3Error | undefined;
     for (const port of listPorts(server.portRange, endpoint.port)) {
       try {
         const request = { endpoint: { ...endpoint, port }, parameters, signal };
         return await openSession(dependencies, request);
       } catch (error) {
         if (!hasFailure(error, 'busy', 'refused')) throw error;
-        if (error.failure === 'busy') isAnyPortBusy = true;
+        // One busy port shows that the server is running.
+        if (portError?.failure !== 'busy') portError = error;
       }
       if (clock.getMonotonicTimeMs() >= deadlineMs) break;
     }
-    throw new Iperf3Error(isAnyPortBusy ? 'busy' : 'refused');
+    throw portError;
   }
 
   async function openWithRetries(parameters: TestParameters): Promise<Session> {
@@ -70,12 +74,16 @@ export function createIperf3Client(
 
   return {
     getPort: () => endpoint.port,
+    getEndpoint: () => endpoint,
+    getRttMs: () => rttMs,
     runSession: async (parameters, runTest) => {
-      if (hasRunSession) await waitForDelay(clock, LISTENER_RESTART_DELAY_MS, signal);
+      if (rttMs !== null) await waitForDelay(clock, LISTENER_RESTART_DELAY_MS, signal);
       const session = await openWithRetries(parameters);
       endpoint = session.endpoint;
-      hasRunSession = true;
-      return runTest(session).finally(session.close);
+      return runTest(session).finally(() => {
+        rttMs = Math.min(rttMs ?? Infinity, session.getRttMs());
+        return session.close();
+      });
     },
   };
 }

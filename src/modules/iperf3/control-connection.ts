@@ -6,7 +6,7 @@ import { connectTcp } from '@/modules/sockets/tcp-connect';
 
 import { type ControlMessage, createControlReader } from './control-reader';
 import type { FailureScope } from './failure-scope';
-import { Iperf3Error } from './iperf3-error';
+import { Iperf3Error, type Iperf3Failure } from './iperf3-error';
 import { encodeBytes, SILENCE_TIMEOUT_MS, STATES } from './protocol';
 import type { ServerResults } from './server-results';
 
@@ -16,7 +16,12 @@ export type ControlConnection = {
   remoteAddress: string;
   send: (bytes: readonly number[]) => void;
   waitForState: (state: number) => Promise<void>;
-  waitForResults: () => Promise<ServerResults>;
+  /** Sends `bytes` and waits for `state`, which is the server's answer to them. */
+  requestState: (bytes: readonly number[], state: number) => Promise<void>;
+  /** Sends the client's results and waits for the server's, which complete the test. */
+  requestResults: (bytes: readonly number[]) => Promise<ServerResults>;
+  /** The shortest time from a request to its answer. Infinity before the first answer. */
+  getRttMs: () => number;
   /** Tells the server that the test is over, and gives it a second to close first. */
   close: () => Promise<void>;
 };
@@ -27,11 +32,14 @@ export async function openControlConnection(
   endpoint: Endpoint,
   scope: FailureScope,
 ): Promise<ControlConnection> {
+  const { clock } = dependencies;
   const readMessages = createControlReader();
   const receivedStates = new Set<number>();
   const arrivalsByState = new Map<number, Deferred<void>>();
   const results = createDeferred<ServerResults>();
   const serverClose = createDeferred();
+  let hasResults = false;
+  let rttMs = Infinity;
 
   function getArrival(state: number): Deferred<void> {
     const arrival = arrivalsByState.get(state) ?? createDeferred();
@@ -39,21 +47,31 @@ export async function openControlConnection(
     return arrival;
   }
 
+  function reportFailure(failure: Iperf3Failure, event: string): void {
+    scope.reportFailure(failure, `${event} after states=[${[...receivedStates].join()}]`);
+  }
+
   function handleMessage(message: ControlMessage): void {
-    if (message.kind === 'failure') scope.reportFailure(message.reason);
-    if (message.kind === 'results') results.resolve(message.results);
+    if (message.kind === 'failure') reportFailure(message.reason, 'unexpected message');
+    if (message.kind === 'results') {
+      hasResults = true;
+      results.resolve(message.results);
+    }
     if (message.kind === 'state') {
       receivedStates.add(message.state);
       getArrival(message.state).resolve();
     }
   }
 
+  function getCloseFailure(): Iperf3Failure {
+    if (!receivedStates.has(STATES.PARAM_EXCHANGE)) return 'refused';
+    // Servers up to 3.16 reject parameters by closing, without SERVER_ERROR.
+    return receivedStates.has(STATES.TEST_START) ? 'connectionLost' : 'serverError';
+  }
+
   function handleClose(): void {
     serverClose.resolve();
-    if (!receivedStates.has(STATES.PARAM_EXCHANGE)) scope.reportFailure('refused');
-    // Servers up to 3.16 reject parameters by closing, without SERVER_ERROR.
-    else if (!receivedStates.has(STATES.TEST_START)) scope.reportFailure('serverError');
-    else if (!receivedStates.has(STATES.DISPLAY_RESULTS)) scope.reportFailure('connectionLost');
+    if (!hasResults) reportFailure(getCloseFailure(), 'control connection closed');
   }
 
   function waitForAnswer<Value>(answer: Promise<Value>): Promise<Value> {
@@ -69,22 +87,34 @@ export async function openControlConnection(
   });
   if (connection.status !== 'connected') {
     scope.reportFailure(connection.status);
-    throw new Iperf3Error(connection.status);
+    const cause = `control connect failed after elapsedMs=${connection.elapsedMs}`;
+    throw new Iperf3Error(connection.status, endpoint, cause);
   }
   const { socket, remoteAddress } = connection;
+
+  async function sendRequest<Value>(
+    bytes: readonly number[],
+    answer: Promise<Value>,
+  ): Promise<Value> {
+    const startMs = clock.getMonotonicTimeMs();
+    socket.write(encodeBytes(bytes));
+    const value = await waitForAnswer(answer);
+    rttMs = Math.min(rttMs, clock.getMonotonicTimeMs() - startMs);
+    return value;
+  }
 
   return {
     remoteAddress,
     send: (bytes) => socket.write(encodeBytes(bytes)),
     waitForState: (state) => waitForAnswer(getArrival(state).promise),
-    waitForResults: () => waitForAnswer(results.promise),
+    requestState: (bytes, state) => sendRequest(bytes, getArrival(state).promise),
+    requestResults: (bytes) => sendRequest(bytes, results.promise),
+    getRttMs: () => rttMs,
     close: async () => {
       // A peer that is not iperf3 could flood the connection during the wait.
       if (receivedStates.has(STATES.PARAM_EXCHANGE) && scope.getFailure() !== 'protocolError') {
-        const isComplete = receivedStates.has(STATES.DISPLAY_RESULTS);
-        socket.write(encodeBytes([isComplete ? STATES.IPERF_DONE : STATES.CLIENT_TERMINATE]));
-        const { startTimeout } = dependencies.clock;
-        const cancelTimeout = startTimeout(serverClose.resolve, SERVER_CLOSE_TIMEOUT_MS);
+        socket.write(encodeBytes([hasResults ? STATES.IPERF_DONE : STATES.CLIENT_TERMINATE]));
+        const cancelTimeout = clock.startTimeout(serverClose.resolve, SERVER_CLOSE_TIMEOUT_MS);
         await serverClose.promise;
         cancelTimeout();
       }

@@ -1,5 +1,6 @@
 import type { Clock } from '@/lib/utils/clock';
 import { createDeferred } from '@/lib/utils/deferred';
+import type { Endpoint } from '@/modules/sockets/sockets';
 
 import { Iperf3Error, type Iperf3Failure } from './iperf3-error';
 
@@ -7,7 +8,7 @@ import { Iperf3Error, type Iperf3Failure } from './iperf3-error';
 export type FailureScope = {
   /** Aborts on the first failure. */
   signal: AbortSignal;
-  reportFailure: (failure: Iperf3Failure) => void;
+  reportFailure: (failure: Iperf3Failure, cause?: string) => void;
   getFailure: () => Iperf3Failure | null;
   /** Rejects with an Iperf3Error if the scope has failed, or fails before `promise` settles. */
   waitFor: <Value>(promise: Promise<Value>) => Promise<Value>;
@@ -20,16 +21,20 @@ export type FailureScope = {
 };
 
 /** The scope fails with `aborted` when `parentSignal` aborts. */
-export function createFailureScope(clock: Clock, parentSignal: AbortSignal): FailureScope {
+export function createFailureScope(
+  clock: Clock,
+  endpoint: Endpoint,
+  parentSignal: AbortSignal,
+): FailureScope {
   const controller = new AbortController();
   const rejection = createDeferred<never>();
   let firstFailure: Iperf3Failure | null = null;
 
-  function reportFailure(failure: Iperf3Failure): void {
+  function reportFailure(failure: Iperf3Failure, cause?: string): void {
     if (firstFailure !== null) return;
     firstFailure = failure;
     parentSignal.removeEventListener('abort', abortScope);
-    rejection.reject(new Iperf3Error(failure));
+    rejection.reject(new Iperf3Error(failure, endpoint, cause));
     controller.abort();
   }
 
@@ -52,7 +57,8 @@ export function createFailureScope(clock: Clock, parentSignal: AbortSignal): Fai
     getFailure: () => firstFailure,
     waitFor,
     waitWithTimeout: (promise, timeoutMs, failure) => {
-      const cancelTimeout = clock.startTimeout(() => reportFailure(failure), timeoutMs);
+      const cause = `no answer within timeoutMs=${timeoutMs}`;
+      const cancelTimeout = clock.startTimeout(() => reportFailure(failure, cause), timeoutMs);
       return waitFor(promise).finally(cancelTimeout);
     },
   };

@@ -1,16 +1,21 @@
 import type { FailureReason } from '@/modules/model/speed-result';
-import type { ConnectFailure } from '@/modules/sockets/sockets';
+import type { ConnectFailure, Endpoint } from '@/modules/sockets/sockets';
 
 export type Iperf3Failure = FailureReason | ConnectFailure | 'aborted' | 'udpHandshakeLost';
 
 /** Unwinds a test in progress. The speed test's entry points return it as a `FailureReason`. */
 export class Iperf3Error extends Error {
   readonly failure: Iperf3Failure;
+  readonly host: string;
+  readonly port: number;
 
-  constructor(failure: Iperf3Failure) {
-    super(`iperf3 test ended with failure=${failure}`);
+  /** `cause` is the underlying error, or a description of what the server or the socket did. */
+  constructor(failure: Iperf3Failure, { host, port }: Endpoint, cause: unknown) {
+    super(`iperf3 test with host=${host} port=${port} ended with failure=${failure}`, { cause });
     this.name = 'Iperf3Error';
     this.failure = failure;
+    this.host = host;
+    this.port = port;
   }
 }
 

@@ -1,3 +1,4 @@
+import type { Clock } from '@/lib/utils/clock';
 import { createDeferred } from '@/lib/utils/deferred';
 import type {
   DatagramHandler,
@@ -16,6 +17,7 @@ import {
   createCookie,
   encodeBytes,
   frameJson,
+  LENGTH_PREFIX_BYTES,
   SILENCE_TIMEOUT_MS,
   STATES,
   type TestParameters,
@@ -33,6 +35,8 @@ export type Session = {
   endpoint: Endpoint;
   /** Its signal also aborts when `close` is called. */
   scope: FailureScope;
+  /** The shortest control exchange so far. Unlike a handshake, no proxy can answer it. */
+  getRttMs: () => number;
   /** Resolves when the test is running. Download data can arrive before that. */
   openTcpStreams: (onData?: (base64: string) => void) => Promise<TcpSocket[]>;
   /** Like `openTcpStreams`. Calls `createHandler` once for each stream. */
@@ -47,12 +51,29 @@ export type Session = {
 
 type SessionRequest = { endpoint: Endpoint; parameters: TestParameters; signal: AbortSignal };
 
+/** Sends the cookie and the parameters. Resolves when the server asks for the streams. */
+async function requestTest(
+  clock: Clock,
+  control: ControlConnection,
+  cookie: number[],
+  parameters: TestParameters,
+): Promise<void> {
+  const unsentBytes = frameJson(parameters);
+  // Android reports a reset only on the next write, so a slow server gets the length unrequested.
+  const cancelResetCheck = clock.startTimeout(
+    () => control.send(unsentBytes.splice(0, LENGTH_PREFIX_BYTES)),
+    RESET_CHECK_DELAY_MS,
+  );
+  await control.requestState(cookie, STATES.PARAM_EXCHANGE).finally(cancelResetCheck);
+  await control.requestState(unsentBytes, STATES.CREATE_STREAMS);
+}
+
 /** Rejects with an Iperf3Error, leaving no socket open, unless the port accepts the test. */
 export async function openSession(
   dependencies: SocketDependencies,
   { endpoint, parameters, signal }: SessionRequest,
 ): Promise<Session> {
-  const scope = createFailureScope(dependencies.clock, signal);
+  const scope = createFailureScope(dependencies.clock, endpoint, signal);
   const control = await openControlConnection(dependencies, endpoint, scope);
   const cookie = createCookie();
   const session = createSession(dependencies, {
@@ -60,21 +81,11 @@ export async function openSession(
     scope,
     control,
     cookie,
-    streamCount: parameters.parallel,
+    parameters,
   });
 
-  // Android reports a reset only on the next write, so the parameters also go out unrequested.
-  const resetCheck = createDeferred();
-  const cancelResetCheck = dependencies.clock.startTimeout(
-    resetCheck.resolve,
-    RESET_CHECK_DELAY_MS,
-  );
   try {
-    control.send(cookie);
-    const parameterRequest = control.waitForState(STATES.PARAM_EXCHANGE);
-    await Promise.race([parameterRequest, resetCheck.promise]).finally(cancelResetCheck);
-    control.send(frameJson(parameters));
-    await parameterRequest;
+    await requestTest(dependencies.clock, control, cookie, parameters);
     return session;
   } catch (error) {
     await session.close();
@@ -85,12 +96,12 @@ export async function openSession(
 type SessionParts = Pick<Session, 'endpoint' | 'scope'> & {
   control: ControlConnection;
   cookie: number[];
-  streamCount: number;
+  parameters: TestParameters;
 };
 
 function createSession(
   dependencies: SocketDependencies,
-  { endpoint, scope, control, cookie, streamCount }: SessionParts,
+  { endpoint, scope, control, cookie, parameters }: SessionParts,
 ): Session {
   const openSockets: (TcpSocket | UdpSocket)[] = [];
   const closure = createDeferred();
@@ -103,11 +114,12 @@ function createSession(
       signal: scope.signal,
       onData,
       onClose: () => {
-        if (!hasTestEnded) scope.reportFailure('connectionLost');
+        if (!hasTestEnded) scope.reportFailure('connectionLost', 'data stream closed');
       },
     });
     if (connection.status !== 'connected') {
-      throw new Iperf3Error(scope.getFailure() ?? 'connectionLost');
+      const cause = `stream connect ended with status=${connection.status}`;
+      throw new Iperf3Error(scope.getFailure() ?? 'connectionLost', endpoint, cause);
     }
     openSockets.push(connection.socket);
     connection.socket.write(encodeBytes(cookie));
@@ -134,7 +146,7 @@ function createSession(
       hasReply = true;
       reply.resolve();
     });
-    if (socket === null) throw new Iperf3Error('udpBlocked');
+    if (socket === null) throw new Iperf3Error('udpBlocked', endpoint, 'UDP bind failed');
     openSockets.push(socket);
     // Never retransmitted: the server would count a duplicate as test data.
     socket.send(encodeBytes(UDP_HANDSHAKE));
@@ -143,9 +155,8 @@ function createSession(
   }
 
   async function openStreams<Stream>(openStream: () => Promise<Stream>): Promise<Stream[]> {
-    await control.waitForState(STATES.CREATE_STREAMS);
     const streams: Stream[] = [];
-    while (streams.length < streamCount) streams.push(await openStream());
+    while (streams.length < parameters.parallel) streams.push(await openStream());
     return streams;
   }
 
@@ -153,6 +164,7 @@ function createSession(
     endpoint,
     scope,
     closed: closure.promise,
+    getRttMs: control.getRttMs,
 
     openTcpStreams: async (onData) => {
       const streams = await openStreams(() => openTcpStream(onData));
@@ -166,12 +178,8 @@ function createSession(
 
     exchangeResults: async () => {
       hasTestEnded = true;
-      control.send([STATES.TEST_END]);
-      await control.waitForState(STATES.EXCHANGE_RESULTS);
-      control.send(frameJson(createClientResults(streamCount)));
-      const results = await control.waitForResults();
-      await control.waitForState(STATES.DISPLAY_RESULTS);
-      return results;
+      await control.requestState([STATES.TEST_END], STATES.EXCHANGE_RESULTS);
+      return control.requestResults(frameJson(createClientResults(parameters.parallel)));
     },
 
     close: async () => {

@@ -154,12 +154,7 @@ describe.each([
   ['download', 2, NO_SPEEDS],
   ['upload', 3, { downMbps: expect.closeTo(100, 0), upMbps: null }],
 ])('in the %s phase', (_phase, sessionNumber, expectedSpeeds) => {
-  const STATE_NAMES = [
-    'CREATE_STREAMS',
-    'TEST_RUNNING',
-    'EXCHANGE_RESULTS',
-    'DISPLAY_RESULTS',
-  ] as const;
+  const STATE_NAMES = ['CREATE_STREAMS', 'TEST_RUNNING', 'EXCHANGE_RESULTS'] as const;
 
   describe.each(['server', 'link'])('a %s that disappears', (subject) => {
     it.each(STATE_NAMES)('before %s leaves no socket and no invented speed', async (stateName) => {
@@ -173,6 +168,20 @@ describe.each([
       const report = await runTest();
       expect(report).toMatchObject({ failureReason: expect.any(String), result: expectedSpeeds });
       expect(sockets.getOpenSocketCount()).toBe(0);
+    });
+  });
+});
+
+describe('a server that closes before its last state byte', () => {
+  it('has completed each direction, because its results have arrived', async () => {
+    const { runTest, behavior } = createSpeedTestHarness();
+    behavior.interceptState = (state, control) => {
+      if (state === STATES.DISPLAY_RESULTS) control.close();
+      return state === STATES.DISPLAY_RESULTS;
+    };
+    expect(await runTest()).toMatchObject({
+      failureReason: null,
+      result: { downMbps: expect.closeTo(100, 0), upMbps: expect.closeTo(20, 0) },
     });
   });
 });

@@ -37,7 +37,8 @@ async function retryHandshake(runTest: () => Promise<UdpTestResult>): Promise<Ud
       if (!hasFailure(error, 'udpBlocked', 'udpHandshakeLost')) throw error;
       silentAttemptCount = error.failure === 'udpBlocked' ? silentAttemptCount + 1 : 0;
       if (silentAttemptCount === MAX_SILENT_ATTEMPT_COUNT) throw error;
-      if (attempt === MAX_HANDSHAKE_ATTEMPT_COUNT) throw new Iperf3Error('udpHandshakeLost');
+      if (attempt === MAX_HANDSHAKE_ATTEMPT_COUNT)
+        throw new Iperf3Error('udpHandshakeLost', { host: error.host, port: error.port }, error);
     }
   }
 }
@@ -46,13 +47,17 @@ export async function measureUdpTransfer(
   dependencies: TransferDependencies,
   request: UdpTransferRequest,
 ): Promise<TransferResult> {
-  const { clock } = dependencies;
+  const { client, clock } = dependencies;
   const { direction, streamCount, idleRttMs } = request;
   const deadlineMs = clock.getMonotonicTimeMs() + request.durationMs;
 
   function runTest(transfer: TransferRequest, targetMbps: number): Promise<UdpTestResult> {
     const runDirection = direction === 'download' ? runUdpDownload : runUdpUpload;
     return retryHandshake(() => runDirection(dependencies, { ...transfer, targetMbps, idleRttMs }));
+  }
+
+  function createNoDataError(): Iperf3Error {
+    return new Iperf3Error('udpBlocked', client.getEndpoint(), `no ${direction} datagram arrived`);
   }
 
   async function runSearchStep(targetMbps: number, durationMs: number): Promise<UdpTestResult> {
@@ -65,12 +70,12 @@ export async function measureUdpTransfer(
     request.targetMbps === null
       ? await searchTarget(runSearchStep)
       : { targetMbps: request.targetMbps, limitedBy: 'udpTarget' };
-  if (targetMbps === 0) throw new Iperf3Error('udpBlocked');
+  if (targetMbps === 0) throw createNoDataError();
 
   const remainingMs = Math.round(deadlineMs - clock.getMonotonicTimeMs());
   const durationMs = Math.max(MIN_MEASUREMENT_MS, remainingMs);
   const result = await runTest({ ...request, durationMs }, targetMbps);
-  if (result.mbps === 0) throw new Iperf3Error('udpBlocked');
+  if (result.mbps === 0) throw createNoDataError();
 
   const targetLimit = result.mbps >= targetMbps * FULL_DELIVERY_RATIO ? limitedBy : null;
   return {

@@ -18,9 +18,16 @@ function setPermission(status: string, details = {}) {
   library.getForegroundPermissionsAsync.mockResolvedValue(permission as never);
 }
 
-function emitLocation(ageMs: number) {
+function emitLocation(ageMs: number, overrides = {}) {
   const [, deliverLocation] = library.watchPositionAsync.mock.lastCall!;
-  const coords = { latitude: -23.55052, longitude: -46.633308, altitude: null, accuracy: 12 };
+  const coords = {
+    latitude: -23.55052,
+    longitude: -46.633308,
+    altitude: 760,
+    accuracy: 12,
+    altitudeAccuracy: 8,
+    ...overrides,
+  };
   deliverLocation({ timestamp: Date.now() - ageMs, coords } as never);
 }
 
@@ -78,8 +85,38 @@ describe('a location watch', () => {
     const { onFix } = startWatch();
     emitLocation(0);
     expect(onFix.mock.calls).toEqual([
-      [{ lat: -23.55052, lon: -46.633308, altM: null, accuracyM: 12 }],
+      [{ lat: -23.55052, lon: -46.633308, altM: 760, accuracyM: 12 }],
     ]);
+  });
+
+  it.each([
+    ["iOS's negative accuracy", { accuracy: -1 }],
+    ["iOS's invalid coordinate", { latitude: -180, longitude: -180 }],
+    ['unset coordinates', { latitude: 0, longitude: 0 }],
+    ['a NaN latitude', { latitude: NaN }],
+    ['a NaN longitude', { longitude: NaN }],
+  ])('drops a location with %s', (_description, overrides) => {
+    const { onFix } = startWatch();
+    emitLocation(0, overrides);
+    expect(onFix).not.toHaveBeenCalled();
+  });
+
+  it.each([
+    ["Android's missing accuracy", { accuracy: 0 }, 'accuracyM'],
+    ["Android's missing altitude", { altitude: 0, altitudeAccuracy: 0 }, 'altM'],
+    ["iOS's invalid altitude", { altitudeAccuracy: -1 }, 'altM'],
+    ['a NaN altitude', { altitude: NaN }, 'altM'],
+  ])('converts %s to null', (_description, overrides, field) => {
+    const { onFix } = startWatch();
+    emitLocation(0, overrides);
+    expect(onFix.mock.lastCall[0][field]).toBeNull();
+  });
+
+  it('drops a repetition of a cached location', () => {
+    const { onFix } = startWatch();
+    emitLocation(60_000);
+    emitLocation(60_000);
+    expect(onFix).not.toHaveBeenCalled();
   });
 
   it('drops a cached first location', () => {
@@ -91,6 +128,7 @@ describe('a location watch', () => {
   it("delivers later locations although the phone's clock is a day ahead", () => {
     const { onFix } = startWatch();
     emitLocation(86_400_000);
+    jest.advanceTimersByTime(1000);
     emitLocation(86_400_000);
     expect(onFix).toHaveBeenCalledTimes(1);
   });

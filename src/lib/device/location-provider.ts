@@ -34,13 +34,25 @@ async function getAccess(): Promise<LocationAccess> {
   return ios?.accuracy === 'reduced' || android?.accuracy === 'coarse' ? 'approximate' : 'granted';
 }
 
-function convertLocation({ coords }: LocationObject): LocationFix {
-  return {
-    lat: coords.latitude,
-    lon: coords.longitude,
-    altM: coords.altitude,
-    accuracyM: coords.accuracy,
-  };
+/**
+ * Returns null for an invalid location. Both platforms copy the system's fields without checking
+ * them (`exportLocation` in LocationUtils.swift, `LocationObjectCoords` in LocationResults.kt).
+ */
+function convertLocation({ coords }: LocationObject): LocationFix | null {
+  const { latitude: lat, longitude: lon } = coords;
+  const accuracyM = coords.accuracy ?? 0;
+  const isInRange = Math.abs(lat) <= 90 && Math.abs(lon) <= 180;
+  const isUnset = lat === 0 && lon === 0;
+  // iOS marks invalid coordinates, or an invalid altitude, with a negative accuracy.
+  if (!isInRange || isUnset || accuracyM < 0) return null;
+
+  const altM = (coords.altitudeAccuracy ?? 0) < 0 ? null : convertOptionalField(coords.altitude);
+  return { lat, lon, altM, accuracyM: convertOptionalField(accuracyM) };
+}
+
+/** Android reports 0 for a field that the location does not have. */
+function convertOptionalField(value: number | null): number | null {
+  return value !== 0 && Number.isFinite(value) ? value : null;
 }
 
 function warnOfWatchFailure(error: unknown): void {
@@ -57,14 +69,18 @@ export const deviceLocationProvider: LocationProvider = {
 
   watchFixes: (onFix) => {
     let isWatching = true;
-    let isFirstLocation = true;
+    let previousTimestamp: number | null = null;
 
-    // A watch can begin with a cached location. Later timestamps are not compared with the phone's
-    // clock, since Android may take them from the satellites.
+    // A watch can begin with a cached location, and repeat it. Later timestamps are not compared
+    // with the phone's clock, since Android may take them from the satellites.
     function deliverLocation(location: LocationObject): void {
-      const isStale = isFirstLocation && Date.now() - location.timestamp > MAX_CACHED_FIX_AGE_MS;
-      isFirstLocation = false;
-      if (isWatching && !isStale) onFix(convertLocation(location));
+      const isStale =
+        previousTimestamp === null
+          ? Math.abs(Date.now() - location.timestamp) > MAX_CACHED_FIX_AGE_MS
+          : location.timestamp === previousTimestamp;
+      previousTimestamp = location.timestamp;
+      const fix = convertLocation(location);
+      if (isWatching && !isStale && fix !== null) onFix(fix);
     }
 
     const pendingSubscription = watchPositionAsync(

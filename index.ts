@@ -23,10 +23,11 @@ const videoStreamUrl =
   process.env.EXPO_PUBLIC_VIDEO_STREAM_URL ||
   getFunctionUrl(DEFAULT_FUNCTION_REGION, 'serveVideoStream');
 
+const deviceServices = createDeviceServices();
 const services = {
-  ...createDeviceServices(),
+  ...deviceServices,
   ...createCloudServices(firebaseClients),
-  probeClient: createHttpProbeClient(getFunctionUrl),
+  probeClient: createHttpProbeClient(getFunctionUrl, deviceServices.networkMonitor),
   videoPlayer: createDeviceVideoPlayer(videoStreamUrl),
   serverDirectory: createServerDirectory({
     url: getFunctionUrl(DEFAULT_FUNCTION_REGION, 'iperf'),

@@ -24,10 +24,11 @@ const host = new URL(`http://${hostUri}`).hostname;
 const getFunctionUrl = createEmulatorFunctionUrlResolver(host);
 const portRange = { first: DEVICE_IPERF3_PORT, last: DEVICE_IPERF3_PORT };
 
+const deviceServices = createDeviceServices();
 const services = {
-  ...createDeviceServices(),
+  ...deviceServices,
   ...createCloudServices(createEmulatorClients(host, createDeviceAuthPersistence())),
-  probeClient: createHttpProbeClient(getFunctionUrl),
+  probeClient: createHttpProbeClient(getFunctionUrl, deviceServices.networkMonitor),
   videoPlayer: createDeviceVideoPlayer(getFunctionUrl(DEFAULT_FUNCTION_REGION, 'serveVideoStream')),
   serverDirectory: createFakeServerDirectory([
     buildServer('Your computer', { host, portRange, city: null }),

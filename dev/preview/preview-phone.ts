@@ -33,6 +33,7 @@ export async function createPreviewPhone(): Promise<PreviewPhone> {
   const { linkStore, ...linkServices } = createPreviewLink(fakeServices.networkMonitor);
   const emulatorProbeClient = createHttpProbeClient(
     createEmulatorFunctionUrlResolver(LOOPBACK_HOST),
+    fakeServices.networkMonitor,
   );
   const services = {
     ...fakeServices,

@@ -1,19 +1,32 @@
+import { Platform } from 'react-native';
+
+import { createFakeNetworkMonitor } from '@dev/stand-ins/fake-network-monitor';
+
 import { createHttpProbeClient } from './probe-client';
 
 const PROBE_URL = 'https://europe-west1.example/probe';
 
 let requests: FakeRequest[];
-let timingEntries: { name: string; duration: number }[];
+let timingEntries: object[];
+let networkMonitor: ReturnType<typeof createFakeNetworkMonitor>;
+
+/** `reportResourceTiming` in PerformanceEntryReporter.cpp sets the timestamps, but no duration. */
+function addTimingEntry(name: string, elapsedMs: number) {
+  timingEntries.push({ name, startTime: 1000, responseEnd: 1000 + elapsedMs, duration: 0 });
+}
 
 /** Like the real class, it ends every request with `loadend`, and a failed one with status 0. */
 class FakeRequest {
   status = 0;
   open = jest.fn();
-  setRequestHeader = jest.fn();
+  headers: Record<string, string> = {};
   private listeners: Record<string, () => void> = {};
 
   addEventListener(type: string, listener: () => void) {
     this.listeners[type] = listener;
+  }
+  setRequestHeader(name: string, value: string) {
+    this.headers[name] = value;
   }
   getResponseHeader(name: string) {
     return name === 'X-Wayping-Probe' ? '1' : null;
@@ -43,6 +56,7 @@ const fakeFetch = jest.fn();
 beforeEach(() => {
   requests = [];
   timingEntries = [];
+  networkMonitor = createFakeNetworkMonitor();
   fakeFetch.mockReset().mockResolvedValue({ status: 200, headers: new Map() });
   Object.assign(globalThis, {
     XMLHttpRequest: FakeRequest,
@@ -53,7 +67,10 @@ beforeEach(() => {
 
 /** Returns a function that sends one request. An XMLHttpRequest ends with `status` after 50 ms. */
 function createRequestSender() {
-  const client = createHttpProbeClient((region, name) => `https://${region}.example/${name}`);
+  const client = createHttpProbeClient(
+    (region, name) => `https://${region}.example/${name}`,
+    networkMonitor,
+  );
   return (status: number, region = 'europe-west1') => {
     const previousRequestCount = requests.length;
     const pendingResponse = client.sendRequest(region, new AbortController().signal);
@@ -67,7 +84,7 @@ describe('HTTP probe client', () => {
   it("sends an uncached HEAD request to the region's function", async () => {
     await createRequestSender()(200);
     expect(requests[0]?.open).toHaveBeenCalledWith('HEAD', PROBE_URL);
-    expect(requests[0]?.setRequestHeader).toHaveBeenCalledWith('Cache-Control', 'no-store');
+    expect(requests[0]?.headers).toEqual({ 'Cache-Control': 'no-store' });
   });
 
   it.each([
@@ -77,8 +94,9 @@ describe('HTTP probe client', () => {
     expect((await createRequestSender()(200))?.hasHeader(name)).toBe(isPresent);
   });
 
-  it('prefers the native duration of its own request', async () => {
-    timingEntries.push({ name: PROBE_URL, duration: 21 }, { name: 'other', duration: 900 });
+  it('takes the duration from the native timestamps of its own request', async () => {
+    addTimingEntry(PROBE_URL, 21);
+    addTimingEntry('other', 900);
     expect((await createRequestSender()(200))?.durationMs).toBe(21);
   });
 
@@ -86,13 +104,21 @@ describe('HTTP probe client', () => {
     expect((await createRequestSender()(200))?.durationMs).toBe(50);
   });
 
+  it.each([0, -5, NaN])(
+    'times the request itself when the native timestamps differ by %d',
+    async (elapsedMs) => {
+      addTimingEntry(PROBE_URL, elapsedMs);
+      expect((await createRequestSender()(200))?.durationMs).toBe(50);
+    },
+  );
+
   it('resolves to null on a network error', async () => {
     expect(await createRequestSender()(0)).toBeNull();
   });
 
   it('resolves to null on abort', async () => {
     const controller = new AbortController();
-    const client = createHttpProbeClient(() => PROBE_URL);
+    const client = createHttpProbeClient(() => PROBE_URL, networkMonitor);
     const pendingResponse = client.sendRequest('europe-west1', controller.signal);
     controller.abort();
     expect(await pendingResponse).toBeNull();
@@ -122,5 +148,69 @@ describe('HTTP probe client', () => {
     for (const status of [0, 0]) await sendRequest(status, 'asia-south1');
     await sendRequest(200);
     expect(fakeFetch).not.toHaveBeenCalled();
+  });
+});
+
+describe('HTTP probe client after a network switch', () => {
+  const RTTS_MS: Record<string, number> = { wifi: 10, cellular: 80 };
+
+  /** Returns a function that sends one probe over a model of OkHttp's pool, for its duration. */
+  function createPooledSender() {
+    const client = createHttpProbeClient(() => PROBE_URL, networkMonitor);
+    let connectionNetworkType: string | null = null;
+
+    return async (status = 200) => {
+      let requestIndex = requests.length;
+      const pendingResponse = client.sendRequest('europe-west1', new AbortController().signal);
+      while (requestIndex < requests.length) {
+        const request = requests[requestIndex++]!;
+        connectionNetworkType ??= networkMonitor.getState().type;
+        jest.advanceTimersByTime(RTTS_MS[connectionNetworkType]!);
+        // CallServerInterceptor.kt reads the request's `Connection` header after the response.
+        if (status !== 0 && request.headers.Connection === 'close') connectionNetworkType = null;
+        request.endRequest(status);
+        await jest.advanceTimersByTimeAsync(0);
+      }
+      return (await pendingResponse)?.durationMs;
+    };
+  }
+
+  async function switchFromWifiToCellular(platform: 'android' | 'ios') {
+    jest.replaceProperty(Platform, 'OS', platform);
+    const sendProbe = createPooledSender();
+    await sendProbe();
+    networkMonitor.setNetworkType('cellular');
+    requests = [];
+    return sendProbe;
+  }
+
+  afterEach(() => jest.restoreAllMocks());
+
+  it('measures the new network on Android', async () => {
+    const sendProbe = await switchFromWifiToCellular('android');
+    expect(await sendProbe()).toBe(80);
+  });
+
+  it('closes the previous connection only once', async () => {
+    const sendProbe = await switchFromWifiToCellular('android');
+    await sendProbe();
+    await sendProbe();
+    expect(requests.map(({ headers }) => headers.Connection)).toEqual([
+      'close',
+      undefined,
+      undefined,
+    ]);
+  });
+
+  it('repeats a closing request that failed', async () => {
+    const sendProbe = await switchFromWifiToCellular('android');
+    await sendProbe(0);
+    expect(await sendProbe()).toBe(80);
+  });
+
+  it('sends no extra request on iOS', async () => {
+    const sendProbe = await switchFromWifiToCellular('ios');
+    await sendProbe();
+    expect(requests).toHaveLength(1);
   });
 });

@@ -14,10 +14,25 @@ describe('the device gateway locator', () => {
     ]);
   });
 
-  it.each([null, '', '0.0.0.0', '192.0.2', 'error'])('finds no gateway in %j', async (address) => {
+  it.each([
+    ['ar-EG', '١٩٢.٠.٢.١'],
+    ['fa', '۱۹۲.۰.۲.۱'],
+    ['bn', '১৯২.০.২.১'],
+    ['mr', '१९२.०.२.१'],
+    ['my', '၁၉၂.၀.၂.၁'],
+  ])('reads an address that Android formatted in locale %s', async (_locale, address) => {
     getGatewayAddress.mockResolvedValue(address);
-    expect(await deviceGatewayLocator.getGatewayEndpoints()).toEqual([]);
+    const [endpoint] = await deviceGatewayLocator.getGatewayEndpoints();
+    expect(endpoint?.host).toBe('192.0.2.1');
   });
+
+  it.each([null, '٠.٠.٠.٠', '', '0.0.0.0', '192.0.2', 'error'])(
+    'finds no gateway in %j',
+    async (address) => {
+      getGatewayAddress.mockResolvedValue(address);
+      expect(await deviceGatewayLocator.getGatewayEndpoints()).toEqual([]);
+    },
+  );
 
   it('finds no gateway when the native call fails', async () => {
     getGatewayAddress.mockRejectedValue(new Error('Wi-Fi service unavailable'));

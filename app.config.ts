@@ -22,18 +22,21 @@ const UNUSED_ANDROID_PERMISSIONS = [
   'android.permission.WRITE_EXTERNAL_STORAGE',
 ];
 
+/** Lets a result record the name of its Wi-Fi network. A free Apple ID cannot sign it. */
+const RELEASE_ENTITLEMENTS = { 'com.apple.developer.networking.wifi-info': true };
+
 function assertReleaseVariables(environment: NodeJS.ProcessEnv): void {
-  const isReleaseBuild =
-    environment.NODE_ENV === 'production' ||
-    ['preview', 'production'].includes(environment.EAS_BUILD_PROFILE ?? '');
   const missingNames = REQUIRED_RELEASE_VARIABLES.filter((name) => !environment[name]);
-  if (isReleaseBuild && missingNames.length > 0) {
+  if (missingNames.length > 0) {
     throw new Error(`A release build requires ${missingNames.join(', ')}. See .env.example.`);
   }
 }
 
 export default function createAppConfig(): ExpoConfig {
-  assertReleaseVariables(process.env);
+  const isReleaseBuild =
+    process.env.NODE_ENV === 'production' ||
+    ['preview', 'production'].includes(process.env.EAS_BUILD_PROFILE ?? '');
+  if (isReleaseBuild) assertReleaseVariables(process.env);
   const androidGoogleMapsApiKey = process.env.GOOGLE_MAPS_ANDROID_API_KEY;
   const iosGoogleMapsApiKey = process.env.GOOGLE_MAPS_IOS_API_KEY;
 
@@ -48,10 +51,10 @@ export default function createAppConfig(): ExpoConfig {
     orientation: 'default',
     userInterfaceStyle: 'automatic',
     ios: {
-      bundleIdentifier: APPLICATION_ID,
+      // Only one Apple team can sign an identifier.
+      bundleIdentifier: process.env.IOS_BUNDLE_IDENTIFIER || APPLICATION_ID,
       config: { usesNonExemptEncryption: false },
-      // Lets a result record the name of its Wi-Fi network.
-      entitlements: { 'com.apple.developer.networking.wifi-info': true },
+      entitlements: isReleaseBuild ? RELEASE_ENTITLEMENTS : {},
       infoPlist: {
         NSLocalNetworkUsageDescription:
           'Wayping times how quickly your router answers, and runs speed tests against servers on your own network.',
@@ -67,6 +70,8 @@ export default function createAppConfig(): ExpoConfig {
       blockedPermissions: UNUSED_ANDROID_PERMISSIONS,
     },
     plugins: [
+      // Without the scene life cycle, an app built with Xcode 27 crashes at launch.
+      ['expo-build-properties', { ios: { enableSceneSupport: true } }],
       [
         'expo-location',
         {

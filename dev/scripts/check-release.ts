@@ -29,8 +29,17 @@ const DEVELOPMENT_STRINGS = [
   `:${EMULATOR_PORTS.auth}`,
 ];
 
+/** What prebuild must write to the files in ios/Wayping. */
+const IOS_REQUIREMENTS = [
+  { name: 'a scene manifest', fileName: 'Info.plist', text: 'EXExpoAppSceneDelegate' },
+  { name: 'scene support', fileName: 'AppDelegate.swift', text: 'ExpoReactNativeFactoryProvider' },
+  { name: 'the Google Maps key', fileName: 'AppDelegate.swift', text: 'GMSServices.provideAPIKey' },
+  { name: 'the Wi-Fi name entitlement', fileName: 'Wayping.entitlements', text: 'wifi-info' },
+];
+
 const RELEASE_ENVIRONMENT = {
   ...process.env,
+  EAS_BUILD_PROFILE: 'production',
   EXPO_NO_DOTENV: '1',
   EXPO_NO_TELEMETRY: '1',
   EXPO_OFFLINE: '1',
@@ -56,6 +65,14 @@ function checkPrebuild(projectDirectory: string): void {
     assert(existsSync(path.join(projectDirectory, platform)), `Prebuild wrote no ${platform}/`);
   }
   console.log('Prebuild generates both native projects');
+}
+
+function checkIosProject(projectDirectory: string): void {
+  for (const { name, fileName, text } of IOS_REQUIREMENTS) {
+    const content = readFileSync(path.join(projectDirectory, 'ios/Wayping', fileName), 'utf8');
+    assert(content.includes(text), `${fileName} lacks ${name}: expected "${text}"`);
+    console.log(`ios: ${fileName} has ${name}`);
+  }
 }
 
 function hasNativeCode(packageName: string, platform: Platform): boolean {
@@ -110,7 +127,9 @@ function checkBundle(exportDirectory: string, platform: Platform): void {
 
 const outputDirectory = mkdtempSync(path.join(tmpdir(), 'wayping-release-'));
 try {
-  checkPrebuild(path.join(outputDirectory, 'prebuild'));
+  const projectDirectory = path.join(outputDirectory, 'prebuild');
+  checkPrebuild(projectDirectory);
+  checkIosProject(projectDirectory);
   const exportDirectory = path.join(outputDirectory, 'export');
   runTool([
     'expo',

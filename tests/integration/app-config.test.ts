@@ -15,11 +15,13 @@ function runExpoConfig(type: string, environment: Record<string, string> = {}) {
 
 describe('native configuration', () => {
   let infoPlist: Record<string, unknown>;
+  let entitlements: Record<string, unknown>;
   let androidPermissions: { $: Record<string, string> }[];
 
   beforeAll(() => {
     const { modResults } = JSON.parse(runExpoConfig('introspect').stdout)._internal;
     infoPlist = modResults.ios.infoPlist;
+    entitlements = modResults.ios.entitlements;
     androidPermissions = modResults.android.manifest.manifest['uses-permission'];
   });
 
@@ -40,6 +42,15 @@ describe('native configuration', () => {
 
   it("explains local network access in the user's words", () => {
     expect(infoPlist.NSLocalNetworkUsageDescription).toContain('your router');
+  });
+
+  it('has no entitlement in a development build, so that a free Apple ID can sign it', () => {
+    expect(entitlements).toEqual({});
+  });
+
+  it('takes the bundle identifier from IOS_BUNDLE_IDENTIFIER', () => {
+    const { stdout } = runExpoConfig('public', { IOS_BUNDLE_IDENTIFIER: 'com.example.wayping' });
+    expect(JSON.parse(stdout).ios.bundleIdentifier).toBe('com.example.wayping');
   });
 
   it('declares no background mode on iOS', () => {

@@ -38,15 +38,15 @@ function classifyResponse({ status, durationMs, hasHeader }: ProbeResponse): Pro
   return { latencyMs: Math.round(durationMs * 10) / 10, probeFailure: null };
 }
 
-export function sendProbe(
+export async function sendProbe(
   { probeClient, clock }: ProbeDependencies,
   region: string,
 ): Promise<ProbeResult> {
-  return runWithTimeoutSignal(clock, PROBE_TIMEOUT_MS, async (timeoutSignal) => {
+  const result = await runWithTimeoutSignal(clock, PROBE_TIMEOUT_MS, async (timeoutSignal) => {
     const response = await probeClient.sendRequest(region, timeoutSignal);
-    if (response !== null) return classifyResponse(response);
-    return createFailedResult(timeoutSignal.aborted ? 'timeout' : 'networkError');
+    return response === null ? createFailedResult('networkError') : classifyResponse(response);
   });
+  return result ?? createFailedResult('timeout');
 }
 
 /**

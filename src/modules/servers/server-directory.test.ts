@@ -43,13 +43,14 @@ describe('fetchServers', () => {
     });
   });
 
-  it('aborts the request after 10 s', () => {
+  it('aborts the request after 10 s', async () => {
     jest.useFakeTimers();
     const fetch = jest.fn().mockReturnValue(new Promise(() => {}));
-    void fetchServersWith(fetch);
+    const pendingServers = fetchServersWith(fetch);
 
     jest.advanceTimersByTime(10_000);
 
     expect(fetch.mock.calls[0][1].signal.aborted).toBe(true);
+    await expect(pendingServers).rejects.toThrow('timeoutMs=10000');
   });
 });

@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import { runWithTimeoutSignal } from '@/lib/utils/abort';
 import type { Clock } from '@/lib/utils/clock';
+import { TimeoutError } from '@/lib/utils/timeouts';
 import { type Server, serverSchema } from '@/modules/model/server';
 
 import { BUILT_IN_SERVERS } from './built-in-servers';
@@ -40,6 +41,10 @@ export function createServerDirectory({
 
   return {
     bundledServers: BUILT_IN_SERVERS,
-    fetchServers: () => runWithTimeoutSignal(clock, FETCH_TIMEOUT_MS, requestServers),
+    fetchServers: async () => {
+      const servers = await runWithTimeoutSignal(clock, FETCH_TIMEOUT_MS, requestServers);
+      if (servers === null) throw new TimeoutError(FETCH_TIMEOUT_MS);
+      return servers;
+    },
   };
 }

@@ -15,6 +15,23 @@ describe('sampling', () => {
     expect(elapsedTimesMs).toEqual([0, 2000, 4000, 6000]);
   });
 
+  it('continues after a probe that ignores its abort', async () => {
+    const phone = await recordSurvey(1000);
+    jest.spyOn(phone.probeClient, 'sendRequest').mockReturnValueOnce(new Promise(() => {}));
+    await jest.advanceTimersByTimeAsync(6000);
+
+    const probeFailures = phone.getEvents('sample').map((sample) => sample.probeFailure);
+    expect(probeFailures).toEqual([null, 'timeout', null, null]);
+  });
+
+  it('starts after a warm-up request that ignores its abort', async () => {
+    const phone = await launchSurveyPhone();
+    jest.spyOn(phone.probeClient, 'sendRequest').mockReturnValueOnce(new Promise(() => {}));
+    await phone.startSurvey({ type: 'coverage' });
+    await jest.advanceTimersByTimeAsync(6000);
+    expect(phone.getRun().status).toBe('recording');
+  });
+
   it('writes each sample to disk as it happens', async () => {
     const phone = await recordSurvey(3000);
     expect(await readEvents(phone.fileStore, phone.getRun().testId)).toMatchObject([

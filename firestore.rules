@@ -85,8 +85,8 @@ service cloud.firestore {
         && test.status in ['completed', 'cancelled', 'failed']
         && test.failureReason in [
           null, 'busy', 'refused', 'unknownHost', 'unreachable', 'timeout', 'protocolError',
-          'serverError', 'connectionLost', 'udpBlocked', 'userCancelled', 'networkChanged',
-          'appBackgrounded'
+          'serverError', 'connectionLost', 'noConnection', 'udpBlocked', 'userCancelled',
+          'networkChanged', 'appBackgrounded'
         ]
         && test.networkType in ['wifi', 'cellular', 'other', 'none']
         && isNullableText(test.carrierOrSsid)

@@ -68,7 +68,7 @@ function createSpeedSample(sample: Sample): SpeedSample {
     speedUpMbps: speedDownMbps === null ? null : speedDownMbps / 6.5,
     isDownLowerBound: speedDownMbps !== null && speedDownMbps > DEVICE_LIMIT_MBPS,
     isUpLowerBound: false,
-    failureReason: sample.lost ? 'timeout' : null,
+    failureReason: sample.lost ? 'noConnection' : null,
     networkType: sample.networkType,
   };
 }

@@ -1,5 +1,6 @@
 import type { LucideIcon } from 'lucide-react-native';
 import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
+import CircleOff from 'lucide-react-native/icons/circle-off';
 import CircleQuestionMark from 'lucide-react-native/icons/circle-question-mark';
 import CircleStop from 'lucide-react-native/icons/circle-stop';
 import Hourglass from 'lucide-react-native/icons/hourglass';
@@ -68,6 +69,12 @@ export const FAILURE_PRESENTATIONS: Record<FailureReason, FailurePresentation> =
     tone: 'poor',
     title: 'The connection dropped',
     message: 'Contact with the server was lost before the test finished.',
+  },
+  noConnection: {
+    icon: CircleOff,
+    tone: 'poor',
+    title: 'No connection',
+    message: 'Nothing got through here, to this server or any other.',
   },
   udpBlocked: {
     icon: ShieldBan,

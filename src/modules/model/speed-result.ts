@@ -29,6 +29,7 @@ export const failureReasonSchema = z.enum([
   'protocolError',
   'serverError',
   'connectionLost',
+  'noConnection',
   'udpBlocked',
   'userCancelled',
   'networkChanged',

@@ -58,16 +58,19 @@ describe('idle Speed screen', () => {
     expect(await screen.findByLabelText('Last download: 412 Mbit/s')).toBeOnTheScreen();
   });
 
-  it('estimates cellular data use from the last measured speed', async () => {
-    const { services } = createSpeedPhone();
-    storeTest(
-      services.fileStore,
-      buildTest({ speedResult: buildSpeedResult({ downMbps: 300, upMbps: 20 }) }),
-    );
-    services.networkMonitor.setNetworkType('cellular');
-    await renderApp(services);
-    expect(await screen.findByText('A test uses about 200 MB')).toBeOnTheScreen();
-  });
+  it.each(['cellular', 'other'] as const)(
+    'estimates data use on %s from the last speed',
+    async (type) => {
+      const { services } = createSpeedPhone();
+      storeTest(
+        services.fileStore,
+        buildTest({ speedResult: buildSpeedResult({ downMbps: 300, upMbps: 20 }) }),
+      );
+      services.networkMonitor.setNetworkType(type);
+      await renderApp(services);
+      expect(await screen.findByText('A test uses about 200 MB')).toBeOnTheScreen();
+    },
+  );
 
   it('shows no data estimate on Wi-Fi', async () => {
     await renderApp(createSpeedPhone().services);

@@ -8,6 +8,7 @@ import { ServerCard } from '@/components/server-card';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
 import { useNetworkType } from '@/hooks/use-network-type';
 import { useServerProbes } from '@/hooks/use-server-probes';
+import { mayUseCellularData } from '@/modules/model/network';
 import { describeServer } from '@/modules/servers/server-address';
 
 import { DataEstimateNotice } from './data-estimate-notice';
@@ -36,7 +37,7 @@ export function IdleView(): ReactElement {
         />
       </View>
       <StartBlockedNotice />
-      {canStart && networkType === 'cellular' && <DataEstimateNotice options={options} />}
+      {canStart && mayUseCellularData(networkType) && <DataEstimateNotice options={options} />}
       <UdpUnavailableNotice server={server} />
       <LastResultCard />
       <ServerCard

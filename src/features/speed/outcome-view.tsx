@@ -8,6 +8,7 @@ import { Screen } from '@/components/screen';
 import { useServices, useStores } from '@/hooks/app-context';
 import { showErrorToast } from '@/hooks/toasts';
 import { useNetworkType } from '@/hooks/use-network-type';
+import { mayUseCellularData } from '@/modules/model/network';
 import type { Test } from '@/modules/model/test-record';
 import type { SpeedTestOutcome } from '@/modules/speed-test/speed-test-store';
 
@@ -49,7 +50,7 @@ export function OutcomeView({ outcome }: { outcome: SpeedTestOutcome }): ReactEl
   const { linkOpener } = useServices();
   const setup = useTestSetup();
   const hasMovedToCellular =
-    useNetworkType() === 'cellular' && outcome.test.networkType !== 'cellular';
+    mayUseCellularData(useNetworkType()) && !mayUseCellularData(outcome.test.networkType);
 
   return (
     <Screen

@@ -10,3 +10,8 @@ export type NetworkState = {
   /** The phone's address on Wi-Fi; null on other networks and when unknown. */
   ipAddress: string | null;
 };
+
+/** `other` is usually a VPN, which hides the network that carries it. */
+export function mayUseCellularData(networkType: NetworkType): boolean {
+  return networkType === 'cellular' || networkType === 'other';
+}

@@ -1,5 +1,6 @@
 import { getCurrentFix } from '@/modules/location/current-fix';
 import type { LocationProvider } from '@/modules/location/location-provider';
+import { mayUseCellularData } from '@/modules/model/network';
 import type { FailureReason } from '@/modules/model/speed-result';
 import type { TestEvent } from '@/modules/model/test-event';
 import { createRunningTest, reviseTest, type Test } from '@/modules/model/test-record';
@@ -61,7 +62,7 @@ export async function recordSpeedTest(
     serverId: request.server.id,
     speedResult: result,
     bytesUsed,
-    cellularBytesUsed: network.type === 'cellular' ? bytesUsed : 0,
+    cellularBytesUsed: mayUseCellularData(network.type) ? bytesUsed : 0,
   };
   return {
     test: reviseTest(runningTest, changes, endedAt),

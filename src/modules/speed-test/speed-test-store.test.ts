@@ -131,10 +131,13 @@ describe('a finished speed test', () => {
     expect((await createPhone().runTest()).cellularBytesUsed).toBe(0);
   });
 
-  it('counts every byte as cellular on cellular', async () => {
-    const { cellularBytesUsed } = await createPhone('cellular').runTest();
-    expect(cellularBytesUsed / 1_000_000).toBeCloseTo(75, 0);
-  });
+  it.each(['cellular', 'other'] as const)(
+    'counts every byte as cellular on %s',
+    async (networkType) => {
+      const { cellularBytesUsed } = await createPhone(networkType).runTest();
+      expect(cellularBytesUsed / 1_000_000).toBeCloseTo(75, 0);
+    },
+  );
 
   it('is stored as failed, with the reason, when the server is busy', async () => {
     const { runTest, server } = createPhone();

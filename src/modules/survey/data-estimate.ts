@@ -1,3 +1,4 @@
+import { mayUseCellularData } from '@/modules/model/network';
 import type { DriveMode } from '@/modules/model/survey-summary';
 import type { Test } from '@/modules/model/test-record';
 import { SHORT_SPEED_TEST_DURATION_MS } from '@/modules/speed-test/short-speed-test';
@@ -25,12 +26,12 @@ function getMeasuredSpeeds({ speedResult, surveySummary }: Test): LinkSpeeds | n
 
 /**
  * Returns the last TCP speeds measured in both directions; `tests` is ordered newest first. A drive
- * runs on cellular, so a cellular result takes precedence over a newer one from another network.
+ * runs on cellular, so a cellular result takes precedence over a newer one from Wi-Fi.
  */
 export function findLastMeasuredSpeeds(tests: readonly Test[]): LinkSpeeds | null {
   const measuredTests = tests.filter((test) => getMeasuredSpeeds(test) !== null);
   const lastTest =
-    measuredTests.find((test) => test.networkType === 'cellular') ?? measuredTests[0];
+    measuredTests.find((test) => mayUseCellularData(test.networkType)) ?? measuredTests[0];
   return lastTest === undefined ? null : getMeasuredSpeeds(lastTest);
 }
 

@@ -19,6 +19,15 @@ describe('the cellular data limit', () => {
     });
   });
 
+  it('applies through a VPN', async () => {
+    const request = buildDriveRequest({ driveMode: 'stream', cellularLimitBytes: 3_000_000 });
+    const phone = await recordSurvey(0, request);
+    phone.networkMonitor.setNetworkType('other');
+    await jest.advanceTimersByTimeAsync(60_000);
+    expect(phone.getRun().isDataLimitReached).toBe(true);
+    expect(phone.getRun().bytesUsed).toBeLessThan(3_500_000);
+  });
+
   it('lets quality recording continue', async () => {
     const phone = await streamOntoCellular(3_000_000);
     expect(phone.getLastSample()).toMatchObject({ elapsedMs: 80_000, grade: 'good' });

@@ -27,9 +27,9 @@ export function startDriveTransfers(
   let wasLimitReached: boolean | null = null;
 
   function applyLimit(): void {
-    // Offline counts as cellular, or every dead zone would restart the transfers.
-    const isOnCellular = ['cellular', 'none'].includes(networkMonitor.getState().type);
-    const isDataLimitReached = isOnCellular && hasUsedCellularLimit(runStore.getState());
+    // The limit also holds offline, or every dead zone would restart the transfers.
+    const isOnWifi = networkMonitor.getState().type === 'wifi';
+    const isDataLimitReached = !isOnWifi && hasUsedCellularLimit(runStore.getState());
     if (signal.aborted || isDataLimitReached === wasLimitReached) return;
 
     wasLimitReached = isDataLimitReached;

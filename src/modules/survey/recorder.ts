@@ -1,5 +1,6 @@
 import type { StoreApi } from 'zustand/vanilla';
 
+import { mayUseCellularData } from '@/modules/model/network';
 import type { PauseReason, SurveyEvent } from '@/modules/model/survey-events';
 import type { Test } from '@/modules/model/test-record';
 
@@ -85,7 +86,8 @@ export function createRecorder(
       signal: measurementController.signal,
       recordEvent,
       onTimeLimit,
-      countBytes: (byteCount) => addBytes(byteCount, networkMonitor.getState().type === 'cellular'),
+      countBytes: (byteCount) =>
+        addBytes(byteCount, mayUseCellularData(networkMonitor.getState().type)),
     });
   }
 

@@ -10,6 +10,7 @@ import { TEST_TYPE_PRESENTATIONS } from '@/components/test-presentation';
 import { useStores } from '@/hooks/app-context';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
 import { useNetworkType } from '@/hooks/use-network-type';
+import { mayUseCellularData } from '@/modules/model/network';
 import type { SurveyType } from '@/modules/model/test-record';
 
 import { LocationNotice } from './location-notice';
@@ -49,11 +50,13 @@ export function SetupFrame({
         />
       )}
       <LocationNotice />
-      {networkType === 'cellular' && (
+      {mayUseCellularData(networkType) && (
         <Notice
-          icon={NETWORK_PRESENTATIONS.cellular.icon}
+          icon={NETWORK_PRESENTATIONS[networkType].icon}
           tone="fair"
-          title="You’re on cellular data"
+          title={
+            networkType === 'cellular' ? 'You’re on cellular data' : 'You may be on cellular data'
+          }
           message={`This uses about ${formatBytes(bytesPerHour).text} an hour. Check your data allowance.`}
         />
       )}

@@ -28,6 +28,8 @@ export type FakeServerBehavior = FakeLinkRates & {
   udpHandshakeReply: number[] | null;
   /** Servers before 3.2 report no `end_time`. */
   reportsEndTime: boolean;
+  /** Replaces fields of each stream in the results. */
+  streamResultOverrides?: object;
   /** Handles a new connection instead of the server, unless it returns undefined. */
   interceptConnect?: (client: FakeClient) => FakeTcpPeer | ConnectFailure | undefined;
   /** Called before the server sends `state`. Returning true suppresses the state. */
@@ -62,7 +64,10 @@ const DEFAULT_BEHAVIOR: FakeServerBehavior = {
   reportsEndTime: true,
 };
 
-function createResults(test: ServedTest, reportsEndTime: boolean): object {
+function createResults(
+  test: ServedTest,
+  { reportsEndTime, streamResultOverrides }: FakeServerBehavior,
+): object {
   const { transfer, elapsedMs, parameters } = test;
   return {
     streams: transfer.streams.map(({ byteCount, receiver: { statistics } }) => ({
@@ -71,6 +76,7 @@ function createResults(test: ServedTest, reportsEndTime: boolean): object {
       errors: statistics.lostCount,
       jitter: statistics.jitterMs / 1000,
       end_time: reportsEndTime ? elapsedMs / 1000 - (parameters.omit ?? 0) : undefined,
+      ...streamResultOverrides,
     })),
   };
 }
@@ -127,7 +133,7 @@ export function addFakeIperf3Server(
       tests.push({ port, parameters });
       sendState(control, STATES.CREATE_STREAMS);
     } else if (isJson && activeTest !== null) {
-      control.send(encodeBytes(frameJson(createResults(activeTest, behavior.reportsEndTime))));
+      control.send(encodeBytes(frameJson(createResults(activeTest, behavior))));
       sendState(control, STATES.DISPLAY_RESULTS);
     } else if (message[0] === STATES.TEST_END && activeTest !== null) {
       activeTest.cancelStep?.();

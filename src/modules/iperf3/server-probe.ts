@@ -11,6 +11,8 @@ import { createCookie, encodeBytes, frameJson, STATES, type TestParameters } fro
 
 const CONNECT_TIMEOUT_MS = 3000;
 const ANSWER_TIMEOUT_MS = 2000;
+/** The handshake and the first reply. A proxy can shorten the first, but not their sum. */
+const ROUND_TRIPS_PER_REPLY = 2;
 const TIMING_COUNT = 3;
 const PROBED_PORT_COUNT = 3;
 const EMPTY_TEST_PARAMETERS: TestParameters = { tcp: true, time: 1, parallel: 1, len: 4096 };
@@ -33,15 +35,19 @@ async function probePort(
   endpoint: Endpoint,
   signal: AbortSignal,
 ): Promise<PortProbe> {
+  const { clock } = dependencies;
+  const startMs = clock.getMonotonicTimeMs();
   const end = createDeferred();
   const endProbe = (): void => end.resolve();
   const receivedBytes: number[] = [];
   let hasPeerClosed = false;
+  let replyMs = 0;
 
   const connection = await connectTcp(dependencies, endpoint, {
     timeoutMs: CONNECT_TIMEOUT_MS,
     signal,
     onData: (base64) => {
+      if (receivedBytes.length === 0) replyMs = clock.getMonotonicTimeMs() - startMs;
       receivedBytes.push(...toByteArray(base64.slice(0, 4)));
       // An idle server sends PARAM_EXCHANGE and CREATE_STREAMS, and then closes.
       if (receivedBytes[0] !== STATES.PARAM_EXCHANGE || receivedBytes.length > 2) endProbe();
@@ -54,10 +60,10 @@ async function probePort(
   if (connection.status === 'refused') return { status: 'refused' };
   if (connection.status !== 'connected') return { status: 'hostFailed' };
 
-  const { socket, remoteAddress, elapsedMs: latencyMs } = connection;
+  const { socket, remoteAddress } = connection;
   const request = [...createCookie(), ...frameJson(EMPTY_TEST_PARAMETERS), STATES.IPERF_DONE];
   socket.write(encodeBytes(request));
-  const cancelTimeout = dependencies.clock.startTimeout(endProbe, ANSWER_TIMEOUT_MS);
+  const cancelTimeout = clock.startTimeout(endProbe, ANSWER_TIMEOUT_MS);
   signal.addEventListener('abort', endProbe);
   await end.promise;
   signal.removeEventListener('abort', endProbe);
@@ -65,6 +71,7 @@ async function probePort(
   socket.close();
 
   const [state] = receivedBytes;
+  const latencyMs = replyMs / ROUND_TRIPS_PER_REPLY;
   if (state === STATES.PARAM_EXCHANGE) return { status: 'available', latencyMs, remoteAddress };
   if (state === STATES.ACCESS_DENIED) return { status: 'busy', latencyMs, remoteAddress };
   return { status: hasPeerClosed && state === undefined ? 'refused' : 'portFailed' };

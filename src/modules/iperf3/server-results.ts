@@ -13,7 +13,7 @@ const streamSchema = z
     jitter: quantitySchema,
     errors: quantitySchema,
     packets: quantitySchema,
-    end_time: quantitySchema.default(0),
+    end_time: quantitySchema.optional(),
   })
   .refine(({ errors, packets }) => errors <= packets);
 
@@ -72,10 +72,10 @@ export function parseServerResults(text: string): ServerResults | null {
   if (results === null) return null;
 
   const { streams, server_output_json: jsonOutput, server_output_text: textOutput } = results;
-  const durationMs = max(streams.map((stream) => stream.end_time)) * 1000;
+  const endTimesS = streams.flatMap((stream) => stream.end_time ?? []);
   return {
     byteCount: sum(streams.map((stream) => stream.bytes)),
-    durationMs: durationMs >= 1 ? durationMs : null,
+    durationMs: endTimesS.length > 0 ? max(endTimesS) * 1000 : null,
     udpStreams: streams.map((stream) => ({
       highestSequenceNumber: stream.packets,
       lostCount: stream.errors,

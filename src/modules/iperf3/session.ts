@@ -1,3 +1,4 @@
+import { getDecodedByteCount } from '@/lib/utils/base64';
 import type { Clock } from '@/lib/utils/clock';
 import { createDeferred } from '@/lib/utils/deferred';
 import type {
@@ -22,11 +23,11 @@ import {
   STATES,
   type TestParameters,
 } from './protocol';
+import { findImpossibleValue } from './results-validation';
 import type { ServerResults } from './server-results';
 
 const RESET_CHECK_DELAY_MS = 500;
 const UDP_HANDSHAKE = [0x39, 0x38, 0x37, 0x36];
-const FIRST_UDP_HANDSHAKE_TIMEOUT_MS = 2000;
 const UDP_HANDSHAKE_MARGIN_MS = 300;
 
 /** One iperf3 test, in one direction, on a port that has accepted it. */
@@ -41,7 +42,10 @@ export type Session = {
   openTcpStreams: (onData?: (base64: string) => void) => Promise<TcpSocket[]>;
   /** Like `openTcpStreams`. Calls `createHandler` once for each stream. */
   openUdpStreams: (createHandler?: () => DatagramHandler) => Promise<UdpSocket[]>;
-  /** Ends the test. The streams stay open, because closing one early can crash a 3.1 server. */
+  /**
+   * Ends the test, and fails with `protocolError` if the results cannot be true. The streams stay
+   * open, because closing one early can crash a 3.1 server.
+   */
   exchangeResults: () => Promise<ServerResults>;
   /** Frees the server and closes every socket, whether or not the test finished. */
   close: () => Promise<void>;
@@ -103,10 +107,21 @@ function createSession(
   dependencies: SocketDependencies,
   { endpoint, scope, control, cookie, parameters }: SessionParts,
 ): Session {
+  const { clock } = dependencies;
+  const openTimeMs = clock.getMonotonicTimeMs();
   const openSockets: (TcpSocket | UdpSocket)[] = [];
   const closure = createDeferred();
   let hasTestEnded = false;
-  let udpRttMs: number | null = null;
+  let hasUdpReply = false;
+  let startTimeMs = openTimeMs;
+  let sentByteCount = 0;
+
+  function countSentBytes(send: UdpSocket['send']): UdpSocket['send'] {
+    return (base64, onSent) => {
+      sentByteCount += getDecodedByteCount(base64);
+      send(base64, onSent);
+    };
+  }
 
   async function openTcpStream(onData?: (base64: string) => void): Promise<TcpSocket> {
     const connection = await connectTcp(dependencies, endpoint, {
@@ -121,20 +136,10 @@ function createSession(
       const cause = `stream connect ended with status=${connection.status}`;
       throw new Iperf3Error(scope.getFailure() ?? 'connectionLost', endpoint, cause);
     }
-    openSockets.push(connection.socket);
-    connection.socket.write(encodeBytes(cookie));
-    return connection.socket;
-  }
-
-  /** After one reply, UDP is not blocked, and the round trip shows how long to wait for the next. */
-  async function waitForUdpReply(reply: Promise<void>): Promise<void> {
-    if (udpRttMs !== null) {
-      const timeoutMs = 2 * udpRttMs + UDP_HANDSHAKE_MARGIN_MS;
-      return scope.waitWithTimeout(reply, timeoutMs, 'udpHandshakeLost');
-    }
-    const startMs = dependencies.clock.getMonotonicTimeMs();
-    await scope.waitWithTimeout(reply, FIRST_UDP_HANDSHAKE_TIMEOUT_MS, 'udpBlocked');
-    udpRttMs = dependencies.clock.getMonotonicTimeMs() - startMs;
+    const { socket } = connection;
+    openSockets.push(socket);
+    socket.write(encodeBytes(cookie));
+    return { ...socket, write: countSentBytes(socket.write) };
   }
 
   async function openUdpStream(onDatagram?: DatagramHandler): Promise<UdpSocket> {
@@ -150,13 +155,20 @@ function createSession(
     openSockets.push(socket);
     // Never retransmitted: the server would count a duplicate as test data.
     socket.send(encodeBytes(UDP_HANDSHAKE));
-    await waitForUdpReply(reply.promise);
-    return socket;
+    const timeoutMs = 2 * control.getRttMs() + UDP_HANDSHAKE_MARGIN_MS;
+    await scope.waitWithTimeout(
+      reply.promise,
+      timeoutMs,
+      hasUdpReply ? 'udpHandshakeLost' : 'udpBlocked',
+    );
+    hasUdpReply = true;
+    return { ...socket, send: countSentBytes(socket.send) };
   }
 
   async function openStreams<Stream>(openStream: () => Promise<Stream>): Promise<Stream[]> {
     const streams: Stream[] = [];
     while (streams.length < parameters.parallel) streams.push(await openStream());
+    startTimeMs = clock.getMonotonicTimeMs();
     return streams;
   }
 
@@ -169,6 +181,7 @@ function createSession(
     openTcpStreams: async (onData) => {
       const streams = await openStreams(() => openTcpStream(onData));
       await control.waitForState(STATES.TEST_RUNNING);
+      startTimeMs = clock.getMonotonicTimeMs();
       return streams;
     },
 
@@ -178,8 +191,20 @@ function createSession(
 
     exchangeResults: async () => {
       hasTestEnded = true;
+      const transferMs = clock.getMonotonicTimeMs() - startTimeMs;
       await control.requestState([STATES.TEST_END], STATES.EXCHANGE_RESULTS);
-      return control.requestResults(frameJson(createClientResults(parameters.parallel)));
+      const results = await control.requestResults(
+        frameJson(createClientResults(parameters.parallel)),
+      );
+      const sessionMs = clock.getMonotonicTimeMs() - openTimeMs;
+      const cause = findImpossibleValue(results, {
+        parameters,
+        sentByteCount,
+        transferMs,
+        sessionMs,
+      });
+      if (cause !== null) throw new Iperf3Error('protocolError', endpoint, cause);
+      return results;
     },
 
     close: async () => {

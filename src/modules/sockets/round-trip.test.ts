@@ -2,7 +2,7 @@ import { systemClock } from '@/lib/utils/clock';
 import { createFakeSockets, SILENT_PEER } from '@dev/stand-ins/fake-sockets';
 import { advanceUntilSettled } from '@tests/support/speed-test-harness';
 
-import { measureRoundTripSeries } from './round-trip';
+import { measureRoundTrip, measureRoundTripSeries } from './round-trip';
 
 jest.useFakeTimers();
 
@@ -20,5 +20,17 @@ describe('measureRoundTripSeries', () => {
     );
 
     expect(await advanceUntilSettled(series)).toEqual(Array(9).fill(20));
+  });
+});
+
+describe('measureRoundTrip', () => {
+  it.each([0, NaN])('is null when the clock gives an elapsed time of %d', async (timeMs) => {
+    const clock = { ...systemClock, getMonotonicTimeMs: () => timeMs };
+    const roundTrip = measureRoundTrip(
+      { sockets: createFakeSockets(clock), clock },
+      { host: 'router.test', port: 53 },
+      new AbortController().signal,
+    );
+    expect(await advanceUntilSettled(roundTrip)).toBeNull();
   });
 });

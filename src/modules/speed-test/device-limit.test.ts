@@ -86,6 +86,8 @@ describe('the device limit', () => {
 
   it('is reported for a TCP upload that spends its time writing', async () => {
     const harness = createSpeedTestHarness();
+    // The fake server's clock does not include `writingMs`, so its time would be impossible.
+    harness.behavior.reportsEndTime = false;
     let writingMs = 0;
     const getMonotonicTimeMs = () => performance.now() + writingMs;
     harness.dependencies.clock = { ...systemClock, getMonotonicTimeMs };

@@ -90,6 +90,28 @@ describe('a peer that breaks the protocol', () => {
   });
 });
 
+describe('a server with impossible results', () => {
+  it.each([
+    ['tcp', 'upload', 'more bytes than were sent', { bytes: 1_400_000_000 }],
+    ['tcp', 'upload', 'a time of 0', { end_time: 0 }],
+    ['tcp', 'upload', 'a time of 2 ms', { end_time: 0.002 }],
+    ['tcp', 'upload', 'a time of an hour', { end_time: 3600 }],
+    ['udp', 'upload', 'more bytes than were sent', { bytes: 1_400_000_000 }],
+    ['udp', 'upload', 'more datagrams than were sent', { packets: 1_000_000 }],
+    ['udp', 'download', 'far more bytes than the target allows', { bytes: 1_400_000_000 }],
+  ] as const)(
+    'fails a %s %s as a protocol error for %s',
+    async (mode, direction, _claim, overrides) => {
+      const { runTest, behavior } = createSpeedTestHarness();
+      setTimeout(() => (behavior.streamResultOverrides = overrides), 2000);
+      expect(await runTest({ mode, direction, durationS: 5, udpTargetMbps: 1 })).toMatchObject({
+        failureReason: 'protocolError',
+        result: NO_SPEEDS,
+      });
+    },
+  );
+});
+
 describe('a server that rejects the parameters', () => {
   it.each([
     ['by closing, as up to 3.16', []],

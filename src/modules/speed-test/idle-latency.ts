@@ -2,10 +2,20 @@ import { calculateMean, calculateMedian } from '@/lib/utils/statistics';
 import type { Iperf3Client } from '@/modules/iperf3/client';
 import type { TestParameters } from '@/modules/iperf3/protocol';
 import type { SpeedResult } from '@/modules/model/speed-result';
-import { measureRoundTripSeries } from '@/modules/sockets/round-trip';
+import { measureRoundTripSeries, type RoundTripTarget } from '@/modules/sockets/round-trip';
 import type { SocketDependencies } from '@/modules/sockets/sockets';
 
 const EMPTY_UPLOAD_PARAMETERS: TestParameters = { tcp: true, time: 5, parallel: 1, len: 4096 };
+
+/** Without a proxy, the fastest control exchange exceeds the median handshake by at most these. */
+const MAX_DIRECT_RTT_RATIO = 1.1;
+const MAX_SERVER_DELAY_MS = 5;
+
+/** A proxy's own handshake with the server, and then the server's reply. */
+const TYPICAL_ROUND_TRIPS_PER_REPLY = 2;
+
+type IdleLatency = Pick<SpeedResult, 'latencyMs' | 'jitterMs'> &
+  Pick<RoundTripTarget, 'roundTripsPerReply'>;
 
 /** The mean absolute difference of consecutive round trips; null for fewer than two. */
 export function calculateJitterMs(roundTripsMs: readonly number[]): number | null {
@@ -18,21 +28,48 @@ export function calculateJitterMs(roundTripsMs: readonly number[]): number | nul
   return calculateMean(differencesMs);
 }
 
+function isProxied(handshakesMs: readonly number[], controlRttMs: number): boolean {
+  const handshakeMs = calculateMedian(handshakesMs) ?? 0;
+  return controlRttMs > handshakeMs * MAX_DIRECT_RTT_RATIO + MAX_SERVER_DELAY_MS;
+}
+
+/** The control channel gives the round trip, and the replies give its variation. */
+function calculateProxiedLatency(repliesMs: readonly number[], controlRttMs: number): IdleLatency {
+  const replyMs = calculateMedian(repliesMs) ?? controlRttMs * TYPICAL_ROUND_TRIPS_PER_REPLY;
+  const latencyMs = Math.min(controlRttMs, replyMs);
+  const roundTripsPerReply = replyMs / latencyMs;
+  // The variation of a sum of independent round trips grows with the square root of their count.
+  const jitterMs = calculateJitterMs(repliesMs.map((ms) => ms / Math.sqrt(roundTripsPerReply)));
+  return { latencyMs, jitterMs, roundTripsPerReply };
+}
+
 /**
  * Times connects while the server is held in an upload that sends nothing. A busy server just
- * turns them away; an idle one would log each as an error and restart its listener.
+ * replies ACCESS_DENIED; an idle one would log each as an error and restart its listener.
  */
 export function measureIdleLatency(
   dependencies: SocketDependencies & { client: Iperf3Client },
   onProgress: (completedRatio: number) => void,
-): Promise<Pick<SpeedResult, 'latencyMs' | 'jitterMs'>> {
+): Promise<IdleLatency> {
   return dependencies.client.runSession(EMPTY_UPLOAD_PARAMETERS, async (session) => {
     const { endpoint, scope } = session;
+
+    async function measureRepliesMs(): Promise<number[]> {
+      const target = { ...endpoint, roundTripsPerReply: TYPICAL_ROUND_TRIPS_PER_REPLY };
+      const series = measureRoundTripSeries(dependencies, target, scope.signal, () => {});
+      return (await scope.waitFor(series)).map((rttMs) => rttMs * target.roundTripsPerReply);
+    }
+
     await session.openTcpStreams();
-    const roundTripsMs = await scope.waitFor(
+    const handshakesMs = await scope.waitFor(
       measureRoundTripSeries(dependencies, endpoint, scope.signal, onProgress),
     );
+    const repliesMs = isProxied(handshakesMs, session.getRttMs()) ? await measureRepliesMs() : [];
     await session.exchangeResults();
-    return { latencyMs: calculateMedian(roundTripsMs), jitterMs: calculateJitterMs(roundTripsMs) };
+
+    // Checked again after two more exchanges, because lost packets can delay the first two.
+    return isProxied(handshakesMs, session.getRttMs())
+      ? calculateProxiedLatency(repliesMs, session.getRttMs())
+      : { latencyMs: calculateMedian(handshakesMs), jitterMs: calculateJitterMs(handshakesMs) };
   });
 }

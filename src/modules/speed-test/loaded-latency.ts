@@ -1,7 +1,7 @@
 import { calculateMedian } from '@/lib/utils/statistics';
 import { excludeLostHandshakes, type Handshake } from '@/modules/sockets/lost-handshakes';
-import { measureRoundTripAfterRender } from '@/modules/sockets/round-trip';
-import type { Endpoint, SocketDependencies } from '@/modules/sockets/sockets';
+import { measureRoundTripAfterRender, type RoundTripTarget } from '@/modules/sockets/round-trip';
+import type { SocketDependencies } from '@/modules/sockets/sockets';
 
 /** Long enough for a badly buffered link, whose slowest answers are the point of the figure. */
 const PROBE_TIMEOUT_MS = 5000;
@@ -12,7 +12,7 @@ export type LoadedLatencySampler = {
    * Call it at a regular interval. It skips the probe while another is pending, because Android runs
    * two connects at a time and the server and the router need one each.
    */
-  sendProbe: (endpoint: Endpoint, signal: AbortSignal) => Promise<void>;
+  sendProbe: (target: RoundTripTarget, signal: AbortSignal) => Promise<void>;
   getMedianMs: () => number | null;
 };
 
@@ -37,7 +37,7 @@ export function createLoadedLatencySampler(dependencies: SocketDependencies): Lo
       return calculateMedian(timedHandshakes.map(({ elapsedMs }) => elapsedMs));
     },
 
-    sendProbe: async (endpoint, signal) => {
+    sendProbe: async (target, signal) => {
       if (isProbePending) {
         skippedCount += 1;
         return;
@@ -48,7 +48,7 @@ export function createLoadedLatencySampler(dependencies: SocketDependencies): Lo
       isProbePending = true;
       const roundTripMs = await measureRoundTripAfterRender(
         dependencies,
-        endpoint,
+        target,
         signal,
         PROBE_TIMEOUT_MS,
       );
@@ -57,7 +57,7 @@ export function createLoadedLatencySampler(dependencies: SocketDependencies): Lo
       if (roundTripMs !== null) {
         latest = { elapsedMs: roundTripMs, isAnswered: true };
       } else if (skippedCount > 0) {
-        const waitedMs = clock.getMonotonicTimeMs() - startMs;
+        const waitedMs = (clock.getMonotonicTimeMs() - startMs) / (target.roundTripsPerReply ?? 1);
         if (waitedMs > (latest?.elapsedMs ?? 0))
           latest = { elapsedMs: waitedMs, isAnswered: false };
       }

@@ -28,6 +28,8 @@ type DirectionRequest = {
   direction: TransferDirection;
   options: SpeedTestOptions;
   idleRttMs: number;
+  /** Set behind a proxy. See `RoundTripTarget`. */
+  roundTripsPerReply?: number;
   getRouter: () => Endpoint | null;
   onProgress: (changes: Partial<SpeedTestProgress>) => void;
 };
@@ -37,7 +39,7 @@ type DirectionResult = { mbps: number; points: ThroughputPoint[]; details: Trans
 /** Measures one direction's speed, and the server's and router's latency under that load. */
 export async function measureDirection(
   dependencies: SocketDependencies & TransferDependencies,
-  { direction, options, idleRttMs, getRouter, onProgress }: DirectionRequest,
+  { direction, options, idleRttMs, roundTripsPerReply, getRouter, onProgress }: DirectionRequest,
 ): Promise<DirectionResult> {
   const { clock } = dependencies;
   const startMs = clock.getMonotonicTimeMs();
@@ -59,7 +61,7 @@ export async function measureDirection(
 
   function sendProbes({ server, signal }: ActiveTransfer): void {
     const router = getRouter();
-    void serverSampler.sendProbe(server, signal);
+    void serverSampler.sendProbe({ ...server, roundTripsPerReply }, signal);
     if (router !== null) void routerSampler.sendProbe(router, signal);
   }
 

@@ -72,7 +72,11 @@ export async function runSpeedTest(
   }
 
   async function runPhases(getRouter: () => Endpoint | null): Promise<void> {
-    Object.assign(result, await measureIdleLatency(dependencies, reportPhaseRatio));
+    const { roundTripsPerReply, ...latency } = await measureIdleLatency(
+      dependencies,
+      reportPhaseRatio,
+    );
+    Object.assign(result, latency);
     reportProgress({ latencyMs: result.latencyMs });
 
     for (const direction of listDirections(options)) {
@@ -80,6 +84,7 @@ export async function runSpeedTest(
         direction,
         options,
         idleRttMs: result.latencyMs ?? 0,
+        roundTripsPerReply,
         getRouter,
         onProgress: reportProgress,
       });

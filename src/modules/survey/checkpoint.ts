@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { serverSchema } from '@/modules/model/server';
+import { stallEventSchema } from '@/modules/model/survey-events';
 import { driveModeSchema } from '@/modules/model/survey-summary';
 import type { FileStore } from '@/modules/storage/file-store';
 import { parseJson, serializeJson } from '@/modules/storage/json-codec';
@@ -30,12 +31,21 @@ const checkpointSchema = z.object({
   bytesUsed: z.number(),
   cellularBytesUsed: z.number(),
   hasStreamPlayed: z.boolean(),
+  stallStart: stallEventSchema.omit({ kind: true, durationMs: true }).nullable().default(null),
 });
 export type Checkpoint = z.infer<typeof checkpointSchema>;
 
 export function writeCheckpoint(
   fileStore: FileStore,
-  { testId, request, probeRegion, bytesUsed, cellularBytesUsed, hasStreamPlayed }: Checkpoint,
+  {
+    testId,
+    request,
+    probeRegion,
+    bytesUsed,
+    cellularBytesUsed,
+    hasStreamPlayed,
+    stallStart,
+  }: Checkpoint,
 ): void {
   const text = serializeJson({
     testId,
@@ -44,6 +54,7 @@ export function writeCheckpoint(
     bytesUsed,
     cellularBytesUsed,
     hasStreamPlayed,
+    stallStart,
   });
   replaceFile(fileStore, CHECKPOINT_PATH, text);
 }

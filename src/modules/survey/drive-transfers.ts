@@ -7,15 +7,6 @@ import { type StreamingDependencies, streamUntilAborted } from './streaming';
 
 export type DriveTransferDependencies = SpeedSlotDependencies & StreamingDependencies;
 
-function startTransfers(dependencies: DriveTransferDependencies, context: RecordingContext): void {
-  const { request } = context.runStore.getState();
-  const server = getSpeedServer(request);
-  if (server !== null) startSpeedSlots(dependencies, context, server);
-  if (request.type === 'drive' && request.driveMode === 'stream') {
-    void streamUntilAborted(dependencies, context);
-  }
-}
-
 /** Runs a drive's speed slots or stream whenever its cellular limit allows them. */
 export function startDriveTransfers(
   dependencies: DriveTransferDependencies,
@@ -23,8 +14,16 @@ export function startDriveTransfers(
 ): void {
   const { networkMonitor } = dependencies;
   const { runStore, signal } = context;
-  let transferController: AbortController | null = null;
+  const { request } = runStore.getState();
+  let transferController = new AbortController();
   let wasLimitReached: boolean | null = null;
+
+  function allowTransfers(): void {
+    transferController = new AbortController();
+    if (request.type === 'drive' && request.driveMode === 'stream') {
+      void streamUntilAborted(dependencies, { ...context, signal: transferController.signal });
+    }
+  }
 
   function applyLimit(): void {
     // The limit also holds offline, or every dead zone would restart the transfers.
@@ -34,16 +33,20 @@ export function startDriveTransfers(
 
     wasLimitReached = isDataLimitReached;
     runStore.setState({ isDataLimitReached });
-    if (isDataLimitReached) {
-      transferController?.abort();
-    } else {
-      transferController = new AbortController();
-      startTransfers(dependencies, { ...context, signal: transferController.signal });
-    }
+    if (isDataLimitReached) transferController.abort();
+    else allowTransfers();
   }
 
   runOnAbort(signal, runStore.subscribe(applyLimit));
   runOnAbort(signal, networkMonitor.subscribe(applyLimit));
-  runOnAbort(signal, () => transferController?.abort());
+  runOnAbort(signal, () => transferController.abort());
   applyLimit();
+
+  const server = getSpeedServer(request);
+  if (server !== null) {
+    startSpeedSlots(dependencies, context, {
+      server,
+      getTransferSignal: () => transferController.signal,
+    });
+  }
 }

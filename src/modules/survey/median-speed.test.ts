@@ -14,6 +14,20 @@ describe('calculateMedianSpeed', () => {
     expect(calculateMedianDownload([10, null, null, 20, 90])?.mbps).toBe(20);
   });
 
+  it.each([
+    ['noConnection', 'cellular', 0],
+    ['unreachable', 'none', 0],
+    ['refused', 'cellular', 50],
+    ['timeout', 'cellular', 50],
+  ] as const)(
+    'with two %s failures on %s beside 50 Mbit/s is %d',
+    (failureReason, networkType, expectedMbps) => {
+      const failedSample = buildSpeedSample({ speedDownMbps: null, failureReason, networkType });
+      const samples = [buildSpeedSample({ speedDownMbps: 50 }), failedSample, failedSample];
+      expect(calculateMedianSpeed(samples, 'download')?.mbps).toBe(expectedMbps);
+    },
+  );
+
   it('returns null when every sample failed', () => {
     expect(calculateMedianDownload([null])).toBeNull();
   });

@@ -10,14 +10,27 @@ const SAMPLE_FIELDS = {
   upload: { speed: 'speedUpMbps', lowerBound: 'isUpLowerBound' },
 } as const;
 
-/** Returns null when no sample measured `direction`. */
+/**
+ * Returns the speed that `sample` counts as: 0 for a direction that failed without a connection, and
+ * null for one that failed because of the server, which says nothing about the network.
+ */
+export function getCountedSpeedMbps(
+  sample: SpeedSample,
+  direction: TransferDirection,
+): number | null {
+  // Version 1.0.0 stored an offline sample as `unreachable`.
+  const hasNoConnection = sample.failureReason === 'noConnection' || sample.networkType === 'none';
+  return sample[SAMPLE_FIELDS[direction].speed] ?? (hasNoConnection ? 0 : null);
+}
+
+/** Returns null when no sample counts for `direction`. */
 export function calculateMedianSpeed(
   samples: readonly SpeedSample[],
   direction: TransferDirection,
 ): MedianSpeed | null {
   const fields = SAMPLE_FIELDS[direction];
   const speeds = samples.flatMap((sample) => {
-    const mbps = sample[fields.speed];
+    const mbps = getCountedSpeedMbps(sample, direction);
     return mbps === null ? [] : { mbps, isLowerBound: sample[fields.lowerBound] };
   });
   if (speeds.length === 0) return null;

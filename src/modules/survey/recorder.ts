@@ -8,7 +8,7 @@ import { type MeasurementDependencies, startMeasurement } from './measurement';
 import { createNetworkTally } from './network-tally';
 import type { EventTime } from './run-context';
 import { createRunLog, IDLE_READINGS } from './run-log';
-import type { RunSnapshot } from './run-snapshots';
+import { findInterruptedStall, type RunSnapshot } from './run-snapshots';
 import { createRunWriter, type RunWriterDependencies } from './run-writer';
 import { createSpokenAlerts, type Speech } from './spoken-alerts';
 import type { SurveyRun } from './survey-state';
@@ -108,6 +108,7 @@ export function createRecorder(
     if (measurementController === null) return;
     endMeasuring();
     recordPause(reason, getCurrentTime());
+    alerts?.announcePause(reason);
   }
 
   return {
@@ -121,7 +122,9 @@ export function createRecorder(
     },
 
     restoreRun: (crashTime) => {
-      runStore.setState({ elapsedMs: crashTime.elapsedMs });
+      const stall = findInterruptedStall(snapshot, crashTime);
+      if (stall !== null) addEvent(stall);
+      runStore.setState({ elapsedMs: crashTime.elapsedMs, stallStart: null });
       recordPause('crash', crashTime);
     },
 

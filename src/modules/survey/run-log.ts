@@ -22,6 +22,7 @@ export const IDLE_READINGS = {
   latencyMs: null,
   isWaitingForGps: false,
   hasProbeServiceError: false,
+  isCaptivePortalLikely: false,
   isWifiLost: false,
 } satisfies Partial<SurveyRun>;
 

@@ -2,7 +2,7 @@ import type { Clock } from '@/lib/utils/clock';
 import { collapseWhitespace } from '@/lib/utils/text';
 import type { NetworkMonitor } from '@/modules/device/device-state';
 import { DEFAULT_SETTINGS } from '@/modules/model/settings';
-import type { SurveyEvent } from '@/modules/model/survey-events';
+import type { StallEvent, SurveyEvent } from '@/modules/model/survey-events';
 import { createRunningTest, type Test } from '@/modules/model/test-record';
 import { readEvents } from '@/modules/storage/event-files';
 import type { FileStore } from '@/modules/storage/file-store';
@@ -26,6 +26,7 @@ function createCheckpoint(test: Test, request: SurveyRequest): Checkpoint {
     bytesUsed: test.bytesUsed,
     cellularBytesUsed: test.cellularBytesUsed,
     hasStreamPlayed: typeof test.surveySummary?.stallCount === 'number',
+    stallStart: null,
   };
 }
 
@@ -78,4 +79,19 @@ export function findRecordingEnd({ test, events }: RunSnapshot): EventTime {
     timestamp: lastEvent.timestamp + durationMs,
     elapsedMs: lastEvent.elapsedMs + durationMs,
   };
+}
+
+/** Returns the stall that was in progress at `crashTime`, if any. */
+export function findInterruptedStall(
+  { checkpoint: { stallStart }, events }: RunSnapshot,
+  crashTime: EventTime,
+): StallEvent | null {
+  if (stallStart === null) return null;
+
+  // Events are written before the checkpoint, so a crash between the two leaves the stall in both.
+  const isStored = events.some(
+    ({ kind, elapsedMs }) => kind === 'stall' && elapsedMs === stallStart.elapsedMs,
+  );
+  const durationMs = crashTime.elapsedMs - stallStart.elapsedMs;
+  return isStored || durationMs <= 0 ? null : { kind: 'stall', ...stallStart, durationMs };
 }

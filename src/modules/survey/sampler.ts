@@ -1,4 +1,5 @@
 import { startInterval } from '@/lib/utils/interval';
+import { createCaptivePortalDetector } from '@/modules/latency/captive-portal';
 import {
   createGradeWindow,
   getGradedLatencyMs,
@@ -20,6 +21,7 @@ export function startSampling(
   const { clock, networkMonitor } = dependencies;
   const { survey, runStore, signal } = context;
   const gradeWindow = createGradeWindow(survey);
+  const detectCaptivePortal = createCaptivePortalDetector();
   const measureRouterRtt = survey.type === 'room' ? createRouterTimer(dependencies, signal) : null;
 
   async function measureUngradedSample(): Promise<Sample | null> {
@@ -51,6 +53,7 @@ export function startSampling(
         grade: sample.grade,
         latencyMs: getGradedLatencyMs(survey, sample),
         hasProbeServiceError: sample.probeFailure === 'serviceError',
+        isCaptivePortalLikely: detectCaptivePortal(sample),
         isWifiLost: isWifiLostSample(survey, sample),
       });
     }

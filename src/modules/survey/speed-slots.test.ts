@@ -1,4 +1,5 @@
 import { waitForDelay } from '@/lib/utils/timeouts';
+import type { FailureReason } from '@/modules/model/speed-result';
 import * as shortSpeedTest from '@/modules/speed-test/short-speed-test';
 import { addFakeIperf3Server } from '@dev/stand-ins/fake-iperf3-server';
 import { buildDriveRequest, launchSurveyPhone } from '@tests/support/survey-phone';
@@ -81,11 +82,26 @@ describe('speed slots', () => {
     ]);
   });
 
-  it('record an offline slot as unreachable', async () => {
+  it('record an offline slot as no connection', async () => {
     const phone = await recordSpeedDrive(29_000);
     phone.networkMonitor.setNetworkType('none');
     await jest.advanceTimersByTimeAsync(1000);
-    expect(phone.getRun().summary.lastSpeedSample?.failureReason).toBe('unreachable');
+    expect(phone.getRun().summary.lastSpeedSample?.failureReason).toBe('noConnection');
+  });
+
+  it('keep their 30 s interval while the network flaps at the cellular limit', async () => {
+    const phone = await recordSpeedDrive(10_000, { downMbps: 100 }, 10_000_000);
+    const runShortSpeedTest = jest.spyOn(shortSpeedTest, 'runShortSpeedTest').mockClear();
+    for (let switchIndex = 0; switchIndex < 20; switchIndex += 1) {
+      phone.networkMonitor.setNetworkType(switchIndex % 2 === 0 ? 'wifi' : 'cellular');
+      await jest.advanceTimersByTimeAsync(3000);
+    }
+    expect(runShortSpeedTest).toHaveBeenCalledTimes(2);
+  });
+
+  it('grade probes again after the cellular limit interrupts a slot', async () => {
+    const phone = await recordSpeedDrive(3000, { downMbps: 100 }, 10_000_000);
+    expect(phone.getLastSample()).toMatchObject({ isTransferActive: false, grade: 'good' });
   });
 
   it('record nothing for a slot that a pause interrupts', async () => {
@@ -108,6 +124,45 @@ describe('speed slots', () => {
       serverId: 'example',
       surveySummary: { serverName: 'Example Net' },
     });
+  });
+});
+
+describe('a slot that fails', () => {
+  async function recordUntilFailingSlot(failureReason: FailureReason) {
+    const phone = await recordSpeedDrive(29_000);
+    jest.spyOn(shortSpeedTest, 'runShortSpeedTest').mockResolvedValueOnce({
+      downMbps: null,
+      upMbps: null,
+      isDownLowerBound: false,
+      isUpLowerBound: false,
+      failureReason,
+      nextPort: 5202,
+    });
+    return phone;
+  }
+
+  it.each([
+    ['timeout', 100, 'noConnection'],
+    ['unknownHost', 100, 'noConnection'],
+    ['connectionLost', 100, 'noConnection'],
+    ['busy', 100, 'busy'],
+    ['timeout', 0, 'timeout'],
+    ['refused', 0, 'refused'],
+  ] as const)(
+    'with %s at %d percent probe loss is stored as %s',
+    async (reason, lossPercent, expectedReason) => {
+      const phone = await recordUntilFailingSlot(reason);
+      phone.probeClient.setState({ lossPercent });
+      await jest.advanceTimersByTimeAsync(10_000);
+      expect(phone.getRun().summary.lastSpeedSample?.failureReason).toBe(expectedReason);
+    },
+  );
+
+  it('keeps its reason beside a single lost probe', async () => {
+    const phone = await recordUntilFailingSlot('timeout');
+    jest.spyOn(phone.probeClient, 'sendRequest').mockResolvedValueOnce(null);
+    await jest.advanceTimersByTimeAsync(10_000);
+    expect(phone.getRun().summary.lastSpeedSample?.failureReason).toBe('timeout');
   });
 });
 

@@ -8,12 +8,19 @@ import type { Sockets } from '@/modules/sockets/sockets';
 import { runShortSpeedTest } from '@/modules/speed-test/short-speed-test';
 
 import type { RecordingContext } from './run-context';
+import { attributeSpeedFailure } from './speed-failure';
 import { SPEED_SLOT_INTERVAL_MS } from './survey-timing';
 
 export type SpeedSlotDependencies = {
   sockets: Sockets;
   networkMonitor: NetworkMonitor;
   clock: Clock;
+};
+
+type SpeedSlotOptions = {
+  server: Server;
+  /** The returned signal is aborted whenever the run must not move data. */
+  getTransferSignal: () => AbortSignal;
 };
 
 type SlotResult = Pick<
@@ -26,48 +33,55 @@ const OFFLINE_RESULT: SlotResult = {
   speedUpMbps: null,
   isDownLowerBound: false,
   isUpLowerBound: false,
-  failureReason: 'unreachable',
+  failureReason: 'noConnection',
 };
 
 /**
- * Records a speed sample now and every 30 s. A slot is skipped while the previous one still runs,
- * and an aborted slot records nothing.
+ * Records a speed sample now and every 30 s. A slot is skipped while the previous one still runs or
+ * transfers are stopped, and an aborted slot records nothing.
  */
 export function startSpeedSlots(
   dependencies: SpeedSlotDependencies,
   context: RecordingContext,
-  server: Server,
+  { server, getTransferSignal }: SpeedSlotOptions,
 ): void {
-  const { runStore, signal } = context;
+  const { clock, networkMonitor } = dependencies;
+  const { runStore } = context;
   let firstPort = server.portRange.first;
   let isSlotRunning = false;
 
-  async function measureSpeeds(): Promise<SlotResult> {
+  async function measureSpeeds(signal: AbortSignal): Promise<SlotResult> {
+    const firstEventIndex = runStore.getState().eventCount;
     const { downMbps, upMbps, nextPort, ...outcome } = await runShortSpeedTest(dependencies, {
       server,
       firstPort,
       signal,
       onBytesUsed: context.countBytes,
       onTransferActiveChange: (isTransferActive) => {
-        if (!signal.aborted) runStore.setState({ isTransferActive });
+        if (!context.signal.aborted) runStore.setState({ isTransferActive });
       },
     });
     firstPort = nextPort;
-    return { speedDownMbps: downMbps, speedUpMbps: upMbps, ...outcome };
+
+    const reason = outcome.failureReason;
+    const failureReason =
+      reason && (await attributeSpeedFailure(clock, context, { reason, firstEventIndex }));
+    return { speedDownMbps: downMbps, speedUpMbps: upMbps, ...outcome, failureReason };
   }
 
-  async function runSlot(): Promise<void> {
+  async function runSlot(signal: AbortSignal): Promise<void> {
     const timeAndPosition = context.getTimeAndPosition();
-    const networkType = dependencies.networkMonitor.getState().type;
+    const networkType = networkMonitor.getState().type;
     isSlotRunning = true;
-    const result = networkType === 'none' ? OFFLINE_RESULT : await measureSpeeds();
+    const result = networkType === 'none' ? OFFLINE_RESULT : await measureSpeeds(signal);
     isSlotRunning = false;
     if (signal.aborted) return;
     context.recordEvent({ kind: 'speedSample', ...timeAndPosition, ...result, networkType });
   }
 
-  runOnAbort(signal, () => runStore.setState({ isTransferActive: false }));
-  startInterval(dependencies.clock, SPEED_SLOT_INTERVAL_MS, signal, () => {
-    if (!isSlotRunning) void runSlot();
+  runOnAbort(context.signal, () => runStore.setState({ isTransferActive: false }));
+  startInterval(clock, SPEED_SLOT_INTERVAL_MS, context.signal, () => {
+    const signal = getTransferSignal();
+    if (!isSlotRunning && !signal.aborted) void runSlot(signal);
   });
 }

@@ -59,6 +59,25 @@ describe('spoken alerts', () => {
     expect(getSpokenTexts('xxxsssss')).toEqual(['Connection lost']);
   });
 
+  it('announce a pause for full storage', async () => {
+    const phone = await recordSurvey(1000, buildDriveRequest());
+    phone.fileStore.setDiskFull(true);
+    await jest.advanceTimersByTimeAsync(10_000);
+    expect(phone.speech.spokenTexts).toEqual(['Drive paused. Storage is full.']);
+  });
+
+  it('announce a pause for leaving the app', async () => {
+    const phone = await recordSurvey(1000, buildDriveRequest());
+    phone.visibilityMonitor.setState('background');
+    expect(phone.speech.spokenTexts).toEqual(['Drive paused. Open Wayping to resume.']);
+  });
+
+  it('do not announce a pause by the user', async () => {
+    const phone = await recordSurvey(1000, buildDriveRequest());
+    phone.pauseSurvey();
+    expect(phone.speech.spokenTexts).toEqual([]);
+  });
+
   it.each([
     ['a drive with alerts on', buildDriveRequest(), ['Connection lost']],
     ['a drive with alerts off', buildDriveRequest({ shouldSpeakAlerts: false }), []],

@@ -1,4 +1,4 @@
-import { isGradableSample, type Sample } from '@/modules/model/survey-events';
+import { isGradableSample, type PauseReason, type Sample } from '@/modules/model/survey-events';
 
 const LOST_MIN_PROBE_COUNT = 3;
 const BACK_MIN_PROBE_COUNT = 5;
@@ -6,12 +6,19 @@ const BACK_MIN_PROBE_COUNT = 5;
 /** After "Connection back", the next loss is not announced sooner, so a flapping link stays quiet. */
 const LOSS_ALERT_COOLDOWN_MS = 60_000;
 
+/** The pauses that a driver can miss. */
+const PAUSE_TEXTS: Partial<Record<PauseReason, string>> = {
+  background: 'Drive paused. Open Wayping to resume.',
+  storageError: 'Drive paused. Storage is full.',
+};
+
 export type Speech = { speakText: (text: string) => void };
 
 type SpokenAlerts = {
   addSample: (sample: Sample) => void;
   /** Speaks only on the first call. */
   announceDataLimit: () => void;
+  announcePause: (reason: PauseReason) => void;
 };
 
 export function createSpokenAlerts(speech: Speech): SpokenAlerts {
@@ -43,6 +50,11 @@ export function createSpokenAlerts(speech: Speech): SpokenAlerts {
     announceDataLimit: () => {
       if (!isDataLimitAnnounced) speech.speakText('Data limit reached');
       isDataLimitAnnounced = true;
+    },
+
+    announcePause: (reason) => {
+      const text = PAUSE_TEXTS[reason];
+      if (text !== undefined) speech.speakText(text);
     },
   };
 }

@@ -3,9 +3,13 @@ import type { CancelTimeout, Clock } from '@/lib/utils/clock';
 
 import type { RecordingContext, TimeAndPosition } from './run-context';
 
-const MAX_TOLERATED_BUFFERING_MS = 500;
+// Buffering is a stall once it lasts longer than the threshold for its situation.
+const PLAYBACK_THRESHOLD_MS = 500;
+const FIRST_LOAD_THRESHOLD_MS = 10_000;
+/** A stream that opens again, as after a resume, has an empty buffer even on a fast link. */
+const RELOAD_THRESHOLD_MS = 3000;
 
-/** Converts the player's status changes into `streamStatus` and stall events. */
+/** Converts the player's status changes into `streamStatus`, `stallStart` and stall events. */
 export type StallTracker = {
   reportPlaying: () => void;
   /** Playback is buffering or has failed. Repeated reports continue one stall. */
@@ -13,12 +17,13 @@ export type StallTracker = {
   /** The playlist request confirmed that the service is not at fault. */
   reportNetworkError: () => void;
   reportServiceError: () => void;
-  /** The stream played to its end, so the next one's initial loading follows. */
+  /** The stream played to its end, so the next one's loading follows. */
   reportEnded: () => void;
 };
 
 type Interruption = {
   start: TimeAndPosition;
+  thresholdMs: number;
   /** Until this `elapsedMs`, the network is known to have been the cause. */
   confirmedElapsedMs: number;
   cancelStatusUpdate: CancelTimeout;
@@ -28,28 +33,33 @@ export function createStallTracker(clock: Clock, context: RecordingContext): Sta
   const { runStore, signal, getTimeAndPosition } = context;
   let interruption: Interruption | null = null;
 
-  function startInterruption(): void {
+  function startInterruption(thresholdMs: number): void {
     const start = getTimeAndPosition();
     const cancelStatusUpdate = clock.startTimeout(
-      () => runStore.setState({ streamStatus: 'stalled' }),
-      MAX_TOLERATED_BUFFERING_MS,
+      () => runStore.setState({ streamStatus: 'stalled', stallStart: start }),
+      thresholdMs,
     );
-    interruption = { start, confirmedElapsedMs: start.elapsedMs, cancelStatusUpdate };
+    interruption = { start, thresholdMs, confirmedElapsedMs: start.elapsedMs, cancelStatusUpdate };
   }
 
   function endInterruption(endElapsedMs = getTimeAndPosition().elapsedMs): void {
     if (interruption === null) return;
-    const { start, cancelStatusUpdate } = interruption;
+    const { start, thresholdMs, cancelStatusUpdate } = interruption;
     interruption = null;
     cancelStatusUpdate();
+    runStore.setState({ stallStart: null });
 
     const durationMs = endElapsedMs - start.elapsedMs;
-    if (durationMs > MAX_TOLERATED_BUFFERING_MS) {
-      context.recordEvent({ kind: 'stall', ...start, durationMs });
-    }
+    if (durationMs > thresholdMs) context.recordEvent({ kind: 'stall', ...start, durationMs });
   }
 
-  runStore.setState({ streamStatus: 'loading' });
+  function startLoading(): void {
+    const { hasStreamPlayed } = runStore.getState();
+    runStore.setState({ streamStatus: 'loading' });
+    startInterruption(hasStreamPlayed ? RELOAD_THRESHOLD_MS : FIRST_LOAD_THRESHOLD_MS);
+  }
+
+  startLoading();
   runOnAbort(signal, () => {
     runStore.setState({ streamStatus: null });
     endInterruption();
@@ -62,19 +72,13 @@ export function createStallTracker(clock: Clock, context: RecordingContext): Sta
     },
 
     reportInterruption: () => {
-      if (interruption === null && runStore.getState().streamStatus === 'playing')
-        startInterruption();
+      const isPlaying = interruption === null && runStore.getState().streamStatus === 'playing';
+      if (isPlaying) startInterruption(PLAYBACK_THRESHOLD_MS);
     },
 
     reportNetworkError: () => {
-      if (interruption !== null) {
-        interruption.confirmedElapsedMs = getTimeAndPosition().elapsedMs;
-      } else if (runStore.getState().hasStreamPlayed) {
-        // A stream that cannot reload, as after a resume inside an outage, is stalled.
-        startInterruption();
-      } else {
-        runStore.setState({ streamStatus: 'loading' });
-      }
+      if (interruption === null) startLoading();
+      else interruption.confirmedElapsedMs = getTimeAndPosition().elapsedMs;
     },
 
     reportServiceError: () => {
@@ -83,8 +87,9 @@ export function createStallTracker(clock: Clock, context: RecordingContext): Sta
     },
 
     reportEnded: () => {
-      runStore.setState({ streamStatus: 'loading' });
       endInterruption();
+      // A failed write of that stall pauses the run.
+      if (!signal.aborted) startLoading();
     },
   };
 }

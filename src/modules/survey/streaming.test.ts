@@ -8,6 +8,8 @@ import {
   type SurveyPhone,
 } from '@tests/support/survey-phone';
 
+import { writeCheckpoint } from './checkpoint';
+
 const STREAM_REQUEST = buildDriveRequest({ driveMode: 'stream' });
 
 async function applyCondition(phone: SurveyPhone, condition: StreamCondition, durationMs: number) {
@@ -49,9 +51,40 @@ describe('buffering', () => {
     expect(phone.getRun()).toMatchObject({ streamStatus: 'playing', summary: { stallCount: 0 } });
   });
 
-  it('leaves the stall count unmeasured when the stream never plays', async () => {
+  it('is a stall from the start when the initial loading exceeds 10 s', async () => {
     const phone = await recordSurvey(0, STREAM_REQUEST);
-    await applyCondition(phone, 'throttled', 20_000);
+    await applyCondition(phone, 'throttled', 11_000);
+    await applyCondition(phone, 'normal', 1000);
+    expect(phone.getEvents('stall')).toMatchObject([{ elapsedMs: 0, durationMs: 11_000 }]);
+  });
+
+  it('is one stall when the network never lets the stream play', async () => {
+    const phone = await recordSurvey(0, STREAM_REQUEST);
+    await applyCondition(phone, 'throttled', 60_000);
+    phone.stopSurvey();
+    expect(phone.getTest().surveySummary?.stallCount).toBe(1);
+  });
+
+  it.each([
+    [3000, []],
+    [3001, [3001]],
+  ])(
+    'for %d ms after a resume gives the stall durations %j',
+    async (durationMs, expectedDurationsMs) => {
+      const phone = await recordSurvey(4000, STREAM_REQUEST);
+      phone.pauseSurvey();
+      await phone.resumeRecording();
+      await applyCondition(phone, 'throttled', durationMs);
+      await applyCondition(phone, 'normal', 1000);
+      expect(phone.getEvents('stall').map((stall) => stall.durationMs)).toEqual(
+        expectedDurationsMs,
+      );
+    },
+  );
+
+  it('leaves the stall count unmeasured when the service never lets the stream play', async () => {
+    const phone = await recordSurvey(0, STREAM_REQUEST);
+    await applyCondition(phone, 'serviceError', 20_000);
     phone.stopSurvey();
     expect(phone.getTest().surveySummary?.stallCount).toBeNull();
   });
@@ -78,6 +111,37 @@ describe('buffering', () => {
     const events = await readEvents(phone.fileStore, phone.getTest().id);
     expect(filterEvents(events, 'stall')).toMatchObject([{ durationMs: 3000 }]);
     expect(phone.getTest().surveySummary?.stallCount).toBe(1);
+  });
+});
+
+describe('a crash', () => {
+  async function recordOpenStall() {
+    const phone = await recordSurvey(4000, STREAM_REQUEST);
+    await applyCondition(phone, 'throttled', 30_000);
+    return phone;
+  }
+
+  it('keeps the stall in progress', async () => {
+    const phone = await launchSurveyPhone((await recordOpenStall()).fileStore);
+    phone.stopSurvey();
+
+    const events = await readEvents(phone.fileStore, phone.getTest().id);
+    expect(filterEvents(events, 'stall')).toMatchObject([{ elapsedMs: 4000, durationMs: 30_000 }]);
+    expect(phone.getTest().surveySummary?.stallCount).toBe(1);
+  });
+
+  it('that repeats does not count the stall twice', async () => {
+    const { fileStore } = await recordOpenStall();
+    await launchSurveyPhone(fileStore);
+    expect((await launchSurveyPhone(fileStore)).getRun().summary.stallCount).toBe(1);
+  });
+
+  it('between the writes of a stall and of the checkpoint does not count it twice', async () => {
+    const crashedPhone = await recordOpenStall();
+    const staleCheckpoint = crashedPhone.getRun();
+    crashedPhone.pauseSurvey();
+    writeCheckpoint(crashedPhone.fileStore, staleCheckpoint);
+    expect((await launchSurveyPhone(crashedPhone.fileStore)).getRun().summary.stallCount).toBe(1);
   });
 });
 

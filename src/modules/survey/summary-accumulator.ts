@@ -19,6 +19,8 @@ export type LiveSummary = Pick<
 > & {
   /** The last speed sample, failed or not. */
   lastSpeedSample: SpeedSample | null;
+  /** The last speed sample that measured a download speed. */
+  lastMeasuredSpeedSample: SpeedSample | null;
   /** Null unless the survey is a room survey. */
   roomGrades: RoomGrades | null;
 };
@@ -71,6 +73,7 @@ export function createSummaryAccumulator(survey: SummarizedSurvey): SummaryAccum
   const routerRttsMs: number[] = [];
   const speedSamples: SpeedSample[] = [];
   let distanceM: number | null = null;
+  let lastMeasuredSpeedSample: SpeedSample | null = null;
   let probeCount = 0;
   let stallCount = 0;
 
@@ -89,7 +92,15 @@ export function createSummaryAccumulator(survey: SummarizedSurvey): SummaryAccum
     if (sample.grade !== null) gradeCounts[sample.grade] += 1;
   }
 
-  function getTotals(): Omit<LiveSummary, 'lastSpeedSample' | 'roomGrades'> {
+  function addSpeedSample(sample: SpeedSample): void {
+    speedSamples.push(sample);
+    if (sample.speedDownMbps !== null) lastMeasuredSpeedSample = sample;
+  }
+
+  function getTotals(): Omit<
+    LiveSummary,
+    'lastSpeedSample' | 'lastMeasuredSpeedSample' | 'roomGrades'
+  > {
     return {
       distanceM,
       probeCount,
@@ -102,7 +113,7 @@ export function createSummaryAccumulator(survey: SummarizedSurvey): SummaryAccum
   return {
     addEvent: (event) => {
       if (event.kind === 'sample') addSample(event);
-      if (event.kind === 'speedSample') speedSamples.push(event);
+      if (event.kind === 'speedSample') addSpeedSample(event);
       if (event.kind === 'stall') stallCount += 1;
       if (event.kind === 'pause') {
         movementFilter.breakRoute();
@@ -113,6 +124,7 @@ export function createSummaryAccumulator(survey: SummarizedSurvey): SummaryAccum
     getLiveSummary: () => ({
       ...getTotals(),
       lastSpeedSample: speedSamples[speedSamples.length - 1] ?? null,
+      lastMeasuredSpeedSample,
       roomGrades: roomAccumulator?.getGrades() ?? null,
     }),
 

@@ -2,7 +2,7 @@ import type { StoreApi } from 'zustand/vanilla';
 
 import type { Grade } from '@/modules/model/grade';
 import type { Server } from '@/modules/model/server';
-import type { PauseReason, SurveyEvent } from '@/modules/model/survey-events';
+import type { PauseReason, StallEvent, SurveyEvent } from '@/modules/model/survey-events';
 import type { DriveMode } from '@/modules/model/survey-summary';
 
 import type { LiveSummary } from './summary-accumulator';
@@ -20,7 +20,7 @@ export type DriveRequest = {
 export type SurveyRequest =
   { type: 'coverage' } | { type: 'room'; spotName: string } | DriveRequest;
 
-/** `loading` is the initial buffering, which is not a stall. */
+/** `loading` is a stream's initial buffering, until it has lasted long enough to be a stall. */
 export type StreamStatus = 'loading' | 'playing' | 'stalled' | 'serviceError';
 
 /** A running or paused survey. */
@@ -51,6 +51,8 @@ export type SurveyRun = {
   isWaitingForGps: boolean;
   /** The probe service answered the last probe with an error. `grade` is null meanwhile. */
   hasProbeServiceError: boolean;
+  /** The last probes were intercepted or reset, as by a network that requires a sign-in. */
+  isCaptivePortalLikely: boolean;
   /** A room survey that started on Wi-Fi is now without it. */
   isWifiLost: boolean;
   /** A speed sample is moving data. */
@@ -60,6 +62,8 @@ export type SurveyRun = {
   /** Null while no stream is open. */
   streamStatus: StreamStatus | null;
   hasStreamPlayed: boolean;
+  /** The start of the stall in progress, which becomes an event when it ends. */
+  stallStart: Omit<StallEvent, 'kind' | 'durationMs'> | null;
 };
 
 export type StartOutcome =

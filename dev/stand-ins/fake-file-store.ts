@@ -17,9 +17,11 @@ export function createFakeFileStore(
     onChange?.(path);
   }
 
-  function writeText(path: string, text: string): void {
+  // FileSystemFile.kt and FileSystemFile.swift create or truncate a file before they write to it, so
+  // a failed write leaves only `retainedText`.
+  function writeAfter(path: string, retainedText: string, text: string): void {
+    setText(path, isDiskFull ? retainedText : retainedText + text);
     if (isDiskFull) throw new Error(`ENOSPC: no space left on device, path=${path}`);
-    setText(path, text);
   }
 
   function deleteFile(path: string): void {
@@ -33,8 +35,8 @@ export function createFakeFileStore(
       isDiskFull = nextIsDiskFull;
     },
     readText: async (path) => textsByPath.get(path) ?? null,
-    writeText,
-    appendText: (path, text) => writeText(path, (textsByPath.get(path) ?? '') + text),
+    writeText: (path, text) => writeAfter(path, '', text),
+    appendText: (path, text) => writeAfter(path, textsByPath.get(path) ?? '', text),
     moveFile: (sourcePath, destinationPath) => {
       const text = textsByPath.get(sourcePath);
       if (text === undefined) throw new Error(`ENOENT: sourcePath=${sourcePath}`);

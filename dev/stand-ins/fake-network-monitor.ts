@@ -3,6 +3,10 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { NetworkMonitor } from '@/modules/device/device-state';
 import type { NetworkState, NetworkType } from '@/modules/model/network';
 
+/**
+ * As ConnectivityReceiver.java reports them with precise location access. RNCNetInfo.mm has no
+ * carrier, and no SSID in a development build.
+ */
 export const NETWORK_STATES: Record<NetworkType, NetworkState> = {
   wifi: { type: 'wifi', carrierOrSsid: 'Home', ipAddress: '127.0.0.2' },
   cellular: { type: 'cellular', carrierOrSsid: 'Example Mobile', ipAddress: null },

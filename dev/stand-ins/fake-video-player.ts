@@ -49,6 +49,7 @@ export function createFakeVideoPlayer(
     updateStatus();
     startInterval(clock, 1000, signal, () => {
       const isPlaying = status === 'playing';
+      // `bufferedPosition` in VideoPlayer.kt is 0 while the player buffers.
       listener.onBufferedPosition(isPlaying ? playedDurationS + FORWARD_BUFFER_S : 0);
       if (isPlaying) playedDurationS += 1;
     });

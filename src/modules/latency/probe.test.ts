@@ -5,9 +5,9 @@ import { sendProbe } from './probe';
 
 beforeEach(() => jest.useFakeTimers());
 
-function probeWithResponse(status: number, headerNames: string[]) {
+function probeWithResponse(status: number, headerNames: string[], durationMs = 41.26) {
   const hasHeader = (name: string) => headerNames.includes(name);
-  const probeClient = { sendRequest: async () => ({ status, durationMs: 41.26, hasHeader }) };
+  const probeClient = { sendRequest: async () => ({ status, durationMs, hasHeader }) };
   return sendProbe({ probeClient, clock }, 'europe-west1');
 }
 
@@ -37,6 +37,16 @@ describe('sendProbe', () => {
   it.each([403, 404, 429, 500, 503])('reports status %d as a service error', async (status) => {
     expect((await probeWithResponse(status, [])).probeFailure).toBe('serviceError');
   });
+
+  it.each([0, 0.04, -3, NaN, Infinity])(
+    'records no latency for a duration of %d ms',
+    async (durationMs) => {
+      expect(await probeWithResponse(200, ['X-Wayping-Probe'], durationMs)).toEqual({
+        latencyMs: null,
+        probeFailure: 'serviceError',
+      });
+    },
+  );
 
   it('accepts a reply just within 2 s', async () => {
     expect((await probeWithDelay(1999)).latencyMs).toBe(1999);

@@ -35,7 +35,10 @@ function classifyResponse({ status, durationMs, hasHeader }: ProbeResponse): Pro
   if (status !== 200 || !hasHeader(PROBE_HEADER_NAME)) {
     return createFailedResult('unexpectedResponse');
   }
-  return { latencyMs: Math.round(durationMs * 10) / 10, probeFailure: null };
+  const latencyMs = Math.round(durationMs * 10) / 10;
+  // Like a failing function, an impossible duration says nothing about the connection.
+  if (!Number.isFinite(latencyMs) || latencyMs <= 0) return createFailedResult('serviceError');
+  return { latencyMs, probeFailure: null };
 }
 
 export async function sendProbe(

@@ -12,15 +12,16 @@ import ShieldBan from 'lucide-react-native/icons/shield-ban';
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import TimerOff from 'lucide-react-native/icons/timer-off';
 import Unplug from 'lucide-react-native/icons/unplug';
+import WifiOff from 'lucide-react-native/icons/wifi-off';
 
-import type { FailureReason } from '@/modules/model/speed-result';
+import type { FailureCause } from '@/modules/analysis/failure-cause';
 
 import type { Tone } from '../theme';
 
 /** The props of a Notice or a StateView. `title` also stands alone in a list. */
 type FailurePresentation = { icon: LucideIcon; tone: Tone; title: string; message: string };
 
-export const FAILURE_PRESENTATIONS: Record<FailureReason, FailurePresentation> = {
+export const FAILURE_PRESENTATIONS: Record<FailureCause, FailurePresentation> = {
   busy: {
     icon: Hourglass,
     tone: 'fair',
@@ -51,6 +52,13 @@ export const FAILURE_PRESENTATIONS: Record<FailureReason, FailurePresentation> =
     tone: 'poor',
     title: 'The server didn’t answer',
     message: 'Nothing came back for 10 seconds. It may be down, or this network may block it.',
+  },
+  localServerOnCellular: {
+    icon: WifiOff,
+    tone: 'fair',
+    title: 'Mobile data can’t reach this server',
+    message:
+      'It’s on a local network. Join its Wi-Fi, and if that Wi-Fi has no internet, turn mobile data off.',
   },
   protocolError: {
     icon: CircleQuestionMark,

@@ -6,6 +6,7 @@ import { Screen } from '@/components/screen';
 import { StackHeader } from '@/components/screen-header';
 import { FAILURE_PRESENTATIONS } from '@/components/speed-result/failure-presentation';
 import type { ScreenProps } from '@/hooks/use-app-navigation';
+import { getFailureCause } from '@/modules/analysis/failure-cause';
 import { getTestTitle } from '@/modules/format/test-title';
 import { isSurveyTest } from '@/modules/history/survey-test';
 
@@ -27,6 +28,7 @@ function TestResults({ test, events }: LoadedTest): ReactElement | null {
 
 export function TestDetailScreen({ route, navigation }: ScreenProps<'TestDetail'>): ReactElement {
   function renderScreen({ test, events }: LoadedTest): ReactElement {
+    const failureCause = getFailureCause(test);
     const actions = <TestActions test={test} />;
     return (
       <Screen
@@ -34,7 +36,7 @@ export function TestDetailScreen({ route, navigation }: ScreenProps<'TestDetail'
           <StackHeader title={getTestTitle(test)} onBack={navigation.goBack} trailing={actions} />
         }
       >
-        {test.failureReason !== null && <Notice {...FAILURE_PRESENTATIONS[test.failureReason]} />}
+        {failureCause !== null && <Notice {...FAILURE_PRESENTATIONS[failureCause]} />}
         <TestResults test={test} events={events} />
         <TestFacts test={test} />
         <MeasurementNote />

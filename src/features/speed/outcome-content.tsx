@@ -13,6 +13,7 @@ import { describeSpeed, getTransferSpeed } from '@/components/speed-result/trans
 import { StateView } from '@/components/state-view';
 import { Text } from '@/components/text';
 import { useAnnouncement } from '@/components/use-announcement';
+import { getFailureCause } from '@/modules/analysis/failure-cause';
 import { assessSpeedResult } from '@/modules/analysis/speed-assessment';
 import type { Formatters } from '@/modules/format/formatters';
 import type { SpeedResult } from '@/modules/model/speed-result';
@@ -46,7 +47,8 @@ export function OutcomeContent({
 }): ReactElement | null {
   const formatters = useFormatters();
   const result = test.speedResult;
-  const failure = test.failureReason && FAILURE_PRESENTATIONS[test.failureReason];
+  const failureCause = getFailureCause(test);
+  const failure = failureCause && FAILURE_PRESENTATIONS[failureCause];
   useAnnouncement(failure?.title ?? (result && describeResult(result, formatters)));
   if (result === null) return null;
 

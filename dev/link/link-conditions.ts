@@ -1,5 +1,6 @@
 import type { PortRange } from '@/modules/model/server';
 
+import { EMULATOR_PORTS } from '../endpoints';
 import { GATEWAY_ENDPOINT, LINK_PORT_RANGES } from './link-ports';
 
 /** What the relay does to the preview's traffic. A rate of 0 stops that direction. */
@@ -12,6 +13,8 @@ export type LinkConditions = {
   hasGateway: boolean;
   /** Follows the phone's network type. */
   isOnline: boolean;
+  /** Android then reports cellular, and routes LAN addresses over it, where nothing answers. */
+  isWifiWithoutInternet: boolean;
 };
 
 export const DEFAULT_LINK_CONDITIONS: LinkConditions = {
@@ -21,12 +24,13 @@ export const DEFAULT_LINK_CONDITIONS: LinkConditions = {
   routerRttMs: 2,
   hasGateway: true,
   isOnline: true,
+  isWifiWithoutInternet: false,
 };
 
 /** For the working servers and then the one that blocks UDP, which is never the one to suggest. */
 const SERVER_EXTRA_RTTS_MS = [0, 15, 70, 220, 280];
 
-function includesPort({ first, last }: PortRange, port: number): boolean {
+export function includesPort({ first, last }: PortRange, port: number): boolean {
   return port >= first && port <= last;
 }
 
@@ -38,13 +42,19 @@ export type Route = {
   dropsUdp: boolean;
 };
 
-export function getRoute({ rttMs, routerRttMs }: LinkConditions, port: number): Route {
+function getRttMs({ rttMs, routerRttMs }: LinkConditions, port: number): number {
+  if (port === GATEWAY_ENDPOINT.port) return routerRttMs;
+  // The browser's requests to the emulator bypass the relay, so its connects get no delay either.
+  if (port === EMULATOR_PORTS.functions) return 0;
   const serverIndex = [...LINK_PORT_RANGES.working, LINK_PORT_RANGES.udpBlocked].findIndex(
     (range) => includesPort(range, port),
   );
-  const serverRttMs = rttMs + (SERVER_EXTRA_RTTS_MS[serverIndex] ?? 0);
+  return rttMs + (SERVER_EXTRA_RTTS_MS[serverIndex] ?? 0);
+}
+
+export function getRoute(conditions: LinkConditions, port: number): Route {
   return {
-    oneWayDelayMs: (port === GATEWAY_ENDPOINT.port ? routerRttMs : serverRttMs) / 2,
+    oneWayDelayMs: getRttMs(conditions, port) / 2,
     isRateLimited: port !== GATEWAY_ENDPOINT.port,
     dropsTcp: includesPort(LINK_PORT_RANGES.unreachable, port),
     dropsUdp: includesPort(LINK_PORT_RANGES.udpBlocked, port),

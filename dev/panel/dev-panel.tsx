@@ -4,6 +4,7 @@ import type { PreviewPhone } from '@dev/preview/preview-phone';
 
 import { HistorySection } from './history-section';
 import { LinkSection } from './link-section';
+import { PanelSection } from './panel-controls';
 import { PhoneSection } from './phone-section';
 import { SurveySection } from './survey-section';
 import { TestLoginSection } from './test-login-section';
@@ -14,10 +15,15 @@ export function DevPanel({ phone, onRelaunch }: DevPanelProps): ReactElement {
   return (
     <>
       <PhoneSection services={phone.services} onRelaunch={onRelaunch} />
-      <LinkSection linkStore={phone.linkStore} />
+      <LinkSection linkStore={phone.linkStore} networkMonitor={phone.services.networkMonitor} />
       <SurveySection services={phone.services} />
       <TestLoginSection accountStore={phone.stores.accountStore} />
       <HistorySection phone={phone} />
+      <PanelSection title="Adapters">
+        <button onClick={() => void phone.selfTestStore.getState().runSelfTest()}>
+          Run self-test
+        </button>
+      </PanelSection>
     </>
   );
 }

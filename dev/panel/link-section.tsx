@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
 
 import type { LinkStore } from '@dev/link/preview-link';
+import type { FakeNetworkMonitor } from '@dev/stand-ins/fake-network-monitor';
 
 import { NumberControl, PanelSection, ToggleControl } from './panel-controls';
 
@@ -12,7 +13,9 @@ const NUMBER_FIELDS = [
   { key: 'routerRttMs', label: 'Router round trip (ms)' },
 ] as const;
 
-export function LinkSection({ linkStore }: { linkStore: LinkStore }): ReactElement {
+type LinkSectionProps = { linkStore: LinkStore; networkMonitor: FakeNetworkMonitor };
+
+export function LinkSection({ linkStore, networkMonitor }: LinkSectionProps): ReactElement {
   const conditions = useStore(linkStore);
 
   return (
@@ -29,6 +32,14 @@ export function LinkSection({ linkStore }: { linkStore: LinkStore }): ReactEleme
         label="Gateway known"
         value={conditions.hasGateway}
         onChange={(hasGateway) => linkStore.setState({ hasGateway })}
+      />
+      <ToggleControl
+        label="Wi-Fi without internet (Android)"
+        value={conditions.isWifiWithoutInternet}
+        onChange={(isWifiWithoutInternet) => {
+          networkMonitor.setNetworkType(isWifiWithoutInternet ? 'cellular' : 'wifi');
+          linkStore.setState({ isWifiWithoutInternet });
+        }}
       />
     </PanelSection>
   );

@@ -4,6 +4,7 @@ import { createHttpProbeClient } from '@/lib/device/probe-client';
 import { deviceViewCapturer } from '@/lib/device/view-capturer';
 import { createCloudServices } from '@/lib/firebase/cloud-services';
 import { createStores, type Stores } from '@/modules/app/stores';
+import { createSelfTestStore, type SelfTestStore } from '@dev/device/self-test/self-test-store';
 import { createEmulatorClients } from '@dev/emulators/emulator-clients';
 import { createEmulatorFunctionUrlResolver } from '@dev/emulators/emulator-settings';
 import { LOOPBACK_HOST } from '@dev/endpoints';
@@ -11,6 +12,7 @@ import { createPreviewLink, type LinkServices, type LinkStore } from '@dev/link/
 import { downloadFile } from '@dev/stand-ins/download-file';
 import { createFakeFileSharer } from '@dev/stand-ins/fake-file-sharer';
 import { createFakeProbeClient } from '@dev/stand-ins/fake-probe-client';
+import { buildServer } from '@dev/stand-ins/fake-server-directory';
 import { createFakeServices, type FakeServices } from '@dev/stand-ins/fake-services';
 
 import { loadBrowserFileStore } from './browser-file-store';
@@ -20,6 +22,7 @@ export type PreviewPhone = {
   services: Omit<FakeServices, keyof LinkServices> & LinkServices;
   stores: Stores;
   linkStore: LinkStore;
+  selfTestStore: SelfTestStore;
 };
 
 declare global {
@@ -30,7 +33,10 @@ declare global {
 
 export async function createPreviewPhone(): Promise<PreviewPhone> {
   const fakeServices = createFakeServices();
-  const { linkStore, ...linkServices } = createPreviewLink(fakeServices.networkMonitor);
+  const { linkStore, ...linkServices } = createPreviewLink(
+    fakeServices.networkMonitor,
+    () => stores.settingsStore.getState().settings.customServers,
+  );
   const emulatorProbeClient = createHttpProbeClient(
     createEmulatorFunctionUrlResolver(LOOPBACK_HOST),
     fakeServices.networkMonitor,
@@ -44,5 +50,11 @@ export async function createPreviewPhone(): Promise<PreviewPhone> {
     viewCapturer: deviceViewCapturer,
     probeClient: createFakeProbeClient(fakeServices.clock, emulatorProbeClient),
   };
-  return { services, stores: createStores(services), linkStore };
+  const stores: Stores = createStores(services);
+  const selfTestStore = createSelfTestStore({
+    services: { ...services, probeClient: emulatorProbeClient },
+    server: buildServer('Your computer'),
+    activeRunStore: stores.activeRunStore,
+  });
+  return { services, stores, linkStore, selfTestStore };
 }

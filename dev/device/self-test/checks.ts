@@ -1,0 +1,166 @@
+import type { Services } from '@/modules/app/services';
+import { sendProbe, warmUpRegion } from '@/modules/latency/probe';
+import { PROBE_REGIONS } from '@/modules/latency/probe-service';
+import { getCurrentFix } from '@/modules/location/current-fix';
+import type { Server } from '@/modules/model/server';
+import {
+  DURATION_RANGE_S,
+  type SpeedTestOptions,
+  type TransferDirection,
+} from '@/modules/model/speed-result';
+import { measureRoundTrip } from '@/modules/sockets/round-trip';
+import { findRouter } from '@/modules/speed-test/router';
+import { runSpeedTest } from '@/modules/speed-test/run-speed-test';
+import { EMULATOR_PORTS } from '@dev/endpoints';
+
+const ROUND_TRIP_COUNT = 5;
+/** A connect is timed in JavaScript and a probe natively, so on a LAN the probe can be quicker. */
+const MIN_PROBE_TO_CONNECT_RATIO = 0.25;
+/** Allows for the time that the emulator takes to run the function. */
+const MAX_PROBE_OVERHEAD_MS = 100;
+const MIN_TCP_MBPS = 1;
+const UDP_TARGET_MBPS = 5;
+const MAX_UDP_ERROR_RATIO = 0.1;
+const FIX_ATTEMPT_COUNT = 5;
+
+export type CheckContext = {
+  services: Services;
+  /** The iperf3 server on the computer that also runs the emulators. */
+  server: Server;
+  signal: AbortSignal;
+};
+
+export type Check = {
+  name: string;
+  /** Resolves to a description of what it read, or rejects with the cause of the failure. */
+  runCheck: (context: CheckContext) => Promise<string>;
+};
+
+function assertCondition(condition: boolean, message: string): asserts condition {
+  if (!condition) throw new Error(message);
+}
+
+async function checkNetwork({ services: { networkMonitor } }: CheckContext): Promise<string> {
+  await networkMonitor.refreshState();
+  const { type, carrierOrSsid, ipAddress } = networkMonitor.getState();
+  assertCondition(type === 'wifi', `Network type is ${type}; expected wifi`);
+  assertCondition(ipAddress !== null, 'Wi-Fi has no IP address');
+  return `Wi-Fi, ${carrierOrSsid ?? 'name withheld'}, ${ipAddress}`;
+}
+
+async function checkGateway({ services, signal }: CheckContext): Promise<string> {
+  const [gateway] = await services.gatewayLocator.getGatewayEndpoints();
+  assertCondition(gateway !== undefined, 'No gateway address');
+  const router = await findRouter(services, signal);
+  assertCondition(router !== null, `${gateway.host} answers on no port`);
+  return `${router.host} answers on port ${router.port}`;
+}
+
+async function checkProbeTime({ services, server, signal }: CheckContext): Promise<string> {
+  const [region] = PROBE_REGIONS;
+  const endpoint = { host: server.host, port: EMULATOR_PORTS.functions };
+  let minProbeMs = Infinity;
+  let minConnectMs = Infinity;
+
+  await warmUpRegion(services, region);
+  for (let index = 0; index < ROUND_TRIP_COUNT; index += 1) {
+    const { latencyMs, probeFailure } = await sendProbe(services, region);
+    assertCondition(latencyMs !== null, `Probe failed: ${probeFailure}`);
+    const connectMs = await measureRoundTrip(services, endpoint, signal);
+    assertCondition(connectMs !== null, `Connect to ${endpoint.host}:${endpoint.port} failed`);
+    minProbeMs = Math.min(minProbeMs, latencyMs);
+    minConnectMs = Math.min(minConnectMs, connectMs);
+  }
+
+  const description = `Probe ${minProbeMs.toFixed(1)} ms, TCP connect ${minConnectMs.toFixed(1)} ms`;
+  assertCondition(
+    minProbeMs >= minConnectMs * MIN_PROBE_TO_CONNECT_RATIO &&
+      minProbeMs <= minConnectMs + MAX_PROBE_OVERHEAD_MS,
+    `${description}; expected similar times`,
+  );
+  return description;
+}
+
+async function measureThroughputMbps(
+  { services, server, signal }: CheckContext,
+  mode: SpeedTestOptions['mode'],
+  direction: TransferDirection,
+): Promise<number> {
+  const { failureReason, result } = await runSpeedTest(services, {
+    server,
+    options: {
+      mode,
+      direction,
+      streamCount: 1,
+      durationS: DURATION_RANGE_S.min,
+      udpTargetMbps: UDP_TARGET_MBPS,
+    },
+    // Not Wi-Fi, because the router has its own check.
+    networkType: 'other',
+    signal,
+  });
+  const mbps = direction === 'download' ? result.downMbps : result.upMbps;
+  assertCondition(failureReason === null && mbps !== null, `Speed test failed: ${failureReason}`);
+  return mbps;
+}
+
+async function checkTcp(context: CheckContext, direction: TransferDirection): Promise<string> {
+  const mbps = await measureThroughputMbps(context, 'tcp', direction);
+  const description = `${mbps.toFixed(1)} Mbit/s`;
+  assertCondition(mbps >= MIN_TCP_MBPS, `${description}; expected at least ${MIN_TCP_MBPS}`);
+  return description;
+}
+
+async function checkUdp(context: CheckContext, direction: TransferDirection): Promise<string> {
+  const mbps = await measureThroughputMbps(context, 'udp', direction);
+  const description = `${mbps.toFixed(1)} of ${UDP_TARGET_MBPS} Mbit/s arrived`;
+  assertCondition(Math.abs(mbps / UDP_TARGET_MBPS - 1) <= MAX_UDP_ERROR_RATIO, description);
+  return description;
+}
+
+async function checkFileStore({ services: { fileStore } }: CheckContext): Promise<string> {
+  const sourcePath = 'self-test/source.txt';
+  const destinationPath = 'self-test/destination.txt';
+  try {
+    fileStore.writeText(destinationPath, 'previous text');
+    fileStore.writeText(sourcePath, 'Küche\n');
+    fileStore.appendText(sourcePath, '寝室 🛏\n');
+    fileStore.moveFile(sourcePath, destinationPath);
+
+    const text = await fileStore.readText(destinationPath);
+    assertCondition(text === 'Küche\n寝室 🛏\n', `The moved file holds ${JSON.stringify(text)}`);
+    const fileNames = fileStore.listFileNames('self-test').join(', ');
+    assertCondition(fileNames === 'destination.txt', `The directory lists "${fileNames}"`);
+    return 'Non-ASCII text is intact';
+  } finally {
+    fileStore.deleteFile(sourcePath);
+    fileStore.deleteFile(destinationPath);
+  }
+}
+
+async function checkLocation({ services, signal }: CheckContext): Promise<string> {
+  const access = await services.locationProvider.requestAccess();
+  assertCondition(access === 'granted', `Location access is ${access}; expected granted`);
+
+  for (let attempt = 0; attempt < FIX_ATTEMPT_COUNT && !signal.aborted; attempt += 1) {
+    const fix = await getCurrentFix(services);
+    if (fix === null) continue;
+    const { lat, lon, accuracyM } = fix;
+    assertCondition(accuracyM !== null && accuracyM > 0, `The fix has accuracyM=${accuracyM}`);
+    return `${lat.toFixed(4)}, ${lon.toFixed(4)}, within ${accuracyM.toFixed(0)} m`;
+  }
+  throw new Error(`No fix in ${FIX_ATTEMPT_COUNT} attempts`);
+}
+
+/** They run in this order, one at a time. A new adapter adds its check here. */
+export const CHECKS: Check[] = [
+  { name: 'Network', runCheck: checkNetwork },
+  { name: 'Gateway', runCheck: checkGateway },
+  { name: 'Probe time', runCheck: checkProbeTime },
+  { name: 'TCP download', runCheck: (context) => checkTcp(context, 'download') },
+  { name: 'TCP upload', runCheck: (context) => checkTcp(context, 'upload') },
+  { name: 'UDP download', runCheck: (context) => checkUdp(context, 'download') },
+  { name: 'UDP upload', runCheck: (context) => checkUdp(context, 'upload') },
+  { name: 'File append and move', runCheck: checkFileStore },
+  { name: 'Location fix', runCheck: checkLocation },
+];

@@ -131,7 +131,7 @@ service cloud.firestore {
           'limitedBy', 'loadedLatencyMs', 'loadedRouterRttMs', 'udpTargetMbps', 'udpLossRatio',
           'udpJitterMs'
         ])
-        && details.limitedBy in [null, 'device', 'udpTarget']
+        && details.limitedBy in [null, 'device', 'udpTarget', 'rampUp']
         && isNullableNumber(details.loadedLatencyMs)
         && isNullableNumber(details.loadedRouterRttMs)
         && isNullableNumber(details.udpTargetMbps)

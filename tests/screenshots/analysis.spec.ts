@@ -95,6 +95,12 @@ test('analysis device-limit', async ({ page }) => {
   await captureState(page, 'analysis-verdict-device-limit');
 });
 
+test('analysis rising-speed', async ({ page }) => {
+  const download = buildTransferDetails({ limitedBy: 'rampUp', loadedLatencyMs: 640 });
+  await openSpeedDetail(page, { downMbps: 29, latencyMs: 600, download });
+  await captureAtText(page, 'rising-speed', /The speed was still rising/);
+});
+
 test('analysis spot-ranking', async ({ page }) => {
   await openSampleHistory(page);
   await pressButton(page, /^Kitchen.*18:30/);

@@ -14,6 +14,7 @@ describe('SpeedResultCards', () => {
   it.each([
     ['device', 'This phone was the limit'],
     ['udpTarget', 'The UDP target was the limit'],
+    ['rampUp', 'The speed was still rising'],
   ] as const)('shows a speed limited by %s as a lower bound', (limitedBy, explanation) => {
     renderResult({ download: buildTransferDetails({ limitedBy }) });
     expect(screen.getByLabelText('Download: at least 100 Mbit/s')).toBeOnTheScreen();

@@ -1,5 +1,6 @@
 import Gauge from 'lucide-react-native/icons/gauge';
 import Smartphone from 'lucide-react-native/icons/smartphone';
+import TrendingUp from 'lucide-react-native/icons/trending-up';
 import type { ReactElement } from 'react';
 
 import type { NetworkType } from '@/modules/model/network';
@@ -42,6 +43,14 @@ export function SpeedResultCards({
           tone="accent"
           title="The UDP target was the limit"
           message="The connection carried all that was sent, so it may be faster than shown."
+        />
+      )}
+      {limits.includes('rampUp') && (
+        <Notice
+          icon={TrendingUp}
+          tone="accent"
+          title="The speed was still rising"
+          message="The connection may be faster than shown. Try a longer test or a closer server."
         />
       )}
       {result.mode === 'udp' && <UdpCard result={result} />}

@@ -17,7 +17,7 @@ const MEASUREMENT_METHODS = [
   {
     title: 'Download and upload',
     subtitle:
-      'Real data moves between this phone and an iperf3 server. Only what arrives counts, and TCP’s slow first moments are left out. “At least” means that the phone or the UDP target was the limit.',
+      'Real data moves between this phone and an iperf3 server. Only what arrives counts, and TCP’s slow first moments are left out. “At least” means that the speed was still rising, or that the phone or the UDP target was the limit.',
   },
   {
     title: 'Latency and jitter',

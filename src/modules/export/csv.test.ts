@@ -76,6 +76,14 @@ describe('CSV records', () => {
     });
   });
 
+  it('names a rising rate as the limit of a speed sample', () => {
+    const event = buildSpeedSample({ isDownLowerBound: true, risingDirections: ['download'] });
+    expect(findRow(createCsv(DRIVE, [event]), 'speed_sample')).toMatchObject({
+      download_limited_by: 'rampUp',
+      upload_limited_by: '',
+    });
+  });
+
   it('writes a stall', () => {
     const stall = { ...buildSample(), kind: 'stall', durationMs: 1500 } as const;
     expect(findRow(createCsv(DRIVE, [stall]), 'stall')).toMatchObject({

@@ -1,5 +1,6 @@
 import type { DegradedSegment } from '@/modules/analysis/degraded-segments';
 import { UNKNOWN_POSITION } from '@/modules/model/position';
+import type { TransferDirection } from '@/modules/model/speed-result';
 import type { SpeedSample, SurveyEvent } from '@/modules/model/survey-events';
 import type { RoomSummary, SurveySummary } from '@/modules/model/survey-summary';
 
@@ -12,10 +13,16 @@ import {
 } from './export-fields';
 import { formatIsoTime } from './iso-time';
 
-function createLimitFields(speeds: SpeedSample | SurveySummary): ExportRecord {
+/** `samples` are those from which `speeds` were calculated. */
+function createLimitFields(
+  speeds: SpeedSample | SurveySummary,
+  samples: readonly SpeedSample[],
+): ExportRecord {
+  const getLimit = (direction: TransferDirection): string =>
+    samples.some((sample) => sample.risingDirections?.includes(direction)) ? 'rampUp' : 'device';
   return {
-    download_limited_by: speeds.isDownLowerBound ? 'device' : null,
-    upload_limited_by: speeds.isUpLowerBound ? 'device' : null,
+    download_limited_by: speeds.isDownLowerBound ? getLimit('download') : null,
+    upload_limited_by: speeds.isUpLowerBound ? getLimit('upload') : null,
   };
 }
 
@@ -38,7 +45,7 @@ function createEventFields(event: SurveyEvent): ExportRecord {
         network: event.networkType,
         download_mbit_s: roundMeasurement(event.speedDownMbps),
         upload_mbit_s: roundMeasurement(event.speedUpMbps),
-        ...createLimitFields(event),
+        ...createLimitFields(event, [event]),
         failure_reason: event.failureReason,
       };
     case 'stall':
@@ -90,7 +97,7 @@ export function createSurveySummaryFields(
     offline_percent: convertToPercent(gradeShares?.none),
     download_mbit_s: roundMeasurement(summary.medianDownMbps),
     upload_mbit_s: roundMeasurement(summary.medianUpMbps),
-    ...createLimitFields(summary),
+    ...createLimitFields(summary, []),
     stall_count: summary.stallCount,
     probe_region: summary.probeRegion,
     server_name: summary.serverName,

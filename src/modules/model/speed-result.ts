@@ -39,7 +39,7 @@ export type FailureReason = z.infer<typeof failureReasonSchema>;
 
 export const transferDetailsSchema = z.object({
   /** Set when something other than the network limited the speed, which makes it a lower bound. */
-  limitedBy: z.enum(['device', 'udpTarget']).nullable(),
+  limitedBy: z.enum(['device', 'udpTarget', 'rampUp']).nullable(),
   loadedLatencyMs: z.number().nullable(),
   loadedRouterRttMs: z.number().nullable(),
   udpTargetMbps: z.number().nullable(),

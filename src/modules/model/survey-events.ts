@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { gradeSchema } from './grade';
 import { networkTypeSchema } from './network';
 import { positionSchema } from './position';
-import { failureReasonSchema } from './speed-result';
+import { failureReasonSchema, transferDirectionSchema } from './speed-result';
 
 const eventTimeSchema = z.object({
   /** Unix milliseconds. */
@@ -45,9 +45,11 @@ export const speedSampleSchema = positionedEventSchema.extend({
   kind: z.literal('speedSample'),
   speedDownMbps: z.number().nullable(),
   speedUpMbps: z.number().nullable(),
-  /** Whether the phone, and not the network, limited that direction. */
+  /** Whether the phone limited that direction, or its rate was still rising. */
   isDownLowerBound: z.boolean(),
   isUpLowerBound: z.boolean(),
+  /** The lower bounds whose cause is a rising rate. Absent means none. */
+  risingDirections: z.array(transferDirectionSchema).optional(),
   failureReason: failureReasonSchema.nullable(),
   networkType: networkTypeSchema,
 });

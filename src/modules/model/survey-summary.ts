@@ -18,7 +18,7 @@ export const surveySummarySchema = z.object({
   /** Measured only in drive mode `speed30`. */
   medianDownMbps: z.number().nullable(),
   medianUpMbps: z.number().nullable(),
-  /** Whether speed samples that the phone limited hold that median down. */
+  /** Whether speed samples that are lower bounds hold that median down. */
   isDownLowerBound: z.boolean(),
   isUpLowerBound: z.boolean(),
   /** The speed server of drive mode `speed30`. */

@@ -2,7 +2,12 @@ import type { CancelTimeout } from '@/lib/utils/clock';
 import { createIperf3Client, type ServerAddress } from '@/modules/iperf3/client';
 import { getFailureReason } from '@/modules/iperf3/iperf3-error';
 import { getNextPort } from '@/modules/iperf3/ports';
-import type { FailureReason, ThroughputPoint } from '@/modules/model/speed-result';
+import {
+  type FailureReason,
+  type ThroughputPoint,
+  type TransferDirection,
+  transferDirectionSchema,
+} from '@/modules/model/speed-result';
 import { createMeteredSockets } from '@/modules/sockets/metered-sockets';
 import type { SocketDependencies } from '@/modules/sockets/sockets';
 
@@ -31,9 +36,10 @@ export type ShortSpeedTestRequest = {
 export type ShortSpeedTestResult = {
   downMbps: number | null;
   upMbps: number | null;
-  /** True when the phone was the limit, so that the network is at least this fast. */
+  /** True when the phone was the limit or the rate was still rising. */
   isDownLowerBound: boolean;
   isUpLowerBound: boolean;
+  risingDirections?: TransferDirection[];
   /** `userCancelled` when the signal aborted. */
   failureReason: FailureReason | null;
   /** The `firstPort` for the next test: the same port after a success, another after a failure. */
@@ -110,11 +116,15 @@ export async function runShortSpeedTest(
   }
 
   const port = client.getPort();
+  const resultsByDirection = { download, upload };
   return {
     downMbps: download?.mbps ?? null,
     upMbps: upload?.mbps ?? null,
-    isDownLowerBound: download?.limitedBy === 'device',
-    isUpLowerBound: upload?.limitedBy === 'device',
+    isDownLowerBound: Boolean(download?.limitedBy),
+    isUpLowerBound: Boolean(upload?.limitedBy),
+    risingDirections: transferDirectionSchema.options.filter(
+      (direction) => resultsByDirection[direction]?.limitedBy === 'rampUp',
+    ),
     failureReason,
     nextPort: failureReason === null ? port : getNextPort(server.portRange, port),
   };

@@ -4,7 +4,7 @@ import { hasFailure } from '@/modules/iperf3/iperf3-error';
 import type { TestParameters } from '@/modules/iperf3/protocol';
 import type { TcpSocket } from '@/modules/sockets/sockets';
 
-import { estimateDownloadMbps } from './throughput';
+import { estimateTcpRate } from './tcp-rate';
 import {
   NO_UDP_DETAILS,
   type TransferDependencies,
@@ -55,6 +55,7 @@ export function measureTcpDownload(
   };
 
   return client.runSession(parameters, async (session) => {
+    const rttMs = session.getRttMs();
     const monitor = createTransferMonitor(clock, session, request);
     let backpressure: Backpressure | null = null;
     let chunkCount = 0;
@@ -77,11 +78,17 @@ export function measureTcpDownload(
       if (!isBehindBacklog || !hasFailure(error, 'connectionLost')) throw error;
     });
 
+    const { mbps, limitedBy } = estimateTcpRate({
+      samples: monitor.samples,
+      durationMs,
+      rttMs,
+      streamCount,
+    });
     return {
       ...NO_UDP_DETAILS,
-      mbps: estimateDownloadMbps(monitor.samples, durationMs),
+      mbps,
       points: monitor.points,
-      limitedBy: isDeviceLimited ? 'device' : null,
+      limitedBy: isDeviceLimited ? 'device' : limitedBy,
     };
   });
 }

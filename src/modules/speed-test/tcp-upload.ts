@@ -5,7 +5,8 @@ import type { Clock } from '@/lib/utils/clock';
 import type { TestParameters } from '@/modules/iperf3/protocol';
 import type { TcpSocket } from '@/modules/sockets/sockets';
 
-import { convertIntervalsToPoints, estimateUploadMbps, getRampUpMs } from './throughput';
+import { estimateTcpRate } from './tcp-rate';
+import { convertIntervalsToPoints, convertResultsToSamples } from './throughput';
 import {
   NO_UDP_DETAILS,
   type TransferDependencies,
@@ -65,34 +66,33 @@ export function measureTcpUpload(
   request: TransferRequest,
 ): Promise<TransferResult> {
   const { streamCount, durationMs } = request;
-  const rampUpMs = getRampUpMs(durationMs);
   const parameters: TestParameters = {
     tcp: true,
-    omit: rampUpMs / 1000,
-    time: Math.ceil((durationMs - rampUpMs) / 1000),
+    time: Math.ceil(durationMs / 1000),
     parallel: streamCount,
     len: SERVER_READ_BYTES,
     get_server_output: 1,
   };
 
   return client.runSession(parameters, async (session) => {
+    const rttMs = session.getRttMs();
     const monitor = createTransferMonitor(clock, session, request, BUFFER_FILL_MS);
     const streams = await session.openTcpStreams();
     const transfer = monitor.runTransfer();
     const getWritingMs = startWriting(clock, monitor, streams);
     await transfer;
-    const countedMs = monitor.getElapsedMs() - rampUpMs;
+    const sendingMs = monitor.getElapsedMs();
     const results = await session.exchangeResults();
 
-    const total = { byteCount: results.byteCount, elapsedMs: results.durationMs ?? countedMs };
-    const points = convertIntervalsToPoints(results.intervals, rampUpMs);
+    const samples = convertResultsToSamples(results, { sendingMs, rttMs });
+    const { mbps, limitedBy } = estimateTcpRate({ samples, durationMs, rttMs, streamCount });
     const isDeviceLimited =
       monitor.isThreadSaturated() || getWritingMs() >= durationMs * DEVICE_LIMITED_WRITE_RATIO;
     return {
       ...NO_UDP_DETAILS,
-      mbps: estimateUploadMbps(total, points, durationMs),
-      points,
-      limitedBy: isDeviceLimited ? 'device' : null,
+      mbps,
+      points: convertIntervalsToPoints(results.intervals, 0),
+      limitedBy: isDeviceLimited ? 'device' : limitedBy,
     };
   });
 }

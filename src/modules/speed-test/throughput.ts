@@ -1,12 +1,8 @@
-import type { ServerInterval } from '@/modules/iperf3/server-results';
+import type { ServerInterval, ServerResults } from '@/modules/iperf3/server-results';
 import type { ThroughputPoint } from '@/modules/model/speed-result';
-
-/** How long after the ramp-up a download's window may start, as a share of the ramp-up. */
-const START_RANGE_RATIO = { min: 0.25, max: 0.75 };
 
 /** Servers end a test with a fragment of an interval, whose rate is mostly noise. */
 const MIN_INTERVAL_MS = 400;
-const INTERVAL_END_TOLERANCE_MS = 50;
 
 /** The bytes transferred from the start of a test until `elapsedMs`. */
 export type ByteSample = { elapsedMs: number; byteCount: number };
@@ -21,39 +17,6 @@ export function calculateByteCount(mbps: number, durationMs: number): number {
 
 export function calculateMbpsBetween(start: ByteSample, end: ByteSample): number {
   return calculateMbps(end.byteCount - start.byteCount, end.elapsedMs - start.elapsedMs);
-}
-
-/** The start of a TCP transfer that a result leaves out. A server can omit only whole seconds. */
-export function getRampUpMs(durationMs: number): number {
-  return durationMs < 5000 ? 1000 : 2000;
-}
-
-/**
- * The mean rate from the end of the ramp-up until `durationMs`, so an outage lowers it in full.
- *
- * TCP withholds everything behind a lost packet until the retransmission arrives. A window that
- * starts at such a moment counts earlier bytes, and one that ends at such a moment misses some. The
- * window therefore starts at the sample shortly after the ramp-up that gives the lowest rate, and
- * ends at the sample from `durationMs` on that gives the highest.
- */
-export function estimateDownloadMbps(samples: readonly ByteSample[], durationMs: number): number {
-  const rampUpMs = getRampUpMs(durationMs);
-  const ends = samples.filter(({ elapsedMs }) => elapsedMs >= durationMs);
-
-  // Samples continue through the exchange of results, which takes about as long as a retransmission.
-  const exchangeMs = Math.max(...ends.map(({ elapsedMs }) => elapsedMs)) - durationMs;
-  const startRangeMs = Math.min(
-    Math.max(exchangeMs, rampUpMs * START_RANGE_RATIO.min),
-    rampUpMs * START_RANGE_RATIO.max,
-  );
-  const earlySamples = samples.filter(({ elapsedMs }) => elapsedMs <= rampUpMs + startRangeMs);
-  const settledSamples = earlySamples.filter(({ elapsedMs }) => elapsedMs >= rampUpMs);
-  // A blocked JavaScript thread can leave no sample in the preferred range.
-  const starts = settledSamples.length > 0 ? settledSamples : earlySamples.slice(-1);
-
-  return Math.min(
-    ...starts.map((start) => Math.max(...ends.map((end) => calculateMbpsBetween(start, end)))),
-  );
 }
 
 /** The speed that the server received in each interval of an upload. */
@@ -75,46 +38,24 @@ export function convertIntervalsToPoints(
   return points;
 }
 
-/** The bytes that `points` add up to at each of their ends, counted from `startMs`. */
-function accumulatePoints(points: readonly ThroughputPoint[], startMs: number): ByteSample[] {
-  const samples: ByteSample[] = [];
-  let byteCount = 0;
-  let previousEndMs = startMs;
-  for (const { elapsedMs, mbps } of points) {
-    byteCount += calculateByteCount(mbps, elapsedMs - previousEndMs);
-    previousEndMs = elapsedMs;
-    samples.push({ elapsedMs: elapsedMs - startMs, byteCount });
-  }
-  return samples;
-}
-
 /**
- * The server's mean rate after the ramp-up, with the same care for retransmissions as a download.
- * `total` covers that time and the draining of the link's queue after `durationMs`.
- *
- * The first interval counts for no more than the fastest of the others in `points`, and the window
- * ends at the interval from `durationMs` on that gives the highest rate.
+ * What the server had received at the end of each interval of an upload. Its clock starts a round
+ * trip before data can arrive; leaving that out never makes its time shorter than `sendingMs`.
  */
-export function estimateUploadMbps(
-  total: ByteSample,
-  points: readonly ThroughputPoint[],
-  durationMs: number,
-): number {
-  const rampUpMs = getRampUpMs(durationMs);
-  const countedPoints = points.filter(({ elapsedMs }) => elapsedMs >= rampUpMs + MIN_INTERVAL_MS);
-  const [first, second] = countedPoints;
-  if (first === undefined || second === undefined) {
-    return calculateMbps(total.byteCount, total.elapsedMs);
+export function convertResultsToSamples(
+  results: ServerResults,
+  { sendingMs, rttMs }: { sendingMs: number; rttMs: number },
+): ByteSample[] {
+  const total = { elapsedMs: results.durationMs ?? sendingMs, byteCount: results.byteCount };
+  const originMs = Math.max(0, Math.min(rttMs, total.elapsedMs - sendingMs));
+  const samples: ByteSample[] = [{ elapsedMs: originMs, byteCount: 0 }];
+  let byteCount = 0;
+  for (const interval of results.intervals) {
+    // The server's log has three significant digits, and only `total` is exact.
+    byteCount = Math.min(byteCount + interval.byteCount, total.byteCount);
+    if (interval.endMs > originMs && interval.endMs < total.elapsedMs) {
+      samples.push({ elapsedMs: interval.endMs, byteCount });
+    }
   }
-
-  const otherRatesMbps = points.filter((point) => point !== first).map(({ mbps }) => mbps);
-  const excessMbps = Math.max(0, first.mbps - Math.max(...otherRatesMbps));
-  const excessByteCount = calculateByteCount(excessMbps, first.elapsedMs - rampUpMs);
-  const intervalEnds = accumulatePoints(countedPoints, rampUpMs).filter(
-    ({ elapsedMs }) => rampUpMs + elapsedMs >= durationMs - INTERVAL_END_TOLERANCE_MS,
-  );
-  const ratesMbps = [...intervalEnds, total].map(({ byteCount, elapsedMs }) =>
-    calculateMbps(byteCount - excessByteCount, elapsedMs),
-  );
-  return Math.max(0, ...ratesMbps);
+  return [...samples, total];
 }

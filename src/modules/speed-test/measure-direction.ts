@@ -9,6 +9,7 @@ import type { Endpoint, SocketDependencies } from '@/modules/sockets/sockets';
 import { createLoadedLatencySampler } from './loaded-latency';
 import { getDirectionDurationMs, type SpeedTestProgress } from './progress';
 import { measureTcpDownload } from './tcp-download';
+import { extendDurationMs } from './tcp-rate';
 import { measureTcpUpload } from './tcp-upload';
 import type {
   ActiveTransfer,
@@ -43,7 +44,8 @@ export async function measureDirection(
 ): Promise<DirectionResult> {
   const { clock } = dependencies;
   const startMs = clock.getMonotonicTimeMs();
-  const durationMs = getDirectionDurationMs(options);
+  const requestedMs = getDirectionDurationMs(options);
+  const durationMs = options.mode === 'tcp' ? extendDurationMs(requestedMs, idleRttMs) : requestedMs;
   const serverSampler = createLoadedLatencySampler(dependencies);
   const routerSampler = createLoadedLatencySampler(dependencies);
   let livePoints: ThroughputPoint[] = [];

@@ -41,6 +41,16 @@ describe('runShortSpeedTest', () => {
     });
   });
 
+  it('is a lower bound when slow start outlasts it', async () => {
+    const harness = createSpeedTestHarness();
+    harness.behavior.rttMs = 600;
+    expect(await runSlot(harness)).toMatchObject({
+      isDownLowerBound: true,
+      isUpLowerBound: true,
+      risingDirections: ['download', 'upload'],
+    });
+  });
+
   it('reports every byte once', async () => {
     expect(sum((await runSlot()).byteCounts) / 1_000_000).toBeCloseTo(37.5, 0);
   });

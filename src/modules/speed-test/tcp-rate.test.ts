@@ -47,12 +47,16 @@ describe('a 5 s download on a 100 Mbit/s link at 100 ms', () => {
     expect(rate).toEqual({ mbps: 100, limitedBy: null });
   });
 
-  it('is exact when a retransmission spans its end', () => {
+  it.each([
+    ['start', 1850],
+    ['middle', 3350],
+    ['end', 4850],
+  ])('is exact when a retransmission spans the %s of its window', (_position, lossMs) => {
     const getMbps = (timeMs: number) => {
-      if (timeMs === 5150) return 800;
-      return timeMs >= 4800 && timeMs < 5150 ? 0 : 100;
+      if (timeMs === lossMs + 350) return 800;
+      return timeMs >= lossMs && timeMs < lossMs + 350 ? 0 : 100;
     };
-    expect(estimateDownload(getMbps, { drainMs: 300 }).mbps).toBeCloseTo(100);
+    expect(estimateDownload(getMbps, { drainMs: 300 })).toEqual({ mbps: 100, limitedBy: null });
   });
 
   it.each([2000, 3000, 4000])('counts a 1 s outage from %d ms in full', (startMs) => {

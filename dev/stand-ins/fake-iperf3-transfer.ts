@@ -38,15 +38,11 @@ export function createFakeTransfer(parameters: TestParameters, rates: FakeLinkRa
   /** The link's unused capacity. */
   let creditBytes = 0;
   let tcpChunk = '';
-  let tcpSentMs = 0;
 
-  /** Stays a step ahead, so that all data up to the time of a sample arrives before that sample. */
-  function sendTcp(elapsedMs: number): void {
+  function sendTcp(): void {
     const groupCount = Math.round(calculateByteCount(rates.downMbps, STEP_MS) / 3);
     if (tcpChunk.length !== groupCount * 4) tcpChunk = 'AAAA'.repeat(groupCount);
-    for (; tcpSentMs <= elapsedMs; tcpSentMs += STEP_MS) {
-      if (groupCount > 0) streams[0]?.client.send(tcpChunk);
-    }
+    if (groupCount > 0) streams[0]?.client.send(tcpChunk);
   }
 
   function receiveTcp(elapsedMs: number): void {
@@ -94,7 +90,7 @@ export function createFakeTransfer(parameters: TestParameters, rates: FakeLinkRa
     },
 
     advanceTransfer: (elapsedMs) => {
-      if ('tcp' in parameters && parameters.reverse) sendTcp(elapsedMs);
+      if ('tcp' in parameters && parameters.reverse) sendTcp();
       else if ('tcp' in parameters) receiveTcp(elapsedMs);
       else if (parameters.reverse) sendUdp(elapsedMs);
       else creditBytes += calculateByteCount(rates.upMbps, STEP_MS);

@@ -45,7 +45,8 @@ export async function measureDirection(
   const { clock } = dependencies;
   const startMs = clock.getMonotonicTimeMs();
   const requestedMs = getDirectionDurationMs(options);
-  const durationMs = options.mode === 'tcp' ? extendDurationMs(requestedMs, idleRttMs) : requestedMs;
+  const durationMs =
+    options.mode === 'tcp' ? extendDurationMs(requestedMs, idleRttMs) : requestedMs;
   const serverSampler = createLoadedLatencySampler(dependencies);
   const routerSampler = createLoadedLatencySampler(dependencies);
   let livePoints: ThroughputPoint[] = [];

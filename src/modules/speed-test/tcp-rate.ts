@@ -42,33 +42,34 @@ function findNearestSample(samples: readonly ByteSample[], timeMs: number): Byte
   );
 }
 
-/** TCP withholds all that follows a lost packet. The lowest rate marks the start with least of it. */
-function findWindowStart(
-  { samples, durationMs, rttMs }: TcpTransfer,
-  timeMs: number,
-  latestMs: number,
-): ByteSample {
-  const end = findNearestSample(samples, durationMs);
-  const candidates = samples.filter(
-    ({ elapsedMs }, index) => index === 0 || elapsedMs < Math.min(latestMs, end.elapsedMs),
+/**
+ * TCP withholds everything behind a lost packet until the retransmission arrives, which distorts a
+ * window with an edge at that moment. The highest mean since `origin` has the fewest bytes withheld.
+ */
+function findSettledSample(origin: ByteSample, candidates: readonly ByteSample[]): ByteSample {
+  return candidates.reduce((settled, sample) =>
+    calculateMbpsBetween(origin, sample) > calculateMbpsBetween(origin, settled) ? sample : settled,
   );
-  const earliestMs = findNearestSample(candidates, timeMs).elapsedMs;
-  const rangeMs = RETRANSMISSION_RTT_COUNT * rttMs;
-  return candidates
-    .filter(({ elapsedMs }) => elapsedMs >= earliestMs && elapsedMs <= earliestMs + rangeMs)
-    .reduce((start, sample) =>
-      calculateMbpsBetween(sample, end) < calculateMbpsBetween(start, end) ? sample : start,
-    );
 }
 
-/** Of the samples from `durationMs` on, the one that gives the highest rate has least withheld. */
+/** The settled sample at `timeMs` or shortly before it. */
+function findWindowEdge({ samples, durationMs, rttMs }: TcpTransfer, timeMs: number): ByteSample {
+  const origin = findNearestSample(samples, 0);
+  const samplesBeforeEnd = samples.slice(0, -1).filter(({ elapsedMs }) => elapsedMs < durationMs);
+  const nearest = findNearestSample([origin, ...samplesBeforeEnd], timeMs);
+  const earliestMs = nearest.elapsedMs - RETRANSMISSION_RTT_COUNT * rttMs;
+  const earlierSamples = samples
+    .slice(1)
+    .filter(({ elapsedMs }) => elapsedMs >= earliestMs && elapsedMs < nearest.elapsedMs);
+  return findSettledSample(origin, [nearest, ...earlierSamples]);
+}
+
+/** The settled sample from `durationMs` on. Samples continue while the link's queue drains. */
 function findWindowEnd({ samples, durationMs }: TcpTransfer, start: ByteSample): ByteSample {
-  return samples.reduceRight((end, sample) =>
-    sample.elapsedMs >= durationMs &&
-    calculateMbpsBetween(start, sample) > calculateMbpsBetween(start, end)
-      ? sample
-      : end,
+  const candidates = samples.filter(
+    ({ elapsedMs }, index) => elapsedMs >= durationMs || index === samples.length - 1,
   );
+  return findSettledSample(start, candidates);
 }
 
 /** How long the streams take to reach `mbps` by doubling their windows every round trip. */
@@ -78,7 +79,7 @@ function calculateSlowStartMs({ rttMs, streamCount }: TcpTransfer, mbps: number)
 }
 
 function isSecondHalfFaster(transfer: TcpTransfer, start: ByteSample, end: ByteSample): boolean {
-  const middle = findWindowStart(transfer, (start.elapsedMs + end.elapsedMs) / 2, end.elapsedMs);
+  const middle = findWindowEdge(transfer, (start.elapsedMs + end.elapsedMs) / 2);
   return (
     middle.elapsedMs > start.elapsedMs &&
     calculateMbpsBetween(middle, end) > calculateMbpsBetween(start, middle) * RISING_RATE_RATIO
@@ -101,7 +102,7 @@ export function estimateTcpRate(transfer: TcpTransfer): TcpRate {
   }
 
   const rampUpMs = Math.max(MIN_RAMP_UP_MS, RAMP_UP_RTT_COUNT * rttMs);
-  const start = findWindowStart(transfer, rampUpMs, durationMs * MAX_RAMP_UP_RATIO);
+  const start = findWindowEdge(transfer, Math.min(rampUpMs, durationMs * MAX_RAMP_UP_RATIO));
   const end = findWindowEnd(transfer, start);
   const isSlowStartCounted = slowStartMs > start.elapsedMs - origin.elapsedMs;
   const isRising = isSlowStartCounted || isSecondHalfFaster(transfer, start, end);

@@ -30,7 +30,7 @@ export type NativeTcpEvents = {
 
 export type NativeTcp = { module: NativeTcpModule; events: NativeEventSource<NativeTcpEvents> };
 
-/** `error` is null or absent on success. */
+/** `error` is null or absent on success, a string on iOS and an object on Android. */
 export type NativeUdpCallback = (error?: unknown) => void;
 
 export type NativeUdpModule = {
@@ -52,7 +52,10 @@ export type NativeUdpModule = {
   close: (id: number, callback: NativeUdpCallback) => void;
 };
 
-/** `ts` is the arrival time in Unix milliseconds. */
+/**
+ * `port` is the sender's. `ts` is whole Unix milliseconds, read on Android's receiver thread
+ * (UdpSockets.java, `didReceiveData`) and on iOS's main queue (UdpSockets.m, `onData`).
+ */
 export type NativeDatagram = { data: string; address: string; port: number; ts: string };
 export type NativeUdpEvents = Record<`udp-${number}-data`, NativeDatagram>;
 

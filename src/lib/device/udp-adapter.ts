@@ -1,3 +1,5 @@
+import { systemClock } from '@/lib/utils/clock';
+import { waitForDelay } from '@/lib/utils/timeouts';
 import type { Sockets, UdpSocket } from '@/modules/sockets/sockets';
 
 import type { NativeUdp } from './native-socket-modules';
@@ -7,29 +9,49 @@ const ANY_PORT = 0;
 /** A null address binds both IP versions. iOS would parse any other address as IPv4. */
 const ANY_ADDRESS = null;
 
+const DRAIN_INTERVAL_MS = 100;
+
+/** A server that missed the end of its test stops sending only when the port closes. */
+const MAX_DRAIN_INTERVAL_COUNT = 20;
+
 function ignoreResult(): void {}
 
-/** Create one adapter for each native module, because the adapter assigns the socket ids. */
+/**
+ * Create one adapter for each native module, because the adapter assigns the socket ids.
+ *
+ * Both modules search an unsynchronized table of all sockets for each datagram. During a `close`,
+ * iOS can throw there, and Android can pick another socket. So sockets close one at a time, once
+ * datagrams have stopped on all of them, and none is created meanwhile.
+ */
 export function createUdpAdapter({ module, events }: NativeUdp): Pick<Sockets, 'openUdpSocket'> {
-  const closingIds: number[] = [];
+  const pendingCloses: (() => Promise<unknown>)[] = [];
+  let closing = Promise.resolve();
+  let hasReceivedDatagram = false;
   let nextSocketId = 0;
 
-  // One at a time, because Android would edit its unsynchronized socket table from two threads.
-  function closeNextSocket(): void {
-    const [id] = closingIds;
-    if (id === undefined) return;
-    module.close(id, () => {
-      closingIds.shift();
-      closeNextSocket();
-    });
+  async function waitUntilDrained(): Promise<void> {
+    for (let index = 0; hasReceivedDatagram && index < MAX_DRAIN_INTERVAL_COUNT; index += 1) {
+      hasReceivedDatagram = false;
+      await waitForDelay(systemClock, DRAIN_INTERVAL_MS);
+    }
+  }
+
+  async function runPendingCloses(): Promise<void> {
+    if (hasReceivedDatagram) await waitUntilDrained();
+    while (pendingCloses[0] !== undefined) {
+      await pendingCloses[0]();
+      pendingCloses.shift();
+    }
   }
 
   return {
     openUdpSocket: async (peer, onDatagram) => {
+      await closing;
       const id = nextSocketId++;
       let isClosed = false;
       const subscription = events.addListener(`udp-${id}-data`, ({ data, port, ts }) => {
-        if (port === peer.port) onDatagram(data, Number(ts));
+        hasReceivedDatagram = true;
+        if (!isClosed && port === peer.port) onDatagram(data, Number(ts));
       });
 
       const socket: UdpSocket = {
@@ -39,9 +61,11 @@ export function createUdpAdapter({ module, events }: NativeUdp): Pick<Sockets, '
         close: () => {
           if (isClosed) return;
           isClosed = true;
-          subscription.remove();
-          closingIds.push(id);
-          if (closingIds.length === 1) closeNextSocket();
+          pendingCloses.push(() => {
+            subscription.remove();
+            return new Promise((resolve) => module.close(id, resolve));
+          });
+          if (pendingCloses.length === 1) closing = runPendingCloses();
         },
       };
 

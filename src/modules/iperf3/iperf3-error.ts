@@ -1,7 +1,8 @@
 import type { FailureReason } from '@/modules/model/speed-result';
 import type { ConnectFailure, Endpoint } from '@/modules/sockets/sockets';
 
-export type Iperf3Failure = FailureReason | ConnectFailure | 'aborted' | 'udpHandshakeLost';
+export type Iperf3Failure =
+  FailureReason | ConnectFailure | 'aborted' | 'udpHandshakeLost' | 'udpSendOverflow';
 
 /** Unwinds a test in progress. The speed test's entry points return it as a `FailureReason`. */
 export class Iperf3Error extends Error {
@@ -27,6 +28,7 @@ export function hasFailure(error: unknown, ...failures: Iperf3Failure[]): error 
 export function getFailureReason(error: unknown): FailureReason {
   if (!(error instanceof Iperf3Error)) throw error;
   if (error.failure === 'aborted') return 'userCancelled';
-  if (error.failure === 'udpHandshakeLost') return 'connectionLost';
+  if (error.failure === 'udpHandshakeLost' || error.failure === 'udpSendOverflow')
+    return 'connectionLost';
   return error.failure === 'localNetworkDenied' ? 'unreachable' : error.failure;
 }

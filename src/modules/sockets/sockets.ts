@@ -30,7 +30,10 @@ export type TcpSocket = {
 export type DatagramHandler = (base64: string, arrivalTimeMs: number) => void;
 
 export type UdpSocket = {
-  /** `onSent` is also called when the datagram could not be sent. */
+  /**
+   * Android also calls `onSent` when the datagram could not be sent. iOS does not: it closes the
+   * socket, as after overfilling the link, and later datagrams leave from another port.
+   */
   send: (base64: string, onSent?: () => void) => void;
   close: () => void;
 };

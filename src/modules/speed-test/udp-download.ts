@@ -65,6 +65,7 @@ export function runUdpDownload(
       points: monitor.points,
       streams,
       sentCount: results.byteCount / DATAGRAM_BYTES,
+      endedEarlyAtMs: windowMs < request.durationMs ? windowMs : null,
       isDeviceLimited: hasOverflowed || monitor.isThreadSaturated(),
     };
   });

@@ -5,6 +5,7 @@ async function searchTargetMbps(ratesMbps: number[]) {
   const { targetMbps } = await searchTarget(async (_targetMbps, receivingMs) => ({
     mbps: ratesMbps.shift()!,
     receivingMs,
+    streams: [],
     isDeviceLimited: false,
   }));
   return targetMbps;

@@ -15,6 +15,7 @@ export type UdpTestResult = {
   points: ThroughputPoint[];
   streams: UdpStreamStatistics[];
   sentCount: number;
+  endedEarlyAtMs: number | null;
   isDeviceLimited: boolean;
 };
 

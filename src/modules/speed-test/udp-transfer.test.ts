@@ -1,7 +1,30 @@
 import { encodeBytes, STATES } from '@/modules/iperf3/protocol';
+import { createSeededRandom } from '@dev/sample-data/seeded-random';
+import type { FakeSockets } from '@dev/stand-ins/fake-sockets';
 import { createSpeedTestHarness } from '@tests/support/speed-test-harness';
 
 jest.useFakeTimers();
+
+function addRandomDownloadLoss(sockets: FakeSockets, lossRatio: number, seed: number) {
+  const getRandom = createSeededRandom(seed);
+  const { openUdpSocket } = sockets;
+  sockets.openUdpSocket = (peer, onDatagram) =>
+    openUdpSocket(peer, (...datagram) => getRandom() >= lossRatio && onDatagram(...datagram));
+}
+
+describe('UDP Auto with 24% random loss', () => {
+  it.each([
+    [25, 19, 1],
+    [25, 19, 2],
+    [3, 2.28, 3],
+  ])('reads a %d Mbit/s link within 10%% of %d (seed %d)', async (downMbps, expectedMbps, seed) => {
+    const { runTest, behavior, sockets } = createSpeedTestHarness();
+    behavior.downMbps = downMbps;
+    addRandomDownloadLoss(sockets, 0.24, seed);
+    const { result } = await runTest({ mode: 'udp', direction: 'download', durationS: 5 });
+    expect(Math.abs(result.downMbps! / expectedMbps - 1)).toBeLessThan(0.1);
+  });
+});
 
 describe.each([
   ['download', 'downMbps'],

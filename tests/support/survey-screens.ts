@@ -30,6 +30,7 @@ export async function startDrive(modeLabel: string, services = createFakeService
   const phone = await openSetup('Drive', services);
   await selectOption(modeLabel);
   await pressButton('Start');
+  if (modeLabel !== 'Quality only') await pressButton('Start drive');
   return phone;
 }
 

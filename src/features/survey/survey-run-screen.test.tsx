@@ -46,7 +46,38 @@ describe('coverage run', () => {
     await advanceTime(1000);
     locationProvider.setState({ hasReception: false });
     await advanceTime(13_000);
-    expect(screen.getByText('Waiting for GPS')).toBeOnTheScreen();
+    expect(await screen.findByText('Waiting for GPS')).toBeOnTheScreen();
+  });
+
+  it.each([
+    ['servicesOff', 'Location is switched off', 'Open settings'],
+    ['denied', 'Location isn’t allowed', 'Open settings'],
+    ['notAsked', 'Location permission expired', 'Allow location'],
+  ] as const)('names the cause and the fix when access becomes %s', async (access, title, name) => {
+    const { locationProvider } = await startCoverage();
+    locationProvider.setState({ access });
+    await advanceTime(13_000);
+    expect(await screen.findByText(title)).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name })).toBeOnTheScreen();
+    expect(screen.queryByText('Waiting for GPS')).toBeNull();
+  });
+
+  it('records positions again once an expired permission is renewed', async () => {
+    const { locationProvider, surveyStore } = await startCoverage();
+    locationProvider.setState({ access: 'notAsked' });
+    await advanceTime(13_000);
+    await screen.findByText('Location permission expired');
+    await pressButton('Allow location');
+    await advanceTime(10_000);
+    expect(surveyStore.getState().run?.events.at(-1)).toMatchObject({ lat: expect.any(Number) });
+  });
+
+  it('says to sign in behind a captive portal', async () => {
+    const services = createFakeServices();
+    services.probeClient.setState({ response: 'captivePortal' });
+    await startCoverage(services);
+    await advanceTime(6000);
+    expect(screen.getByText('You may need to sign in to this network')).toBeOnTheScreen();
   });
 
   it('gives no grade for an error of the probe service', async () => {
@@ -113,16 +144,39 @@ describe('drive run', () => {
     );
   });
 
-  it('shows the last speed sample', async () => {
+  async function recordFirstSpeedSample() {
     const services = createFakeServices();
     const server = addFakeIperf3Server(
       services.sockets,
       services.serverDirectory.bundledServers[0]!,
     );
     Object.assign(server.behavior, { downMbps: 8, upMbps: 2 });
-    await startDrive('Speed every 30 s', services);
+    const phone = await startDrive('Speed every 30 s', services);
     await advanceTime(8000);
+    return phone;
+  }
+
+  it('shows the last speed sample', async () => {
+    await recordFirstSpeedSample();
     expect(screen.getByLabelText('Download, Mbit/s: 8.00')).toBeOnTheScreen();
+  });
+
+  it('keeps the last speed, with its age, in a dead zone', async () => {
+    const { networkMonitor } = await recordFirstSpeedSample();
+    act(() => networkMonitor.setNetworkType('none'));
+    await advanceTime(25_000);
+    expect(screen.getByText('No connection')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Download, Mbit/s: 8.00')).toBeOnTheScreen();
+    expect(screen.getByText('Measured 33 s ago')).toBeOnTheScreen();
+  });
+
+  it('stops saying "No connection" once probes get replies', async () => {
+    const { networkMonitor } = await recordFirstSpeedSample();
+    act(() => networkMonitor.setNetworkType('none'));
+    await advanceTime(25_000);
+    act(() => networkMonitor.setNetworkType('cellular'));
+    await advanceTime(3000);
+    expect(screen.queryByText('No connection')).toBeNull();
   });
 
   it('says why a speed sample failed', async () => {
@@ -147,6 +201,7 @@ describe('drive run', () => {
         .updateSettings({ driveMode: 'stream', cellularLimitBytes: 1_000_000 }),
     );
     await pressButton('Start');
+    await pressButton('Start drive');
     act(() => networkMonitor.setNetworkType('cellular'));
     await advanceTime(8000);
     expect(screen.getByText('Data limit reached')).toBeOnTheScreen();

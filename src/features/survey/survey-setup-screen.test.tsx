@@ -95,6 +95,12 @@ describe('survey setup', () => {
     await openSetup('Room', createCellularServices());
     expect(screen.getByText(/^This uses about 1.8 MB an hour/)).toBeOnTheScreen();
   });
+
+  it('warns of cellular data through a VPN', async () => {
+    const { networkMonitor } = await openSetup('Room');
+    act(() => networkMonitor.setNetworkType('other'));
+    expect(screen.getByText('You may be on cellular data')).toBeOnTheScreen();
+  });
 });
 
 describe('drive setup', () => {
@@ -102,8 +108,18 @@ describe('drive setup', () => {
     ['Streaming', /1\.3 GB an hour\. Your 2 GB limit lasts about 1 h 29 min/],
     ['Speed every 30 s', /4\.5 GB an hour\. Your 2 GB limit lasts about 27 min/],
   ])('asks before starting %s on cellular', async (modeLabel, expectedText) => {
-    const { surveyStore } = await startDrive(modeLabel, createCellularServices());
+    const { surveyStore } = await openSetup('Drive', createCellularServices());
+    await selectOption(modeLabel);
+    await pressButton('Start');
     expect(screen.getByText(expectedText)).toBeOnTheScreen();
+    expect(surveyStore.getState().run).toBeNull();
+  });
+
+  it('asks before streaming on Wi-Fi, which the drive will leave', async () => {
+    const { surveyStore } = await openSetup('Drive');
+    await selectOption('Streaming');
+    await pressButton('Start');
+    expect(screen.getByText('Use cellular data once you leave Wi-Fi?')).toBeOnTheScreen();
     expect(surveyStore.getState().run).toBeNull();
   });
 

@@ -6,12 +6,17 @@ import { useNativeViews } from '@/components/native-views-context';
 import { Text, type TextColor } from '@/components/text';
 import { spacing } from '@/components/theme';
 import { textVariants } from '@/components/typography';
+import { useServices } from '@/hooks/app-context';
 import type { DriveMode } from '@/modules/model/survey-summary';
 import type { StreamStatus } from '@/modules/survey/survey-state';
+import { SPEED_SLOT_INTERVAL_MS } from '@/modules/survey/survey-timing';
 
 import { useLiveSurvey, useRun } from '../use-run';
 import { useLargePrintVariant } from './use-large-print-variant';
 import { useLiveLatency } from './use-live-latency';
+
+/** By this age, the next speed sample has normally ended. */
+const MAX_SPEED_AGE_MS = SPEED_SLOT_INTERVAL_MS + 15_000;
 
 const STREAM_PRESENTATIONS: Record<StreamStatus, { label: string; color: TextColor }> = {
   loading: { label: 'Loading', color: 'secondary' },
@@ -20,11 +25,13 @@ const STREAM_PRESENTATIONS: Record<StreamStatus, { label: string; color: TextCol
   serviceError: { label: 'Stopped', color: 'secondary' },
 };
 
-function LargeMetric({ label, value }: { label: string; value: string }): ReactElement {
+type LargeMetricProps = { label: string; value: string; color?: TextColor };
+
+function LargeMetric({ label, value, color = 'primary' }: LargeMetricProps): ReactElement {
   return (
     <View accessible aria-label={`${label}: ${value}`} style={styles.column}>
       <Text color="secondary">{label}</Text>
-      <Text variant={useLargePrintVariant()} numberOfLines={1} adjustsFontSizeToFit>
+      <Text variant={useLargePrintVariant()} color={color} numberOfLines={1} adjustsFontSizeToFit>
         {value}
       </Text>
     </View>
@@ -39,29 +46,49 @@ function QualityMetrics(): ReactElement {
   // "No reply" is too wide for large print, so it takes the label's place.
   const label = latency !== null && latencyMs === null ? latency.text : 'Latency, ms';
   return (
-    <>
+    <View style={styles.row}>
       <LargeMetric label={label} value={formatLatency(latencyMs).value} />
       <LargeMetric label="Weak spots" value={formatInteger(segmentCount)} />
-    </>
+    </View>
   );
 }
 
+/** Returns the age of the last measured speed once it is out of date, and null before that. */
+function useStaleSpeedAgeS(): number | null {
+  const { clock } = useServices();
+  return useRun(({ summary: { lastSpeedSample, lastMeasuredSpeedSample } }) => {
+    if (lastMeasuredSpeedSample === null) return null;
+    const ageMs = Math.max(0, clock.getWallTimeMs() - lastMeasuredSpeedSample.timestamp);
+    const isStale = lastSpeedSample !== lastMeasuredSpeedSample || ageMs > MAX_SPEED_AGE_MS;
+    return isStale ? Math.round(ageMs / 1000) : null;
+  });
+}
+
 function SpeedMetrics(): ReactElement {
-  const { formatSpeed } = useFormatters();
-  const sample = useRun((run) => run.summary.lastSpeedSample);
+  const { formatSpeed, formatDuration } = useFormatters();
+  const sample = useRun((run) => run.summary.lastMeasuredSpeedSample);
+  const staleAgeS = useStaleSpeedAgeS();
   const { unit } = formatSpeed(0);
+  const color = staleAgeS === null ? 'primary' : 'secondary';
 
   return (
-    <>
-      <LargeMetric
-        label={`Download, ${unit}`}
-        value={formatSpeed(sample?.speedDownMbps ?? null, sample?.isDownLowerBound).value}
-      />
-      <LargeMetric
-        label={`Upload, ${unit}`}
-        value={formatSpeed(sample?.speedUpMbps ?? null, sample?.isUpLowerBound).value}
-      />
-    </>
+    <View>
+      <View style={styles.row}>
+        <LargeMetric
+          label={`Download, ${unit}`}
+          value={formatSpeed(sample?.speedDownMbps ?? null, sample?.isDownLowerBound).value}
+          color={color}
+        />
+        <LargeMetric
+          label={`Upload, ${unit}`}
+          value={formatSpeed(sample?.speedUpMbps ?? null, sample?.isUpLowerBound).value}
+          color={color}
+        />
+      </View>
+      {staleAgeS !== null && (
+        <Text color="secondary">{`Measured ${formatDuration(staleAgeS * 1000)} ago`}</Text>
+      )}
+    </View>
   );
 }
 
@@ -75,7 +102,7 @@ function StreamMetrics(): ReactElement {
   const { label, color } = STREAM_PRESENTATIONS[streamStatus];
 
   return (
-    <>
+    <View style={styles.row}>
       <LargeMetric label="Stalls" value={formatInteger(stallCount)} />
       <View accessible aria-label={`Video: ${label}`} style={styles.column}>
         <View style={styles.videoLabel}>
@@ -88,7 +115,7 @@ function StreamMetrics(): ReactElement {
           </Text>
         </View>
       </View>
-    </>
+    </View>
   );
 }
 
@@ -101,11 +128,7 @@ export function DriveMetrics({ driveMode }: { driveMode: DriveMode }): ReactElem
   if (isPaused) return null;
 
   const Metrics = METRICS_BY_MODE[isDataLimitReached ? 'quality' : driveMode];
-  return (
-    <View style={styles.row}>
-      <Metrics />
-    </View>
-  );
+  return <Metrics />;
 }
 
 const styles = StyleSheet.create({

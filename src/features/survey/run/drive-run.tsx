@@ -34,9 +34,10 @@ function SpeedSamplePill(): ReactElement | null {
   const isSampling = useRun((run) => run.status === 'recording' && !run.isDataLimitReached);
   const isTransferActive = useRun((run) => run.isTransferActive);
   const failureReason = useRun((run) => run.summary.lastSpeedSample?.failureReason ?? null);
+  const hasProbeReply = useRun((run) => run.latencyMs !== null);
   if (!isSampling) return null;
   if (isTransferActive) return <Pill icon={Gauge} label="Testing speed" />;
-  if (failureReason === null) return null;
+  if (failureReason === null || (failureReason === 'noConnection' && hasProbeReply)) return null;
 
   const { icon, title } = FAILURE_PRESENTATIONS[failureReason];
   return <Pill icon={icon} label={title} />;

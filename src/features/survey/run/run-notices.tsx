@@ -1,6 +1,7 @@
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import Database from 'lucide-react-native/icons/database';
 import HardDrive from 'lucide-react-native/icons/hard-drive';
+import LogIn from 'lucide-react-native/icons/log-in';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
@@ -12,6 +13,7 @@ import { useAnnouncement } from '@/components/use-announcement';
 import type { PauseReason } from '@/modules/model/survey-events';
 import type { SurveyRun } from '@/modules/survey/survey-state';
 
+import { LocationNotice } from '../location-notice';
 import { useRun } from '../use-run';
 
 type RunNotice = ComponentProps<typeof Notice>;
@@ -58,6 +60,13 @@ const DATA_LIMIT_NOTICE: RunNotice = {
   message: 'Transfers have stopped. Quality is still being recorded.',
 };
 
+const CAPTIVE_PORTAL_NOTICE: RunNotice = {
+  icon: LogIn,
+  tone: 'fair',
+  title: 'You may need to sign in to this network',
+  message: 'It isn’t letting you online. Open a browser to find its sign-in page.',
+};
+
 const WIFI_LOST_NOTICE: RunNotice = {
   icon: WifiOff,
   tone: 'poor',
@@ -72,13 +81,22 @@ export function listNotices(run: SurveyRun): RunNotice[] {
     run.hasProbeServiceError && PROBE_SERVICE_NOTICE,
     run.streamStatus === 'serviceError' && VIDEO_SERVICE_NOTICE,
     run.isDataLimitReached && DATA_LIMIT_NOTICE,
+    run.isCaptivePortalLikely && CAPTIVE_PORTAL_NOTICE,
     run.isWifiLost && WIFI_LOST_NOTICE,
   ].filter((notice) => notice !== false);
 }
 
 /** Says what interrupted or limits the run. */
-export function RunNotices(): ReactElement[] {
+export function RunNotices(): ReactElement {
   const notices = useRun(useShallow(listNotices));
+  const isWaitingForGps = useRun((run) => run.isWaitingForGps);
   useAnnouncement(notices.length === 0 ? null : notices.map(({ title }) => title).join('. '));
-  return notices.map((notice) => <Notice key={notice.title} {...notice} />);
+  return (
+    <>
+      {notices.map((notice) => (
+        <Notice key={notice.title} {...notice} />
+      ))}
+      {isWaitingForGps && <LocationNotice phase="run" />}
+    </>
+  );
 }

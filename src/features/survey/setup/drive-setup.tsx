@@ -30,7 +30,7 @@ export function DriveSetup(): ReactElement {
   const { formatBytes, formatDuration } = useFormatters();
   const { canStart, isStarting, startSurvey } = useSurveyStart();
   const { server } = useSelectedServer();
-  const isCellular = useNetworkType() === 'cellular';
+  const isOnWifi = useNetworkType() === 'wifi';
   const [driveMode, setDriveMode] = useSetting('driveMode');
   const [cellularLimitBytes] = useSetting('cellularLimitBytes');
   const [shouldSpeakAlerts, setShouldSpeakAlerts] = useSetting('shouldSpeakAlerts');
@@ -62,7 +62,7 @@ export function DriveSetup(): ReactElement {
           label="Start"
           isDisabled={!canStart}
           isLoading={isStarting}
-          onPress={isCellular && hasTransfers ? () => setIsConfirming(true) : startDrive}
+          onPress={hasTransfers ? () => setIsConfirming(true) : startDrive}
         />
       }
     >
@@ -87,7 +87,7 @@ export function DriveSetup(): ReactElement {
         <ListCard>
           <SwitchRow
             title="Spoken alerts"
-            subtitle="Hear when the connection drops or returns."
+            subtitle="Hear when the connection drops or returns, or the drive pauses."
             isEnabled={shouldSpeakAlerts}
             onChange={setShouldSpeakAlerts}
           />
@@ -95,7 +95,7 @@ export function DriveSetup(): ReactElement {
       </Section>
       {isConfirming && (
         <Dialog
-          title="Use cellular data?"
+          title={isOnWifi ? 'Use cellular data once you leave Wi-Fi?' : 'Use cellular data?'}
           message={`This mode uses about ${formatBytes(bytesPerHour).text} an hour. ${limitText}`}
           confirmLabel="Start drive"
           onConfirm={startDrive}

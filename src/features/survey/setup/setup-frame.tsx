@@ -13,7 +13,7 @@ import { useNetworkType } from '@/hooks/use-network-type';
 import { mayUseCellularData } from '@/modules/model/network';
 import type { SurveyType } from '@/modules/model/test-record';
 
-import { LocationNotice } from './location-notice';
+import { LocationNotice } from '../location-notice';
 
 type SetupFrameProps = {
   surveyType: SurveyType;
@@ -49,7 +49,7 @@ export function SetupFrame({
           message="You can start as soon as it ends."
         />
       )}
-      <LocationNotice />
+      <LocationNotice phase="setup" />
       {mayUseCellularData(networkType) && (
         <Notice
           icon={NETWORK_PRESENTATIONS[networkType].icon}

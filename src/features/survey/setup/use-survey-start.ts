@@ -7,7 +7,7 @@ import { useNetworkType } from '@/hooks/use-network-type';
 import { canReceiveFixes } from '@/modules/location/location-provider';
 import type { SurveyRequest } from '@/modules/survey/survey-state';
 
-import { useLocationAccess } from './use-location-access';
+import { useLocationAccess } from '../use-location-access';
 
 type SurveyStart = {
   /** `SetupFrame` says why a survey cannot start. */

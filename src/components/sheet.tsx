@@ -3,6 +3,7 @@ import {
   type BottomSheetBackdropProps,
   BottomSheetModal,
   BottomSheetScrollView,
+  useBottomSheet,
 } from '@gorhom/bottom-sheet';
 import X from 'lucide-react-native/icons/x';
 import { type ReactElement, type ReactNode, useEffect, useRef } from 'react';
@@ -12,19 +13,28 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from './icon-button';
 import { Text } from './text';
 import { radii, spacing, useTheme } from './theme';
+import { Touchable } from './touchable';
 
 type SheetProps = { title: string; onClose: () => void; children: ReactNode };
 
+/** The library's own tap handler would let the double tap that opens a sheet close it again. */
 function SheetBackdrop({ style, ...backdropProps }: BottomSheetBackdropProps): ReactElement {
   const backgroundColor = useTheme().colors.backdrop;
+  const { close } = useBottomSheet();
   return (
     <BottomSheetBackdrop
       {...backdropProps}
       appearsOnIndex={0}
       disappearsOnIndex={-1}
       opacity={1}
+      pressBehavior="none"
+      accessible={false}
+      accessibilityRole={null}
+      accessibilityLabel={null}
       style={[style, { backgroundColor }]}
-    />
+    >
+      <Touchable aria-label="Dismiss" onPress={() => close()} style={StyleSheet.absoluteFill} />
+    </BottomSheetBackdrop>
   );
 }
 

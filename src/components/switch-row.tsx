@@ -3,6 +3,7 @@ import { Switch } from 'react-native';
 
 import { ListRow } from './list-row';
 import { useTheme } from './theme';
+import { useDoubleTapGuard } from './use-double-tap-guard';
 
 type SwitchRowProps = {
   title: string;
@@ -13,6 +14,7 @@ type SwitchRowProps = {
 
 export function SwitchRow({ title, subtitle, isEnabled, onChange }: SwitchRowProps): ReactElement {
   const { tones } = useTheme();
+  const { recordTouch, runPress } = useDoubleTapGuard();
   return (
     <ListRow
       title={title}
@@ -21,7 +23,8 @@ export function SwitchRow({ title, subtitle, isEnabled, onChange }: SwitchRowPro
         <Switch
           aria-label={title}
           value={isEnabled}
-          onValueChange={onChange}
+          onTouchStart={recordTouch}
+          onValueChange={(value) => runPress(() => onChange(value))}
           thumbColor="#FFFFFF"
           trackColor={{ false: tones.none.fill, true: tones.accent.fill }}
         />

@@ -7,16 +7,31 @@ import {
   type ViewStyle,
 } from 'react-native';
 
-type TouchableProps = Omit<PressableProps, 'style'> & { style?: StyleProp<ViewStyle> };
+import { useDoubleTapGuard } from './use-double-tap-guard';
 
-/** The base of every control: a button by default, dimmed while pressed or disabled. */
-export function Touchable({ style, disabled, ...pressableProps }: TouchableProps): ReactElement {
+type TouchableProps = Omit<PressableProps, 'style' | 'onPressIn'> & {
+  style?: StyleProp<ViewStyle>;
+};
+
+/**
+ * The base of every control: a button by default, dimmed while pressed or disabled. It ignores the
+ * second tap of a double tap that began on another control.
+ */
+export function Touchable({
+  style,
+  disabled,
+  onPress,
+  ...pressableProps
+}: TouchableProps): ReactElement {
+  const { recordTouch, runPress } = useDoubleTapGuard(pressableProps['aria-label']);
   const isUnavailable = disabled && !pressableProps['aria-busy'];
   return (
     <Pressable
       role="button"
       disabled={disabled}
       {...pressableProps}
+      onPressIn={recordTouch}
+      onPress={(event) => runPress(() => onPress?.(event))}
       style={({ pressed }) => [style, pressed && styles.pressed, isUnavailable && styles.disabled]}
     />
   );

@@ -8,7 +8,7 @@ import {
   pressMenuItem,
   swipeLeft,
 } from '@tests/support/history-page';
-import { pressButton } from '@tests/support/phone-page';
+import { pressButton, pressControl } from '@tests/support/phone-page';
 
 test('a test that was found, restored and renamed is shared under its new name', async ({
   page,
@@ -25,11 +25,11 @@ test('a test that was found, restored and renamed is shared under its new name',
     await swipeLeft(page, walkRow);
     await pressButton(page, 'Delete');
     await expect(walkRow).toBeHidden();
-    await page.getByText('Undo').click();
+    await pressControl(page.getByText('Undo'));
   });
 
   await test.step('rename', async () => {
-    await walkRow.click();
+    await pressControl(walkRow);
     await pressMenuItem(page, 'Rename');
     await page.getByLabel('Name').fill('São João');
     await pressButton(page, 'Save');

@@ -3,13 +3,13 @@ import { readFile } from 'node:fs/promises';
 import { expect, test } from '@playwright/test';
 
 import { getTestRows, openSampleHistory, pressMenuItem } from '@tests/support/history-page';
-import { pressButton } from '@tests/support/phone-page';
+import { pressButton, pressControl } from '@tests/support/phone-page';
 
 const PNG_WIDTH_OFFSET = 16;
 
 test('shares a result as a PNG as wide as its preview', async ({ page }) => {
   await openSampleHistory(page, ['speed-wifi']);
-  await getTestRows(page, 'Speed test').click();
+  await pressControl(getTestRows(page, 'Speed test'));
   await pressMenuItem(page, 'Share');
   await pressButton(page, /^Image/);
 

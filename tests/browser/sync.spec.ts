@@ -2,7 +2,7 @@ import { expect, type Page, test } from '@playwright/test';
 
 import { TEST_LOGIN } from '@dev/emulators/test-login';
 import { openAuthenticatedPhone, waitForTestLogin } from '@tests/support/account-page';
-import { openTab, pressButton } from '@tests/support/phone-page';
+import { openTab, pressButton, pressControl } from '@tests/support/phone-page';
 import { createUniqueCredentials } from '@tests/support/unique-credentials';
 
 async function syncAndOpenHistory(page: Page) {
@@ -31,7 +31,7 @@ test('acceptance check 11: a test run on A appears on B, and deleting it on B re
 
   await pressButton(phoneB, 'More actions');
   await pressButton(phoneB, 'Delete');
-  await phoneB.getByRole('dialog').getByRole('button', { name: 'Delete' }).click();
+  await pressControl(phoneB.getByRole('dialog').getByRole('button', { name: 'Delete' }));
   await syncAndOpenHistory(phoneB);
   await syncAndOpenHistory(phoneA);
 
@@ -48,6 +48,6 @@ test("the dev panel's test login survives a restart", async ({ page }) => {
   await page.reload();
 
   const phone = page.frameLocator('iframe[title=Wayping]');
-  await phone.getByRole('tab', { name: 'Settings' }).click();
+  await pressControl(phone.getByRole('tab', { name: 'Settings' }));
   await expect(phone.getByText(TEST_LOGIN.email)).toBeVisible();
 });

@@ -9,7 +9,7 @@ import {
   submitCredentials,
 } from '@tests/support/account-page';
 import { captureState } from '@tests/support/capture-state';
-import { pressButton } from '@tests/support/phone-page';
+import { pressButton, pressControl } from '@tests/support/phone-page';
 import { loadSampleHistory } from '@tests/support/sample-history-page';
 import { createUniqueCredentials } from '@tests/support/unique-credentials';
 
@@ -135,7 +135,7 @@ test('delete account', async ({ page }) => {
   const credentials = await openDeletionForm(page);
   await captureState(page, 'delete-account-confirmation');
 
-  await page.getByRole('switch').click();
+  await pressControl(page.getByRole('switch'));
   await fillField(page, 'Password', 'wrong');
   await pressButton(page, 'Delete account data');
   await captureWithText(page, 'Wrong password.', 'delete-account-wrong-password');

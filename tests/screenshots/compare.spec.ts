@@ -8,7 +8,7 @@ import { SURVEY_SCENARIOS } from '@dev/sample-data/survey-scenarios';
 import { captureState } from '@tests/support/capture-state';
 import { editStoredTest } from '@tests/support/edit-stored-test';
 import { openSampleHistory, pressMenuItem } from '@tests/support/history-page';
-import { pressButton } from '@tests/support/phone-page';
+import { pressButton, pressControl } from '@tests/support/phone-page';
 
 const WEEK_MS = 7 * 24 * 3_600_000;
 
@@ -26,8 +26,8 @@ const COMPARISONS: [stateName: string, testIds: SampleTestId[], title: string][]
 
 async function compareListedTests(page: Page, expectedTitle: string) {
   await pressButton(page, 'Compare');
-  await page.getByRole('checkbox').first().click();
-  await page.getByRole('checkbox').last().click();
+  await pressControl(page.getByRole('checkbox').first());
+  await pressControl(page.getByRole('checkbox').last());
   await pressButton(page, 'Compare');
   await page.getByRole('heading', { name: expectedTitle }).waitFor();
 }

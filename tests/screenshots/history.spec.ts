@@ -2,7 +2,7 @@ import { test } from '@playwright/test';
 
 import { captureState } from '@tests/support/capture-state';
 import { getTestRows, openSampleHistory, swipeLeft } from '@tests/support/history-page';
-import { pressButton } from '@tests/support/phone-page';
+import { pressButton, pressControl } from '@tests/support/phone-page';
 
 test('history without tests', async ({ page }) => {
   await openSampleHistory(page, []);
@@ -77,9 +77,6 @@ test('history swipe and undo', async ({ page }) => {
 test('history selection', async ({ page }) => {
   await openSampleHistory(page);
   await pressButton(page, 'Compare');
-  await page
-    .getByRole('checkbox', { name: /^Kitchen/ })
-    .first()
-    .click();
+  await pressControl(page.getByRole('checkbox', { name: /^Kitchen/ }).first());
   await captureState(page, 'history-selecting');
 });

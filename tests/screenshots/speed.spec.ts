@@ -8,7 +8,7 @@ import { createInitialProgress } from '@/modules/speed-test/progress';
 import type { SpeedTestState } from '@/modules/speed-test/speed-test-store';
 import { createSampleHistory, type SampleTestId } from '@dev/sample-data/sample-history';
 import { captureState } from '@tests/support/capture-state';
-import { openPhone, pressButton } from '@tests/support/phone-page';
+import { openPhone, pressButton, pressControl } from '@tests/support/phone-page';
 import { loadSampleHistory } from '@tests/support/sample-history-page';
 import { setNetworkType } from '@tests/support/survey-page';
 
@@ -91,9 +91,9 @@ test('speed: failures', async ({ page }) => {
 test('speed: advanced', async ({ page }) => {
   await pressButton(page, /Advanced/);
   await captureState(page, 'advanced-tcp');
-  await page.getByRole('combobox', { name: /^Mode/ }).click();
+  await pressControl(page.getByRole('combobox', { name: /^Mode/ }));
   await captureState(page, 'advanced-mode-menu', ['medium']);
-  await page.getByRole('menuitem', { name: 'UDP' }).click();
+  await pressControl(page.getByRole('menuitem', { name: 'UDP' }));
   await captureState(page, 'advanced-udp');
   await page.evaluate(() =>
     window.previewPhone.stores.settingsStore

@@ -2,7 +2,7 @@ import { type Page, test } from '@playwright/test';
 
 import { SURVEY_SCENARIOS, type SurveyScenario } from '@dev/sample-data/survey-scenarios';
 import { captureState } from '@tests/support/capture-state';
-import { openPhone, pressButton } from '@tests/support/phone-page';
+import { openPhone, pressButton, pressControl } from '@tests/support/phone-page';
 import {
   openSurveySetup,
   recoverSurvey,
@@ -40,12 +40,12 @@ test('coverage grades', async ({ page }) => {
   await captureState(page, 'coverage-run-good');
 
   await setProbeState(page, { delayMs: 90 });
-  await page.getByRole('radio', { name: '3D' }).click();
+  await pressControl(page.getByRole('radio', { name: '3D' }));
   await waitForReading(page, 'Fair');
   await captureState(page, 'coverage-run-fair-3d');
 
   await setProbeState(page, { lossPercent: 100 });
-  await page.getByRole('radio', { name: '2D' }).click();
+  await pressControl(page.getByRole('radio', { name: '2D' }));
   await page.mouse.move(200, 300);
   await page.mouse.wheel(0, 150);
   await waitForReading(page, 'Poor');
@@ -88,7 +88,7 @@ test('coverage start', async ({ page }) => {
 
 test('drive with speed samples', async ({ page }) => {
   await recoverSurvey(page, { ...SURVEY_SCENARIOS['drive-speed'], durationS: 136 });
-  await page.getByRole('radio', { name: '3D' }).click();
+  await pressControl(page.getByRole('radio', { name: '3D' }));
   await resumeRun(page);
   await captureDriveState(page, 'speed');
 

@@ -1,7 +1,7 @@
 import { test } from '@playwright/test';
 
 import { captureState } from '@tests/support/capture-state';
-import { openPhone, openTab, pressButton } from '@tests/support/phone-page';
+import { openPhone, openTab, pressButton, pressControl } from '@tests/support/phone-page';
 import { loadSampleHistory } from '@tests/support/sample-history-page';
 import {
   openSurveySetup,
@@ -56,11 +56,11 @@ test('drive setup', async ({ page }) => {
   await openSurveySetup(page, 'Drive');
   await captureState(page, 'drive-setup-quality');
 
-  await page.getByRole('radio', { name: 'Speed every 30 s' }).click();
+  await pressControl(page.getByRole('radio', { name: 'Speed every 30 s' }));
   await captureState(page, 'drive-setup-speed');
 
   await setNetworkType(page, 'cellular');
-  await page.getByRole('radio', { name: 'Streaming' }).click();
+  await pressControl(page.getByRole('radio', { name: 'Streaming' }));
   await captureState(page, 'drive-setup-streaming');
 
   await pressButton(page, 'Start');

@@ -3,7 +3,7 @@ import { type Page, test } from '@playwright/test';
 import type { SampleTestId } from '@dev/sample-data/sample-history';
 import { captureState } from '@tests/support/capture-state';
 import { openSampleHistory, pressMenuItem } from '@tests/support/history-page';
-import { pressButton } from '@tests/support/phone-page';
+import { pressButton, pressControl } from '@tests/support/phone-page';
 
 /** Each test is captured from its top, and again from each of these headings. */
 const HEADINGS_BY_TEST_ID: Partial<Record<SampleTestId, string[]>> = {
@@ -43,10 +43,10 @@ for (const [testId, headings] of Object.entries(HEADINGS_BY_TEST_ID)) {
 test('full-screen map', async ({ page }) => {
   await openDetail(page, 'canal-walk');
   await pressButton(page, 'Expand map');
-  await page.getByRole('img', { name: /^Latency graph/ }).click();
+  await pressControl(page.getByRole('img', { name: /^Latency graph/ }));
   await captureState(page, 'detail-map');
 
-  await page.getByRole('radio', { name: '3D' }).click();
+  await pressControl(page.getByRole('radio', { name: '3D' }));
   await captureState(page, 'detail-map-3d');
 });
 

@@ -32,19 +32,21 @@ function SelectedOption({ label, isOpen }: { label: string; isOpen?: boolean }):
   );
 }
 
-function MenuOption({ label, isSelected }: { label: string; isSelected?: boolean }): ReactElement {
+type MenuOptionProps = { label: string; isSelected?: boolean; onPress: () => void };
+
+function MenuOption({ label, isSelected, onPress }: MenuOptionProps): ReactElement {
   const { tones } = useTheme();
   return (
-    <View
-      accessible
+    <Touchable
       role="menuitem"
       aria-label={label}
       aria-selected={isSelected}
+      onPress={onPress}
       style={styles.option}
     >
       <Text style={styles.label}>{label}</Text>
       {isSelected && <Check size={18} color={tones.accent.text} />}
-    </View>
+    </Touchable>
   );
 }
 
@@ -69,6 +71,11 @@ export function OptionDropdown<Value extends string>({
   const selectedLabel = labelsByValue[selectedValue];
   const surfaceStyle = { backgroundColor: colors.surfaceRaised, borderColor: colors.border };
 
+  function selectOption({ value }: { value: Value }): void {
+    dropdownRef.current?.close();
+    onChange(value);
+  }
+
   return (
     <OptionRow title={title} hint={hint}>
       <Touchable
@@ -82,7 +89,7 @@ export function OptionDropdown<Value extends string>({
           labelField="label"
           valueField="value"
           value={selectedValue}
-          onChange={(option: { value: Value }) => onChange(option.value)}
+          onChange={selectOption}
           autoScroll={false}
           activeColor={tones.accent.tint}
           style={[styles.field, surfaceStyle]}
@@ -90,8 +97,12 @@ export function OptionDropdown<Value extends string>({
           placeholderStyle={styles.hidden}
           containerStyle={[styles.menu, surfaceStyle]}
           renderRightIcon={(isOpen) => <SelectedOption label={selectedLabel} isOpen={isOpen} />}
-          renderItem={({ label }, isSelected) => (
-            <MenuOption label={label} isSelected={isSelected} />
+          renderItem={(option, isSelected) => (
+            <MenuOption
+              label={option.label}
+              isSelected={isSelected}
+              onPress={() => selectOption(option)}
+            />
           )}
         />
       </Touchable>

@@ -16,22 +16,40 @@ type RoomAccumulator = {
   getGrades: () => RoomGrades;
 };
 
-/** `latencyMs` is null when the window has no reply or ends offline. */
-type WindowResult = { grade: Grade; latencyMs: number | null };
+type WindowResult = {
+  grade: Grade;
+  /** Null when the window has no reply or ends offline. */
+  latencyMs: number | null;
+  /** Below five just after Start or Resume. */
+  probeCount: number;
+};
 
-function isWorseThan(first: WindowResult, second: WindowResult): boolean {
-  if (first.grade !== second.grade) {
-    return GRADES.indexOf(first.grade) > GRADES.indexOf(second.grade);
-  }
-  return (first.latencyMs ?? Infinity) > (second.latencyMs ?? Infinity);
+/** Within a grade, the window with more probes is selected, because its median is more reliable. */
+function selectWindow(
+  extreme: 'best' | 'worst',
+  current: WindowResult | null,
+  candidate: WindowResult,
+): WindowResult {
+  if (current === null) return candidate;
+  const sign = extreme === 'worst' ? 1 : -1;
+  const order =
+    sign * (GRADES.indexOf(candidate.grade) - GRADES.indexOf(current.grade)) ||
+    candidate.probeCount - current.probeCount ||
+    sign * ((candidate.latencyMs ?? Number.MAX_VALUE) - (current.latencyMs ?? Number.MAX_VALUE));
+  return order > 0 ? candidate : current;
 }
 
-/** Tracks the best, last and worst of a room survey's full five-probe windows. */
+/**
+ * Tracks the best, last and worst of the grades that a room survey showed. It reports them from the
+ * fifth probe, or once it is offline or poor with lost probes, so a short survey hides no failure.
+ */
 export function createRoomAccumulator(survey: GradedSurvey): RoomAccumulator {
   const gradeWindow = createGradeWindow(survey);
   let best: WindowResult | null = null;
   let last: WindowResult | null = null;
   let worst: WindowResult | null = null;
+  let totalProbeCount = 0;
+  let hasFailed = false;
   let wasWifiLost = false;
 
   return {
@@ -40,24 +58,32 @@ export function createRoomAccumulator(survey: GradedSurvey): RoomAccumulator {
       if (isWifiLost) wasWifiLost = true;
 
       const grade = gradeWindow.addSample(sample);
-      const latenciesMs = gradeWindow.getLatenciesMs();
-      if (grade === null || latenciesMs.length < GRADE_THRESHOLDS.windowProbeCount) return;
+      if (grade === null) return;
 
-      last = { grade, latencyMs: grade === 'none' ? null : calculateReplyMedianMs(latenciesMs) };
-      if (best === null || (!isWifiLost && isWorseThan(best, last))) best = last;
-      if (worst === null || isWorseThan(last, worst)) worst = last;
+      const latenciesMs = gradeWindow.getLatenciesMs();
+      totalProbeCount += 1;
+      if (grade === 'none' || (grade === 'poor' && latenciesMs.includes(null))) hasFailed = true;
+
+      const latencyMs = grade === 'none' ? null : calculateReplyMedianMs(latenciesMs);
+      last = { grade, latencyMs, probeCount: latenciesMs.length };
+      if (best === null || !isWifiLost) best = selectWindow('best', best, last);
+      worst = selectWindow('worst', worst, last);
     },
 
     clearWindow: gradeWindow.clear,
 
-    getGrades: () => ({
-      bestGrade: best?.grade ?? null,
-      bestLatencyMs: best?.latencyMs ?? null,
-      lastGrade: last?.grade ?? null,
-      lastLatencyMs: last?.latencyMs ?? null,
-      worstGrade: worst?.grade ?? null,
-      worstLatencyMs: worst?.latencyMs ?? null,
-      wasWifiLost,
-    }),
+    getGrades: () => {
+      const isGraded = hasFailed || totalProbeCount >= GRADE_THRESHOLDS.windowProbeCount;
+      const windows = isGraded ? { best, last, worst } : {};
+      return {
+        bestGrade: windows.best?.grade ?? null,
+        bestLatencyMs: windows.best?.latencyMs ?? null,
+        lastGrade: windows.last?.grade ?? null,
+        lastLatencyMs: windows.last?.latencyMs ?? null,
+        worstGrade: windows.worst?.grade ?? null,
+        worstLatencyMs: windows.worst?.latencyMs ?? null,
+        wasWifiLost,
+      };
+    },
   };
 }

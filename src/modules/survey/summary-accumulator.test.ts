@@ -95,7 +95,7 @@ describe('a room summary', () => {
     });
   });
 
-  it('does not take the best from an incomplete first window', () => {
+  it('prefers a complete window to an incomplete one of the same grade', () => {
     expect(summarizeSurvey('room', [5, ...repeatEntry(5, 40)]).bestLatencyMs).toBe(40);
   });
 
@@ -123,7 +123,39 @@ describe('a room summary', () => {
   });
 
   it('forms no window across a pause', () => {
-    expect(summarizeSurvey('room', [20, 20, 20, 'pause', 20, 20, 20]).bestGrade).toBeNull();
+    expect(summarizeSurvey('room', [200, 200, 200, 'pause', 20, 20]).lastLatencyMs).toBe(20);
+  });
+
+  describe.each([
+    ['Start', []],
+    ['Resume', [...repeatEntry(5, 20), 'pause' as const]],
+  ])('just after %s', (_action, earlierEntries) => {
+    it.each([
+      ['an offline sample', [OFFLINE], 'none'],
+      ['two lost probes', [LOST, LOST, 'pause' as const], 'poor'],
+      ['slow replies', [200, 200], 'poor'],
+    ])('takes the worst from %s', (_description, entries, expectedGrade) => {
+      const allEntries = [...earlierEntries, ...entries, ...repeatEntry(8, 20)];
+      expect(summarizeSurvey('room', allEntries).worstGrade).toBe(expectedGrade);
+    });
+  });
+
+  it('takes the best from a grade that only an incomplete window had', () => {
+    expect(summarizeSurvey('room', [20, 20, ...repeatEntry(5, 200)])).toMatchObject({
+      bestGrade: 'good',
+      bestLatencyMs: 20,
+    });
+  });
+
+  it('takes the last from an incomplete window after Resume', () => {
+    expect(summarizeSurvey('room', [...repeatEntry(5, 20), 'pause', 200]).lastGrade).toBe('poor');
+  });
+
+  it.each([
+    ['an offline sample', [20, OFFLINE], 'none'],
+    ['two lost probes', [20, LOST, LOST], 'poor'],
+  ])('reports %s among fewer than five probes', (_description, entries, expectedGrade) => {
+    expect(summarizeSurvey('room', entries).worstGrade).toBe(expectedGrade);
   });
 
   it('is not improved by cellular samples after Wi-Fi is lost', () => {

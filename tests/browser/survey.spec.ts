@@ -1,3 +1,5 @@
+import { setTimeout } from 'node:timers/promises';
+
 import { expect, test } from '@playwright/test';
 
 import { PROBE_HEADER_NAME } from '@/modules/latency/probe-service';
@@ -22,4 +24,21 @@ test('a walk is graded from replies of the real probe function', async ({ page }
 
   await expect(page.getByRole('heading', { name: 'Coverage survey' })).toBeVisible();
   await expect(page.getByRole('img', { name: /^Latency graph: slowest reply/ })).toBeVisible();
+});
+
+test("the phone's probe adapter times slow replies, although resource entries have no duration", async ({
+  page,
+}) => {
+  await openPhone(page);
+  await setProbeState(page, { response: 'emulator' });
+  await page.route('**/probe', async (route) => {
+    await setTimeout(300);
+    await route.continue();
+  });
+  await openSurveySetup(page, 'Coverage');
+
+  await pressButton(page, 'Start');
+
+  await expect(page.getByLabel(/^Latency: [3-9]\d\d ms$/)).toBeVisible();
+  await expect(page.getByLabel('Connection quality: Poor')).toBeVisible();
 });

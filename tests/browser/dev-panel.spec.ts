@@ -1,0 +1,31 @@
+import { expect, type Page, test } from '@playwright/test';
+
+import { selectLanServer } from '@tests/support/lan-server-page';
+import { openPhone, pressButton, pressControl } from '@tests/support/phone-page';
+
+/** Opens the dev panel, and returns the frame of the phone beside it. */
+async function openWorkbench(page: Page) {
+  await openPhone(page);
+  await page.goto('/');
+  await page.frameLocator('iframe').getByRole('tab', { name: 'Speed' }).waitFor();
+  return page.frame({ url: /\?phone$/ })!;
+}
+
+test('the self-test passes in the preview', async ({ page }) => {
+  const phone = await openWorkbench(page);
+
+  await pressButton(page, 'Run self-test');
+
+  await phone.getByText(/checks (passed|failed)$/).waitFor({ timeout: 90_000 });
+  await expect(phone.getByRole('dialog')).toContainText(/All \d+ checks passed/, { timeout: 1000 });
+});
+
+test('a LAN server on Wi-Fi without internet says to turn mobile data off', async ({ page }) => {
+  const phone = await openWorkbench(page);
+  await selectLanServer(phone);
+  await page.getByLabel('Wi-Fi without internet').check();
+
+  await pressControl(phone.getByRole('button', { name: 'Start', exact: true }));
+
+  await expect(phone.getByText(/turn mobile data off/)).toBeVisible();
+});

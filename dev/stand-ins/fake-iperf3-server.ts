@@ -68,14 +68,14 @@ function createResults(
   test: ServedTest,
   { reportsEndTime, streamResultOverrides }: FakeServerBehavior,
 ): object {
-  const { transfer, elapsedMs, parameters } = test;
+  const { transfer, elapsedMs } = test;
   return {
     streams: transfer.streams.map(({ byteCount, receiver: { statistics } }) => ({
       bytes: byteCount,
       packets: statistics.highestSequenceNumber,
       errors: statistics.lostCount,
       jitter: statistics.jitterMs / 1000,
-      end_time: reportsEndTime ? elapsedMs / 1000 - (parameters.omit ?? 0) : undefined,
+      end_time: reportsEndTime ? elapsedMs / 1000 : undefined,
       ...streamResultOverrides,
     })),
   };

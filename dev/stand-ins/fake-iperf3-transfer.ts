@@ -45,13 +45,12 @@ export function createFakeTransfer(parameters: TestParameters, rates: FakeLinkRa
     if (groupCount > 0) streams[0]?.client.send(tcpChunk);
   }
 
-  function receiveTcp(elapsedMs: number): void {
+  function receiveTcp(): void {
     creditBytes += calculateByteCount(rates.writeMbps ?? rates.upMbps, STEP_MS);
     while (pendingWrites[0] !== undefined && creditBytes > 0) {
       creditBytes -= pendingWrites[0].byteCount;
       pendingWrites.shift()?.acceptWrite();
     }
-    if (elapsedMs <= (parameters.omit ?? 0) * 1000) return;
     for (const stream of streams) {
       stream.byteCount += calculateByteCount(rates.upMbps, STEP_MS) / streams.length;
     }
@@ -91,7 +90,7 @@ export function createFakeTransfer(parameters: TestParameters, rates: FakeLinkRa
 
     advanceTransfer: (elapsedMs) => {
       if ('tcp' in parameters && parameters.reverse) sendTcp();
-      else if ('tcp' in parameters) receiveTcp(elapsedMs);
+      else if ('tcp' in parameters) receiveTcp();
       else if (parameters.reverse) sendUdp(elapsedMs);
       else creditBytes += calculateByteCount(rates.upMbps, STEP_MS);
     },

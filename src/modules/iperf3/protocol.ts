@@ -27,10 +27,8 @@ const COOKIE_CHARACTER_COUNT = 36;
 
 /** Servers test for the presence of a key, so `reverse: false` would start a download. */
 export type TestParameters = ({ tcp: true } | { udp: true }) & {
-  /** Whole seconds after `omit`. The client ends the test, so this is only an upper bound. */
+  /** Whole seconds. The client ends the test, so this is only an upper bound. */
   time: number;
-  /** Whole seconds after which the server resets its byte count and its clock. */
-  omit?: number;
   parallel: number;
   reverse?: true;
   /** The size in bytes of the server's reads and writes. */

@@ -6,7 +6,7 @@ import type { ServerResults } from './server-results';
 /** The server's log rounds byte counts to three digits. */
 const LOG_ROUNDING_RATIO = 1.01;
 
-/** A busy server starts its clock, or ends the omitted period, late by up to this. */
+/** A busy server starts its clock late by up to this. */
 const MAX_TIMER_DELAY_MS = 1000;
 const MIN_DURATION_RATIO = 0.1;
 
@@ -30,8 +30,7 @@ function listUploadBounds(
   { byteCount, durationMs, udpStreams, intervals }: ServerResults,
   { parameters, sentByteCount, transferMs, sessionMs }: ClientObservations,
 ): Bound[] {
-  const countedMs = transferMs - (parameters.omit ?? 0) * 1000;
-  const minMs = Math.max(countedMs - MAX_TIMER_DELAY_MS, countedMs * MIN_DURATION_RATIO);
+  const minMs = Math.max(transferMs - MAX_TIMER_DELAY_MS, transferMs * MIN_DURATION_RATIO);
   const maxMs = sessionMs + MAX_TIMER_DELAY_MS;
   const datagramCount = sum(udpStreams.map((stream) => stream.highestSequenceNumber));
   return [

@@ -18,7 +18,7 @@ const streamSchema = z
   .refine(({ errors, packets }) => errors <= packets);
 
 const intervalSchema = z.object({
-  sum: z.object({ end: quantitySchema, bytes: quantitySchema, omitted: z.boolean() }),
+  sum: z.object({ end: quantitySchema, bytes: quantitySchema }),
 });
 
 const resultsSchema = z.object({
@@ -37,11 +37,11 @@ const INTERVAL_LINE_PATTERN =
 const TOTAL_LINE_PATTERN = /sender|receiver/;
 const BINARY_PREFIXES = ['', 'K', 'M', 'G'];
 
-/** About one second of the server's log. `endMs` counts from 0 again after the omitted period. */
-export type ServerInterval = { endMs: number; byteCount: number; isOmitted: boolean };
+/** About one second of the server's log. */
+export type ServerInterval = { endMs: number; byteCount: number };
 
 export type ServerResults = {
-  /** What the server received, or sent in a download, after the omitted period. */
+  /** What the server received, or sent in a download. */
   byteCount: number;
   /** The time in which it counted them. Null from servers before 3.2. */
   durationMs: number | null;
@@ -60,7 +60,6 @@ function parseIntervalLines(text: string, streamCount: number): ServerInterval[]
     intervals.push({
       endMs: Number(endS) * 1000,
       byteCount: Number(amount) * 1024 ** BINARY_PREFIXES.indexOf(prefix),
-      isOmitted: line.includes('(omitted)'),
     });
   }
   return intervals;
@@ -85,7 +84,6 @@ export function parseServerResults(text: string): ServerResults | null {
       jsonOutput?.intervals.map(({ sum: total }) => ({
         endMs: total.end * 1000,
         byteCount: total.bytes,
-        isOmitted: total.omitted,
       })) ?? parseIntervalLines(textOutput, streams.length),
   };
 }

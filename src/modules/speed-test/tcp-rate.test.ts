@@ -29,7 +29,6 @@ function estimateUpload(
   const intervals = ratesMbps.map((mbps, index) => ({
     endMs: (index + 1) * 1000,
     byteCount: calculateByteCount(mbps, 1000),
-    isOmitted: false,
   }));
   const results = {
     byteCount: sum(intervals.map(({ byteCount }) => byteCount)),
@@ -59,9 +58,13 @@ describe('a 5 s download on a 100 Mbit/s link at 100 ms', () => {
     expect(estimateDownload(getMbps, { drainMs: 300 })).toEqual({ mbps: 100, limitedBy: null });
   });
 
-  it.each([2000, 3000, 4000])('counts a 1 s outage from %d ms in full', (startMs) => {
+  it.each([2400, 3000, 4000])('counts a 1 s outage from %d ms in full', (startMs) => {
     const getMbps = (timeMs: number) => (timeMs >= startMs && timeMs < startMs + 1000 ? 0 : 100);
-    expect(estimateDownload(getMbps).mbps).toBeCloseTo(66.7, 1);
+    // The window lasts from 2.4 s to 5 s.
+    expect(estimateDownload(getMbps)).toEqual({
+      mbps: expect.closeTo((100 * 1.6) / 2.6),
+      limitedBy: null,
+    });
   });
 
   it('is a lower bound when the rate is still rising at the end', () => {
@@ -150,8 +153,8 @@ describe('an upload', () => {
 describe('extendDurationMs', () => {
   it.each([
     [5000, 100, 5000],
-    [5000, 300, 10_000],
-    [5000, 2000, 20_000],
+    [5000, 300, 12_000],
+    [5000, 2000, 24_000],
     [30_000, 2000, 30_000],
   ])('makes %d ms at a round trip of %d ms last %d ms', (durationMs, rttMs, expectedMs) => {
     expect(extendDurationMs(durationMs, rttMs)).toBe(expectedMs);

@@ -7,12 +7,12 @@ const INITIAL_WINDOW_BYTES = 14_480;
 const NEGLIGIBLE_SLOW_START_RATIO = 0.02;
 
 /** Covers slow start, the recovery from its overshoot, and CUBIC's growth after an early exit. */
-const RAMP_UP_RTT_COUNT = 20;
+const RAMP_UP_RTT_COUNT = 24;
 const MIN_RAMP_UP_MS = 1000;
 const MAX_RAMP_UP_RATIO = 0.6;
-const MAX_EXTENDED_DURATION_MS = 20_000;
+const MAX_EXTENDED_DURATION_MS = 24_000;
 
-/** A rate is still rising when the window's second half exceeds its first by this factor. */
+/** A rate is still rising when the window's second half exceeds the earlier rates by this factor. */
 const RISING_RATE_RATIO = 1.1;
 
 /** How long a retransmission can take through a full queue. */
@@ -78,12 +78,18 @@ function calculateSlowStartMs({ rttMs, streamCount }: TcpTransfer, mbps: number)
   return rttMs * Math.log2(Math.max(1, windowRatio));
 }
 
+/** A recovery from an outage is no rise, so the time before `start` is compared too. */
 function isSecondHalfFaster(transfer: TcpTransfer, start: ByteSample, end: ByteSample): boolean {
-  const middle = findWindowEdge(transfer, (start.elapsedMs + end.elapsedMs) / 2);
-  return (
-    middle.elapsedMs > start.elapsedMs &&
-    calculateMbpsBetween(middle, end) > calculateMbpsBetween(start, middle) * RISING_RATE_RATIO
+  const halfMs = (end.elapsedMs - start.elapsedMs) / 2;
+  const earlier = findWindowEdge(transfer, start.elapsedMs - halfMs);
+  const middle = findWindowEdge(transfer, start.elapsedMs + halfMs);
+  if (earlier.elapsedMs >= start.elapsedMs || middle.elapsedMs <= start.elapsedMs) return false;
+
+  const previousMbps = Math.max(
+    calculateMbpsBetween(earlier, start),
+    calculateMbpsBetween(start, middle),
   );
+  return calculateMbpsBetween(middle, end) > previousMbps * RISING_RATE_RATIO;
 }
 
 /**

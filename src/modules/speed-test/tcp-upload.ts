@@ -91,7 +91,7 @@ export function measureTcpUpload(
     return {
       ...NO_UDP_DETAILS,
       mbps,
-      points: convertIntervalsToPoints(results.intervals, 0),
+      points: convertIntervalsToPoints(results.intervals),
       limitedBy: isDeviceLimited ? 'device' : limitedBy,
     };
   });

@@ -20,16 +20,12 @@ export function calculateMbpsBetween(start: ByteSample, end: ByteSample): number
 }
 
 /** The speed that the server received in each interval of an upload. */
-export function convertIntervalsToPoints(
-  intervals: readonly ServerInterval[],
-  omittedMs: number,
-): ThroughputPoint[] {
+export function convertIntervalsToPoints(intervals: readonly ServerInterval[]): ThroughputPoint[] {
   const points: ThroughputPoint[] = [];
   let previousEndMs = 0;
-  for (const { endMs, byteCount, isOmitted } of intervals) {
-    const originMs = isOmitted ? 0 : omittedMs;
-    const elapsedMs = Math.round(originMs + endMs);
-    const intervalMs = elapsedMs - Math.max(previousEndMs, originMs);
+  for (const { endMs, byteCount } of intervals) {
+    const elapsedMs = Math.round(endMs);
+    const intervalMs = elapsedMs - previousEndMs;
     if (intervalMs >= MIN_INTERVAL_MS) {
       points.push({ elapsedMs, mbps: calculateMbps(byteCount, intervalMs) });
     }

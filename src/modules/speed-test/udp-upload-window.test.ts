@@ -3,8 +3,8 @@ import { findReceivingWindow } from './udp-upload-window';
 /** 1,000 bytes arrive each millisecond, from 40 ms on the server's clock. */
 function findWindow(byteCount: number, durationMs: number | null) {
   const intervals = [
-    { endMs: 1000, byteCount: 960_000, isOmitted: false },
-    { endMs: 2000, byteCount: 1_000_000, isOmitted: false },
+    { endMs: 1000, byteCount: 960_000 },
+    { endMs: 2000, byteCount: 1_000_000 },
   ];
   return findReceivingWindow(
     { byteCount, durationMs, intervals },

@@ -48,7 +48,7 @@ export function runUdpUpload(
     return {
       mbps,
       receivingMs: received.elapsedMs,
-      points: convertIntervalsToPoints(results.intervals, 0),
+      points: convertIntervalsToPoints(results.intervals),
       streams: results.udpStreams,
       sentCount,
       endedEarlyAtMs: hasStalled ? sendingMs : null,

@@ -129,14 +129,15 @@ service cloud.firestore {
     function isValidTransferDetails(details) {
       return details.keys().hasOnly([
           'limitedBy', 'loadedLatencyMs', 'loadedRouterRttMs', 'udpTargetMbps', 'udpLossRatio',
-          'udpJitterMs'
+          'udpJitterMs', 'udpEarlyEndMs'
         ])
         && details.limitedBy in [null, 'device', 'udpTarget', 'rampUp']
         && isNullableNumber(details.loadedLatencyMs)
         && isNullableNumber(details.loadedRouterRttMs)
         && isNullableNumber(details.udpTargetMbps)
         && isNullableNumber(details.udpLossRatio)
-        && isNullableNumber(details.udpJitterMs);
+        && isNullableNumber(details.udpJitterMs)
+        && isNullableNumber(details.get('udpEarlyEndMs', null));
     }
 
     function isValidSurveySummary(summary) {

@@ -16,6 +16,7 @@ export function buildTransferDetails(overrides: Partial<TransferDetails> = {}): 
     udpTargetMbps: null,
     udpLossRatio: null,
     udpJitterMs: null,
+    udpEarlyEndMs: null,
     ...overrides,
   };
 }

@@ -101,6 +101,19 @@ test('analysis rising-speed', async ({ page }) => {
   await captureAtText(page, 'rising-speed', /The speed was still rising/);
 });
 
+test('analysis udp-notices', async ({ page }) => {
+  const udpDetails = { udpTargetMbps: 500, udpLossRatio: 0.002, udpJitterMs: 0.4 };
+  await openSpeedDetail(page, {
+    mode: 'udp',
+    durationS: 20,
+    udpTargetMbps: 500,
+    download: buildTransferDetails({ ...udpDetails, limitedBy: 'device', udpEarlyEndMs: 1100 }),
+    upload: buildTransferDetails({ ...udpDetails, limitedBy: 'udpTarget', udpTargetMbps: 20 }),
+  });
+  await captureAtText(page, 'udp-ended-early', /Download ended early/);
+  await captureAtText(page, 'udp-ended-early-settings', /20 s · Ended early/);
+});
+
 test('analysis spot-ranking', async ({ page }) => {
   await openSampleHistory(page);
   await pressButton(page, /^Kitchen.*18:30/);

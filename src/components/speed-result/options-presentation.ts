@@ -1,4 +1,4 @@
-import type { SpeedTestOptions } from '@/modules/model/speed-result';
+import type { SpeedResult, SpeedTestOptions } from '@/modules/model/speed-result';
 
 export const DIRECTION_OPTION_LABELS: Record<SpeedTestOptions['direction'], string> = {
   both: 'Both',
@@ -20,4 +20,12 @@ export function describeOptions({
   ];
   if (direction !== 'both') parts.push(DIRECTION_OPTION_LABELS[direction]);
   return parts.join(' · ');
+}
+
+/** Like `describeOptions`, and says so when a transfer did not run for its whole duration. */
+export function describeResultOptions(result: SpeedResult): string {
+  const hasEndedEarly = [result.download, result.upload].some(
+    (details) => details !== null && details.udpEarlyEndMs !== null,
+  );
+  return hasEndedEarly ? `${describeOptions(result)} · Ended early` : describeOptions(result);
 }

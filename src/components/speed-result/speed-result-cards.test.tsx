@@ -21,6 +21,21 @@ describe('SpeedResultCards', () => {
     expect(screen.getByText(explanation)).toBeOnTheScreen();
   });
 
+  it('says how long a transfer ran when it ended early', () => {
+    renderResult({ mode: 'udp', download: buildTransferDetails({ udpEarlyEndMs: 1100 }) });
+    expect(screen.getByText('Download ended early')).toBeOnTheScreen();
+    expect(screen.getByText(/first 1\.1\ss/)).toBeOnTheScreen();
+  });
+
+  it('says when an upload used a lower UDP target than the chosen one', () => {
+    renderResult({
+      mode: 'udp',
+      udpTargetMbps: 100,
+      upload: buildTransferDetails({ udpTargetMbps: 19 }),
+    });
+    expect(screen.getByText('The upload target was lowered')).toBeOnTheScreen();
+  });
+
   it('omits a direction that was not requested', () => {
     renderResult({ direction: 'download', upMbps: null, upload: null });
     expect(screen.queryByText('Upload')).not.toBeOnTheScreen();

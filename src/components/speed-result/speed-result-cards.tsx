@@ -10,6 +10,7 @@ import { Notice } from '../notice';
 import { LatencyCard } from './latency-card';
 import { TransferCards } from './transfer-cards';
 import { UdpCard } from './transfer-details-cards';
+import { EarlyEndNotice, LoweredTargetNotice } from './udp-notices';
 
 type SpeedResultCardsProps = {
   result: SpeedResult;
@@ -29,6 +30,9 @@ export function SpeedResultCards({
     <>
       <TransferCards result={result} series={series} />
       <LatencyCard result={result} networkType={networkType} />
+      <EarlyEndNotice result={result} direction="download" />
+      <EarlyEndNotice result={result} direction="upload" />
+      <LoweredTargetNotice result={result} />
       {limits.includes('device') && (
         <Notice
           icon={Smartphone}

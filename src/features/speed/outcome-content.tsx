@@ -7,7 +7,7 @@ import { NETWORK_PRESENTATIONS } from '@/components/network-pill';
 import { Notice } from '@/components/notice';
 import { listDirections } from '@/components/speed-result/direction-presentation';
 import { FAILURE_PRESENTATIONS } from '@/components/speed-result/failure-presentation';
-import { describeOptions } from '@/components/speed-result/options-presentation';
+import { describeResultOptions } from '@/components/speed-result/options-presentation';
 import { SpeedResultCards } from '@/components/speed-result/speed-result-cards';
 import { describeSpeed, getTransferSpeed } from '@/components/speed-result/transfer-speed';
 import { StateView } from '@/components/state-view';
@@ -34,7 +34,7 @@ function TestConditions({ test, result }: { test: Test; result: SpeedResult }): 
   return (
     <Text variant="caption" color="secondary" isCentered>
       {`${result.serverName} · ${network}\n`}
-      {`${describeOptions(result)} · ${formatBytes(test.bytesUsed).text} used`}
+      {`${describeResultOptions(result)} · ${formatBytes(test.bytesUsed).text} used`}
     </Text>
   );
 }

@@ -113,6 +113,16 @@ describe('CSV records', () => {
     });
   });
 
+  it('writes how long a transfer ran when it ended early', () => {
+    const speedResult = buildSpeedResult({
+      download: buildTransferDetails({ udpEarlyEndMs: 1100 }),
+    });
+    expect(findRow(createCsv(buildTest({ speedResult })), 'speed_result')).toMatchObject({
+      download_ended_early_after_s: '1.1',
+      upload_ended_early_after_s: '',
+    });
+  });
+
   it('has a column for every field of every kind of test', () => {
     const missingFields = createSampleHistory(START_TIMESTAMP).flatMap(({ test, events }) => {
       const columns = createCsvSerializer([test], 'comma').header.split(',');

@@ -56,6 +56,8 @@ export const SPEED_FIELDS = [
   'upload_udp_jitter_ms',
   'server_host',
   'server_port',
+  'download_ended_early_after_s',
+  'upload_ended_early_after_s',
 ] as const;
 
 export const SUMMARY_FIELDS = ['server_name', 'network_name', 'data_used_bytes', 'status'] as const;

@@ -21,6 +21,8 @@ function createTransferFields(result: SpeedResult, direction: TransferDirection)
     [`${direction}_udp_target_mbit_s`]: roundMeasurement(details.udpTargetMbps),
     [`${direction}_udp_loss_percent`]: convertToPercent(details.udpLossRatio),
     [`${direction}_udp_jitter_ms`]: roundMeasurement(details.udpJitterMs),
+    [`${direction}_ended_early_after_s`]:
+      details.udpEarlyEndMs === null ? null : convertToSeconds(details.udpEarlyEndMs),
   };
 }
 

@@ -45,6 +45,8 @@ export const transferDetailsSchema = z.object({
   udpTargetMbps: z.number().nullable(),
   udpLossRatio: z.number().nullable(),
   udpJitterMs: z.number().nullable(),
+  /** How long a UDP transfer ran when it had to end before its duration was over. */
+  udpEarlyEndMs: z.number().nullable().default(null),
 });
 export type TransferDetails = z.infer<typeof transferDetailsSchema>;
 

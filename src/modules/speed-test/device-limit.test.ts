@@ -1,6 +1,6 @@
 import { systemClock } from '@/lib/utils/clock';
 import { encodeBytes, STATES } from '@/modules/iperf3/protocol';
-import type { TcpSocket } from '@/modules/sockets/sockets';
+import type { Sockets, TcpSocket } from '@/modules/sockets/sockets';
 import { addFakeRouter } from '@dev/stand-ins/fake-gateway';
 import { createSpeedTestHarness } from '@tests/support/speed-test-harness';
 
@@ -26,6 +26,17 @@ function overrideTcpSockets(
   sockets.openTcpSocket = (...parameters) => {
     const socket = openTcpSocket(...parameters);
     return { ...socket, ...createOverrides(socket) };
+  };
+}
+
+function delayUdpSendCallbacks(sockets: Sockets, delayMs: number) {
+  const { openUdpSocket } = sockets;
+  sockets.openUdpSocket = async (...parameters) => {
+    const socket = (await openUdpSocket(...parameters))!;
+    return {
+      ...socket,
+      send: (base64, onSent = () => {}) => socket.send(base64, () => setTimeout(onSent, delayMs)),
+    };
   };
 }
 
@@ -110,20 +121,23 @@ describe('the device limit', () => {
       await runTest({ ...DOWNLOAD, mode: 'udp', udpTargetMbps: 2, durationS: 60 }),
     ).toMatchObject({
       elapsedMs: expect.closeTo(3000, -3),
-      result: { downMbps: expect.closeTo(2, 1), download: { limitedBy: 'device' } },
+      result: {
+        downMbps: expect.closeTo(2, 1),
+        download: { limitedBy: 'device', udpEarlyEndMs: expect.closeTo(2500, -3) },
+      },
     });
+  });
+
+  it('ends a UDP upload early once its sends have been blocked for 3 s', async () => {
+    const { sockets, runTest } = createSpeedTestHarness();
+    delayUdpSendCallbacks(sockets, 60_000);
+    const { result } = await runTest({ mode: 'udp', direction: 'upload', udpTargetMbps: 10 });
+    expect(result.upload?.udpEarlyEndMs).toBeCloseTo(3000, -3);
   });
 
   it('is reported for a UDP upload that cannot send at its target', async () => {
     const { sockets, runTest } = createSpeedTestHarness();
-    const { openUdpSocket } = sockets;
-    sockets.openUdpSocket = async (...parameters) => {
-      const socket = (await openUdpSocket(...parameters))!;
-      return {
-        ...socket,
-        send: (base64, onSent = () => {}) => socket.send(base64, () => setTimeout(onSent, 500)),
-      };
-    };
+    delayUdpSendCallbacks(sockets, 500);
     const { result } = await runTest({ mode: 'udp', direction: 'upload', udpTargetMbps: 10 });
     expect(result.upload?.limitedBy).toBe('device');
   });

@@ -27,4 +27,9 @@ export type TransferResult = Omit<TransferDetails, 'loadedLatencyMs' | 'loadedRo
   points: ThroughputPoint[];
 };
 
-export const NO_UDP_DETAILS = { udpTargetMbps: null, udpLossRatio: null, udpJitterMs: null };
+export const NO_UDP_DETAILS = {
+  udpTargetMbps: null,
+  udpLossRatio: null,
+  udpJitterMs: null,
+  udpEarlyEndMs: null,
+};

@@ -101,6 +101,7 @@ export async function measureUdpTransfer(
       udpTargetMbps: targetMbps,
       udpLossRatio: calculateLossRatio(result.streams, result.sentCount),
       udpJitterMs: calculateUdpJitterMs(result.streams),
+      udpEarlyEndMs: result.endedEarlyAtMs,
     };
   }
 

@@ -5,7 +5,7 @@ import { useFormatters } from '@/components/formatters-context';
 import { ListRow } from '@/components/list-row';
 import { NETWORK_PRESENTATIONS } from '@/components/network-pill';
 import { Section } from '@/components/section';
-import { describeOptions } from '@/components/speed-result/options-presentation';
+import { describeResultOptions } from '@/components/speed-result/options-presentation';
 import { DRIVE_MODE_LABELS } from '@/components/test-presentation';
 import { useTestSyncStatus } from '@/hooks/use-test-sync-status';
 import { getProbeRegionName } from '@/modules/format/probe-region-name';
@@ -39,7 +39,7 @@ export function TestFacts({ test }: { test: Test }): ReactElement {
     Mode: driveMode && DRIVE_MODE_LABELS[driveMode],
     Server: speedResult?.serverName ?? surveySummary?.serverName,
     Address: speedResult && describeAddress(speedResult),
-    Settings: speedResult && describeOptions(speedResult),
+    Settings: speedResult && describeResultOptions(speedResult),
     'Latency server': surveySummary?.probeRegion && getProbeRegionName(surveySummary.probeRegion),
     // The platforms report no byte count for a survey's probes and video.
     'Data used': test.type === 'speed' ? dataUsed : `About ${dataUsed}`,

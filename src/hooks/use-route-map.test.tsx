@@ -21,7 +21,7 @@ type TestMapProps = Parameters<typeof useRouteMap>[1] & {
 
 function TestMap({ sampleCount = 3, hasApiKey = true, ...options }: TestMapProps) {
   const route = useMemo(
-    () => buildRoute(buildNorthboundSamples(Array(sampleCount).fill({})), 'drive'),
+    () => buildRoute(buildNorthboundSamples(Array(sampleCount).fill({}))),
     [sampleCount],
   );
   const map = useRouteMap(route, options);

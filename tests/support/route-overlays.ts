@@ -1,10 +1,11 @@
+import { UNKNOWN_POSITION } from '@/modules/model/position';
 import type { TestEvent } from '@/modules/model/test-event';
 import { fitCamera, type MapCamera } from '@/modules/route/map-camera';
 import { buildRoute } from '@/modules/route/route';
 import { annotateRoute, type RouteAnnotations } from '@/modules/route/route-annotations';
 import type { RouteOverlay } from '@/modules/route/route-overlay';
 import { selectVisibleOverlays } from '@/modules/route/visible-overlays';
-import { buildSample } from '@dev/sample-data/record-builders';
+import { buildSample, buildSpeedSample } from '@dev/sample-data/record-builders';
 import { convertToCoordinates } from '@dev/sample-data/street-grid';
 
 export const MAP_SIZE = { width: 390, height: 600 };
@@ -21,13 +22,31 @@ export function buildNorthboundSamples(overridesList: Parameters<typeof buildSam
   );
 }
 
+/** A northbound drive without fixes from 100 m to 280 m, and offline from 160 m to 220 m. */
+export function buildTunnelDrive(): TestEvent[] {
+  const offline = { latencyMs: null, lost: true, probeFailure: 'offline', grade: 'none' } as const;
+  const samples = buildNorthboundSamples([
+    ...Array(5).fill({}),
+    ...Array(3).fill(UNKNOWN_POSITION),
+    ...Array(4).fill({ ...UNKNOWN_POSITION, ...offline }),
+    ...Array(3).fill(UNKNOWN_POSITION),
+    ...Array(5).fill({}),
+  ]);
+  return [
+    ...samples.slice(0, 13),
+    { kind: 'stall', ...UNKNOWN_POSITION, timestamp: 0, elapsedMs: 17_000, durationMs: 7000 },
+    buildSpeedSample({ ...UNKNOWN_POSITION, elapsedMs: 11_000 }),
+    ...samples.slice(13),
+  ];
+}
+
 /** The overlays of a drive. The camera fits the route, except for the fields in `camera`. */
 export function selectOverlays(
   events: readonly TestEvent[],
   camera: Partial<MapCamera> = {},
   annotations: RouteAnnotations = {},
 ) {
-  const { box, overlaySources } = annotateRoute(buildRoute(events, 'drive'), annotations);
+  const { box, overlaySources } = annotateRoute(buildRoute(events), annotations);
   return selectVisibleOverlays(
     overlaySources,
     { ...fitCamera(box, MAP_SIZE)!, ...camera },

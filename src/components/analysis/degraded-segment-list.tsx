@@ -39,6 +39,7 @@ function describeSegment(formatters: Formatters, segment: DegradedSegment): stri
   if (segment.kind === 'slow' && lostProbeCount > 0) {
     parts.push(`${formatters.formatPercent(lostProbeCount / probeCount)} no reply`);
   }
+  if (segment.isPositionEstimated) parts.push('position estimated');
   return parts.join(' · ');
 }
 

@@ -24,7 +24,7 @@ function getGradeZIndex(grade: Grade | null): number {
   return grade === null ? 0 : GRADE_Z_INDEXES[grade];
 }
 
-/** A label stands beside the route, so that it hides no grade. */
+/** A label stands beside the route, so that it hides no grade. At an estimate, it is hollow. */
 function createLabelAppearance(text: string, color: string, fillColor: string): MarkerAppearance {
   const label = { text, color, fontFamily: fontFamilies.bold };
   return { size: 25, fillColor, borderColor: color, borderWidth: 1.5, tip: 'topLeft', label };
@@ -45,14 +45,18 @@ function createMarkerAppearance(
     case 'speedSample': {
       if (marker.downMbps !== null) {
         const speedText = formatSpeed(marker.downMbps, marker.isLowerBound).value;
-        return createLabelAppearance(speedText, colors.background, colors.text);
+        return marker.isEstimated
+          ? createLabelAppearance(speedText, colors.text, colors.surface)
+          : createLabelAppearance(speedText, colors.background, colors.text);
       }
       const failureText = marker.failureReason === 'busy' ? 'Busy' : 'Failed';
       return createLabelAppearance(failureText, colors.textSecondary, colors.surface);
     }
     case 'stall': {
       const durationText = formatDuration(marker.durationMs);
-      return createLabelAppearance(durationText, colors.onAccent, tones.poor.text);
+      return marker.isEstimated
+        ? createLabelAppearance(durationText, tones.poor.text, colors.surface)
+        : createLabelAppearance(durationText, colors.onAccent, tones.poor.text);
     }
     case 'degradedSegment':
       return {
@@ -70,9 +74,10 @@ function createShape(overlay: RouteOverlay, theme: Theme, formatters: Formatters
   const { id } = overlay;
   switch (overlay.kind) {
     case 'line':
+    case 'estimatedLine':
     case 'gap': {
-      const isDashed = overlay.kind === 'gap';
-      const ungradedTone = isDashed ? 'none' : 'accent';
+      const isDashed = overlay.kind !== 'line';
+      const ungradedTone = overlay.kind === 'gap' ? 'none' : 'accent';
       return {
         kind: 'polyline',
         id,

@@ -41,7 +41,7 @@ function RoomFigures({ room }: { room: RoomSummary }): ReactElement {
 
 function RouteFigures({ type, summary, events }: RouteFiguresProps): ReactElement {
   const { formatDistance, formatInteger, formatSpeed } = useFormatters();
-  const segmentCount = useMemo(() => findDegradedSegments(events, type).length, [events, type]);
+  const segmentCount = useMemo(() => findDegradedSegments(events).length, [events]);
   const { distanceM, stallCount, medianDownMbps, medianUpMbps, isDownLowerBound, isUpLowerBound } =
     summary;
   return (

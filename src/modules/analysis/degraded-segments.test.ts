@@ -28,13 +28,13 @@ function buildDrive(pattern: string) {
 }
 
 function findSegments(pattern: string) {
-  return findDegradedSegments(buildDrive(pattern), 'drive');
+  return findDegradedSegments(buildDrive(pattern));
 }
 
 describe('outages', () => {
   it('starts an outage at its first lost probe, not 56 m later', () => {
     const samples = buildDrive('.....XXXXX.....');
-    const [segment] = findDegradedSegments(samples, 'drive');
+    const [segment] = findDegradedSegments(samples);
     expect(segment?.startElapsedMs).toBe(10_000);
     expect(segment?.path[0]).toEqual({ lat: samples[5]?.lat, lon: samples[5]?.lon });
   });
@@ -83,11 +83,11 @@ describe('slow stretches', () => {
 
   it('reports the worst latency', () => {
     const samples = buildProbeSeries([30, 160, 231, 170, 30]);
-    expect(findDegradedSegments(samples, 'coverage')).toMatchObject([{ worstLatencyMs: 231 }]);
+    expect(findDegradedSegments(samples)).toMatchObject([{ worstLatencyMs: 231 }]);
   });
 
   it('does not count 150 ms as slow', () => {
-    expect(findDegradedSegments(buildProbeSeries([150, 150, 150, 150]), 'coverage')).toEqual([]);
+    expect(findDegradedSegments(buildProbeSeries([150, 150, 150, 150]))).toEqual([]);
   });
 
   it('ignores two slow replies among five', () => {
@@ -135,13 +135,13 @@ describe('pauses', () => {
   it('does not join two losses across a pause', () => {
     const samples = buildDrive('.XX.');
     const events = [...samples.slice(0, 2), PAUSE, ...samples.slice(2)];
-    expect(findDegradedSegments(events, 'drive')).toEqual([]);
+    expect(findDegradedSegments(events)).toEqual([]);
   });
 
   it('ends the path where the pause began', () => {
     const samples = buildDrive('XXX..');
     const events = [...samples.slice(0, 3), PAUSE, ...samples.slice(3)];
-    const [segment] = findDegradedSegments(events, 'drive');
+    const [segment] = findDegradedSegments(events);
     expect(segment?.path).toHaveLength(3);
     expect(segment?.lengthM).toBeCloseTo(111, 0);
   });
@@ -150,22 +150,22 @@ describe('pauses', () => {
 describe('positions', () => {
   it('has no length without positions', () => {
     const samples = buildDrive('.XXX.').map((sample) => ({ ...sample, ...UNKNOWN_POSITION }));
-    expect(findDegradedSegments(samples, 'drive')).toMatchObject([{ lengthM: null, path: [] }]);
+    expect(findDegradedSegments(samples)).toMatchObject([{ lengthM: null, path: [] }]);
   });
 
   it('adds no length for an impossible jump', () => {
     const samples = buildDrive('.XXXXX.');
     samples[3] = { ...samples[3]!, lat: 53 };
-    expect(findDegradedSegments(samples, 'drive')[0]?.lengthM).toBeCloseTo(278, 0);
+    expect(findDegradedSegments(samples)[0]?.lengthM).toBeCloseTo(278, 0);
   });
 });
 
 describe('createDegradedSegmentDetector', () => {
   it('counts a stretch from the probe that confirms it', () => {
-    const detector = createDegradedSegmentDetector('drive');
+    const detector = createDegradedSegmentDetector();
     const counts = buildDrive('.XXX.SSS').map((sample) => {
       detector.addEvent(sample);
-      return detector.getSegmentCount();
+      return detector.ranges.length;
     });
     expect(counts).toEqual([0, 0, 1, 1, 1, 1, 1, 2]);
   });

@@ -1,8 +1,7 @@
-import { createMovementFilter } from '@/modules/location/movement-filter';
+import { buildTrack, type TrackPoint } from '@/modules/location/track';
 import type { Coordinates } from '@/modules/model/position';
 import { isGradableSample, type Sample } from '@/modules/model/survey-events';
 import type { TestEvent } from '@/modules/model/test-event';
-import type { SurveyType } from '@/modules/model/test-record';
 import { SAMPLE_INTERVAL_MS } from '@/modules/survey/survey-timing';
 
 import {
@@ -26,27 +25,22 @@ export type DegradedSegment = {
   worstLatencyMs: number | null;
   probeCount: number;
   lostProbeCount: number;
-  /** The known positions, from the start to the end. */
+  /** The known positions, from the start to the end. A phone at rest has one. */
   path: Coordinates[];
+  /** Whether any position of `path` is an estimate. */
+  isPositionEstimated: boolean;
+  /** The gradable samples. */
+  samples: Sample[];
 };
 
 type DegradedSegmentDetector = {
   /** Takes a survey's events in stored order, at a constant cost. */
   addEvent: (event: TestEvent) => void;
-  /** Includes a stretch that has not ended. Has a constant cost. */
-  getSegmentCount: () => number;
-  listSegments: () => DegradedSegment[];
+  /** Ranges of sample indexes, including that of a stretch which has not ended. */
+  ranges: readonly DegradedRange[];
 };
 
-/** `distanceM` is the survey's distance so far. */
-type RoutePoint = {
-  sample: Sample;
-  coordinates: Coordinates | null;
-  distanceM: number;
-  isAfterPause: boolean;
-};
-
-function getPoint(points: readonly RoutePoint[], index: number): RoutePoint {
+function getPoint(points: readonly TrackPoint[], index: number): TrackPoint {
   const point = points[index];
   if (point === undefined)
     throw new RangeError(`index=${index} is outside ${points.length} points`);
@@ -61,12 +55,17 @@ function getWorstLatencyMs(samples: readonly Sample[]): number | null {
   return worstLatencyMs;
 }
 
-function createSegment(points: readonly RoutePoint[], range: DegradedRange): DegradedSegment {
+function createSegment(points: readonly TrackPoint[], range: DegradedRange): DegradedSegment {
   const { kind, firstIndex, lastIndex } = range;
-  const nextPoint = points[lastIndex + 1];
-  const endIndex = nextPoint === undefined || nextPoint.isAfterPause ? lastIndex : lastIndex + 1;
+  const nextPosition = points[lastIndex + 1]?.position;
+  const endIndex = nextPosition && !nextPosition.isStart ? lastIndex + 1 : lastIndex;
   const start = getPoint(points, firstIndex);
   const end = getPoint(points, endIndex);
+  const positions = points
+    .slice(firstIndex, endIndex + 1)
+    .flatMap(({ position }) => position ?? []);
+  const lengthM =
+    start.position && end.position && end.position.distanceM - start.position.distanceM;
   const endElapsedMs = getPoint(points, lastIndex).sample.elapsedMs + SAMPLE_INTERVAL_MS;
   const samples = points
     .slice(firstIndex, lastIndex + 1)
@@ -78,21 +77,20 @@ function createSegment(points: readonly RoutePoint[], range: DegradedRange): Deg
     startTimestamp: start.sample.timestamp,
     startElapsedMs: start.sample.elapsedMs,
     durationMs: endElapsedMs - start.sample.elapsedMs,
-    lengthM: start.coordinates && end.coordinates && end.distanceM - start.distanceM,
+    lengthM,
     worstLatencyMs: getWorstLatencyMs(samples),
     probeCount: samples.length,
     lostProbeCount: samples.filter(({ latencyMs }) => latencyMs === null).length,
-    path: points.slice(firstIndex, endIndex + 1).flatMap(({ coordinates }) => coordinates ?? []),
+    path: (lengthM === 0 ? positions.slice(0, 1) : positions).map(({ coordinates }) => coordinates),
+    isPositionEstimated: positions.some(({ isEstimated }) => isEstimated),
+    samples,
   };
 }
 
-export function createDegradedSegmentDetector(surveyType: SurveyType): DegradedSegmentDetector {
-  const movementFilter = createMovementFilter(surveyType);
+export function createDegradedSegmentDetector(): DegradedSegmentDetector {
   const rangeDetector = createDegradedRangeDetector();
-  const points: RoutePoint[] = [];
-  let distanceM = 0;
+  let sampleCount = 0;
   let lastProbeElapsedMs = 0;
-  let isAfterPause = false;
 
   function addProbe({ elapsedMs, latencyMs, probeFailure }: Sample, index: number): void {
     if (elapsedMs - lastProbeElapsedMs > MAX_PROBE_GAP_MS) rangeDetector.breakSeries();
@@ -101,37 +99,24 @@ export function createDegradedSegmentDetector(surveyType: SurveyType): DegradedS
   }
 
   function addSample(sample: Sample): void {
-    const step = movementFilter.addSample(sample);
-    distanceM += step.distanceM;
-    points.push({ sample, coordinates: step.coordinates, distanceM, isAfterPause });
-    isAfterPause = false;
-
+    const index = sampleCount++;
     const hasResponse = sample.latencyMs !== null || sample.probeFailure === 'serviceError';
-    if (isGradableSample(sample)) addProbe(sample, points.length - 1);
+    if (isGradableSample(sample)) addProbe(sample, index);
     else if (hasResponse) rangeDetector.endOutage();
-  }
-
-  function addPause(): void {
-    movementFilter.breakRoute();
-    rangeDetector.breakSeries();
-    isAfterPause = true;
   }
 
   return {
     addEvent: (event) => {
       if (event.kind === 'sample') addSample(event);
-      if (event.kind === 'pause') addPause();
+      if (event.kind === 'pause') rangeDetector.breakSeries();
     },
-    getSegmentCount: () => rangeDetector.ranges.length,
-    listSegments: () => rangeDetector.ranges.map((range) => createSegment(points, range)),
+    ranges: rangeDetector.ranges,
   };
 }
 
-export function findDegradedSegments(
-  events: readonly TestEvent[],
-  surveyType: SurveyType,
-): DegradedSegment[] {
-  const detector = createDegradedSegmentDetector(surveyType);
+export function findDegradedSegments(events: readonly TestEvent[]): DegradedSegment[] {
+  const detector = createDegradedSegmentDetector();
   events.forEach(detector.addEvent);
-  return detector.listSegments();
+  const points = buildTrack(events);
+  return detector.ranges.map((range) => createSegment(points, range));
 }

@@ -104,8 +104,8 @@ export function compareRoutes(
 ): RouteComparison {
   const grid = createGrid(routeType, before.events);
   const sharedCells = findSharedCells(
-    dropIsolatedLosses(listPositionedSamples(before.events, routeType)),
-    dropIsolatedLosses(listPositionedSamples(after.events, routeType)),
+    dropIsolatedLosses(listPositionedSamples(before.events)),
+    dropIsolatedLosses(listPositionedSamples(after.events)),
     grid,
   );
   const beforeLatenciesMs = sharedCells.map(({ beforeMs }) => beforeMs);

@@ -1,4 +1,5 @@
-import { createMovementFilter, hasPreciseAccuracy } from '@/modules/location/movement-filter';
+import { hasPreciseAccuracy } from '@/modules/location/timed-fix';
+import { buildTrack } from '@/modules/location/track';
 import { type Coordinates, hasCoordinates } from '@/modules/model/position';
 import { isGradableSample, type Sample } from '@/modules/model/survey-events';
 import { filterEvents, type TestEvent } from '@/modules/model/test-event';
@@ -20,21 +21,12 @@ export type GridCell = {
 };
 
 /** Returns the gradable samples whose position is reliable enough to select a cell. */
-export function listPositionedSamples(
-  events: readonly TestEvent[],
-  routeType: RouteType,
-): PositionedSample[] {
-  const movementFilter = createMovementFilter(routeType);
-  const samples: PositionedSample[] = [];
-  for (const event of events) {
-    if (event.kind === 'pause') movementFilter.breakRoute();
-    if (event.kind !== 'sample' || !hasCoordinates(event)) continue;
-
-    const isOutlier = movementFilter.addSample(event).kind === 'outlier';
-    const isPrecise = hasPreciseAccuracy(event);
-    if (!isOutlier && isPrecise && isGradableSample(event)) samples.push(event);
-  }
-  return samples;
+export function listPositionedSamples(events: readonly TestEvent[]): PositionedSample[] {
+  return buildTrack(events)
+    .filter(({ position }) => position !== null && !position.isEstimated)
+    .map(({ sample }) => sample)
+    .filter(hasCoordinates)
+    .filter((sample) => hasPreciseAccuracy(sample) && isGradableSample(sample));
 }
 
 /** Cells are square at the latitude where `events` start. */

@@ -38,6 +38,7 @@ export const SURVEY_FIELDS = [
   'stall_count',
   'drive_mode',
   'probe_region',
+  'position_estimated',
 ] as const;
 
 export const SPEED_FIELDS = [

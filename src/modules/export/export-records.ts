@@ -1,5 +1,6 @@
 import { findDegradedSegments } from '@/modules/analysis/degraded-segments';
 import { isRouteSurvey } from '@/modules/history/survey-test';
+import { locateEvents } from '@/modules/location/located-events';
 import { filterEvents, type TestEvent } from '@/modules/model/test-event';
 import type { Test } from '@/modules/model/test-record';
 
@@ -31,11 +32,12 @@ function createSummaryRecord(test: Test, events: readonly TestEvent[]): ExportRe
 
 /** Returns the test's summary, then its weak spots, then its events in stored order. */
 export function listExportRecords(test: Test, events: readonly TestEvent[]): ExportRecord[] {
-  const degradedSegments = isRouteSurvey(test) ? findDegradedSegments(events, test.type) : [];
+  const degradedSegments = isRouteSurvey(test) ? findDegradedSegments(events) : [];
+  const locatedEvents = isRouteSurvey(test) ? locateEvents(events) : events;
   return [
     createSummaryRecord(test, events),
     ...degradedSegments.map(createDegradedSegmentRecord),
     ...filterEvents(events, 'throughput').flatMap(createThroughputRecords),
-    ...events.filter((event) => 'elapsedMs' in event).map(createEventRecord),
+    ...locatedEvents.filter((event) => 'elapsedMs' in event).map(createEventRecord),
   ];
 }

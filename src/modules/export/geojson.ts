@@ -1,4 +1,5 @@
 import { getTestTitle } from '@/modules/format/test-title';
+import { locateEvents } from '@/modules/location/located-events';
 import type { TestEvent } from '@/modules/model/test-event';
 import type { Test } from '@/modules/model/test-record';
 
@@ -10,21 +11,25 @@ import {
   type RouteFeature,
 } from './route-features';
 
+function createGeometry(positions: RouteFeature['positions']): object | null {
+  if (positions.length === 0) return null;
+  return positions.length === 1
+    ? { type: 'Point', coordinates: positions[0] }
+    : { type: 'LineString', coordinates: positions };
+}
+
 function createGeoJsonFeature({ positions, record }: RouteFeature): object {
-  const geometry =
-    positions.length === 1
-      ? { type: 'Point', coordinates: positions[0] }
-      : { type: 'LineString', coordinates: positions };
-  return { type: 'Feature', geometry, properties: record };
+  return { type: 'Feature', geometry: createGeometry(positions), properties: record };
 }
 
 export function serializeGeoJson(test: Test, events: readonly TestEvent[]): string {
+  const locatedEvents = locateEvents(events);
   const features = [
     ...listLineFeatures(test, events),
     ...listDegradedFeatures(test, events),
-    ...listEventFeatures(events, 'speedSample'),
-    ...listEventFeatures(events, 'stall'),
-    ...listEventFeatures(events, 'sample'),
+    ...listEventFeatures(locatedEvents, 'speedSample'),
+    ...listEventFeatures(locatedEvents, 'stall'),
+    ...listEventFeatures(locatedEvents, 'sample'),
   ];
   return JSON.stringify({
     type: 'FeatureCollection',

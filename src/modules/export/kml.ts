@@ -1,6 +1,7 @@
 import XmlBuilder from 'fast-xml-builder';
 
 import { getTestTitle } from '@/modules/format/test-title';
+import { locateEvents } from '@/modules/location/located-events';
 import type { Grade } from '@/modules/model/grade';
 import type { TestEvent } from '@/modules/model/test-event';
 import type { Test } from '@/modules/model/test-record';
@@ -41,27 +42,32 @@ function getLabel(record: ExportRecord): string {
   }
 }
 
+function getPositionNote({ positions, record }: RouteFeature): string {
+  if (positions.length === 0) return ' (position unknown)';
+  return record.position_estimated ? ' (position estimated)' : '';
+}
+
 function createPlacemark({ positions, record }: RouteFeature): object {
   const coordinates = positions.map((position) => position.join(',')).join(' ');
   const styleId = record.record_type === 'weak_spot' ? 'degraded' : (record.grade ?? 'ungraded');
   const fields = Object.entries(record).filter(([, value]) => value !== null);
   return {
-    name: getLabel(record),
+    name: getLabel(record) + getPositionNote({ positions, record }),
     styleUrl: `#${styleId}`,
     ExtendedData: { Data: fields.map(([name, value]) => ({ '@_name': name, value })) },
-    ...(positions.length === 1
-      ? { Point: { coordinates } }
-      : { LineString: { tessellate: 1, coordinates } }),
+    ...(positions.length === 1 && { Point: { coordinates } }),
+    ...(positions.length > 1 && { LineString: { tessellate: 1, coordinates } }),
   };
 }
 
 /** Leaves out single samples, because map viewers limit a file to a few thousand placemarks. */
 export function serializeKml(test: Test, events: readonly TestEvent[]): string {
+  const locatedEvents = locateEvents(events);
   const featuresByLayerName = {
     Route: listLineFeatures(test, events),
     'Weak spots': listDegradedFeatures(test, events),
-    'Speed samples': listEventFeatures(events, 'speedSample'),
-    Stalls: listEventFeatures(events, 'stall'),
+    'Speed samples': listEventFeatures(locatedEvents, 'speedSample'),
+    Stalls: listEventFeatures(locatedEvents, 'stall'),
   };
   return new XmlBuilder({ ignoreAttributes: false, format: true }).build({
     '?xml': { '@_version': '1.0', '@_encoding': 'UTF-8' },

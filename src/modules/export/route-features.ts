@@ -1,5 +1,6 @@
 import { findDegradedSegments } from '@/modules/analysis/degraded-segments';
 import { isRouteSurvey } from '@/modules/history/survey-test';
+import type { LocatedEvent } from '@/modules/location/located-events';
 import { type Coordinates, hasCoordinates } from '@/modules/model/position';
 import { filterEvents, type TestEvent } from '@/modules/model/test-event';
 import type { Test } from '@/modules/model/test-record';
@@ -11,7 +12,7 @@ import { createDegradedSegmentRecord, createEventRecord } from './survey-records
 
 type LonLat = [lon: number, lat: number];
 
-/** One position is a point, and more are a line. */
+/** One position is a point, and more are a line. A feature without any has no geometry. */
 export type RouteFeature = { positions: LonLat[]; record: ExportRecord };
 
 function createFeature(path: readonly Coordinates[], record: ExportRecord): RouteFeature {
@@ -22,29 +23,30 @@ function createFeature(path: readonly Coordinates[], record: ExportRecord): Rout
   return { positions, record };
 }
 
-/** One line for each stretch of one grade. No line crosses a pause or a gap in the positions. */
+/** One line for each stretch of one grade. No line crosses a pause. */
 export function listLineFeatures(test: Test, events: readonly TestEvent[]): RouteFeature[] {
   if (!isRouteSurvey(test)) return [];
-  return listRouteSegments(events, test.type).map(({ grade, coordinates }) =>
-    createFeature(coordinates, { record_type: 'route', grade }),
+  return listRouteSegments(events).map(({ grade, isEstimated, coordinates }) =>
+    createFeature(coordinates, { record_type: 'route', grade, position_estimated: isEstimated }),
   );
 }
 
+/** Includes weak spots without a position, so that a file never looks better than its survey. */
 export function listDegradedFeatures(test: Test, events: readonly TestEvent[]): RouteFeature[] {
   if (!isRouteSurvey(test)) return [];
-  return findDegradedSegments(events, test.type)
-    .filter((segment) => segment.path.length > 0)
-    .map((segment) => createFeature(segment.path, createDegradedSegmentRecord(segment)));
+  return findDegradedSegments(events).map((segment) =>
+    createFeature(segment.path, createDegradedSegmentRecord(segment)),
+  );
 }
 
-/** One point for each event of `kind` that has a position. */
+/** One point for each event of `kind`. Only samples are left out when they have no position. */
 export function listEventFeatures(
-  events: readonly TestEvent[],
+  events: readonly LocatedEvent[],
   kind: 'sample' | 'speedSample' | 'stall',
 ): RouteFeature[] {
   return filterEvents(events, kind)
-    .filter(hasCoordinates)
-    .map((event) => createFeature([event], createEventRecord(event)));
+    .filter((event) => kind !== 'sample' || hasCoordinates(event))
+    .map((event) => createFeature(hasCoordinates(event) ? [event] : [], createEventRecord(event)));
 }
 
 /** Says when and on which network a route was recorded, for a reader who has only the file. */

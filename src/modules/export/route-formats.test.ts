@@ -3,6 +3,7 @@ import type { Sample } from '@/modules/model/survey-events';
 import type { TestEvent } from '@/modules/model/test-event';
 import { buildProbeSeries } from '@dev/sample-data/probe-series';
 import { buildSample, buildTest } from '@dev/sample-data/record-builders';
+import { buildTunnelDrive } from '@tests/support/route-overlays';
 
 import { serializeGeoJson } from './geojson';
 import { serializeKml } from './kml';
@@ -41,14 +42,11 @@ describe('GeoJSON', () => {
     expect(listGeometries([buildSample(UNKNOWN_POSITION)], 'sample')).toEqual([]);
   });
 
-  it.each([
-    ['a pause', PAUSE],
-    ['a sample without a position', buildDriveSample(2, UNKNOWN_POSITION)],
-  ])('splits the line at %s', (_, gapEvent) => {
+  it('splits the line at a pause', () => {
     const events = [
       buildDriveSample(0),
       buildDriveSample(1),
-      gapEvent,
+      PAUSE,
       buildDriveSample(3),
       buildDriveSample(4),
     ];
@@ -56,6 +54,21 @@ describe('GeoJSON', () => {
       '{"type":"LineString","coordinates":[[-46.6,-23.55],[-46.6,-23.5503]]}',
       '{"type":"LineString","coordinates":[[-46.6,-23.5509],[-46.6,-23.5512]]}',
     ]);
+  });
+
+  it.each(['route', 'weak_spot', 'stall', 'speed_sample'])(
+    'writes an estimated %s in a tunnel',
+    (recordType) => {
+      expect(JSON.parse(serializeGeoJson(DRIVE, buildTunnelDrive())).features).toContainEqual({
+        type: 'Feature',
+        geometry: expect.objectContaining({ coordinates: expect.any(Array) }),
+        properties: expect.objectContaining({ record_type: recordType, position_estimated: true }),
+      });
+    },
+  );
+
+  it('writes a weak spot without geometry when the drive ends in the tunnel', () => {
+    expect(listGeometries(buildTunnelDrive().slice(0, 12), 'weak_spot')).toEqual([null]);
   });
 
   it('writes a weak spot as a line', () => {
@@ -93,6 +106,12 @@ describe('KML', () => {
   it('names a weak spot by its kind and duration', () => {
     expect(serializeKml(DRIVE, buildProbeSeries(OUTAGE_LATENCIES_MS))).toContain(
       '<name>No connection, 6 s</name>',
+    );
+  });
+
+  it('says that the position of a weak spot in a tunnel is estimated', () => {
+    expect(serializeKml(DRIVE, buildTunnelDrive())).toContain(
+      '<name>No connection, 8 s (position estimated)</name>',
     );
   });
 

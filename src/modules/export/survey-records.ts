@@ -1,4 +1,5 @@
 import type { DegradedSegment } from '@/modules/analysis/degraded-segments';
+import type { Located } from '@/modules/location/located-events';
 import { UNKNOWN_POSITION } from '@/modules/model/position';
 import type { TransferDirection } from '@/modules/model/speed-result';
 import type { SpeedSample, SurveyEvent } from '@/modules/model/survey-events';
@@ -57,12 +58,13 @@ function createEventFields(event: SurveyEvent): ExportRecord {
   }
 }
 
-export function createEventRecord(event: SurveyEvent): ExportRecord {
+export function createEventRecord(event: SurveyEvent | Located<SurveyEvent>): ExportRecord {
   return {
     ...createEventFields(event),
     time: formatIsoTime(event.timestamp),
     elapsed_s: convertToSeconds(event.elapsedMs),
     ...('lat' in event && createPositionFields(event)),
+    ...('isPositionEstimated' in event && { position_estimated: event.isPositionEstimated }),
   };
 }
 
@@ -72,6 +74,7 @@ export function createDegradedSegmentRecord(segment: DegradedSegment): ExportRec
     time: formatIsoTime(segment.startTimestamp),
     elapsed_s: convertToSeconds(segment.startElapsedMs),
     ...createPositionFields({ ...UNKNOWN_POSITION, ...segment.path[0] }),
+    position_estimated: segment.isPositionEstimated,
     weak_spot_kind: segment.kind,
     duration_s: convertToSeconds(segment.durationMs),
     distance_m: roundMeasurement(segment.lengthM),

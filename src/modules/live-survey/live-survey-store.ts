@@ -29,12 +29,9 @@ const EMPTY_STATE: LiveSurveyState = {
 };
 
 /** Returns a function that reads the events appended since its last call and returns the state. */
-function createEventReader(
-  { request, events }: SurveyRun,
-  survey: GradedSurvey,
-): () => LiveSurveyState {
-  const routeBuilder = createRouteBuilder(request.type);
-  const segmentDetector = createDegradedSegmentDetector(request.type);
+function createEventReader({ events }: SurveyRun, survey: GradedSurvey): () => LiveSurveyState {
+  const routeBuilder = createRouteBuilder();
+  const segmentDetector = createDegradedSegmentDetector();
   let latencySeries = EMPTY_LATENCY_SERIES;
   let readEventCount = 0;
 
@@ -48,7 +45,7 @@ function createEventReader(
     return {
       route: routeBuilder.createSnapshot(),
       latencySeries,
-      degradedSegmentCount: segmentDetector.getSegmentCount(),
+      degradedSegmentCount: segmentDetector.ranges.length,
     };
   };
 }

@@ -14,3 +14,19 @@ export function calculateDistanceM(from: Coordinates, to: Coordinates): number {
   const haversine = Math.min(latSine * latSine + lonScale * lonSine * lonSine, 1);
   return 2 * EARTH_RADIUS_M * Math.asin(Math.sqrt(haversine));
 }
+
+/** Moves `fraction` of the way from `from` to `to`, across the antimeridian if that is shorter. */
+export function interpolateCoordinates(
+  from: Coordinates,
+  to: Coordinates,
+  fraction: number,
+): Coordinates {
+  return {
+    lat: from.lat + (to.lat - from.lat) * fraction,
+    lon: wrapLongitude(from.lon + wrapLongitude(to.lon - from.lon) * fraction),
+  };
+}
+
+function wrapLongitude(lon: number): number {
+  return lon - 360 * Math.round(lon / 360);
+}

@@ -1,84 +1,173 @@
 import { type Coordinates, hasCoordinates, type Position } from '@/modules/model/position';
-import type { SurveyType } from '@/modules/model/test-record';
 
 import { calculateDistanceM } from './distance';
-import { createJumpDetector, type TimedFix } from './jump-detector';
-import { createRoutePoint, type RoutePoint } from './route-point';
-
-/** A fix with a larger accuracy radius is kept, and drawn hollow. */
-const MAX_PRECISE_ACCURACY_M = 50;
+import { MAX_FIX_AGE_MS } from './location-provider';
+import { createOdometer, type Odometer, type OdometerReading } from './odometer';
+import { canExtendSequence, hasStaleFirstFix, isReachable } from './reachability';
+import { hasPreciseAccuracy, type TimedFix } from './timed-fix';
 
 /** Receivers understate their noise below this radius. It also replaces a missing radius. */
 const MIN_ACCURACY_M = 4;
 
-/**
- * What one sample adds to the route. `coordinates` is where the sample belongs on the route.
- *
- * - `start`: the first point, or one that does not connect to the previous point.
- * - `moved`: a point `distanceM` from the previous point.
- * - `stationary`: noise around the previous point, whose coordinates it repeats.
- * - `outlier`: an impossible jump.
- * - `noFix`: the sample has no position.
- */
-export type RouteStep =
-  | { kind: 'start' | 'moved' | 'stationary'; coordinates: Coordinates; distanceM: number }
-  | { kind: 'outlier' | 'noFix'; coordinates: null; distanceM: 0 };
+/** A fix with a larger radius comes from cell towers, or from an approximate permission. */
+const MAX_SATELLITE_ACCURACY_M = 100;
 
-type MovementFilter = {
+/** A sequence of fixes that lasts this long is not a jump. */
+const CONFIRMATION_DURATION_MS = 30_000;
+
+/** After this long without a better fix, the route follows tower fixes or an impossible jump. */
+const FALLBACK_TIMEOUT_MS = 300_000;
+
+/** A fix on the route. `isStart` marks one that does not connect to the previous fix. */
+export type RouteFix = OdometerReading & { fix: TimedFix; isStart: boolean };
+
+export type MovementFilter = {
   /** Takes every sample of a survey in order, gradable or not, at a constant cost. */
-  addSample: (sample: Position & { elapsedMs: number }) => RouteStep;
-  /** Call at each pause event. The next point is a `start`, so paused distance is not counted. */
+  addSample: (sample: Position & { elapsedMs: number }) => void;
+  /** Call at each pause event, so that paused distance is not counted. */
   breakRoute: () => void;
+  /** Ordered oldest first. Fixes are appended, and only those of an unconfirmed start are removed. */
+  routeFixes: readonly RouteFix[];
+  /** Null while the fixes are too imprecise to show whether the phone has moved. */
+  getDistanceM: () => number | null;
+  /** Adds the last, incomplete step, which would make a live figure fluctuate. */
+  getFinalDistanceM: () => number | null;
 };
 
-const NO_FIX_STEP: RouteStep = { kind: 'noFix', coordinates: null, distanceM: 0 };
-const OUTLIER_STEP: RouteStep = { kind: 'outlier', coordinates: null, distanceM: 0 };
-
-export function hasPreciseAccuracy({ accuracyM }: Pick<Position, 'accuracyM'>): boolean {
-  return (accuracyM ?? 0) <= MAX_PRECISE_ACCURACY_M;
+export function hasSameCoordinates(position: Position, { lat, lon }: Coordinates): boolean {
+  return position.lat === lat && position.lon === lon;
 }
 
-export function createMovementFilter(surveyType: SurveyType): MovementFilter {
-  let jumpDetector = createJumpDetector(surveyType);
-  let lastPoint: RoutePoint | null = null;
+function isTowerFix({ accuracyM }: TimedFix): boolean {
+  return accuracyM > MAX_SATELLITE_ACCURACY_M;
+}
 
-  function addPoint(kind: 'start' | 'moved', fix: TimedFix, distanceM: number): RouteStep {
-    lastPoint = createRoutePoint(fix);
-    return { kind, coordinates: fix.coordinates, distanceM };
+function getDurationMs(sequence: readonly TimedFix[]): number {
+  return (sequence[sequence.length - 1]?.elapsedMs ?? 0) - (sequence[0]?.elapsedMs ?? 0);
+}
+
+function getDistanceFromEndM(sequence: readonly TimedFix[], { coordinates }: TimedFix): number {
+  const lastFix = sequence[sequence.length - 1];
+  return lastFix === undefined ? Infinity : calculateDistanceM(lastFix.coordinates, coordinates);
+}
+
+/**
+ * Selects the fixes that form a survey's route. A fix that the phone cannot have reached begins a
+ * candidate sequence. The candidate is dropped if the fixes return to the route, and joins the route
+ * if it lasts. While the route's own start is unconfirmed, the longer of the two is the route.
+ */
+export function createMovementFilter(): MovementFilter {
+  const routeFixes: RouteFix[] = [];
+  /** The fixes of the route since its last start. */
+  let sequence: TimedFix[] = [];
+  let candidate: TimedFix[] = [];
+  let odometer: Odometer | null = null;
+  let startDistanceM = 0;
+  let hasPreciseFix = false;
+  let lastFix: TimedFix | null = null;
+  let lastSatelliteFixMs = -Infinity;
+  let sampleCount = 0;
+
+  function appendFix(fix: TimedFix): void {
+    odometer ??= createOdometer(fix);
+    const { vertex, distanceM } = odometer.addFix(fix);
+    const isStart = sequence.length === 0;
+    routeFixes.push({ fix, vertex, distanceM: startDistanceM + distanceM, isStart });
+    sequence.push(fix);
+    hasPreciseFix ||= hasPreciseAccuracy(fix);
+    if (sequence.length === 3 && hasStaleFirstFix(sequence)) replaceSequence(sequence.slice(1));
   }
 
-  function addPlausibleFix(fix: TimedFix, previousPoint: RoutePoint): RouteStep {
-    if (!previousPoint.isWithinNoise(fix)) {
-      return addPoint('moved', fix, calculateDistanceM(previousPoint.coordinates, fix.coordinates));
+  function startSequence(fixes: readonly TimedFix[]): void {
+    sequence = [];
+    odometer = null;
+    fixes.forEach(appendFix);
+  }
+
+  function replaceSequence(fixes: readonly TimedFix[]): void {
+    routeFixes.length -= sequence.length;
+    startSequence(fixes);
+  }
+
+  function getDistanceM(): number | null {
+    const distanceM = Math.max(routeFixes[routeFixes.length - 1]?.distanceM ?? 0, startDistanceM);
+    return hasPreciseFix || distanceM > 0 ? distanceM : null;
+  }
+
+  function getFinalDistanceM(): number | null {
+    const distanceM = getDistanceM();
+    return distanceM === null ? null : distanceM + (odometer?.getRemainderM() ?? 0);
+  }
+
+  function breakRoute(): void {
+    startDistanceM = getFinalDistanceM() ?? 0;
+    candidate = [];
+    startSequence([]);
+  }
+
+  function addCandidateFix(fix: TimedFix, routeEnd: TimedFix): void {
+    if (!canExtendSequence(candidate, fix)) candidate = [];
+    candidate.push(fix);
+    const fixes = candidate;
+
+    if (getDurationMs(sequence) < CONFIRMATION_DURATION_MS) {
+      if (fixes.length <= sequence.length) return;
+      candidate = sequence;
+      replaceSequence(fixes);
+    } else if (getDurationMs(fixes) >= CONFIRMATION_DURATION_MS && isReachable(routeEnd, fix)) {
+      candidate = [];
+      fixes.forEach(appendFix);
+    } else if (getDurationMs(fixes) >= FALLBACK_TIMEOUT_MS) {
+      breakRoute();
+      fixes.forEach(appendFix);
     }
+  }
 
-    const isCorrection =
-      previousPoint.accuracyM > MAX_PRECISE_ACCURACY_M &&
-      fix.accuracyM < previousPoint.accuracyM / 2;
-    if (isCorrection) return addPoint('start', fix, 0);
+  function addFix(fix: TimedFix): void {
+    const routeEnd = sequence[sequence.length - 1];
+    const continuesCandidate =
+      candidate.length > 0 &&
+      getDistanceFromEndM(candidate, fix) < getDistanceFromEndM(sequence, fix) &&
+      canExtendSequence(candidate, fix);
 
-    previousPoint.addStationaryFix(fix);
-    return { kind: 'stationary', coordinates: previousPoint.coordinates, distanceM: 0 };
+    if (routeEnd !== undefined && (continuesCandidate || !canExtendSequence(sequence, fix))) {
+      addCandidateFix(fix, routeEnd);
+    } else {
+      appendFix(fix);
+      if (getDurationMs(sequence) >= CONFIRMATION_DURATION_MS) candidate = [];
+    }
+  }
+
+  /** Tower fixes stand in until the first satellite fix, and remain only if they showed movement. */
+  function addSatelliteFix(fix: TimedFix): void {
+    const hasMoved = (getDistanceM() ?? 0) > startDistanceM;
+    const hasOnlyTowerFixes = lastSatelliteFixMs < (sequence[0]?.elapsedMs ?? -Infinity);
+    if (hasOnlyTowerFixes && !hasMoved) replaceSequence([]);
+    lastSatelliteFixMs = fix.elapsedMs;
+    addFix(fix);
   }
 
   return {
     addSample: (sample) => {
-      if (!hasCoordinates(sample)) return NO_FIX_STEP;
+      const sampleIndex = sampleCount++;
+      if (!hasCoordinates(sample)) return;
 
-      const fix = {
-        coordinates: { lat: sample.lat, lon: sample.lon },
-        accuracyM: Math.max(sample.accuracyM ?? 0, MIN_ACCURACY_M),
-        elapsedMs: sample.elapsedMs,
-      };
-      const plausibility = jumpDetector.classifyFix(fix);
-      if (plausibility === 'outlier') return OUTLIER_STEP;
-      if (plausibility === 'relocated' || lastPoint === null) return addPoint('start', fix, 0);
-      return addPlausibleFix(fix, lastPoint);
-    },
+      const { lat, lon, elapsedMs } = sample;
+      // Samples repeat a fix until it expires.
+      const isRepeated =
+        lastFix !== null &&
+        hasSameCoordinates(sample, lastFix.coordinates) &&
+        elapsedMs - lastFix.elapsedMs <= MAX_FIX_AGE_MS;
+      if (isRepeated && sequence.length > 0) return;
 
-    breakRoute: () => {
-      jumpDetector = createJumpDetector(surveyType);
-      lastPoint = null;
+      const accuracyM = Math.max(sample.accuracyM ?? 0, MIN_ACCURACY_M);
+      lastFix = { coordinates: { lat, lon }, accuracyM, elapsedMs, sampleIndex };
+      if (!isTowerFix(lastFix)) addSatelliteFix(lastFix);
+      else if (elapsedMs - lastSatelliteFixMs > FALLBACK_TIMEOUT_MS) addFix(lastFix);
     },
+    breakRoute,
+    routeFixes,
+    getDistanceM,
+    getFinalDistanceM,
   };
 }

@@ -1,6 +1,6 @@
-import { UNKNOWN_POSITION } from '@/modules/model/position';
 import {
   buildNorthboundSamples,
+  buildTunnelDrive,
   filterOverlays,
   getPositionNorth,
   PAUSE_EVENT,
@@ -28,22 +28,15 @@ describe('route lines', () => {
     ]);
   });
 
-  it('draws samples without a position as a gap with their worst grade', () => {
-    const samples = buildNorthboundSamples([
-      {},
-      { ...UNKNOWN_POSITION, grade: 'poor' },
-      UNKNOWN_POSITION,
-      {},
-    ]);
-    expect(filterOverlays(selectOverlays(samples), 'gap')).toMatchObject([
-      { grade: 'poor', path: createPath(0, 60) },
-    ]);
+  it('draws each grade of a stretch without fixes as an estimated line', () => {
+    const lines = filterOverlays(selectOverlays(buildTunnelDrive()), 'estimatedLine');
+    expect(lines.map(({ grade }) => grade)).toEqual(['good', 'none', 'good']);
   });
 
-  it('skips an impossible jump', () => {
+  it('replaces an impossible jump with an estimated line', () => {
     const samples = buildNorthboundSamples([{}, {}, getPositionNorth(50_000), {}]);
-    expect(filterOverlays(selectOverlays(samples), 'line')).toMatchObject([
-      { path: createPath(0, 60) },
+    expect(filterOverlays(selectOverlays(samples), 'estimatedLine')).toMatchObject([
+      { path: createPath(20, 60) },
     ]);
   });
 
@@ -69,14 +62,14 @@ describe('route lines', () => {
   });
 
   it('draws a repeated lap only where its grade is worse', () => {
-    const lap = createPath(0, 20, 40, 20);
+    const lap = createPath(0, 40, 80, 40);
     const poorLap = lap.map((position, index) =>
       index === 2 ? { ...position, grade: 'poor' as const } : position,
     );
     const samples = buildNorthboundSamples([...lap, ...lap, ...poorLap, ...lap]);
     expect(filterOverlays(selectOverlays(samples), 'line')).toMatchObject([
-      { grade: 'good', path: createPath(0, 40, 0) },
-      { grade: 'poor', path: createPath(20, 40) },
+      { grade: 'good', path: createPath(0, 80, 0) },
+      { grade: 'poor', path: createPath(40, 80) },
     ]);
   });
 

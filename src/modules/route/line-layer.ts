@@ -46,7 +46,7 @@ function createOverlapFilter(cellSize: number): (edge: RouteEdge) => boolean {
   };
 }
 
-/** Joins points into one simplified line per run of a grade, and one line per gap. */
+/** Joins points into one simplified line per run of a kind and grade. */
 export function createLineLayer(zoom: number): OverlayLayer<RoutePoint> {
   const traceEdge = createEdgeTracer(convertToWorldLength(MIN_EDGE_LENGTH, zoom));
   const isVisibleEdge = createOverlapFilter(convertToWorldLength(OVERLAP_CELL_SIZE, zoom));

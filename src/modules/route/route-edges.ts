@@ -1,9 +1,10 @@
 import { type Grade, GRADES } from '@/modules/model/grade';
 
+import type { LineKind } from './route-overlay';
 import type { RoutePoint, Vertex } from './route-points';
 import { calculateWorldDistance } from './world-geometry';
 
-export type RouteEdge = { kind: 'line' | 'gap'; from: Vertex; to: Vertex; grade: Grade | null };
+export type RouteEdge = { kind: LineKind; from: Vertex; to: Vertex; grade: Grade | null };
 
 type GradeCounts = Record<Grade, number>;
 
@@ -26,20 +27,17 @@ export function createEdgeTracer(minLength: number): (point: RoutePoint) => Rout
   let gradeCounts = createGradeCounts();
   let currentGrade: Grade | null = null;
 
-  return ({ vertex, sample, precedingGap }) => {
+  return ({ vertex, sample, lineKind: kind }) => {
     // A speed sample suspends grading for a few seconds, over which the line keeps its grade.
-    if (!sample.isTransferActive || precedingGap !== null) currentGrade = sample.grade;
+    if (!sample.isTransferActive || kind === 'gap') currentGrade = sample.grade;
     if (currentGrade !== null) gradeCounts[currentGrade] += 1;
 
     const from = (startVertex ??= vertex);
     if (calculateWorldDistance(from, vertex) <= minLength) return null;
 
-    const edge: RouteEdge =
-      precedingGap === null
-        ? { kind: 'line', from, to: vertex, grade: findMostFrequentGrade(gradeCounts) }
-        : { kind: 'gap', from, to: vertex, grade: precedingGap.grade };
+    const grade = kind === 'gap' ? null : findMostFrequentGrade(gradeCounts);
     startVertex = vertex;
     gradeCounts = createGradeCounts();
-    return edge;
+    return { kind, from, to: vertex, grade };
   };
 }

@@ -61,9 +61,11 @@ describe('route markers', () => {
     ]);
   });
 
-  it('omits a speed sample without a position', () => {
+  it('estimates the position of a speed sample without one', () => {
     const speedSample = { ...buildSpeedSampleAt(0, 80), ...UNKNOWN_POSITION };
-    expect(filterOverlays(selectOverlays([...SAMPLES, speedSample]), 'speedSample')).toEqual([]);
+    expect(filterOverlays(selectOverlays([...SAMPLES, speedSample]), 'speedSample')).toMatchObject([
+      { coordinates: getPositionNorth(0), isEstimated: true },
+    ]);
   });
 
   it('keeps the lower bound of a speed that the device limited', () => {

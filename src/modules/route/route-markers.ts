@@ -1,12 +1,12 @@
+import type { DriveResult, Located } from '@/modules/location/located-events';
 import type { Grade } from '@/modules/model/grade';
 import { hasCoordinates } from '@/modules/model/position';
-import type { TestEvent } from '@/modules/model/test-event';
 
 import { isWorseGrade } from './grade-severity';
 import type { RouteMarker } from './marker-layer';
 import type { MarkerContent } from './route-overlay';
 import type { RoutePoint } from './route-points';
-import { calculateWorldDistance, MAX_ZOOM, unprojectPoint } from './world-geometry';
+import { calculateWorldDistance, MAX_ZOOM } from './world-geometry';
 
 /** Samples get their own markers once they are this many screen points apart. */
 const MIN_SAMPLE_SPACING = 24;
@@ -20,50 +20,35 @@ function calculateMinZoom(point: RoutePoint, previousPoint: RoutePoint | null): 
   if (previousPoint === null || point.isImprecise) return 0;
 
   const { grade } = point.sample;
-  const previousGrade = point.precedingGap === null ? previousPoint.sample.grade : null;
+  const previousGrade = point.lineKind === 'gap' ? null : previousPoint.sample.grade;
   if (isDegraded(grade) && isWorseGrade(grade, previousGrade)) return 0;
 
   const spacing = calculateWorldDistance(previousPoint.fix, point.fix);
   return Math.min(Math.log2(MIN_SAMPLE_SPACING / spacing), MAX_ZOOM);
 }
 
-/** Returns the marker of `point`, and one for an outage without a position before it. */
-export function listPointMarkers(
+export function createPointMarker(
   point: RoutePoint,
   previousPoint: RoutePoint | null,
-): RouteMarker[] {
-  const { fix, sample, isImprecise, precedingGap } = point;
-  const markers: RouteMarker[] = [
-    {
-      content: { kind: 'sample', coordinates: fix.coordinates, grade: sample.grade, isImprecise },
-      minZoom: calculateMinZoom(point, previousPoint),
-    },
-  ];
-
-  if (previousPoint !== null && precedingGap !== null && isDegraded(precedingGap.grade)) {
-    const { x, y } = previousPoint.vertex;
-    const coordinates = unprojectPoint({ x: (x + fix.x) / 2, y: (y + fix.y) / 2 });
-    markers.push({
-      content: { kind: 'sample', coordinates, grade: precedingGap.grade, isImprecise: true },
-      minZoom: 0,
-    });
-  }
-  return markers;
+): RouteMarker {
+  const { fix, sample } = point;
+  const isImprecise = point.isImprecise || point.isEstimated;
+  return {
+    content: { kind: 'sample', coordinates: fix.coordinates, grade: sample.grade, isImprecise },
+    minZoom: calculateMinZoom(point, previousPoint),
+  };
 }
 
-/** Returns the marker of a speed sample, a stall or a speed test, if the event has a position. */
-export function createResultMarker(event: TestEvent): MarkerContent | null {
-  if (event.kind === 'sample' || !('lat' in event) || !hasCoordinates(event)) return null;
+/** Returns null for a result without a position. */
+export function createResultMarker(result: Located<DriveResult>): MarkerContent | null {
+  if (!hasCoordinates(result)) return null;
 
-  const coordinates = { lat: event.lat, lon: event.lon };
-  switch (event.kind) {
-    case 'speedSample': {
-      const { speedDownMbps: downMbps, isDownLowerBound: isLowerBound, failureReason } = event;
-      return { kind: 'speedSample', coordinates, downMbps, isLowerBound, failureReason };
-    }
-    case 'stall':
-      return { kind: 'stall', coordinates, durationMs: event.durationMs };
-    case 'position':
-      return { kind: 'position', coordinates };
-  }
+  const position = {
+    coordinates: { lat: result.lat, lon: result.lon },
+    isEstimated: result.isPositionEstimated,
+  };
+  if (result.kind === 'stall') return { kind: 'stall', ...position, durationMs: result.durationMs };
+
+  const { speedDownMbps: downMbps, isDownLowerBound: isLowerBound, failureReason } = result;
+  return { kind: 'speedSample', ...position, downMbps, isLowerBound, failureReason };
 }

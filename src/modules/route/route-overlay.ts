@@ -8,6 +8,9 @@ export type ComparisonCell = {
   change: 'better' | 'same' | 'worse';
 };
 
+/** An `estimatedLine` crosses a stretch without fixes, and a `gap` crosses a pause. */
+export type LineKind = 'line' | 'estimatedLine' | 'gap';
+
 export type MarkerContent = { coordinates: Coordinates } & (
   | { kind: 'sample'; grade: Grade | null; isImprecise: boolean }
   | {
@@ -15,8 +18,9 @@ export type MarkerContent = { coordinates: Coordinates } & (
       downMbps: number | null;
       isLowerBound: boolean;
       failureReason: FailureReason | null;
+      isEstimated: boolean;
     }
-  | { kind: 'stall'; durationMs: number }
+  | { kind: 'stall'; durationMs: number; isEstimated: boolean }
   | { kind: 'degradedSegment' }
   | { kind: 'position' }
 );
@@ -24,6 +28,6 @@ export type MarkerContent = { coordinates: Coordinates } & (
 /** One thing on the map, without colors or text. A null grade is a stretch that was not graded. */
 export type RouteOverlay = { id: string } & (
   | MarkerContent
-  | { kind: 'line' | 'gap'; grade: Grade | null; path: readonly Coordinates[] }
+  | { kind: LineKind; grade: Grade | null; path: readonly Coordinates[] }
   | ({ kind: 'cell' } & ComparisonCell)
 );

@@ -9,22 +9,22 @@ import { listRouteSegments } from './route-segments';
 describe('listRouteSegments', () => {
   it('keeps every position, and shares the one where the grade changes', () => {
     const samples = buildNorthboundSamples([{}, {}, {}, { grade: 'fair' }]);
-    expect(listRouteSegments(samples, 'drive')).toEqual([
-      { grade: 'good', coordinates: [0, 20, 40].map(getPositionNorth) },
-      { grade: 'fair', coordinates: [40, 60].map(getPositionNorth) },
+    expect(listRouteSegments(samples)).toEqual([
+      { grade: 'good', isEstimated: false, coordinates: [0, 20, 40].map(getPositionNorth) },
+      { grade: 'fair', isEstimated: false, coordinates: [40, 60].map(getPositionNorth) },
     ]);
   });
 
   it('splits the route at a pause', () => {
     const samples = buildNorthboundSamples([{}, {}, {}, {}]);
     const events = [...samples.slice(0, 2), PAUSE_EVENT, ...samples.slice(2)];
-    expect(listRouteSegments(events, 'drive')).toEqual([
-      { grade: 'good', coordinates: [0, 20].map(getPositionNorth) },
-      { grade: 'good', coordinates: [40, 60].map(getPositionNorth) },
+    expect(listRouteSegments(events)).toEqual([
+      { grade: 'good', isEstimated: false, coordinates: [0, 20].map(getPositionNorth) },
+      { grade: 'good', isEstimated: false, coordinates: [40, 60].map(getPositionNorth) },
     ]);
   });
 
   it('returns no segment for a single position', () => {
-    expect(listRouteSegments(buildNorthboundSamples([{}]), 'drive')).toEqual([]);
+    expect(listRouteSegments(buildNorthboundSamples([{}]))).toEqual([]);
   });
 });

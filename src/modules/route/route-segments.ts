@@ -1,38 +1,43 @@
+import { buildTrack } from '@/modules/location/track';
 import type { Grade } from '@/modules/model/grade';
 import type { Coordinates } from '@/modules/model/position';
 import type { TestEvent } from '@/modules/model/test-event';
-import type { SurveyType } from '@/modules/model/test-record';
 
 import { createEdgeTracer } from './route-edges';
-import { createPointTracer } from './route-points';
+import { createRoutePoint, type RoutePoint } from './route-points';
 
 /** A line of two or more positions with one grade, which is null where nothing was graded. */
-export type RouteSegment = { grade: Grade | null; coordinates: Coordinates[] };
+export type RouteSegment = {
+  grade: Grade | null;
+  isEstimated: boolean;
+  coordinates: Coordinates[];
+};
 
-/** Returns the route at full detail, split at each gap and each change of grade. */
-export function listRouteSegments(
-  events: readonly TestEvent[],
-  surveyType: SurveyType,
-): RouteSegment[] {
-  const tracePoint = createPointTracer(surveyType);
+/** Returns the route at full detail, split at each pause, change of grade and end of an estimate. */
+export function listRouteSegments(events: readonly TestEvent[]): RouteSegment[] {
   const traceEdge = createEdgeTracer(0);
   const segments: RouteSegment[] = [];
   let openSegment: RouteSegment | null = null;
+  let point: RoutePoint | null = null;
 
-  for (const event of events) {
-    const point = tracePoint(event);
-    const edge = point && traceEdge(point);
+  for (const { sample, position } of buildTrack(events)) {
+    if (position === null) continue;
+    point = createRoutePoint(sample, position, point);
+    const edge = traceEdge(point);
     if (edge === null) continue;
 
-    if (edge.kind === 'gap') {
+    const { kind, grade, from, to } = edge;
+    const isEstimated = kind === 'estimatedLine';
+    if (kind === 'gap') {
       openSegment = null;
-    } else if (openSegment !== null && openSegment.grade === edge.grade) {
-      openSegment.coordinates.push(edge.to.coordinates);
+    } else if (
+      openSegment !== null &&
+      openSegment.grade === grade &&
+      openSegment.isEstimated === isEstimated
+    ) {
+      openSegment.coordinates.push(to.coordinates);
     } else {
-      openSegment = {
-        grade: edge.grade,
-        coordinates: [edge.from.coordinates, edge.to.coordinates],
-      };
+      openSegment = { grade, isEstimated, coordinates: [from.coordinates, to.coordinates] };
       segments.push(openSegment);
     }
   }

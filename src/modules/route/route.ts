@@ -1,12 +1,13 @@
+import { type DriveResult, isDriveResult, locateEvent } from '@/modules/location/located-events';
+import { createTrackBuilder, type TrackPoint } from '@/modules/location/track';
+import { hasCoordinates } from '@/modules/model/position';
 import type { TestEvent } from '@/modules/model/test-event';
-import type { TestType } from '@/modules/model/test-record';
 
 import { createLineLayer } from './line-layer';
 import { createMarkerLayer, type RouteMarker } from './marker-layer';
 import { createOverlaySource, type OverlaySource } from './overlay-source';
-import { correctResultPosition } from './result-position';
-import { createResultMarker, listPointMarkers } from './route-markers';
-import { createPointTracer, type RoutePoint } from './route-points';
+import { createPointMarker, createResultMarker } from './route-markers';
+import { createRoutePoint, type RoutePoint } from './route-points';
 import {
   EMPTY_BOX,
   extendWrappingBox,
@@ -20,13 +21,16 @@ export type Route = {
   /** Excludes impossible jumps and standing-still noise. */
   box: WorldBox;
   lastPoint: RoutePoint | null;
+  trackPoints: readonly TrackPoint[];
   overlaySources: readonly OverlaySource[];
   hasPositions: () => boolean;
 };
 
 export type RouteBuilder = {
-  /** Takes each event of a test in order, at a constant cost. */
+  /** Takes each event of a test in order, at a constant amortized cost. */
   addEvent: (event: TestEvent) => void;
+  /** Call after the last event. Draws what was waiting for another fix. */
+  flushEvents: () => void;
   /** Returns a new object on each call, so that memoized consumers see the new events. */
   createSnapshot: () => Route;
 };
@@ -34,49 +38,104 @@ export type RouteBuilder = {
 export const EMPTY_ROUTE: Route = {
   box: EMPTY_BOX,
   lastPoint: null,
+  trackPoints: [],
   overlaySources: [],
   hasPositions: () => false,
 };
 
-export function createRouteBuilder(testType: TestType): RouteBuilder {
-  const tracePoint = testType === 'speed' ? null : createPointTracer(testType);
+/** What has been drawn of a track and its results so far. */
+type RouteDrawing = {
+  points: RoutePoint[];
+  markers: RouteMarker[];
+  overlaySources: readonly OverlaySource[];
+  box: WorldBox;
+  lastTrackPoint: TrackPoint | undefined;
+  trackPointCount: number;
+  resultCount: number;
+};
+
+function createDrawing(): RouteDrawing {
   const points: RoutePoint[] = [];
   const markers: RouteMarker[] = [];
-  const overlaySources = [
-    createOverlaySource(points, createLineLayer),
-    createOverlaySource(markers, createMarkerLayer),
-  ];
-  let lastPoint: RoutePoint | null = null;
-  let box = EMPTY_BOX;
+  return {
+    points,
+    markers,
+    overlaySources: [
+      createOverlaySource(points, createLineLayer),
+      createOverlaySource(markers, createMarkerLayer),
+    ],
+    box: EMPTY_BOX,
+    lastTrackPoint: undefined,
+    trackPointCount: 0,
+    resultCount: 0,
+  };
+}
 
-  function addPoint(point: RoutePoint): void {
-    points.push(point);
-    markers.push(...listPointMarkers(point, lastPoint));
-    box = extendWrappingBox(box, point.vertex);
-    lastPoint = point;
+function drawTrackPoint(drawing: RouteDrawing, trackPoint: TrackPoint): void {
+  drawing.lastTrackPoint = trackPoint;
+  drawing.trackPointCount += 1;
+  if (trackPoint.position === null) return;
+
+  const previousPoint = drawing.points[drawing.points.length - 1] ?? null;
+  const point = createRoutePoint(trackPoint.sample, trackPoint.position, previousPoint);
+  drawing.points.push(point);
+  drawing.markers.push(createPointMarker(point, previousPoint));
+  drawing.box = extendWrappingBox(drawing.box, point.vertex);
+}
+
+export function createRouteBuilder(): RouteBuilder {
+  const track = createTrackBuilder();
+  const results: DriveResult[] = [];
+  let drawing = createDrawing();
+
+  /** Draws the new track points, and the results up to `untilMs`. */
+  function updateDrawing(untilMs: number): void {
+    // Layers cannot remove items. The track replaces points only just after a start or resume.
+    const wasPointReplaced = track.points[drawing.trackPointCount - 1] !== drawing.lastTrackPoint;
+    if (wasPointReplaced) drawing = createDrawing();
+    for (const point of track.points.slice(drawing.trackPointCount)) drawTrackPoint(drawing, point);
+
+    let result = results[drawing.resultCount];
+    while (result !== undefined && result.elapsedMs <= untilMs) {
+      const content = createResultMarker(locateEvent(track.points, result));
+      if (content !== null) drawing.markers.push({ content, minZoom: 0 });
+      drawing.resultCount += 1;
+      result = results[drawing.resultCount];
+    }
   }
 
   return {
     addEvent: (event) => {
-      const point = tracePoint?.(event);
-      if (point) addPoint(point);
-
-      const content = createResultMarker(correctResultPosition(event, points));
-      if (content !== null) markers.push({ content, minZoom: 0 });
-      if (content?.kind === 'position')
-        box = extendWrappingBox(box, projectCoordinates(content.coordinates));
+      if (event.kind === 'position' && hasCoordinates(event)) {
+        const coordinates = { lat: event.lat, lon: event.lon };
+        drawing.markers.push({ content: { kind: 'position', coordinates }, minZoom: 0 });
+        drawing.box = extendWrappingBox(drawing.box, projectCoordinates(coordinates));
+      }
+      if (isDriveResult(event)) results.push(event);
+      track.addEvent(event);
+      updateDrawing(track.points[track.points.length - 1]?.sample.elapsedMs ?? -Infinity);
     },
-    createSnapshot: () => ({
-      box,
-      lastPoint,
-      overlaySources,
-      hasPositions: () => !isEmptyBox(box),
-    }),
+    flushEvents: () => {
+      track.flushSamples();
+      updateDrawing(Infinity);
+    },
+    createSnapshot: () => {
+      const { box, points, overlaySources } = drawing;
+      const lastPoint = points[points.length - 1] ?? null;
+      return {
+        box,
+        lastPoint,
+        trackPoints: track.points,
+        overlaySources,
+        hasPositions: () => !isEmptyBox(box),
+      };
+    },
   };
 }
 
-export function buildRoute(events: readonly TestEvent[], testType: TestType): Route {
-  const builder = createRouteBuilder(testType);
+export function buildRoute(events: readonly TestEvent[]): Route {
+  const builder = createRouteBuilder();
   events.forEach(builder.addEvent);
+  builder.flushEvents();
   return builder.createSnapshot();
 }

@@ -20,7 +20,6 @@ const latenciesMs = Array(SAMPLE_COUNT)
   .fill(null, OUTAGE_END_INDEX - 1, OUTAGE_END_INDEX + 1);
 const drive = buildRoute(
   buildProbeSeries(latenciesMs, { speedMps: SAMPLE_SPACING_M / 2, getPosition }),
-  'drive',
 );
 
 /** Random positions, grades and accuracies within a square of 120 m. */
@@ -31,7 +30,7 @@ function buildDenseRoute() {
     grade: GRADES[Math.floor(4 * getRandom())],
     accuracyM: getRandom() < 0.1 ? 60 : 5,
   }));
-  return buildRoute(buildNorthboundSamples(overridesList), 'drive');
+  return buildRoute(buildNorthboundSamples(overridesList));
 }
 
 describe('selectVisibleOverlays', () => {

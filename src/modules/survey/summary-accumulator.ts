@@ -1,6 +1,6 @@
 import { calculateMedian, calculateQuantile } from '@/lib/utils/statistics';
 import { getGradedLatencyMs } from '@/modules/latency/grade-window';
-import { createMovementFilter, hasPreciseAccuracy } from '@/modules/location/movement-filter';
+import { createMovementFilter } from '@/modules/location/movement-filter';
 import type { Grade, GradeShares } from '@/modules/model/grade';
 import { isGradableSample, type Sample, type SpeedSample } from '@/modules/model/survey-events';
 import type { SurveySummary } from '@/modules/model/survey-summary';
@@ -66,22 +66,18 @@ function summarizeSpeeds(
 }
 
 export function createSummaryAccumulator(survey: SummarizedSurvey): SummaryAccumulator {
-  const movementFilter = createMovementFilter(survey.type);
+  const movementFilter = createMovementFilter();
   const roomAccumulator = survey.type === 'room' ? createRoomAccumulator(survey) : null;
   const gradeCounts = { good: 0, fair: 0, poor: 0, none: 0 };
   const latenciesMs: number[] = [];
   const routerRttsMs: number[] = [];
   const speedSamples: SpeedSample[] = [];
-  let distanceM: number | null = null;
   let lastMeasuredSpeedSample: SpeedSample | null = null;
   let probeCount = 0;
   let stallCount = 0;
 
   function addSample(sample: Sample): void {
-    const step = movementFilter.addSample(sample);
-    // Imprecise fixes hide a short route, so they cannot establish a distance of 0.
-    const isPrecise = step.coordinates !== null && hasPreciseAccuracy(sample);
-    if (isPrecise || step.kind === 'moved') distanceM = (distanceM ?? 0) + step.distanceM;
+    movementFilter.addSample(sample);
     roomAccumulator?.addSample(sample);
     if (!isGradableSample(sample)) return;
 
@@ -102,7 +98,7 @@ export function createSummaryAccumulator(survey: SummarizedSurvey): SummaryAccum
     'lastSpeedSample' | 'lastMeasuredSpeedSample' | 'roomGrades'
   > {
     return {
-      distanceM,
+      distanceM: movementFilter.getDistanceM(),
       probeCount,
       lostProbeCount: probeCount - latenciesMs.length,
       gradeShares: calculateGradeShares(gradeCounts),
@@ -132,6 +128,7 @@ export function createSummaryAccumulator(survey: SummarizedSurvey): SummaryAccum
       surveySummary: {
         ...runDetails,
         ...getTotals(),
+        distanceM: movementFilter.getFinalDistanceM(),
         // A stream that never played could not stall, so its count is not a measurement.
         stallCount: hasStreamPlayed || stallCount > 0 ? stallCount : null,
         medianLatencyMs: calculateMedian(latenciesMs),

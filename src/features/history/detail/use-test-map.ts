@@ -5,6 +5,7 @@ import { useRouteMap } from '@/hooks/use-route-map';
 import { type DegradedSegment, findDegradedSegments } from '@/modules/analysis/degraded-segments';
 import type { Formatters } from '@/modules/format/formatters';
 import { isRouteSurvey } from '@/modules/history/survey-test';
+import { locateEvent } from '@/modules/location/located-events';
 import { type Coordinates, hasCoordinates } from '@/modules/model/position';
 import type { Sample } from '@/modules/model/survey-events';
 import type { Test } from '@/modules/model/test-record';
@@ -33,8 +34,8 @@ const mapContentsByEvents = new WeakMap<LoadedTest['events'], MapContent>();
 
 function getMapContent({ test, events }: LoadedTest): MapContent {
   const content = mapContentsByEvents.get(events) ?? {
-    route: buildRoute(events, test.type),
-    degradedSegments: isRouteSurvey(test) ? findDegradedSegments(events, test.type) : [],
+    route: buildRoute(events),
+    degradedSegments: isRouteSurvey(test) ? findDegradedSegments(events) : [],
   };
   mapContentsByEvents.set(events, content);
   return content;
@@ -60,7 +61,10 @@ export function useTestMap(
     () => degradedSegments.flatMap(({ path }) => path[Math.floor(path.length / 2)] ?? []),
     [degradedSegments],
   );
-  const markedPosition = selectedSample && hasCoordinates(selectedSample) ? selectedSample : null;
+  const markedPosition = useMemo(() => {
+    const sample = selectedSample && locateEvent(route.trackPoints, selectedSample);
+    return sample && hasCoordinates(sample) ? sample : null;
+  }, [route, selectedSample]);
   const mapState = useRouteMap(route, { degradedPositions, focusPositions, markedPosition });
   const summary = describeMap(test, degradedSegments.length, formatters);
 

@@ -1,11 +1,16 @@
 import type { Clock } from '@/lib/utils/clock';
 import { START_TIMESTAMP } from '@dev/sample-data/record-builders';
 
-export type ManualClock = Clock & { advanceTime: (durationMs: number) => void };
+export type ManualClock = Clock & {
+  /** Runs the due timers synchronously. */
+  advanceTime: (durationMs: number) => void;
+  /** Runs one timer that is due before `endTimeMs`. Without one, moves there and returns false. */
+  runNextTimer: (endTimeMs: number) => boolean;
+};
 
 type Timer = { dueTimeMs: number; callback: () => void };
 
-/** A clock that moves only in `advanceTime`, which runs the due timers synchronously. */
+/** A clock that moves only when its owner advances it. */
 export function createManualClock(): ManualClock {
   let timers: Timer[] = [];
   let timeMs = 0;
@@ -31,6 +36,13 @@ export function createManualClock(): ManualClock {
         timer.callback();
       }
       timeMs = endTimeMs;
+    },
+
+    runNextTimer: (endTimeMs) => {
+      const timer = timers[0] && timers[0].dueTimeMs < endTimeMs ? timers.shift() : undefined;
+      timeMs = timer?.dueTimeMs ?? endTimeMs;
+      timer?.callback();
+      return timer !== undefined;
     },
   };
 }

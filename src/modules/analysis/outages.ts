@@ -1,0 +1,22 @@
+import type { TestEvent } from '@/modules/model/test-event';
+
+import { type DegradedSegment, findDegradedSegments } from './degraded-segments';
+
+/** `captivePortal`: the network answered in the probe service's place. */
+export type OutageCause = 'captivePortal' | 'unknown';
+
+export type Outage = DegradedSegment & { cause: OutageCause };
+
+function findCause({ samples }: DegradedSegment): OutageCause {
+  const hasPortalResponse = samples.some(
+    ({ probeFailure }) => probeFailure === 'unexpectedResponse',
+  );
+  return hasPortalResponse ? 'captivePortal' : 'unknown';
+}
+
+/** Returns each period of a survey without any reply, oldest first. */
+export function listOutages(events: readonly TestEvent[]): Outage[] {
+  return findDegradedSegments(events)
+    .filter(({ kind }) => kind === 'outage')
+    .map((segment) => ({ ...segment, cause: findCause(segment) }));
+}

@@ -6,6 +6,7 @@ export type FakeHaptics = Haptics & { playedPatterns: HapticPattern[] };
 export type FakeLinkOpener = LinkOpener & { openedUrls: string[] };
 
 export const APP_SETTINGS_URL = 'app-settings:';
+export const LOCATION_SETTINGS_URL = 'location-settings:';
 
 export function createFakeKeepAwake(): FakeKeepAwake {
   const keepAwake: FakeKeepAwake = {
@@ -29,5 +30,10 @@ export function createFakeLinkOpener(): FakeLinkOpener {
     openedUrls.push(url);
   }
 
-  return { openedUrls, openWebPage, openAppSettings: () => openWebPage(APP_SETTINGS_URL) };
+  return {
+    openedUrls,
+    openWebPage,
+    openAppSettings: () => openWebPage(APP_SETTINGS_URL),
+    openLocationSettings: () => openWebPage(LOCATION_SETTINGS_URL),
+  };
 }

@@ -67,9 +67,11 @@ export function createFakeLocationProvider(clock: Clock): FakeLocationProvider {
       let cancelTimeout = clock.startTimeout(deliverFix, 0);
 
       function deliverFix(): void {
-        cancelTimeout = clock.startTimeout(deliverFix, FIX_INTERVAL_MS);
         const state = store.getState();
-        if (state.hasReception && canReceiveFixes(state.access)) onFix(createFix(state));
+        // As in expo-location's LocationsStreamer.swift, losing access ends a watch permanently.
+        if (!canReceiveFixes(state.access)) return;
+        cancelTimeout = clock.startTimeout(deliverFix, FIX_INTERVAL_MS);
+        if (state.hasReception) onFix(createFix(state));
       }
 
       return () => cancelTimeout();

@@ -2,7 +2,7 @@ import { test } from '@playwright/test';
 
 import { SURVEY_SCENARIOS } from '@dev/sample-data/survey-scenarios';
 import { captureState } from '@tests/support/capture-state';
-import { openPhone, pressButton } from '@tests/support/phone-page';
+import { openPhone, pressButton, pressControl } from '@tests/support/phone-page';
 import {
   openSurveySetup,
   recoverSurvey,
@@ -42,7 +42,7 @@ test('drive from Wi-Fi into a dead zone', async ({ page }) => {
   await setLocationState(page, { movement: 'drive' });
   await setNetworkType(page, 'other');
   await openSurveySetup(page, 'Drive');
-  await page.getByRole('radio', { name: 'Speed every 30 s' }).click();
+  await pressControl(page.getByRole('radio', { name: 'Speed every 30 s' }));
   await captureState(page, 'drive-setup-vpn');
 
   await setNetworkType(page, 'wifi');

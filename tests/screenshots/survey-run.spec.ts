@@ -105,6 +105,7 @@ test('drive with streaming', async ({ page }) => {
   );
   await openSurveySetup(page, 'Drive');
   await pressButton(page, 'Start');
+  await pressButton(page, 'Start drive');
   await page.getByLabel('Video: Playing').waitFor();
   await captureDriveState(page, 'streaming');
 

@@ -82,9 +82,11 @@ export function LocationNotice({ phase }: { phase: SurveyPhase }): ReactElement 
   useAnnouncement(phase === 'run' && notice ? notice.title : null);
   if (!notice) return null;
 
+  const openSettings =
+    access === 'servicesOff' ? linkOpener.openLocationSettings : linkOpener.openAppSettings;
   const action =
     access === 'notAsked'
       ? createAction('Allow location', locationProvider.requestAccess)
-      : createAction('Open settings', linkOpener.openAppSettings);
+      : createAction('Open settings', openSettings);
   return <Notice {...notice} action={action} />;
 }

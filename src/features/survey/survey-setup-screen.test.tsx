@@ -1,7 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 
 import { buildSpeedResult, buildTest } from '@dev/sample-data/record-builders';
-import { APP_SETTINGS_URL } from '@dev/stand-ins/fake-device-actions';
+import { APP_SETTINGS_URL, LOCATION_SETTINGS_URL } from '@dev/stand-ins/fake-device-actions';
 import type { FakeLocationState } from '@dev/stand-ins/fake-location-provider';
 import { createFakeServices } from '@dev/stand-ins/fake-services';
 import { advanceTime, enterText, pressButton } from '@tests/support/render-app';
@@ -36,13 +36,13 @@ describe('survey setup', () => {
     expect(getStartButton()).toBeDisabled();
   });
 
-  it('links to the settings when location is denied', async () => {
-    const { linkOpener } = await openSetup(
-      'Coverage',
-      createServicesWithLocation({ access: 'denied' }),
-    );
+  it.each([
+    ['denied', APP_SETTINGS_URL],
+    ['servicesOff', LOCATION_SETTINGS_URL],
+  ] as const)('links location access %s to %s', async (access, expectedUrl) => {
+    const { linkOpener } = await openSetup('Coverage', createServicesWithLocation({ access }));
     await pressButton('Open settings');
-    expect(linkOpener.openedUrls).toEqual([APP_SETTINGS_URL]);
+    expect(linkOpener.openedUrls).toEqual([expectedUrl]);
   });
 
   it('enables Start once location is switched on', async () => {

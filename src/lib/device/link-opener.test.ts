@@ -1,5 +1,5 @@
 import { openBrowserAsync } from 'expo-web-browser';
-import { Linking } from 'react-native';
+import { Linking, Platform } from 'react-native';
 
 import { deviceLinkOpener } from './link-opener';
 
@@ -14,5 +14,12 @@ describe('device link opener', () => {
   it("opens the app's system settings", async () => {
     await deviceLinkOpener.openAppSettings();
     expect(Linking.openSettings).toHaveBeenCalledTimes(1);
+  });
+
+  it("opens Android's location switch", async () => {
+    const platform = jest.replaceProperty(Platform, 'OS', 'android');
+    await deviceLinkOpener.openLocationSettings();
+    platform.restore();
+    expect(Linking.sendIntent).toHaveBeenCalledWith('android.settings.LOCATION_SOURCE_SETTINGS');
   });
 });

@@ -1,5 +1,5 @@
 import { openBrowserAsync } from 'expo-web-browser';
-import { Linking } from 'react-native';
+import { Linking, Platform } from 'react-native';
 
 import type { LinkOpener } from '@/modules/device/device-actions';
 
@@ -8,4 +8,8 @@ export const deviceLinkOpener: LinkOpener = {
     await openBrowserAsync(url);
   },
   openAppSettings: () => Linking.openSettings(),
+  openLocationSettings: () =>
+    Platform.OS === 'android'
+      ? Linking.sendIntent('android.settings.LOCATION_SOURCE_SETTINGS')
+      : Linking.openSettings(),
 };

@@ -106,7 +106,7 @@ export function generateSurveyEvents(
       kind: 'sample',
       timestamp: startedAt + travelMs,
       elapsedMs,
-      ...getPosition(travelMs, zone.accuracyM ?? 5),
+      ...(zone.hasNoFixes ? UNKNOWN_POSITION : getPosition(travelMs, zone.accuracyM ?? 5)),
       ...createProbe(scenario, zone, isLost ? null : latencyMs),
       grade: null,
       isTransferActive:

@@ -10,6 +10,7 @@ export type SurveyZone = {
   lossRatio?: number;
   networkType?: NetworkType;
   accuracyM?: number;
+  hasNoFixes?: boolean;
 };
 
 export type SurveyScenario = {

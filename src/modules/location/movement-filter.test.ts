@@ -110,6 +110,7 @@ describe('a stale first fix', () => {
     [300, 6],
     [2000, 10],
     [4_000_000, 1],
+    [4_000_000, 40],
   ])('adds no distance from %d m away in %d samples', (northM, sampleCount) => {
     expect(measureDistanceM([...Array(sampleCount).fill(-northM), ...createWalk()])).toBe(280);
   });

@@ -46,6 +46,16 @@ function getDurationMs(sequence: readonly TimedFix[]): number {
   return (sequence[sequence.length - 1]?.elapsedMs ?? 0) - (sequence[0]?.elapsedMs ?? 0);
 }
 
+/** One cached fix does not confirm itself by being delivered again and again. */
+function isConfirmed(sequence: readonly TimedFix[]): boolean {
+  const [firstFix] = sequence;
+  return (
+    firstFix !== undefined &&
+    getDurationMs(sequence) >= CONFIRMATION_DURATION_MS &&
+    getDistanceFromEndM(sequence, firstFix) > 0
+  );
+}
+
 function getDistanceFromEndM(sequence: readonly TimedFix[], { coordinates }: TimedFix): number {
   const lastFix = sequence[sequence.length - 1];
   return lastFix === undefined ? Infinity : calculateDistanceM(lastFix.coordinates, coordinates);
@@ -110,11 +120,11 @@ export function createMovementFilter(): MovementFilter {
     candidate.push(fix);
     const fixes = candidate;
 
-    if (getDurationMs(sequence) < CONFIRMATION_DURATION_MS) {
+    if (!isConfirmed(sequence)) {
       if (fixes.length <= sequence.length) return;
       candidate = sequence;
       replaceSequence(fixes);
-    } else if (getDurationMs(fixes) >= CONFIRMATION_DURATION_MS && isReachable(routeEnd, fix)) {
+    } else if (isConfirmed(fixes) && isReachable(routeEnd, fix)) {
       candidate = [];
       fixes.forEach(appendFix);
     } else if (getDurationMs(fixes) >= FALLBACK_TIMEOUT_MS) {
@@ -134,7 +144,7 @@ export function createMovementFilter(): MovementFilter {
       addCandidateFix(fix, routeEnd);
     } else {
       appendFix(fix);
-      if (getDurationMs(sequence) >= CONFIRMATION_DURATION_MS) candidate = [];
+      if (candidate.length > 0 && isConfirmed(sequence)) candidate = [];
     }
   }
 

@@ -28,9 +28,9 @@ export function calculateJitterMs(roundTripsMs: readonly number[]): number | nul
   return calculateMean(differencesMs);
 }
 
-function isProxied(handshakesMs: readonly number[], controlRttMs: number): boolean {
+function isProxied(handshakesMs: readonly number[], serverRttMs: number): boolean {
   const handshakeMs = calculateMedian(handshakesMs) ?? 0;
-  return controlRttMs > handshakeMs * MAX_DIRECT_RTT_RATIO + MAX_SERVER_DELAY_MS;
+  return serverRttMs > handshakeMs * MAX_DIRECT_RTT_RATIO + MAX_SERVER_DELAY_MS;
 }
 
 /** The control channel gives the round trip, and the replies give its variation. */
@@ -67,8 +67,9 @@ export function measureIdleLatency(
     const repliesMs = isProxied(handshakesMs, session.getRttMs()) ? await measureRepliesMs() : [];
     await session.exchangeResults();
 
-    // Checked again after two more exchanges, because lost packets can delay the first two.
-    return isProxied(handshakesMs, session.getRttMs())
+    // Loss or a busy server can delay a few exchanges, so every timing has to confirm the proxy.
+    const replyRttsMs = repliesMs.map((replyMs) => replyMs / TYPICAL_ROUND_TRIPS_PER_REPLY);
+    return isProxied(handshakesMs, Math.min(session.getRttMs(), ...replyRttsMs))
       ? calculateProxiedLatency(repliesMs, session.getRttMs())
       : { latencyMs: calculateMedian(handshakesMs), jitterMs: calculateJitterMs(handshakesMs) };
   });

@@ -39,3 +39,14 @@ describe('a speed test through a proxy that answers handshakes', () => {
     expect(sockets.getOpenSocketCount()).toBe(0);
   });
 });
+
+describe('a speed test without a proxy', () => {
+  it('keeps the handshake time when only the control connection is slow', async () => {
+    const { runTest, sockets } = createSpeedTestHarness();
+    sockets.hostsByName.get('iperf.test')!.getRttMs = jest
+      .fn()
+      .mockReturnValueOnce(220)
+      .mockReturnValue(20);
+    expect((await runTest()).result.latencyMs).toBe(20);
+  });
+});

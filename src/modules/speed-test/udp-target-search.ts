@@ -20,9 +20,8 @@ const NEGLIGIBLE_LOSS_RATIO = 0.02;
 /** A short step shows whether there is random loss, and a long one counts it exactly. */
 const LOSS_STEP_DURATIONS_MS = [STEP_DURATION_MS, 2000];
 
-/** A dropout looks like a full link, and on a lossy link so does a retransmitted TEST_END. */
-const SATURATED_STEP_COUNT = 2;
-const LOSSY_SATURATED_STEP_COUNT = 4;
+/** Includes one interval of the server's log, which a retransmitted TEST_END does not distort. */
+const LOSSY_STEP_DURATION_MS = 1100;
 
 /** The bisection below an overflow starts this factor lower, and ends at this resolution. */
 const OVERFLOW_BACKOFF_FACTOR = 5;
@@ -67,30 +66,26 @@ async function measureRandomLossRatio(runStep: StepRunner, step: Step): Promise<
   return lossRatio;
 }
 
-/** Returns null unless `firstStep`, and each repeat of it at `targetMbps`, fills the link. */
+/** Returns null unless `targetMbps` fills the link twice, because a short dropout looks the same. */
 async function findLinkRate(
   runStep: StepRunner,
-  firstStep: Step,
+  first: Step,
   targetMbps: number,
   randomLossRatio: number,
 ): Promise<ReceivedRate | null> {
   const saturationMbps = targetMbps * (1 - randomLossRatio) * SATURATED_DELIVERY_RATIO;
-  const stepCount = randomLossRatio > 0 ? LOSSY_SATURATED_STEP_COUNT : SATURATED_STEP_COUNT;
-  let fastest = firstStep;
-  let slowestMbps = firstStep.mbps;
-  for (let index = 1; index < stepCount && fastest.mbps < saturationMbps; index += 1) {
-    const step = await runStep(targetMbps, STEP_DURATION_MS);
-    if (step.mbps > fastest.mbps) fastest = step;
-    slowestMbps = Math.min(slowestMbps, step.mbps);
-  }
-  if (fastest.mbps >= saturationMbps) return null;
+  if (first.mbps >= saturationMbps) return null;
+  const durationMs = randomLossRatio > 0 ? LOSSY_STEP_DURATION_MS : STEP_DURATION_MS;
+  const second = await runStep(targetMbps, durationMs);
+  if (second.mbps >= saturationMbps) return null;
 
-  if (fastest.isDeviceLimited) return { expectedMbps: fastest.mbps, limitedBy: 'device' };
-  const isRateConstant = slowestMbps > fastest.mbps * CONSTANT_RATE_RATIO;
-  if (!isRateConstant) return { expectedMbps: fastest.mbps, limitedBy: null };
+  const [slower, faster] = first.mbps > second.mbps ? [second, first] : [first, second];
+  if (faster.isDeviceLimited) return { expectedMbps: faster.mbps, limitedBy: 'device' };
+  const isRateConstant = slower.mbps > faster.mbps * CONSTANT_RATE_RATIO;
+  if (!isRateConstant) return { expectedMbps: faster.mbps, limitedBy: null };
 
   const shortStep = await runStep(targetMbps, SHORT_STEP_DURATION_MS);
-  return { expectedMbps: calculateSustainedMbps(fastest, shortStep), limitedBy: null };
+  return { expectedMbps: calculateSustainedMbps(faster, shortStep), limitedBy: null };
 }
 
 /**

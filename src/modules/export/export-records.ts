@@ -26,7 +26,12 @@ function createSummaryRecord(test: Test, events: readonly TestEvent[]): ExportRe
     data_used_bytes: Math.round(test.bytesUsed),
     ...(position && createPositionFields(position)),
     ...(test.speedResult && createSpeedResultFields(test.speedResult)),
-    ...(test.surveySummary && createSurveySummaryFields(test.surveySummary, test.roomSummary)),
+    ...(test.surveySummary &&
+      createSurveySummaryFields(
+        test.surveySummary,
+        test.roomSummary,
+        filterEvents(events, 'speedSample'),
+      )),
   };
 }
 

@@ -86,6 +86,7 @@ export function createDegradedSegmentRecord(segment: DegradedSegment): ExportRec
 export function createSurveySummaryFields(
   summary: SurveySummary,
   roomSummary: RoomSummary | null,
+  speedSamples: readonly SpeedSample[],
 ): ExportRecord {
   const { probeCount, lostProbeCount, gradeShares } = summary;
   return {
@@ -100,7 +101,7 @@ export function createSurveySummaryFields(
     offline_percent: convertToPercent(gradeShares?.none),
     download_mbit_s: roundMeasurement(summary.medianDownMbps),
     upload_mbit_s: roundMeasurement(summary.medianUpMbps),
-    ...createLimitFields(summary, []),
+    ...createLimitFields(summary, speedSamples),
     stall_count: summary.stallCount,
     probe_region: summary.probeRegion,
     server_name: summary.serverName,

@@ -31,8 +31,8 @@ export const surveySummarySchema = z.object({
 export type SurveySummary = z.infer<typeof surveySummarySchema>;
 
 /**
- * Grades are null when the survey had no full five-probe window. A grade with a null latency is a
- * window without a reply.
+ * Grades are null when the survey was too short to grade. A grade with a null latency is a window
+ * without a reply.
  */
 export const roomSummarySchema = z.object({
   spotName: z.string(),

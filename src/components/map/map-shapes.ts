@@ -2,6 +2,7 @@ import type { Theme, Tone } from '@/components/theme';
 import { fontFamilies } from '@/components/typography';
 import type { Formatters } from '@/modules/format/formatters';
 import type { Grade } from '@/modules/model/grade';
+import type { FailureReason } from '@/modules/model/speed-result';
 import type { MapShape, MarkerAppearance } from '@/modules/route/map-view-props';
 import type { ComparisonCell, MarkerContent, RouteOverlay } from '@/modules/route/route-overlay';
 
@@ -14,6 +15,11 @@ const CELL_TONES: Record<ComparisonCell['change'], Tone> = {
   better: 'good',
   same: 'none',
   worse: 'poor',
+};
+
+const FAILURE_LABELS: Partial<Record<FailureReason, string>> = {
+  busy: 'Busy',
+  noConnection: 'Offline',
 };
 
 /** A worse grade is on top of a better one, and no label covers an outage. */
@@ -49,7 +55,8 @@ function createMarkerAppearance(
           ? createLabelAppearance(speedText, colors.text, colors.surface)
           : createLabelAppearance(speedText, colors.background, colors.text);
       }
-      const failureText = marker.failureReason === 'busy' ? 'Busy' : 'Failed';
+      const failureText =
+        (marker.failureReason && FAILURE_LABELS[marker.failureReason]) ?? 'Failed';
       return createLabelAppearance(failureText, colors.textSecondary, colors.surface);
     }
     case 'stall': {

@@ -29,7 +29,9 @@ export type Iperf3Client = {
 
 type ClientOptions = { server: ServerAddress; firstPort?: number; signal: AbortSignal };
 
-function getRetryPeriodMs(error: unknown): number {
+function getRetryPeriodMs(error: unknown, hasPreviousTestEnded: boolean): number {
+  // On a lossy link, the message that ends the previous test can take seconds to arrive.
+  if (hasFailure(error, 'busy') && !hasPreviousTestEnded) return SILENCE_TIMEOUT_MS;
   if (hasFailure(error, 'busy', 'refused')) return LISTENER_RETRY_PERIOD_MS;
   // The user needs time to answer the Local Network prompt.
   return hasFailure(error, 'localNetworkDenied') ? SILENCE_TIMEOUT_MS : 0;
@@ -42,6 +44,7 @@ export function createIperf3Client(
   const { clock } = dependencies;
   let endpoint: Endpoint = { host: server.host, port: firstPort };
   let rttMs: number | null = null;
+  let hasPreviousTestEnded = true;
 
   async function openOnFreePort(parameters: TestParameters): Promise<Session> {
     const deadlineMs = clock.getMonotonicTimeMs() + SILENCE_TIMEOUT_MS;
@@ -66,7 +69,8 @@ export function createIperf3Client(
       try {
         return await openOnFreePort(parameters);
       } catch (error) {
-        if (clock.getMonotonicTimeMs() - startMs >= getRetryPeriodMs(error)) throw error;
+        if (clock.getMonotonicTimeMs() - startMs >= getRetryPeriodMs(error, hasPreviousTestEnded))
+          throw error;
       }
       await waitForDelay(clock, RETRY_DELAY_MS, signal);
     }
@@ -80,9 +84,10 @@ export function createIperf3Client(
       if (rttMs !== null) await waitForDelay(clock, LISTENER_RESTART_DELAY_MS, signal);
       const session = await openWithRetries(parameters);
       endpoint = session.endpoint;
-      return runTest(session).finally(() => {
+      return runTest(session).finally(async () => {
         rttMs = Math.min(rttMs ?? Infinity, session.getRttMs());
-        return session.close();
+        await session.close();
+        hasPreviousTestEnded = session.hasServerClosed();
       });
     },
   };

@@ -22,6 +22,7 @@ export type ControlConnection = {
   requestResults: (bytes: readonly number[]) => Promise<ServerResults>;
   /** The shortest time from a request to its answer. Infinity before the first answer. */
   getRttMs: () => number;
+  hasServerClosed: () => boolean;
   /** Tells the server that the test is over, and gives it a second to close first. */
   close: () => Promise<void>;
 };
@@ -39,6 +40,7 @@ export async function openControlConnection(
   const results = createDeferred<ServerResults>();
   const serverClose = createDeferred();
   let hasResults = false;
+  let hasServerClosed = false;
   let rttMs = Infinity;
 
   function getArrival(state: number): Deferred<void> {
@@ -70,6 +72,7 @@ export async function openControlConnection(
   }
 
   function handleClose(): void {
+    hasServerClosed = true;
     serverClose.resolve();
     if (!hasResults) reportFailure(getCloseFailure(), 'control connection closed');
   }
@@ -110,6 +113,7 @@ export async function openControlConnection(
     requestState: (bytes, state) => sendRequest(bytes, getArrival(state).promise),
     requestResults: (bytes) => sendRequest(bytes, results.promise),
     getRttMs: () => rttMs,
+    hasServerClosed: () => hasServerClosed,
     close: async () => {
       // A peer that is not iperf3 could flood the connection during the wait.
       if (receivedStates.has(STATES.PARAM_EXCHANGE) && scope.getFailure() !== 'protocolError') {

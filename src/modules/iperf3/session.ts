@@ -49,6 +49,8 @@ export type Session = {
   exchangeResults: () => Promise<ServerResults>;
   /** Frees the server and closes every socket, whether or not the test finished. */
   close: () => Promise<void>;
+  /** While this is false after `close`, the server may still be busy with this test. */
+  hasServerClosed: () => boolean;
   /** Resolves when `close` has finished. Data can arrive until then. */
   closed: Promise<void>;
 };
@@ -177,6 +179,7 @@ function createSession(
     scope,
     closed: closure.promise,
     getRttMs: control.getRttMs,
+    hasServerClosed: control.hasServerClosed,
 
     openTcpStreams: async (onData) => {
       const streams = await openStreams(() => openTcpStream(onData));

@@ -1,6 +1,6 @@
 import { encodeBytes, frameJson, STATES } from '@/modules/iperf3/protocol';
 import { SILENT_PEER } from '@dev/stand-ins/fake-sockets';
-import { createSpeedTestHarness } from '@tests/support/speed-test-harness';
+import { createSpeedTestHarness, TEST_SERVER } from '@tests/support/speed-test-harness';
 
 jest.useFakeTimers();
 
@@ -17,6 +17,23 @@ describe('a busy server', () => {
     const { runTest, behavior } = createSpeedTestHarness();
     behavior.busyPorts = [5201, 5202, 5203];
     expect(await runTest()).toMatchObject({ failureReason: 'busy', result: NO_SPEEDS });
+  });
+
+  it("is waited for while the end of the app's own previous test is delayed", async () => {
+    const { runTest, sockets } = createSpeedTestHarness();
+    const { openTcpSocket } = sockets;
+    sockets.openTcpSocket = (...parameters) => {
+      const socket = openTcpSocket(...parameters);
+      return {
+        ...socket,
+        write: (base64, onWritten) => {
+          if (base64 !== encodeBytes([STATES.IPERF_DONE])) socket.write(base64, onWritten);
+        },
+        close: () => setTimeout(socket.close, 3000),
+      };
+    };
+    const server = { ...TEST_SERVER, portRange: { first: 5201, last: 5201 } };
+    expect((await runTest({}, { server })).failureReason).toBeNull();
   });
 
   it('moves to another port when its port is taken between the directions', async () => {

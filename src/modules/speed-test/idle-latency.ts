@@ -14,6 +14,9 @@ const MAX_SERVER_DELAY_MS = 5;
 /** A proxy's own handshake with the server, and then the server's reply. */
 const TYPICAL_ROUND_TRIPS_PER_REPLY = 2;
 
+/** A tunnel adds up to two for TLS. A slower reply has been retransmitted. */
+const MAX_ROUND_TRIPS_PER_REPLY = 4;
+
 type IdleLatency = Pick<SpeedResult, 'latencyMs' | 'jitterMs'> &
   Pick<RoundTripTarget, 'roundTripsPerReply'>;
 
@@ -35,9 +38,10 @@ function isProxied(handshakesMs: readonly number[], serverRttMs: number): boolea
 
 /** The control channel gives the round trip, and the replies give its variation. */
 function calculateProxiedLatency(repliesMs: readonly number[], controlRttMs: number): IdleLatency {
-  const replyMs = calculateMedian(repliesMs) ?? controlRttMs * TYPICAL_ROUND_TRIPS_PER_REPLY;
+  const replyMs =
+    repliesMs.length === 0 ? controlRttMs * TYPICAL_ROUND_TRIPS_PER_REPLY : Math.min(...repliesMs);
   const latencyMs = Math.min(controlRttMs, replyMs);
-  const roundTripsPerReply = replyMs / latencyMs;
+  const roundTripsPerReply = Math.min(replyMs / latencyMs, MAX_ROUND_TRIPS_PER_REPLY);
   // The variation of a sum of independent round trips grows with the square root of their count.
   const jitterMs = calculateJitterMs(repliesMs.map((ms) => ms / Math.sqrt(roundTripsPerReply)));
   return { latencyMs, jitterMs, roundTripsPerReply };

@@ -86,8 +86,12 @@ describe('standing-still noise', () => {
 });
 
 describe('a tower fix', () => {
-  it.each([600, 3000])('adds no distance %d m away after a gap', (northM) => {
-    const replacements = [...Array(30).fill('noFix'), ...Array(20).fill([northM, 800])];
+  it.each([
+    [600, 800],
+    [3000, 800],
+    [1000, 65],
+  ])('adds no distance %d m away with accuracyM=%d after a gap', (northM, accuracyM) => {
+    const replacements = [...Array(30).fill('noFix'), ...Array(20).fill([northM, accuracyM])];
     expect(measureDistanceM(createWalk(20, replacements))).toBe(280);
   });
 

@@ -42,6 +42,12 @@ function isTowerFix({ accuracyM }: TimedFix): boolean {
   return accuracyM > MAX_SATELLITE_ACCURACY_M;
 }
 
+/** Almost any place is reachable after a gap, and a network fix can overstate its accuracy. */
+function isImpreciseAfterGap(routeEnd: TimedFix, fix: TimedFix): boolean {
+  const isAfterGap = fix.elapsedMs - routeEnd.elapsedMs > MAX_FIX_AGE_MS;
+  return isAfterGap && hasPreciseAccuracy(routeEnd) && !hasPreciseAccuracy(fix);
+}
+
 function getDurationMs(sequence: readonly TimedFix[]): number {
   return (sequence[sequence.length - 1]?.elapsedMs ?? 0) - (sequence[0]?.elapsedMs ?? 0);
 }
@@ -118,6 +124,7 @@ export function createMovementFilter(): MovementFilter {
   function addCandidateFix(fix: TimedFix, routeEnd: TimedFix): void {
     if (!canExtendSequence(candidate, fix)) candidate = [];
     candidate.push(fix);
+    if (candidate.length === 3 && hasStaleFirstFix(candidate)) candidate.shift();
     const fixes = candidate;
 
     if (!isConfirmed(sequence)) {
@@ -140,7 +147,12 @@ export function createMovementFilter(): MovementFilter {
       getDistanceFromEndM(candidate, fix) < getDistanceFromEndM(sequence, fix) &&
       canExtendSequence(candidate, fix);
 
-    if (routeEnd !== undefined && (continuesCandidate || !canExtendSequence(sequence, fix))) {
+    if (
+      routeEnd !== undefined &&
+      (continuesCandidate ||
+        isImpreciseAfterGap(routeEnd, fix) ||
+        !canExtendSequence(sequence, fix))
+    ) {
       addCandidateFix(fix, routeEnd);
     } else {
       appendFix(fix);

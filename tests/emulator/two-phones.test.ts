@@ -1,3 +1,4 @@
+import { type CancelTimeout, type Clock, systemClock } from '@/lib/utils/clock';
 import { launchApp } from '@/modules/app/launch';
 import { createStores } from '@/modules/app/stores';
 import { DEFAULT_SETTINGS } from '@/modules/model/settings';
@@ -15,11 +16,28 @@ jest.setTimeout(120_000);
 
 type AppInstance = Awaited<ReturnType<typeof launchAppInstance>>;
 
+const timeoutCancellers: CancelTimeout[] = [];
+
+/** A pending sync retry, of up to five minutes, would keep the Jest worker from exiting. */
+const clock: Clock = {
+  ...systemClock,
+  startTimeout: (callback, delayMs) => {
+    const cancelTimeout = systemClock.startTimeout(callback, delayMs);
+    timeoutCancellers.push(cancelTimeout);
+    return cancelTimeout;
+  },
+};
+
+afterEach(() => {
+  for (const cancelTimeout of timeoutCancellers.splice(0)) cancelTimeout();
+});
+
 async function launchAppInstance() {
   const services = {
     ...createFakeServices(),
     ...createLoopbackNetworkServices(),
     ...createEmulatorServices(),
+    clock,
   };
   const stores = createStores(services);
   await launchApp(services, stores);

@@ -28,4 +28,5 @@ test('a LAN server on Wi-Fi without internet says to turn mobile data off', asyn
   await pressControl(phone.getByRole('button', { name: 'Start', exact: true }));
 
   await expect(phone.getByText(/turn mobile data off/)).toBeVisible();
+  await expect(phone.getByRole('button', { name: /^Try / })).toHaveCount(0);
 });

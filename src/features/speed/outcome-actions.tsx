@@ -6,6 +6,7 @@ import { useAppNavigation } from '@/hooks/use-app-navigation';
 import { useFinishedTests } from '@/hooks/use-finished-tests';
 import { useServerProbes } from '@/hooks/use-server-probes';
 import { useServers } from '@/hooks/use-servers';
+import { getFailureCause } from '@/modules/analysis/failure-cause';
 import type { Server } from '@/modules/model/server';
 import type { SpeedTestOptions } from '@/modules/model/speed-result';
 import type { Test } from '@/modules/model/test-record';
@@ -13,6 +14,8 @@ import { findBestCandidate, listAlternativeServers } from '@/modules/servers/ser
 import type { SpeedTestOutcome } from '@/modules/speed-test/speed-test-store';
 
 import type { TestSetup } from './use-test-setup';
+
+type RemedyProps = { failedTest: Test; setup: TestSetup };
 
 function TcpRetryButton({ setup }: { setup: TestSetup }): ReactElement {
   const { settingsStore, speedTestStore } = useStores();
@@ -27,13 +30,7 @@ function TcpRetryButton({ setup }: { setup: TestSetup }): ReactElement {
 }
 
 /** Renders nothing once every alternative has turned out to be busy or unreachable. */
-function AlternativeServerButton({
-  failedTest,
-  setup,
-}: {
-  failedTest: Test;
-  setup: TestSetup;
-}): ReactElement | null {
+function AlternativeServerButton({ failedTest, setup }: RemedyProps): ReactElement | null {
   const { settingsStore, speedTestStore } = useStores();
   const { builtInServers } = useServers();
   const alternatives = listAlternativeServers(builtInServers, failedTest, useFinishedTests());
@@ -52,6 +49,14 @@ function AlternativeServerButton({
       isDisabled={!setup.canStart}
     />
   );
+}
+
+function RemedyButton({ failedTest, setup }: RemedyProps): ReactElement | null {
+  const failureCause = getFailureCause(failedTest);
+  if (failureCause === 'udpBlocked') return <TcpRetryButton setup={setup} />;
+  // The remedy is in the phone's settings. Another server would only measure cellular.
+  if (failureCause === 'localServerOnCellular') return null;
+  return <AlternativeServerButton failedTest={failedTest} setup={setup} />;
 }
 
 type OutcomeActionsProps = { outcome: SpeedTestOutcome; setup: TestSetup };
@@ -79,11 +84,7 @@ export function OutcomeActions({
   }
   return (
     <>
-      {test.failureReason === 'udpBlocked' ? (
-        <TcpRetryButton setup={setup} />
-      ) : (
-        <AlternativeServerButton failedTest={test} setup={setup} />
-      )}
+      <RemedyButton failedTest={test} setup={setup} />
       <ButtonRow>
         <Button
           label="All servers"

@@ -35,8 +35,7 @@ async function runSlot({ dependencies, controller } = createSpeedTestHarness(), 
 describe('runShortSpeedTest', () => {
   it('measures both directions in about 5 s', async () => {
     expect(await runSlot()).toMatchObject({
-      // The fake server sends nothing during the first 25 ms, which is 1% of the download.
-      downMbps: expect.closeTo(99, 0),
+      downMbps: expect.closeTo(100, 0),
       upMbps: expect.closeTo(20, 1),
       elapsedMs: expect.closeTo(5000, -3),
     });

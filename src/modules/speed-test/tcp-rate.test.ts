@@ -115,6 +115,10 @@ describe('an upload', () => {
     expect(estimateUpload([20, 50, 140, 50, 50], { rttMs: 100 }).mbps).toBe(80);
   });
 
+  it('leaves out the first second on a fast link without delay', () => {
+    expect(estimateUpload([500, 900, 900, 900, 900], { rttMs: 0.3 }).mbps).toBe(900);
+  });
+
   it('is not raised by bytes that a 0.574 Mbit/s link delivered late', () => {
     const rate = estimateUpload([0.33, 0.38, 0.88, 0.56, 0.72]);
     expect(rate).toEqual({ mbps: expect.closeTo(0.574, 3), limitedBy: null });

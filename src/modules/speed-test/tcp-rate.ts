@@ -6,6 +6,9 @@ const INITIAL_WINDOW_BYTES = 14_480;
 /** A slow start below this share of the transfer stays in the mean. */
 const NEGLIGIBLE_SLOW_START_RATIO = 0.02;
 
+/** From this rate on, the phone's own start-up also holds back the first second. */
+const FAST_LINK_MBPS = 40;
+
 /** Covers slow start, the recovery from its overshoot, and CUBIC's growth after an early exit. */
 const RAMP_UP_RTT_COUNT = 24;
 const MIN_RAMP_UP_MS = 1000;
@@ -95,7 +98,7 @@ function isSecondHalfFaster(transfer: TcpTransfer, start: ByteSample, end: ByteS
 /**
  * The bytes that the receiver counted in a window, over that window's length.
  *
- * The window is the whole transfer unless slow start matters. A slow link is full from its first
+ * The window is the whole transfer unless the ramp-up matters. A slow link is full from its first
  * packet, and a window that started later would count earlier bytes that TCP had withheld.
  */
 export function estimateTcpRate(transfer: TcpTransfer): TcpRate {
@@ -103,7 +106,7 @@ export function estimateTcpRate(transfer: TcpTransfer): TcpRate {
   const origin = findNearestSample(samples, 0);
   const overallMbps = calculateMbpsBetween(origin, findWindowEnd(transfer, origin));
   const slowStartMs = calculateSlowStartMs(transfer, overallMbps);
-  if (slowStartMs < durationMs * NEGLIGIBLE_SLOW_START_RATIO) {
+  if (overallMbps < FAST_LINK_MBPS && slowStartMs < durationMs * NEGLIGIBLE_SLOW_START_RATIO) {
     return { mbps: overallMbps, limitedBy: null };
   }
 

@@ -38,11 +38,15 @@ export function createFakeTransfer(parameters: TestParameters, rates: FakeLinkRa
   /** The link's unused capacity. */
   let creditBytes = 0;
   let tcpChunk = '';
+  let tcpSentMs = 0;
 
-  function sendTcp(): void {
+  /** Stays a step ahead, so that all data up to the time of a sample arrives before that sample. */
+  function sendTcp(elapsedMs: number): void {
     const groupCount = Math.round(calculateByteCount(rates.downMbps, STEP_MS) / 3);
     if (tcpChunk.length !== groupCount * 4) tcpChunk = 'AAAA'.repeat(groupCount);
-    if (groupCount > 0) streams[0]?.client.send(tcpChunk);
+    for (; tcpSentMs <= elapsedMs; tcpSentMs += STEP_MS) {
+      if (groupCount > 0) streams[0]?.client.send(tcpChunk);
+    }
   }
 
   function receiveTcp(): void {
@@ -89,7 +93,7 @@ export function createFakeTransfer(parameters: TestParameters, rates: FakeLinkRa
     },
 
     advanceTransfer: (elapsedMs) => {
-      if ('tcp' in parameters && parameters.reverse) sendTcp();
+      if ('tcp' in parameters && parameters.reverse) sendTcp(elapsedMs);
       else if ('tcp' in parameters) receiveTcp();
       else if (parameters.reverse) sendUdp(elapsedMs);
       else creditBytes += calculateByteCount(rates.upMbps, STEP_MS);

@@ -17,6 +17,10 @@ const MAX_CENTROID_SHIFT_M = 0.5;
 /** A phone that is slower than this to leave a vertex is at rest. */
 const MIN_WALKING_SPEED_MPS = 0.5;
 
+/** Noise does not form such a line at walking speed, so one ends a rest early. */
+const MIN_LINE_FIX_COUNT = 5;
+const MIN_LINE_SMOOTHNESS = 0.98;
+
 /** `vertex` is the last fix at which the phone had moved, and `distanceM` the distance up to it. */
 export type OdometerReading = { vertex: Coordinates; distanceM: number };
 
@@ -65,7 +69,11 @@ export function createOdometer(firstFix: TimedFix): Odometer {
       const thresholdM =
         (MAX_STEP_RADII - (MAX_STEP_RADII - MIN_STEP_RADII) * smoothed.smoothness) * radiusM;
       const durationS = (fix.elapsedMs - vertexFix.elapsedMs) / 1000;
-      isAtRest ||= durationS * MIN_WALKING_SPEED_MPS > thresholdM;
+      const minWalkingDistanceM = durationS * MIN_WALKING_SPEED_MPS;
+      const isStraightLine =
+        fixCount >= MIN_LINE_FIX_COUNT && smoothed.smoothness > MIN_LINE_SMOOTHNESS;
+      if (isStraightLine && stepM > minWalkingDistanceM + radiusM) isAtRest = false;
+      else if (minWalkingDistanceM > thresholdM) isAtRest = true;
 
       const isCorrection =
         !hasPreciseAccuracy(vertexFix) && fix.accuracyM < vertexFix.accuracyM / 2;

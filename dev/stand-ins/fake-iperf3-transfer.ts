@@ -37,6 +37,7 @@ export function createFakeTransfer(parameters: TestParameters, rates: FakeLinkRa
   const pendingWrites: { byteCount: number; acceptWrite: () => void }[] = [];
   /** The link's unused capacity. */
   let creditBytes = 0;
+  let inFlightByteCount = 0;
   let tcpChunk = '';
   let tcpSentMs = 0;
 
@@ -55,9 +56,9 @@ export function createFakeTransfer(parameters: TestParameters, rates: FakeLinkRa
       creditBytes -= pendingWrites[0].byteCount;
       pendingWrites.shift()?.acceptWrite();
     }
-    for (const stream of streams) {
-      stream.byteCount += calculateByteCount(rates.upMbps, STEP_MS) / streams.length;
-    }
+    const byteCount = Math.min(inFlightByteCount, calculateByteCount(rates.upMbps, STEP_MS));
+    inFlightByteCount -= byteCount;
+    for (const stream of streams) stream.byteCount += byteCount / streams.length;
   }
 
   function sendUdp(elapsedMs: number): void {
@@ -80,8 +81,11 @@ export function createFakeTransfer(parameters: TestParameters, rates: FakeLinkRa
     addStream: (client) =>
       streams.push({ client, byteCount: 0, receiver: createUdpStreamReceiver() }),
 
-    receiveWrite: (base64, acceptWrite) =>
-      pendingWrites.push({ byteCount: getDecodedByteCount(base64), acceptWrite }),
+    receiveWrite: (base64, acceptWrite) => {
+      const byteCount = getDecodedByteCount(base64);
+      inFlightByteCount += byteCount;
+      pendingWrites.push({ byteCount, acceptWrite });
+    },
 
     receiveDatagram: (base64, stream, arrivalTimeMs) => {
       const header = decodeDatagramHeader(base64);

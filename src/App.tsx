@@ -9,11 +9,11 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
-import { ErrorBoundary } from '@/components/error-boundary';
-import { FormattersContext } from '@/components/formatters-context';
-import { type NativeViews, NativeViewsContext } from '@/components/native-views-context';
-import { ThemeProvider } from '@/components/theme-provider';
-import { ToastHost } from '@/components/toast-host';
+import { FormattersContext } from '@/components/domain/formatters-context';
+import { type NativeViews, NativeViewsContext } from '@/components/domain/native-views-context';
+import { ErrorBoundary } from '@/components/ui/error-boundary';
+import { ThemeProvider } from '@/components/ui/theme-provider';
+import { ToastHost } from '@/components/ui/toast-host';
 import { AppContext, type AppDependencies, useServices, useStores } from '@/hooks/app-context';
 import { useSetting } from '@/hooks/use-setting';
 import { launchApp } from '@/modules/app/launch';

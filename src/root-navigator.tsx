@@ -8,8 +8,8 @@ import Route from 'lucide-react-native/icons/route';
 import Settings from 'lucide-react-native/icons/settings';
 import { createElement, type ReactElement } from 'react';
 
-import { TabBar } from '@/components/tab-bar';
-import { useTheme } from '@/components/theme';
+import { TabBar } from '@/components/ui/tab-bar';
+import { useTheme } from '@/components/ui/theme';
 import { AccountSection } from '@/features/account/account-section';
 import { CreateAccountScreen } from '@/features/account/create-account-screen';
 import { DeleteAccountScreen } from '@/features/account/delete-account-screen';

@@ -1,6 +1,6 @@
 import { type ChildProcess, spawn } from 'node:child_process';
 
-import type { Endpoint } from '@/modules/sockets/sockets';
+import type { Endpoint } from '@/modules/network/sockets/sockets';
 
 /**
  * Starts `iperf3 --server` and resolves once it listens. It ends with this process at the latest.

@@ -2,7 +2,7 @@ import { connect, type Socket } from 'node:net';
 import { setImmediate } from 'node:timers';
 
 import type { NativeTcp, NativeTcpEvents } from '@/lib/device/native-socket-modules';
-import type { Endpoint } from '@/modules/sockets/sockets';
+import type { Endpoint } from '@/modules/network/sockets/sockets';
 
 import type { TargetResolver } from './allowed-targets';
 import { createNativeEventEmitter } from './native-event-emitter';

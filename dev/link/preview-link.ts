@@ -3,7 +3,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { Services } from '@/modules/app/services';
 import type { NetworkMonitor } from '@/modules/device/device-state';
 import type { Server } from '@/modules/model/server';
-import type { Endpoint } from '@/modules/sockets/sockets';
+import type { Endpoint } from '@/modules/network/sockets/sockets';
 
 import { LOOPBACK_HOST } from '../endpoints';
 import { DEFAULT_LINK_CONDITIONS, includesPort, type LinkConditions } from './link-conditions';

@@ -9,7 +9,7 @@ import type {
 import { createTcpAdapter } from '@/lib/device/tcp-adapter';
 import { createUdpAdapter } from '@/lib/device/udp-adapter';
 import type { StateSource } from '@/lib/utils/subscription';
-import type { Sockets } from '@/modules/sockets/sockets';
+import type { Sockets } from '@/modules/network/sockets/sockets';
 
 import type { LinkConditions } from './link-conditions';
 import { createNativeEventEmitter } from './native-event-emitter';

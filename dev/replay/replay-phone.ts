@@ -1,12 +1,12 @@
 import { setImmediate as waitForPromiseJobs } from 'node:timers/promises';
 
 import { createStores } from '@/modules/app/stores';
+import { readEvents } from '@/modules/history/event-files';
 import type { LocationFix } from '@/modules/location/location-provider';
+import type { SurveyRequest } from '@/modules/measurement/survey/survey-state';
+import { SAMPLE_INTERVAL_MS } from '@/modules/measurement/survey/survey-timing';
 import type { TestEvent } from '@/modules/model/test-event';
 import type { Test } from '@/modules/model/test-record';
-import { readEvents } from '@/modules/storage/event-files';
-import type { SurveyRequest } from '@/modules/survey/survey-state';
-import { SAMPLE_INTERVAL_MS } from '@/modules/survey/survey-timing';
 import { addFakeRouter } from '@dev/stand-ins/fake-gateway';
 import { createFakeLocationProvider } from '@dev/stand-ins/fake-location-provider';
 import { createFakeProbeClient } from '@dev/stand-ins/fake-probe-client';

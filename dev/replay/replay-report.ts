@@ -1,7 +1,7 @@
-import { listOutages, type Outage, type OutageCause } from '@/modules/analysis/outages';
+import { listOutages, type Outage, type OutageCause } from '@/modules/analysis/outages/outages';
 import { convertToSeconds, roundDegrees, roundMeasurement } from '@/modules/export/export-fields';
+import type { SurveyRequest } from '@/modules/measurement/survey/survey-state';
 import type { SurveyType } from '@/modules/model/test-record';
-import type { SurveyRequest } from '@/modules/survey/survey-state';
 
 import { createReplayPhone, type RecordedSurvey } from './replay-phone';
 import type { Trace } from './trace';

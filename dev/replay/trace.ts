@@ -2,8 +2,8 @@ import Papa from 'papaparse';
 import { z } from 'zod';
 
 import type { LocationFix } from '@/modules/location/location-provider';
+import { MAX_SURVEY_DURATION_MS } from '@/modules/measurement/survey/survey-timing';
 import { type NetworkType, networkTypeSchema } from '@/modules/model/network';
-import { MAX_SURVEY_DURATION_MS } from '@/modules/survey/survey-timing';
 
 /** Conditions that hold until the next row. A null round trip is no reply. */
 export type TraceRow = {

@@ -1,8 +1,8 @@
-import { calculateGrade, type ProbeLatenciesMs } from '@/modules/latency/grade';
+import { calculateGrade, type ProbeLatenciesMs } from '@/modules/grading/grade';
+import { SAMPLE_INTERVAL_MS } from '@/modules/measurement/survey/survey-timing';
 import { GRADE_THRESHOLDS } from '@/modules/model/grade';
 import type { Coordinates } from '@/modules/model/position';
 import type { Sample } from '@/modules/model/survey-events';
-import { SAMPLE_INTERVAL_MS } from '@/modules/survey/survey-timing';
 
 import { buildSample } from './record-builders';
 import { convertToCoordinates } from './street-grid';

@@ -1,9 +1,9 @@
+import { calculateByteCount } from '@/modules/measurement/speed-test/throughput';
+import { estimateBytesPerHour } from '@/modules/measurement/survey/drive/data-estimate';
+import { createSummaryAccumulator } from '@/modules/measurement/survey/summary-accumulator';
 import type { ThroughputSeries, TransferDirection } from '@/modules/model/speed-result';
 import type { TestEvent } from '@/modules/model/test-event';
 import type { Test } from '@/modules/model/test-record';
-import { calculateByteCount } from '@/modules/speed-test/throughput';
-import { estimateBytesPerHour } from '@/modules/survey/data-estimate';
-import { createSummaryAccumulator } from '@/modules/survey/summary-accumulator';
 import { NETWORK_STATES } from '@dev/stand-ins/fake-network-monitor';
 
 import { buildSpeedResult, buildTest } from './record-builders';

@@ -1,8 +1,8 @@
 import dayjs from 'dayjs';
 
-import { replaceEventFile } from '@/modules/storage/event-files';
+import { replaceEventFile } from '@/modules/history/event-files';
+import type { HistoryStore } from '@/modules/history/history-store';
 import type { FileStore } from '@/modules/storage/file-store';
-import type { HistoryStore } from '@/modules/storage/history-store';
 
 import { type RecordedTest, recordTest } from './recorded-tests';
 import { SPEED_SCENARIOS } from './speed-scenarios';

@@ -2,9 +2,9 @@
 import { probit } from 'simple-statistics';
 
 import { MAX_FIX_AGE_MS } from '@/modules/location/location-provider';
+import { SAMPLE_INTERVAL_MS } from '@/modules/measurement/survey/survey-timing';
 import { type Position, UNKNOWN_POSITION } from '@/modules/model/position';
 import type { Sample } from '@/modules/model/survey-events';
-import { SAMPLE_INTERVAL_MS } from '@/modules/survey/survey-timing';
 
 import { buildSample } from './record-builders';
 import { createSeededRandom } from './seeded-random';

@@ -1,8 +1,11 @@
-import { createGradeWindow } from '@/modules/latency/grade-window';
+import { createGradeWindow } from '@/modules/grading/grade-window';
+import { SHORT_SPEED_TEST_DURATION_MS } from '@/modules/measurement/speed-test/short-speed-test';
+import {
+  SAMPLE_INTERVAL_MS,
+  SPEED_SLOT_INTERVAL_MS,
+} from '@/modules/measurement/survey/survey-timing';
 import { type Position, UNKNOWN_POSITION } from '@/modules/model/position';
 import type { Sample, SpeedSample, StallEvent, SurveyEvent } from '@/modules/model/survey-events';
-import { SHORT_SPEED_TEST_DURATION_MS } from '@/modules/speed-test/short-speed-test';
-import { SAMPLE_INTERVAL_MS, SPEED_SLOT_INTERVAL_MS } from '@/modules/survey/survey-timing';
 
 import { createSeededRandom } from './seeded-random';
 import { createStreetPath, TRAVEL_SPEEDS_MPS } from './street-grid';

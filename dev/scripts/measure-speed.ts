@@ -4,11 +4,11 @@ import { parseArgs } from 'node:util';
 import { z } from 'zod';
 
 import { systemClock } from '@/lib/utils/clock';
+import { getTestStatus } from '@/modules/measurement/speed-test/record-speed-test';
+import { runSpeedTest } from '@/modules/measurement/speed-test/run-speed-test';
 import { type Server, serverSchema } from '@/modules/model/server';
 import { DEFAULT_SETTINGS } from '@/modules/model/settings';
 import { type SpeedTestOptions, speedTestOptionsSchema } from '@/modules/model/speed-result';
-import { getTestStatus } from '@/modules/speed-test/record-speed-test';
-import { runSpeedTest } from '@/modules/speed-test/run-speed-test';
 
 import { createTargetResolver, type TargetPolicy } from '../link/allowed-targets';
 import { createLoopbackNetworkServices } from '../link/loopback-services';

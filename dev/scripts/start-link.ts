@@ -1,9 +1,9 @@
 // Starts the network that the browser preview measures: loopback servers and the socket relay.
 import { createServer } from 'node:net';
 
-import { listPorts } from '@/modules/iperf3/ports';
-import { STATES } from '@/modules/iperf3/protocol';
 import type { PortRange } from '@/modules/model/server';
+import { listPorts } from '@/modules/network/iperf3/ports';
+import { STATES } from '@/modules/network/iperf3/protocol';
 
 import { LOOPBACK_HOST } from '../endpoints';
 import { requireExecutable } from './prerequisites';

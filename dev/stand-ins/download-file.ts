@@ -1,6 +1,6 @@
 import { toByteArray } from 'base64-js';
 
-import type { SharedFile } from '@/modules/export/file-sharer';
+import type { SharedFile } from '@/modules/device/file-sharer';
 
 /** The browser's stand-in for the share sheet. */
 export function downloadFile({ fileName, mimeType, content, encoding }: SharedFile): void {

@@ -1,5 +1,5 @@
-import type { KeepAwake } from '@/modules/active-run/active-run-store';
 import type { HapticPattern, Haptics, LinkOpener } from '@/modules/device/device-actions';
+import type { KeepAwake } from '@/modules/measurement/active-run-store';
 
 export type FakeKeepAwake = KeepAwake & { isEnabled: boolean };
 export type FakeHaptics = Haptics & { playedPatterns: HapticPattern[] };

@@ -1,4 +1,4 @@
-import type { FileSharer, SharedFile } from '@/modules/export/file-sharer';
+import type { FileSharer, SharedFile } from '@/modules/device/file-sharer';
 
 export type FakeFileSharer = FileSharer & { sharedFiles: SharedFile[]; hasSharedCopy: boolean };
 

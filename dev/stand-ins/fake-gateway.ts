@@ -1,5 +1,5 @@
-import type { Endpoint } from '@/modules/sockets/sockets';
-import type { GatewayLocator } from '@/modules/speed-test/router';
+import type { GatewayLocator } from '@/modules/network/router/router';
+import type { Endpoint } from '@/modules/network/sockets/sockets';
 
 import { type FakeHost, type FakeSockets, SILENT_PEER } from './fake-sockets';
 

@@ -1,15 +1,15 @@
 import { toByteArray } from 'base64-js';
 
 import type { CancelTimeout, Clock } from '@/lib/utils/clock';
-import type { ServerAddress } from '@/modules/iperf3/client';
+import type { ServerAddress } from '@/modules/network/iperf3/client';
 import {
   encodeBytes,
   frameJson,
   LENGTH_PREFIX_BYTES,
   STATES,
   type TestParameters,
-} from '@/modules/iperf3/protocol';
-import type { ConnectFailure } from '@/modules/sockets/sockets';
+} from '@/modules/network/iperf3/protocol';
+import type { ConnectFailure } from '@/modules/network/sockets/sockets';
 
 import {
   createFakeTransfer,

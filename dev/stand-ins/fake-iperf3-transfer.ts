@@ -1,12 +1,15 @@
 import { getDecodedByteCount } from '@/lib/utils/base64';
-import type { TestParameters } from '@/modules/iperf3/protocol';
+import { calculateByteCount } from '@/modules/measurement/speed-test/throughput';
+import type { TestParameters } from '@/modules/network/iperf3/protocol';
 import {
   DATAGRAM_BYTES,
   decodeDatagramHeader,
   encodeDatagram,
-} from '@/modules/iperf3/udp-datagram';
-import { createUdpStreamReceiver, type UdpStreamReceiver } from '@/modules/iperf3/udp-statistics';
-import { calculateByteCount } from '@/modules/speed-test/throughput';
+} from '@/modules/network/iperf3/udp-datagram';
+import {
+  createUdpStreamReceiver,
+  type UdpStreamReceiver,
+} from '@/modules/network/iperf3/udp-statistics';
 
 import type { FakeClient } from './fake-sockets';
 

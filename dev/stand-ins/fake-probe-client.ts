@@ -3,8 +3,8 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import { runOnAbort } from '@/lib/utils/abort';
 import type { Clock } from '@/lib/utils/clock';
 import { waitForDelay } from '@/lib/utils/timeouts';
-import type { ProbeClient, ProbeResponse } from '@/modules/latency/probe';
-import { PROBE_HEADER_NAME, PROBE_REGIONS } from '@/modules/latency/probe-service';
+import type { ProbeClient, ProbeResponse } from '@/modules/network/probe/probe';
+import { PROBE_HEADER_NAME, PROBE_REGIONS } from '@/modules/network/probe/probe-service';
 import { createSeededRandom } from '@dev/sample-data/seeded-random';
 
 const OTHER_REGION_EXTRA_DELAY_MS = 10;

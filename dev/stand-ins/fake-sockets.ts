@@ -7,7 +7,7 @@ import type {
   TcpHandlers,
   TcpSocket,
   UdpSocket,
-} from '@/modules/sockets/sockets';
+} from '@/modules/network/sockets/sockets';
 
 /** The app's end of a connection or UDP socket, as a fake host sees it. */
 export type FakeClient = { send: (base64: string) => void; close: () => void };

@@ -4,7 +4,7 @@ import { runOnAbort } from '@/lib/utils/abort';
 import type { Clock } from '@/lib/utils/clock';
 import { startInterval } from '@/lib/utils/interval';
 import type { NetworkMonitor } from '@/modules/device/device-state';
-import type { PlayerListener, PlayerStatus, VideoPlayer } from '@/modules/survey/video-player';
+import type { PlayerListener, PlayerStatus, VideoPlayer } from '@/modules/device/video-player';
 
 /** Longer than a stall's threshold, as on a phone. */
 const INITIAL_LOADING_MS = 800;

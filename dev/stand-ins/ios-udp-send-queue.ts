@@ -1,6 +1,6 @@
 import { getDecodedByteCount } from '@/lib/utils/base64';
-import type { SocketDependencies } from '@/modules/sockets/sockets';
-import { calculateByteCount } from '@/modules/speed-test/throughput';
+import { calculateByteCount } from '@/modules/measurement/speed-test/throughput';
+import type { SocketDependencies } from '@/modules/network/sockets/sockets';
 
 /**
  * Gives the UDP sockets of `sockets` one interface queue, which overflows as on iOS: `sendto` fails

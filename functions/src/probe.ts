@@ -1,6 +1,6 @@
 import { onRequest } from 'firebase-functions/https';
 
-import { PROBE_HEADER_NAME, PROBE_REGIONS } from '../../src/modules/latency/probe-service';
+import { PROBE_HEADER_NAME, PROBE_REGIONS } from '../../src/modules/network/probe/probe-service';
 
 /** Answers a survey's latency probe. It does no work, so the response time is the network's. */
 export const probe = onRequest(

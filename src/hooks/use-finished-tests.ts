@@ -1,8 +1,8 @@
 import { useMemo } from 'react';
 import { useStore } from 'zustand';
 
+import { listFinishedTests } from '@/modules/history/finished-tests';
 import type { Test } from '@/modules/model/test-record';
-import { listFinishedTests } from '@/modules/storage/finished-tests';
 
 import { useStores } from './app-context';
 

@@ -1,10 +1,10 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { useMemo } from 'react';
 
+import { NativeViewsContext } from '@/components/domain/native-views-context';
 import { RouteMap } from '@/components/map/route-map';
-import { NativeViewsContext } from '@/components/native-views-context';
-import type { MapViewProps } from '@/modules/route/map-view-props';
-import { buildRoute } from '@/modules/route/route';
+import type { MapViewProps } from '@/modules/map/map-view-props';
+import { buildRoute } from '@/modules/map/route';
 import { FAKE_NATIVE_VIEWS } from '@dev/stand-ins/fake-native-views';
 import { renderComponent } from '@tests/support/render-component';
 import { buildNorthboundSamples, getPositionNorth } from '@tests/support/route-overlays';

@@ -1,13 +1,13 @@
 import { useMemo, useState } from 'react';
 
+import { fitCamera, type MapCamera, type MapSize } from '@/modules/map/map-camera';
+import type { Route } from '@/modules/map/route';
+import { annotateRoute, type RouteAnnotations } from '@/modules/map/route-annotations';
+import type { RouteMapState } from '@/modules/map/route-map-state';
+import type { RouteOverlay } from '@/modules/map/route-overlay';
+import { selectVisibleOverlays } from '@/modules/map/visible-overlays';
+import { EMPTY_BOX, extendWrappingBox, projectCoordinates } from '@/modules/map/world-geometry';
 import type { Coordinates } from '@/modules/model/position';
-import { fitCamera, type MapCamera, type MapSize } from '@/modules/route/map-camera';
-import type { Route } from '@/modules/route/route';
-import { annotateRoute, type RouteAnnotations } from '@/modules/route/route-annotations';
-import type { RouteMapState } from '@/modules/route/route-map-state';
-import type { RouteOverlay } from '@/modules/route/route-overlay';
-import { selectVisibleOverlays } from '@/modules/route/visible-overlays';
-import { EMPTY_BOX, extendWrappingBox, projectCoordinates } from '@/modules/route/world-geometry';
 
 const SIZE_BEFORE_LAYOUT: MapSize = { width: 350, height: 220 };
 

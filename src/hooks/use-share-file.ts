@@ -7,7 +7,7 @@ import {
 
 import { showErrorToast } from '@/hooks/toasts';
 import { waitForDelay } from '@/lib/utils/timeouts';
-import type { SharedFile } from '@/modules/export/file-sharer';
+import type { SharedFile } from '@/modules/device/file-sharer';
 
 import { useServices } from './app-context';
 

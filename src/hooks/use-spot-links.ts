@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 
-import { hasResult } from '@/modules/analysis/comparable-tests';
-import { findPreviousSurvey, rankSpots } from '@/modules/analysis/spots';
+import { findPreviousSurvey, rankSpots } from '@/modules/analysis/assessment/spots';
+import { hasResult } from '@/modules/analysis/comparison/comparable-tests';
 import type { Test } from '@/modules/model/test-record';
 
 import { useAppNavigation } from './use-app-navigation';

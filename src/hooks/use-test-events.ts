@@ -1,7 +1,7 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 
+import { readEvents } from '@/modules/history/event-files';
 import type { TestEvent } from '@/modules/model/test-event';
-import { readEvents } from '@/modules/storage/event-files';
 
 import { useServices } from './app-context';
 

@@ -1,8 +1,8 @@
 import { act, screen } from '@testing-library/react-native';
 
-import { lightTheme } from '@/components/theme';
+import { lightTheme } from '@/components/ui/theme';
+import { readEvents } from '@/modules/history/event-files';
 import { filterEvents } from '@/modules/model/test-event';
-import { readEvents } from '@/modules/storage/event-files';
 import { addFakeIperf3Server } from '@dev/stand-ins/fake-iperf3-server';
 import { createFakeServices } from '@dev/stand-ins/fake-services';
 import { advanceTime, openTab, pressButton } from '@tests/support/render-app';

@@ -1,6 +1,6 @@
 import { expect, type Locator, test } from '@playwright/test';
 
-import { DOUBLE_TAP_INTERVAL_MS } from '@/components/use-double-tap-guard';
+import { DOUBLE_TAP_INTERVAL_MS } from '@/components/ui/use-double-tap-guard';
 import { openPhone, pressButton } from '@tests/support/phone-page';
 import { openSurveySetup } from '@tests/support/survey-page';
 

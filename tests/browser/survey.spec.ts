@@ -2,7 +2,7 @@ import { setTimeout } from 'node:timers/promises';
 
 import { expect, test } from '@playwright/test';
 
-import { PROBE_HEADER_NAME } from '@/modules/latency/probe-service';
+import { PROBE_HEADER_NAME } from '@/modules/network/probe/probe-service';
 import { openPhone, pressButton } from '@tests/support/phone-page';
 import { openSurveySetup, setProbeState } from '@tests/support/survey-page';
 

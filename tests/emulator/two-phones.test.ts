@@ -1,9 +1,9 @@
 import { type CancelTimeout, type Clock, systemClock } from '@/lib/utils/clock';
 import { launchApp } from '@/modules/app/launch';
 import { createStores } from '@/modules/app/stores';
+import { readEvents } from '@/modules/history/event-files';
+import { listFinishedTests } from '@/modules/history/finished-tests';
 import { DEFAULT_SETTINGS } from '@/modules/model/settings';
-import { readEvents } from '@/modules/storage/event-files';
-import { listFinishedTests } from '@/modules/storage/finished-tests';
 import { createLoopbackNetworkServices } from '@dev/link/loopback-services';
 import { createShortTests, storeRecordedTests } from '@dev/sample-data/sample-history';
 import { buildServer } from '@dev/stand-ins/fake-server-directory';

@@ -2,12 +2,15 @@ import { execFile } from 'node:child_process';
 import { promisify } from 'node:util';
 
 import { systemClock } from '@/lib/utils/clock';
-import { createIperf3Client, type ServerAddress } from '@/modules/iperf3/client';
-import { probeServer } from '@/modules/iperf3/server-probe';
+import { measureIdleLatency } from '@/modules/measurement/speed-test/idle-latency';
+import {
+  runSpeedTest,
+  type SpeedTestRequest,
+} from '@/modules/measurement/speed-test/run-speed-test';
 import { DEFAULT_SETTINGS } from '@/modules/model/settings';
 import type { SpeedTestOptions } from '@/modules/model/speed-result';
-import { measureIdleLatency } from '@/modules/speed-test/idle-latency';
-import { runSpeedTest, type SpeedTestRequest } from '@/modules/speed-test/run-speed-test';
+import { createIperf3Client, type ServerAddress } from '@/modules/network/iperf3/client';
+import { probeServer } from '@/modules/network/iperf3/server-probe';
 import { createLoopbackNetworkServices } from '@dev/link/loopback-services';
 import { startIperf3Server } from '@tests/support/iperf3-server';
 import { TEST_SERVER } from '@tests/support/speed-test-harness';

@@ -5,10 +5,10 @@ import { WebSocket as NodeWebSocket, type WebSocketServer } from 'ws';
 import { createStore } from 'zustand/vanilla';
 
 import { systemClock } from '@/lib/utils/clock';
-import { createIperf3Client } from '@/modules/iperf3/client';
-import { connectTcp } from '@/modules/sockets/tcp-connect';
-import { measureTcpDownload } from '@/modules/speed-test/tcp-download';
-import { runUdpUpload } from '@/modules/speed-test/udp-upload';
+import { measureTcpDownload } from '@/modules/measurement/speed-test/tcp-download';
+import { runUdpUpload } from '@/modules/measurement/speed-test/udp-upload';
+import { createIperf3Client } from '@/modules/network/iperf3/client';
+import { connectTcp } from '@/modules/network/sockets/tcp-connect';
 import { LOOPBACK_HOST, PREVIEW_URL } from '@dev/endpoints';
 import { DEFAULT_LINK_CONDITIONS, type LinkConditions } from '@dev/link/link-conditions';
 import { createRelaySockets } from '@dev/link/relay-client';

@@ -1,11 +1,11 @@
 import { type Page, test } from '@playwright/test';
 
+import { createInitialProgress } from '@/modules/measurement/speed-test/progress';
+import type { SpeedTestState } from '@/modules/measurement/speed-test/speed-test-store';
 import { DEFAULT_SETTINGS } from '@/modules/model/settings';
 import { failureReasonSchema } from '@/modules/model/speed-result';
 import { filterEvents } from '@/modules/model/test-event';
 import type { Test } from '@/modules/model/test-record';
-import { createInitialProgress } from '@/modules/speed-test/progress';
-import type { SpeedTestState } from '@/modules/speed-test/speed-test-store';
 import { createSampleHistory, type SampleTestId } from '@dev/sample-data/sample-history';
 import { captureState } from '@tests/support/capture-state';
 import { openPhone, pressButton, pressControl } from '@tests/support/phone-page';

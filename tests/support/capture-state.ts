@@ -1,6 +1,6 @@
 import { type CDPSession, expect, type Page } from '@playwright/test';
 
-import { getMaxFontScale, textVariants } from '@/components/typography';
+import { getMaxFontScale, textVariants } from '@/components/ui/typography';
 
 const OUTPUT_DIRECTORY = 'screenshots';
 const SETTLE_DELAY_MS = 400;

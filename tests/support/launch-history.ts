@@ -1,6 +1,6 @@
 import { systemClock } from '@/lib/utils/clock';
+import { createHistoryStore } from '@/modules/history/history-store';
 import type { FileStore } from '@/modules/storage/file-store';
-import { createHistoryStore } from '@/modules/storage/history-store';
 
 /** Returns the state of a new history store that has loaded `fileStore`, as after a launch. */
 export async function launchHistory(fileStore: FileStore) {

@@ -1,6 +1,6 @@
 import type { Locator, Page } from '@playwright/test';
 
-import { DOUBLE_TAP_INTERVAL_MS } from '@/components/use-double-tap-guard';
+import { DOUBLE_TAP_INTERVAL_MS } from '@/components/ui/use-double-tap-guard';
 
 /** The first load waits for Metro to build the bundle. */
 const LAUNCH_TIMEOUT_MS = 150_000;

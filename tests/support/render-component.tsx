@@ -1,7 +1,7 @@
 import { render } from '@testing-library/react-native';
 import type { ReactElement, ReactNode } from 'react';
 
-import { FormattersContext } from '@/components/formatters-context';
+import { FormattersContext } from '@/components/domain/formatters-context';
 import { createFormatters } from '@/modules/format/formatters';
 import { DEFAULT_LOCALE } from '@dev/stand-ins/default-locale';
 

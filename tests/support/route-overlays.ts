@@ -1,10 +1,10 @@
+import { fitCamera, type MapCamera } from '@/modules/map/map-camera';
+import { buildRoute } from '@/modules/map/route';
+import { annotateRoute, type RouteAnnotations } from '@/modules/map/route-annotations';
+import type { RouteOverlay } from '@/modules/map/route-overlay';
+import { selectVisibleOverlays } from '@/modules/map/visible-overlays';
 import { UNKNOWN_POSITION } from '@/modules/model/position';
 import type { TestEvent } from '@/modules/model/test-event';
-import { fitCamera, type MapCamera } from '@/modules/route/map-camera';
-import { buildRoute } from '@/modules/route/route';
-import { annotateRoute, type RouteAnnotations } from '@/modules/route/route-annotations';
-import type { RouteOverlay } from '@/modules/route/route-overlay';
-import { selectVisibleOverlays } from '@/modules/route/visible-overlays';
 import { buildSample, buildSpeedSample } from '@dev/sample-data/record-builders';
 import { convertToCoordinates } from '@dev/sample-data/street-grid';
 

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import type { Services } from '@/modules/app/services';
 import { DEFAULT_SETTINGS, type Settings } from '@/modules/model/settings';
 import type { SpeedTestOptions } from '@/modules/model/speed-result';
-import { createSettingsStore } from '@/modules/storage/settings-store';
+import { createSettingsStore } from '@/modules/settings/settings-store';
 import { addFakeIperf3Server } from '@dev/stand-ins/fake-iperf3-server';
 import { buildServer, createFakeServerDirectory } from '@dev/stand-ins/fake-server-directory';
 import { createFakeServices } from '@dev/stand-ins/fake-services';

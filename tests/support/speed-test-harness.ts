@@ -1,8 +1,11 @@
 import { systemClock } from '@/lib/utils/clock';
+import {
+  runSpeedTest,
+  type SpeedTestRequest,
+} from '@/modules/measurement/speed-test/run-speed-test';
 import type { Server } from '@/modules/model/server';
 import { DEFAULT_SETTINGS } from '@/modules/model/settings';
 import type { SpeedTestOptions } from '@/modules/model/speed-result';
-import { runSpeedTest, type SpeedTestRequest } from '@/modules/speed-test/run-speed-test';
 import { createFakeGatewayLocator } from '@dev/stand-ins/fake-gateway';
 import { addFakeIperf3Server } from '@dev/stand-ins/fake-iperf3-server';
 import { createFakeSockets } from '@dev/stand-ins/fake-sockets';

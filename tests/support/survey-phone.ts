@@ -1,6 +1,6 @@
 import { createStores } from '@/modules/app/stores';
+import type { DriveRequest, SurveyRequest } from '@/modules/measurement/survey/survey-state';
 import { filterEvents, type TestEvent } from '@/modules/model/test-event';
-import type { DriveRequest, SurveyRequest } from '@/modules/survey/survey-state';
 import { createFakeFileStore } from '@dev/stand-ins/fake-file-store';
 import { createFakeServices } from '@dev/stand-ins/fake-services';
 

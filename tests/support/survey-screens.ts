@@ -1,6 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
-import type { MapShape } from '@/modules/route/map-view-props';
+import type { MapShape } from '@/modules/map/map-view-props';
 import { createFakeServices, type FakeServices } from '@dev/stand-ins/fake-services';
 import { SvgMapView } from '@dev/stand-ins/map/svg-map-view';
 

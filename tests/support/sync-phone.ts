@@ -1,10 +1,10 @@
 import type { Clock } from '@/lib/utils/clock';
 import type { Credentials } from '@/modules/account/account-service';
 import { createAccountStore } from '@/modules/account/account-store';
-import { createActiveRunStore } from '@/modules/active-run/active-run-store';
+import { readEvents } from '@/modules/history/event-files';
+import { createHistoryStore } from '@/modules/history/history-store';
+import { createActiveRunStore } from '@/modules/measurement/active-run-store';
 import type { TestEvent } from '@/modules/model/test-event';
-import { readEvents } from '@/modules/storage/event-files';
-import { createHistoryStore } from '@/modules/storage/history-store';
 import type { SyncBackend } from '@/modules/sync/sync-backend';
 import { createSyncStore } from '@/modules/sync/sync-store';
 import { buildSample, buildTest, START_TIMESTAMP } from '@dev/sample-data/record-builders';

@@ -1,4 +1,4 @@
-import { PROBE_REGIONS } from '@/modules/latency/probe-service';
+import { PROBE_REGIONS } from '@/modules/network/probe/probe-service';
 import { addFakeRouter } from '@dev/stand-ins/fake-gateway';
 import { addFakeIperf3Server } from '@dev/stand-ins/fake-iperf3-server';
 import { createFakeServices, type FakeServices } from '@dev/stand-ins/fake-services';

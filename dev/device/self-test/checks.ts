@@ -1,16 +1,16 @@
 import type { Services } from '@/modules/app/services';
-import { sendProbe, warmUpRegion } from '@/modules/latency/probe';
-import { PROBE_REGIONS } from '@/modules/latency/probe-service';
 import { getCurrentFix } from '@/modules/location/current-fix';
+import { runSpeedTest } from '@/modules/measurement/speed-test/run-speed-test';
 import type { Server } from '@/modules/model/server';
 import {
   DURATION_RANGE_S,
   type SpeedTestOptions,
   type TransferDirection,
 } from '@/modules/model/speed-result';
-import { measureRoundTrip } from '@/modules/sockets/round-trip';
-import { findRouter } from '@/modules/speed-test/router';
-import { runSpeedTest } from '@/modules/speed-test/run-speed-test';
+import { sendProbe, warmUpRegion } from '@/modules/network/probe/probe';
+import { PROBE_REGIONS } from '@/modules/network/probe/probe-service';
+import { findRouter } from '@/modules/network/router/router';
+import { measureRoundTrip } from '@/modules/network/sockets/round-trip';
 import { EMULATOR_PORTS } from '@dev/endpoints';
 
 const ROUND_TRIP_COUNT = 5;

@@ -8,13 +8,13 @@ import { ActivityIndicator, Modal, ScrollView, StyleSheet, View } from 'react-na
 import { SafeAreaProvider, SafeAreaView } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 
-import { Button } from '@/components/button';
-import { ListCard } from '@/components/card';
-import { ListRow } from '@/components/list-row';
-import { Notice } from '@/components/notice';
-import { StackHeader } from '@/components/screen-header';
-import { spacing, type Tone, useTheme } from '@/components/theme';
-import { ThemeProvider } from '@/components/theme-provider';
+import { Button } from '@/components/ui/button';
+import { ListCard } from '@/components/ui/card';
+import { ListRow } from '@/components/ui/list-row';
+import { Notice } from '@/components/ui/notice';
+import { StackHeader } from '@/components/ui/screen-header';
+import { spacing, type Tone, useTheme } from '@/components/ui/theme';
+import { ThemeProvider } from '@/components/ui/theme-provider';
 
 import type { CheckResult, SelfTestState, SelfTestStore } from './self-test-store';
 

@@ -1,4 +1,4 @@
-import { createActiveRunStore } from '@/modules/active-run/active-run-store';
+import { createActiveRunStore } from '@/modules/measurement/active-run-store';
 import { createFakeServices } from '@dev/stand-ins/fake-services';
 import { advanceUntilSettled, TEST_SERVER } from '@tests/support/speed-test-harness';
 

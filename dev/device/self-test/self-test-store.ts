@@ -2,7 +2,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { runOnAbort } from '@/lib/utils/abort';
 import { applyTimeout } from '@/lib/utils/timeouts';
-import type { ActiveRunStore } from '@/modules/active-run/active-run-store';
+import type { ActiveRunStore } from '@/modules/measurement/active-run-store';
 
 import { type Check, type CheckContext, CHECKS } from './checks';
 

@@ -1,6 +1,6 @@
+import type { MapCamera } from '@/modules/map/map-camera';
+import { projectCoordinates } from '@/modules/map/world-geometry';
 import type { Coordinates } from '@/modules/model/position';
-import type { MapCamera } from '@/modules/route/map-camera';
-import { projectCoordinates } from '@/modules/route/world-geometry';
 import {
   convertToCoordinates,
   convertToGridPoint,

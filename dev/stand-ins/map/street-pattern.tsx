@@ -1,7 +1,7 @@
 import { type ReactElement, useId } from 'react';
 import { Defs, Path, Pattern, Rect } from 'react-native-svg';
 
-import type { MapPalette } from '@/modules/route/map-view-props';
+import type { MapPalette } from '@/modules/map/map-view-props';
 import { createSeededRandom } from '@dev/sample-data/seeded-random';
 import { BLOCK_SIZE_M } from '@dev/sample-data/street-grid';
 

@@ -4,8 +4,8 @@ import Svg, { Polygon, Polyline } from 'react-native-svg';
 
 import { useNetworkType } from '@/hooks/use-network-type';
 import { getMarkerAnchor, MapMarkerIcon } from '@/lib/device/map-marker-icon';
-import type { MapCamera } from '@/modules/route/map-camera';
-import type { MapViewProps, PolygonShape, PolylineShape } from '@/modules/route/map-view-props';
+import type { MapCamera } from '@/modules/map/map-camera';
+import type { MapViewProps, PolygonShape, PolylineShape } from '@/modules/map/map-view-props';
 import { GRID_ORIGIN } from '@dev/sample-data/street-grid';
 
 import { calculatePointsPerMetre, projectToScreen, tiltOffset } from './grid-projection';

@@ -1,9 +1,9 @@
 import { useRef } from 'react';
 import type { GestureResponderEvent, ViewProps } from 'react-native';
 
-import type { MapCamera } from '@/modules/route/map-camera';
-import type { MapViewProps } from '@/modules/route/map-view-props';
-import { MAX_ZOOM } from '@/modules/route/world-geometry';
+import type { MapCamera } from '@/modules/map/map-camera';
+import type { MapViewProps } from '@/modules/map/map-view-props';
+import { MAX_ZOOM } from '@/modules/map/world-geometry';
 
 import { panCamera } from './grid-projection';
 

@@ -1,7 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
-import { createLatencySeries } from '@/modules/latency-series/latency-series';
+import { createLatencySeries } from '@/modules/grading/latency-series';
 import { GRADE_THRESHOLDS } from '@/modules/model/grade';
 import type { TestEvent } from '@/modules/model/test-event';
 import { buildSample } from '@dev/sample-data/record-builders';

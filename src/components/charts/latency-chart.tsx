@@ -4,14 +4,14 @@ import Pause from 'lucide-react-native/icons/pause';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useFormatters } from '@/components/domain/formatters-context';
+import { IconLabel } from '@/components/ui/icon-label';
+import { Text } from '@/components/ui/text';
+import { spacing } from '@/components/ui/theme';
 import type { Formatters } from '@/modules/format/formatters';
-import type { LatencySeries } from '@/modules/latency-series/latency-series';
+import type { LatencySeries } from '@/modules/grading/latency-series';
 import type { Sample } from '@/modules/model/survey-events';
 
-import { useFormatters } from '../formatters-context';
-import { IconLabel } from '../icon-label';
-import { Text } from '../text';
-import { spacing } from '../theme';
 import { ChartFrame } from './chart-frame';
 import { AXIS_LABEL_WIDTH, LatencyPlot, type LatencyPlotProps } from './latency-plot';
 import { findPeakLatency } from './latency-scale';

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import Svg, { Circle, G, Line, Rect } from 'react-native-svg';
 
-import type { LatencyBucket } from '@/modules/latency-series/latency-series';
+import { useTheme } from '@/components/ui/theme';
+import type { LatencyBucket } from '@/modules/grading/latency-series';
 import type { GradeThresholds } from '@/modules/model/grade';
 
-import { useTheme } from '../theme';
 import type { LatencyScale } from './latency-scale';
 
 const DASH_PATTERN = [3, 4];

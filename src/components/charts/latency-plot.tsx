@@ -2,13 +2,13 @@ import { memo, type ReactElement, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
-import type { LatencyBucket } from '@/modules/latency-series/latency-series';
+import { useFormatters } from '@/components/domain/formatters-context';
+import { Text } from '@/components/ui/text';
+import { radii, useTheme } from '@/components/ui/theme';
+import type { LatencyBucket } from '@/modules/grading/latency-series';
 import type { GradeThresholds } from '@/modules/model/grade';
 import type { Sample } from '@/modules/model/survey-events';
 
-import { useFormatters } from '../formatters-context';
-import { Text } from '../text';
-import { radii, useTheme } from '../theme';
 import { LatencyMarks } from './latency-marks';
 import { createLatencyScale, type LatencyScale, listPeakLatencies } from './latency-scale';
 import { LinePlot } from './line-plot';

@@ -1,4 +1,4 @@
-import { createLatencySeries } from '@/modules/latency-series/latency-series';
+import { createLatencySeries } from '@/modules/grading/latency-series';
 import { buildSample } from '@dev/sample-data/record-builders';
 
 import { createLatencyScale } from './latency-scale';

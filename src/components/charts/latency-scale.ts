@@ -1,4 +1,4 @@
-import type { LatencyBucket } from '@/modules/latency-series/latency-series';
+import type { LatencyBucket } from '@/modules/grading/latency-series';
 
 /** The share of the plot's height below the poor threshold. */
 const LINEAR_HEIGHT_RATIO = 0.6;

@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useFormatters } from '@/components/domain/formatters-context';
+import { DIRECTION_PRESENTATIONS } from '@/components/domain/speed-result/direction-presentation';
+import { Text } from '@/components/ui/text';
+import { radii, useTheme } from '@/components/ui/theme';
 import type { ThroughputPoint, TransferDirection } from '@/modules/model/speed-result';
 
-import { useFormatters } from '../formatters-context';
-import { DIRECTION_PRESENTATIONS } from '../speed-result/direction-presentation';
-import { Text } from '../text';
-import { radii, useTheme } from '../theme';
 import { ChartFrame } from './chart-frame';
 import { LinePlot } from './line-plot';
 import { calculateAxisTicks, downsampleThroughput } from './throughput-scale';

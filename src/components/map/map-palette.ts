@@ -1,5 +1,5 @@
-import { darkTheme, lightTheme, type Theme } from '@/components/theme';
-import type { MapPalette } from '@/modules/route/map-view-props';
+import { darkTheme, lightTheme, type Theme } from '@/components/ui/theme';
+import type { MapPalette } from '@/modules/map/map-view-props';
 
 /** Muted, so that the route's grades are the only strong colors on the map. */
 export const MAP_PALETTES: Record<Theme['colorScheme'], MapPalette> = {

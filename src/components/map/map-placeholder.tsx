@@ -2,9 +2,9 @@ import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
-import { IconTile } from '@/components/icon-tile';
-import { Text } from '@/components/text';
-import { spacing } from '@/components/theme';
+import { IconTile } from '@/components/ui/icon-tile';
+import { Text } from '@/components/ui/text';
+import { spacing } from '@/components/ui/theme';
 
 type MapPlaceholderProps = { icon: LucideIcon; title: string; message: string };
 

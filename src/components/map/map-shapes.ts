@@ -1,10 +1,10 @@
-import type { Theme, Tone } from '@/components/theme';
-import { fontFamilies } from '@/components/typography';
+import type { Theme, Tone } from '@/components/ui/theme';
+import { fontFamilies } from '@/components/ui/typography';
 import type { Formatters } from '@/modules/format/formatters';
+import type { MapShape, MarkerAppearance } from '@/modules/map/map-view-props';
+import type { ComparisonCell, MarkerContent, RouteOverlay } from '@/modules/map/route-overlay';
 import type { Grade } from '@/modules/model/grade';
 import type { FailureReason } from '@/modules/model/speed-result';
-import type { MapShape, MarkerAppearance } from '@/modules/route/map-view-props';
-import type { ComparisonCell, MarkerContent, RouteOverlay } from '@/modules/route/route-overlay';
 
 const LINE_WIDTH = 6;
 const GAP_WIDTH = 3;

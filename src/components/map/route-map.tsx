@@ -6,14 +6,14 @@ import { type ReactElement, type ReactNode, useEffect, useMemo, useState } from 
 import { type LayoutChangeEvent, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { useFormatters } from '@/components/formatters-context';
-import { IconButton } from '@/components/icon-button';
-import { useNativeViews } from '@/components/native-views-context';
-import { Pill } from '@/components/pill';
-import { SegmentedControl } from '@/components/segmented-control';
-import { radii, sizes, spacing, useTheme } from '@/components/theme';
-import type { MapPadding } from '@/modules/route/map-view-props';
-import type { RouteMapState } from '@/modules/route/route-map-state';
+import { useFormatters } from '@/components/domain/formatters-context';
+import { useNativeViews } from '@/components/domain/native-views-context';
+import { IconButton } from '@/components/ui/icon-button';
+import { Pill } from '@/components/ui/pill';
+import { SegmentedControl } from '@/components/ui/segmented-control';
+import { radii, sizes, spacing, useTheme } from '@/components/ui/theme';
+import type { MapPadding } from '@/modules/map/map-view-props';
+import type { RouteMapState } from '@/modules/map/route-map-state';
 
 import { MAP_PALETTES } from './map-palette';
 import { MapPlaceholder } from './map-placeholder';

@@ -5,8 +5,8 @@ import Clock from 'lucide-react-native/icons/clock';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import type { ReactElement } from 'react';
 
-import { Notice } from '@/components/notice';
-import { useAnnouncement } from '@/components/use-announcement';
+import { Notice } from '@/components/ui/notice';
+import { useAnnouncement } from '@/components/ui/use-announcement';
 import type { AccountFailure } from '@/modules/account/account-store';
 
 type FailurePresentation = { icon: LucideIcon; title: string; message: string };

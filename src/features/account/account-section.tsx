@@ -4,12 +4,12 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 
-import { Button, ButtonRow } from '@/components/button';
-import { Card, ListCard } from '@/components/card';
-import { IconTile } from '@/components/icon-tile';
-import { ListRow } from '@/components/list-row';
-import { Section } from '@/components/section';
-import { spacing } from '@/components/theme';
+import { Button, ButtonRow } from '@/components/ui/button';
+import { Card, ListCard } from '@/components/ui/card';
+import { IconTile } from '@/components/ui/icon-tile';
+import { ListRow } from '@/components/ui/list-row';
+import { Section } from '@/components/ui/section';
+import { spacing } from '@/components/ui/theme';
 import { useStores } from '@/hooks/app-context';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
 

@@ -1,9 +1,9 @@
 import UserRoundPlus from 'lucide-react-native/icons/user-round-plus';
 import type { ReactElement } from 'react';
 
-import { Button } from '@/components/button';
-import { Screen } from '@/components/screen';
-import { StackHeader } from '@/components/screen-header';
+import { Button } from '@/components/ui/button';
+import { Screen } from '@/components/ui/screen';
+import { StackHeader } from '@/components/ui/screen-header';
 import { useStores } from '@/hooks/app-context';
 import type { ScreenProps } from '@/hooks/use-app-navigation';
 import { createAccountFormSchema, MIN_PASSWORD_LENGTH } from '@/modules/account/account-forms';

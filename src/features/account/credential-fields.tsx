@@ -5,8 +5,8 @@ import Mail from 'lucide-react-native/icons/mail';
 import { type ComponentProps, type ReactElement, useState } from 'react';
 import type { FieldValues } from 'react-hook-form';
 
-import { FormField } from '@/components/form-field';
-import { IconButton } from '@/components/icon-button';
+import { FormField } from '@/components/ui/form-field';
+import { IconButton } from '@/components/ui/icon-button';
 
 type FieldProps<Input extends FieldValues, Output> = ComponentProps<
   typeof FormField<Input, Output>

@@ -3,9 +3,9 @@ import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useStore } from 'zustand';
 
-import { Button } from '@/components/button';
-import { DiscardChangesGuard } from '@/components/discard-changes-guard';
-import type { TextFieldProps } from '@/components/text-field';
+import { Button } from '@/components/ui/button';
+import { DiscardChangesGuard } from '@/components/ui/discard-changes-guard';
+import type { TextFieldProps } from '@/components/ui/text-field';
 import { useStores } from '@/hooks/app-context';
 import type { CredentialsSchema } from '@/modules/account/account-forms';
 import type { Credentials } from '@/modules/account/account-service';

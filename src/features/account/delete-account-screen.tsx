@@ -4,11 +4,11 @@ import type { ReactElement } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { useStore } from 'zustand';
 
-import { Button } from '@/components/button';
-import { ListCard } from '@/components/card';
-import { Screen } from '@/components/screen';
-import { StackHeader } from '@/components/screen-header';
-import { SwitchRow } from '@/components/switch-row';
+import { Button } from '@/components/ui/button';
+import { ListCard } from '@/components/ui/card';
+import { Screen } from '@/components/ui/screen';
+import { StackHeader } from '@/components/ui/screen-header';
+import { SwitchRow } from '@/components/ui/switch-row';
 import { useStores } from '@/hooks/app-context';
 import type { ScreenProps } from '@/hooks/use-app-navigation';
 import { type AccountDeletion, deleteAccountFormSchema } from '@/modules/account/account-forms';

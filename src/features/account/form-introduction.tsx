@@ -2,10 +2,10 @@ import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { StateView } from '@/components/state-view';
-import { Text } from '@/components/text';
-import type { Tone } from '@/components/theme';
-import { useIsCompactHeight } from '@/components/use-is-compact-height';
+import { StateView } from '@/components/ui/state-view';
+import { Text } from '@/components/ui/text';
+import type { Tone } from '@/components/ui/theme';
+import { useIsCompactHeight } from '@/components/ui/use-is-compact-height';
 
 type FormIntroductionProps = { icon: LucideIcon; tone?: Tone; title: string; message: string };
 

@@ -4,12 +4,12 @@ import MailCheck from 'lucide-react-native/icons/mail-check';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 
-import { Button } from '@/components/button';
-import { DiscardChangesGuard } from '@/components/discard-changes-guard';
-import { Screen } from '@/components/screen';
-import { StackHeader } from '@/components/screen-header';
-import { StateView } from '@/components/state-view';
-import { useAnnouncement } from '@/components/use-announcement';
+import { Button } from '@/components/ui/button';
+import { DiscardChangesGuard } from '@/components/ui/discard-changes-guard';
+import { Screen } from '@/components/ui/screen';
+import { StackHeader } from '@/components/ui/screen-header';
+import { StateView } from '@/components/ui/state-view';
+import { useAnnouncement } from '@/components/ui/use-announcement';
 import { useStores } from '@/hooks/app-context';
 import type { ScreenProps } from '@/hooks/use-app-navigation';
 import { resetPasswordFormSchema } from '@/modules/account/account-forms';

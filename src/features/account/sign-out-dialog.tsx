@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
 
-import { Dialog } from '@/components/dialog';
-import { Text } from '@/components/text';
+import { Dialog } from '@/components/ui/dialog';
+import { Text } from '@/components/ui/text';
 import { useStores } from '@/hooks/app-context';
 import { showErrorToast } from '@/hooks/toasts';
 import { listUnsyncedTests } from '@/modules/sync/test-sync-status';

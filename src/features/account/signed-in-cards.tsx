@@ -3,10 +3,10 @@ import UserRound from 'lucide-react-native/icons/user-round';
 import { type ReactElement, useState } from 'react';
 import { useStore } from 'zustand';
 
-import { ListCard } from '@/components/card';
-import { IconTile } from '@/components/icon-tile';
-import { ListRow } from '@/components/list-row';
-import { Notice } from '@/components/notice';
+import { ListCard } from '@/components/ui/card';
+import { IconTile } from '@/components/ui/icon-tile';
+import { ListRow } from '@/components/ui/list-row';
+import { Notice } from '@/components/ui/notice';
 import { useStores } from '@/hooks/app-context';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
 import type { Account } from '@/modules/account/account-service';

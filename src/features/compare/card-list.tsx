@@ -2,9 +2,9 @@ import { FlashList } from '@shopify/flash-list';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { Card } from '@/components/card';
-import { Text } from '@/components/text';
-import { spacing } from '@/components/theme';
+import { Card } from '@/components/ui/card';
+import { Text } from '@/components/ui/text';
+import { spacing } from '@/components/ui/theme';
 
 type CardListProps<Item> = {
   introduction: string;

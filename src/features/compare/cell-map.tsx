@@ -1,14 +1,14 @@
 import type { ComponentProps, ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Badge } from '@/components/badge';
-import { useFormatters } from '@/components/formatters-context';
+import { Badge } from '@/components/domain/badge';
+import { useFormatters } from '@/components/domain/formatters-context';
 import { RouteMap } from '@/components/map/route-map';
-import { spacing } from '@/components/theme';
+import { spacing } from '@/components/ui/theme';
 import { useRouteMap } from '@/hooks/use-route-map';
-import type { Change } from '@/modules/analysis/change';
-import type { RouteComparison } from '@/modules/analysis/route-comparison';
-import { EMPTY_ROUTE } from '@/modules/route/route';
+import type { Change } from '@/modules/analysis/comparison/change';
+import type { RouteComparison } from '@/modules/analysis/comparison/route-comparison';
+import { EMPTY_ROUTE } from '@/modules/map/route';
 
 import { OUTCOME_PRESENTATIONS } from './outcome-presentation';
 

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 
-import { ImagePreviewScreen } from '@/components/analysis/image-preview-screen';
-import { useFormatters } from '@/components/formatters-context';
+import { ImagePreviewScreen } from '@/components/domain/analysis/image-preview-screen';
+import { useFormatters } from '@/components/domain/formatters-context';
 import type { ScreenProps } from '@/hooks/use-app-navigation';
 import { useShareImage } from '@/hooks/use-share-image';
-import type { Comparison } from '@/modules/analysis/comparison';
+import type { Comparison } from '@/modules/analysis/comparison/comparison';
 
 import { ComparisonLoader } from './comparison-loader';
 import { ComparisonTable } from './comparison-table';

@@ -1,13 +1,13 @@
 import { skipToken, useQuery } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 
-import { TestLoadingScreen } from '@/components/test-loading-screen';
+import { TestLoadingScreen } from '@/components/domain/test-loading-screen';
 import { useServices } from '@/hooks/app-context';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
 import { useTest } from '@/hooks/use-test';
-import { type Comparison, compareRuns } from '@/modules/analysis/comparison';
+import { type Comparison, compareRuns } from '@/modules/analysis/comparison/comparison';
+import { readEvents } from '@/modules/history/event-files';
 import type { Test } from '@/modules/model/test-record';
-import { readEvents } from '@/modules/storage/event-files';
 import type { FileStore } from '@/modules/storage/file-store';
 
 type ComparisonLoaderProps = {

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 
-import { Screen } from '@/components/screen';
-import { StackHeader } from '@/components/screen-header';
+import { Screen } from '@/components/ui/screen';
+import { StackHeader } from '@/components/ui/screen-header';
 import type { ScreenProps } from '@/hooks/use-app-navigation';
-import type { Comparison } from '@/modules/analysis/comparison';
+import type { Comparison } from '@/modules/analysis/comparison/comparison';
 
 import { CellLegend, CellMap } from './cell-map';
 import { ComparisonLoader } from './comparison-loader';

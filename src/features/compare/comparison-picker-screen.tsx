@@ -1,16 +1,16 @@
 import GitCompareArrows from 'lucide-react-native/icons/git-compare-arrows';
 import { type ReactElement, useMemo } from 'react';
 
-import { useFormatters } from '@/components/formatters-context';
-import { IconTile } from '@/components/icon-tile';
-import { Screen } from '@/components/screen';
-import { StackHeader } from '@/components/screen-header';
-import { StateView } from '@/components/state-view';
-import { TEST_TYPE_PRESENTATIONS } from '@/components/test-presentation';
+import { useFormatters } from '@/components/domain/formatters-context';
+import { TEST_TYPE_PRESENTATIONS } from '@/components/domain/test-presentation';
+import { IconTile } from '@/components/ui/icon-tile';
+import { Screen } from '@/components/ui/screen';
+import { StackHeader } from '@/components/ui/screen-header';
+import { StateView } from '@/components/ui/state-view';
 import type { ScreenProps } from '@/hooks/use-app-navigation';
 import { useFinishedTests } from '@/hooks/use-finished-tests';
 import { useTest } from '@/hooks/use-test';
-import { listComparableTests } from '@/modules/analysis/comparable-tests';
+import { listComparableTests } from '@/modules/analysis/comparison/comparable-tests';
 import { getTestTitle } from '@/modules/format/test-title';
 import { getTestHeadline } from '@/modules/history/test-headline';
 

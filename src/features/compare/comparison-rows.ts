@@ -1,8 +1,11 @@
-import { formatMeasurement, METRIC_PRESENTATIONS } from '@/components/analysis/metric-presentation';
-import type { FigureChange } from '@/modules/analysis/change';
-import type { Comparison } from '@/modules/analysis/comparison';
-import type { SpeedComparison } from '@/modules/analysis/speed-comparison';
-import { isThroughputMetric } from '@/modules/analysis/speed-metrics';
+import {
+  formatMeasurement,
+  METRIC_PRESENTATIONS,
+} from '@/components/domain/analysis/metric-presentation';
+import { isThroughputMetric } from '@/modules/analysis/assessment/speed-metrics';
+import type { FigureChange } from '@/modules/analysis/comparison/change';
+import type { Comparison } from '@/modules/analysis/comparison/comparison';
+import type { SpeedComparison } from '@/modules/analysis/comparison/speed-comparison';
 import type { Formatters } from '@/modules/format/formatters';
 import { formatReplyLatency, formatWindowLatency } from '@/modules/format/reply-latency';
 import type { RoomSummary, SurveySummary } from '@/modules/model/survey-summary';

@@ -1,12 +1,12 @@
 import Share from 'lucide-react-native/icons/share';
 import type { ReactElement } from 'react';
 
-import { IconButton } from '@/components/icon-button';
-import { MeasurementNote } from '@/components/measurement-note';
-import { Screen } from '@/components/screen';
-import { StackHeader } from '@/components/screen-header';
+import { MeasurementNote } from '@/components/domain/measurement-note';
+import { IconButton } from '@/components/ui/icon-button';
+import { Screen } from '@/components/ui/screen';
+import { StackHeader } from '@/components/ui/screen-header';
 import type { ScreenProps } from '@/hooks/use-app-navigation';
-import type { Comparison } from '@/modules/analysis/comparison';
+import type { Comparison } from '@/modules/analysis/comparison/comparison';
 
 import { CellLegend, CellMap } from './cell-map';
 import { ComparisonLoader } from './comparison-loader';

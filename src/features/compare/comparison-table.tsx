@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { ListCard } from '@/components/card';
-import { useFormatters } from '@/components/formatters-context';
-import { IconLabel } from '@/components/icon-label';
-import { Text } from '@/components/text';
-import { spacing } from '@/components/theme';
-import type { Comparison } from '@/modules/analysis/comparison';
+import { useFormatters } from '@/components/domain/formatters-context';
+import { ListCard } from '@/components/ui/card';
+import { IconLabel } from '@/components/ui/icon-label';
+import { Text } from '@/components/ui/text';
+import { spacing } from '@/components/ui/theme';
+import type { Comparison } from '@/modules/analysis/comparison/comparison';
 
 import { type ComparisonRow, listComparisonRows } from './comparison-rows';
 import { CHANGE_LABELS, OUTCOME_PRESENTATIONS } from './outcome-presentation';

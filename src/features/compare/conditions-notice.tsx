@@ -1,13 +1,13 @@
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement } from 'react';
 
-import { useFormatters } from '@/components/formatters-context';
-import { NETWORK_PRESENTATIONS } from '@/components/network-pill';
-import { Notice } from '@/components/notice';
-import { describeOptions } from '@/components/speed-result/options-presentation';
-import { DRIVE_MODE_LABELS } from '@/components/test-presentation';
-import type { Comparison } from '@/modules/analysis/comparison';
-import type { TestCondition } from '@/modules/analysis/test-conditions';
+import { useFormatters } from '@/components/domain/formatters-context';
+import { NETWORK_PRESENTATIONS } from '@/components/domain/network-pill';
+import { describeOptions } from '@/components/domain/speed-result/options-presentation';
+import { DRIVE_MODE_LABELS } from '@/components/domain/test-presentation';
+import { Notice } from '@/components/ui/notice';
+import type { Comparison } from '@/modules/analysis/comparison/comparison';
+import type { TestCondition } from '@/modules/analysis/comparison/test-conditions';
 import type { Formatters } from '@/modules/format/formatters';
 import { getProbeRegionName } from '@/modules/format/probe-region-name';
 import type { Test } from '@/modules/model/test-record';

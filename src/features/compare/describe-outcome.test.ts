@@ -1,6 +1,6 @@
-import { compareRuns } from '@/modules/analysis/comparison';
+import { compareRuns } from '@/modules/analysis/comparison/comparison';
 import { createFormatters } from '@/modules/format/formatters';
-import type { ProbeLatenciesMs } from '@/modules/latency/grade';
+import type { ProbeLatenciesMs } from '@/modules/grading/grade';
 import { buildProbeSeries } from '@dev/sample-data/probe-series';
 import { buildSpeedResult, buildSurveySummary, buildTest } from '@dev/sample-data/record-builders';
 import { DEFAULT_LOCALE } from '@dev/stand-ins/default-locale';

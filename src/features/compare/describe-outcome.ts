@@ -1,10 +1,10 @@
-import { METRIC_PRESENTATIONS } from '@/components/analysis/metric-presentation';
-import { CLEAR_CHANGES, type FigureChange } from '@/modules/analysis/change';
-import type { Comparison } from '@/modules/analysis/comparison';
-import type { ProbeComparison } from '@/modules/analysis/probe-comparison';
-import type { RoomComparison } from '@/modules/analysis/room-comparison';
-import type { RouteComparison } from '@/modules/analysis/route-comparison';
-import type { SpeedComparison } from '@/modules/analysis/speed-comparison';
+import { METRIC_PRESENTATIONS } from '@/components/domain/analysis/metric-presentation';
+import { CLEAR_CHANGES, type FigureChange } from '@/modules/analysis/comparison/change';
+import type { Comparison } from '@/modules/analysis/comparison/comparison';
+import type { ProbeComparison } from '@/modules/analysis/comparison/probe-comparison';
+import type { RoomComparison } from '@/modules/analysis/comparison/room-comparison';
+import type { RouteComparison } from '@/modules/analysis/comparison/route-comparison';
+import type { SpeedComparison } from '@/modules/analysis/comparison/speed-comparison';
 import type { Formatters } from '@/modules/format/formatters';
 import { getTestTitle } from '@/modules/format/test-title';
 

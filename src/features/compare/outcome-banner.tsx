@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { useFormatters } from '@/components/formatters-context';
-import { Text } from '@/components/text';
-import { radii, spacing, useTheme } from '@/components/theme';
-import { useAnnouncement } from '@/components/use-announcement';
-import type { Comparison } from '@/modules/analysis/comparison';
+import { useFormatters } from '@/components/domain/formatters-context';
+import { Text } from '@/components/ui/text';
+import { radii, spacing, useTheme } from '@/components/ui/theme';
+import { useAnnouncement } from '@/components/ui/use-announcement';
+import type { Comparison } from '@/modules/analysis/comparison/comparison';
 
 import { describeOutcome, getOutcomeTitle } from './describe-outcome';
 import { OUTCOME_PRESENTATIONS } from './outcome-presentation';

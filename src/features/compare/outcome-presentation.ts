@@ -7,9 +7,9 @@ import OctagonX from 'lucide-react-native/icons/octagon-x';
 import RouteOff from 'lucide-react-native/icons/route-off';
 import Timer from 'lucide-react-native/icons/timer';
 
-import type { Tone } from '@/components/theme';
-import type { FigureChange } from '@/modules/analysis/change';
-import type { Comparison } from '@/modules/analysis/comparison';
+import type { Tone } from '@/components/ui/theme';
+import type { FigureChange } from '@/modules/analysis/comparison/change';
+import type { Comparison } from '@/modules/analysis/comparison/comparison';
 
 export const OUTCOME_PRESENTATIONS: Record<
   Comparison['outcome'],

@@ -1,5 +1,5 @@
-import type { Comparison } from '@/modules/analysis/comparison';
-import { isSameSpot } from '@/modules/analysis/spots';
+import { isSameSpot } from '@/modules/analysis/assessment/spots';
+import type { Comparison } from '@/modules/analysis/comparison/comparison';
 import { getTestTitle } from '@/modules/format/test-title';
 
 export const RUN_SIDES = ['before', 'after'] as const;

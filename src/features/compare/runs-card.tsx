@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Card } from '@/components/card';
-import { GradeShareBar } from '@/components/grade-share-bar';
-import { Text } from '@/components/text';
-import { spacing } from '@/components/theme';
-import type { Comparison } from '@/modules/analysis/comparison';
+import { GradeShareBar } from '@/components/domain/grade-share-bar';
+import { Card } from '@/components/ui/card';
+import { Text } from '@/components/ui/text';
+import { spacing } from '@/components/ui/theme';
+import type { Comparison } from '@/modules/analysis/comparison/comparison';
 
 import { getRunLabels, RUN_SIDES } from './run-labels';
 import { SpeedRunsCard } from './speed-runs-card';

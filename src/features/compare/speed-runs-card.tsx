@@ -1,18 +1,21 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Badge } from '@/components/badge';
-import { ListCard } from '@/components/card';
-import { useFormatters } from '@/components/formatters-context';
-import { MetricValue } from '@/components/metric';
-import { DirectionLabel } from '@/components/speed-result/direction-label';
-import { DIRECTION_PRESENTATIONS } from '@/components/speed-result/direction-presentation';
-import { describeSpeed } from '@/components/speed-result/transfer-speed';
-import { Text } from '@/components/text';
-import { radii, spacing, useTheme } from '@/components/theme';
-import type { Comparison } from '@/modules/analysis/comparison';
-import type { MetricComparison, SpeedComparison } from '@/modules/analysis/speed-comparison';
-import { isThroughputMetric } from '@/modules/analysis/speed-metrics';
+import { Badge } from '@/components/domain/badge';
+import { useFormatters } from '@/components/domain/formatters-context';
+import { DirectionLabel } from '@/components/domain/speed-result/direction-label';
+import { DIRECTION_PRESENTATIONS } from '@/components/domain/speed-result/direction-presentation';
+import { describeSpeed } from '@/components/domain/speed-result/transfer-speed';
+import { ListCard } from '@/components/ui/card';
+import { MetricValue } from '@/components/ui/metric';
+import { Text } from '@/components/ui/text';
+import { radii, spacing, useTheme } from '@/components/ui/theme';
+import { isThroughputMetric } from '@/modules/analysis/assessment/speed-metrics';
+import type { Comparison } from '@/modules/analysis/comparison/comparison';
+import type {
+  MetricComparison,
+  SpeedComparison,
+} from '@/modules/analysis/comparison/speed-comparison';
 import type { TransferDirection } from '@/modules/model/speed-result';
 
 import { CHANGE_LABELS, OUTCOME_PRESENTATIONS } from './outcome-presentation';

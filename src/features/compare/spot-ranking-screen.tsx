@@ -3,18 +3,18 @@ import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { type ReactElement, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Button } from '@/components/button';
-import { useFormatters } from '@/components/formatters-context';
-import { GradeShareBar } from '@/components/grade-share-bar';
-import { IconLabel } from '@/components/icon-label';
-import { Screen } from '@/components/screen';
-import { StackHeader } from '@/components/screen-header';
-import { StateView } from '@/components/state-view';
-import { Text } from '@/components/text';
-import { radii, sizes, useTheme } from '@/components/theme';
+import { useFormatters } from '@/components/domain/formatters-context';
+import { GradeShareBar } from '@/components/domain/grade-share-bar';
+import { Button } from '@/components/ui/button';
+import { IconLabel } from '@/components/ui/icon-label';
+import { Screen } from '@/components/ui/screen';
+import { StackHeader } from '@/components/ui/screen-header';
+import { StateView } from '@/components/ui/state-view';
+import { Text } from '@/components/ui/text';
+import { radii, sizes, useTheme } from '@/components/ui/theme';
 import type { ScreenProps } from '@/hooks/use-app-navigation';
 import { useFinishedTests } from '@/hooks/use-finished-tests';
-import { type RankedSpot, rankSpots } from '@/modules/analysis/spots';
+import { type RankedSpot, rankSpots } from '@/modules/analysis/assessment/spots';
 import { formatReplyLatency } from '@/modules/format/reply-latency';
 
 import { CardList } from './card-list';

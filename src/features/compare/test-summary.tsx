@@ -1,10 +1,10 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { MetricValue } from '@/components/metric';
-import { NETWORK_PRESENTATIONS } from '@/components/network-pill';
-import { Text } from '@/components/text';
-import { spacing } from '@/components/theme';
+import { NETWORK_PRESENTATIONS } from '@/components/domain/network-pill';
+import { MetricValue } from '@/components/ui/metric';
+import { Text } from '@/components/ui/text';
+import { spacing } from '@/components/ui/theme';
 import type { Quantity } from '@/modules/format/number-formatters';
 import { getTestTitle } from '@/modules/format/test-title';
 import type { Test } from '@/modules/model/test-record';

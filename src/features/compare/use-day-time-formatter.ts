@@ -1,4 +1,4 @@
-import { useFormatters } from '@/components/formatters-context';
+import { useFormatters } from '@/components/domain/formatters-context';
 import { useServices } from '@/hooks/app-context';
 
 /** Formats a timestamp like "Yesterday 12:20". */

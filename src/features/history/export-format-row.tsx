@@ -5,9 +5,9 @@ import MapIcon from 'lucide-react-native/icons/map';
 import type { ReactElement } from 'react';
 import { ActivityIndicator } from 'react-native';
 
-import { IconTile } from '@/components/icon-tile';
-import { ListRow } from '@/components/list-row';
-import { useTheme } from '@/components/theme';
+import { IconTile } from '@/components/ui/icon-tile';
+import { ListRow } from '@/components/ui/list-row';
+import { useTheme } from '@/components/ui/theme';
 import { type CreateFile, useShareFile } from '@/hooks/use-share-file';
 import type { ExportFormat } from '@/modules/export/export-file';
 

@@ -3,9 +3,9 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { IconButton } from '@/components/icon-button';
 import { RouteMap } from '@/components/map/route-map';
-import { radii, spacing, useTheme } from '@/components/theme';
+import { IconButton } from '@/components/ui/icon-button';
+import { radii, spacing, useTheme } from '@/components/ui/theme';
 import type { ScreenProps } from '@/hooks/use-app-navigation';
 import type { Coordinates } from '@/modules/model/position';
 

@@ -2,9 +2,9 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
 
-import { Screen } from '@/components/screen';
-import { TabHeader } from '@/components/screen-header';
-import { LoadingView, StateView } from '@/components/state-view';
+import { Screen } from '@/components/ui/screen';
+import { TabHeader } from '@/components/ui/screen-header';
+import { LoadingView, StateView } from '@/components/ui/state-view';
 import { useStores } from '@/hooks/app-context';
 
 import { HistoryBrowser } from './list/history-browser';

@@ -4,7 +4,7 @@ import CloudCheck from 'lucide-react-native/icons/cloud-check';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 
-import type { TextColor } from '@/components/text';
+import type { TextColor } from '@/components/ui/text';
 import type { TestSyncStatus } from '@/modules/sync/test-sync-status';
 
 type SyncPresentation = { label: string; icon: LucideIcon; color: TextColor };

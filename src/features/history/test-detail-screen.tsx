@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 
-import { MeasurementNote } from '@/components/measurement-note';
-import { Notice } from '@/components/notice';
-import { Screen } from '@/components/screen';
-import { StackHeader } from '@/components/screen-header';
-import { FAILURE_PRESENTATIONS } from '@/components/speed-result/failure-presentation';
+import { MeasurementNote } from '@/components/domain/measurement-note';
+import { FAILURE_PRESENTATIONS } from '@/components/domain/speed-result/failure-presentation';
+import { Notice } from '@/components/ui/notice';
+import { Screen } from '@/components/ui/screen';
+import { StackHeader } from '@/components/ui/screen-header';
 import type { ScreenProps } from '@/hooks/use-app-navigation';
-import { getFailureCause } from '@/modules/analysis/failure-cause';
+import { getFailureCause } from '@/modules/analysis/assessment/failure-cause';
 import { getTestTitle } from '@/modules/format/test-title';
 import { isSurveyTest } from '@/modules/history/survey-test';
 

@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { ImagePreviewScreen } from '@/components/analysis/image-preview-screen';
-import { useFormatters } from '@/components/formatters-context';
-import { NETWORK_PRESENTATIONS } from '@/components/network-pill';
-import { TestLoadingScreen } from '@/components/test-loading-screen';
-import { DRIVE_MODE_LABELS, TEST_TYPE_PRESENTATIONS } from '@/components/test-presentation';
-import { Text } from '@/components/text';
-import { spacing } from '@/components/theme';
+import { ImagePreviewScreen } from '@/components/domain/analysis/image-preview-screen';
+import { useFormatters } from '@/components/domain/formatters-context';
+import { NETWORK_PRESENTATIONS } from '@/components/domain/network-pill';
+import { TestLoadingScreen } from '@/components/domain/test-loading-screen';
+import { DRIVE_MODE_LABELS, TEST_TYPE_PRESENTATIONS } from '@/components/domain/test-presentation';
+import { Text } from '@/components/ui/text';
+import { spacing } from '@/components/ui/theme';
 import type { ScreenProps } from '@/hooks/use-app-navigation';
 import { useShareImage } from '@/hooks/use-share-image';
 import { useTest } from '@/hooks/use-test';

@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 
-import { LocalNetworkNote } from '@/components/analysis/local-network-note';
-import { VerdictRow } from '@/components/analysis/verdict-row';
-import { Card } from '@/components/card';
-import { LatencyCard } from '@/components/speed-result/latency-card';
-import { TransferCards } from '@/components/speed-result/transfer-cards';
-import { assessSpeedResult } from '@/modules/analysis/speed-assessment';
+import { LocalNetworkNote } from '@/components/domain/analysis/local-network-note';
+import { VerdictRow } from '@/components/domain/analysis/verdict-row';
+import { LatencyCard } from '@/components/domain/speed-result/latency-card';
+import { TransferCards } from '@/components/domain/speed-result/transfer-cards';
+import { Card } from '@/components/ui/card';
+import { assessSpeedResult } from '@/modules/analysis/assessment/speed-assessment';
 import type { NetworkType } from '@/modules/model/network';
 import type { SpeedResult } from '@/modules/model/speed-result';
 import { filterEvents, type TestEvent } from '@/modules/model/test-event';

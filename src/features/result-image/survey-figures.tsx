@@ -1,11 +1,11 @@
 import { type ReactElement, useMemo } from 'react';
 
-import { Card } from '@/components/card';
-import { useFormatters } from '@/components/formatters-context';
-import { GradeShareBar } from '@/components/grade-share-bar';
-import { Metric, MetricRow, MetricValue } from '@/components/metric';
-import { Text } from '@/components/text';
-import { findDegradedSegments } from '@/modules/analysis/degraded-segments';
+import { useFormatters } from '@/components/domain/formatters-context';
+import { GradeShareBar } from '@/components/domain/grade-share-bar';
+import { Card } from '@/components/ui/card';
+import { Metric, MetricRow, MetricValue } from '@/components/ui/metric';
+import { Text } from '@/components/ui/text';
+import { findDegradedSegments } from '@/modules/analysis/outages/degraded-segments';
 import { formatReplyLatency, formatWindowLatency } from '@/modules/format/reply-latency';
 import type { RoomSummary, SurveySummary } from '@/modules/model/survey-summary';
 import type { TestEvent } from '@/modules/model/test-event';

@@ -1,8 +1,8 @@
 import Trash from 'lucide-react-native/icons/trash-2';
 import { type ReactElement, useState } from 'react';
 
-import { Button } from '@/components/button';
-import { Dialog } from '@/components/dialog';
+import { Button } from '@/components/ui/button';
+import { Dialog } from '@/components/ui/dialog';
 import type { Server } from '@/modules/model/server';
 
 type RemoveServerButtonProps = { server: Server; onRemove: () => void };

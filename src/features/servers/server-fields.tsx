@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import type { UseFormReturn } from 'react-hook-form';
 import { Platform } from 'react-native';
 
-import { FormField } from '@/components/form-field';
+import { FormField } from '@/components/ui/form-field';
 import { formatPortRange, parseServerAddress } from '@/modules/servers/server-address';
 import {
   DEFAULT_PORT_TEXT,

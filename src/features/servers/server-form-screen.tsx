@@ -2,10 +2,10 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { type ReactElement, useEffect, useState } from 'react';
 import { useForm } from 'react-hook-form';
 
-import { Button } from '@/components/button';
-import { DiscardChangesGuard } from '@/components/discard-changes-guard';
-import { Screen } from '@/components/screen';
-import { StackHeader } from '@/components/screen-header';
+import { Button } from '@/components/ui/button';
+import { DiscardChangesGuard } from '@/components/ui/discard-changes-guard';
+import { Screen } from '@/components/ui/screen';
+import { StackHeader } from '@/components/ui/screen-header';
 import { useServices, useStores } from '@/hooks/app-context';
 import type { ScreenProps } from '@/hooks/use-app-navigation';
 import {

@@ -4,11 +4,11 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { IconButton } from '@/components/icon-button';
-import { ProbeStatus } from '@/components/probe-status';
-import { ServerSummary } from '@/components/server-card';
-import { spacing, useTheme } from '@/components/theme';
-import { Touchable } from '@/components/touchable';
+import { ProbeStatus } from '@/components/domain/probe-status';
+import { ServerSummary } from '@/components/domain/server-card';
+import { IconButton } from '@/components/ui/icon-button';
+import { spacing, useTheme } from '@/components/ui/theme';
+import { Touchable } from '@/components/ui/touchable';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
 import type { Server } from '@/modules/model/server';
 import { describeServer } from '@/modules/servers/server-address';

@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react';
 import { Image, StyleSheet, View } from 'react-native';
 
-import { ListCard } from '@/components/card';
-import { ListRow } from '@/components/list-row';
-import { Screen } from '@/components/screen';
-import { StackHeader } from '@/components/screen-header';
-import { Section } from '@/components/section';
-import { Text } from '@/components/text';
-import { radii, spacing } from '@/components/theme';
+import { ListCard } from '@/components/ui/card';
+import { ListRow } from '@/components/ui/list-row';
+import { Screen } from '@/components/ui/screen';
+import { StackHeader } from '@/components/ui/screen-header';
+import { Section } from '@/components/ui/section';
+import { Text } from '@/components/ui/text';
+import { radii, spacing } from '@/components/ui/theme';
 import { useServices } from '@/hooks/app-context';
 import type { ScreenProps } from '@/hooks/use-app-navigation';
 

@@ -1,12 +1,12 @@
 import ExternalLink from 'lucide-react-native/icons/external-link';
 import { type ReactElement, useState } from 'react';
 
-import { ListCard } from '@/components/card';
-import { ListRow } from '@/components/list-row';
-import { Section } from '@/components/section';
-import { Sheet } from '@/components/sheet';
-import { Text } from '@/components/text';
-import { useTheme } from '@/components/theme';
+import { ListCard } from '@/components/ui/card';
+import { ListRow } from '@/components/ui/list-row';
+import { Section } from '@/components/ui/section';
+import { Sheet } from '@/components/ui/sheet';
+import { Text } from '@/components/ui/text';
+import { useTheme } from '@/components/ui/theme';
 import { useServices } from '@/hooks/app-context';
 import { showErrorToast } from '@/hooks/toasts';
 import { SERVER_LIST_SOURCE } from '@/modules/servers/built-in-servers';

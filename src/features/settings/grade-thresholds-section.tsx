@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { GradeBadge } from '@/components/badge';
-import { ListCard } from '@/components/card';
-import { Section } from '@/components/section';
-import { Text } from '@/components/text';
-import { spacing } from '@/components/theme';
+import { GradeBadge } from '@/components/domain/badge';
+import { ListCard } from '@/components/ui/card';
+import { Section } from '@/components/ui/section';
+import { Text } from '@/components/ui/text';
+import { spacing } from '@/components/ui/theme';
 import { type Grade, GRADE_THRESHOLDS, GRADES } from '@/modules/model/grade';
 
 const { fairMinLatencyMs, fairMaxLatencyMs, poorMinLostCount, windowProbeCount } = GRADE_THRESHOLDS;

@@ -4,18 +4,18 @@ import Sun from 'lucide-react-native/icons/sun';
 import type { ReactElement, ReactNode } from 'react';
 import { useStore } from 'zustand';
 
-import { ListCard } from '@/components/card';
-import { useFormatters } from '@/components/formatters-context';
-import { IconTile } from '@/components/icon-tile';
-import { ListRow } from '@/components/list-row';
-import { Screen } from '@/components/screen';
-import { TabHeader } from '@/components/screen-header';
-import { Section } from '@/components/section';
-import { SegmentedControl } from '@/components/segmented-control';
+import { useFormatters } from '@/components/domain/formatters-context';
+import { ListCard } from '@/components/ui/card';
+import { IconTile } from '@/components/ui/icon-tile';
+import { ListRow } from '@/components/ui/list-row';
+import { Screen } from '@/components/ui/screen';
+import { TabHeader } from '@/components/ui/screen-header';
+import { Section } from '@/components/ui/section';
+import { SegmentedControl } from '@/components/ui/segmented-control';
 import { useServices, useStores } from '@/hooks/app-context';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
 import { useSetting } from '@/hooks/use-setting';
-import { sumMonthlyCellularBytes } from '@/modules/data-use/monthly-cellular-use';
+import { sumMonthlyCellularBytes } from '@/modules/history/monthly-cellular-use';
 
 import { GradeThresholdsSection } from './grade-thresholds-section';
 

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 
-import { Divider } from '@/components/card';
-import { useFormatters } from '@/components/formatters-context';
-import { Sheet } from '@/components/sheet';
-import { DIRECTION_OPTION_LABELS } from '@/components/speed-result/options-presentation';
+import { useFormatters } from '@/components/domain/formatters-context';
+import { DIRECTION_OPTION_LABELS } from '@/components/domain/speed-result/options-presentation';
+import { Divider } from '@/components/ui/card';
+import { Sheet } from '@/components/ui/sheet';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
 import { useSetting } from '@/hooks/use-setting';
 import type { Server } from '@/modules/model/server';

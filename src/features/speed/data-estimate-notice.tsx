@@ -1,12 +1,18 @@
 import Database from 'lucide-react-native/icons/database';
 import type { ReactElement } from 'react';
 
-import { useFormatters } from '@/components/formatters-context';
-import { Notice } from '@/components/notice';
+import { useFormatters } from '@/components/domain/formatters-context';
+import { Notice } from '@/components/ui/notice';
 import { useFinishedTests } from '@/hooks/use-finished-tests';
-import { estimateSpeedTestBytes, getFixedRateMbps } from '@/modules/data-use/speed-test-estimate';
+import {
+  estimateSpeedTestBytes,
+  getFixedRateMbps,
+} from '@/modules/measurement/speed-test/speed-test-estimate';
+import {
+  ASSUMED_SPEEDS,
+  findLastMeasuredSpeeds,
+} from '@/modules/measurement/survey/drive/data-estimate';
 import type { SpeedTestOptions } from '@/modules/model/speed-result';
-import { ASSUMED_SPEEDS, findLastMeasuredSpeeds } from '@/modules/survey/data-estimate';
 
 /** The cellular data that a test with `options` is expected to use. */
 export function DataEstimateNotice({ options }: { options: SpeedTestOptions }): ReactElement {

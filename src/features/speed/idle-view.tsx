@@ -2,9 +2,9 @@ import { useIsFocused } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { ProbeStatus } from '@/components/probe-status';
-import { Screen } from '@/components/screen';
-import { ServerCard } from '@/components/server-card';
+import { ProbeStatus } from '@/components/domain/probe-status';
+import { ServerCard } from '@/components/domain/server-card';
+import { Screen } from '@/components/ui/screen';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
 import { useNetworkType } from '@/hooks/use-network-type';
 import { useServerProbes } from '@/hooks/use-server-probes';

@@ -3,10 +3,10 @@ import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 
 import { ThroughputChart } from '@/components/charts/throughput-chart';
-import { useIsCompactHeight } from '@/components/use-is-compact-height';
+import { useIsCompactHeight } from '@/components/ui/use-is-compact-height';
 import { useStores } from '@/hooks/app-context';
+import type { SpeedTestState } from '@/modules/measurement/speed-test/speed-test-store';
 import type { ThroughputPoint, TransferDirection } from '@/modules/model/speed-result';
-import type { SpeedTestState } from '@/modules/speed-test/speed-test-store';
 
 import { useProgress } from './use-progress';
 

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { useFormatters } from '@/components/formatters-context';
-import { DirectionLabel } from '@/components/speed-result/direction-label';
-import { Text } from '@/components/text';
-import { useIsCompactHeight } from '@/components/use-is-compact-height';
+import { useFormatters } from '@/components/domain/formatters-context';
+import { DirectionLabel } from '@/components/domain/speed-result/direction-label';
+import { Text } from '@/components/ui/text';
+import { useIsCompactHeight } from '@/components/ui/use-is-compact-height';
 import type { TransferDirection } from '@/modules/model/speed-result';
 
 import { EasedSpeed } from './eased-speed';

@@ -5,9 +5,9 @@ import { type ReactElement, useMemo, useRef } from 'react';
 import { StatusBar, StyleSheet, View } from 'react-native';
 import { Dropdown, type IDropdownRef } from 'react-native-element-dropdown';
 
-import { Text } from '@/components/text';
-import { radii, sizes, spacing, useTheme } from '@/components/theme';
-import { Touchable } from '@/components/touchable';
+import { Text } from '@/components/ui/text';
+import { radii, sizes, spacing, useTheme } from '@/components/ui/theme';
+import { Touchable } from '@/components/ui/touchable';
 
 import { CONTROL_MIN_WIDTH, OptionRow } from './option-row';
 

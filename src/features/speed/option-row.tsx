@@ -1,8 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Text } from '@/components/text';
-import { spacing } from '@/components/theme';
+import { Text } from '@/components/ui/text';
+import { spacing } from '@/components/ui/theme';
 
 export const CONTROL_MIN_WIDTH = 176;
 

@@ -2,11 +2,11 @@ import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Card } from '@/components/card';
-import { Chevron } from '@/components/list-row';
-import { describeOptions } from '@/components/speed-result/options-presentation';
-import { Text } from '@/components/text';
-import { spacing, useTheme } from '@/components/theme';
+import { describeOptions } from '@/components/domain/speed-result/options-presentation';
+import { Card } from '@/components/ui/card';
+import { Chevron } from '@/components/ui/list-row';
+import { Text } from '@/components/ui/text';
+import { spacing, useTheme } from '@/components/ui/theme';
 import type { Server } from '@/modules/model/server';
 import type { SpeedTestOptions } from '@/modules/model/speed-result';
 

@@ -1,17 +1,17 @@
 import type { ReactElement } from 'react';
 
-import { Button, ButtonRow } from '@/components/button';
+import { Button, ButtonRow } from '@/components/ui/button';
 import { useStores } from '@/hooks/app-context';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
 import { useFinishedTests } from '@/hooks/use-finished-tests';
 import { useServerProbes } from '@/hooks/use-server-probes';
 import { useServers } from '@/hooks/use-servers';
-import { getFailureCause } from '@/modules/analysis/failure-cause';
+import { getFailureCause } from '@/modules/analysis/assessment/failure-cause';
+import type { SpeedTestOutcome } from '@/modules/measurement/speed-test/speed-test-store';
 import type { Server } from '@/modules/model/server';
 import type { SpeedTestOptions } from '@/modules/model/speed-result';
 import type { Test } from '@/modules/model/test-record';
 import { findBestCandidate, listAlternativeServers } from '@/modules/servers/server-selection';
-import type { SpeedTestOutcome } from '@/modules/speed-test/speed-test-store';
 
 import type { TestSetup } from './use-test-setup';
 

@@ -1,24 +1,24 @@
 import type { ReactElement } from 'react';
 
-import { SpeedAssessmentCard } from '@/components/analysis/speed-assessment-card';
-import { useFormatters } from '@/components/formatters-context';
-import { MeasurementNote } from '@/components/measurement-note';
-import { NETWORK_PRESENTATIONS } from '@/components/network-pill';
-import { Notice } from '@/components/notice';
-import { listDirections } from '@/components/speed-result/direction-presentation';
-import { FAILURE_PRESENTATIONS } from '@/components/speed-result/failure-presentation';
-import { describeResultOptions } from '@/components/speed-result/options-presentation';
-import { SpeedResultCards } from '@/components/speed-result/speed-result-cards';
-import { describeSpeed, getTransferSpeed } from '@/components/speed-result/transfer-speed';
-import { StateView } from '@/components/state-view';
-import { Text } from '@/components/text';
-import { useAnnouncement } from '@/components/use-announcement';
-import { getFailureCause } from '@/modules/analysis/failure-cause';
-import { assessSpeedResult } from '@/modules/analysis/speed-assessment';
+import { SpeedAssessmentCard } from '@/components/domain/analysis/speed-assessment-card';
+import { useFormatters } from '@/components/domain/formatters-context';
+import { MeasurementNote } from '@/components/domain/measurement-note';
+import { NETWORK_PRESENTATIONS } from '@/components/domain/network-pill';
+import { listDirections } from '@/components/domain/speed-result/direction-presentation';
+import { FAILURE_PRESENTATIONS } from '@/components/domain/speed-result/failure-presentation';
+import { describeResultOptions } from '@/components/domain/speed-result/options-presentation';
+import { SpeedResultCards } from '@/components/domain/speed-result/speed-result-cards';
+import { describeSpeed, getTransferSpeed } from '@/components/domain/speed-result/transfer-speed';
+import { Notice } from '@/components/ui/notice';
+import { StateView } from '@/components/ui/state-view';
+import { Text } from '@/components/ui/text';
+import { useAnnouncement } from '@/components/ui/use-announcement';
+import { getFailureCause } from '@/modules/analysis/assessment/failure-cause';
+import { assessSpeedResult } from '@/modules/analysis/assessment/speed-assessment';
 import type { Formatters } from '@/modules/format/formatters';
+import type { SpeedTestOutcome } from '@/modules/measurement/speed-test/speed-test-store';
 import type { SpeedResult } from '@/modules/model/speed-result';
 import type { Test } from '@/modules/model/test-record';
-import type { SpeedTestOutcome } from '@/modules/speed-test/speed-test-store';
 
 function describeResult(result: SpeedResult, formatters: Formatters): string {
   const speeds = listDirections(result).map(

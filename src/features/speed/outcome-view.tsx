@@ -2,15 +2,15 @@ import SaveOff from 'lucide-react-native/icons/save-off';
 import type { ReactElement } from 'react';
 import { Platform } from 'react-native';
 
-import { Button } from '@/components/button';
-import { Notice } from '@/components/notice';
-import { Screen } from '@/components/screen';
+import { Button } from '@/components/ui/button';
+import { Notice } from '@/components/ui/notice';
+import { Screen } from '@/components/ui/screen';
 import { useServices, useStores } from '@/hooks/app-context';
 import { showErrorToast } from '@/hooks/toasts';
 import { useNetworkType } from '@/hooks/use-network-type';
+import type { SpeedTestOutcome } from '@/modules/measurement/speed-test/speed-test-store';
 import { mayUseCellularData } from '@/modules/model/network';
 import type { Test } from '@/modules/model/test-record';
-import type { SpeedTestOutcome } from '@/modules/speed-test/speed-test-store';
 
 import { DataEstimateNotice } from './data-estimate-notice';
 import { OutcomeActions } from './outcome-actions';

@@ -7,11 +7,11 @@ import Animated, {
   withTiming,
 } from 'react-native-reanimated';
 
-import { Text } from '@/components/text';
-import { radii, spacing, useTheme } from '@/components/theme';
-import { useAnnouncement } from '@/components/use-announcement';
+import { Text } from '@/components/ui/text';
+import { radii, spacing, useTheme } from '@/components/ui/theme';
+import { useAnnouncement } from '@/components/ui/use-announcement';
 import { useStores } from '@/hooks/app-context';
-import type { SpeedTestPhase, SpeedTestProgress } from '@/modules/speed-test/progress';
+import type { SpeedTestPhase, SpeedTestProgress } from '@/modules/measurement/speed-test/progress';
 
 import { useProgress } from './use-progress';
 

@@ -2,12 +2,12 @@ import Router from 'lucide-react-native/icons/router';
 import Timer from 'lucide-react-native/icons/timer';
 import { Fragment, type ReactElement } from 'react';
 
-import { Button } from '@/components/button';
-import { Card } from '@/components/card';
-import { useFormatters } from '@/components/formatters-context';
-import { Metric, MetricRow } from '@/components/metric';
-import { Screen } from '@/components/screen';
-import { StateView } from '@/components/state-view';
+import { useFormatters } from '@/components/domain/formatters-context';
+import { Button } from '@/components/ui/button';
+import { Card } from '@/components/ui/card';
+import { Metric, MetricRow } from '@/components/ui/metric';
+import { Screen } from '@/components/ui/screen';
+import { StateView } from '@/components/ui/state-view';
 import { useStores } from '@/hooks/app-context';
 
 import { LiveChart } from './live-chart';

@@ -2,10 +2,10 @@ import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { IconButton } from '@/components/icon-button';
-import { NetworkPill } from '@/components/network-pill';
-import { TabHeader } from '@/components/screen-header';
-import { spacing } from '@/components/theme';
+import { NetworkPill } from '@/components/domain/network-pill';
+import { IconButton } from '@/components/ui/icon-button';
+import { TabHeader } from '@/components/ui/screen-header';
+import { spacing } from '@/components/ui/theme';
 import { useNetworkType } from '@/hooks/use-network-type';
 
 export function SpeedHeader({ onClose }: { onClose?: () => void }): ReactElement {

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
 
-import { Notice, OfflineNotice } from '@/components/notice';
-import { TEST_TYPE_PRESENTATIONS } from '@/components/test-presentation';
+import { TEST_TYPE_PRESENTATIONS } from '@/components/domain/test-presentation';
+import { Notice, OfflineNotice } from '@/components/ui/notice';
 import { useStores } from '@/hooks/app-context';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
 import { useNetworkType } from '@/hooks/use-network-type';

@@ -10,10 +10,10 @@ import Animated, {
   withTiming,
 } from 'react-native-reanimated';
 
-import { Text } from '@/components/text';
-import { radii, useTheme } from '@/components/theme';
-import { Touchable } from '@/components/touchable';
-import { useIsCompactHeight } from '@/components/use-is-compact-height';
+import { Text } from '@/components/ui/text';
+import { radii, useTheme } from '@/components/ui/theme';
+import { Touchable } from '@/components/ui/touchable';
+import { useIsCompactHeight } from '@/components/ui/use-is-compact-height';
 
 const PULSE_TIMING = { duration: 1800, easing: Easing.inOut(Easing.sin) };
 

@@ -3,9 +3,9 @@ import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 
-import { IconButton } from '@/components/icon-button';
-import { Text } from '@/components/text';
-import { radii, useTheme } from '@/components/theme';
+import { IconButton } from '@/components/ui/icon-button';
+import { Text } from '@/components/ui/text';
+import { radii, useTheme } from '@/components/ui/theme';
 
 import { CONTROL_MIN_WIDTH, OptionRow } from './option-row';
 

@@ -1,7 +1,7 @@
 import Info from 'lucide-react-native/icons/info';
 import type { ReactElement } from 'react';
 
-import { type Action, Notice } from '@/components/notice';
+import { type Action, Notice } from '@/components/ui/notice';
 import { useSetting } from '@/hooks/use-setting';
 import type { Server } from '@/modules/model/server';
 

@@ -1,7 +1,7 @@
 import { useStore } from 'zustand';
 
 import { useStores } from '@/hooks/app-context';
-import type { SpeedTestProgress } from '@/modules/speed-test/progress';
+import type { SpeedTestProgress } from '@/modules/measurement/speed-test/progress';
 
 /** Subscribes to one field of the running test, so that other updates cause no render. */
 export function useProgress<Key extends keyof SpeedTestProgress>(

@@ -3,8 +3,8 @@ import MapPin from 'lucide-react-native/icons/map-pin';
 import MapPinOff from 'lucide-react-native/icons/map-pin-off';
 import type { ComponentProps, ReactElement } from 'react';
 
-import { type Action, Notice } from '@/components/notice';
-import { useAnnouncement } from '@/components/use-announcement';
+import { type Action, Notice } from '@/components/ui/notice';
+import { useAnnouncement } from '@/components/ui/use-announcement';
 import { useServices } from '@/hooks/app-context';
 import { showErrorToast } from '@/hooks/toasts';
 import type { LocationAccess } from '@/modules/location/location-provider';

@@ -3,10 +3,10 @@ import CirclePause from 'lucide-react-native/icons/circle-pause';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import Radar from 'lucide-react-native/icons/radar';
 
-import { GRADE_PRESENTATIONS } from '@/components/grade-presentation';
-import type { Tone } from '@/components/theme';
+import { GRADE_PRESENTATIONS } from '@/components/domain/grade-presentation';
+import type { Tone } from '@/components/ui/theme';
+import type { SurveyRun } from '@/modules/measurement/survey/survey-state';
 import type { Grade } from '@/modules/model/grade';
-import type { SurveyRun } from '@/modules/survey/survey-state';
 
 /** The headline of a run: its current grade, or the reason that it has none. */
 export type Reading = { label: string; icon: LucideIcon; tone: Tone };

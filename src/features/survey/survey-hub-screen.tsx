@@ -1,10 +1,10 @@
 import { useIsFocused } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
-import { NetworkPill } from '@/components/network-pill';
-import { OfflineNotice } from '@/components/notice';
-import { Screen } from '@/components/screen';
-import { TabHeader } from '@/components/screen-header';
+import { NetworkPill } from '@/components/domain/network-pill';
+import { OfflineNotice } from '@/components/ui/notice';
+import { Screen } from '@/components/ui/screen';
+import { TabHeader } from '@/components/ui/screen-header';
 import { useNetworkType } from '@/hooks/use-network-type';
 import type { SurveyType } from '@/modules/model/test-record';
 

@@ -1,7 +1,7 @@
 import { type ReactElement, useEffect } from 'react';
 import { useStore } from 'zustand';
 
-import { useAnnouncement } from '@/components/use-announcement';
+import { useAnnouncement } from '@/components/ui/use-announcement';
 import { useStores } from '@/hooks/app-context';
 import { showToast } from '@/hooks/toasts';
 import type { ScreenProps } from '@/hooks/use-app-navigation';

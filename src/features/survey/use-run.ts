@@ -1,8 +1,8 @@
 import { useStore } from 'zustand';
 
 import { useStores } from '@/hooks/app-context';
-import type { LiveSurveyState } from '@/modules/live-survey/live-survey-store';
-import type { SurveyRequest, SurveyRun } from '@/modules/survey/survey-state';
+import type { LiveSurveyState } from '@/modules/measurement/survey/live-survey-store';
+import type { SurveyRequest, SurveyRun } from '@/modules/measurement/survey/survey-state';
 
 /** The request of the running or paused survey, or null without one. */
 export function useActiveRequest(): SurveyRequest | null {

@@ -2,7 +2,7 @@ import { toByteArray } from 'base64-js';
 import { Directory, File, FileMode, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 
-import type { FileSharer, SharedFile } from '@/modules/export/file-sharer';
+import type { FileSharer, SharedFile } from '@/modules/device/file-sharer';
 
 const SHARED_DIRECTORY_NAME = 'shared';
 

@@ -1,7 +1,7 @@
 import { IPv4 } from 'ipaddr.js';
 import { NetworkInfo } from 'react-native-network-info';
 
-import type { GatewayLocator } from '@/modules/speed-test/router';
+import type { GatewayLocator } from '@/modules/network/router/router';
 
 /** DNS comes first, because iOS exempts the network's DNS server from its Local Network prompt. */
 const GATEWAY_PORTS = [53, 80, 443];

@@ -3,8 +3,8 @@ import { memo, type ReactElement, useState } from 'react';
 import { PixelRatio, Platform } from 'react-native';
 import { type LatLng, Marker, Polygon, Polyline } from 'react-native-maps';
 
+import type { MapShape, MarkerShape, PolylineShape } from '@/modules/map/map-view-props';
 import type { Coordinates } from '@/modules/model/position';
-import type { MapShape, MarkerShape, PolylineShape } from '@/modules/route/map-view-props';
 
 import { getMarkerAnchor, MapMarkerIcon } from './map-marker-icon';
 

@@ -1,6 +1,6 @@
 import type { MapStyleElement } from 'react-native-maps';
 
-import type { MapPalette } from '@/modules/route/map-view-props';
+import type { MapPalette } from '@/modules/map/map-view-props';
 
 /** Later rules override earlier ones. */
 export function createGoogleMapStyle(palette: MapPalette): MapStyleElement[] {

@@ -3,7 +3,7 @@ import { Platform } from 'react-native';
 import MapView, { Marker, Polygon, Polyline } from 'react-native-maps';
 
 import { MAP_PALETTES } from '@/components/map/map-palette';
-import type { MapViewProps, MarkerShape, PolylineShape } from '@/modules/route/map-view-props';
+import type { MapViewProps, MarkerShape, PolylineShape } from '@/modules/map/map-view-props';
 
 import { GoogleMapView } from './google-map-view';
 

@@ -2,8 +2,8 @@ import { type ReactElement, useEffect, useMemo, useRef, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import MapView, { type Camera, PROVIDER_GOOGLE } from 'react-native-maps';
 
-import type { MapCamera } from '@/modules/route/map-camera';
-import type { MapViewProps } from '@/modules/route/map-view-props';
+import type { MapCamera } from '@/modules/map/map-camera';
+import type { MapViewProps } from '@/modules/map/map-view-props';
 
 import { convertToLatLng, GoogleMapShape } from './google-map-shapes';
 import { createGoogleMapStyle } from './google-map-style';

@@ -1,6 +1,6 @@
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 
-import type { KeepAwake } from '@/modules/active-run/active-run-store';
+import type { KeepAwake } from '@/modules/measurement/active-run-store';
 
 const KEEP_AWAKE_TAG = 'wayping-test';
 

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 
-import type { MarkerAppearance } from '@/modules/route/map-view-props';
+import type { MarkerAppearance } from '@/modules/map/map-view-props';
 
 const ANCHORS = {
   // iOS ignores an anchor of exactly (0, 0), which equals the native prop's default.

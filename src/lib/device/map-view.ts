@@ -2,7 +2,7 @@ import Constants from 'expo-constants';
 import type { ComponentType } from 'react';
 import { Platform } from 'react-native';
 
-import type { MapViewProps } from '@/modules/route/map-view-props';
+import type { MapViewProps } from '@/modules/map/map-view-props';
 
 import { GoogleMapView } from './google-map-view';
 

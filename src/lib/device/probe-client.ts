@@ -1,7 +1,7 @@
 import { Platform } from 'react-native';
 
 import type { NetworkMonitor } from '@/modules/device/device-state';
-import type { ProbeClient, ProbeResponse } from '@/modules/latency/probe';
+import type { ProbeClient, ProbeResponse } from '@/modules/network/probe/probe';
 
 const TRANSPORT_SWITCH_FAILURE_COUNT = 2;
 

@@ -1,6 +1,6 @@
 import { DeviceEventEmitter, NativeEventEmitter, NativeModules } from 'react-native';
 
-import type { Sockets } from '@/modules/sockets/sockets';
+import type { Sockets } from '@/modules/network/sockets/sockets';
 
 import { createTcpAdapter } from './tcp-adapter';
 import { createUdpAdapter } from './udp-adapter';

@@ -1,4 +1,9 @@
-import type { ConnectFailure, Sockets, TcpHandlers, TcpSocket } from '@/modules/sockets/sockets';
+import type {
+  ConnectFailure,
+  Sockets,
+  TcpHandlers,
+  TcpSocket,
+} from '@/modules/network/sockets/sockets';
 
 import type { NativeTcp } from './native-socket-modules';
 

@@ -1,6 +1,6 @@
 import { systemClock } from '@/lib/utils/clock';
 import { waitForDelay } from '@/lib/utils/timeouts';
-import type { Sockets, UdpSocket } from '@/modules/sockets/sockets';
+import type { Sockets, UdpSocket } from '@/modules/network/sockets/sockets';
 
 import type { NativeUdp } from './native-socket-modules';
 

@@ -1,4 +1,4 @@
-import type { VideoPlayer } from '@/modules/survey/video-player';
+import type { VideoPlayer } from '@/modules/device/video-player';
 
 import { getNativeVideoPlayer } from './native-video-player';
 

@@ -4,7 +4,7 @@ import { BackendError, type BackendErrorReason } from '@/lib/utils/backend-error
 import type { Clock } from '@/lib/utils/clock';
 import { applyTimeout, TimeoutError } from '@/lib/utils/timeouts';
 import type { NetworkMonitor } from '@/modules/device/device-state';
-import type { HistoryStore } from '@/modules/storage/history-store';
+import type { HistoryStore } from '@/modules/history/history-store';
 
 import type { AccountDeletion } from './account-forms';
 import type { Account, AccountService, Credentials } from './account-service';

@@ -1,5 +1,5 @@
+import type { HistoryStore } from '@/modules/history/history-store';
 import { createTombstone, isFinishedTest, type Test } from '@/modules/model/test-record';
-import type { HistoryStore } from '@/modules/storage/history-store';
 
 function listTestsOfOwner(historyStore: HistoryStore, userId: string | null): Test[] {
   return [...historyStore.getState().testsById.values()].filter((test) => test.userId === userId);

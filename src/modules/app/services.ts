@@ -1,19 +1,19 @@
 import type { Clock } from '@/lib/utils/clock';
 import type { AccountService } from '@/modules/account/account-service';
-import type { KeepAwake } from '@/modules/active-run/active-run-store';
 import type { Haptics, LinkOpener, SplashScreen } from '@/modules/device/device-actions';
 import type { NetworkMonitor, VisibilityMonitor } from '@/modules/device/device-state';
-import type { FileSharer } from '@/modules/export/file-sharer';
-import type { ViewCapturer } from '@/modules/export/view-capturer';
+import type { FileSharer } from '@/modules/device/file-sharer';
+import type { VideoPlayer } from '@/modules/device/video-player';
+import type { ViewCapturer } from '@/modules/device/view-capturer';
 import type { Locale } from '@/modules/format/locale';
-import type { ProbeClient } from '@/modules/latency/probe';
 import type { LocationProvider } from '@/modules/location/location-provider';
+import type { KeepAwake } from '@/modules/measurement/active-run-store';
+import type { Speech } from '@/modules/measurement/survey/drive/spoken-alerts';
+import type { ProbeClient } from '@/modules/network/probe/probe';
+import type { GatewayLocator } from '@/modules/network/router/router';
+import type { Sockets } from '@/modules/network/sockets/sockets';
 import type { ServerDirectory } from '@/modules/servers/server-directory';
-import type { Sockets } from '@/modules/sockets/sockets';
-import type { GatewayLocator } from '@/modules/speed-test/router';
 import type { FileStore } from '@/modules/storage/file-store';
-import type { Speech } from '@/modules/survey/spoken-alerts';
-import type { VideoPlayer } from '@/modules/survey/video-player';
 import type { SyncBackend } from '@/modules/sync/sync-backend';
 
 /** Everything that the app needs from outside JavaScript. An entry point provides it. */

@@ -1,15 +1,18 @@
 import { type AccountStore, createAccountStore } from '@/modules/account/account-store';
-import { type ActiveRunStore, createActiveRunStore } from '@/modules/active-run/active-run-store';
+import { createHistoryStore, type HistoryStore } from '@/modules/history/history-store';
+import { type ActiveRunStore, createActiveRunStore } from '@/modules/measurement/active-run-store';
+import {
+  createSpeedTestStore,
+  type SpeedTestStore,
+} from '@/modules/measurement/speed-test/speed-test-store';
 import {
   createLiveSurveyStore,
   type LiveSurveyStore,
-} from '@/modules/live-survey/live-survey-store';
+} from '@/modules/measurement/survey/live-survey-store';
+import type { SurveyStore } from '@/modules/measurement/survey/survey-state';
+import { createSurveyStore } from '@/modules/measurement/survey/survey-store';
 import { createServerProber, type ServerProber } from '@/modules/servers/server-prober';
-import { createSpeedTestStore, type SpeedTestStore } from '@/modules/speed-test/speed-test-store';
-import { createHistoryStore, type HistoryStore } from '@/modules/storage/history-store';
-import { createSettingsStore, type SettingsStore } from '@/modules/storage/settings-store';
-import type { SurveyStore } from '@/modules/survey/survey-state';
-import { createSurveyStore } from '@/modules/survey/survey-store';
+import { createSettingsStore, type SettingsStore } from '@/modules/settings/settings-store';
 import { createSyncStore, type SyncStore } from '@/modules/sync/sync-store';
 
 import type { Services } from './services';

@@ -1,12 +1,12 @@
+import type { SharedFile } from '@/modules/device/file-sharer';
 import { getTestTitle } from '@/modules/format/test-title';
+import { readEvents } from '@/modules/history/event-files';
 import { isRouteSurvey } from '@/modules/history/survey-test';
 import type { Test } from '@/modules/model/test-record';
-import { readEvents } from '@/modules/storage/event-files';
 import type { FileStore } from '@/modules/storage/file-store';
 
 import { createCsvSerializer, type CsvDialect } from './csv';
 import { createFileName } from './file-name';
-import type { SharedFile } from './file-sharer';
 import { serializeGeoJson } from './geojson';
 import { serializeKml } from './kml';
 

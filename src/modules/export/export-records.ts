@@ -1,4 +1,4 @@
-import { findDegradedSegments } from '@/modules/analysis/degraded-segments';
+import { findDegradedSegments } from '@/modules/analysis/outages/degraded-segments';
 import { isRouteSurvey } from '@/modules/history/survey-test';
 import { locateEvents } from '@/modules/location/located-events';
 import { filterEvents, type TestEvent } from '@/modules/model/test-event';

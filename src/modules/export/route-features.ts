@@ -1,10 +1,10 @@
-import { findDegradedSegments } from '@/modules/analysis/degraded-segments';
+import { findDegradedSegments } from '@/modules/analysis/outages/degraded-segments';
 import { isRouteSurvey } from '@/modules/history/survey-test';
 import type { LocatedEvent } from '@/modules/location/located-events';
+import { listRouteSegments } from '@/modules/map/route-segments';
 import { type Coordinates, hasCoordinates } from '@/modules/model/position';
 import { filterEvents, type TestEvent } from '@/modules/model/test-event';
 import type { Test } from '@/modules/model/test-record';
-import { listRouteSegments } from '@/modules/route/route-segments';
 
 import { type ExportRecord, roundDegrees } from './export-fields';
 import { formatIsoTime } from './iso-time';

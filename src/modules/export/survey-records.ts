@@ -1,4 +1,4 @@
-import type { DegradedSegment } from '@/modules/analysis/degraded-segments';
+import type { DegradedSegment } from '@/modules/analysis/outages/degraded-segments';
 import type { Located } from '@/modules/location/located-events';
 import { UNKNOWN_POSITION } from '@/modules/model/position';
 import type { TransferDirection } from '@/modules/model/speed-result';

@@ -1,4 +1,4 @@
-import type { PROBE_REGIONS } from '@/modules/latency/probe-service';
+import type { PROBE_REGIONS } from '@/modules/network/probe/probe-service';
 
 const NAMES_BY_REGION: Record<string, string> = {
   'us-central1': 'Iowa',

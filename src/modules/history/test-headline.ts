@@ -1,4 +1,4 @@
-import { getMeasurement } from '@/modules/analysis/speed-metrics';
+import { getMeasurement } from '@/modules/analysis/assessment/speed-metrics';
 import {
   createQuantity,
   type NumberFormatters,

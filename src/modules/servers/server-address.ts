@@ -1,8 +1,8 @@
 import { IPv4, IPv6 } from 'ipaddr.js';
 
 import { normalizeCharacters } from '@/lib/utils/text';
-import { MAX_PORT_COUNT } from '@/modules/iperf3/ports';
 import { type PortRange, portRangeSchema, type Server } from '@/modules/model/server';
+import { MAX_PORT_COUNT } from '@/modules/network/iperf3/ports';
 
 const MAX_INPUT_LENGTH = 1000;
 const MAX_HOST_LENGTH = 253;

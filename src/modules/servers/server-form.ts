@@ -1,9 +1,9 @@
 import { z } from 'zod';
 
-import { MAX_PORT_COUNT } from '@/modules/iperf3/ports';
 import { nameSchema } from '@/modules/model/name-schema';
 import type { Server } from '@/modules/model/server';
 import { MAX_NAME_LENGTH } from '@/modules/model/test-record';
+import { MAX_PORT_COUNT } from '@/modules/network/iperf3/ports';
 
 import {
   type AddressError,

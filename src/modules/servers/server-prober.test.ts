@@ -1,4 +1,4 @@
-import { createActiveRunStore } from '@/modules/active-run/active-run-store';
+import { createActiveRunStore } from '@/modules/measurement/active-run-store';
 import { addFakeIperf3Server } from '@dev/stand-ins/fake-iperf3-server';
 import { buildServer } from '@dev/stand-ins/fake-server-directory';
 import { createFakeServices } from '@dev/stand-ins/fake-services';

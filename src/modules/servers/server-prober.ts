@@ -1,9 +1,9 @@
 import type { Clock } from '@/lib/utils/clock';
 import { waitForDelay } from '@/lib/utils/timeouts';
-import type { ActiveRunStore } from '@/modules/active-run/active-run-store';
-import { probeServer, type ServerProbe } from '@/modules/iperf3/server-probe';
+import type { ActiveRunStore } from '@/modules/measurement/active-run-store';
 import type { Server } from '@/modules/model/server';
-import type { Sockets } from '@/modules/sockets/sockets';
+import { probeServer, type ServerProbe } from '@/modules/network/iperf3/server-probe';
+import type { Sockets } from '@/modules/network/sockets/sockets';
 
 /** Android connects on two threads, so a third probe would count its wait as latency. */
 const MAX_CONCURRENT_PROBE_COUNT = 2;

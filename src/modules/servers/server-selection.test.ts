@@ -1,4 +1,4 @@
-import type { ServerProbe } from '@/modules/iperf3/server-probe';
+import type { ServerProbe } from '@/modules/network/iperf3/server-probe';
 import { buildSpeedResult, buildTest, START_TIMESTAMP } from '@dev/sample-data/record-builders';
 import { buildServer } from '@dev/stand-ins/fake-server-directory';
 

@@ -1,7 +1,7 @@
-import type { ServerProbe } from '@/modules/iperf3/server-probe';
 import type { Server } from '@/modules/model/server';
 import type { SpeedTestOptions } from '@/modules/model/speed-result';
 import type { Test } from '@/modules/model/test-record';
+import type { ServerProbe } from '@/modules/network/iperf3/server-probe';
 
 const MAX_ALTERNATIVE_COUNT = 4;
 const RECENT_FAILURE_WINDOW_MS = 10 * 60_000;

@@ -1,5 +1,5 @@
+import { readEvents } from '@/modules/history/event-files';
 import type { TestEvent } from '@/modules/model/test-event';
-import { readEvents } from '@/modules/storage/event-files';
 
 import { countChunks, parseChunk, serializeChunk } from './cloud-format';
 import { type PassContext, sendRequest } from './pass-context';

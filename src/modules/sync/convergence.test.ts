@@ -3,9 +3,9 @@ import { setImmediate as flushPromises } from 'node:timers/promises';
 import fc from 'fast-check';
 
 import { BackendError } from '@/lib/utils/backend-error';
+import { listFinishedTests } from '@/modules/history/finished-tests';
 import type { TestEvent } from '@/modules/model/test-event';
 import type { Test } from '@/modules/model/test-record';
-import { listFinishedTests } from '@/modules/storage/finished-tests';
 import { START_TIMESTAMP } from '@dev/sample-data/record-builders';
 import { createFakeCloudServices } from '@dev/stand-ins/cloud/fake-cloud-services';
 import { createFakeNetworkMonitor } from '@dev/stand-ins/fake-network-monitor';

@@ -2,8 +2,8 @@ import { BackendError } from '@/lib/utils/backend-error';
 import type { Clock } from '@/lib/utils/clock';
 import { applyTimeout, TimeoutError } from '@/lib/utils/timeouts';
 import type { AccountService } from '@/modules/account/account-service';
+import type { HistoryStore } from '@/modules/history/history-store';
 import type { FileStore } from '@/modules/storage/file-store';
-import type { HistoryStore } from '@/modules/storage/history-store';
 
 import type { SyncBackend } from './sync-backend';
 

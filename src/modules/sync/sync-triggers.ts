@@ -1,8 +1,8 @@
 import type { AccountStore } from '@/modules/account/account-store';
 import { adoptLocalTests } from '@/modules/account/test-ownership';
-import type { ActiveRunStore } from '@/modules/active-run/active-run-store';
 import type { NetworkMonitor, VisibilityMonitor } from '@/modules/device/device-state';
-import type { HistoryState, HistoryStore } from '@/modules/storage/history-store';
+import type { HistoryState, HistoryStore } from '@/modules/history/history-store';
+import type { ActiveRunStore } from '@/modules/measurement/active-run-store';
 
 import type { SyncScheduler } from './sync-scheduler';
 import { listUnsyncedTests } from './test-sync-status';

@@ -2,16 +2,16 @@ import { type ReactElement, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { formatSampleTime, LatencyChart, type TimeAxis } from '@/components/charts/latency-chart';
-import { useFormatters } from '@/components/formatters-context';
-import { Text } from '@/components/text';
-import { spacing } from '@/components/theme';
+import { useFormatters } from '@/components/domain/formatters-context';
+import { Text } from '@/components/ui/text';
+import { spacing } from '@/components/ui/theme';
 import type { Formatters } from '@/modules/format/formatters';
 import { formatReplyLatency } from '@/modules/format/reply-latency';
-import { convertToGradedEvent } from '@/modules/latency-series/graded-event';
-import { createLatencySeries, type LatencySeries } from '@/modules/latency-series/latency-series';
+import { convertToGradedEvent } from '@/modules/grading/graded-event';
+import { createLatencySeries, type LatencySeries } from '@/modules/grading/latency-series';
+import { SAMPLE_INTERVAL_MS } from '@/modules/measurement/survey/survey-timing';
 import { GRADE_THRESHOLDS } from '@/modules/model/grade';
 import { isGradableSample, type Sample } from '@/modules/model/survey-events';
-import { SAMPLE_INTERVAL_MS } from '@/modules/survey/survey-timing';
 
 import type { LoadedTest } from './test-loader';
 import type { SampleSelection } from './use-test-map';

@@ -2,8 +2,8 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 
-import { Dialog } from '@/components/dialog';
-import { FormField } from '@/components/form-field';
+import { Dialog } from '@/components/ui/dialog';
+import { FormField } from '@/components/ui/form-field';
 import { useStores } from '@/hooks/app-context';
 import { getTestTitle } from '@/modules/format/test-title';
 import { createRenameSchema } from '@/modules/history/rename-schema';

@@ -2,8 +2,8 @@ import Database from 'lucide-react-native/icons/database';
 import MapPinOff from 'lucide-react-native/icons/map-pin-off';
 import type { ReactElement } from 'react';
 
-import { DegradedSegmentList } from '@/components/analysis/degraded-segment-list';
-import { Notice } from '@/components/notice';
+import { DegradedSegmentList } from '@/components/domain/analysis/degraded-segment-list';
+import { Notice } from '@/components/ui/notice';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
 import type { SurveyTest } from '@/modules/history/survey-test';
 import type { Coordinates } from '@/modules/model/position';

@@ -1,14 +1,14 @@
 import { Fragment, type ReactElement } from 'react';
 
-import { SpeedAssessmentCard } from '@/components/analysis/speed-assessment-card';
-import { Card } from '@/components/card';
 import { ThroughputChart } from '@/components/charts/throughput-chart';
-import { useFormatters } from '@/components/formatters-context';
-import { DirectionLabel } from '@/components/speed-result/direction-label';
-import { LatencyCard } from '@/components/speed-result/latency-card';
-import { SpeedResultCards } from '@/components/speed-result/speed-result-cards';
-import { LoadedLatencyCard } from '@/components/speed-result/transfer-details-cards';
-import { assessSpeedResult } from '@/modules/analysis/speed-assessment';
+import { SpeedAssessmentCard } from '@/components/domain/analysis/speed-assessment-card';
+import { useFormatters } from '@/components/domain/formatters-context';
+import { DirectionLabel } from '@/components/domain/speed-result/direction-label';
+import { LatencyCard } from '@/components/domain/speed-result/latency-card';
+import { SpeedResultCards } from '@/components/domain/speed-result/speed-result-cards';
+import { LoadedLatencyCard } from '@/components/domain/speed-result/transfer-details-cards';
+import { Card } from '@/components/ui/card';
+import { assessSpeedResult } from '@/modules/analysis/assessment/speed-assessment';
 import type { SpeedResult, ThroughputSeries } from '@/modules/model/speed-result';
 import { filterEvents } from '@/modules/model/test-event';
 

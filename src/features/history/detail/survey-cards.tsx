@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 
-import { Card, Divider } from '@/components/card';
-import { useFormatters } from '@/components/formatters-context';
-import { GradeShareBar } from '@/components/grade-share-bar';
-import { Metric, MetricRow } from '@/components/metric';
+import { useFormatters } from '@/components/domain/formatters-context';
+import { GradeShareBar } from '@/components/domain/grade-share-bar';
+import { Card, Divider } from '@/components/ui/card';
+import { Metric, MetricRow } from '@/components/ui/metric';
 import type { SurveyTest } from '@/modules/history/survey-test';
 
 import { LatencyGraph } from './latency-graph';

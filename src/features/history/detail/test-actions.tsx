@@ -1,8 +1,8 @@
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import { type ReactElement, useState } from 'react';
 
-import { Dialog } from '@/components/dialog';
-import { IconButton } from '@/components/icon-button';
+import { Dialog } from '@/components/ui/dialog';
+import { IconButton } from '@/components/ui/icon-button';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
 import { getTestTitle } from '@/modules/format/test-title';
 import type { Test } from '@/modules/model/test-record';

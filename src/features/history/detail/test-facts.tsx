@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 
-import { ListCard } from '@/components/card';
-import { useFormatters } from '@/components/formatters-context';
-import { ListRow } from '@/components/list-row';
-import { NETWORK_PRESENTATIONS } from '@/components/network-pill';
-import { Section } from '@/components/section';
-import { describeResultOptions } from '@/components/speed-result/options-presentation';
-import { DRIVE_MODE_LABELS } from '@/components/test-presentation';
+import { useFormatters } from '@/components/domain/formatters-context';
+import { NETWORK_PRESENTATIONS } from '@/components/domain/network-pill';
+import { describeResultOptions } from '@/components/domain/speed-result/options-presentation';
+import { DRIVE_MODE_LABELS } from '@/components/domain/test-presentation';
+import { ListCard } from '@/components/ui/card';
+import { ListRow } from '@/components/ui/list-row';
+import { Section } from '@/components/ui/section';
 import { useTestSyncStatus } from '@/hooks/use-test-sync-status';
 import { getProbeRegionName } from '@/modules/format/probe-region-name';
 import type { SpeedResult } from '@/modules/model/speed-result';

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { TestLoadingScreen } from '@/components/test-loading-screen';
+import { TestLoadingScreen } from '@/components/domain/test-loading-screen';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
 import { useTest } from '@/hooks/use-test';
 import { useTestEvents } from '@/hooks/use-test-events';

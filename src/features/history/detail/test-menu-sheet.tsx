@@ -5,13 +5,13 @@ import Share from 'lucide-react-native/icons/share';
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import { type ReactElement, useState } from 'react';
 
-import { ListCard } from '@/components/card';
-import { IconTile } from '@/components/icon-tile';
-import { ListRow } from '@/components/list-row';
-import { Sheet } from '@/components/sheet';
-import { Text } from '@/components/text';
+import { ListCard } from '@/components/ui/card';
+import { IconTile } from '@/components/ui/icon-tile';
+import { ListRow } from '@/components/ui/list-row';
+import { Sheet } from '@/components/ui/sheet';
+import { Text } from '@/components/ui/text';
 import { useServices } from '@/hooks/app-context';
-import { hasResult } from '@/modules/analysis/comparable-tests';
+import { hasResult } from '@/modules/analysis/comparison/comparable-tests';
 import { exportTest, listExportFormats } from '@/modules/export/export-file';
 import type { Test } from '@/modules/model/test-record';
 

@@ -1,16 +1,19 @@
 import { useMemo, useState } from 'react';
 
-import { useFormatters } from '@/components/formatters-context';
+import { useFormatters } from '@/components/domain/formatters-context';
 import { useRouteMap } from '@/hooks/use-route-map';
-import { type DegradedSegment, findDegradedSegments } from '@/modules/analysis/degraded-segments';
+import {
+  type DegradedSegment,
+  findDegradedSegments,
+} from '@/modules/analysis/outages/degraded-segments';
 import type { Formatters } from '@/modules/format/formatters';
 import { isRouteSurvey } from '@/modules/history/survey-test';
 import { locateEvent } from '@/modules/location/located-events';
+import { buildRoute, type Route } from '@/modules/map/route';
+import type { RouteMapState } from '@/modules/map/route-map-state';
 import { type Coordinates, hasCoordinates } from '@/modules/model/position';
 import type { Sample } from '@/modules/model/survey-events';
 import type { Test } from '@/modules/model/test-record';
-import { buildRoute, type Route } from '@/modules/route/route';
-import type { RouteMapState } from '@/modules/route/route-map-state';
 
 import type { LoadedTest } from './test-loader';
 

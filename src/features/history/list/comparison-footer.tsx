@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
-import { Button } from '@/components/button';
-import { Text } from '@/components/text';
+import { Button } from '@/components/ui/button';
+import { Text } from '@/components/ui/text';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
 import type { Test } from '@/modules/model/test-record';
 

@@ -3,9 +3,9 @@ import SearchX from 'lucide-react-native/icons/search-x';
 import type { ReactElement } from 'react';
 import { RefreshControl, ScrollView, StyleSheet } from 'react-native';
 
-import { StateView } from '@/components/state-view';
-import { TEST_TYPE_PRESENTATIONS } from '@/components/test-presentation';
-import { spacing } from '@/components/theme';
+import { TEST_TYPE_PRESENTATIONS } from '@/components/domain/test-presentation';
+import { StateView } from '@/components/ui/state-view';
+import { spacing } from '@/components/ui/theme';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
 import { useSyncRefresh } from '@/hooks/use-sync-refresh';
 import type { HistoryFilter } from '@/modules/history/history-items';

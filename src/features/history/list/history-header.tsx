@@ -4,12 +4,12 @@ import Share from 'lucide-react-native/icons/share';
 import { type ReactElement, useState } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { IconButton } from '@/components/icon-button';
-import { Chip } from '@/components/pill';
-import { TabHeader } from '@/components/screen-header';
-import { SearchField } from '@/components/search-field';
-import { TEST_TYPE_PRESENTATIONS } from '@/components/test-presentation';
-import { spacing } from '@/components/theme';
+import { TEST_TYPE_PRESENTATIONS } from '@/components/domain/test-presentation';
+import { IconButton } from '@/components/ui/icon-button';
+import { Chip } from '@/components/ui/pill';
+import { TabHeader } from '@/components/ui/screen-header';
+import { SearchField } from '@/components/ui/search-field';
+import { spacing } from '@/components/ui/theme';
 import type { HistoryFilter } from '@/modules/history/history-items';
 import { TEST_TYPES } from '@/modules/model/test-record';
 

@@ -3,9 +3,9 @@ import { type ReactElement, type ReactNode, useEffect, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
 
-import { Text } from '@/components/text';
-import { useTheme } from '@/components/theme';
-import { Touchable } from '@/components/touchable';
+import { Text } from '@/components/ui/text';
+import { useTheme } from '@/components/ui/theme';
+import { Touchable } from '@/components/ui/touchable';
 
 const ACTION_WIDTH = 92;
 

@@ -14,10 +14,10 @@ import {
 } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Divider } from '@/components/card';
-import { useFormatters } from '@/components/formatters-context';
-import { SectionTitle } from '@/components/section';
-import { radii, spacing, useTheme } from '@/components/theme';
+import { useFormatters } from '@/components/domain/formatters-context';
+import { Divider } from '@/components/ui/card';
+import { SectionTitle } from '@/components/ui/section';
+import { radii, spacing, useTheme } from '@/components/ui/theme';
 import { useServices } from '@/hooks/app-context';
 import { useSyncRefresh } from '@/hooks/use-sync-refresh';
 import {

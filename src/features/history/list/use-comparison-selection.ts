@@ -2,7 +2,7 @@ import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useMemo, useState } from 'react';
 import { BackHandler } from 'react-native';
 
-import { canCompareTests, hasResult } from '@/modules/analysis/comparable-tests';
+import { canCompareTests, hasResult } from '@/modules/analysis/comparison/comparable-tests';
 import type { Test } from '@/modules/model/test-record';
 
 export type RowSelection = 'selected' | 'selectable' | 'unavailable';

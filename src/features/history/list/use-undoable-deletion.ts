@@ -2,8 +2,8 @@ import Trash2 from 'lucide-react-native/icons/trash-2';
 import { createElement, useCallback, useEffect, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { Button } from '@/components/button';
-import { spacing, useTheme } from '@/components/theme';
+import { Button } from '@/components/ui/button';
+import { spacing, useTheme } from '@/components/ui/theme';
 import { useServices } from '@/hooks/app-context';
 import { showToast } from '@/hooks/toasts';
 

@@ -1,10 +1,10 @@
 import { type ReactElement, useMemo } from 'react';
 
-import { SpotRankingRow } from '@/components/analysis/spot-links';
-import { ListCard } from '@/components/card';
+import { SpotRankingRow } from '@/components/domain/analysis/spot-links';
+import { ListCard } from '@/components/ui/card';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
 import { useFinishedTests } from '@/hooks/use-finished-tests';
-import { rankSpots } from '@/modules/analysis/spots';
+import { rankSpots } from '@/modules/analysis/assessment/spots';
 
 export function SpotRankingLink(): ReactElement | null {
   const navigation = useAppNavigation();

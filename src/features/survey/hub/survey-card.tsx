@@ -3,17 +3,17 @@ import MapPin from 'lucide-react-native/icons/map-pin';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Card } from '@/components/card';
-import { useFormatters } from '@/components/formatters-context';
-import { IconLabel } from '@/components/icon-label';
-import { IconTile } from '@/components/icon-tile';
-import { Chevron } from '@/components/list-row';
-import { TEST_TYPE_PRESENTATIONS } from '@/components/test-presentation';
-import { Text } from '@/components/text';
-import { spacing } from '@/components/theme';
+import { useFormatters } from '@/components/domain/formatters-context';
+import { TEST_TYPE_PRESENTATIONS } from '@/components/domain/test-presentation';
+import { Card } from '@/components/ui/card';
+import { IconLabel } from '@/components/ui/icon-label';
+import { IconTile } from '@/components/ui/icon-tile';
+import { Chevron } from '@/components/ui/list-row';
+import { Text } from '@/components/ui/text';
+import { spacing } from '@/components/ui/theme';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
+import { estimateBytesPerHour } from '@/modules/measurement/survey/drive/data-estimate';
 import type { SurveyType } from '@/modules/model/test-record';
-import { estimateBytesPerHour } from '@/modules/survey/data-estimate';
 
 const DESCRIPTIONS: Record<SurveyType, string> = {
   coverage: 'Walk around and map where the connection is strong or weak.',

@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { useFormatters } from '@/components/formatters-context';
-import { GradeShareBar } from '@/components/grade-share-bar';
-import { Metric, MetricRow, MetricValue } from '@/components/metric';
-import { NetworkPill } from '@/components/network-pill';
-import { sizes, spacing } from '@/components/theme';
+import { useFormatters } from '@/components/domain/formatters-context';
+import { GradeShareBar } from '@/components/domain/grade-share-bar';
+import { NetworkPill } from '@/components/domain/network-pill';
+import { Metric, MetricRow, MetricValue } from '@/components/ui/metric';
+import { sizes, spacing } from '@/components/ui/theme';
 import { useNetworkType } from '@/hooks/use-network-type';
-import { FOLLOW_ZOOMS } from '@/modules/route/map-camera';
+import { FOLLOW_ZOOMS } from '@/modules/map/map-camera';
 
 import { useLiveSurvey, useRun } from '../use-run';
 import { LiveReading } from './live-reading';

@@ -1,15 +1,15 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { useFormatters } from '@/components/formatters-context';
-import { useNativeViews } from '@/components/native-views-context';
-import { Text, type TextColor } from '@/components/text';
-import { spacing } from '@/components/theme';
-import { textVariants } from '@/components/typography';
+import { useFormatters } from '@/components/domain/formatters-context';
+import { useNativeViews } from '@/components/domain/native-views-context';
+import { Text, type TextColor } from '@/components/ui/text';
+import { spacing } from '@/components/ui/theme';
+import { textVariants } from '@/components/ui/typography';
 import { useServices } from '@/hooks/app-context';
+import type { StreamStatus } from '@/modules/measurement/survey/survey-state';
+import { SPEED_SLOT_INTERVAL_MS } from '@/modules/measurement/survey/survey-timing';
 import type { DriveMode } from '@/modules/model/survey-summary';
-import type { StreamStatus } from '@/modules/survey/survey-state';
-import { SPEED_SLOT_INTERVAL_MS } from '@/modules/survey/survey-timing';
 
 import { useLiveSurvey, useRun } from '../use-run';
 import { useLargePrintVariant } from './use-large-print-variant';

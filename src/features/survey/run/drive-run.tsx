@@ -2,13 +2,13 @@ import Gauge from 'lucide-react-native/icons/gauge';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { useFormatters } from '@/components/formatters-context';
-import { Pill } from '@/components/pill';
-import { FAILURE_PRESENTATIONS } from '@/components/speed-result/failure-presentation';
-import { radii, spacing } from '@/components/theme';
-import { useIsCompactHeight } from '@/components/use-is-compact-height';
+import { useFormatters } from '@/components/domain/formatters-context';
+import { FAILURE_PRESENTATIONS } from '@/components/domain/speed-result/failure-presentation';
+import { Pill } from '@/components/ui/pill';
+import { radii, spacing } from '@/components/ui/theme';
+import { useIsCompactHeight } from '@/components/ui/use-is-compact-height';
+import { FOLLOW_ZOOMS } from '@/modules/map/map-camera';
 import type { DriveMode } from '@/modules/model/survey-summary';
-import { FOLLOW_ZOOMS } from '@/modules/route/map-camera';
 
 import { useRun } from '../use-run';
 import { DriveMetrics } from './drive-metrics';

@@ -1,7 +1,7 @@
 import Satellite from 'lucide-react-native/icons/satellite';
 import type { ReactElement } from 'react';
 
-import { Pill } from '@/components/pill';
+import { Pill } from '@/components/ui/pill';
 import { canReceiveFixes } from '@/modules/location/location-provider';
 
 import { useLocationAccess } from '../use-location-access';

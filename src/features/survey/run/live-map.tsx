@@ -1,12 +1,12 @@
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import type { ReactElement, ReactNode } from 'react';
 
-import { useFormatters } from '@/components/formatters-context';
-import { IconButton } from '@/components/icon-button';
+import { useFormatters } from '@/components/domain/formatters-context';
 import { RouteMap } from '@/components/map/route-map';
+import { IconButton } from '@/components/ui/icon-button';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
 import { useRouteMap } from '@/hooks/use-route-map';
-import type { MapPadding } from '@/modules/route/map-view-props';
+import type { MapPadding } from '@/modules/map/map-view-props';
 
 import { useLiveSurvey, useRun } from '../use-run';
 import { GpsPill } from './gps-pill';

@@ -2,10 +2,10 @@ import type { ReactElement, ReactNode } from 'react';
 import { type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
 import Animated, { FadeIn, useAnimatedStyle, withTiming } from 'react-native-reanimated';
 
-import { Text } from '@/components/text';
-import { spacing, useTheme } from '@/components/theme';
-import { type TextVariant, textVariants } from '@/components/typography';
-import { useAnnouncement } from '@/components/use-announcement';
+import { Text } from '@/components/ui/text';
+import { spacing, useTheme } from '@/components/ui/theme';
+import { type TextVariant, textVariants } from '@/components/ui/typography';
+import { useAnnouncement } from '@/components/ui/use-announcement';
 
 import { getReading, hasCurrentGrade } from '../reading-presentation';
 import { useRun } from '../use-run';

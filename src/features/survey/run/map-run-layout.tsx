@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
-import { radii, spacing, useTheme } from '@/components/theme';
+import { radii, spacing, useTheme } from '@/components/ui/theme';
 
 import { LiveMap, type LiveMapProps } from './live-map';
 import { RunControls } from './run-controls';

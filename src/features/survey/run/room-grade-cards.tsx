@@ -1,14 +1,14 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { GradeBadge } from '@/components/badge';
-import { Card } from '@/components/card';
-import { useFormatters } from '@/components/formatters-context';
-import { GRADE_PRESENTATIONS } from '@/components/grade-presentation';
-import { MetricValue } from '@/components/metric';
-import { Text } from '@/components/text';
-import { spacing } from '@/components/theme';
-import { textVariants } from '@/components/typography';
+import { GradeBadge } from '@/components/domain/badge';
+import { useFormatters } from '@/components/domain/formatters-context';
+import { GRADE_PRESENTATIONS } from '@/components/domain/grade-presentation';
+import { Card } from '@/components/ui/card';
+import { MetricValue } from '@/components/ui/metric';
+import { Text } from '@/components/ui/text';
+import { spacing } from '@/components/ui/theme';
+import { textVariants } from '@/components/ui/typography';
 import { formatWindowLatency } from '@/modules/format/reply-latency';
 import type { Grade } from '@/modules/model/grade';
 

@@ -1,19 +1,19 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Card } from '@/components/card';
 import { LatencyChart } from '@/components/charts/latency-chart';
-import { useFormatters } from '@/components/formatters-context';
-import { GRADE_PRESENTATIONS } from '@/components/grade-presentation';
-import { IconLabel } from '@/components/icon-label';
-import { MetricValue } from '@/components/metric';
-import { Screen } from '@/components/screen';
-import { StackHeader } from '@/components/screen-header';
-import { Text } from '@/components/text';
-import { radii, spacing } from '@/components/theme';
-import { useIsCompactHeight } from '@/components/use-is-compact-height';
+import { useFormatters } from '@/components/domain/formatters-context';
+import { GRADE_PRESENTATIONS } from '@/components/domain/grade-presentation';
+import { Card } from '@/components/ui/card';
+import { IconLabel } from '@/components/ui/icon-label';
+import { MetricValue } from '@/components/ui/metric';
+import { Screen } from '@/components/ui/screen';
+import { StackHeader } from '@/components/ui/screen-header';
+import { Text } from '@/components/ui/text';
+import { radii, spacing } from '@/components/ui/theme';
+import { useIsCompactHeight } from '@/components/ui/use-is-compact-height';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
-import { MIN_COMPARABLE_PROBE_COUNT } from '@/modules/analysis/room-comparison';
+import { MIN_COMPARABLE_PROBE_COUNT } from '@/modules/analysis/comparison/room-comparison';
 import { GRADE_THRESHOLDS } from '@/modules/model/grade';
 
 import { useLiveSurvey, useRun } from '../use-run';

@@ -3,7 +3,7 @@ import Play from 'lucide-react-native/icons/play';
 import Square from 'lucide-react-native/icons/square';
 import type { ReactElement } from 'react';
 
-import { Button, ButtonRow } from '@/components/button';
+import { Button, ButtonRow } from '@/components/ui/button';
 import { useStores } from '@/hooks/app-context';
 
 import { useRun } from '../use-run';

@@ -8,10 +8,10 @@ import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ComponentProps, ReactElement } from 'react';
 import { useShallow } from 'zustand/react/shallow';
 
-import { Notice } from '@/components/notice';
-import { useAnnouncement } from '@/components/use-announcement';
+import { Notice } from '@/components/ui/notice';
+import { useAnnouncement } from '@/components/ui/use-announcement';
+import type { SurveyRun } from '@/modules/measurement/survey/survey-state';
 import type { PauseReason } from '@/modules/model/survey-events';
-import type { SurveyRun } from '@/modules/survey/survey-state';
 
 import { LocationNotice } from '../location-notice';
 import { useRun } from '../use-run';

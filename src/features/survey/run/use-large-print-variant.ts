@@ -1,7 +1,7 @@
 import { useWindowDimensions } from 'react-native';
 
-import type { TextVariant } from '@/components/typography';
-import { useIsCompactHeight } from '@/components/use-is-compact-height';
+import type { TextVariant } from '@/components/ui/typography';
+import { useIsCompactHeight } from '@/components/ui/use-is-compact-height';
 
 import { useRun } from '../use-run';
 import { listNotices } from './run-notices';

@@ -1,4 +1,4 @@
-import { useFormatters } from '@/components/formatters-context';
+import { useFormatters } from '@/components/domain/formatters-context';
 import type { Quantity } from '@/modules/format/number-formatters';
 import { formatReplyLatency } from '@/modules/format/reply-latency';
 

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 
-import { Button } from '@/components/button';
-import { useIsCompactHeight } from '@/components/use-is-compact-height';
-import { estimateBytesPerHour } from '@/modules/survey/data-estimate';
+import { Button } from '@/components/ui/button';
+import { useIsCompactHeight } from '@/components/ui/use-is-compact-height';
+import { estimateBytesPerHour } from '@/modules/measurement/survey/drive/data-estimate';
 
 import { RouteIllustration } from './route-illustration';
 import { SetupFrame } from './setup-frame';

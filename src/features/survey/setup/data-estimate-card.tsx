@@ -1,14 +1,14 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { Card } from '@/components/card';
-import { useFormatters } from '@/components/formatters-context';
-import { Metric } from '@/components/metric';
-import { Text } from '@/components/text';
-import { spacing } from '@/components/theme';
+import { useFormatters } from '@/components/domain/formatters-context';
+import { Card } from '@/components/ui/card';
+import { Metric } from '@/components/ui/metric';
+import { Text } from '@/components/ui/text';
+import { spacing } from '@/components/ui/theme';
+import { ASSUMED_SPEEDS, type LinkSpeeds } from '@/modules/measurement/survey/drive/data-estimate';
+import { STREAM_BITRATE_MBPS } from '@/modules/measurement/survey/drive/video-stream';
 import type { DriveMode } from '@/modules/model/survey-summary';
-import { ASSUMED_SPEEDS, type LinkSpeeds } from '@/modules/survey/data-estimate';
-import { STREAM_BITRATE_MBPS } from '@/modules/survey/video-stream';
 
 type DataEstimateCardProps = {
   driveMode: DriveMode;

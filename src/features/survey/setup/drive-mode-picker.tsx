@@ -5,12 +5,12 @@ import TvMinimalPlay from 'lucide-react-native/icons/tv-minimal-play';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { ListCard } from '@/components/card';
-import { IconTile } from '@/components/icon-tile';
-import { ListRow } from '@/components/list-row';
-import { DRIVE_MODE_LABELS } from '@/components/test-presentation';
-import { radii, useTheme } from '@/components/theme';
-import { Touchable } from '@/components/touchable';
+import { DRIVE_MODE_LABELS } from '@/components/domain/test-presentation';
+import { ListCard } from '@/components/ui/card';
+import { IconTile } from '@/components/ui/icon-tile';
+import { ListRow } from '@/components/ui/list-row';
+import { radii, useTheme } from '@/components/ui/theme';
+import { Touchable } from '@/components/ui/touchable';
 import { type DriveMode, driveModeSchema } from '@/modules/model/survey-summary';
 
 const MODE_DETAILS: Record<DriveMode, { icon: LucideIcon; description: string }> = {

@@ -1,23 +1,23 @@
 import { type ReactElement, useState } from 'react';
 
-import { Button } from '@/components/button';
-import { ListCard } from '@/components/card';
-import { Dialog } from '@/components/dialog';
-import { useFormatters } from '@/components/formatters-context';
-import { Section } from '@/components/section';
-import { ServerCard } from '@/components/server-card';
-import { SwitchRow } from '@/components/switch-row';
+import { useFormatters } from '@/components/domain/formatters-context';
+import { ServerCard } from '@/components/domain/server-card';
+import { Button } from '@/components/ui/button';
+import { ListCard } from '@/components/ui/card';
+import { Dialog } from '@/components/ui/dialog';
+import { Section } from '@/components/ui/section';
+import { SwitchRow } from '@/components/ui/switch-row';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
 import { useFinishedTests } from '@/hooks/use-finished-tests';
 import { useNetworkType } from '@/hooks/use-network-type';
 import { useSelectedServer } from '@/hooks/use-selected-server';
 import { useSetting } from '@/hooks/use-setting';
-import { describeServer } from '@/modules/servers/server-address';
 import {
   ASSUMED_SPEEDS,
   estimateBytesPerHour,
   findLastMeasuredSpeeds,
-} from '@/modules/survey/data-estimate';
+} from '@/modules/measurement/survey/drive/data-estimate';
+import { describeServer } from '@/modules/servers/server-address';
 
 import { CellularLimitSection } from './cellular-limit-section';
 import { DataEstimateCard } from './data-estimate-card';

@@ -3,15 +3,15 @@ import { type ReactElement, useMemo } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 
-import { Button } from '@/components/button';
-import { DiscardChangesGuard } from '@/components/discard-changes-guard';
-import { FormField } from '@/components/form-field';
-import { Chip } from '@/components/pill';
-import { Section } from '@/components/section';
-import { spacing } from '@/components/theme';
+import { Button } from '@/components/ui/button';
+import { DiscardChangesGuard } from '@/components/ui/discard-changes-guard';
+import { FormField } from '@/components/ui/form-field';
+import { Chip } from '@/components/ui/pill';
+import { Section } from '@/components/ui/section';
+import { spacing } from '@/components/ui/theme';
 import { useFinishedTests } from '@/hooks/use-finished-tests';
-import { estimateBytesPerHour } from '@/modules/survey/data-estimate';
-import { listRecentSpotNames, spotFormSchema } from '@/modules/survey/spot-name';
+import { estimateBytesPerHour } from '@/modules/measurement/survey/drive/data-estimate';
+import { listRecentSpotNames, spotFormSchema } from '@/modules/measurement/survey/room/spot-name';
 
 import { useActiveRequest } from '../use-run';
 import { SetupFrame } from './setup-frame';

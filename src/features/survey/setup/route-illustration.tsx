@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, Path, Rect } from 'react-native-svg';
 
 import { MAP_PALETTES } from '@/components/map/map-palette';
-import { radii, useTheme } from '@/components/theme';
+import { radii, useTheme } from '@/components/ui/theme';
 import type { Grade } from '@/modules/model/grade';
 
 const BLOCK_SIZE = 50;

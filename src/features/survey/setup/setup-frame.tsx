@@ -1,12 +1,12 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useStore } from 'zustand';
 
-import { useFormatters } from '@/components/formatters-context';
-import { NETWORK_PRESENTATIONS } from '@/components/network-pill';
-import { Notice, OfflineNotice } from '@/components/notice';
-import { Screen } from '@/components/screen';
-import { StackHeader } from '@/components/screen-header';
-import { TEST_TYPE_PRESENTATIONS } from '@/components/test-presentation';
+import { useFormatters } from '@/components/domain/formatters-context';
+import { NETWORK_PRESENTATIONS } from '@/components/domain/network-pill';
+import { TEST_TYPE_PRESENTATIONS } from '@/components/domain/test-presentation';
+import { Notice, OfflineNotice } from '@/components/ui/notice';
+import { Screen } from '@/components/ui/screen';
+import { StackHeader } from '@/components/ui/screen-header';
 import { useStores } from '@/hooks/app-context';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
 import { useNetworkType } from '@/hooks/use-network-type';

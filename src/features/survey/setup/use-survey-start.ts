@@ -5,7 +5,7 @@ import { useStores } from '@/hooks/app-context';
 import { showErrorToast } from '@/hooks/toasts';
 import { useNetworkType } from '@/hooks/use-network-type';
 import { canReceiveFixes } from '@/modules/location/location-provider';
-import type { SurveyRequest } from '@/modules/survey/survey-state';
+import type { SurveyRequest } from '@/modules/measurement/survey/survey-state';
 
 import { useLocationAccess } from '../use-location-access';
 

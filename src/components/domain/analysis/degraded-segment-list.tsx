@@ -1,0 +1,105 @@
+import { type ReactElement, useState } from 'react';
+
+import { ListCard } from '@/components/ui/card';
+import { IconTile } from '@/components/ui/icon-tile';
+import { ListRow } from '@/components/ui/list-row';
+import { PagedListCard } from '@/components/ui/paged-list-card';
+import { Section } from '@/components/ui/section';
+import { SegmentedControl } from '@/components/ui/segmented-control';
+import type { DegradedSegment } from '@/modules/analysis/outages/degraded-segments';
+import type { Formatters } from '@/modules/format/formatters';
+import type { Grade } from '@/modules/model/grade';
+
+import { useFormatters } from '../formatters-context';
+import { GRADE_PRESENTATIONS } from '../grade-presentation';
+
+const MIN_SORTABLE_COUNT = 6;
+
+const SORT_OPTIONS = [
+  { value: 'time', label: 'In order' },
+  { value: 'duration', label: 'Longest first' },
+] as const;
+type SortKey = (typeof SORT_OPTIONS)[number]['value'];
+
+type DegradedSegmentListProps = {
+  segments: readonly DegradedSegment[];
+  /** Called only for a segment that has a position. */
+  onSelect: (segment: DegradedSegment) => void;
+};
+
+function getSegmentName({ kind, lostProbeCount }: DegradedSegment): string {
+  if (kind === 'outage') return 'No connection';
+  return lostProbeCount > 1 ? 'Slow or patchy' : 'Slow';
+}
+
+function describeSegment(formatters: Formatters, segment: DegradedSegment): string {
+  const { startTimestamp, durationMs, worstLatencyMs, lostProbeCount, probeCount } = segment;
+  const parts = [formatters.formatTime(startTimestamp), formatters.formatDuration(durationMs)];
+  if (worstLatencyMs !== null) parts.push(`up to ${formatters.formatLatency(worstLatencyMs).text}`);
+  if (segment.kind === 'slow' && lostProbeCount > 0) {
+    parts.push(`${formatters.formatPercent(lostProbeCount / probeCount)} no reply`);
+  }
+  if (segment.isPositionEstimated) parts.push('position estimated');
+  return parts.join(' · ');
+}
+
+function GradeTile({ grade }: { grade: Grade }): ReactElement {
+  return <IconTile icon={GRADE_PRESENTATIONS[grade].icon} tone={grade} />;
+}
+
+export function DegradedSegmentList({
+  segments,
+  onSelect,
+}: DegradedSegmentListProps): ReactElement {
+  const formatters = useFormatters();
+  const [sortKey, setSortKey] = useState<SortKey>('time');
+
+  if (segments.length === 0) {
+    return (
+      <ListCard>
+        <ListRow
+          leading={<GradeTile grade="good" />}
+          title="No weak spots"
+          subtitle="No stretch of poor or lost connection was found."
+        />
+      </ListCard>
+    );
+  }
+
+  const sortedSegments =
+    sortKey === 'time'
+      ? segments
+      : [...segments].sort((first, second) => second.durationMs - first.durationMs);
+
+  return (
+    <Section
+      title={
+        segments.length === 1
+          ? '1 weak spot'
+          : `${formatters.formatInteger(segments.length)} weak spots`
+      }
+    >
+      {segments.length >= MIN_SORTABLE_COUNT && (
+        <SegmentedControl
+          label="Sort weak spots"
+          options={SORT_OPTIONS}
+          selectedValue={sortKey}
+          onChange={setSortKey}
+        />
+      )}
+      <PagedListCard
+        items={sortedSegments}
+        renderRow={(segment) => (
+          <ListRow
+            key={segment.startElapsedMs}
+            leading={<GradeTile grade={segment.kind === 'outage' ? 'none' : 'poor'} />}
+            title={getSegmentName(segment)}
+            value={segment.lengthM ? formatters.formatDistance(segment.lengthM).text : undefined}
+            subtitle={describeSegment(formatters, segment)}
+            onPress={segment.path.length > 0 ? () => onSelect(segment) : undefined}
+          />
+        )}
+      />
+    </Section>
+  );
+}

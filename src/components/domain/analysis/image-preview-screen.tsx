@@ -1,0 +1,100 @@
+import { LinearGradient } from 'expo-linear-gradient';
+import Share from 'lucide-react-native/icons/share';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import type { ReactElement, ReactNode, Ref } from 'react';
+import { Image, StyleSheet, View } from 'react-native';
+
+import { Button } from '@/components/ui/button';
+import { IconLabel } from '@/components/ui/icon-label';
+import { Screen } from '@/components/ui/screen';
+import { StackHeader } from '@/components/ui/screen-header';
+import { Text } from '@/components/ui/text';
+import { radii, spacing, useTheme } from '@/components/ui/theme';
+
+import { MeasurementNote } from '../measurement-note';
+
+const APP_ICON = require('../../../assets/icon.png');
+
+type ImagePreviewScreenProps = {
+  /** Shown opposite the logo. */
+  caption: string;
+  /** The content of the image. It must hold no position, network name or custom server. */
+  children: ReactNode;
+  imageRef: Ref<View>;
+  isSharing: boolean;
+  onShare: () => void;
+  onBack: () => void;
+};
+
+/** Shows the branded card exactly as it will be shared. */
+export function ImagePreviewScreen({
+  caption,
+  children,
+  imageRef,
+  isSharing,
+  onShare,
+  onBack,
+}: ImagePreviewScreenProps): ReactElement {
+  const { colors, tones } = useTheme();
+  return (
+    <Screen
+      header={<StackHeader title="Share as image" onBack={onBack} />}
+      footer={<Button label="Share image" icon={Share} isLoading={isSharing} onPress={onShare} />}
+    >
+      <View style={styles.preview}>
+        {/* The frame rounds the corners, because some apps show transparent pixels as black. */}
+        <View style={styles.frame}>
+          <View
+            ref={imageRef}
+            collapsable={false}
+            style={[styles.image, { backgroundColor: colors.background }]}
+          >
+            <LinearGradient
+              colors={[tones.accent.tint, tones.upload.tint]}
+              start={{ x: 0, y: 0 }}
+              end={{ x: 1, y: 1 }}
+              style={StyleSheet.absoluteFill}
+            />
+            <View style={styles.header}>
+              <View style={styles.brand}>
+                <Image source={APP_ICON} style={styles.logo} />
+                <Text variant="button">Wayping</Text>
+              </View>
+              <Text variant="caption" color="secondary">
+                {caption}
+              </Text>
+            </View>
+            {children}
+            <MeasurementNote />
+          </View>
+        </View>
+        <View style={styles.privacyNote}>
+          <IconLabel icon={ShieldCheck} label="No location, Wi-Fi name or server address" />
+        </View>
+      </View>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  // The margin cancels the image's padding, so its cards are as wide as on other screens.
+  preview: {
+    flexGrow: 1,
+    gap: spacing.medium,
+    justifyContent: 'center',
+    marginHorizontal: -spacing.medium,
+  },
+  frame: { borderRadius: radii.sheet, overflow: 'hidden' },
+  image: { gap: spacing.medium, paddingHorizontal: spacing.medium, paddingVertical: spacing.large },
+  header: {
+    alignItems: 'center',
+    columnGap: spacing.small,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    paddingHorizontal: spacing.tiny,
+  },
+  brand: { alignItems: 'center', flexDirection: 'row', gap: spacing.small },
+  logo: { borderRadius: 8, height: 32, width: 32 },
+  privacyNote: { alignSelf: 'center', maxWidth: '100%' },
+});

@@ -1,0 +1,84 @@
+import { type ReactElement, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Card } from '@/components/ui/card';
+import { Chevron } from '@/components/ui/list-row';
+import { Text } from '@/components/ui/text';
+import { sizes, spacing } from '@/components/ui/theme';
+import { Touchable } from '@/components/ui/touchable';
+import type { ActivityVerdict } from '@/modules/analysis/assessment/activity-verdicts';
+import type { LatencyPhase, SpeedAssessment } from '@/modules/analysis/assessment/speed-assessment';
+
+import { useFormatters } from '../formatters-context';
+import { ACTIVITY_PRESENTATIONS } from './activity-presentation';
+import { describeDiagnosis } from './diagnosis-presentation';
+import { LocalNetworkNote } from './local-network-note';
+import { getVerdictLabel, VerdictRow } from './verdict-row';
+import { VerdictSheet } from './verdict-sheet';
+
+const DELAY_HEADLINES: Record<LatencyPhase, string> = {
+  idle: 'Slow to respond',
+  download: 'Slower to respond while downloading',
+  upload: 'Slower to respond while uploading',
+};
+
+function getHeadline({ delayedPhase, isFast, serverScope }: SpeedAssessment): string {
+  const subject = serverScope === 'local' ? 'your local network' : 'this connection';
+  if (delayedPhase === null) return `What ${subject} is good for`;
+  const headline = DELAY_HEADLINES[delayedPhase];
+  return isFast ? `Fast, but ${headline.toLowerCase()}` : headline;
+}
+
+function isPreventedByDevice({ grade, decidingRequirement }: ActivityVerdict): boolean {
+  return grade === null && decidingRequirement.isDeviceLimited;
+}
+
+/** The diagnosis of a speed result, and a verdict for each activity that opens its explanation. */
+export function SpeedAssessmentCard({ assessment }: { assessment: SpeedAssessment }): ReactElement {
+  const formatters = useFormatters();
+  const [selectedVerdict, setSelectedVerdict] = useState<ActivityVerdict | null>(null);
+  const { diagnosis, serverScope, verdicts } = assessment;
+
+  return (
+    <Card title={getHeadline(assessment)} style={styles.card}>
+      {diagnosis && (
+        <Text color="secondary">{describeDiagnosis(formatters, diagnosis, serverScope)}</Text>
+      )}
+      {serverScope === 'local' && <LocalNetworkNote />}
+      {verdicts.some(isPreventedByDevice) && (
+        <Text color="secondary">
+          Some verdicts are missing because this phone couldn’t keep up with the connection.
+        </Text>
+      )}
+      <View>
+        {verdicts.map((verdict) => (
+          <Touchable
+            key={verdict.activity}
+            aria-label={`${ACTIVITY_PRESENTATIONS[verdict.activity].label}: ${getVerdictLabel(verdict.grade)}`}
+            accessibilityHint="Explains this verdict"
+            onPress={() => setSelectedVerdict(verdict)}
+            style={styles.verdictButton}
+          >
+            <VerdictRow verdict={verdict} />
+            <Chevron />
+          </Touchable>
+        ))}
+      </View>
+      {selectedVerdict && (
+        <VerdictSheet verdict={selectedVerdict} onClose={() => setSelectedVerdict(null)} />
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: spacing.tiny, paddingBottom: spacing.small },
+  verdictButton: {
+    alignItems: 'center',
+    flexDirection: 'row',
+    gap: spacing.tiny,
+    marginRight: -spacing.tiny,
+    minHeight: sizes.touchTarget,
+    paddingVertical: spacing.tiny,
+  },
+});

@@ -1,0 +1,53 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Text } from '@/components/ui/text';
+import { spacing, useTheme } from '@/components/ui/theme';
+import type {
+  ActivityVerdict,
+  VerdictGrade,
+} from '@/modules/analysis/assessment/activity-verdicts';
+
+import { Badge, GradeBadge } from '../badge';
+import { GRADE_PRESENTATIONS } from '../grade-presentation';
+import { ACTIVITY_PRESENTATIONS } from './activity-presentation';
+
+export function getVerdictLabel(grade: VerdictGrade | null): string {
+  return grade === null ? 'No verdict' : GRADE_PRESENTATIONS[grade].label;
+}
+
+export function VerdictRow({ verdict }: { verdict: ActivityVerdict }): ReactElement {
+  const { activity, grade } = verdict;
+  const { label, icon: Icon } = ACTIVITY_PRESENTATIONS[activity];
+  return (
+    <View style={styles.row}>
+      <Icon size={20} color={useTheme().colors.textSecondary} />
+      <View style={styles.content}>
+        <Text>{label}</Text>
+        {grade === null ? (
+          <Badge tone="none" label={getVerdictLabel(grade)} />
+        ) : (
+          <GradeBadge grade={grade} />
+        )}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    alignItems: 'center',
+    flexDirection: 'row',
+    flexGrow: 1,
+    flexShrink: 1,
+    gap: spacing.medium,
+  },
+  content: {
+    alignItems: 'center',
+    columnGap: spacing.small,
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+  },
+});

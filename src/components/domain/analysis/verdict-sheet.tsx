@@ -1,0 +1,85 @@
+import Info from 'lucide-react-native/icons/info';
+import type { ReactElement } from 'react';
+
+import { ListCard } from '@/components/ui/card';
+import { ListRow } from '@/components/ui/list-row';
+import { Notice } from '@/components/ui/notice';
+import { Sheet } from '@/components/ui/sheet';
+import type { ActivityVerdict, Requirement } from '@/modules/analysis/assessment/activity-verdicts';
+import type { Formatters } from '@/modules/format/formatters';
+
+import { GradeBadge } from '../badge';
+import { useFormatters } from '../formatters-context';
+import { GRADE_PRESENTATIONS } from '../grade-presentation';
+import { ACTIVITY_PRESENTATIONS } from './activity-presentation';
+import { formatMeasurement, METRIC_PRESENTATIONS } from './metric-presentation';
+import { getVerdictLabel } from './verdict-row';
+
+function describeGoodLimit(formatters: Formatters, { metric, goodLimit }: Requirement): string {
+  return METRIC_PRESENTATIONS[metric].quantityKind === 'speed'
+    ? `${formatters.formatNominalSpeed(goodLimit).text} or more`
+    : `under ${formatters.formatLatency(goodLimit).text}`;
+}
+
+function describeDecidingRequirement(formatters: Formatters, requirement: Requirement): string {
+  const { metric, value, grade, isDeviceLimited } = requirement;
+  const { subject } = METRIC_PRESENTATIONS[metric];
+  if (value === null && isDeviceLimited) {
+    return `This phone couldn’t move data fast enough to keep the connection busy, so ${subject.toLowerCase()} couldn’t be measured. That isn’t a fault of the connection.`;
+  }
+  if (value === null) return `${subject} wasn’t measured in this test.`;
+
+  const measurement = formatMeasurement(formatters, metric, requirement);
+  if (grade === null) {
+    const cause = isDeviceLimited
+      ? 'this phone couldn’t move data any faster'
+      : 'the test didn’t reach the connection’s limit';
+    return `${subject} was ${measurement}, but ${cause}.`;
+  }
+  if (grade === 'good') return `Every need is met. ${subject} has the least to spare.`;
+  return `${subject} holds it back: it was ${measurement}, and good is ${describeGoodLimit(formatters, requirement)}.`;
+}
+
+function RequirementRow({ requirement }: { requirement: Requirement }): ReactElement {
+  const formatters = useFormatters();
+  const { metric, value, grade } = requirement;
+  const measurement =
+    value === null ? 'Not measured' : formatMeasurement(formatters, metric, requirement);
+  return (
+    <ListRow
+      title={METRIC_PRESENTATIONS[metric].label}
+      value={measurement}
+      subtitle={`Good is ${describeGoodLimit(formatters, requirement)}`}
+      trailing={grade && <GradeBadge grade={grade} />}
+    />
+  );
+}
+
+type VerdictSheetProps = { verdict: ActivityVerdict; onClose: () => void };
+
+/** Names the requirement that decided `verdict`, and lists the others. */
+export function VerdictSheet({ verdict, onClose }: VerdictSheetProps): ReactElement {
+  const { activity, grade, decidingRequirement, requirements } = verdict;
+  const { label, expectations } = ACTIVITY_PRESENTATIONS[activity];
+  const message = describeDecidingRequirement(useFormatters(), decidingRequirement);
+
+  return (
+    <Sheet title={label} onClose={onClose}>
+      {grade === null ? (
+        <Notice icon={Info} tone="none" title={getVerdictLabel(grade)} message={message} />
+      ) : (
+        <Notice
+          icon={GRADE_PRESENTATIONS[grade].icon}
+          tone={grade}
+          title={expectations[grade]}
+          message={message}
+        />
+      )}
+      <ListCard>
+        {requirements.map((requirement) => (
+          <RequirementRow key={requirement.metric} requirement={requirement} />
+        ))}
+      </ListCard>
+    </Sheet>
+  );
+}

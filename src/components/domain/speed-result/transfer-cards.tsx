@@ -1,0 +1,84 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Sparkline } from '@/components/charts/sparkline';
+import { Card } from '@/components/ui/card';
+import { MetricValue } from '@/components/ui/metric';
+import { Text } from '@/components/ui/text';
+import { spacing, useTheme } from '@/components/ui/theme';
+import type {
+  SpeedResult,
+  ThroughputSeries,
+  TransferDirection,
+} from '@/modules/model/speed-result';
+
+import { useFormatters } from '../formatters-context';
+import { DirectionLabel } from './direction-label';
+import { DIRECTION_PRESENTATIONS, listDirections } from './direction-presentation';
+import { describeSpeed, getTransferSpeed } from './transfer-speed';
+
+/** A longer value, such as "1,020", fits half of a small phone only in smaller type. */
+const MAX_LARGE_VALUE_LENGTH = 4;
+
+type TransferCardsProps = { result: SpeedResult; series?: readonly ThroughputSeries[] };
+
+function TransferCard({
+  result,
+  series = [],
+  direction,
+}: TransferCardsProps & { direction: TransferDirection }): ReactElement {
+  const { label, tone } = DIRECTION_PRESENTATIONS[direction];
+  const color = useTheme().tones[tone].fill;
+  const formatters = useFormatters();
+  const speed = getTransferSpeed(result, direction);
+  const quantity = formatters.formatSpeed(speed.value);
+  const points = series.find((entry) => entry.direction === direction)?.points ?? [];
+
+  return (
+    <Card style={styles.card}>
+      <View
+        accessible
+        aria-label={`${label}: ${describeSpeed(formatters, speed)}`}
+        style={styles.figures}
+      >
+        <DirectionLabel direction={direction} variant="label" />
+        <View>
+          {speed.isLowerBound && (
+            <Text variant="caption" color="secondary">
+              at least
+            </Text>
+          )}
+          <MetricValue
+            quantity={quantity}
+            variant={
+              quantity.value.length > MAX_LARGE_VALUE_LENGTH ? 'metricMedium' : 'metricLarge'
+            }
+          />
+          {speed.value === null && (
+            <Text variant="caption" color="secondary">
+              Not measured
+            </Text>
+          )}
+        </View>
+      </View>
+      {speed.value !== null && points.length > 0 && <Sparkline points={points} color={color} />}
+    </Card>
+  );
+}
+
+/** One card for each direction that the test was asked to measure. */
+export function TransferCards({ result, series }: TransferCardsProps): ReactElement {
+  return (
+    <View style={styles.row}>
+      {listDirections(result).map((direction) => (
+        <TransferCard key={direction} direction={direction} result={result} series={series} />
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', gap: spacing.medium },
+  card: { flex: 1, gap: spacing.small, paddingVertical: spacing.medium },
+  figures: { flexGrow: 1, justifyContent: 'space-between' },
+});

@@ -1,0 +1,94 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Card } from '@/components/ui/card';
+import { Metric, MetricRow } from '@/components/ui/metric';
+import { Text } from '@/components/ui/text';
+import { spacing } from '@/components/ui/theme';
+import type { NetworkType } from '@/modules/model/network';
+import type { SpeedResult, TransferDetails } from '@/modules/model/speed-result';
+
+import { useFormatters } from '../formatters-context';
+import { DirectionLabel } from './direction-label';
+import { listDirections } from './direction-presentation';
+
+type TransferDetailsCardProps = {
+  title: string;
+  footnote?: string;
+  result: SpeedResult;
+  renderMetrics: (details: TransferDetails) => ReactNode;
+};
+
+function TransferDetailsCard({
+  title,
+  footnote,
+  result,
+  renderMetrics,
+}: TransferDetailsCardProps): ReactElement | null {
+  if (result.download === null && result.upload === null) return null;
+  return (
+    <Card title={title}>
+      {listDirections(result).map((direction) => {
+        const details = result[direction];
+        if (details === null) return null;
+        return (
+          <View key={direction} style={styles.direction}>
+            <DirectionLabel direction={direction} />
+            {renderMetrics(details)}
+          </View>
+        );
+      })}
+      {footnote !== undefined && (
+        <Text variant="caption" color="secondary">
+          {footnote}
+        </Text>
+      )}
+    </Card>
+  );
+}
+
+/** Loss, jitter and target bitrate for each direction of a UDP test. */
+export function UdpCard({ result }: { result: SpeedResult }): ReactElement {
+  const { formatLatency, formatPercent, formatSpeed } = useFormatters();
+  return (
+    <TransferDetailsCard
+      title="UDP"
+      footnote="A target above the connection’s speed causes loss by itself."
+      result={result}
+      renderMetrics={(details) => (
+        <MetricRow>
+          <Metric label="Loss" quantity={{ value: formatPercent(details.udpLossRatio) }} />
+          <Metric label="UDP jitter" quantity={formatLatency(details.udpJitterMs)} />
+          <Metric label="Target" quantity={formatSpeed(details.udpTargetMbps)} />
+        </MetricRow>
+      )}
+    />
+  );
+}
+
+/** Round trips to the server and the router during each direction's transfer. */
+export function LoadedLatencyCard({
+  result,
+  networkType,
+}: {
+  result: SpeedResult;
+  networkType: NetworkType;
+}): ReactElement {
+  const { formatLatency } = useFormatters();
+  return (
+    <TransferDetailsCard
+      title="Latency while busy"
+      result={result}
+      renderMetrics={(details) => (
+        <MetricRow>
+          <Metric label="To the server" quantity={formatLatency(details.loadedLatencyMs)} />
+          {networkType === 'wifi' && (
+            <Metric label="To the router" quantity={formatLatency(details.loadedRouterRttMs)} />
+          )}
+        </MetricRow>
+      )}
+    />
+  );
+}
+
+const styles = StyleSheet.create({ direction: { gap: spacing.tiny } });

@@ -1,0 +1,49 @@
+import { gradeLatency } from '@/modules/grading/grade';
+import type { Test } from '@/modules/model/test-record';
+
+/** Healthy Wi-Fi adds a few milliseconds. From here it takes up half of the limit for good. */
+const SLOW_ROUTER_MIN_RTT_MS = 30;
+
+/** Every reply crosses the Wi-Fi, so a router this much slower than the internet is just busy. */
+const MAX_PLAUSIBLE_ROUTER_RATIO = 2;
+
+/** From this share of lost probes, the medians of the replies leave out too much of a survey. */
+const HIGH_LOSS_RATIO = 0.2;
+
+export type DelayCause = 'wifi' | 'beyondRouter' | 'both';
+
+export type Diagnosis = {
+  cause: DelayCause;
+  routerRttMs: number;
+  /** Null when only the router replied. */
+  internetRttMs: number | null;
+};
+
+function getDelayCause(routerRttMs: number, internetRttMs: number): DelayCause {
+  if (routerRttMs < SLOW_ROUTER_MIN_RTT_MS) return 'beyondRouter';
+  return routerRttMs >= internetRttMs / 2 ? 'wifi' : 'both';
+}
+
+/** Returns null for a healthy connection, and when the two round trips cannot locate the delay. */
+export function diagnoseDelay(routerRttMs: number | null, internetRttMs: number): Diagnosis | null {
+  if (routerRttMs === null || gradeLatency(internetRttMs) === 'good') return null;
+  if (routerRttMs > internetRttMs * MAX_PLAUSIBLE_ROUTER_RATIO) return null;
+  return { cause: getDelayCause(routerRttMs, internetRttMs), routerRttMs, internetRttMs };
+}
+
+/** A quick router does not clear Wi-Fi that dropped, or that could have lost the missing probes. */
+export function diagnoseRoom({ roomSummary, surveySummary }: Test): Diagnosis | null {
+  if (roomSummary === null || surveySummary === null) return null;
+  const { medianRouterRttMs: routerRttMs, wasWifiLost, worstGrade } = roomSummary;
+  const { medianLatencyMs: internetRttMs, lostProbeCount, probeCount } = surveySummary;
+  const isTooShort = worstGrade === null;
+  if (routerRttMs === null || isTooShort) return null;
+
+  const isRouterQuick = routerRttMs < SLOW_ROUTER_MIN_RTT_MS;
+  if (isRouterQuick && wasWifiLost) return null;
+  if (internetRttMs === null) {
+    return isRouterQuick ? { cause: 'beyondRouter', routerRttMs, internetRttMs } : null;
+  }
+  if (isRouterQuick && lostProbeCount / probeCount >= HIGH_LOSS_RATIO) return null;
+  return diagnoseDelay(routerRttMs, internetRttMs);
+}

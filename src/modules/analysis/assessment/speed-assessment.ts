@@ -1,0 +1,69 @@
+import { gradeLatency } from '@/modules/grading/grade';
+import type { SpeedResult, TransferDirection } from '@/modules/model/speed-result';
+
+import { ACTIVITIES } from './activity-thresholds';
+import { type ActivityVerdict, gradeActivity } from './activity-verdicts';
+import { diagnoseDelay, type Diagnosis } from './diagnosis';
+import { getServerScope, type ServerScope } from './server-scope';
+import { isThroughputMetric } from './speed-metrics';
+
+export type LatencyPhase = 'idle' | TransferDirection;
+
+export type SpeedAssessment = {
+  verdicts: ActivityVerdict[];
+  /** With a local server, the verdicts describe the local network only. */
+  serverScope: ServerScope;
+  /** Whether both speeds are good for every activity. */
+  isFast: boolean;
+  /** The phase that added the most delay; null when none added enough to leave the good grade. */
+  delayedPhase: LatencyPhase | null;
+  /** Where the delay of `delayedPhase` arose. */
+  diagnosis: Diagnosis | null;
+};
+
+/** `addedDelayMs` is the idle latency itself, or what a transfer added to it. */
+type PhaseDelay = {
+  phase: LatencyPhase;
+  addedDelayMs: number;
+  latencyMs: number;
+  routerRttMs: number | null;
+};
+
+function listPhaseDelays(result: SpeedResult): PhaseDelay[] {
+  const { latencyMs, routerRttMs } = result;
+  if (latencyMs === null) return [];
+
+  const delays: PhaseDelay[] = [{ phase: 'idle', addedDelayMs: latencyMs, latencyMs, routerRttMs }];
+  for (const phase of ['download', 'upload'] as const) {
+    const details = result[phase];
+    if (details === null || details.loadedLatencyMs === null) continue;
+    delays.push({
+      phase,
+      addedDelayMs: details.loadedLatencyMs - latencyMs,
+      latencyMs: details.loadedLatencyMs,
+      routerRttMs: details.loadedRouterRttMs,
+    });
+  }
+  return delays;
+}
+
+export function assessSpeedResult(result: SpeedResult): SpeedAssessment {
+  const verdicts = ACTIVITIES.map((activity) => gradeActivity(activity, result));
+  const isFast = verdicts
+    .flatMap(({ requirements }) => requirements)
+    .filter(({ metric }) => isThroughputMetric(metric))
+    .every(({ grade }) => grade === 'good');
+  const [largestDelay] = listPhaseDelays(result)
+    .filter(({ addedDelayMs }) => gradeLatency(addedDelayMs) !== 'good')
+    .sort((first, second) => second.addedDelayMs - first.addedDelayMs);
+
+  return {
+    verdicts,
+    serverScope: getServerScope(result),
+    isFast,
+    delayedPhase: largestDelay?.phase ?? null,
+    diagnosis: largestDelay
+      ? diagnoseDelay(largestDelay.routerRttMs, largestDelay.latencyMs)
+      : null,
+  };
+}

@@ -1,0 +1,98 @@
+import { gradeLatency } from '@/modules/grading/grade';
+import { GRADE_THRESHOLDS } from '@/modules/model/grade';
+
+const { windowProbeCount, poorMinLostCount } = GRADE_THRESHOLDS;
+
+/** `outage` has no reply at all. `slow` has slow replies, or lost probes between replies. */
+export type DegradationKind = 'outage' | 'slow';
+
+/** The indices of a stretch's first and last degraded probes. */
+export type DegradedRange = { kind: DegradationKind; firstIndex: number; lastIndex: number };
+
+/** `latencyMs` is null for a lost probe. */
+type Probe = { index: number; latencyMs: number | null; isOffline: boolean };
+
+type DegradedRangeDetector = {
+  /** Ordered oldest first. The last range grows while its stretch continues. */
+  ranges: readonly DegradedRange[];
+  addProbe: (probe: Probe) => void;
+  /** Reports a reply whose latency does not describe the network. It still disproves an outage. */
+  endOutage: () => void;
+  /** Keeps the next probe from continuing any range. */
+  breakSeries: () => void;
+};
+
+function isDegraded({ latencyMs }: Probe): boolean {
+  return latencyMs === null || gradeLatency(latencyMs) === 'poor';
+}
+
+function isPoorWindow(window: readonly Probe[]): boolean {
+  const lostCount = window.filter(({ latencyMs }) => latencyMs === null).length;
+  return lostCount >= poorMinLostCount || window.filter(isDegraded).length > windowProbeCount / 2;
+}
+
+/**
+ * The five-probe grade turns poor late and recovers later still. This detector uses the same
+ * thresholds to confirm a stretch, and takes the boundaries from the probes themselves.
+ */
+export function createDegradedRangeDetector(): DegradedRangeDetector {
+  const ranges: DegradedRange[] = [];
+  let openRange: DegradedRange | null = null;
+  let window: Probe[] = [];
+  // Lost probes that are too few for an outage so far.
+  let pendingLostProbes: Probe[] = [];
+
+  function startRange(kind: DegradationKind, firstProbe: Probe, lastProbe: Probe): void {
+    openRange = { kind, firstIndex: firstProbe.index, lastIndex: lastProbe.index };
+    ranges.push(openRange);
+  }
+
+  function breakSeries(): void {
+    openRange = null;
+    window = [];
+    pendingLostProbes = [];
+  }
+
+  function addToWindow(probe: Probe): void {
+    window = [...window, probe].slice(-windowProbeCount);
+    if (!isDegraded(probe)) {
+      const nextWindow = window.slice(1 - windowProbeCount);
+      if (!nextWindow.some(isDegraded)) openRange = null;
+    } else if (openRange !== null) {
+      openRange.lastIndex = probe.index;
+    } else if (isPoorWindow(window)) {
+      startRange('slow', window.find(isDegraded) ?? probe, probe);
+    }
+  }
+
+  function addLostProbe(probe: Probe): void {
+    if (openRange?.kind === 'outage') {
+      openRange.lastIndex = probe.index;
+      return;
+    }
+    const firstLostProbe = pendingLostProbes[0] ?? probe;
+    pendingLostProbes.push(probe);
+    if (probe.isOffline || pendingLostProbes.length >= poorMinLostCount) {
+      breakSeries();
+      startRange('outage', firstLostProbe, probe);
+    }
+  }
+
+  function endOutage(): void {
+    if (openRange?.kind === 'outage') openRange = null;
+    pendingLostProbes.forEach(addToWindow);
+    pendingLostProbes = [];
+  }
+
+  function addReply(probe: Probe): void {
+    endOutage();
+    addToWindow(probe);
+  }
+
+  return {
+    ranges,
+    addProbe: (probe) => (probe.latencyMs === null ? addLostProbe(probe) : addReply(probe)),
+    endOutage,
+    breakSeries,
+  };
+}

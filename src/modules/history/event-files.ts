@@ -1,0 +1,78 @@
+import { z } from 'zod';
+
+import { type TestEvent, testEventSchema } from '@/modules/model/test-event';
+import { type Test, testSchema } from '@/modules/model/test-record';
+import type { FileStore } from '@/modules/storage/file-store';
+import { parseJson, serializeJsonLines, splitLines } from '@/modules/storage/json-codec';
+
+const EVENT_DIRECTORY = 'events';
+const EVENT_FILE_SUFFIX = '.jsonl';
+const TEMPORARY_FILE_PATH = 'events.tmp';
+const SUMMARY_LINE_PREFIX = '{"kind":"summary"';
+
+const eventLineSchema = z.compile(testEventSchema);
+const summaryLineSchema = z.object({ kind: z.literal('summary'), test: testSchema });
+
+function getEventFilePath(testId: string): string {
+  return `${EVENT_DIRECTORY}/${testId}${EVENT_FILE_SUFFIX}`;
+}
+
+/** The summary is last, so a complete summary implies that the events before it are complete. */
+function serializeTest(test: Test, events: readonly TestEvent[]): string {
+  return serializeJsonLines([...events, { kind: 'summary', test }]);
+}
+
+async function readEventLines(fileStore: FileStore, testId: string): Promise<string[]> {
+  return splitLines(await fileStore.readText(getEventFilePath(testId)));
+}
+
+export function appendEvent(fileStore: FileStore, testId: string, event: TestEvent): void {
+  fileStore.appendText(getEventFilePath(testId), serializeJsonLines([event]));
+}
+
+export function appendSummary(fileStore: FileStore, test: Test): void {
+  fileStore.appendText(getEventFilePath(test.id), serializeTest(test, []));
+}
+
+export function replaceEventFile(
+  fileStore: FileStore,
+  test: Test,
+  events: readonly TestEvent[],
+): void {
+  fileStore.writeText(TEMPORARY_FILE_PATH, serializeTest(test, events));
+  fileStore.moveFile(TEMPORARY_FILE_PATH, getEventFilePath(test.id));
+}
+
+export function deleteEventFile(fileStore: FileStore, testId: string): void {
+  fileStore.deleteFile(getEventFilePath(testId));
+}
+
+/** Returns the test's events in the order in which they were stored, without damaged lines. */
+export async function readEvents(fileStore: FileStore, testId: string): Promise<TestEvent[]> {
+  const lines = await readEventLines(fileStore, testId);
+  return lines
+    .filter((line) => !line.startsWith(SUMMARY_LINE_PREFIX))
+    .map((line) => parseJson(line, eventLineSchema))
+    .filter((event) => event !== null);
+}
+
+export async function readLastSummary(fileStore: FileStore, testId: string): Promise<Test | null> {
+  const lines = await readEventLines(fileStore, testId);
+  const summaries = lines
+    .filter((line) => line.startsWith(SUMMARY_LINE_PREFIX))
+    .map((line) => parseJson(line, summaryLineSchema))
+    .filter((summary) => summary !== null);
+  return summaries.pop()?.test ?? null;
+}
+
+export function listEventFileTestIds(fileStore: FileStore): string[] {
+  return fileStore
+    .listFileNames(EVENT_DIRECTORY)
+    .filter((fileName) => fileName.endsWith(EVENT_FILE_SUFFIX))
+    .map((fileName) => fileName.slice(0, -EVENT_FILE_SUFFIX.length));
+}
+
+/** An interrupted `replaceEventFile` leaves a file that may be partial. Sync pulls it again. */
+export function deleteTemporaryEventFile(fileStore: FileStore): void {
+  fileStore.deleteFile(TEMPORARY_FILE_PATH);
+}

@@ -1,8 +1,0 @@
-import { type GradedSurvey, isWifiLostSample } from '@/modules/latency/grade-window';
-import type { TestEvent } from '@/modules/model/test-event';
-
-/** Returns `event` as the grades count it: a cellular reply in a Wi-Fi room is a lost probe. */
-export function convertToGradedEvent(survey: GradedSurvey, event: TestEvent): TestEvent {
-  const isWifiLost = event.kind === 'sample' && isWifiLostSample(survey, event);
-  return isWifiLost ? { ...event, latencyMs: null, lost: true } : event;
-}

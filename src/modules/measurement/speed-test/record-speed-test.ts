@@ -1,0 +1,71 @@
+import { getCurrentFix } from '@/modules/location/current-fix';
+import type { LocationProvider } from '@/modules/location/location-provider';
+import { mayUseCellularData } from '@/modules/model/network';
+import type { FailureReason } from '@/modules/model/speed-result';
+import type { TestEvent } from '@/modules/model/test-event';
+import { createRunningTest, reviseTest, type Test } from '@/modules/model/test-record';
+import type { RouterDependencies } from '@/modules/network/router/router';
+
+import {
+  type Interruption,
+  type InterruptionSources,
+  subscribeToInterruptions,
+} from './interruptions';
+import { runSpeedTest, type SpeedTestRequest } from './run-speed-test';
+
+export type RecordingDependencies = RouterDependencies &
+  InterruptionSources & { createId: () => string; locationProvider: LocationProvider };
+
+export type SpeedTestRecord = { test: Test; events: TestEvent[] };
+
+export function getTestStatus(failureReason: FailureReason | null): Test['status'] {
+  if (failureReason === null) return 'completed';
+  return failureReason === 'userCancelled' ? 'cancelled' : 'failed';
+}
+
+/** Runs a speed test on the phone's current network, and returns what History stores for it. */
+export async function recordSpeedTest(
+  dependencies: RecordingDependencies,
+  request: Omit<SpeedTestRequest, 'networkType'>,
+): Promise<SpeedTestRecord> {
+  const { clock, createId, networkMonitor } = dependencies;
+  const network = networkMonitor.getState();
+  const startedAt = clock.getWallTimeMs();
+  const runningTest = createRunningTest({ id: createId(), type: 'speed', startedAt, network });
+
+  // The result does not wait for a fix.
+  const positionEvents: TestEvent[] = [];
+  void getCurrentFix(dependencies).then((fix) => {
+    if (fix !== null) positionEvents.push({ kind: 'position', timestamp: startedAt, ...fix });
+  });
+
+  const controller = new AbortController();
+  let cancelReason: FailureReason | null = null;
+  function cancelTest(reason: Interruption | 'userCancelled'): void {
+    cancelReason ??= reason;
+    controller.abort();
+  }
+  request.signal.addEventListener('abort', () => cancelTest('userCancelled'));
+  const unsubscribe = subscribeToInterruptions(dependencies, cancelTest);
+
+  const { failureReason, result, series, bytesUsed } = await runSpeedTest(dependencies, {
+    ...request,
+    networkType: network.type,
+    signal: controller.signal,
+  }).finally(unsubscribe);
+
+  const endedAt = clock.getWallTimeMs();
+  const changes: Partial<Test> = {
+    endedAt,
+    status: getTestStatus(failureReason),
+    failureReason: failureReason === 'userCancelled' ? cancelReason : failureReason,
+    serverId: request.server.id,
+    speedResult: result,
+    bytesUsed,
+    cellularBytesUsed: mayUseCellularData(network.type) ? bytesUsed : 0,
+  };
+  return {
+    test: reviseTest(runningTest, changes, endedAt),
+    events: [...series, ...positionEvents],
+  };
+}

@@ -1,0 +1,121 @@
+import type { TransferDirection } from '@/modules/model/speed-result';
+import { hasFailure, Iperf3Error } from '@/modules/network/iperf3/iperf3-error';
+import { calculateLossRatio, calculateUdpJitterMs } from '@/modules/network/iperf3/udp-statistics';
+
+import type { TransferDependencies, TransferRequest, TransferResult } from './transfer';
+import { runUdpDownload } from './udp-download';
+import {
+  createFixedTarget,
+  searchBelowOverflow,
+  searchTarget,
+  type UdpTarget,
+} from './udp-target-search';
+import type { UdpTestResult } from './udp-test';
+import { runUdpUpload } from './udp-upload';
+
+/** A test that delivers this share of its target says nothing about the link's limit. */
+const FULL_DELIVERY_RATIO = 0.95;
+
+const MIN_MEASUREMENT_MS = 2000;
+
+/** At 24% loss each way, only one in nine attempts to open four streams loses no handshake. */
+const MAX_HANDSHAKE_ATTEMPT_COUNT = 30;
+
+/** UDP is blocked when consecutive attempts get no reply for this long. */
+const BLOCKED_TIMEOUT_MS = 8000;
+
+/** A target just above the link's rate passes the short steps, and overflows only in a full test. */
+const MAX_OVERFLOW_ATTEMPT_COUNT = 3;
+
+export type UdpTransferRequest = TransferRequest & {
+  direction: TransferDirection;
+  /** Null searches for the link's rate first, within `durationMs`. */
+  targetMbps: number | null;
+  idleRttMs: number;
+  onSearchStep: (receivedMbps: number) => void;
+};
+
+/** A handshake cannot be retransmitted, so one lost datagram means starting the test again. */
+async function retryHandshake(
+  { client, clock }: TransferDependencies,
+  runTest: (attempt: number) => Promise<UdpTestResult>,
+): Promise<UdpTestResult> {
+  const blockedDeadlineMs = clock.getMonotonicTimeMs() + BLOCKED_TIMEOUT_MS;
+  let hasReply = false;
+  for (let attempt = 1; ; attempt += 1) {
+    try {
+      return await runTest(attempt);
+    } catch (error) {
+      if (!hasFailure(error, 'udpBlocked', 'udpHandshakeLost')) throw error;
+      hasReply ||= error.failure === 'udpHandshakeLost';
+      if (!hasReply && clock.getMonotonicTimeMs() >= blockedDeadlineMs) throw error;
+      if (attempt === MAX_HANDSHAKE_ATTEMPT_COUNT) {
+        throw new Iperf3Error('udpHandshakeLost', client.getEndpoint(), error);
+      }
+    }
+  }
+}
+
+export async function measureUdpTransfer(
+  dependencies: TransferDependencies,
+  request: UdpTransferRequest,
+): Promise<TransferResult> {
+  const { client, clock } = dependencies;
+  const { direction, streamCount, idleRttMs } = request;
+  const deadlineMs = clock.getMonotonicTimeMs() + request.durationMs;
+
+  const runDirection = direction === 'download' ? runUdpDownload : runUdpUpload;
+
+  function createNoDataError(): Iperf3Error {
+    return new Iperf3Error('udpBlocked', client.getEndpoint(), `no ${direction} datagram arrived`);
+  }
+
+  async function runSearchStep(targetMbps: number, durationMs: number): Promise<UdpTestResult> {
+    const step = { targetMbps, durationMs, idleRttMs };
+    // A retry opens one stream, which carries the same bitrate with fewer handshakes to lose.
+    const result = await retryHandshake(dependencies, (attempt) =>
+      runDirection(dependencies, { ...step, streamCount: attempt === 1 ? streamCount : 1 }),
+    );
+    request.onSearchStep(result.mbps);
+    return result;
+  }
+
+  async function runMeasurement({
+    targetMbps,
+    expectedMbps,
+    limitedBy,
+  }: UdpTarget): Promise<TransferResult> {
+    if (targetMbps === 0) throw createNoDataError();
+    const remainingMs = Math.round(deadlineMs - clock.getMonotonicTimeMs());
+    const durationMs = Math.max(MIN_MEASUREMENT_MS, remainingMs);
+    const result = await retryHandshake(dependencies, () =>
+      runDirection(dependencies, { ...request, durationMs, targetMbps }),
+    );
+    if (result.mbps === 0) throw createNoDataError();
+
+    const targetLimit = result.mbps >= expectedMbps * FULL_DELIVERY_RATIO ? limitedBy : null;
+    return {
+      mbps: result.mbps,
+      points: result.points,
+      limitedBy: result.isDeviceLimited ? 'device' : targetLimit,
+      udpTargetMbps: targetMbps,
+      udpLossRatio: calculateLossRatio(result.streams, result.sentCount),
+      udpJitterMs: calculateUdpJitterMs(result.streams),
+      udpEarlyEndMs: result.endedEarlyAtMs,
+    };
+  }
+
+  let target =
+    request.targetMbps === null
+      ? await searchTarget(runSearchStep)
+      : createFixedTarget(request.targetMbps);
+  for (let attempt = 1; ; attempt += 1) {
+    try {
+      return await runMeasurement(target);
+    } catch (error) {
+      if (attempt === MAX_OVERFLOW_ATTEMPT_COUNT || !hasFailure(error, 'udpSendOverflow'))
+        throw error;
+      target = await searchBelowOverflow(runSearchStep, target.targetMbps);
+    }
+  }
+}

@@ -1,0 +1,48 @@
+import { SHORT_SPEED_TEST_DURATION_MS } from '@/modules/measurement/speed-test/short-speed-test';
+import { calculateByteCount } from '@/modules/measurement/speed-test/throughput';
+import { mayUseCellularData } from '@/modules/model/network';
+import type { DriveMode } from '@/modules/model/survey-summary';
+import type { Test } from '@/modules/model/test-record';
+
+import { SAMPLE_INTERVAL_MS, SPEED_SLOT_INTERVAL_MS } from '../survey-timing';
+import { STREAM_BYTES_PER_SECOND } from './video-stream';
+
+/** A HEAD request and its response with TLS and TCP overhead. The platforms report no count. */
+export const ESTIMATED_PROBE_BYTES = 1000;
+
+const HOUR_MS = 3_600_000;
+
+export type LinkSpeeds = { downMbps: number; upMbps: number };
+
+/** What the estimate assumes until a speed has been measured. */
+export const ASSUMED_SPEEDS: LinkSpeeds = { downMbps: 100, upMbps: 20 };
+
+function getMeasuredSpeeds({ speedResult, surveySummary }: Test): LinkSpeeds | null {
+  const tcpResult = speedResult?.mode === 'tcp' ? speedResult : null;
+  const downMbps = tcpResult?.downMbps ?? surveySummary?.medianDownMbps ?? null;
+  const upMbps = tcpResult?.upMbps ?? surveySummary?.medianUpMbps ?? null;
+  return downMbps === null || upMbps === null ? null : { downMbps, upMbps };
+}
+
+/**
+ * Returns the last TCP speeds measured in both directions; `tests` is ordered newest first. A drive
+ * runs on cellular, so a cellular result takes precedence over a newer one from Wi-Fi.
+ */
+export function findLastMeasuredSpeeds(tests: readonly Test[]): LinkSpeeds | null {
+  const measuredTests = tests.filter((test) => getMeasuredSpeeds(test) !== null);
+  const lastTest =
+    measuredTests.find((test) => mayUseCellularData(test.networkType)) ?? measuredTests[0];
+  return lastTest === undefined ? null : getMeasuredSpeeds(lastTest);
+}
+
+/** Coverage and room surveys use as much as mode `quality`. Only `speed30` depends on `speeds`. */
+export function estimateBytesPerHour(mode: DriveMode, speeds = ASSUMED_SPEEDS): number {
+  const meanMbps = (speeds.downMbps + speeds.upMbps) / 2;
+  const bytesPerSlot = calculateByteCount(meanMbps, SHORT_SPEED_TEST_DURATION_MS);
+  const transferBytesByMode = {
+    quality: 0,
+    speed30: (HOUR_MS / SPEED_SLOT_INTERVAL_MS) * bytesPerSlot,
+    stream: (HOUR_MS / 1000) * STREAM_BYTES_PER_SECOND,
+  };
+  return (HOUR_MS / SAMPLE_INTERVAL_MS) * ESTIMATED_PROBE_BYTES + transferBytesByMode[mode];
+}

@@ -18,6 +18,7 @@ import { createFakeFileSharer, type FakeFileSharer } from './fake-file-sharer';
 import { createFakeFileStore, type FakeFileStore } from './fake-file-store';
 import { createFakeGatewayLocator, type FakeGatewayLocator } from './fake-gateway';
 import { createFakeLocationProvider, type FakeLocationProvider } from './fake-location-provider';
+import { createFakeLogger, type FakeLogger } from './fake-logger';
 import { createFakeNetworkMonitor, type FakeNetworkMonitor } from './fake-network-monitor';
 import { createFakeProbeClient, type FakeProbeClient } from './fake-probe-client';
 import { createFakeServerDirectory } from './fake-server-directory';
@@ -28,6 +29,7 @@ import { fakeViewCapturer } from './fake-view-capturer';
 
 /** Services with the extra methods by which tests and the dev panel control them. */
 export type FakeServices = Services & {
+  logger: FakeLogger;
   fileStore: FakeFileStore;
   fileSharer: FakeFileSharer;
   networkMonitor: FakeNetworkMonitor;
@@ -50,6 +52,7 @@ export function createFakeServices(): FakeServices {
     appVersion: '1.0.0',
     locale: DEFAULT_LOCALE,
     clock: systemClock,
+    logger: createFakeLogger(),
     createId: () => crypto.randomUUID(),
     fileStore: createFakeFileStore(),
     fileSharer: createFakeFileSharer(),

@@ -12,6 +12,7 @@ import { deviceKeepAwake } from './keep-awake';
 import { deviceLinkOpener } from './link-opener';
 import { getDeviceLocale } from './locale';
 import { deviceLocationProvider } from './location-provider';
+import { deviceLogger } from './logger';
 import { createDeviceNetworkMonitor } from './network-monitor';
 import { createDeviceSockets } from './sockets';
 import { deviceSpeech } from './speech';
@@ -30,6 +31,7 @@ export function createDeviceServices(): DeviceServices {
     appVersion: Constants.expoConfig?.version ?? 'unknown',
     locale: getDeviceLocale(),
     clock: systemClock,
+    logger: deviceLogger,
     createId: randomUUID,
     fileStore: deviceFileStore,
     fileSharer: createDeviceFileSharer(),

@@ -3,6 +3,7 @@ import type { AccountService } from '@/modules/account/account-service';
 import type { Haptics, LinkOpener, SplashScreen } from '@/modules/device/device-actions';
 import type { NetworkMonitor, VisibilityMonitor } from '@/modules/device/device-state';
 import type { FileSharer } from '@/modules/device/file-sharer';
+import type { Logger } from '@/modules/device/logger';
 import type { VideoPlayer } from '@/modules/device/video-player';
 import type { ViewCapturer } from '@/modules/device/view-capturer';
 import type { Locale } from '@/modules/format/locale';
@@ -21,6 +22,7 @@ export type Services = {
   appVersion: string;
   locale: Locale;
   clock: Clock;
+  logger: Logger;
   createId: () => string;
   fileStore: FileStore;
   fileSharer: FileSharer;

@@ -90,7 +90,8 @@ module.exports = defineConfig([
             { target: './src/*.tsx', from: ['./src/lib/device', './src/lib/firebase'] },
             ...featureZones,
             createImportZone('hooks', ['modules']),
-            createImportZone('components', ['modules']),
+            createImportZone('components', ['hooks', 'modules']),
+            createImportZone('components/ui', []),
             createImportZone('modules', []),
             createImportZone('lib/device', ['modules']),
             createImportZone('lib/firebase', ['modules']),
@@ -101,12 +102,12 @@ module.exports = defineConfig([
     },
   },
   {
-    files: ['src/{components,lib}/**/*.{ts,tsx}'],
+    files: ['src/lib/**/*.{ts,tsx}'],
     ignores: TEST_FILES,
     rules: createImportRestriction({
       group: ['@/modules/*'],
       allowTypeImports: true,
-      message: 'Components and adapters import only types from modules.',
+      message: 'Adapters import only types from modules.',
     }),
   },
   {

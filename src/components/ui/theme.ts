@@ -1,12 +1,10 @@
 import { createContext, useContext } from 'react';
 
-import type { Grade } from '@/modules/model/grade';
-
 /** One meaning's colors: `text` for words and icons, `fill` for shapes, `tint` behind `text`. */
 export type ToneColors = { text: string; fill: string; tint: string };
 
-/** Download uses `accent`. Warnings use `fair` and errors use `poor`. */
-export type Tone = Grade | 'accent' | 'upload';
+/** Warnings use `fair`, errors use `poor`, and `none` is neutral. */
+export type Tone = 'accent' | 'upload' | 'good' | 'fair' | 'poor' | 'none';
 
 export type Theme = {
   colorScheme: 'dark' | 'light';

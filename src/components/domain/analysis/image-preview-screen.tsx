@@ -13,7 +13,7 @@ import { radii, spacing, useTheme } from '@/components/ui/theme';
 
 import { MeasurementNote } from '../measurement-note';
 
-const APP_ICON = require('../../../assets/icon.png');
+const APP_ICON = require('../../../../assets/icon.png');
 
 type ImagePreviewScreenProps = {
   /** Shown opposite the logo. */

@@ -1,12 +1,20 @@
 import { setTimeout as waitForTimeout } from 'node:timers/promises';
 
+import { createUserWithEmailAndPassword, inMemoryPersistence } from 'firebase/auth';
+
 import { DEFAULT_FUNCTION_REGION } from '@/lib/firebase/function-url';
 
+import { createEmulatorClients } from '../emulators/emulator-clients';
 import { createEmulatorFunctionUrlResolver } from '../emulators/emulator-settings';
-import { seedTestLogin } from '../emulators/test-login';
+import { TEST_LOGIN } from '../emulators/test-login';
 import { LOOPBACK_HOST } from '../endpoints';
 
 const POLL_INTERVAL_MS = 500;
+
+async function seedTestLogin(): Promise<void> {
+  const { auth } = createEmulatorClients(LOOPBACK_HOST, inMemoryPersistence);
+  await createUserWithEmailAndPassword(auth, TEST_LOGIN.email, TEST_LOGIN.password);
+}
 
 /** Does not keep the process alive, so a failed start still exits. */
 export async function waitForResponse(url: string): Promise<void> {

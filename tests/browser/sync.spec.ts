@@ -1,9 +1,8 @@
 import { expect, type Page, test } from '@playwright/test';
 
-import { TEST_LOGIN } from '@dev/emulators/test-login';
+import { TEST_LOGIN, createUniqueCredentials } from '@dev/emulators/test-login';
 import { openAuthenticatedPhone, waitForTestLogin } from '@tests/support/account-page';
 import { openTab, pressButton, pressControl } from '@tests/support/phone-page';
-import { createUniqueCredentials } from '@tests/support/unique-credentials';
 
 async function syncAndOpenHistory(page: Page) {
   await openTab(page, 'Settings');

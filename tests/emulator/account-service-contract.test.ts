@@ -1,8 +1,8 @@
 import type { AccountService, Credentials } from '@/modules/account/account-service';
+import { createUniqueCredentials } from '@dev/emulators/test-login';
 import { createFakeCloudServices } from '@dev/stand-ins/cloud/fake-cloud-services';
 import { createEmulatorServices } from '@tests/support/emulator-services';
 import { launchSyncPhone, type SyncPhone } from '@tests/support/sync-phone';
-import { createUniqueCredentials } from '@tests/support/unique-credentials';
 
 const { signal } = new AbortController();
 const INVALID_CREDENTIALS = { reason: 'invalidCredentials' };

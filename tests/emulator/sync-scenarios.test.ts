@@ -1,4 +1,5 @@
 import { BackendError } from '@/lib/utils/backend-error';
+import { createUniqueCredentials } from '@dev/emulators/test-login';
 import { START_TIMESTAMP } from '@dev/sample-data/record-builders';
 import { createEmulatorServices } from '@tests/support/emulator-services';
 import {
@@ -8,7 +9,6 @@ import {
   syncPhones,
   type SyncRequest,
 } from '@tests/support/sync-phone';
-import { createUniqueCredentials } from '@tests/support/unique-credentials';
 
 const DAY_MS = 86_400_000;
 const TWO_CHUNKS_OF_SAMPLES = buildSamples(501);

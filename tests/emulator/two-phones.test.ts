@@ -4,13 +4,13 @@ import { createStores } from '@/modules/app/stores';
 import { readEvents } from '@/modules/history/event-files';
 import { listFinishedTests } from '@/modules/history/finished-tests';
 import { DEFAULT_SETTINGS } from '@/modules/model/settings';
+import { createUniqueCredentials } from '@dev/emulators/test-login';
 import { createLoopbackNetworkServices } from '@dev/link/loopback-services';
 import { createShortTests, storeRecordedTests } from '@dev/sample-data/sample-history';
 import { buildServer } from '@dev/stand-ins/fake-server-directory';
 import { createFakeServices } from '@dev/stand-ins/fake-services';
 import { createEmulatorServices } from '@tests/support/emulator-services';
 import { startIperf3Server } from '@tests/support/iperf3-server';
-import { createUniqueCredentials } from '@tests/support/unique-credentials';
 
 jest.setTimeout(120_000);
 

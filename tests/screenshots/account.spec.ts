@@ -1,7 +1,7 @@
 import { type Page, type Route, test } from '@playwright/test';
 
 import type { SyncProgress } from '@/modules/sync/sync-store';
-import { TEST_LOGIN } from '@dev/emulators/test-login';
+import { TEST_LOGIN, createUniqueCredentials } from '@dev/emulators/test-login';
 import {
   fillField,
   openAuthenticatedPhone,
@@ -11,7 +11,6 @@ import {
 import { captureState } from '@tests/support/capture-state';
 import { pressButton, pressControl } from '@tests/support/phone-page';
 import { loadSampleHistory } from '@tests/support/sample-history-page';
-import { createUniqueCredentials } from '@tests/support/unique-credentials';
 
 const AUTH_URL_PATTERN = /identitytoolkit/;
 

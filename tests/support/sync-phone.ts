@@ -7,10 +7,9 @@ import { createActiveRunStore } from '@/modules/measurement/active-run-store';
 import type { TestEvent } from '@/modules/model/test-event';
 import type { SyncBackend } from '@/modules/sync/sync-backend';
 import { createSyncStore } from '@/modules/sync/sync-store';
+import { createUniqueCredentials } from '@dev/emulators/test-login';
 import { buildSample, buildTest, START_TIMESTAMP } from '@dev/sample-data/record-builders';
 import { createFakeServices, type FakeServices } from '@dev/stand-ins/fake-services';
-
-import { createUniqueCredentials } from './unique-credentials';
 
 export type SyncRequest = {
   method: keyof SyncBackend;

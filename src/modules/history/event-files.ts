@@ -1,6 +1,11 @@
 import { z } from 'zod';
 
-import { type TestEvent, testEventSchema } from '@/modules/model/test-event';
+import {
+  type StoredEvent,
+  storedEventSchema,
+  type TestEvent,
+  testEventSchema,
+} from '@/modules/model/test-event';
 import { type Test, testSchema } from '@/modules/model/test-record';
 import type { FileStore } from '@/modules/storage/file-store';
 import { parseJson, serializeJsonLines, splitLines } from '@/modules/storage/json-codec';
@@ -11,14 +16,15 @@ const TEMPORARY_FILE_PATH = 'events.tmp';
 const SUMMARY_LINE_PREFIX = '{"kind":"summary"';
 
 const eventLineSchema = z.compile(testEventSchema);
-const summaryLineSchema = z.object({ kind: z.literal('summary'), test: testSchema });
+const storedEventLineSchema = z.compile(storedEventSchema);
+const summaryLineSchema = z.object({ test: testSchema });
 
 function getEventFilePath(testId: string): string {
   return `${EVENT_DIRECTORY}/${testId}${EVENT_FILE_SUFFIX}`;
 }
 
 /** The summary is last, so a complete summary implies that the events before it are complete. */
-function serializeTest(test: Test, events: readonly TestEvent[]): string {
+function serializeTest(test: Test, events: readonly StoredEvent[]): string {
   return serializeJsonLines([...events, { kind: 'summary', test }]);
 }
 
@@ -37,7 +43,7 @@ export function appendSummary(fileStore: FileStore, test: Test): void {
 export function replaceEventFile(
   fileStore: FileStore,
   test: Test,
-  events: readonly TestEvent[],
+  events: readonly StoredEvent[],
 ): void {
   fileStore.writeText(TEMPORARY_FILE_PATH, serializeTest(test, events));
   fileStore.moveFile(TEMPORARY_FILE_PATH, getEventFilePath(test.id));
@@ -47,13 +53,24 @@ export function deleteEventFile(fileStore: FileStore, testId: string): void {
   fileStore.deleteFile(getEventFilePath(testId));
 }
 
-/** Returns the test's events in the order in which they were stored, without damaged lines. */
-export async function readEvents(fileStore: FileStore, testId: string): Promise<TestEvent[]> {
-  const lines = await readEventLines(fileStore, testId);
+function parseEventLines<Event>(lines: readonly string[], schema: z.ZodType<Event>): Event[] {
   return lines
     .filter((line) => !line.startsWith(SUMMARY_LINE_PREFIX))
-    .map((line) => parseJson(line, eventLineSchema))
+    .map((line) => parseJson(line, schema))
     .filter((event) => event !== null);
+}
+
+/** Returns the test's events in stored order, without damaged lines and unknown kinds. */
+export async function readEvents(fileStore: FileStore, testId: string): Promise<TestEvent[]> {
+  return parseEventLines(await readEventLines(fileStore, testId), eventLineSchema);
+}
+
+/** Like `readEvents`, but keeps unknown kinds and fields. */
+export async function readStoredEvents(
+  fileStore: FileStore,
+  testId: string,
+): Promise<StoredEvent[]> {
+  return parseEventLines(await readEventLines(fileStore, testId), storedEventLineSchema);
 }
 
 export async function readLastSummary(fileStore: FileStore, testId: string): Promise<Test | null> {

@@ -1,5 +1,7 @@
 import { z } from 'zod';
 
+import { createStoredObjectSchema } from './stored-object';
+
 /** Ordered from best to worst. `none` means that the phone had no network. */
 export const GRADES = ['good', 'fair', 'poor', 'none'] as const;
 
@@ -7,7 +9,7 @@ export const gradeSchema = z.enum(GRADES);
 export type Grade = z.infer<typeof gradeSchema>;
 
 /** The fraction of graded time spent in each grade. The four values sum to 1. */
-export const gradeSharesSchema = z.object({
+export const gradeSharesSchema = createStoredObjectSchema({
   good: z.number(),
   fair: z.number(),
   poor: z.number(),

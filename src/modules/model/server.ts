@@ -1,11 +1,13 @@
 import { z } from 'zod';
 
+import { createStoredObjectSchema } from './stored-object';
+
 const portSchema = z.int().min(1).max(65535);
 
-export const portRangeSchema = z.object({ first: portSchema, last: portSchema });
+export const portRangeSchema = createStoredObjectSchema({ first: portSchema, last: portSchema });
 export type PortRange = z.infer<typeof portRangeSchema>;
 
-export const serverSchema = z.object({
+export const serverSchema = createStoredObjectSchema({
   id: z.string(),
   name: z.string(),
   host: z.string(),

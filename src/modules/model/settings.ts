@@ -2,11 +2,13 @@ import { z } from 'zod';
 
 import { serverSchema } from './server';
 import { speedTestOptionsSchema } from './speed-result';
+import { createStoredObjectSchema } from './stored-object';
 import { driveModeSchema } from './survey-summary';
-import { SCHEMA_VERSION } from './test-record';
 
-export const settingsSchema = z.object({
-  schemaVersion: z.literal(SCHEMA_VERSION),
+export const SETTINGS_SCHEMA_VERSION = 1;
+
+export const settingsSchema = createStoredObjectSchema({
+  schemaVersion: z.literal(SETTINGS_SCHEMA_VERSION),
   speedTestOptions: speedTestOptionsSchema,
   selectedServerId: z.string().nullable(),
   customServers: z.array(serverSchema),
@@ -20,7 +22,7 @@ export type Settings = z.infer<typeof settingsSchema>;
 export type SpeedUnits = Settings['units'];
 
 export const DEFAULT_SETTINGS: Settings = {
-  schemaVersion: SCHEMA_VERSION,
+  schemaVersion: SETTINGS_SCHEMA_VERSION,
   speedTestOptions: {
     mode: 'tcp',
     streamCount: 4,

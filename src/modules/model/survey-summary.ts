@@ -1,12 +1,13 @@
 import { z } from 'zod';
 
 import { gradeSchema, gradeSharesSchema } from './grade';
+import { createStoredObjectSchema } from './stored-object';
 
 export const driveModeSchema = z.enum(['quality', 'speed30', 'stream']);
 export type DriveMode = z.infer<typeof driveModeSchema>;
 
 /** What History shows of a survey without reading its events. Covers gradable samples only. */
-export const surveySummarySchema = z.object({
+export const surveySummarySchema = createStoredObjectSchema({
   activeDurationMs: z.number(),
   distanceM: z.number().nullable(),
   probeCount: z.number(),
@@ -34,7 +35,7 @@ export type SurveySummary = z.infer<typeof surveySummarySchema>;
  * Grades are null when the survey was too short to grade. A grade with a null latency is a window
  * without a reply.
  */
-export const roomSummarySchema = z.object({
+export const roomSummarySchema = createStoredObjectSchema({
   spotName: z.string(),
   bestGrade: gradeSchema.nullable(),
   bestLatencyMs: z.number().nullable(),

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { speedTestPositionSchema, throughputSeriesSchema } from './speed-result';
+import { createStoredObjectSchema } from './stored-object';
 import {
   pauseEventSchema,
   resumeEventSchema,
@@ -19,6 +20,12 @@ export const testEventSchema = z.discriminatedUnion('kind', [
   speedTestPositionSchema,
 ]);
 export type TestEvent = z.infer<typeof testEventSchema>;
+
+/** An event of any kind, known or not. Event files reserve the kind `summary`. */
+export const storedEventSchema = createStoredObjectSchema({
+  kind: z.string().refine((kind): boolean => kind !== 'summary'),
+});
+export type StoredEvent = z.infer<typeof storedEventSchema>;
 
 type EventOfKind<Kind> = Extract<TestEvent, { kind: Kind }>;
 

@@ -27,7 +27,7 @@ export function saveCustomServer(
   }
   return {
     customServers: customServers.map((storedServer) =>
-      storedServer.id === server.id ? server : storedServer,
+      storedServer.id === server.id ? { ...storedServer, ...server } : storedServer,
     ),
     selectedServerId,
   };

@@ -10,6 +10,7 @@ import { readReplacedFile, replaceFile } from '@/modules/storage/replace-file';
 import type { SurveyRequest } from './survey-state';
 
 const CHECKPOINT_PATH = 'survey-checkpoint.json';
+const CHECKPOINT_SCHEMA_VERSION = 1;
 
 const requestSchema: z.ZodType<SurveyRequest> = z.discriminatedUnion('type', [
   z.object({ type: z.literal('coverage') }),
@@ -35,6 +36,11 @@ const checkpointSchema = z.object({
 });
 export type Checkpoint = z.infer<typeof checkpointSchema>;
 
+/** Release 1.0.0 wrote version 1 without a `schemaVersion`. */
+const storedCheckpointSchema = checkpointSchema.extend({
+  schemaVersion: z.literal(CHECKPOINT_SCHEMA_VERSION).default(1),
+});
+
 export function writeCheckpoint(
   fileStore: FileStore,
   {
@@ -48,6 +54,7 @@ export function writeCheckpoint(
   }: Checkpoint,
 ): void {
   const text = serializeJson({
+    schemaVersion: CHECKPOINT_SCHEMA_VERSION,
     testId,
     request,
     probeRegion,
@@ -59,10 +66,10 @@ export function writeCheckpoint(
   replaceFile(fileStore, CHECKPOINT_PATH, text);
 }
 
-/** Resolves to null when the file is missing or damaged. */
+/** Resolves to null when the file is missing, damaged or of a newer version. */
 export async function readCheckpoint(fileStore: FileStore): Promise<Checkpoint | null> {
   const text = await readReplacedFile(fileStore, CHECKPOINT_PATH);
-  return text === null ? null : parseJson(text, checkpointSchema);
+  return text === null ? null : parseJson(text, storedCheckpointSchema);
 }
 
 export function deleteCheckpoint(fileStore: FileStore): void {

@@ -1,4 +1,4 @@
-import type { FileStore } from '@/modules/storage/file-store';
+import { type FileStore, StorageError } from '@/modules/storage/file-store';
 
 export type FakeFileStore = FileStore & {
   textsByPath: Map<string, string>;
@@ -21,7 +21,7 @@ export function createFakeFileStore(
   // a failed write leaves only `retainedText`.
   function writeAfter(path: string, retainedText: string, text: string): void {
     setText(path, isDiskFull ? retainedText : retainedText + text);
-    if (isDiskFull) throw new Error(`ENOSPC: no space left on device, path=${path}`);
+    if (isDiskFull) throw new StorageError(path, new Error('ENOSPC: no space left on device'));
   }
 
   function deleteFile(path: string): void {

@@ -1,3 +1,7 @@
+import { File } from 'expo-file-system';
+
+import { StorageError } from '@/modules/storage/file-store';
+
 import { deviceFileStore } from './file-store';
 
 // These tests run on the in-memory native module that expo-file-system ships for Jest.
@@ -21,6 +25,13 @@ describe('device file store', () => {
     deviceFileStore.writeText('written.json', 'a longer text');
     deviceFileStore.writeText('written.json', 'short');
     expect(await deviceFileStore.readText('written.json')).toBe('short');
+  });
+
+  it.each(['writeText', 'appendText'] as const)('throws a StorageError when %s fails', (method) => {
+    jest.spyOn(File.prototype, 'create').mockImplementationOnce(() => {
+      throw new Error('ENOSPC');
+    });
+    expect(() => deviceFileStore[method]('refused.json', 'text')).toThrow(StorageError);
   });
 
   it('moves a file over an existing one', async () => {

@@ -1,15 +1,19 @@
 import { Directory, File, FileMode, Paths } from 'expo-file-system';
 
-import type { FileStore } from '@/modules/storage/file-store';
+import { type FileStore, StorageError } from '@/modules/storage/file-store';
 
 function getFile(path: string): File {
   return new File(Paths.document, path);
 }
 
-function ensureFile(path: string): File {
-  const file = getFile(path);
-  if (!file.exists) file.create({ intermediates: true });
-  return file;
+function writeFile(path: string, write: (file: File) => void): void {
+  try {
+    const file = getFile(path);
+    if (!file.exists) file.create({ intermediates: true });
+    write(file);
+  } catch (error) {
+    throw new StorageError(path, error);
+  }
 }
 
 export const deviceFileStore: FileStore = {
@@ -18,18 +22,19 @@ export const deviceFileStore: FileStore = {
     return file.exists ? file.text() : null;
   },
 
-  writeText: (path, text) => ensureFile(path).write(text),
+  writeText: (path, text) => writeFile(path, (file) => file.write(text)),
 
   // On iOS, `write` with `append` raises an Objective-C exception on a full disk. A file handle
   // throws a catchable error instead.
-  appendText: (path, text) => {
-    const handle = ensureFile(path).open(FileMode.Append);
-    try {
-      handle.writeBytes(new TextEncoder().encode(text));
-    } finally {
-      handle.close();
-    }
-  },
+  appendText: (path, text) =>
+    writeFile(path, (file) => {
+      const handle = file.open(FileMode.Append);
+      try {
+        handle.writeBytes(new TextEncoder().encode(text));
+      } finally {
+        handle.close();
+      }
+    }),
 
   moveFile: (sourcePath, destinationPath) => {
     getFile(sourcePath).moveSync(getFile(destinationPath), { overwrite: true });

@@ -1,6 +1,6 @@
 /**
  * The app's private files. Paths are relative and use `/`. Writes are synchronous and not atomic,
- * create missing directories, and throw on failure.
+ * create missing directories, and throw a StorageError on failure.
  */
 export type FileStore = {
   /** Resolves to null when the file does not exist. */
@@ -14,3 +14,11 @@ export type FileStore = {
   /** Returns an empty array when the directory does not exist. */
   listFileNames: (directoryPath: string) => string[];
 };
+
+/** A refused write, usually because the disk is full. */
+export class StorageError extends Error {
+  constructor(path: string, cause: unknown) {
+    super(`Writing path=${path} failed: ${String(cause)}`, { cause });
+    this.name = 'StorageError';
+  }
+}

@@ -95,7 +95,7 @@ export async function createReplayPhone(): Promise<ReplayPhone> {
       surveyStore.getState().stopSurvey();
 
       const test = historyStore.getState().testsById.get(testId);
-      if (test === undefined) throw new Error(`testId=${testId} was not stored`);
+      if (test === undefined || test.deleted) throw new Error(`testId=${testId} was not stored`);
       return { test, events: await readEvents(services.fileStore, testId) };
     },
   };

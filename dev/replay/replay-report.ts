@@ -47,7 +47,7 @@ function createOutageReport({
 
 function createTestReport({ test, events }: RecordedSurvey): TestReport {
   return {
-    distanceM: roundMeasurement(test.surveySummary?.distanceM),
+    distanceM: test.type === 'speed' ? null : roundMeasurement(test.surveySummary.distanceM),
     outages: listOutages(events).map(createOutageReport),
   };
 }

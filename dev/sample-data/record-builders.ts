@@ -3,7 +3,7 @@ import type { Position } from '@/modules/model/position';
 import type { SpeedResult, TransferDetails } from '@/modules/model/speed-result';
 import type { Sample, SpeedSample } from '@/modules/model/survey-events';
 import type { RoomSummary, SurveySummary } from '@/modules/model/survey-summary';
-import { createRunningTest, type Test } from '@/modules/model/test-record';
+import { createRunningTest, type Test, type TestType } from '@/modules/model/test-record';
 import { NETWORK_STATES } from '@dev/stand-ins/fake-network-monitor';
 
 export const START_TIMESTAMP = Date.UTC(2026, 5, 15, 12);
@@ -79,21 +79,29 @@ export function buildRoomSummary(overrides: Partial<RoomSummary> = {}): RoomSumm
   };
 }
 
+const RESULT_BUILDERS = {
+  speed: () => ({ speedResult: buildSpeedResult() }),
+  coverage: () => ({ surveySummary: buildSurveySummary() }),
+  drive: () => ({ driveMode: 'quality', surveySummary: buildSurveySummary() }),
+  room: () => ({ surveySummary: buildSurveySummary(), roomSummary: buildRoomSummary() }),
+} satisfies Record<TestType, () => Partial<Test>>;
+
 /** A completed test on Wi-Fi, with the results that its `type` has. The default type is `speed`. */
-export function buildTest(overrides: Partial<Test> = {}): Test {
-  const { id = 'test-1', type = 'speed', startedAt = START_TIMESTAMP } = overrides;
+export function buildTest<Type extends TestType = 'speed'>(
+  overrides: Partial<Test> & { type?: Type } = {},
+): Extract<Test, { type: Type }> {
+  const { id = 'test-1', startedAt = START_TIMESTAMP } = overrides;
+  const type: TestType = overrides.type ?? 'speed';
   const endedAt = startedAt + (type === 'speed' ? 12_000 : 60_000);
   return {
-    ...createRunningTest({ id, type, startedAt, network: NETWORK_STATES.wifi }),
+    ...createRunningTest({ id, startedAt, network: NETWORK_STATES.wifi }),
+    type,
     status: 'completed',
     endedAt,
     updatedAt: endedAt,
-    driveMode: type === 'drive' ? 'quality' : null,
-    speedResult: type === 'speed' ? buildSpeedResult() : null,
-    surveySummary: type === 'speed' ? null : buildSurveySummary(),
-    roomSummary: type === 'room' ? buildRoomSummary() : null,
+    ...RESULT_BUILDERS[type](),
     ...overrides,
-  };
+  } as Extract<Test, { type: Type }>;
 }
 
 function buildTimeAndPosition(elapsedMs = 0): Position & Pick<Sample, 'timestamp' | 'elapsedMs'> {

@@ -51,7 +51,10 @@ function recordSurvey(scenario: SurveyScenario, recording: Recording): RecordedT
     recording,
     events[events.length - 1]?.timestamp ?? recording.startedAt,
     {
-      ...survey,
+      type,
+      name,
+      networkType,
+      ...(driveMode && { driveMode }),
       ...accumulator.createSummaries({
         activeDurationMs: durationS * 1000,
         probeRegion: 'europe-west1',

@@ -9,7 +9,7 @@ import type { SpeedComparison } from '@/modules/analysis/comparison/speed-compar
 import type { Formatters } from '@/modules/format/formatters';
 import { formatReplyLatency, formatWindowLatency } from '@/modules/format/reply-latency';
 import type { RoomSummary, SurveySummary } from '@/modules/model/survey-summary';
-import type { Test } from '@/modules/model/test-record';
+import { isRouteSurvey, type Test } from '@/modules/model/test-record';
 
 /** A null text is a figure that the run did not measure. */
 export type ComparisonRow = {
@@ -23,8 +23,14 @@ type TextsByLabel = Record<string, string | null>;
 
 /** Events that change what a survey's other figures mean. */
 const INCIDENTS = [
-  { label: 'Wi-Fi lost', hasOccurred: (test: Test) => test.roomSummary?.wasWifiLost },
-  { label: 'Hit data limit', hasOccurred: (test: Test) => test.surveySummary?.wasDataLimitReached },
+  {
+    label: 'Wi-Fi lost',
+    hasOccurred: (test: Test) => test.type === 'room' && test.roomSummary.wasWifiLost,
+  },
+  {
+    label: 'Hit data limit',
+    hasOccurred: (test: Test) => test.type !== 'speed' && test.surveySummary.wasDataLimitReached,
+  },
 ];
 
 /** The speeds have their own card. */
@@ -61,19 +67,15 @@ function formatRouteFigures(
   };
 }
 
-function formatSurveyFigures(
-  formatters: Formatters,
-  { surveySummary, roomSummary }: Test,
-): TextsByLabel {
-  if (surveySummary === null) return {};
-  const { medianLatencyMs, lostProbeCount, probeCount, gradeShares } = surveySummary;
+function formatSurveyFigures(formatters: Formatters, test: Test): TextsByLabel {
+  if (test.type === 'speed') return {};
+  const { medianLatencyMs, lostProbeCount, probeCount, gradeShares } = test.surveySummary;
   return {
     'Typical latency': formatReplyLatency(formatters, medianLatencyMs).text,
     'No reply': formatters.formatPercent(lostProbeCount / probeCount),
     'Rated good': gradeShares && formatters.formatPercent(gradeShares.good),
-    ...(roomSummary
-      ? formatRoomFigures(formatters, roomSummary)
-      : formatRouteFigures(formatters, surveySummary)),
+    ...(test.type === 'room' && formatRoomFigures(formatters, test.roomSummary)),
+    ...(isRouteSurvey(test) && formatRouteFigures(formatters, test.surveySummary)),
   };
 }
 

@@ -16,14 +16,13 @@ import { capitalizeText, joinPhrases } from './sentences';
 
 type ConditionPresentation = {
   name: string;
-  describeValue: (test: Test, formatters: Formatters) => string | null | undefined;
+  describeValue: (test: Test, formatters: Formatters) => string | null;
 };
 
-function describeSettings(
-  { driveMode, speedResult }: Test,
-  { formatNominalSpeed }: Formatters,
-): string | null {
-  if (speedResult === null) return driveMode && DRIVE_MODE_LABELS[driveMode];
+function describeSettings(test: Test, { formatNominalSpeed }: Formatters): string | null {
+  if (test.type === 'drive') return DRIVE_MODE_LABELS[test.driveMode];
+  if (test.type !== 'speed') return null;
+  const { speedResult } = test;
   const { mode, udpTargetMbps } = speedResult;
   if (mode === 'tcp' || udpTargetMbps === null) return describeOptions(speedResult);
   return `${describeOptions(speedResult)} · ${formatNominalSpeed(udpTargetMbps).text}`;
@@ -32,12 +31,15 @@ function describeSettings(
 const CONDITION_PRESENTATIONS: Record<TestCondition, ConditionPresentation> = {
   server: {
     name: 'server',
-    describeValue: (test) => (test.speedResult ?? test.surveySummary)?.serverName,
+    describeValue: (test) =>
+      (test.type === 'speed' ? test.speedResult : test.surveySummary).serverName,
   },
   probeRegion: {
     name: 'latency server',
-    describeValue: ({ surveySummary }) =>
-      surveySummary?.probeRegion && getProbeRegionName(surveySummary.probeRegion),
+    describeValue: (test) =>
+      test.type !== 'speed' && test.surveySummary.probeRegion
+        ? getProbeRegionName(test.surveySummary.probeRegion)
+        : null,
   },
   networkType: {
     name: 'network',

@@ -22,7 +22,8 @@ export function RunsCard({ comparison, formatStart }: RunsCardProps): ReactEleme
   return (
     <Card style={styles.card}>
       {RUN_SIDES.map((side) => {
-        const { name, startedAt, surveySummary } = comparison[side];
+        const test = comparison[side];
+        const { name, startedAt } = test;
         return (
           <View key={side} style={styles.run}>
             <View style={styles.heading}>
@@ -33,7 +34,9 @@ export function RunsCard({ comparison, formatStart }: RunsCardProps): ReactEleme
                 {formatStart(startedAt)}
               </Text>
             </View>
-            {surveySummary && <GradeShareBar shares={surveySummary.gradeShares} hasLegend />}
+            {test.type !== 'speed' && (
+              <GradeShareBar shares={test.surveySummary.gradeShares} hasLegend />
+            )}
           </View>
         );
       })}

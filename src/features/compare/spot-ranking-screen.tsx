@@ -38,7 +38,7 @@ function SpotSummary({ spot, rank }: { spot: RankedSpot; rank: number }): ReactE
         headline={formatReplyLatency(useFormatters(), medianLatencyMs)}
       />
       <GradeShareBar shares={gradeShares} hasLegend />
-      {test.roomSummary?.wasWifiLost && (
+      {test.roomSummary.wasWifiLost && (
         <IconLabel icon={WifiOff} iconColor="poor" label="Wi-Fi lost here" />
       )}
     </>

@@ -8,7 +8,6 @@ import { StackHeader } from '@/components/ui/screen-header';
 import type { ScreenProps } from '@/hooks/use-app-navigation';
 import { getFailureCause } from '@/modules/analysis/assessment/failure-cause';
 import { getTestTitle } from '@/modules/format/test-title';
-import { isSurveyTest } from '@/modules/history/survey-test';
 
 import { RoomDetail } from './detail/room-detail';
 import { RouteDetail } from './detail/route-detail';
@@ -17,13 +16,16 @@ import { TestActions } from './detail/test-actions';
 import { TestFacts } from './detail/test-facts';
 import { type LoadedTest, TestLoader } from './detail/test-loader';
 
-function TestResults({ test, events }: LoadedTest): ReactElement | null {
-  if (test.speedResult !== null)
-    return <SpeedDetail test={test} result={test.speedResult} events={events} />;
-  if (!isSurveyTest(test)) return null;
-  if (test.roomSummary !== null)
-    return <RoomDetail test={test} room={test.roomSummary} events={events} />;
-  return <RouteDetail test={test} events={events} />;
+function TestResults({ test, events }: LoadedTest): ReactElement {
+  switch (test.type) {
+    case 'speed':
+      return <SpeedDetail test={test} events={events} />;
+    case 'coverage':
+    case 'drive':
+      return <RouteDetail test={test} events={events} />;
+    case 'room':
+      return <RoomDetail test={test} events={events} />;
+  }
 }
 
 export function TestDetailScreen({ route, navigation }: ScreenProps<'TestDetail'>): ReactElement {

@@ -17,38 +17,47 @@ import type { TestEvent } from '@/modules/model/test-event';
 import type { Test } from '@/modules/model/test-record';
 
 import { SpeedFigures } from './speed-figures';
-import { SurveyFigures } from './survey-figures';
+import { RoomFigures, RouteFigures, SurveyFigures } from './survey-figures';
 
 type ResultImageProps = { test: Test; events: readonly TestEvent[]; onBack: () => void };
 
-function describeMethod({ type, driveMode, speedResult }: Test): string {
-  if (driveMode !== null) return DRIVE_MODE_LABELS[driveMode];
-  if (speedResult === null) return `${TEST_TYPE_PRESENTATIONS[type].label} survey`;
+function describeMethod(test: Test): string {
+  if (test.type === 'drive') return DRIVE_MODE_LABELS[test.driveMode];
+  if (test.type !== 'speed') return `${TEST_TYPE_PRESENTATIONS[test.type].label} survey`;
+  const { mode, isBuiltInServer, serverName } = test.speedResult;
   // People often name a custom server after its address, so the name is private too.
-  const serverName = speedResult.isBuiltInServer ? speedResult.serverName : 'Custom server';
-  return `${speedResult.mode.toUpperCase()} · ${serverName}`;
+  return `${mode.toUpperCase()} · ${isBuiltInServer ? serverName : 'Custom server'}`;
+}
+
+function renderTypeFigures(test: Test, events: readonly TestEvent[]): ReactElement {
+  switch (test.type) {
+    case 'speed':
+      return (
+        <SpeedFigures result={test.speedResult} networkType={test.networkType} events={events} />
+      );
+    case 'coverage':
+    case 'drive':
+      return <RouteFigures summary={test.surveySummary} events={events} />;
+    case 'room':
+      return <RoomFigures room={test.roomSummary} />;
+  }
 }
 
 function ResultImage({ test, events, onBack }: ResultImageProps): ReactElement {
   const { formatDateTime } = useFormatters();
   const title = getTestTitle(test);
   const imageSharing = useShareImage(title, test.startedAt);
-  const { type, networkType, speedResult, surveySummary, roomSummary } = test;
 
   return (
     <ImagePreviewScreen {...imageSharing} caption={formatDateTime(test.startedAt)} onBack={onBack}>
       <View style={styles.heading}>
         <Text variant="metricSmall">{title}</Text>
         <Text variant="caption" color="secondary">
-          {`${NETWORK_PRESENTATIONS[networkType].label} · ${describeMethod(test)}`}
+          {`${NETWORK_PRESENTATIONS[test.networkType].label} · ${describeMethod(test)}`}
         </Text>
       </View>
-      {speedResult && (
-        <SpeedFigures result={speedResult} networkType={networkType} events={events} />
-      )}
-      {type !== 'speed' && surveySummary && (
-        <SurveyFigures type={type} summary={surveySummary} room={roomSummary} events={events} />
-      )}
+      {test.type !== 'speed' && <SurveyFigures summary={test.surveySummary} />}
+      {renderTypeFigures(test, events)}
     </ImagePreviewScreen>
   );
 }

@@ -9,11 +9,10 @@ import { findDegradedSegments } from '@/modules/analysis/outages/degraded-segmen
 import { formatReplyLatency, formatWindowLatency } from '@/modules/format/reply-latency';
 import type { RoomSummary, SurveySummary } from '@/modules/model/survey-summary';
 import type { TestEvent } from '@/modules/model/test-event';
-import type { SurveyType } from '@/modules/model/test-record';
 
-type RouteFiguresProps = { type: SurveyType; summary: SurveySummary; events: readonly TestEvent[] };
+type RouteFiguresProps = { summary: SurveySummary; events: readonly TestEvent[] };
 
-function RoomFigures({ room }: { room: RoomSummary }): ReactElement {
+export function RoomFigures({ room }: { room: RoomSummary }): ReactElement {
   const formatters = useFormatters();
   return (
     <Card>
@@ -39,7 +38,8 @@ function RoomFigures({ room }: { room: RoomSummary }): ReactElement {
   );
 }
 
-function RouteFigures({ type, summary, events }: RouteFiguresProps): ReactElement {
+/** There is no map, because even the bare shape of a route can reveal where it is. */
+export function RouteFigures({ summary, events }: RouteFiguresProps): ReactElement {
   const { formatDistance, formatInteger, formatSpeed } = useFormatters();
   const segmentCount = useMemo(() => findDegradedSegments(events).length, [events]);
   const { distanceM, stallCount, medianDownMbps, medianUpMbps, isDownLowerBound, isUpLowerBound } =
@@ -71,14 +71,9 @@ function RouteFigures({ type, summary, events }: RouteFiguresProps): ReactElemen
   );
 }
 
-/** There is no map, because even the bare shape of a route can reveal where it is. */
-export function SurveyFigures({
-  room,
-  ...routeProps
-}: RouteFiguresProps & { room: RoomSummary | null }): ReactElement {
+export function SurveyFigures({ summary }: { summary: SurveySummary }): ReactElement {
   const formatters = useFormatters();
-  const { gradeShares, medianLatencyMs, activeDurationMs, lostProbeCount, probeCount } =
-    routeProps.summary;
+  const { gradeShares, medianLatencyMs, activeDurationMs, lostProbeCount, probeCount } = summary;
   return (
     <>
       <Card>
@@ -104,7 +99,6 @@ export function SurveyFigures({
           />
         </MetricRow>
       </Card>
-      {room ? <RoomFigures room={room} /> : <RouteFigures {...routeProps} />}
     </>
   );
 }

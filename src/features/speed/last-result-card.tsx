@@ -3,8 +3,6 @@ import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { useFormatters } from '@/components/domain/formatters-context';
-import { listDirections } from '@/components/domain/speed-result/direction-presentation';
-import { getTransferSpeed } from '@/components/domain/speed-result/transfer-speed';
 import { Card } from '@/components/ui/card';
 import { Chevron } from '@/components/ui/list-row';
 import { Metric, MetricRow } from '@/components/ui/metric';
@@ -13,6 +11,7 @@ import { spacing } from '@/components/ui/theme';
 import { useStores } from '@/hooks/app-context';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
 import { useFinishedTests } from '@/hooks/use-finished-tests';
+import { getTransferSpeed, listDirections } from '@/modules/model/speed-result';
 
 /** Opens the last completed speed test. Before the first one, says what Start does. */
 export function LastResultCard(): ReactElement | null {
@@ -22,12 +21,11 @@ export function LastResultCard(): ReactElement | null {
     useStores().historyStore,
     (state) => state.status === 'loading',
   );
-  const test = useFinishedTests().find(
-    ({ type, status }) => type === 'speed' && status === 'completed',
-  );
-  const result = test?.speedResult;
+  const test = useFinishedTests()
+    .filter((test) => test.type === 'speed')
+    .find(({ status }) => status === 'completed');
   if (isHistoryLoading) return null;
-  if (!result) {
+  if (test === undefined) {
     return (
       <Text color="secondary" isCentered style={styles.introduction}>
         See how fast this connection is, and what it’s good for.
@@ -42,8 +40,8 @@ export function LastResultCard(): ReactElement | null {
     >
       <View style={styles.metrics}>
         <MetricRow>
-          {listDirections(result).map((direction) => {
-            const { value, isLowerBound } = getTransferSpeed(result, direction);
+          {listDirections(test.speedResult).map((direction) => {
+            const { value, isLowerBound } = getTransferSpeed(test.speedResult, direction);
             const quantity = formatSpeed(value, isLowerBound);
             return <Metric key={direction} label={`Last ${direction}`} quantity={quantity} />;
           })}

@@ -10,12 +10,12 @@ import { getFailureCause } from '@/modules/analysis/assessment/failure-cause';
 import type { SpeedTestOutcome } from '@/modules/measurement/speed-test/speed-test-store';
 import type { Server } from '@/modules/model/server';
 import type { SpeedTestOptions } from '@/modules/model/speed-result';
-import type { Test } from '@/modules/model/test-record';
+import type { SpeedTest } from '@/modules/model/test-record';
 import { findBestCandidate, listAlternativeServers } from '@/modules/servers/server-selection';
 
 import type { TestSetup } from './use-test-setup';
 
-type RemedyProps = { failedTest: Test; setup: TestSetup };
+type RemedyProps = { failedTest: SpeedTest; setup: TestSetup };
 
 function TcpRetryButton({ setup }: { setup: TestSetup }): ReactElement {
   const { settingsStore, speedTestStore } = useStores();

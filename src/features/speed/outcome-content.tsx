@@ -18,7 +18,7 @@ import { assessSpeedResult } from '@/modules/analysis/assessment/speed-assessmen
 import type { Formatters } from '@/modules/format/formatters';
 import type { SpeedTestOutcome } from '@/modules/measurement/speed-test/speed-test-store';
 import type { SpeedResult } from '@/modules/model/speed-result';
-import type { Test } from '@/modules/model/test-record';
+import type { SpeedTest } from '@/modules/model/test-record';
 
 function describeResult(result: SpeedResult, formatters: Formatters): string {
   const speeds = listDirections(result).map(
@@ -28,13 +28,13 @@ function describeResult(result: SpeedResult, formatters: Formatters): string {
   return `Test complete: ${speeds.join(', ')}, latency ${latency}`;
 }
 
-function TestConditions({ test, result }: { test: Test; result: SpeedResult }): ReactElement {
+function TestConditions({ test }: { test: SpeedTest }): ReactElement {
   const { formatBytes } = useFormatters();
   const network = NETWORK_PRESENTATIONS[test.networkType].label;
   return (
     <Text variant="caption" color="secondary" isCentered>
-      {`${result.serverName} · ${network}\n`}
-      {`${describeResultOptions(result)} · ${formatBytes(test.bytesUsed).text} used`}
+      {`${test.speedResult.serverName} · ${network}\n`}
+      {`${describeResultOptions(test.speedResult)} · ${formatBytes(test.bytesUsed).text} used`}
     </Text>
   );
 }
@@ -44,19 +44,18 @@ export function OutcomeContent({
   outcome: { test, series },
 }: {
   outcome: SpeedTestOutcome;
-}): ReactElement | null {
+}): ReactElement {
   const formatters = useFormatters();
   const result = test.speedResult;
   const failureCause = getFailureCause(test);
   const failure = failureCause && FAILURE_PRESENTATIONS[failureCause];
-  useAnnouncement(failure?.title ?? (result && describeResult(result, formatters)));
-  if (result === null) return null;
+  useAnnouncement(failure?.title ?? describeResult(result, formatters));
 
   if (failure !== null && result.downMbps === null && result.upMbps === null) {
     return (
       <>
         <StateView {...failure} />
-        <TestConditions test={test} result={result} />
+        <TestConditions test={test} />
       </>
     );
   }
@@ -66,7 +65,7 @@ export function OutcomeContent({
       <SpeedResultCards result={result} networkType={test.networkType} series={series} />
       {failure === null && <SpeedAssessmentCard assessment={assessSpeedResult(result)} />}
       <MeasurementNote />
-      <TestConditions test={test} result={result} />
+      <TestConditions test={test} />
     </>
   );
 }

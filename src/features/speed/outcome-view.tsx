@@ -10,7 +10,7 @@ import { showErrorToast } from '@/hooks/toasts';
 import { useNetworkType } from '@/hooks/use-network-type';
 import type { SpeedTestOutcome } from '@/modules/measurement/speed-test/speed-test-store';
 import { mayUseCellularData } from '@/modules/model/network';
-import type { Test } from '@/modules/model/test-record';
+import type { SpeedTest } from '@/modules/model/test-record';
 
 import { DataEstimateNotice } from './data-estimate-notice';
 import { OutcomeActions } from './outcome-actions';
@@ -20,8 +20,8 @@ import { StartBlockedNotice } from './start-blocked-notice';
 import { useTestSetup } from './use-test-setup';
 
 /** iOS reports a denied Local Network permission as a missing route. */
-function mayLackLocalNetworkAccess({ failureReason, speedResult }: Test): boolean {
-  return Platform.OS === 'ios' && failureReason === 'unreachable' && !speedResult?.isBuiltInServer;
+function mayLackLocalNetworkAccess({ failureReason, speedResult }: SpeedTest): boolean {
+  return Platform.OS === 'ios' && failureReason === 'unreachable' && !speedResult.isBuiltInServer;
 }
 
 function SaveFailureNotice(): ReactElement {

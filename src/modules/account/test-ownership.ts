@@ -1,11 +1,11 @@
 import type { HistoryStore } from '@/modules/history/history-store';
-import { createTombstone, isFinishedTest, type Test } from '@/modules/model/test-record';
+import { createTombstone, isFinishedTest, type TestRecord } from '@/modules/model/test-record';
 
-function listTestsOfOwner(historyStore: HistoryStore, userId: string | null): Test[] {
+function listTestsOfOwner(historyStore: HistoryStore, userId: string | null): TestRecord[] {
   return [...historyStore.getState().testsById.values()].filter((test) => test.userId === userId);
 }
 
-function removeOwner(test: Test): Test {
+function removeOwner(test: TestRecord): TestRecord {
   return { ...test, userId: null, syncState: 'local' };
 }
 
@@ -13,7 +13,7 @@ function removeOwner(test: Test): Test {
 export function adoptLocalTests(historyStore: HistoryStore, userId: string): void {
   const adoptedTests = listTestsOfOwner(historyStore, null)
     .filter((test) => isFinishedTest(test) && !test.deleted)
-    .map((test): Test => ({ ...test, userId, syncState: 'pending' }));
+    .map((test): TestRecord => ({ ...test, userId, syncState: 'pending' }));
   if (adoptedTests.length > 0) historyStore.getState().saveTests(adoptedTests);
 }
 

@@ -1,8 +1,7 @@
 import type { SharedFile } from '@/modules/device/file-sharer';
 import { getTestTitle } from '@/modules/format/test-title';
 import { readEvents } from '@/modules/history/event-files';
-import { isRouteSurvey } from '@/modules/history/survey-test';
-import type { Test } from '@/modules/model/test-record';
+import { isRouteSurvey, type Test } from '@/modules/model/test-record';
 import type { FileStore } from '@/modules/storage/file-store';
 
 import { createCsvSerializer, type CsvDialect } from './csv';

@@ -1,8 +1,7 @@
 import { findDegradedSegments } from '@/modules/analysis/outages/degraded-segments';
-import { isRouteSurvey } from '@/modules/history/survey-test';
 import { locateEvents } from '@/modules/location/located-events';
 import { filterEvents, type TestEvent } from '@/modules/model/test-event';
-import type { Test } from '@/modules/model/test-record';
+import { isRouteSurvey, type Test } from '@/modules/model/test-record';
 
 import { createPositionFields, type ExportRecord } from './export-fields';
 import { formatIsoTime } from './iso-time';
@@ -10,8 +9,22 @@ import { createSpeedResultFields, createThroughputRecords } from './speed-record
 import {
   createDegradedSegmentRecord,
   createEventRecord,
+  createRoomSummaryFields,
   createSurveySummaryFields,
 } from './survey-records';
+
+function createResultFields(test: Test, events: readonly TestEvent[]): ExportRecord {
+  if (test.type === 'speed') return createSpeedResultFields(test.speedResult);
+  const fields = createSurveySummaryFields(test.surveySummary, filterEvents(events, 'speedSample'));
+  switch (test.type) {
+    case 'coverage':
+      return fields;
+    case 'drive':
+      return { drive_mode: test.driveMode, ...fields };
+    case 'room':
+      return { ...fields, ...createRoomSummaryFields(test.roomSummary) };
+  }
+}
 
 function createSummaryRecord(test: Test, events: readonly TestEvent[]): ExportRecord {
   const [position] = filterEvents(events, 'position');
@@ -22,16 +35,9 @@ function createSummaryRecord(test: Test, events: readonly TestEvent[]): ExportRe
     failure_reason: test.failureReason,
     network: test.networkType,
     network_name: test.carrierOrSsid,
-    drive_mode: test.driveMode,
     data_used_bytes: Math.round(test.bytesUsed),
     ...(position && createPositionFields(position)),
-    ...(test.speedResult && createSpeedResultFields(test.speedResult)),
-    ...(test.surveySummary &&
-      createSurveySummaryFields(
-        test.surveySummary,
-        test.roomSummary,
-        filterEvents(events, 'speedSample'),
-      )),
+    ...createResultFields(test, events),
   };
 }
 

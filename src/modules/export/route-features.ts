@@ -1,10 +1,9 @@
 import { findDegradedSegments } from '@/modules/analysis/outages/degraded-segments';
-import { isRouteSurvey } from '@/modules/history/survey-test';
 import type { LocatedEvent } from '@/modules/location/located-events';
 import { listRouteSegments } from '@/modules/map/route-segments';
 import { type Coordinates, hasCoordinates } from '@/modules/model/position';
 import { filterEvents, type TestEvent } from '@/modules/model/test-event';
-import type { Test } from '@/modules/model/test-record';
+import { isRouteSurvey, type Test } from '@/modules/model/test-record';
 
 import { type ExportRecord, roundDegrees } from './export-fields';
 import { formatIsoTime } from './iso-time';

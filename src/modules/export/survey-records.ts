@@ -85,7 +85,6 @@ export function createDegradedSegmentRecord(segment: DegradedSegment): ExportRec
 
 export function createSurveySummaryFields(
   summary: SurveySummary,
-  roomSummary: RoomSummary | null,
   speedSamples: readonly SpeedSample[],
 ): ExportRecord {
   const { probeCount, lostProbeCount, gradeShares } = summary;
@@ -105,8 +104,13 @@ export function createSurveySummaryFields(
     stall_count: summary.stallCount,
     probe_region: summary.probeRegion,
     server_name: summary.serverName,
-    best_latency_ms: roundMeasurement(roomSummary?.bestLatencyMs),
-    worst_latency_ms: roundMeasurement(roomSummary?.worstLatencyMs),
-    router_ms: roundMeasurement(roomSummary?.medianRouterRttMs),
+  };
+}
+
+export function createRoomSummaryFields(summary: RoomSummary): ExportRecord {
+  return {
+    best_latency_ms: roundMeasurement(summary.bestLatencyMs),
+    worst_latency_ms: roundMeasurement(summary.worstLatencyMs),
+    router_ms: roundMeasurement(summary.medianRouterRttMs),
   };
 }

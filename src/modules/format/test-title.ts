@@ -1,12 +1,13 @@
 import type { Test, TestType } from '@/modules/model/test-record';
 
-const DEFAULT_TITLES: Record<TestType, string> = {
+const DEFAULT_TITLES: Record<Exclude<TestType, 'room'>, string> = {
   speed: 'Speed test',
   coverage: 'Coverage survey',
   drive: 'Drive test',
-  room: 'Room survey',
 };
 
 export function getTestTitle(test: Test): string {
-  return test.name ?? test.roomSummary?.spotName ?? DEFAULT_TITLES[test.type];
+  return (
+    test.name ?? (test.type === 'room' ? test.roomSummary.spotName : DEFAULT_TITLES[test.type])
+  );
 }

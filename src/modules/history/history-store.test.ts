@@ -107,7 +107,7 @@ describe('renameTest', () => {
     const { deleteTest, renameTest, getTest } = createHistoryWithWalk();
     deleteTest('walk');
     renameTest('walk', 'Towpath');
-    expect(getTest('walk')?.name).toBeNull();
+    expect(getTest('walk')).not.toHaveProperty('name');
   });
 });
 

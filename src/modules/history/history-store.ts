@@ -2,7 +2,12 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { Clock } from '@/lib/utils/clock';
 import type { TestEvent } from '@/modules/model/test-event';
-import { createTombstone, reviseTest, type Test } from '@/modules/model/test-record';
+import {
+  createTombstone,
+  reviseTest,
+  type Test,
+  type TestRecord,
+} from '@/modules/model/test-record';
 import type { FileStore } from '@/modules/storage/file-store';
 
 import { appendSummary, deleteEventFile, replaceEventFile } from './event-files';
@@ -12,12 +17,12 @@ import { appendToIndex, readIndex, repairFiles, replaceIndexedTest } from './tes
 export type HistoryState = {
   status: 'loading' | 'ready' | 'error';
   /** Includes unfinished tests and tombstones. */
-  testsById: ReadonlyMap<string, Test>;
+  testsById: ReadonlyMap<string, TestRecord>;
   loadHistory: () => Promise<void>;
   /** Stores `test` exactly as given. `events` replace its events, completely or not at all. */
-  saveTest: (test: Test, events?: readonly TestEvent[]) => void;
+  saveTest: (test: TestRecord, events?: readonly TestEvent[]) => void;
   /** Stores each of `tests` exactly as given, with one state update. */
-  saveTests: (tests: readonly Test[]) => void;
+  saveTests: (tests: readonly TestRecord[]) => void;
   renameTest: (testId: string, name: string | null) => void;
   deleteTest: (testId: string) => void;
 };
@@ -30,19 +35,25 @@ type HistoryDependencies = {
   onTestDeleted?: () => void;
 };
 
+/** A room survey's name is its spot, so correcting the name regroups it with that spot. */
+function applyName(test: Test, name: string | null): Test {
+  if (test.type !== 'room' || name === null) return { ...test, name };
+  return { ...test, name, roomSummary: { ...test.roomSummary, spotName: name } };
+}
+
 export function createHistoryStore({
   fileStore,
   clock,
   onTestDeleted,
 }: HistoryDependencies): HistoryStore {
   return createStore<HistoryState>((set, get) => {
-    function getTest(testId: string): Test {
+    function getTest(testId: string): TestRecord {
       const test = get().testsById.get(testId);
       if (test === undefined) throw new Error(`No test has testId=${testId}`);
       return test;
     }
 
-    function indexTests(tests: readonly Test[]): void {
+    function indexTests(tests: readonly TestRecord[]): void {
       appendToIndex(fileStore, tests);
       const testsById = new Map(get().testsById);
       const hasDeletion = tests.some(
@@ -75,7 +86,7 @@ export function createHistoryStore({
       },
 
       saveTest: (test, events) => {
-        if (events === undefined) return get().saveTests([test]);
+        if (events === undefined || test.deleted) return get().saveTests([test]);
         replaceEventFile(fileStore, test, events);
         indexTests([test]);
       },
@@ -91,13 +102,7 @@ export function createHistoryStore({
         const test = getTest(testId);
         // A revision that changes nothing would still win against an edit on another phone.
         if (test.deleted || name === test.name) return;
-
-        // A room survey's name is its spot, so correcting the name regroups it with that spot.
-        const roomSummary = test.roomSummary && {
-          ...test.roomSummary,
-          spotName: name ?? test.roomSummary.spotName,
-        };
-        get().saveTest(reviseTest(test, { name, roomSummary }, clock.getWallTimeMs()));
+        get().saveTest(reviseTest(applyName(test, name), {}, clock.getWallTimeMs()));
       },
 
       deleteTest: (testId) => {

@@ -1,9 +1,9 @@
 import dayjs from 'dayjs';
 
-import type { Test } from '@/modules/model/test-record';
+import type { TestRecord } from '@/modules/model/test-record';
 
 /** Sums the tests that started in the local calendar month of `nowMs`, tombstones included. */
-export function sumMonthlyCellularBytes(tests: Iterable<Test>, nowMs: number): number {
+export function sumMonthlyCellularBytes(tests: Iterable<TestRecord>, nowMs: number): number {
   const monthStartMs = dayjs(nowMs).startOf('month').valueOf();
   const monthEndMs = dayjs(nowMs).endOf('month').valueOf();
   let byteCount = 0;

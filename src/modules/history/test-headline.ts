@@ -1,39 +1,34 @@
-import { getMeasurement } from '@/modules/analysis/assessment/speed-metrics';
 import {
   createQuantity,
   type NumberFormatters,
   type Quantity,
 } from '@/modules/format/number-formatters';
-import type { SpeedResult } from '@/modules/model/speed-result';
+import { getTransferSpeed, type SpeedResult } from '@/modules/model/speed-result';
+import type { SurveySummary } from '@/modules/model/survey-summary';
 import type { Test } from '@/modules/model/test-record';
-
-import { isSurveyTest, type SurveyTest } from './survey-test';
 
 /** Medians describe only the moments with a connection. Above this loss, that misleads. */
 const MAX_LOSS_RATIO_FOR_MEDIAN = 0.1;
 
 function getSpeedHeadline(result: SpeedResult, { formatSpeed }: NumberFormatters): Quantity {
   const isUpload = result.direction === 'upload';
-  const { value, isLowerBound } = getMeasurement(result, isUpload ? 'upload' : 'download');
+  const { value, isLowerBound } = getTransferSpeed(result, isUpload ? 'upload' : 'download');
   const speed = formatSpeed(value, isLowerBound);
   return isUpload ? { ...speed, unit: `${speed.unit} up`, text: `${speed.text} up` } : speed;
 }
 
-function getSurveyHeadline(test: SurveyTest, formatters: NumberFormatters): Quantity | null {
-  const { medianLatencyMs, medianDownMbps, stallCount, gradeShares } = test.surveySummary;
-  const { lostProbeCount, probeCount, isDownLowerBound } = test.surveySummary;
-  const canShowMedian = lostProbeCount <= probeCount * MAX_LOSS_RATIO_FOR_MEDIAN;
-  if (canShowMedian && test.type === 'room' && medianLatencyMs !== null) {
-    return formatters.formatLatency(medianLatencyMs);
-  }
-  if (canShowMedian && medianDownMbps !== null) {
+function canShowMedian({ lostProbeCount, probeCount }: SurveySummary): boolean {
+  return lostProbeCount <= probeCount * MAX_LOSS_RATIO_FOR_MEDIAN;
+}
+
+function getSurveyHeadline(summary: SurveySummary, formatters: NumberFormatters): Quantity | null {
+  const { medianDownMbps, isDownLowerBound, stallCount, gradeShares } = summary;
+  if (canShowMedian(summary) && medianDownMbps !== null) {
     return formatters.formatSpeed(medianDownMbps, isDownLowerBound);
   }
   if (stallCount !== null) {
-    return createQuantity(
-      formatters.formatInteger(stallCount),
-      stallCount === 1 ? 'stall' : 'stalls',
-    );
+    const unit = stallCount === 1 ? 'stall' : 'stalls';
+    return createQuantity(formatters.formatInteger(stallCount), unit);
   }
   return gradeShares && createQuantity(formatters.formatPercent(gradeShares.good), 'good');
 }
@@ -41,6 +36,15 @@ function getSurveyHeadline(test: SurveyTest, formatters: NumberFormatters): Quan
 /** The one number that stands for `test` in a list. Null unless it completed with a result. */
 export function getTestHeadline(test: Test, formatters: NumberFormatters): Quantity | null {
   if (test.status !== 'completed') return null;
-  if (isSurveyTest(test)) return getSurveyHeadline(test, formatters);
-  return test.speedResult && getSpeedHeadline(test.speedResult, formatters);
+  switch (test.type) {
+    case 'speed':
+      return getSpeedHeadline(test.speedResult, formatters);
+    case 'coverage':
+    case 'drive':
+      return getSurveyHeadline(test.surveySummary, formatters);
+    case 'room':
+      return canShowMedian(test.surveySummary) && test.surveySummary.medianLatencyMs !== null
+        ? formatters.formatLatency(test.surveySummary.medianLatencyMs)
+        : getSurveyHeadline(test.surveySummary, formatters);
+  }
 }

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { isFinishedTest, type Test, testSchema } from '@/modules/model/test-record';
+import { isFinishedTest, type TestRecord, testRecordSchema } from '@/modules/model/test-record';
 import type { FileStore } from '@/modules/storage/file-store';
 import {
   parseJson,
@@ -20,10 +20,10 @@ import {
 const INDEX_PATH = 'index.jsonl';
 
 /** Without a JIT, a compiled schema validates about four times faster. */
-const indexLineSchema = z.compile(testSchema);
+const indexLineSchema = z.compile(testRecordSchema);
 
 type TestIndex = {
-  testsById: Map<string, Test>;
+  testsById: Map<string, TestRecord>;
   /**
    * What compaction writes, in order: the last line of each test by its ID, and each line that is
    * damaged or has a newer schema version by its line index.
@@ -36,7 +36,7 @@ type TestIndex = {
   obsoleteEventFileIds: string[];
 };
 
-export function appendToIndex(fileStore: FileStore, tests: readonly Test[]): void {
+export function appendToIndex(fileStore: FileStore, tests: readonly TestRecord[]): void {
   fileStore.appendText(INDEX_PATH, serializeJsonLines(tests));
 }
 
@@ -50,14 +50,14 @@ export async function readIndex(fileStore: FileStore): Promise<TestIndex> {
   return index;
 }
 
-function setLine({ testsById, linesByKey }: TestIndex, test: Test, line: string): void {
+function setLine({ testsById, linesByKey }: TestIndex, test: TestRecord, line: string): void {
   testsById.set(test.id, test);
   // Deleting first moves the line to the end.
   linesByKey.delete(test.id);
   linesByKey.set(test.id, line);
 }
 
-export function replaceIndexedTest(index: TestIndex, test: Test): void {
+export function replaceIndexedTest(index: TestIndex, test: TestRecord): void {
   setLine(index, test, serializeJson(test));
   index.needsCompaction = true;
 }

@@ -19,6 +19,10 @@ export const speedTestOptionsSchema = z.object({
 });
 export type SpeedTestOptions = z.infer<typeof speedTestOptionsSchema>;
 
+export function listDirections({ direction }: SpeedTestOptions): TransferDirection[] {
+  return direction === 'both' ? ['download', 'upload'] : [direction];
+}
+
 /** Why a speed test, or a drive's speed sample, failed or was cancelled. */
 export const failureReasonSchema = z.enum([
   'busy',
@@ -64,6 +68,16 @@ export const speedResultSchema = speedTestOptionsSchema.extend({
   isBuiltInServer: z.boolean(),
 });
 export type SpeedResult = z.infer<typeof speedResultSchema>;
+
+/** `value` is in Mbit/s or milliseconds, and null when it was not measured. */
+export type Measurement = { value: number | null; isLowerBound: boolean };
+
+export function getTransferSpeed(result: SpeedResult, direction: TransferDirection): Measurement {
+  return {
+    value: direction === 'download' ? result.downMbps : result.upMbps,
+    isLowerBound: Boolean(result[direction]?.limitedBy),
+  };
+}
 
 /** `elapsedMs` counts from the start of the direction's transfer. */
 const throughputPointSchema = z.object({ elapsedMs: z.number(), mbps: z.number() });

@@ -1,4 +1,4 @@
-import { buildTest } from '@dev/sample-data/record-builders';
+import { buildSpeedResult, buildTest } from '@dev/sample-data/record-builders';
 import { NETWORK_STATES } from '@dev/stand-ins/fake-network-monitor';
 
 import {
@@ -6,18 +6,37 @@ import {
   createTombstone,
   isFinishedTest,
   reviseTest,
+  testRecordSchema,
   testSchema,
 } from './test-record';
+
+describe('testRecordSchema', () => {
+  it.each([
+    ['speed', 'speedResult'],
+    ['coverage', 'surveySummary'],
+    ['drive', 'driveMode'],
+    ['room', 'roomSummary'],
+  ] as const)('rejects a %s test without %s', (type, field) => {
+    const record = { ...buildTest({ type }), [field]: null };
+    expect(testRecordSchema.safeParse(record).success).toBe(false);
+  });
+
+  it('accepts a tombstone', () => {
+    const tombstone = createTombstone(buildTest(), 0);
+    expect(testRecordSchema.parse(tombstone)).toEqual(tombstone);
+  });
+});
 
 describe('createRunningTest', () => {
   it('creates a valid local test on the given network', () => {
     const test = createRunningTest({
       id: 'a',
-      type: 'speed',
       startedAt: 5,
       network: NETWORK_STATES.wifi,
     });
-    expect(testSchema.parse(test)).toMatchObject({
+    expect(
+      testSchema.parse({ ...test, type: 'speed', speedResult: buildSpeedResult() }),
+    ).toMatchObject({
       status: 'running',
       carrierOrSsid: 'Home',
       userId: null,
@@ -59,14 +78,13 @@ describe('reviseTest', () => {
 });
 
 describe('createTombstone', () => {
-  it('drops the names and results', () => {
-    expect(createTombstone(buildTest({ type: 'room', name: 'Kitchen' }), 0)).toMatchObject({
-      deleted: true,
-      name: null,
-      carrierOrSsid: null,
-      surveySummary: null,
-      roomSummary: null,
-    });
+  it('marks the record as deleted', () => {
+    expect(createTombstone(buildTest(), 0).deleted).toBe(true);
+  });
+
+  it.each(['name', 'carrierOrSsid', 'surveySummary', 'roomSummary'])('drops %s', (field) => {
+    const test = buildTest({ type: 'room', name: 'Kitchen' });
+    expect(createTombstone(test, 0)).not.toHaveProperty(field);
   });
 
   it('keeps the data used', () => {

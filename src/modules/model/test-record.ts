@@ -2,71 +2,93 @@ import { z } from 'zod';
 
 import { type NetworkState, networkTypeSchema } from './network';
 import { failureReasonSchema, speedResultSchema } from './speed-result';
-import { driveModeSchema, roomSummarySchema, surveySummarySchema } from './survey-summary';
+import {
+  type DriveMode,
+  driveModeSchema,
+  roomSummarySchema,
+  surveySummarySchema,
+} from './survey-summary';
 
 export const SCHEMA_VERSION = 1;
 
 /** The longest name of a test, spot or server. */
 export const MAX_NAME_LENGTH = 80;
 
-export const TEST_TYPES = ['speed', 'coverage', 'drive', 'room'] as const;
-export type TestType = (typeof TEST_TYPES)[number];
-export type SurveyType = Exclude<TestType, 'speed'>;
-
-/** A test's summary. Times are Unix milliseconds, and a value that was not measured is null. */
-export const testSchema = z.object({
+/** The fields that outlive a test's deletion. Times are Unix milliseconds. */
+const baseRecordSchema = z.object({
   schemaVersion: z.literal(SCHEMA_VERSION),
   /** Also the name of the test's event file, so it cannot hold a path separator. */
   id: z.string().regex(/^[\w-]{1,64}$/),
-  type: z.enum(TEST_TYPES),
-  name: z.string().nullable(),
   startedAt: z.number(),
   endedAt: z.number().nullable(),
   status: z.enum(['running', 'paused', 'completed', 'cancelled', 'failed']),
-  failureReason: failureReasonSchema.nullable(),
   networkType: networkTypeSchema,
-  carrierOrSsid: z.string().nullable(),
-  serverId: z.string().nullable(),
-  driveMode: driveModeSchema.nullable(),
   bytesUsed: z.number(),
   cellularBytesUsed: z.number(),
-  speedResult: speedResultSchema.nullable(),
-  surveySummary: surveySummarySchema.nullable(),
-  roomSummary: roomSummarySchema.nullable(),
   userId: z.string().nullable(),
   syncState: z.enum(['local', 'pending', 'synced', 'error']),
   updatedAt: z.number(),
-  deleted: z.boolean(),
 });
+
+/** The fields of every test type. */
+export const baseTestSchema = baseRecordSchema.extend({
+  name: z.string().nullable(),
+  failureReason: failureReasonSchema.nullable(),
+  carrierOrSsid: z.string().nullable(),
+  serverId: z.string().nullable(),
+  deleted: z.literal(false),
+});
+export type BaseTest = z.infer<typeof baseTestSchema>;
+
+const baseSurveySchema = baseTestSchema.extend({ surveySummary: surveySummarySchema });
+
+/** A test's summary. A value that was not measured is null. */
+export const testSchema = z.discriminatedUnion('type', [
+  baseTestSchema.extend({ type: z.literal('speed'), speedResult: speedResultSchema }),
+  baseSurveySchema.extend({ type: z.literal('coverage') }),
+  baseSurveySchema.extend({ type: z.literal('drive'), driveMode: driveModeSchema }),
+  baseSurveySchema.extend({ type: z.literal('room'), roomSummary: roomSummarySchema }),
+]);
 export type Test = z.infer<typeof testSchema>;
+export type TestType = Test['type'];
 export type SyncState = Test['syncState'];
 
-/** The fields that a new test lacks and a tombstone drops. */
-const EMPTY_CONTENT = {
-  name: null,
-  failureReason: null,
-  carrierOrSsid: null,
-  serverId: null,
-  driveMode: null,
-  speedResult: null,
-  surveySummary: null,
-  roomSummary: null,
-} satisfies Partial<Test>;
+export type SpeedTest = Extract<Test, { type: 'speed' }>;
+export type CoverageSurvey = Extract<Test, { type: 'coverage' }>;
+export type DriveSurvey = Extract<Test, { type: 'drive' }>;
+export type RoomSurvey = Extract<Test, { type: 'room' }>;
+export type RouteSurvey = CoverageSurvey | DriveSurvey;
+export type SurveyTest = Exclude<Test, SpeedTest>;
+export type SurveyType = SurveyTest['type'];
 
-type NewTestFields = Pick<Test, 'id' | 'type' | 'startedAt'> & { network: NetworkState };
+export const TEST_TYPES = testSchema.options.map(({ shape }) => shape.type.value);
+
+/** A deleted test. It keeps the byte counts, because deleting a test does not undo its data use. */
+export const tombstoneSchema = baseRecordSchema.extend({
+  type: z.enum(TEST_TYPES),
+  deleted: z.literal(true),
+});
+export type Tombstone = z.infer<typeof tombstoneSchema>;
+
+/** What storage and sync hold under a test's ID. Screens receive only a `Test`. */
+export const testRecordSchema = z.discriminatedUnion('deleted', [testSchema, tombstoneSchema]);
+export type TestRecord = Test | Tombstone;
+
+type NewTestFields = Pick<Test, 'id' | 'startedAt'> & { network: NetworkState };
 
 /** A new test has no owner. Sync assigns one once the test has finished. */
-export function createRunningTest({ id, type, startedAt, network }: NewTestFields): Test {
+export function createRunningTest({ id, startedAt, network }: NewTestFields): BaseTest {
   return {
     schemaVersion: SCHEMA_VERSION,
     id,
-    type,
-    ...EMPTY_CONTENT,
+    name: null,
     startedAt,
     endedAt: null,
     status: 'running',
+    failureReason: null,
     networkType: network.type,
     carrierOrSsid: network.carrierOrSsid,
+    serverId: null,
     bytesUsed: 0,
     cellularBytesUsed: 0,
     userId: null,
@@ -76,12 +98,32 @@ export function createRunningTest({ id, type, startedAt, network }: NewTestField
   };
 }
 
-export function isFinishedTest(test: Test): boolean {
-  return test.status !== 'running' && test.status !== 'paused';
+export function isFinishedTest({ status }: Pick<Test, 'status'>): boolean {
+  return status !== 'running' && status !== 'paused';
+}
+
+/** Whether `test` has a distance, degraded segments, and a route to map and export. */
+export function isRouteSurvey(test: Test): test is RouteSurvey {
+  switch (test.type) {
+    case 'coverage':
+    case 'drive':
+      return true;
+    case 'speed':
+    case 'room':
+      return false;
+  }
+}
+
+export function getDriveMode(test: Test): DriveMode | null {
+  return test.type === 'drive' ? test.driveMode : null;
 }
 
 /** Returns the next version of `test`, which is newer even when the phone's clock is behind. */
-export function reviseTest(test: Test, changes: Partial<Test>, nowMs: number): Test {
+export function reviseTest<Variant extends BaseTest | Tombstone>(
+  test: Variant,
+  changes: Partial<NoInfer<Variant>>,
+  nowMs: number,
+): Variant {
   const revisedTest = { ...test, ...changes };
   return {
     ...revisedTest,
@@ -90,7 +132,8 @@ export function reviseTest(test: Test, changes: Partial<Test>, nowMs: number): T
   };
 }
 
-/** A tombstone keeps its byte counts, because deleting a test does not undo its data use. */
-export function createTombstone(test: Test, nowMs: number): Test {
-  return reviseTest(test, { ...EMPTY_CONTENT, deleted: true }, nowMs);
+export function createTombstone(record: TestRecord, nowMs: number): Tombstone {
+  // `z.object` strips every other field, including those of a later release.
+  const tombstone = z.object(tombstoneSchema.shape).parse({ ...record, deleted: true });
+  return reviseTest(tombstone, {}, nowMs);
 }

@@ -1,6 +1,6 @@
 import type { Server } from '@/modules/model/server';
 import type { SpeedTestOptions } from '@/modules/model/speed-result';
-import type { Test } from '@/modules/model/test-record';
+import type { SpeedTest, Test } from '@/modules/model/test-record';
 import type { ServerProbe } from '@/modules/network/iperf3/server-probe';
 
 const MAX_ALTERNATIVE_COUNT = 4;
@@ -34,14 +34,14 @@ export function findBestCandidate(probedServers: readonly ProbedServer[]): Serve
  */
 export function listAlternativeServers(
   servers: readonly Server[],
-  failedTest: Test,
+  failedTest: SpeedTest,
   storedTests: readonly Test[],
 ): Server[] {
   const windowStartMs = failedTest.startedAt - RECENT_FAILURE_WINDOW_MS;
   const failedServerIds = [failedTest, ...storedTests]
     .filter((test) => test.status === 'failed' && test.startedAt >= windowStartMs)
     .map((test) => test.serverId);
-  const needsUdp = failedTest.speedResult?.mode === 'udp';
+  const needsUdp = failedTest.speedResult.mode === 'udp';
 
   return servers
     .filter((server) => !failedServerIds.includes(server.id) && (server.supportsUdp || !needsUdp))

@@ -1,7 +1,18 @@
 import { z } from 'zod';
 
+import { speedResultSchema } from '@/modules/model/speed-result';
+import {
+  driveModeSchema,
+  roomSummarySchema,
+  surveySummarySchema,
+} from '@/modules/model/survey-summary';
 import { type TestEvent, testEventSchema } from '@/modules/model/test-event';
-import { type Test, testSchema } from '@/modules/model/test-record';
+import {
+  baseTestSchema,
+  TEST_TYPES,
+  type TestRecord,
+  testRecordSchema,
+} from '@/modules/model/test-record';
 import { parseJson } from '@/modules/storage/json-codec';
 
 const EVENTS_PER_CHUNK = 500;
@@ -11,8 +22,14 @@ export const MAX_CHUNK_COUNT = 400;
 export const MAX_CHUNK_LENGTH = 300_000;
 
 /** A finished test as the cloud stores it. The backend adds `serverUpdatedAt`. */
-export const cloudSummarySchema = testSchema.omit({ syncState: true }).extend({
-  status: testSchema.shape.status.exclude(['running', 'paused']),
+export const cloudSummarySchema = baseTestSchema.omit({ syncState: true }).extend({
+  type: z.enum(TEST_TYPES),
+  driveMode: driveModeSchema.nullable(),
+  speedResult: speedResultSchema.nullable(),
+  surveySummary: surveySummarySchema.nullable(),
+  roomSummary: roomSummarySchema.nullable(),
+  deleted: z.boolean(),
+  status: baseTestSchema.shape.status.exclude(['running', 'paused']),
   userId: z.string(),
   chunkCount: z.int().min(0).max(MAX_CHUNK_COUNT),
 });
@@ -21,12 +38,13 @@ export type CloudSummary = z.infer<typeof cloudSummarySchema>;
 const chunkSchema = z.array(testEventSchema);
 
 /** Throws unless `test` is finished and has an owner. */
-export function convertToCloudSummary(test: Test, chunkCount: number): CloudSummary {
-  return cloudSummarySchema.parse({ ...test, chunkCount });
+export function convertToCloudSummary(test: TestRecord, chunkCount: number): CloudSummary {
+  const nullFields = Object.keys(cloudSummarySchema.shape).map((key) => [key, null] as const);
+  return cloudSummarySchema.parse({ ...Object.fromEntries(nullFields), ...test, chunkCount });
 }
 
-export function convertToSyncedTest(summary: CloudSummary): Test {
-  return testSchema.parse({ ...summary, syncState: 'synced' });
+export function convertToSyncedTest(summary: CloudSummary): TestRecord {
+  return testRecordSchema.parse({ ...summary, syncState: 'synced' });
 }
 
 export function countChunks(events: readonly TestEvent[]): number {

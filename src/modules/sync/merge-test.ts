@@ -1,7 +1,7 @@
-import type { Test } from '@/modules/model/test-record';
+import type { TestRecord } from '@/modules/model/test-record';
 
 /** Returns the version that wins: the latest, then a tombstone, then the server's. */
-export function mergeTest(localTest: Test, remoteTest: Test): Test {
+export function mergeTest(localTest: TestRecord, remoteTest: TestRecord): TestRecord {
   if (localTest.updatedAt !== remoteTest.updatedAt) {
     return localTest.updatedAt > remoteTest.updatedAt ? localTest : remoteTest;
   }
@@ -9,7 +9,7 @@ export function mergeTest(localTest: Test, remoteTest: Test): Test {
 }
 
 /** Valid for synced tests, because the server accepts one edit and one tombstone per `updatedAt`. */
-export function isSameVersion(first: Test, second: Test): boolean {
+export function isSameVersion(first: TestRecord, second: TestRecord): boolean {
   return (
     first.userId === second.userId &&
     first.updatedAt === second.updatedAt &&

@@ -1,4 +1,4 @@
-import type { Test } from '@/modules/model/test-record';
+import type { TestRecord } from '@/modules/model/test-record';
 
 import { downloadEvents, uploadEvents } from './chunk-transfer';
 import { cloudSummarySchema, convertToCloudSummary, convertToSyncedTest } from './cloud-format';
@@ -12,9 +12,9 @@ const MAX_ATTEMPT_COUNT = 3;
 type AttemptResult = 'reconciled' | 'unreadable' | 'conflict';
 
 type TestContext = PassContext & { key: TestKey };
-type RemoteVersion = { test: Test; chunkCount: number; serverUpdatedAtUs: number };
+type RemoteVersion = { test: TestRecord; chunkCount: number; serverUpdatedAtUs: number };
 
-function getLocalTest({ historyStore, key }: TestContext): Test | undefined {
+function getLocalTest({ historyStore, key }: TestContext): TestRecord | undefined {
   return historyStore.getState().testsById.get(key.testId);
 }
 
@@ -41,7 +41,7 @@ async function listRemoteChunkIndexes(
 /** Uploads the events if the cloud lacks them, and returns the write that publishes `test`. */
 async function prepareWrite(
   context: TestContext,
-  test: Test,
+  test: TestRecord,
   remote: RemoteVersion | null,
 ): Promise<SummaryWrite> {
   const expectedServerUpdatedAtUs = remote?.serverUpdatedAtUs ?? null;
@@ -68,7 +68,7 @@ function commitWrite(context: TestContext, write: SummaryWrite): Promise<'writte
 
 async function pushTest(
   context: TestContext,
-  localTest: Test,
+  localTest: TestRecord,
   remote: RemoteVersion | null,
 ): Promise<AttemptResult> {
   const write = await prepareWrite(context, localTest, remote);
@@ -93,7 +93,7 @@ async function deleteOrphanedChunks(
 /** Stores a remote version whose events this phone has, or does not need. */
 async function pullSummary(
   context: TestContext,
-  localTest: Test | undefined,
+  localTest: TestRecord | undefined,
   remote: RemoteVersion,
 ): Promise<AttemptResult> {
   if (localTest?.syncState === 'synced') {
@@ -109,7 +109,7 @@ async function pullSummary(
 
 async function pullTest(
   context: TestContext,
-  localTest: Test | undefined,
+  localTest: TestRecord | undefined,
   remote: RemoteVersion,
 ): Promise<AttemptResult> {
   const hasEvents = localTest?.deleted === false;

@@ -1,4 +1,4 @@
-import type { Test } from '@/modules/model/test-record';
+import type { TestRecord } from '@/modules/model/test-record';
 
 import { listChanges } from './list-changes';
 import { isConnectionError, type PassContext, sendRequest } from './pass-context';
@@ -19,7 +19,7 @@ function listUnsyncedTestIds({ historyStore, userId }: PassContext): string[] {
 
 function markPendingTestsAsFailed({ historyStore }: PassContext, testIds: readonly string[]): void {
   const { testsById, saveTests } = historyStore.getState();
-  const failedTests = testIds.flatMap((testId): Test[] => {
+  const failedTests = testIds.flatMap((testId): TestRecord[] => {
     const test = testsById.get(testId);
     return test?.syncState === 'pending' ? [{ ...test, syncState: 'error' }] : [];
   });

@@ -17,9 +17,9 @@ import { useIsCompactHeight } from '@/components/ui/use-is-compact-height';
 import { useSpotLinks } from '@/hooks/use-spot-links';
 import { diagnoseRoom } from '@/modules/analysis/assessment/diagnosis';
 import { formatReplyLatency } from '@/modules/format/reply-latency';
-import type { SurveyTest } from '@/modules/history/survey-test';
 import type { Grade } from '@/modules/model/grade';
 import type { RoomSummary } from '@/modules/model/survey-summary';
+import type { RoomSurvey } from '@/modules/model/test-record';
 
 import { EmbeddedMap } from './embedded-map';
 import { SurveyLatencyCard, SurveySummaryCard } from './survey-cards';
@@ -72,17 +72,13 @@ function RoomMomentsCard({ room }: { room: RoomSummary }): ReactElement {
   );
 }
 
-export function RoomDetail({
-  test,
-  room,
-  events,
-}: LoadedTest<SurveyTest> & { room: RoomSummary }): ReactElement {
+export function RoomDetail({ test, events }: LoadedTest<RoomSurvey>): ReactElement {
   const { mapProps, selection } = useTestMap({ test, events });
   const spotLinks = useSpotLinks(test);
   return (
     <>
-      <RoomMomentsCard room={room} />
-      {room.wasWifiLost && (
+      <RoomMomentsCard room={test.roomSummary} />
+      {test.roomSummary.wasWifiLost && (
         <Notice
           icon={WifiOff}
           tone="poor"

@@ -5,9 +5,9 @@ import type { ReactElement } from 'react';
 import { DegradedSegmentList } from '@/components/domain/analysis/degraded-segment-list';
 import { Notice } from '@/components/ui/notice';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
-import type { SurveyTest } from '@/modules/history/survey-test';
 import type { Coordinates } from '@/modules/model/position';
 import { isGradableSample } from '@/modules/model/survey-events';
+import { getDriveMode, type RouteSurvey } from '@/modules/model/test-record';
 
 import { SpeedSampleSection, StallSection } from './drive-sections';
 import { EmbeddedMap } from './embedded-map';
@@ -15,7 +15,7 @@ import { SurveyLatencyCard, SurveySummaryCard } from './survey-cards';
 import type { LoadedTest } from './test-loader';
 import { useTestMap } from './use-test-map';
 
-export type RouteSectionProps = LoadedTest<SurveyTest> & {
+export type RouteSectionProps = LoadedTest<RouteSurvey> & {
   onShowOnMap: (positions: Coordinates[]) => void;
 };
 
@@ -47,8 +47,9 @@ function RouteOverview({ test, events, onShowOnMap }: RouteSectionProps): ReactE
 }
 
 /** The results of a coverage survey or a drive. */
-export function RouteDetail({ test, events }: LoadedTest<SurveyTest>): ReactElement {
+export function RouteDetail({ test, events }: LoadedTest<RouteSurvey>): ReactElement {
   const navigation = useAppNavigation();
+  const driveMode = getDriveMode(test);
   const sectionProps: RouteSectionProps = {
     test,
     events,
@@ -64,11 +65,11 @@ export function RouteDetail({ test, events }: LoadedTest<SurveyTest>): ReactElem
           icon={Database}
           tone="fair"
           title="The data limit was reached"
-          message={`${test.driveMode === 'stream' ? 'Streaming' : 'Speed tests'} stopped there. Connection quality was recorded for the whole drive.`}
+          message={`${driveMode === 'stream' ? 'Streaming' : 'Speed tests'} stopped there. Connection quality was recorded for the whole drive.`}
         />
       )}
-      {test.driveMode === 'speed30' && <SpeedSampleSection {...sectionProps} />}
-      {test.driveMode === 'stream' && <StallSection {...sectionProps} />}
+      {driveMode === 'speed30' && <SpeedSampleSection {...sectionProps} />}
+      {driveMode === 'stream' && <StallSection {...sectionProps} />}
     </>
   );
 }

@@ -9,8 +9,9 @@ import { SpeedResultCards } from '@/components/domain/speed-result/speed-result-
 import { LoadedLatencyCard } from '@/components/domain/speed-result/transfer-details-cards';
 import { Card } from '@/components/ui/card';
 import { assessSpeedResult } from '@/modules/analysis/assessment/speed-assessment';
-import type { SpeedResult, ThroughputSeries } from '@/modules/model/speed-result';
+import type { ThroughputSeries } from '@/modules/model/speed-result';
 import { filterEvents } from '@/modules/model/test-event';
+import type { SpeedTest } from '@/modules/model/test-record';
 
 import { EmbeddedMap } from './embedded-map';
 import type { LoadedTest } from './test-loader';
@@ -33,11 +34,8 @@ function ThroughputCard({ series }: { series: readonly ThroughputSeries[] }): Re
 }
 
 /** A failed or cancelled test shows whatever it measured before it ended. */
-export function SpeedDetail({
-  test,
-  result,
-  events,
-}: LoadedTest & { result: SpeedResult }): ReactElement {
+export function SpeedDetail({ test, events }: LoadedTest<SpeedTest>): ReactElement {
+  const result = test.speedResult;
   const { mapProps } = useTestMap({ test, events });
   const series = filterEvents(events, 'throughput').filter(({ points }) => points.length > 0);
   const hasSpeed = result.downMbps !== null || result.upMbps !== null;

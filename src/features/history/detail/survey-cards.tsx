@@ -4,7 +4,7 @@ import { useFormatters } from '@/components/domain/formatters-context';
 import { GradeShareBar } from '@/components/domain/grade-share-bar';
 import { Card, Divider } from '@/components/ui/card';
 import { Metric, MetricRow } from '@/components/ui/metric';
-import type { SurveyTest } from '@/modules/history/survey-test';
+import { isRouteSurvey, type SurveyTest } from '@/modules/model/test-record';
 
 import { LatencyGraph } from './latency-graph';
 import type { LoadedTest } from './test-loader';
@@ -13,12 +13,12 @@ import type { SampleSelection } from './use-test-map';
 export function SurveySummaryCard({ test }: { test: SurveyTest }): ReactElement {
   const { formatLatency, formatDistance, formatElapsedTime } = useFormatters();
   const { medianLatencyMs, distanceM, activeDurationMs, gradeShares } = test.surveySummary;
-  const routerRttMs = test.roomSummary?.medianRouterRttMs ?? null;
+  const routerRttMs = test.type === 'room' ? test.roomSummary.medianRouterRttMs : null;
   return (
     <Card>
       <MetricRow>
         <Metric label="Typical" quantity={formatLatency(medianLatencyMs)} />
-        {test.type !== 'room' && <Metric label="Distance" quantity={formatDistance(distanceM)} />}
+        {isRouteSurvey(test) && <Metric label="Distance" quantity={formatDistance(distanceM)} />}
         {routerRttMs !== null && <Metric label="Router" quantity={formatLatency(routerRttMs)} />}
         <Metric label="Time" quantity={{ value: formatElapsedTime(activeDurationMs) }} />
       </MetricRow>

@@ -27,20 +27,31 @@ function describeAddress({ serverHost, serverPort }: SpeedResult): string {
   });
 }
 
+function describeMethod(test: Test): Record<string, string | null> {
+  if (test.type === 'speed') {
+    return {
+      Server: test.speedResult.serverName,
+      Address: describeAddress(test.speedResult),
+      Settings: describeResultOptions(test.speedResult),
+    };
+  }
+  const { serverName, probeRegion } = test.surveySummary;
+  return {
+    Mode: test.type === 'drive' ? DRIVE_MODE_LABELS[test.driveMode] : null,
+    Server: serverName,
+    'Latency server': probeRegion && getProbeRegionName(probeRegion),
+  };
+}
+
 /** When and how a test ran. A row that does not apply to it is left out. */
 export function TestFacts({ test }: { test: Test }): ReactElement {
   const { formatDateTime, formatBytes } = useFormatters();
   const syncStatus = useTestSyncStatus(test);
-  const { speedResult, surveySummary, driveMode } = test;
   const dataUsed = formatBytes(test.bytesUsed).text;
   const valuesByTitle = {
     Started: formatDateTime(test.startedAt),
     Network: describeNetwork(test),
-    Mode: driveMode && DRIVE_MODE_LABELS[driveMode],
-    Server: speedResult?.serverName ?? surveySummary?.serverName,
-    Address: speedResult && describeAddress(speedResult),
-    Settings: speedResult && describeResultOptions(speedResult),
-    'Latency server': surveySummary?.probeRegion && getProbeRegionName(surveySummary.probeRegion),
+    ...describeMethod(test),
     // The platforms report no byte count for a survey's probes and video.
     'Data used': test.type === 'speed' ? dataUsed : `About ${dataUsed}`,
     Sync: SYNC_PRESENTATIONS[syncStatus].label,

@@ -7,13 +7,12 @@ import {
   findDegradedSegments,
 } from '@/modules/analysis/outages/degraded-segments';
 import type { Formatters } from '@/modules/format/formatters';
-import { isRouteSurvey } from '@/modules/history/survey-test';
 import { locateEvent } from '@/modules/location/located-events';
 import { buildRoute, type Route } from '@/modules/map/route';
 import type { RouteMapState } from '@/modules/map/route-map-state';
 import { type Coordinates, hasCoordinates } from '@/modules/model/position';
 import type { Sample } from '@/modules/model/survey-events';
-import type { Test } from '@/modules/model/test-record';
+import { isRouteSurvey, type Test } from '@/modules/model/test-record';
 
 import type { LoadedTest } from './test-loader';
 

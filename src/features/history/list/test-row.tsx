@@ -14,9 +14,8 @@ import { Touchable } from '@/components/ui/touchable';
 import { useTestSyncStatus } from '@/hooks/use-test-sync-status';
 import type { Formatters } from '@/modules/format/formatters';
 import { getTestTitle } from '@/modules/format/test-title';
-import { isRouteSurvey } from '@/modules/history/survey-test';
 import { getTestHeadline } from '@/modules/history/test-headline';
-import type { Test } from '@/modules/model/test-record';
+import { isRouteSurvey, type Test } from '@/modules/model/test-record';
 
 import { SYNC_PRESENTATIONS } from '../sync-presentation';
 import type { RowSelection } from './use-comparison-selection';

@@ -1,5 +1,5 @@
 import { gradeLatency } from '@/modules/grading/grade';
-import type { Test } from '@/modules/model/test-record';
+import type { RoomSurvey } from '@/modules/model/test-record';
 
 /** Healthy Wi-Fi adds a few milliseconds. From here it takes up half of the limit for good. */
 const SLOW_ROUTER_MIN_RTT_MS = 30;
@@ -32,8 +32,7 @@ export function diagnoseDelay(routerRttMs: number | null, internetRttMs: number)
 }
 
 /** A quick router does not clear Wi-Fi that dropped, or that could have lost the missing probes. */
-export function diagnoseRoom({ roomSummary, surveySummary }: Test): Diagnosis | null {
-  if (roomSummary === null || surveySummary === null) return null;
+export function diagnoseRoom({ roomSummary, surveySummary }: RoomSurvey): Diagnosis | null {
   const { medianRouterRttMs: routerRttMs, wasWifiLost, worstGrade } = roomSummary;
   const { medianLatencyMs: internetRttMs, lostProbeCount, probeCount } = surveySummary;
   const isTooShort = worstGrade === null;

@@ -14,12 +14,9 @@ const CONNECT_FAILURE_REASONS: FailureReason[] = [
 export type FailureCause = FailureReason | 'localServerOnCellular';
 
 /** Returns null for a test that neither failed nor was cancelled. */
-export function getFailureCause({
-  failureReason,
-  networkType,
-  speedResult,
-}: Test): FailureCause | null {
-  if (failureReason === null || speedResult === null) return failureReason;
+export function getFailureCause(test: Test): FailureCause | null {
+  if (test.type !== 'speed' || test.failureReason === null) return test.failureReason;
+  const { failureReason, networkType, speedResult } = test;
   const isLocalServerUnreachable =
     getServerScope(speedResult) === 'local' &&
     speedResult.latencyMs === null &&

@@ -1,24 +1,26 @@
 import { createComparisonKey } from '@/lib/utils/text';
 import { hasResult } from '@/modules/analysis/comparison/comparable-tests';
 import { GRADES, type GradeShares } from '@/modules/model/grade';
-import type { Test } from '@/modules/model/test-record';
+import type { RoomSurvey, Test } from '@/modules/model/test-record';
 
 /** A named spot, described by its latest survey that was long enough to grade. */
 export type RankedSpot = {
-  test: Test;
+  test: RoomSurvey;
   spotName: string;
   gradeShares: GradeShares;
   /** Null when no probe had a reply. */
   medianLatencyMs: number | null;
 };
 
-function getSpotKey({ roomSummary }: Test): string | null {
-  return roomSummary && createComparisonKey(roomSummary.spotName);
+function getSpotKey({ roomSummary }: RoomSurvey): string {
+  return createComparisonKey(roomSummary.spotName);
 }
 
 /** Spot names match regardless of case, accents and spacing. */
 export function isSameSpot(first: Test, second: Test): boolean {
-  return first.roomSummary !== null && getSpotKey(first) === getSpotKey(second);
+  return (
+    first.type === 'room' && second.type === 'room' && getSpotKey(first) === getSpotKey(second)
+  );
 }
 
 /** Returns the latest survey of the same spot before `test`. `tests` is ordered newest first. */
@@ -30,10 +32,10 @@ export function findPreviousSurvey(test: Test, tests: readonly Test[]): Test | n
 }
 
 function createSpot(test: Test): RankedSpot | null {
-  const { roomSummary, surveySummary } = test;
-  if (!hasResult(test) || !roomSummary?.worstGrade || !surveySummary?.gradeShares) return null;
-  const { gradeShares, medianLatencyMs } = surveySummary;
-  return { test, spotName: roomSummary.spotName, gradeShares, medianLatencyMs };
+  if (test.type !== 'room' || !hasResult(test)) return null;
+  const { spotName, worstGrade } = test.roomSummary;
+  const { gradeShares, medianLatencyMs } = test.surveySummary;
+  return worstGrade && gradeShares && { test, spotName, gradeShares, medianLatencyMs };
 }
 
 /** From 0, always good, to 3, always offline. */
@@ -52,7 +54,7 @@ function compareSpots(first: RankedSpot, second: RankedSpot): number {
 export function rankSpots(tests: readonly Test[]): RankedSpot[] {
   const spotsByKey = new Map<string, RankedSpot>();
   for (const spot of tests.flatMap((test) => createSpot(test) ?? [])) {
-    const key = createComparisonKey(spot.spotName);
+    const key = getSpotKey(spot.test);
     if (!spotsByKey.has(key)) spotsByKey.set(key, spot);
   }
   return [...spotsByKey.values()].sort(compareSpots);

@@ -3,9 +3,9 @@ import { getTestTitle } from '@/modules/format/test-title';
 import type { Test } from '@/modules/model/test-record';
 
 /** Whether `test` measured something that can be compared or shared as an image. */
-export function hasResult({ status, speedResult, surveySummary }: Test): boolean {
-  const hasProbes = surveySummary !== null && surveySummary.probeCount > 0;
-  return status === 'completed' && (speedResult !== null || hasProbes);
+export function hasResult(test: Test): boolean {
+  const hasMeasurements = test.type === 'speed' || test.surveySummary.probeCount > 0;
+  return test.status === 'completed' && hasMeasurements;
 }
 
 export function canCompareTests(first: Test, second: Test): boolean {

@@ -23,19 +23,19 @@ const MEDIAN_FIELDS = { download: 'medianDownMbps', upload: 'medianUpMbps' } as 
 /** A change is null unless both runs measured its figure. */
 export type DriveChanges = Record<TransferDirection | 'stalls', FigureChange | null>;
 
+function wasDataLimitReached({ test }: ComparedRun): boolean {
+  return test.type === 'drive' && test.surveySummary.wasDataLimitReached;
+}
+
 function isMeasuredByAll(runs: readonly ComparedRun[], field: keyof SurveySummary): boolean {
-  return runs.every(
-    ({ test }) => test.surveySummary !== null && test.surveySummary[field] !== null,
-  );
+  return runs.every(({ test }) => test.type === 'drive' && test.surveySummary[field] !== null);
 }
 
 /** Leaves out the cells that the run visited after the data limit stopped its speed samples. */
-function collectMeasuredCellKeys({ test, events }: ComparedRun, grid: Grid): Set<string> {
+function collectMeasuredCellKeys(run: ComparedRun, grid: Grid): Set<string> {
+  const { events } = run;
   const lastSpeedSample = filterEvents(events, 'speedSample').pop();
-  const endMs =
-    test.surveySummary?.wasDataLimitReached && lastSpeedSample
-      ? lastSpeedSample.elapsedMs
-      : Infinity;
+  const endMs = wasDataLimitReached(run) && lastSpeedSample ? lastSpeedSample.elapsedMs : Infinity;
   const positions = [...filterEvents(events, 'sample'), ...filterEvents(events, 'speedSample')]
     .filter(({ elapsedMs }) => elapsedMs <= endMs)
     .filter(hasCoordinates);
@@ -92,8 +92,8 @@ function compareStalls(before: ComparedRun, after: ComparedRun): FigureChange | 
 
   const change = compareStallDurations(listStallDurationsMs(before), listStallDurationsMs(after));
   // A stream that the data limit stopped could have stalled on the rest of the route.
-  if (before.test.surveySummary?.wasDataLimitReached && change !== 'better') return 'inconclusive';
-  if (after.test.surveySummary?.wasDataLimitReached && change !== 'worse') return 'inconclusive';
+  if (wasDataLimitReached(before) && change !== 'better') return 'inconclusive';
+  if (wasDataLimitReached(after) && change !== 'worse') return 'inconclusive';
   return change;
 }
 

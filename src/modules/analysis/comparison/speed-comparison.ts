@@ -40,7 +40,7 @@ export type SpeedComparison = {
 };
 
 function getRunMeasurement({ test }: ComparedRun, metric: SpeedMetric): Measurement {
-  if (test.speedResult === null) throw new Error(`Test ${test.id} has no speedResult`);
+  if (test.type !== 'speed') throw new Error(`testId=${test.id} has type=${test.type}, not speed`);
   return getMeasurement(test.speedResult, metric);
 }
 

@@ -1,5 +1,5 @@
 import type { SpeedTestOptions } from '@/modules/model/speed-result';
-import type { Test } from '@/modules/model/test-record';
+import { getDriveMode, type Test } from '@/modules/model/test-record';
 
 const TEST_CONDITIONS = [
   'server',
@@ -17,18 +17,17 @@ function getOptionsKey(options: SpeedTestOptions): string {
 
 /** Returns null for a condition that is unknown or does not apply to `test`. */
 function getConditionKey(test: Test, condition: TestCondition): string | null {
-  const { speedResult, surveySummary } = test;
   switch (condition) {
     case 'server':
-      return speedResult?.serverHost ?? surveySummary?.serverName ?? null;
+      return test.type === 'speed' ? test.speedResult.serverHost : test.surveySummary.serverName;
     case 'probeRegion':
-      return surveySummary?.probeRegion ?? null;
+      return test.type === 'speed' ? null : test.surveySummary.probeRegion;
     case 'networkType':
       return test.networkType;
     case 'networkName':
       return test.carrierOrSsid;
     case 'settings':
-      return speedResult === null ? test.driveMode : getOptionsKey(speedResult);
+      return test.type === 'speed' ? getOptionsKey(test.speedResult) : getDriveMode(test);
   }
 }
 

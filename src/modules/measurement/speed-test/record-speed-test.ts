@@ -3,7 +3,7 @@ import type { LocationProvider } from '@/modules/location/location-provider';
 import { mayUseCellularData } from '@/modules/model/network';
 import type { FailureReason } from '@/modules/model/speed-result';
 import type { TestEvent } from '@/modules/model/test-event';
-import { createRunningTest, reviseTest, type Test } from '@/modules/model/test-record';
+import { createRunningTest, reviseTest, type SpeedTest } from '@/modules/model/test-record';
 import type { RouterDependencies } from '@/modules/network/router/router';
 
 import {
@@ -16,9 +16,9 @@ import { runSpeedTest, type SpeedTestRequest } from './run-speed-test';
 export type RecordingDependencies = RouterDependencies &
   InterruptionSources & { createId: () => string; locationProvider: LocationProvider };
 
-export type SpeedTestRecord = { test: Test; events: TestEvent[] };
+export type SpeedTestRecord = { test: SpeedTest; events: TestEvent[] };
 
-export function getTestStatus(failureReason: FailureReason | null): Test['status'] {
+export function getTestStatus(failureReason: FailureReason | null): SpeedTest['status'] {
   if (failureReason === null) return 'completed';
   return failureReason === 'userCancelled' ? 'cancelled' : 'failed';
 }
@@ -31,7 +31,7 @@ export async function recordSpeedTest(
   const { clock, createId, networkMonitor } = dependencies;
   const network = networkMonitor.getState();
   const startedAt = clock.getWallTimeMs();
-  const runningTest = createRunningTest({ id: createId(), type: 'speed', startedAt, network });
+  const runningTest = createRunningTest({ id: createId(), startedAt, network });
 
   // The result does not wait for a fix.
   const positionEvents: TestEvent[] = [];
@@ -55,7 +55,9 @@ export async function recordSpeedTest(
   }).finally(unsubscribe);
 
   const endedAt = clock.getWallTimeMs();
-  const changes: Partial<Test> = {
+  const test: SpeedTest = {
+    ...runningTest,
+    type: 'speed',
     endedAt,
     status: getTestStatus(failureReason),
     failureReason: failureReason === 'userCancelled' ? cancelReason : failureReason,
@@ -64,8 +66,5 @@ export async function recordSpeedTest(
     bytesUsed,
     cellularBytesUsed: mayUseCellularData(network.type) ? bytesUsed : 0,
   };
-  return {
-    test: reviseTest(runningTest, changes, endedAt),
-    events: [...series, ...positionEvents],
-  };
+  return { test: reviseTest(test, {}, endedAt), events: [...series, ...positionEvents] };
 }

@@ -1,7 +1,7 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { SurveyEvent } from '@/modules/model/survey-events';
-import type { Test } from '@/modules/model/test-record';
+import { getDriveMode, type Test } from '@/modules/model/test-record';
 
 import { getSpeedServer, hasUsedCellularLimit } from './drive/drive-options';
 import type { RunSnapshot } from './run-snapshots';
@@ -29,7 +29,7 @@ export const IDLE_READINGS = {
 export function createRunLog(snapshot: RunSnapshot): RunLog {
   const { test, checkpoint } = snapshot;
   const events = [...snapshot.events];
-  const accumulator = createSummaryAccumulator({ ...test, type: checkpoint.request.type });
+  const accumulator = createSummaryAccumulator({ ...test, driveMode: getDriveMode(test) });
   events.forEach(accumulator.addEvent);
 
   const runStore = createStore<SurveyRun>(() => ({

@@ -4,7 +4,12 @@ import type { NetworkMonitor } from '@/modules/device/device-state';
 import { readEvents } from '@/modules/history/event-files';
 import { DEFAULT_SETTINGS } from '@/modules/model/settings';
 import type { StallEvent, SurveyEvent } from '@/modules/model/survey-events';
-import { createRunningTest, type Test } from '@/modules/model/test-record';
+import {
+  type BaseTest,
+  createRunningTest,
+  getDriveMode,
+  type SurveyTest,
+} from '@/modules/model/test-record';
 import type { FileStore } from '@/modules/storage/file-store';
 
 import { type Checkpoint, readCheckpoint } from './checkpoint';
@@ -14,11 +19,18 @@ import type { SurveyRequest } from './survey-state';
 import { SAMPLE_INTERVAL_MS } from './survey-timing';
 
 /** What a recorder starts from: a new run, or one that a crash left on disk. */
-export type RunSnapshot = { test: Test; checkpoint: Checkpoint; events: readonly SurveyEvent[] };
+export type RunSnapshot = {
+  test: SurveyTest;
+  checkpoint: Checkpoint;
+  events: readonly SurveyEvent[];
+};
 
 type NewRunDependencies = { createId: () => string; networkMonitor: NetworkMonitor; clock: Clock };
 
-function createCheckpoint(test: Test, request: SurveyRequest): Checkpoint {
+function createCheckpoint(
+  test: BaseTest & Partial<Pick<SurveyTest, 'surveySummary'>>,
+  request: SurveyRequest,
+): Checkpoint {
   return {
     testId: test.id,
     request,
@@ -31,7 +43,9 @@ function createCheckpoint(test: Test, request: SurveyRequest): Checkpoint {
 }
 
 /** Reconstructs the request of a run whose checkpoint is damaged. */
-function inferRequest({ type, name, driveMode }: Test): SurveyRequest {
+function inferRequest(test: SurveyTest): SurveyRequest {
+  const { type, name } = test;
+  const driveMode = getDriveMode(test);
   if (type === 'room') return { type, spotName: name ?? '' };
   if (driveMode === null) return { type: 'coverage' };
   const { cellularLimitBytes } = DEFAULT_SETTINGS;
@@ -42,21 +56,22 @@ export function createNewSnapshot(
   { createId, networkMonitor, clock }: NewRunDependencies,
   request: SurveyRequest,
 ): RunSnapshot {
-  const test: Test = {
+  // The recorder adds the summaries before the first write.
+  const test = {
     ...createRunningTest({
       id: createId(),
-      type: request.type,
       startedAt: clock.getWallTimeMs(),
       network: networkMonitor.getState(),
     }),
+    type: request.type,
     name: request.type === 'room' ? collapseWhitespace(request.spotName) : null,
-    driveMode: request.type === 'drive' ? request.driveMode : null,
+    ...(request.type === 'drive' && { driveMode: request.driveMode }),
     serverId: getSpeedServer(request)?.id ?? null,
-  };
+  } as SurveyTest;
   return { test, checkpoint: createCheckpoint(test, request), events: [] };
 }
 
-export async function readSnapshot(fileStore: FileStore, test: Test): Promise<RunSnapshot> {
+export async function readSnapshot(fileStore: FileStore, test: SurveyTest): Promise<RunSnapshot> {
   const [events, checkpoint] = await Promise.all([
     readEvents(fileStore, test.id),
     readCheckpoint(fileStore),

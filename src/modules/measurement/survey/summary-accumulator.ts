@@ -3,7 +3,7 @@ import { getGradedLatencyMs } from '@/modules/grading/grade-window';
 import { createMovementFilter } from '@/modules/location/movement-filter';
 import type { Grade, GradeShares } from '@/modules/model/grade';
 import { isGradableSample, type Sample, type SpeedSample } from '@/modules/model/survey-events';
-import type { SurveySummary } from '@/modules/model/survey-summary';
+import type { DriveMode, RoomSummary, SurveySummary } from '@/modules/model/survey-summary';
 import type { TestEvent } from '@/modules/model/test-event';
 import type { SurveyType, Test } from '@/modules/model/test-record';
 
@@ -11,7 +11,10 @@ import { calculateMedianSpeed } from './drive/median-speed';
 import { createRoomAccumulator, type RoomGrades } from './room/room-accumulator';
 
 /** A room survey's `name` is its spot name. */
-type SummarizedSurvey = Pick<Test, 'name' | 'networkType' | 'driveMode'> & { type: SurveyType };
+type SummarizedSurvey = Pick<Test, 'name' | 'networkType'> & {
+  type: SurveyType;
+  driveMode: DriveMode | null;
+};
 
 export type LiveSummary = Pick<
   SurveySummary,
@@ -37,7 +40,10 @@ type SummaryAccumulator = {
   /** Has a constant cost. */
   getLiveSummary: () => LiveSummary;
   /** Calculates quantiles, so its cost grows with the sample count. */
-  createSummaries: (runDetails: RunDetails) => Pick<Test, 'surveySummary' | 'roomSummary'>;
+  createSummaries: (runDetails: RunDetails) => {
+    surveySummary: SurveySummary;
+    roomSummary?: RoomSummary;
+  };
 };
 
 /** Samples are equally spaced, so their shares are shares of time. */
@@ -135,11 +141,13 @@ export function createSummaryAccumulator(survey: SummarizedSurvey): SummaryAccum
         p95LatencyMs: calculateQuantile(latenciesMs, 0.95),
         ...summarizeSpeeds(speedSamples),
       },
-      roomSummary: roomAccumulator && {
-        ...roomAccumulator.getGrades(),
-        spotName: survey.name ?? '',
-        medianRouterRttMs: calculateMedian(routerRttsMs),
-      },
+      ...(roomAccumulator && {
+        roomSummary: {
+          ...roomAccumulator.getGrades(),
+          spotName: survey.name ?? '',
+          medianRouterRttMs: calculateMedian(routerRttsMs),
+        },
+      }),
     }),
   };
 }

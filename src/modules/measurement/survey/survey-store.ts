@@ -3,7 +3,7 @@ import { createStore } from 'zustand/vanilla';
 import type { Haptics } from '@/modules/device/device-actions';
 import type { VisibilityMonitor } from '@/modules/device/device-state';
 import { canReceiveFixes } from '@/modules/location/location-provider';
-import { isFinishedTest, type Test } from '@/modules/model/test-record';
+import { isFinishedTest, type SurveyTest } from '@/modules/model/test-record';
 
 import type { ActiveRunStore } from '../active-run-store';
 import { createRecorder, type Recorder, type RecorderDependencies } from './recorder';
@@ -90,7 +90,7 @@ export function createSurveyStore(dependencies: SurveyDependencies): SurveyStore
   }
 
   /** A run that cannot come back, because another test holds the lock, is saved as it is. */
-  async function recoverTest(test: Test): Promise<void> {
+  async function recoverTest(test: SurveyTest): Promise<void> {
     const snapshot = await readSnapshot(fileStore, test);
     const recorder = createRecorder(dependencies, snapshot, () => finishRun('timeLimit'));
     recorder.restoreRun(findRecordingEnd(snapshot));
@@ -101,7 +101,8 @@ export function createSurveyStore(dependencies: SurveyDependencies): SurveyStore
   async function recoverInterruptedTests(): Promise<void> {
     const activeTestId = store.getState().run?.testId;
     const interruptedTests = [...historyStore.getState().testsById.values()]
-      .filter((test) => test.type !== 'speed' && !isFinishedTest(test) && test.id !== activeTestId)
+      .filter((test) => !test.deleted && test.type !== 'speed')
+      .filter((test) => !isFinishedTest(test) && test.id !== activeTestId)
       .sort((first, second) => second.startedAt - first.startedAt);
     for (const test of interruptedTests) await recoverTest(test);
   }

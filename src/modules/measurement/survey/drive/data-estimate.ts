@@ -17,10 +17,12 @@ export type LinkSpeeds = { downMbps: number; upMbps: number };
 /** What the estimate assumes until a speed has been measured. */
 export const ASSUMED_SPEEDS: LinkSpeeds = { downMbps: 100, upMbps: 20 };
 
-function getMeasuredSpeeds({ speedResult, surveySummary }: Test): LinkSpeeds | null {
-  const tcpResult = speedResult?.mode === 'tcp' ? speedResult : null;
-  const downMbps = tcpResult?.downMbps ?? surveySummary?.medianDownMbps ?? null;
-  const upMbps = tcpResult?.upMbps ?? surveySummary?.medianUpMbps ?? null;
+function getMeasuredSpeeds(test: Test): LinkSpeeds | null {
+  if (test.type === 'speed' && test.speedResult.mode === 'udp') return null;
+  const [downMbps, upMbps] =
+    test.type === 'speed'
+      ? [test.speedResult.downMbps, test.speedResult.upMbps]
+      : [test.surveySummary.medianDownMbps, test.surveySummary.medianUpMbps];
   return downMbps === null || upMbps === null ? null : { downMbps, upMbps };
 }
 

@@ -13,7 +13,8 @@ export const spotFormSchema = z.object({
 /** Returns each spot once, in its latest spelling. `tests` is ordered newest first. */
 export function listRecentSpotNames(tests: readonly Test[]): string[] {
   const namesByKey = new Map<string, string>();
-  for (const spotName of tests.flatMap(({ roomSummary }) => roomSummary?.spotName ?? [])) {
+  for (const room of tests.filter((test) => test.type === 'room')) {
+    const { spotName } = room.roomSummary;
     const key = createComparisonKey(spotName);
     if (!namesByKey.has(key)) namesByKey.set(key, spotName);
     if (namesByKey.size === MAX_RECENT_NAME_COUNT) break;

@@ -4,14 +4,17 @@ import { Inter_700Bold } from '@expo-google-fonts/inter/700Bold';
 import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { QueryClient, QueryClientProvider, useQuery } from '@tanstack/react-query';
 import { loadAsync as loadFonts } from 'expo-font';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { type ReactElement, type ReactNode, useMemo, useState } from 'react';
+import { ErrorBoundary, type FallbackProps } from 'react-error-boundary';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { FormattersContext } from '@/components/domain/formatters-context';
 import { type NativeViews, NativeViewsContext } from '@/components/domain/native-views-context';
-import { ErrorBoundary } from '@/components/ui/error-boundary';
+import { Screen } from '@/components/ui/screen';
+import { StateView } from '@/components/ui/state-view';
 import { ThemeProvider } from '@/components/ui/theme-provider';
 import { ToastHost } from '@/components/ui/toast-host';
 import { AppContext, type AppDependencies, useServices, useStores } from '@/hooks/app-context';
@@ -40,6 +43,20 @@ function PlatformProviders({ children }: { children: ReactNode }): ReactElement 
         </SafeAreaProvider>
       </ThemeProvider>
     </GestureHandlerRootView>
+  );
+}
+
+function ErrorScreen({ resetErrorBoundary }: FallbackProps): ReactElement {
+  return (
+    <Screen>
+      <StateView
+        icon={TriangleAlert}
+        tone="fair"
+        title="Something went wrong"
+        message="Wayping couldn’t show this screen. Your saved tests are still on this phone."
+        action={{ label: 'Try again', onPress: resetErrorBoundary }}
+      />
+    </Screen>
   );
 }
 
@@ -85,7 +102,11 @@ export function App(props: AppProps): ReactElement {
       <AppContext value={props}>
         <NativeViewsContext value={props.nativeViews}>
           <QueryClientProvider client={queryClient}>
-            <ErrorBoundary onRetry={clearFailedQueries}>
+            <ErrorBoundary
+              FallbackComponent={ErrorScreen}
+              onError={(error) => props.services.logger.logError('Rendering the app failed', error)}
+              onReset={clearFailedQueries}
+            >
               <AppContent />
             </ErrorBoundary>
           </QueryClientProvider>

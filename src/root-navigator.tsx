@@ -6,7 +6,8 @@ import Gauge from 'lucide-react-native/icons/gauge';
 import History from 'lucide-react-native/icons/history';
 import Route from 'lucide-react-native/icons/route';
 import Settings from 'lucide-react-native/icons/settings';
-import { createElement, type ReactElement } from 'react';
+import { createElement, type ReactElement, useEffect } from 'react';
+import { useStore } from 'zustand';
 
 import { TabBar } from '@/components/ui/tab-bar';
 import { useTheme } from '@/components/ui/theme';
@@ -33,17 +34,18 @@ import { SurveyHubScreen } from '@/features/survey/survey-hub-screen';
 import { SurveyRunScreen } from '@/features/survey/survey-run-screen';
 import { SurveySetupScreen } from '@/features/survey/survey-setup-screen';
 import { useOpenInterruptedSurvey } from '@/features/survey/use-open-interrupted-survey';
+import { useStores } from '@/hooks/app-context';
+import { showErrorToast } from '@/hooks/toasts';
 import type { StackRoutes, TabRoutes } from '@/hooks/use-app-navigation';
-import { useSettingsSaveAlert } from '@/hooks/use-settings-save-alert';
 
 const Tab = createBottomTabNavigator<TabRoutes>();
 const Stack = createNativeStackNavigator<StackRoutes>();
 
-const TAB_ICONS: Record<keyof TabRoutes, LucideIcon> = {
-  Speed: Gauge,
-  Survey: Route,
-  History,
-  Settings,
+const TAB_PRESENTATIONS: Record<keyof TabRoutes, { title: string; icon: LucideIcon }> = {
+  Speed: { title: 'Speed', icon: Gauge },
+  Survey: { title: 'Survey', icon: Route },
+  History: { title: 'History', icon: History },
+  Settings: { title: 'Settings', icon: Settings },
 };
 
 function TabNavigator(): ReactElement {
@@ -53,7 +55,9 @@ function TabNavigator(): ReactElement {
       tabBar={(tabBarProps) => <TabBar {...tabBarProps} />}
       screenOptions={({ route }) => ({
         headerShown: false,
-        tabBarIcon: ({ color, size }) => createElement(TAB_ICONS[route.name], { color, size }),
+        title: TAB_PRESENTATIONS[route.name].title,
+        tabBarIcon: ({ color, size }) =>
+          createElement(TAB_PRESENTATIONS[route.name].icon, { color, size }),
       })}
     >
       <Tab.Screen name="Speed" component={SpeedScreen} />
@@ -64,6 +68,18 @@ function TabNavigator(): ReactElement {
       </Tab.Screen>
     </Tab.Navigator>
   );
+}
+
+/** Tells the user whenever a settings change, made on any screen, could not be written. */
+function useSettingsSaveAlert(): void {
+  const failedSaveCount = useStore(useStores().settingsStore, (state) => state.failedSaveCount);
+  useEffect(() => {
+    if (failedSaveCount === 0) return;
+    showErrorToast('Couldn’t save that change', {
+      id: 'settingsSaveFailure',
+      description: 'It lasts until you close Wayping. Free up some storage to keep it.',
+    });
+  }, [failedSaveCount]);
 }
 
 export function RootNavigator(): ReactElement {

@@ -1,9 +1,4 @@
-import {
-  type QueryClient,
-  useIsMutating,
-  useMutation,
-  useQueryClient,
-} from '@tanstack/react-query';
+import { useIsMutating, useMutation, useQueryClient } from '@tanstack/react-query';
 
 import { showErrorToast } from '@/hooks/toasts';
 import { waitForDelay } from '@/lib/utils/timeouts';
@@ -23,17 +18,13 @@ type FileSharing = {
   shareFile: (createFile: CreateFile) => void;
   /** Whether this hook's own file is being created or shared. */
   isSharing: boolean;
-  /** Whether any file is. */
+  /** Whether any file is being created or shared. */
   isDisabled: boolean;
 };
 
-function isShareInProgress(queryClient: QueryClient): boolean {
-  return queryClient.isMutating({ mutationKey: MUTATION_KEY }) > 0;
-}
-
 /** Reports a failure but no success, because the share sheet does not say whether it was cancelled. */
 export function useShareFile(): FileSharing {
-  const { fileSharer, clock } = useServices();
+  const { fileSharer, clock, logger } = useServices();
   const queryClient = useQueryClient();
   const isDisabled = useIsMutating({ mutationKey: MUTATION_KEY }) > 0;
   const { mutate, isPending: isSharing } = useMutation({
@@ -42,15 +33,17 @@ export function useShareFile(): FileSharing {
       await waitForDelay(clock, RENDER_DELAY_MS);
       await fileSharer.shareFile(await createFile());
     },
-    onError: () =>
+    onError: (error) => {
+      logger.logError('Sharing a file failed', error);
       showErrorToast('Couldn’t share the file', {
         description: 'Check that this phone has free storage, then try again.',
-      }),
+      });
+    },
     gcTime: 0,
   });
 
   function shareFile(createFile: CreateFile): void {
-    if (!isShareInProgress(queryClient)) mutate(createFile);
+    if (queryClient.isMutating({ mutationKey: MUTATION_KEY }) === 0) mutate(createFile);
   }
 
   return { shareFile, isSharing, isDisabled };

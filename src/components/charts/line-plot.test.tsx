@@ -3,7 +3,7 @@ import { Path } from 'react-native-svg';
 
 import { LinePlot } from './line-plot';
 
-/** Returns the first and last x coordinate of each visible stretch of the line. */
+/** Returns the first and last x coordinate of each visible segment of the line. */
 function renderLineSpans(values: (number | null)[]) {
   render(<LinePlot values={values} maxValue={10} width={400} height={100} color="blue" />);
   return screen

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { LineChart } from 'react-native-gifted-charts';
 import { LinearGradient, Stop } from 'react-native-svg';
 
-/** Room above `maxValue`, so that the line's stroke is not clipped there. */
+/** Padding above `maxValue`, so that the line's stroke is not clipped there. */
 const TOP_PADDING = 10;
 
 /**

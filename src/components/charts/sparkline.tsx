@@ -10,7 +10,7 @@ const HEIGHT = 28;
 
 type SparklineProps = { points: readonly ThroughputPoint[]; color: string };
 
-/** The shape of a transfer, drawn under its result. */
+/** A small chart of throughput over time, without axes. */
 export function Sparkline({ points, color }: SparklineProps): ReactElement {
   const valuesMbps = downsampleThroughput(points);
   return (

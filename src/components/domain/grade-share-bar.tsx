@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { IconLabel } from '@/components/ui/icon-label';
 import { spacing, useTheme } from '@/components/ui/theme';
-import type { Grade, GradeShares } from '@/modules/model/grade';
+import { GRADES, type GradeShares } from '@/modules/model/grade';
 
 import { useFormatters } from './formatters-context';
 import { GRADE_PRESENTATIONS } from './grade-presentation';
@@ -18,12 +18,10 @@ export function GradeShareBar({ shares, hasLegend = false }: GradeShareBarProps)
     return <View style={[styles.segment, { backgroundColor: colors.surfaceRaised }]} />;
   }
 
-  const segments = (Object.keys(GRADE_PRESENTATIONS) as Grade[])
-    .filter((grade) => shares[grade] > 0)
-    .map((grade) => ({
-      grade,
-      label: `${formatPercent(shares[grade])} ${GRADE_PRESENTATIONS[grade].label.toLowerCase()}`,
-    }));
+  const segments = GRADES.filter((grade) => shares[grade] > 0).map((grade) => ({
+    grade,
+    label: `${formatPercent(shares[grade])} ${GRADE_PRESENTATIONS[grade].label.toLowerCase()}`,
+  }));
 
   return (
     <View

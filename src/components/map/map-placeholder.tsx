@@ -8,7 +8,7 @@ import { spacing } from '@/components/ui/theme';
 
 type MapPlaceholderProps = { icon: LucideIcon; title: string; message: string };
 
-/** Takes the place of a map that cannot be drawn. */
+/** Replaces a map that cannot be drawn. */
 export function MapPlaceholder({ icon, title, message }: MapPlaceholderProps): ReactElement {
   return (
     <ScrollView contentContainerStyle={styles.content}>

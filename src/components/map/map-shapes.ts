@@ -30,7 +30,7 @@ function getGradeZIndex(grade: Grade | null): number {
   return grade === null ? 0 : GRADE_Z_INDEXES[grade];
 }
 
-/** A label stands beside the route, so that it hides no grade. At an estimate, it is hollow. */
+/** A label is offset so that it does not cover the route. An estimated position has no fill. */
 function createLabelAppearance(text: string, color: string, fillColor: string): MarkerAppearance {
   const label = { text, color, fontFamily: fontFamilies.bold };
   return { size: 25, fillColor, borderColor: color, borderWidth: 1.5, tip: 'topLeft', label };

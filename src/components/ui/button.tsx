@@ -14,7 +14,7 @@ type ButtonProps = {
   variant?: ButtonVariant;
   icon?: LucideIcon;
   isIconFilled?: boolean;
-  /** For a phone mounted at arm's length. */
+  /** Enlarges the button for use in a car mount. */
   isLarge?: boolean;
   isDisabled?: boolean;
   isLoading?: boolean;

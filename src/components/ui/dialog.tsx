@@ -19,7 +19,7 @@ type DialogProps = {
   onCancel: () => void;
 };
 
-/** A question that needs an answer. It is visible while mounted. */
+/** A modal confirmation dialog. It is visible while mounted. */
 export function Dialog({
   title,
   message,

@@ -3,7 +3,7 @@ import { type ReactElement, useState } from 'react';
 
 import { Dialog } from './dialog';
 
-/** Asks before the screen closes, by any route, while `hasChanges` is true. */
+/** Requires confirmation of any navigation that closes the screen while `hasChanges` is true. */
 export function DiscardChangesGuard({ hasChanges }: { hasChanges: boolean }): ReactElement | null {
   const navigation = useNavigation();
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);

@@ -12,7 +12,7 @@ type PagedListCardProps<Item> = {
   renderRow: (item: Item) => ReactElement;
 };
 
-/** A ListCard that shows a few of possibly hundreds of rows, and grows on request. */
+/** A ListCard that shows INITIAL_ROW_COUNT rows, and a button that appends the next page. */
 export function PagedListCard<Item>({ items, renderRow }: PagedListCardProps<Item>): ReactElement {
   const [rowCount, setRowCount] = useState(INITIAL_ROW_COUNT);
   const nextPageRowCount = Math.min(PAGE_ROW_COUNT, items.length - rowCount);

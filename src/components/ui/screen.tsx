@@ -6,7 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { spacing, useTheme } from './theme';
 
-/** Room between a focused field and the keyboard, so that the field's error stays visible. */
+/** The distance between a focused field and the keyboard, so that the field's error stays visible. */
 const KEYBOARD_OFFSET = 72;
 
 type ScreenProps = {

@@ -16,7 +16,7 @@ type StateViewProps = {
   action?: Action;
 };
 
-/** Fills a screen that has nothing else to show: an icon, a sentence and the next action. */
+/** A full-screen empty or error state: an icon, a sentence and the next action. */
 export function StateView({
   icon: Icon,
   tone = 'accent',

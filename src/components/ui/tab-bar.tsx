@@ -26,13 +26,14 @@ export function TabBar({
   return (
     <View accessibilityRole={BAR_ROLE} style={[styles.bar, barStyle]}>
       {state.routes.map((route, index) => {
+        const { title, tabBarIcon } = descriptors[route.key]?.options ?? {};
         const isSelected = index === state.index;
         const color = isSelected ? tones.accent.text : colors.textSecondary;
         return (
           <Touchable
             key={route.key}
             role="tab"
-            aria-label={route.name}
+            aria-label={title}
             aria-selected={isSelected}
             onPress={() => {
               navigation.emit({ type: 'tabPress', target: route.key, canPreventDefault: true });
@@ -40,9 +41,9 @@ export function TabBar({
             }}
             style={styles.tab}
           >
-            {descriptors[route.key]?.options.tabBarIcon?.({ focused: isSelected, color, size: 24 })}
+            {tabBarIcon?.({ focused: isSelected, color, size: 24 })}
             <Text variant="axis" style={[styles.label, { color }]}>
-              {route.name}
+              {title}
             </Text>
           </Touchable>
         );

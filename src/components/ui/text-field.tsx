@@ -9,7 +9,7 @@ import { useAnnouncement } from './use-announcement';
 
 export type TextFieldProps = Omit<TextInputProps, 'style' | 'onFocus' | 'onBlur'> & {
   label: string;
-  /** Leaves the label to screen readers, for a field whose icon and placeholder explain it. */
+  /** Hides `label` visually. Screen readers still read it. */
   isLabelHidden?: boolean;
   hint?: string;
   errorMessage?: string;

@@ -5,7 +5,7 @@ import { Toaster } from 'sonner-native';
 import { radii, useTheme } from './theme';
 import { textVariants } from './typography';
 
-/** Clears the tab bar, and a screen's footer button. */
+/** Positions toasts above the tab bar and a screen's footer button. */
 const BOTTOM_OFFSET = 72;
 
 /** Shows the messages sent with sonner-native's `toast`. */

@@ -10,12 +10,9 @@ import { createAccountFormSchema, MIN_PASSWORD_LENGTH } from '@/modules/account/
 
 import { CredentialsForm, UPLOAD_DISCLOSURE } from './credentials-form';
 import { FormIntroduction } from './form-introduction';
-import { useAccountSubmission } from './use-account-submission';
-import { useReturnToSettings } from './use-return-to-settings';
 
 export function CreateAccountScreen({ navigation }: ScreenProps<'CreateAccount'>): ReactElement {
-  const submission = useAccountSubmission(useStores().accountStore.getState().createAccount);
-  useReturnToSettings(submission.hasSucceeded, 'Account created');
+  const { createAccount } = useStores().accountStore.getState();
 
   return (
     <Screen header={<StackHeader title="Create account" onBack={navigation.goBack} />}>
@@ -26,7 +23,8 @@ export function CreateAccountScreen({ navigation }: ScreenProps<'CreateAccount'>
       />
       <CredentialsForm
         schema={createAccountFormSchema}
-        submission={submission}
+        action={createAccount}
+        successMessage="Account created"
         submitLabel="Create account"
         passwordFieldProps={{
           autoComplete: 'new-password',

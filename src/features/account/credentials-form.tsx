@@ -12,26 +12,29 @@ import type { Credentials } from '@/modules/account/account-service';
 
 import { AccountFailureNotice } from './account-failure-notice';
 import { EmailField, PasswordField } from './credential-fields';
-import type { AccountSubmission } from './use-account-submission';
+import { type AccountAction, useAccountSubmission } from './use-account-submission';
 
 export const UPLOAD_DISCLOSURE = 'This phone’s tests and routes will be uploaded to your account.';
 
 type CredentialsFormProps = {
   schema: CredentialsSchema;
-  submission: AccountSubmission<Credentials>;
+  action: AccountAction<Credentials>;
+  successMessage: string;
   submitLabel: string;
   passwordFieldProps?: Pick<TextFieldProps, 'autoComplete' | 'hint' | 'passwordRules'>;
-  /** Adds a link, which passes on the address typed so far. */
+  /** Adds a "Forgot password?" link, and receives the current value of the email field. */
   onForgotPassword?: (email: string) => void;
 };
 
 export function CredentialsForm({
   schema,
-  submission,
+  action,
+  successMessage,
   submitLabel,
   passwordFieldProps,
   onForgotPassword,
 }: CredentialsFormProps): ReactElement {
+  const submission = useAccountSubmission(action, successMessage);
   const isSignedIn = useStore(useStores().accountStore, (state) => state.account !== null);
   const { control, formState, getValues, handleSubmit, setFocus } = useForm({
     resolver: zodResolver(schema),

@@ -17,7 +17,6 @@ import { AccountFailureNotice } from './account-failure-notice';
 import { PasswordField } from './credential-fields';
 import { FormIntroduction } from './form-introduction';
 import { useAccountSubmission } from './use-account-submission';
-import { useReturnToSettings } from './use-return-to-settings';
 
 export function DeleteAccountScreen({ navigation }: ScreenProps<'DeleteAccount'>): ReactElement {
   const { account, deleteAccount } = useStore(useStores().accountStore);
@@ -26,14 +25,14 @@ export function DeleteAccountScreen({ navigation }: ScreenProps<'DeleteAccount'>
     defaultValues: { password: '', shouldKeepTests: true },
   });
   const { field: keepTestsField } = useController({ control, name: 'shouldKeepTests' });
-  const { submitInput, isSubmitting, hasSucceeded, failure } = useAccountSubmission(
+  const { submitInput, isSubmitting, failure } = useAccountSubmission(
     async (deletion: AccountDeletion) => {
       const result = await deleteAccount(deletion);
       if (result === 'invalidCredentials') setError('password', { message: 'Wrong password.' });
       return result;
     },
+    'Account data deleted',
   );
-  useReturnToSettings(hasSucceeded, 'Account data deleted');
 
   return (
     <Screen header={<StackHeader title="Delete account" onBack={navigation.goBack} />}>

@@ -9,7 +9,7 @@ import { useIsCompactHeight } from '@/components/ui/use-is-compact-height';
 
 type FormIntroductionProps = { icon: LucideIcon; tone?: Tone; title: string; message: string };
 
-/** What an account form is for. A small phone shows only `message`, to keep the fields in view. */
+/** The heading of an account form. A small phone shows only `message`, to keep the fields in view. */
 export function FormIntroduction(props: FormIntroductionProps): ReactElement {
   if (useIsCompactHeight()) return <Text color="secondary">{props.message}</Text>;
   // The wrapper keeps the StateView from growing to fill the screen.

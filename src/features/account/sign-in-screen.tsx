@@ -10,12 +10,9 @@ import { signInFormSchema } from '@/modules/account/account-forms';
 
 import { CredentialsForm, UPLOAD_DISCLOSURE } from './credentials-form';
 import { FormIntroduction } from './form-introduction';
-import { useAccountSubmission } from './use-account-submission';
-import { useReturnToSettings } from './use-return-to-settings';
 
 export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactElement {
-  const submission = useAccountSubmission(useStores().accountStore.getState().signIn);
-  useReturnToSettings(submission.hasSucceeded, 'You’re signed in');
+  const { signIn } = useStores().accountStore.getState();
 
   return (
     <Screen header={<StackHeader title="Sign in" onBack={navigation.goBack} />}>
@@ -26,7 +23,8 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactElemen
       />
       <CredentialsForm
         schema={signInFormSchema}
-        submission={submission}
+        action={signIn}
+        successMessage="You’re signed in"
         submitLabel="Sign in"
         onForgotPassword={(email) => navigation.navigate('ResetPassword', { email })}
       />

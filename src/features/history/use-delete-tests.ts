@@ -1,10 +1,11 @@
 import { useCallback } from 'react';
 
-import { useStores } from '@/hooks/app-context';
+import { useServices, useStores } from '@/hooks/app-context';
 import { showErrorToast } from '@/hooks/toasts';
 
-/** Returns a function that deletes tests and their routes. On failure it says so and returns false. */
+/** Returns a function that deletes tests. On failure, it shows a toast and returns false. */
 export function useDeleteTests(): (testIds: readonly string[]) => boolean {
+  const { logger } = useServices();
   const { historyStore } = useStores();
 
   return useCallback(
@@ -12,13 +13,14 @@ export function useDeleteTests(): (testIds: readonly string[]) => boolean {
       try {
         testIds.forEach(historyStore.getState().deleteTest);
         return true;
-      } catch {
+      } catch (error) {
+        logger.logError(`Deleting tests failed: testIds=${testIds.join(',')}`, error);
         showErrorToast('Couldn’t delete the test', {
           description: 'Free up some storage on this phone, then try again.',
         });
         return false;
       }
     },
-    [historyStore],
+    [historyStore, logger],
   );
 }

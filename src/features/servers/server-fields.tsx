@@ -16,7 +16,7 @@ type ServerFieldsProps = {
 };
 
 export function ServerFields({ form, onSubmit }: ServerFieldsProps): ReactElement {
-  /** Shows how a pasted address was understood, and lets the user edit its ports afterwards. */
+  /** Parses the address field, and writes its host and port range to their own fields. */
   function splitAddressIntoFields(): void {
     const address = parseServerAddress(form.getValues('address'));
     if (!address.isValid) return;

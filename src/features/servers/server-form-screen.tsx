@@ -1,8 +1,10 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import Trash from 'lucide-react-native/icons/trash-2';
 import { type ReactElement, useEffect, useState } from 'react';
 import { useForm } from 'react-hook-form';
 
 import { Button } from '@/components/ui/button';
+import { Dialog } from '@/components/ui/dialog';
 import { DiscardChangesGuard } from '@/components/ui/discard-changes-guard';
 import { Screen } from '@/components/ui/screen';
 import { StackHeader } from '@/components/ui/screen-header';
@@ -15,7 +17,6 @@ import {
 } from '@/modules/servers/custom-servers';
 import { createServerFormInput, serverFormSchema } from '@/modules/servers/server-form';
 
-import { RemoveServerButton } from './remove-server-button';
 import { ServerFields } from './server-fields';
 
 export function ServerFormScreen({ navigation, route }: ScreenProps<'ServerForm'>): ReactElement {
@@ -25,6 +26,7 @@ export function ServerFormScreen({ navigation, route }: ScreenProps<'ServerForm'
     settingsStore.getState().settings.customServers.find(({ id }) => id === route.params.serverId),
   );
   const [isFinished, setIsFinished] = useState(false);
+  const [isConfirmingRemoval, setIsConfirmingRemoval] = useState(false);
   const form = useForm({
     resolver: zodResolver(serverFormSchema),
     defaultValues: createServerFormInput(server),
@@ -46,6 +48,7 @@ export function ServerFormScreen({ navigation, route }: ScreenProps<'ServerForm'
   function removeServer(serverId: string): void {
     const { settings, updateSettings } = settingsStore.getState();
     updateSettings(removeCustomServer(settings, serverId));
+    setIsConfirmingRemoval(false);
     setIsFinished(true);
   }
 
@@ -57,7 +60,24 @@ export function ServerFormScreen({ navigation, route }: ScreenProps<'ServerForm'
     >
       <ServerFields form={form} onSubmit={saveServer} />
       <Button label="Save" onPress={saveServer} isDisabled={isFinished} />
-      {server && <RemoveServerButton server={server} onRemove={() => removeServer(server.id)} />}
+      {server && (
+        <Button
+          label="Remove server"
+          variant="secondary"
+          icon={Trash}
+          onPress={() => setIsConfirmingRemoval(true)}
+        />
+      )}
+      {server && isConfirmingRemoval && (
+        <Dialog
+          title={`Remove “${server.name}”?`}
+          message="Tests that used it stay in History."
+          confirmLabel="Remove"
+          isDestructive
+          onConfirm={() => removeServer(server.id)}
+          onCancel={() => setIsConfirmingRemoval(false)}
+        />
+      )}
       <DiscardChangesGuard hasChanges={form.formState.isDirty && !isFinished} />
     </Screen>
   );

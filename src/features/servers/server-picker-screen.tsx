@@ -26,7 +26,7 @@ function getSectionTitle({ builtIn, continent }: Server): string {
   return builtIn ? (continent ?? 'Elsewhere') : 'Your servers';
 }
 
-/** Rows keep their order while probes arrive, so that none moves under a finger. */
+/** Rows are not sorted by latency, because a probe result could reorder them during a tap. */
 export function ServerPickerScreen({ navigation }: ScreenProps<'ServerPicker'>): ReactElement {
   const { settingsStore, speedTestStore } = useStores();
   const [query, setQuery] = useState('');

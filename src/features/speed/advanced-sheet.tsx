@@ -1,7 +1,10 @@
 import type { ReactElement } from 'react';
 
 import { useFormatters } from '@/components/domain/formatters-context';
-import { DIRECTION_OPTION_LABELS } from '@/components/domain/speed-result/options-presentation';
+import {
+  DIRECTION_OPTION_LABELS,
+  MODE_LABELS,
+} from '@/components/domain/speed-result/options-presentation';
 import { Divider } from '@/components/ui/card';
 import { Sheet } from '@/components/ui/sheet';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
@@ -21,7 +24,6 @@ function listSteps({ min, max }: { min: number; max: number }, step: number): nu
   return Array.from({ length: (max - min) / step + 1 }, (_, index) => min + index * step);
 }
 
-const MODE_LABELS = { tcp: 'TCP', udp: 'UDP' };
 const MODE_HINTS = {
   tcp: 'How web pages and downloads travel.',
   udp: 'How calls and games travel. Also shows loss.',

@@ -19,7 +19,7 @@ const AnimatedTextInput = Animated.createAnimatedComponent(TextInput);
 
 type EasedSpeedProps = { mbps: number; variant: TextVariant };
 
-/** Counts from the previous speed to `mbps`. A worklet cannot format, so frames are prepared. */
+/** Animates to `mbps`. Each frame's text is precomputed, because a worklet cannot format it. */
 export function EasedSpeed({ mbps, variant }: EasedSpeedProps): ReactElement {
   const { colors } = useTheme();
   const { formatSpeed } = useFormatters();

@@ -10,7 +10,7 @@ import type { ThroughputPoint, TransferDirection } from '@/modules/model/speed-r
 
 import { useProgress } from './use-progress';
 
-/** The chart renders on the thread that also counts the test's bytes. */
+/** Redraws are throttled, because they share the JavaScript thread with the transfer. */
 const REDRAW_INTERVAL_MS = 1000;
 
 /** Returns the points up to the first one of the current redraw interval. */

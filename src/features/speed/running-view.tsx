@@ -40,7 +40,7 @@ function LiveDataUse(): ReactElement {
   return <Metric label="Data used" quantity={useFormatters().formatBytes(bytesUsed)} />;
 }
 
-/** Renders once per phase. Each live figure subscribes to its own part of the progress. */
+/** Renders once per phase. Each live metric subscribes to its own part of the progress. */
 export function RunningView(): ReactElement {
   const { speedTestStore } = useStores();
   const phase = useProgress('phase') ?? 'latency';

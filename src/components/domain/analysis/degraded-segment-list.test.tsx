@@ -34,7 +34,7 @@ function renderList(segments: DegradedSegment[]) {
 }
 
 describe('DegradedSegmentList', () => {
-  it('shows the length, start, duration and worst latency of a slow stretch', () => {
+  it('shows the length, start, duration and worst latency of a slow segment', () => {
     renderList([buildSegment()]);
     expect(screen.getByRole('button', { name: 'Slow' })).toHaveTextContent(/260 m/);
     expect(screen.getByText('17:26 · 3 min 38 s · up to 231 ms')).toBeOnTheScreen();

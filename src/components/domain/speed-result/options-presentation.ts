@@ -1,5 +1,7 @@
 import type { SpeedResult, SpeedTestOptions } from '@/modules/model/speed-result';
 
+export const MODE_LABELS: Record<SpeedTestOptions['mode'], string> = { tcp: 'TCP', udp: 'UDP' };
+
 export const DIRECTION_OPTION_LABELS: Record<SpeedTestOptions['direction'], string> = {
   both: 'Both',
   download: 'Download only',
@@ -14,7 +16,7 @@ export function describeOptions({
   direction,
 }: SpeedTestOptions): string {
   const parts = [
-    mode.toUpperCase(),
+    MODE_LABELS[mode],
     streamCount === 1 ? '1 stream' : `${streamCount} streams`,
     `${durationS} s`,
   ];
@@ -22,7 +24,7 @@ export function describeOptions({
   return parts.join(' · ');
 }
 
-/** Like `describeOptions`, and says so when a transfer did not run for its whole duration. */
+/** `describeOptions`, followed by "Ended early" when either transfer has `udpEarlyEndMs`. */
 export function describeResultOptions(result: SpeedResult): string {
   const hasEndedEarly = [result.download, result.upload].some(
     (details) => details !== null && details.udpEarlyEndMs !== null,

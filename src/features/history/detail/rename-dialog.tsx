@@ -4,12 +4,13 @@ import { useForm } from 'react-hook-form';
 
 import { Dialog } from '@/components/ui/dialog';
 import { FormField } from '@/components/ui/form-field';
-import { useStores } from '@/hooks/app-context';
+import { useServices, useStores } from '@/hooks/app-context';
 import { getTestTitle } from '@/modules/format/test-title';
 import { createRenameSchema } from '@/modules/history/rename-schema';
 import type { Test } from '@/modules/model/test-record';
 
 export function RenameDialog({ test, onClose }: { test: Test; onClose: () => void }): ReactElement {
+  const { logger } = useServices();
   const { historyStore } = useStores();
   const isRoom = test.type === 'room';
   const { control, handleSubmit, setError } = useForm({
@@ -21,7 +22,8 @@ export function RenameDialog({ test, onClose }: { test: Test; onClose: () => voi
     try {
       historyStore.getState().renameTest(test.id, name);
       onClose();
-    } catch {
+    } catch (error) {
+      logger.logError(`Renaming a test failed: testId=${test.id}`, error);
       setError('name', {
         message: 'Couldn’t save the name. Free up some storage, then try again.',
       });

@@ -7,9 +7,10 @@ import { TEST_TYPE_PRESENTATIONS } from '@/components/domain/test-presentation';
 import { StateView } from '@/components/ui/state-view';
 import { spacing } from '@/components/ui/theme';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
-import { useSyncRefresh } from '@/hooks/use-sync-refresh';
 import type { HistoryFilter } from '@/modules/history/history-items';
 import type { TestType } from '@/modules/model/test-record';
+
+import { useSyncRefresh } from './use-sync-refresh';
 
 const EMPTY_FILTER_TITLES: Record<TestType, string> = {
   speed: 'No speed tests yet',
@@ -64,7 +65,7 @@ function EmptyState({ filter: { type, query }, onClearFilter }: EmptyListProps):
   );
 }
 
-/** Says why no test is listed. Pulling it down syncs, for an account's first use on a new phone. */
+/** The list's empty state. It supports pull-to-refresh, for the first sync on a new phone. */
 export function EmptyList(props: EmptyListProps): ReactElement {
   const { isRefreshing, onRefresh } = useSyncRefresh();
   return (

@@ -15,7 +15,7 @@ import { TEST_TYPES } from '@/modules/model/test-record';
 
 import type { ComparisonSelection } from './use-comparison-selection';
 
-/** On a narrower window, the title leaves no room for the Compare button's label. */
+/** On a narrower window, the title leaves no space for the Compare button's label. */
 const MIN_LABELLED_WINDOW_WIDTH = 360;
 
 type FilterProps = { filter: HistoryFilter; onFilterChange: (filter: HistoryFilter) => void };

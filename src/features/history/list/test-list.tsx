@@ -19,7 +19,6 @@ import { Divider } from '@/components/ui/card';
 import { SectionTitle } from '@/components/ui/section';
 import { radii, spacing, useTheme } from '@/components/ui/theme';
 import { useServices } from '@/hooks/app-context';
-import { useSyncRefresh } from '@/hooks/use-sync-refresh';
 import {
   groupTestsByDay,
   type HistoryFilter,
@@ -30,6 +29,7 @@ import type { Test } from '@/modules/model/test-record';
 import { SwipeToDelete } from './swipe-to-delete';
 import { TestRow } from './test-row';
 import { getRowSelection, type RowSelection } from './use-comparison-selection';
+import { useSyncRefresh } from './use-sync-refresh';
 
 type TestActions = {
   onPressTest: (testId: string) => void;

@@ -12,7 +12,7 @@ import { useDeleteTests } from '../use-delete-tests';
 const UNDO_TIMEOUT_MS = 8000;
 
 type UndoableDeletion = {
-  /** Tests that look deleted, but are still untouched on disk. */
+  /** Tests that are hidden from the list and not yet deleted from disk. */
   pendingTestIds: readonly string[];
   requestDeletion: (testId: string) => void;
 };

@@ -1,10 +1,9 @@
 import { useMutation } from '@tanstack/react-query';
 import { useStore } from 'zustand';
 
+import { useStores } from '@/hooks/app-context';
 import { showToast } from '@/hooks/toasts';
 import { describeSync } from '@/modules/sync/describe-sync';
-
-import { useStores } from './app-context';
 
 type SyncRefresh = {
   isRefreshing: boolean;

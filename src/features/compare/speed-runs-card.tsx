@@ -4,8 +4,10 @@ import { StyleSheet, View } from 'react-native';
 import { Badge } from '@/components/domain/badge';
 import { useFormatters } from '@/components/domain/formatters-context';
 import { DirectionLabel } from '@/components/domain/speed-result/direction-label';
-import { DIRECTION_PRESENTATIONS } from '@/components/domain/speed-result/direction-presentation';
-import { describeSpeed } from '@/components/domain/speed-result/transfer-speed';
+import {
+  DIRECTION_PRESENTATIONS,
+  describeSpeed,
+} from '@/components/domain/speed-result/direction-presentation';
 import { ListCard } from '@/components/ui/card';
 import { MetricValue } from '@/components/ui/metric';
 import { Text } from '@/components/ui/text';

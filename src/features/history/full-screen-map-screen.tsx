@@ -20,15 +20,11 @@ type FullScreenMapProps = LoadedTest & {
   onBack: () => void;
 };
 
-function FullScreenMap({
-  focusPositions,
-  onBack,
-  ...loadedTest
-}: FullScreenMapProps): ReactElement {
+function FullScreenMap({ test, events, focusPositions, onBack }: FullScreenMapProps): ReactElement {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
-  const { mapProps, selection } = useTestMap(loadedTest, focusPositions);
-  const hasGraph = loadedTest.test.type !== 'speed';
+  const { mapProps, selection } = useTestMap({ test, events }, focusPositions);
+  const hasGraph = test.type !== 'speed';
   const panelStyle = {
     backgroundColor: colors.surface,
     paddingBottom: insets.bottom + spacing.medium,
@@ -46,7 +42,7 @@ function FullScreenMap({
       )}
       {hasGraph && (
         <View style={[styles.panel, panelStyle]}>
-          <LatencyGraph {...loadedTest} selection={selection} height={GRAPH_HEIGHT} />
+          <LatencyGraph test={test} events={events} selection={selection} height={GRAPH_HEIGHT} />
         </View>
       )}
     </View>

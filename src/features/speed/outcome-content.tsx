@@ -4,11 +4,10 @@ import { SpeedAssessmentCard } from '@/components/domain/analysis/speed-assessme
 import { useFormatters } from '@/components/domain/formatters-context';
 import { MeasurementNote } from '@/components/domain/measurement-note';
 import { NETWORK_PRESENTATIONS } from '@/components/domain/network-pill';
-import { listDirections } from '@/components/domain/speed-result/direction-presentation';
+import { describeSpeed } from '@/components/domain/speed-result/direction-presentation';
 import { FAILURE_PRESENTATIONS } from '@/components/domain/speed-result/failure-presentation';
 import { describeResultOptions } from '@/components/domain/speed-result/options-presentation';
 import { SpeedResultCards } from '@/components/domain/speed-result/speed-result-cards';
-import { describeSpeed, getTransferSpeed } from '@/components/domain/speed-result/transfer-speed';
 import { Notice } from '@/components/ui/notice';
 import { StateView } from '@/components/ui/state-view';
 import { Text } from '@/components/ui/text';
@@ -17,7 +16,7 @@ import { getFailureCause } from '@/modules/analysis/assessment/failure-cause';
 import { assessSpeedResult } from '@/modules/analysis/assessment/speed-assessment';
 import type { Formatters } from '@/modules/format/formatters';
 import type { SpeedTestOutcome } from '@/modules/measurement/speed-test/speed-test-store';
-import type { SpeedResult } from '@/modules/model/speed-result';
+import { type SpeedResult, getTransferSpeed, listDirections } from '@/modules/model/speed-result';
 import type { SpeedTest } from '@/modules/model/test-record';
 
 function describeResult(result: SpeedResult, formatters: Formatters): string {

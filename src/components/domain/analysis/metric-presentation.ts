@@ -1,5 +1,6 @@
-import type { Measurement, SpeedMetric } from '@/modules/analysis/assessment/speed-metrics';
+import type { SpeedMetric } from '@/modules/analysis/assessment/speed-metrics';
 import type { Formatters } from '@/modules/format/formatters';
+import type { Measurement } from '@/modules/model/speed-result';
 
 type MetricPresentation = {
   label: string;

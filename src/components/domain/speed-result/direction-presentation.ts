@@ -3,7 +3,8 @@ import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
 
 import type { Tone } from '@/components/ui/theme';
-import type { SpeedTestOptions, TransferDirection } from '@/modules/model/speed-result';
+import type { Formatters } from '@/modules/format/formatters';
+import type { Measurement, TransferDirection } from '@/modules/model/speed-result';
 
 type DirectionPresentation = { label: string; icon: LucideIcon; tone: Tone };
 
@@ -12,6 +13,10 @@ export const DIRECTION_PRESENTATIONS: Record<TransferDirection, DirectionPresent
   upload: { label: 'Upload', icon: ArrowUp, tone: 'upload' },
 };
 
-export function listDirections({ direction }: SpeedTestOptions): TransferDirection[] {
-  return direction === 'both' ? ['download', 'upload'] : [direction];
+/** Returns "100 Mbit/s", "at least 100 Mbit/s" or "not measured". */
+export function describeSpeed(
+  { formatSpeed }: Formatters,
+  { value, isLowerBound }: Measurement,
+): string {
+  return value === null ? 'not measured' : formatSpeed(value, isLowerBound).text;
 }

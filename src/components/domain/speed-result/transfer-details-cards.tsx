@@ -6,11 +6,14 @@ import { Metric, MetricRow } from '@/components/ui/metric';
 import { Text } from '@/components/ui/text';
 import { spacing } from '@/components/ui/theme';
 import type { NetworkType } from '@/modules/model/network';
-import type { SpeedResult, TransferDetails } from '@/modules/model/speed-result';
+import {
+  type SpeedResult,
+  type TransferDetails,
+  listDirections,
+} from '@/modules/model/speed-result';
 
 import { useFormatters } from '../formatters-context';
 import { DirectionLabel } from './direction-label';
-import { listDirections } from './direction-presentation';
 
 type TransferDetailsCardProps = {
   title: string;

@@ -12,11 +12,18 @@ import { createLatencySeries, type LatencySeries } from '@/modules/grading/laten
 import { SAMPLE_INTERVAL_MS } from '@/modules/measurement/survey/survey-timing';
 import { GRADE_THRESHOLDS } from '@/modules/model/grade';
 import { isGradableSample, type Sample } from '@/modules/model/survey-events';
+import type { SurveyTest, SurveyType } from '@/modules/model/test-record';
 
 import type { LoadedTest } from './test-loader';
 import type { SampleSelection } from './use-test-map';
 
-type LatencyGraphProps = LoadedTest & { selection: SampleSelection; height?: number };
+const TIME_AXES: Record<SurveyType, TimeAxis> = {
+  coverage: 'clock',
+  drive: 'clock',
+  room: 'elapsed',
+};
+
+type LatencyGraphProps = LoadedTest<SurveyTest> & { selection: SampleSelection; height?: number };
 
 function describeSample(sample: Sample, timeAxis: TimeAxis, formatters: Formatters): string {
   const latency = formatReplyLatency(formatters, sample.latencyMs).text;
@@ -37,7 +44,7 @@ export function LatencyGraph({
 }: LatencyGraphProps): ReactElement {
   const formatters = useFormatters();
   const { selectedSample } = selection;
-  const timeAxis = type === 'room' ? 'elapsed' : 'clock';
+  const timeAxis = TIME_AXES[type];
   const series = useMemo(
     () =>
       createLatencySeries(

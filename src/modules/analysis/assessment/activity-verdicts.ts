@@ -1,12 +1,11 @@
 import { type Grade, GRADES } from '@/modules/model/grade';
-import type { SpeedResult } from '@/modules/model/speed-result';
+import type { Measurement, SpeedResult } from '@/modules/model/speed-result';
 
 import { type Activity, ACTIVITY_THRESHOLDS, type Threshold } from './activity-thresholds';
 import {
   getMeasurement,
   isDeviceLimitedMetric,
   isThroughputMetric,
-  type Measurement,
   type SpeedMetric,
 } from './speed-metrics';
 

@@ -1,10 +1,12 @@
-import type { SpeedResult, TransferDirection } from '@/modules/model/speed-result';
+import {
+  type Measurement,
+  type SpeedResult,
+  type TransferDirection,
+  getTransferSpeed,
+} from '@/modules/model/speed-result';
 
 export const SPEED_METRICS = ['download', 'upload', 'latency', 'loadedLatency', 'jitter'] as const;
 export type SpeedMetric = (typeof SPEED_METRICS)[number];
-
-/** `value` is in Mbit/s or milliseconds, and null when it was not measured. */
-export type Measurement = { value: number | null; isLowerBound: boolean };
 
 export function isThroughputMetric(metric: SpeedMetric): metric is TransferDirection {
   return metric === 'download' || metric === 'upload';
@@ -16,15 +18,13 @@ function getHighestLoadedLatencyMs({ download, upload }: SpeedResult): number | 
 }
 
 export function getMeasurement(result: SpeedResult, metric: SpeedMetric): Measurement {
-  const values: Record<SpeedMetric, number | null> = {
-    download: result.downMbps,
-    upload: result.upMbps,
+  if (isThroughputMetric(metric)) return getTransferSpeed(result, metric);
+  const delaysMs = {
     latency: result.latencyMs,
     loadedLatency: getHighestLoadedLatencyMs(result),
     jitter: result.jitterMs,
   };
-  const isLowerBound = isThroughputMetric(metric) && Boolean(result[metric]?.limitedBy);
-  return { value: values[metric], isLowerBound };
+  return { value: delaysMs[metric], isLowerBound: false };
 }
 
 /** Whether the phone's own limit capped a speed, or kept loaded latency from being measured. */

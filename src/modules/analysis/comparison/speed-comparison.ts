@@ -1,11 +1,10 @@
 import {
   getMeasurement,
   isThroughputMetric,
-  type Measurement,
   SPEED_METRICS,
   type SpeedMetric,
 } from '@/modules/analysis/assessment/speed-metrics';
-import type { TransferDirection } from '@/modules/model/speed-result';
+import type { Measurement, TransferDirection } from '@/modules/model/speed-result';
 import { filterEvents } from '@/modules/model/test-event';
 
 import {

@@ -1,8 +1,9 @@
 import type { NetworkType } from '@/modules/model/network';
-import type {
-  SpeedTestOptions,
-  ThroughputPoint,
-  TransferDirection,
+import {
+  type SpeedTestOptions,
+  type ThroughputPoint,
+  type TransferDirection,
+  listDirections,
 } from '@/modules/model/speed-result';
 
 export type SpeedTestPhase = 'latency' | TransferDirection | 'router';
@@ -23,10 +24,6 @@ export type SpeedTestProgress = {
   loadedLatencyMs: number | null;
   bytesUsed: number;
 };
-
-export function listDirections({ direction }: SpeedTestOptions): TransferDirection[] {
-  return direction === 'both' ? ['download', 'upload'] : [direction];
-}
 
 export function getDirectionDurationMs(options: SpeedTestOptions): number {
   return (options.durationS * 1000) / listDirections(options).length;

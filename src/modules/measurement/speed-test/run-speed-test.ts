@@ -1,11 +1,12 @@
 import { calculateMedian } from '@/lib/utils/statistics';
 import type { NetworkType } from '@/modules/model/network';
 import type { Server } from '@/modules/model/server';
-import type {
-  FailureReason,
-  SpeedResult,
-  SpeedTestOptions,
-  ThroughputSeries,
+import {
+  type FailureReason,
+  type SpeedResult,
+  type SpeedTestOptions,
+  type ThroughputSeries,
+  listDirections,
 } from '@/modules/model/speed-result';
 import { createIperf3Client } from '@/modules/network/iperf3/client';
 import { getFailureReason } from '@/modules/network/iperf3/iperf3-error';
@@ -16,7 +17,7 @@ import type { Endpoint } from '@/modules/network/sockets/sockets';
 
 import { measureIdleLatency } from './idle-latency';
 import { measureDirection } from './measure-direction';
-import { listDirections, type SpeedTestProgress } from './progress';
+import type { SpeedTestProgress } from './progress';
 
 export type SpeedTestRequest = {
   server: Server;

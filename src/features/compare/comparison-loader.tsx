@@ -1,11 +1,10 @@
 import { skipToken, useQuery } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 
-import { TestLoadingScreen } from '@/components/domain/test-loading-screen';
+import { TestLoadingScreen } from '@/components/domain/test-loader';
 import { useServices } from '@/hooks/app-context';
-import { useAppNavigation } from '@/hooks/use-app-navigation';
 import { useTest } from '@/hooks/use-test';
-import { type Comparison, compareRuns } from '@/modules/analysis/comparison/comparison';
+import { compareRuns, type Comparison } from '@/modules/analysis/comparison/comparison';
 import { readEvents } from '@/modules/history/event-files';
 import type { Test } from '@/modules/model/test-record';
 import type { FileStore } from '@/modules/storage/file-store';
@@ -28,30 +27,17 @@ async function loadComparison(
 
 /** The comparison is a query, so its map and image screens reuse it instead of computing it again. */
 export function ComparisonLoader({ testIds, renderScreen }: ComparisonLoaderProps): ReactElement {
-  const { goBack } = useAppNavigation();
   const { fileStore } = useServices();
   const first = useTest(testIds[0]);
   const second = useTest(testIds[1]);
   const isDeleted = first === null || second === null;
-  const {
-    data: comparison,
-    isError,
-    refetch,
-  } = useQuery({
+  const query = useQuery({
     queryKey: ['comparison', testIds, first?.updatedAt, second?.updatedAt],
     queryFn: isDeleted ? skipToken : () => loadComparison(fileStore, first, second),
     staleTime: Infinity,
     gcTime: 0,
   });
 
-  if (comparison) return renderScreen(comparison);
-  return (
-    <TestLoadingScreen
-      title="Compare"
-      isDeleted={isDeleted}
-      isError={isError}
-      onBack={goBack}
-      onRetry={() => void refetch()}
-    />
-  );
+  if (query.data) return renderScreen(query.data);
+  return <TestLoadingScreen title="Compare" isDeleted={isDeleted} query={query} />;
 }

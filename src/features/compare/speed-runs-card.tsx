@@ -4,20 +4,14 @@ import { StyleSheet, View } from 'react-native';
 import { Badge } from '@/components/domain/badge';
 import { useFormatters } from '@/components/domain/formatters-context';
 import { DirectionLabel } from '@/components/domain/speed-result/direction-label';
-import {
-  DIRECTION_PRESENTATIONS,
-  describeSpeed,
-} from '@/components/domain/speed-result/direction-presentation';
+import { describeSpeed, DIRECTION_PRESENTATIONS } from '@/components/domain/speed-result/direction-presentation';
 import { ListCard } from '@/components/ui/card';
 import { MetricValue } from '@/components/ui/metric';
 import { Text } from '@/components/ui/text';
 import { radii, spacing, useTheme } from '@/components/ui/theme';
 import { isThroughputMetric } from '@/modules/analysis/assessment/speed-metrics';
 import type { Comparison } from '@/modules/analysis/comparison/comparison';
-import type {
-  MetricComparison,
-  SpeedComparison,
-} from '@/modules/analysis/comparison/speed-comparison';
+import type { MetricComparison, SpeedComparison } from '@/modules/analysis/comparison/speed-comparison';
 import type { TransferDirection } from '@/modules/model/speed-result';
 
 import { CHANGE_LABELS, OUTCOME_PRESENTATIONS } from './outcome-presentation';

@@ -3,24 +3,22 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { type LoadedTest, TestLoader } from '@/components/domain/test-loader';
 import { RouteMap } from '@/components/map/route-map';
 import { IconButton } from '@/components/ui/icon-button';
 import { radii, spacing, useTheme } from '@/components/ui/theme';
-import type { ScreenProps } from '@/hooks/use-app-navigation';
+import { type ScreenProps, useAppNavigation } from '@/hooks/use-app-navigation';
 import type { Coordinates } from '@/modules/model/position';
 
 import { LatencyGraph } from './detail/latency-graph';
-import { type LoadedTest, TestLoader } from './detail/test-loader';
-import { useTestMap } from './detail/use-test-map';
+import { useTestMap } from './detail/test-map';
 
 const GRAPH_HEIGHT = 76;
 
-type FullScreenMapProps = LoadedTest & {
-  focusPositions?: readonly Coordinates[];
-  onBack: () => void;
-};
+type FullScreenMapProps = LoadedTest & { focusPositions?: readonly Coordinates[] };
 
-function FullScreenMap({ test, events, focusPositions, onBack }: FullScreenMapProps): ReactElement {
+function FullScreenMap({ test, events, focusPositions }: FullScreenMapProps): ReactElement {
+  const { goBack } = useAppNavigation();
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const { mapProps, selection } = useTestMap({ test, events }, focusPositions);
@@ -36,7 +34,7 @@ function FullScreenMap({ test, events, focusPositions, onBack }: FullScreenMapPr
         <RouteMap
           {...mapProps}
           layout="fullScreen"
-          header={<IconButton icon={ChevronLeft} label="Back" hasSurface onPress={onBack} />}
+          header={<IconButton icon={ChevronLeft} label="Back" hasSurface onPress={goBack} />}
           insets={hasGraph ? { bottom: radii.sheet } : undefined}
         />
       )}
@@ -49,16 +47,13 @@ function FullScreenMap({ test, events, focusPositions, onBack }: FullScreenMapPr
   );
 }
 
-export function FullScreenMapScreen({
-  route,
-  navigation,
-}: ScreenProps<'FullScreenMap'>): ReactElement {
+export function FullScreenMapScreen({ route }: ScreenProps<'FullScreenMap'>): ReactElement {
   const { testId, focusPositions } = route.params;
   return (
     <TestLoader
       testId={testId}
       renderScreen={(loadedTest) => (
-        <FullScreenMap {...loadedTest} focusPositions={focusPositions} onBack={navigation.goBack} />
+        <FullScreenMap {...loadedTest} focusPositions={focusPositions} />
       )}
     />
   );

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 
 import { MeasurementNote } from '@/components/domain/measurement-note';
 import { FAILURE_PRESENTATIONS } from '@/components/domain/speed-result/failure-presentation';
+import { type LoadedTest, TestLoader } from '@/components/domain/test-loader';
 import { Notice } from '@/components/ui/notice';
 import { Screen } from '@/components/ui/screen';
 import { StackHeader } from '@/components/ui/screen-header';
@@ -13,8 +14,7 @@ import { RoomDetail } from './detail/room-detail';
 import { RouteDetail } from './detail/route-detail';
 import { SpeedDetail } from './detail/speed-detail';
 import { TestActions } from './detail/test-actions';
-import { TestFacts } from './detail/test-facts';
-import { type LoadedTest, TestLoader } from './detail/test-loader';
+import { TestMetadata } from './detail/test-metadata';
 
 function TestResults({ test, events }: LoadedTest): ReactElement {
   switch (test.type) {
@@ -40,7 +40,7 @@ export function TestDetailScreen({ route, navigation }: ScreenProps<'TestDetail'
       >
         {failureCause !== null && <Notice {...FAILURE_PRESENTATIONS[failureCause]} />}
         <TestResults test={test} events={events} />
-        <TestFacts test={test} />
+        <TestMetadata test={test} />
         <MeasurementNote />
       </Screen>
     );

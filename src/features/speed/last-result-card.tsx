@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { useFormatters } from '@/components/domain/formatters-context';
+import { DIRECTION_PRESENTATIONS } from '@/components/domain/speed-result/direction-presentation';
 import { Card } from '@/components/ui/card';
 import { Chevron } from '@/components/ui/list-row';
 import { Metric, MetricRow } from '@/components/ui/metric';
@@ -41,9 +42,10 @@ export function LastResultCard(): ReactElement | null {
       <View style={styles.metrics}>
         <MetricRow>
           {listDirections(test.speedResult).map((direction) => {
+            const { noun } = DIRECTION_PRESENTATIONS[direction];
             const { value, isLowerBound } = getTransferSpeed(test.speedResult, direction);
             const quantity = formatSpeed(value, isLowerBound);
-            return <Metric key={direction} label={`Last ${direction}`} quantity={quantity} />;
+            return <Metric key={direction} label={`Last ${noun}`} quantity={quantity} />;
           })}
         </MetricRow>
       </View>

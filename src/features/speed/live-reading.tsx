@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { useFormatters } from '@/components/domain/formatters-context';
 import { DirectionLabel } from '@/components/domain/speed-result/direction-label';
+import { DIRECTION_PRESENTATIONS } from '@/components/domain/speed-result/direction-presentation';
 import { Text } from '@/components/ui/text';
 import { useIsCompactHeight } from '@/components/ui/use-is-compact-height';
 import type { TransferDirection } from '@/modules/model/speed-result';
@@ -13,12 +14,13 @@ import { useProgress } from './use-progress';
 type LiveReadingProps = { direction: TransferDirection };
 
 function LiveSpeed({ direction }: LiveReadingProps): ReactElement {
+  const { noun } = DIRECTION_PRESENTATIONS[direction];
   const liveMbps = useProgress('liveMbps');
   const { text, unit } = useFormatters().formatSpeed(liveMbps);
   const variant = useIsCompactHeight() ? 'metricExtraLarge' : 'metricHero';
 
   return (
-    <View accessible aria-label={`Current ${direction} speed: ${text}`} style={styles.speed}>
+    <View accessible aria-label={`Current ${noun} speed: ${text}`} style={styles.speed}>
       {liveMbps === null ? (
         <Text variant={variant} color="secondary">
           {text}

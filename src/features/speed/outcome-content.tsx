@@ -4,7 +4,7 @@ import { SpeedAssessmentCard } from '@/components/domain/analysis/speed-assessme
 import { useFormatters } from '@/components/domain/formatters-context';
 import { MeasurementNote } from '@/components/domain/measurement-note';
 import { NETWORK_PRESENTATIONS } from '@/components/domain/network-pill';
-import { describeSpeed } from '@/components/domain/speed-result/direction-presentation';
+import { describeSpeed, DIRECTION_PRESENTATIONS } from '@/components/domain/speed-result/direction-presentation';
 import { FAILURE_PRESENTATIONS } from '@/components/domain/speed-result/failure-presentation';
 import { describeResultOptions } from '@/components/domain/speed-result/options-presentation';
 import { SpeedResultCards } from '@/components/domain/speed-result/speed-result-cards';
@@ -13,15 +13,15 @@ import { StateView } from '@/components/ui/state-view';
 import { Text } from '@/components/ui/text';
 import { useAnnouncement } from '@/components/ui/use-announcement';
 import { getFailureCause } from '@/modules/analysis/assessment/failure-cause';
-import { assessSpeedResult } from '@/modules/analysis/assessment/speed-assessment';
 import type { Formatters } from '@/modules/format/formatters';
 import type { SpeedTestOutcome } from '@/modules/measurement/speed-test/speed-test-store';
-import { type SpeedResult, getTransferSpeed, listDirections } from '@/modules/model/speed-result';
+import { getTransferSpeed, listDirections, type SpeedResult } from '@/modules/model/speed-result';
 import type { SpeedTest } from '@/modules/model/test-record';
 
 function describeResult(result: SpeedResult, formatters: Formatters): string {
   const speeds = listDirections(result).map(
-    (direction) => `${direction} ${describeSpeed(formatters, getTransferSpeed(result, direction))}`,
+    (direction) =>
+      `${DIRECTION_PRESENTATIONS[direction].noun} ${describeSpeed(formatters, getTransferSpeed(result, direction))}`,
   );
   const latency = formatters.formatLatency(result.latencyMs).text;
   return `Test complete: ${speeds.join(', ')}, latency ${latency}`;
@@ -38,7 +38,7 @@ function TestConditions({ test }: { test: SpeedTest }): ReactElement {
   );
 }
 
-/** The figures that were measured, under the reason why the test ended early if it did. */
+/** The measured metrics, preceded by the failure cause when the test did not complete. */
 export function OutcomeContent({
   outcome: { test, series },
 }: {
@@ -61,8 +61,8 @@ export function OutcomeContent({
   return (
     <>
       {failure !== null && <Notice {...failure} />}
-      <SpeedResultCards result={result} networkType={test.networkType} series={series} />
-      {failure === null && <SpeedAssessmentCard assessment={assessSpeedResult(result)} />}
+      <SpeedResultCards test={test} series={series} />
+      {failure === null && <SpeedAssessmentCard result={result} />}
       <MeasurementNote />
       <TestConditions test={test} />
     </>

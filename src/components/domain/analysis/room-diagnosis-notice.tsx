@@ -4,7 +4,8 @@ import Router from 'lucide-react-native/icons/router';
 import type { ReactElement } from 'react';
 
 import { Notice } from '@/components/ui/notice';
-import type { DelayCause, Diagnosis } from '@/modules/analysis/assessment/diagnosis';
+import { type DelayCause, diagnoseRoom } from '@/modules/analysis/assessment/diagnosis';
+import type { RoomSurvey } from '@/modules/model/test-record';
 
 import { useFormatters } from '../formatters-context';
 import { describeDiagnosis } from './diagnosis-presentation';
@@ -15,10 +16,9 @@ const CAUSE_PRESENTATIONS: Record<DelayCause, { title: string; icon: LucideIcon 
   both: { title: 'Wi-Fi is part of the delay here', icon: Router },
 };
 
-type RoomDiagnosisNoticeProps = { diagnosis: Diagnosis | null };
-
-export function RoomDiagnosisNotice({ diagnosis }: RoomDiagnosisNoticeProps): ReactElement | null {
+export function RoomDiagnosisNotice({ test }: { test: RoomSurvey }): ReactElement | null {
   const formatters = useFormatters();
+  const diagnosis = diagnoseRoom(test);
   if (diagnosis === null) return null;
   return (
     <Notice

@@ -1,6 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { assessSpeedResult } from '@/modules/analysis/assessment/speed-assessment';
 import type { SpeedResult } from '@/modules/model/speed-result';
 import { buildSpeedResult, buildTransferDetails } from '@dev/sample-data/record-builders';
 import { renderComponent } from '@tests/support/render-component';
@@ -8,9 +7,7 @@ import { renderComponent } from '@tests/support/render-component';
 import { SpeedAssessmentCard } from './speed-assessment-card';
 
 function renderCard(overrides: Partial<SpeedResult>) {
-  renderComponent(
-    <SpeedAssessmentCard assessment={assessSpeedResult(buildSpeedResult(overrides))} />,
-  );
+  renderComponent(<SpeedAssessmentCard result={buildSpeedResult(overrides)} />);
 }
 
 function pressVerdict(name: string) {

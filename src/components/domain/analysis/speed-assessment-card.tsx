@@ -7,12 +7,16 @@ import { Text } from '@/components/ui/text';
 import { sizes, spacing } from '@/components/ui/theme';
 import { Touchable } from '@/components/ui/touchable';
 import type { ActivityVerdict } from '@/modules/analysis/assessment/activity-verdicts';
-import type { LatencyPhase, SpeedAssessment } from '@/modules/analysis/assessment/speed-assessment';
+import {
+  assessSpeedResult,
+  type LatencyPhase,
+  type SpeedAssessment,
+} from '@/modules/analysis/assessment/speed-assessment';
+import type { SpeedResult } from '@/modules/model/speed-result';
 
 import { useFormatters } from '../formatters-context';
 import { ACTIVITY_PRESENTATIONS } from './activity-presentation';
 import { describeDiagnosis } from './diagnosis-presentation';
-import { LocalNetworkNote } from './local-network-note';
 import { getVerdictLabel, VerdictRow } from './verdict-row';
 import { VerdictSheet } from './verdict-sheet';
 
@@ -33,10 +37,20 @@ function isPreventedByDevice({ grade, decidingRequirement }: ActivityVerdict): b
   return grade === null && decidingRequirement.isDeviceLimited;
 }
 
+/** Accompanies the verdicts of a test against a server on the local network. */
+export function LocalNetworkNote(): ReactElement {
+  return (
+    <Text color="secondary">
+      These verdicts describe your local network only, not the internet.
+    </Text>
+  );
+}
+
 /** The diagnosis of a speed result, and a verdict for each activity that opens its explanation. */
-export function SpeedAssessmentCard({ assessment }: { assessment: SpeedAssessment }): ReactElement {
+export function SpeedAssessmentCard({ result }: { result: SpeedResult }): ReactElement {
   const formatters = useFormatters();
   const [selectedVerdict, setSelectedVerdict] = useState<ActivityVerdict | null>(null);
+  const assessment = assessSpeedResult(result);
   const { diagnosis, serverScope, verdicts } = assessment;
 
   return (

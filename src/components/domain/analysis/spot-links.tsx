@@ -1,20 +1,17 @@
 import GitCompareArrows from 'lucide-react-native/icons/git-compare-arrows';
 import ListOrdered from 'lucide-react-native/icons/list-ordered';
-import type { ReactElement } from 'react';
+import { type ReactElement, useMemo } from 'react';
 
 import { ListCard } from '@/components/ui/card';
 import { IconTile } from '@/components/ui/icon-tile';
 import { ListRow } from '@/components/ui/list-row';
-import type { Test } from '@/modules/model/test-record';
+import { useAppNavigation } from '@/hooks/use-app-navigation';
+import { useFinishedTests } from '@/hooks/use-finished-tests';
+import { findPreviousSurvey, rankSpots } from '@/modules/analysis/assessment/spots';
+import { hasResult } from '@/modules/analysis/comparison/comparable-tests';
+import type { RoomSurvey } from '@/modules/model/test-record';
 
 import { useFormatters } from '../formatters-context';
-
-type SpotLinksProps = {
-  previousSurvey: Test | null;
-  spotCount: number;
-  onCompare: (previousSurvey: Test) => void;
-  onOpenRanking: () => void;
-};
 
 type SpotRankingRowProps = { spotCount: number; onPress: () => void };
 
@@ -30,13 +27,15 @@ export function SpotRankingRow({ spotCount, onPress }: SpotRankingRowProps): Rea
 }
 
 /** Offers the comparison with a spot's previous survey, and the ranking of all spots. */
-export function SpotLinks({
-  previousSurvey,
-  spotCount,
-  onCompare,
-  onOpenRanking,
-}: SpotLinksProps): ReactElement | null {
+export function SpotLinks({ test }: { test: RoomSurvey }): ReactElement | null {
+  const navigation = useAppNavigation();
   const { formatDateTime } = useFormatters();
+  const tests = useFinishedTests();
+  const spotCount = useMemo(() => rankSpots(tests).length, [tests]);
+  const previousSurvey = useMemo(
+    () => (hasResult(test) ? findPreviousSurvey(test, tests) : null),
+    [test, tests],
+  );
   const hasRanking = spotCount > 1;
   if (previousSurvey === null && !hasRanking) return null;
 
@@ -47,10 +46,14 @@ export function SpotLinks({
           leading={<IconTile icon={GitCompareArrows} />}
           title="Compare with last time"
           subtitle={formatDateTime(previousSurvey.startedAt)}
-          onPress={() => onCompare(previousSurvey)}
+          onPress={() =>
+            navigation.navigate('Comparison', { testIds: [previousSurvey.id, test.id] })
+          }
         />
       )}
-      {hasRanking && <SpotRankingRow spotCount={spotCount} onPress={onOpenRanking} />}
+      {hasRanking && (
+        <SpotRankingRow spotCount={spotCount} onPress={() => navigation.navigate('SpotRanking')} />
+      )}
     </ListCard>
   );
 }

@@ -6,11 +6,17 @@ import type { Tone } from '@/components/ui/theme';
 import type { Formatters } from '@/modules/format/formatters';
 import type { Measurement, TransferDirection } from '@/modules/model/speed-result';
 
-type DirectionPresentation = { label: string; icon: LucideIcon; tone: Tone };
+type DirectionPresentation = {
+  label: string;
+  /** The direction's name inside a sentence. */
+  noun: string;
+  icon: LucideIcon;
+  tone: Tone;
+};
 
 export const DIRECTION_PRESENTATIONS: Record<TransferDirection, DirectionPresentation> = {
-  download: { label: 'Download', icon: ArrowDown, tone: 'accent' },
-  upload: { label: 'Upload', icon: ArrowUp, tone: 'upload' },
+  download: { label: 'Download', noun: 'download', icon: ArrowDown, tone: 'accent' },
+  upload: { label: 'Upload', noun: 'upload', icon: ArrowUp, tone: 'upload' },
 };
 
 /** Returns "100 Mbit/s", "at least 100 Mbit/s" or "not measured". */

@@ -3,15 +3,13 @@ import type { ReactElement } from 'react';
 import { Card } from '@/components/ui/card';
 import { Metric, MetricRow } from '@/components/ui/metric';
 import { getMeasurement } from '@/modules/analysis/assessment/speed-metrics';
-import type { NetworkType } from '@/modules/model/network';
-import type { SpeedResult } from '@/modules/model/speed-result';
+import type { SpeedTest } from '@/modules/model/test-record';
 
 import { useFormatters } from '../formatters-context';
 
-type LatencyCardProps = { result: SpeedResult; networkType: NetworkType };
-
 /** Loaded latency is the maximum of both directions. The router is measured only on Wi-Fi. */
-export function LatencyCard({ result, networkType }: LatencyCardProps): ReactElement {
+export function LatencyCard({ test }: { test: SpeedTest }): ReactElement {
+  const { speedResult: result, networkType } = test;
   const { formatLatency } = useFormatters();
   const loadedLatencyMs = getMeasurement(result, 'loadedLatency').value;
   const routerRtt =

@@ -5,12 +5,12 @@ import TrendingUp from 'lucide-react-native/icons/trending-up';
 import type { ReactElement } from 'react';
 
 import { Notice } from '@/components/ui/notice';
-import type { NetworkType } from '@/modules/model/network';
 import type {
   SpeedResult,
   ThroughputSeries,
   TransferDirection,
 } from '@/modules/model/speed-result';
+import type { SpeedTest } from '@/modules/model/test-record';
 
 import { useFormatters } from '../formatters-context';
 import { DIRECTION_PRESENTATIONS } from './direction-presentation';
@@ -71,23 +71,19 @@ function LoweredTargetNotice({ result }: { result: SpeedResult }): ReactElement 
 }
 
 type SpeedResultCardsProps = {
-  result: SpeedResult;
-  networkType: NetworkType;
+  test: SpeedTest;
   /** Draws a sparkline under each speed. */
   series?: readonly ThroughputSeries[];
 };
 
 /** Every metric of a speed result, as sibling cards that the parent spaces. */
-export function SpeedResultCards({
-  result,
-  networkType,
-  series,
-}: SpeedResultCardsProps): ReactElement {
+export function SpeedResultCards({ test, series }: SpeedResultCardsProps): ReactElement {
+  const result = test.speedResult;
   const limits = [result.download?.limitedBy, result.upload?.limitedBy];
   return (
     <>
       <TransferCards result={result} series={series} />
-      <LatencyCard result={result} networkType={networkType} />
+      <LatencyCard test={test} />
       <EarlyEndNotice result={result} direction="download" />
       <EarlyEndNotice result={result} direction="upload" />
       <LoweredTargetNotice result={result} />

@@ -6,17 +6,11 @@ import { Card } from '@/components/ui/card';
 import { MetricValue } from '@/components/ui/metric';
 import { Text } from '@/components/ui/text';
 import { spacing, useTheme } from '@/components/ui/theme';
-import {
-  type SpeedResult,
-  type ThroughputSeries,
-  type TransferDirection,
-  getTransferSpeed,
-  listDirections,
-} from '@/modules/model/speed-result';
+import { getTransferSpeed, listDirections, type SpeedResult, type ThroughputSeries, type TransferDirection } from '@/modules/model/speed-result';
 
 import { useFormatters } from '../formatters-context';
 import { DirectionLabel } from './direction-label';
-import { DIRECTION_PRESENTATIONS, describeSpeed } from './direction-presentation';
+import { describeSpeed, DIRECTION_PRESENTATIONS } from './direction-presentation';
 
 /** A longer value, such as "1,020", fits half of a small phone only in smaller type. */
 const MAX_LARGE_VALUE_LENGTH = 4;

@@ -5,12 +5,8 @@ import { Card } from '@/components/ui/card';
 import { Metric, MetricRow } from '@/components/ui/metric';
 import { Text } from '@/components/ui/text';
 import { spacing } from '@/components/ui/theme';
-import type { NetworkType } from '@/modules/model/network';
-import {
-  type SpeedResult,
-  type TransferDetails,
-  listDirections,
-} from '@/modules/model/speed-result';
+import { listDirections, type SpeedResult, type TransferDetails } from '@/modules/model/speed-result';
+import type { SpeedTest } from '@/modules/model/test-record';
 
 import { useFormatters } from '../formatters-context';
 import { DirectionLabel } from './direction-label';
@@ -70,22 +66,16 @@ export function UdpCard({ result }: { result: SpeedResult }): ReactElement {
 }
 
 /** Round trips to the server and the router during each direction's transfer. */
-export function LoadedLatencyCard({
-  result,
-  networkType,
-}: {
-  result: SpeedResult;
-  networkType: NetworkType;
-}): ReactElement {
+export function LoadedLatencyCard({ test }: { test: SpeedTest }): ReactElement {
   const { formatLatency } = useFormatters();
   return (
     <TransferDetailsCard
       title="Latency while busy"
-      result={result}
+      result={test.speedResult}
       renderMetrics={(details) => (
         <MetricRow>
           <Metric label="To the server" quantity={formatLatency(details.loadedLatencyMs)} />
-          {networkType === 'wifi' && (
+          {test.networkType === 'wifi' && (
             <Metric label="To the router" quantity={formatLatency(details.loadedRouterRttMs)} />
           )}
         </MetricRow>

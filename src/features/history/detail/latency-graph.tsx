@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { formatSampleTime, LatencyChart, type TimeAxis } from '@/components/charts/latency-chart';
 import { useFormatters } from '@/components/domain/formatters-context';
+import type { LoadedTest } from '@/components/domain/test-loader';
 import { Text } from '@/components/ui/text';
 import { spacing } from '@/components/ui/theme';
 import type { Formatters } from '@/modules/format/formatters';
@@ -14,8 +15,7 @@ import { GRADE_THRESHOLDS } from '@/modules/model/grade';
 import { isGradableSample, type Sample } from '@/modules/model/survey-events';
 import type { SurveyTest, SurveyType } from '@/modules/model/test-record';
 
-import type { LoadedTest } from './test-loader';
-import type { SampleSelection } from './use-test-map';
+import type { SampleSelection } from './test-map';
 
 const TIME_AXES: Record<SurveyType, TimeAxis> = {
   coverage: 'clock',

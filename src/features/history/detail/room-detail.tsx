@@ -8,27 +8,28 @@ import { SpotLinks } from '@/components/domain/analysis/spot-links';
 import { GradeBadge } from '@/components/domain/badge';
 import { useFormatters } from '@/components/domain/formatters-context';
 import { GRADE_PRESENTATIONS } from '@/components/domain/grade-presentation';
+import type { LoadedTest } from '@/components/domain/test-loader';
 import { Card } from '@/components/ui/card';
 import { MetricRow, MetricValue } from '@/components/ui/metric';
 import { Notice } from '@/components/ui/notice';
 import { Text } from '@/components/ui/text';
 import { spacing } from '@/components/ui/theme';
 import { useIsCompactHeight } from '@/components/ui/use-is-compact-height';
-import { useSpotLinks } from '@/hooks/use-spot-links';
-import { diagnoseRoom } from '@/modules/analysis/assessment/diagnosis';
 import { formatReplyLatency } from '@/modules/format/reply-latency';
 import type { Grade } from '@/modules/model/grade';
 import type { RoomSummary } from '@/modules/model/survey-summary';
 import type { RoomSurvey } from '@/modules/model/test-record';
 
-import { EmbeddedMap } from './embedded-map';
 import { SurveyLatencyCard, SurveySummaryCard } from './survey-cards';
-import type { LoadedTest } from './test-loader';
-import { useTestMap } from './use-test-map';
+import { EmbeddedMap, useTestMap } from './test-map';
 
-type RoomMomentProps = { label: string; grade: Grade | null; latencyMs: number | null };
+type GradeWindowMetricProps = { label: string; grade: Grade | null; latencyMs: number | null };
 
-function RoomMoment({ label, grade, latencyMs }: RoomMomentProps): ReactElement | null {
+function GradeWindowMetric({
+  label,
+  grade,
+  latencyMs,
+}: GradeWindowMetricProps): ReactElement | null {
   const latency = formatReplyLatency(useFormatters(), latencyMs);
   const numberVariant = useIsCompactHeight() ? 'metricSmall' : 'title';
   if (grade === null) return null;
@@ -37,7 +38,7 @@ function RoomMoment({ label, grade, latencyMs }: RoomMomentProps): ReactElement 
     <View
       accessible
       aria-label={`${label}: ${GRADE_PRESENTATIONS[grade].label}, ${latency.text}`}
-      style={styles.moment}
+      style={styles.metric}
     >
       <Text variant="caption" color="secondary">
         {label}
@@ -50,7 +51,7 @@ function RoomMoment({ label, grade, latencyMs }: RoomMomentProps): ReactElement 
   );
 }
 
-function RoomMomentsCard({ room }: { room: RoomSummary }): ReactElement {
+function GradeWindowsCard({ room }: { room: RoomSummary }): ReactElement {
   if (room.bestGrade === null) {
     return (
       <Notice
@@ -64,9 +65,9 @@ function RoomMomentsCard({ room }: { room: RoomSummary }): ReactElement {
   return (
     <Card>
       <MetricRow>
-        <RoomMoment label="Best" grade={room.bestGrade} latencyMs={room.bestLatencyMs} />
-        <RoomMoment label="Last" grade={room.lastGrade} latencyMs={room.lastLatencyMs} />
-        <RoomMoment label="Worst" grade={room.worstGrade} latencyMs={room.worstLatencyMs} />
+        <GradeWindowMetric label="Best" grade={room.bestGrade} latencyMs={room.bestLatencyMs} />
+        <GradeWindowMetric label="Last" grade={room.lastGrade} latencyMs={room.lastLatencyMs} />
+        <GradeWindowMetric label="Worst" grade={room.worstGrade} latencyMs={room.worstLatencyMs} />
       </MetricRow>
     </Card>
   );
@@ -74,10 +75,9 @@ function RoomMomentsCard({ room }: { room: RoomSummary }): ReactElement {
 
 export function RoomDetail({ test, events }: LoadedTest<RoomSurvey>): ReactElement {
   const { mapProps, selection } = useTestMap({ test, events });
-  const spotLinks = useSpotLinks(test);
   return (
     <>
-      <RoomMomentsCard room={test.roomSummary} />
+      <GradeWindowsCard room={test.roomSummary} />
       {test.roomSummary.wasWifiLost && (
         <Notice
           icon={WifiOff}
@@ -86,9 +86,9 @@ export function RoomDetail({ test, events }: LoadedTest<RoomSurvey>): ReactEleme
           message="The phone dropped off Wi-Fi during this survey. That time counts as no reply."
         />
       )}
-      <RoomDiagnosisNotice diagnosis={diagnoseRoom(test)} />
+      <RoomDiagnosisNotice test={test} />
       <SurveySummaryCard test={test} />
-      <SpotLinks {...spotLinks} />
+      <SpotLinks test={test} />
       <SurveyLatencyCard test={test} events={events} selection={selection} />
       <EmbeddedMap testId={test.id} mapProps={mapProps} />
     </>
@@ -96,6 +96,6 @@ export function RoomDetail({ test, events }: LoadedTest<RoomSurvey>): ReactEleme
 }
 
 const styles = StyleSheet.create({
-  moment: { alignItems: 'flex-start', flexGrow: 1 },
+  metric: { alignItems: 'flex-start', flexGrow: 1 },
   value: { flexGrow: 1, justifyContent: 'center', marginBottom: spacing.tiny },
 });

@@ -3,6 +3,7 @@ import MapPinOff from 'lucide-react-native/icons/map-pin-off';
 import type { ReactElement } from 'react';
 
 import { DegradedSegmentList } from '@/components/domain/analysis/degraded-segment-list';
+import type { LoadedTest } from '@/components/domain/test-loader';
 import { Notice } from '@/components/ui/notice';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
 import type { Coordinates } from '@/modules/model/position';
@@ -10,10 +11,8 @@ import { isGradableSample } from '@/modules/model/survey-events';
 import { getDriveMode, type RouteSurvey } from '@/modules/model/test-record';
 
 import { SpeedSampleSection, StallSection } from './drive-sections';
-import { EmbeddedMap } from './embedded-map';
 import { SurveyLatencyCard, SurveySummaryCard } from './survey-cards';
-import type { LoadedTest } from './test-loader';
-import { useTestMap } from './use-test-map';
+import { EmbeddedMap, useTestMap } from './test-map';
 
 export type RouteSectionProps = LoadedTest<RouteSurvey> & {
   onShowOnMap: (positions: Coordinates[]) => void;

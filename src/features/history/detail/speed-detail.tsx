@@ -7,15 +7,13 @@ import { DirectionLabel } from '@/components/domain/speed-result/direction-label
 import { LatencyCard } from '@/components/domain/speed-result/latency-card';
 import { SpeedResultCards } from '@/components/domain/speed-result/speed-result-cards';
 import { LoadedLatencyCard } from '@/components/domain/speed-result/transfer-details-cards';
+import type { LoadedTest } from '@/components/domain/test-loader';
 import { Card } from '@/components/ui/card';
-import { assessSpeedResult } from '@/modules/analysis/assessment/speed-assessment';
 import type { ThroughputSeries } from '@/modules/model/speed-result';
 import { filterEvents } from '@/modules/model/test-event';
 import type { SpeedTest } from '@/modules/model/test-record';
 
-import { EmbeddedMap } from './embedded-map';
-import type { LoadedTest } from './test-loader';
-import { useTestMap } from './use-test-map';
+import { EmbeddedMap, useTestMap } from './test-map';
 
 const CHART_HEIGHT = 96;
 
@@ -39,16 +37,13 @@ export function SpeedDetail({ test, events }: LoadedTest<SpeedTest>): ReactEleme
   const { mapProps } = useTestMap({ test, events });
   const series = filterEvents(events, 'throughput').filter(({ points }) => points.length > 0);
   const hasSpeed = result.downMbps !== null || result.upMbps !== null;
-  const cardProps = { result, networkType: test.networkType };
   return (
     <>
-      {hasSpeed && <SpeedResultCards {...cardProps} />}
-      {!hasSpeed && result.latencyMs !== null && <LatencyCard {...cardProps} />}
-      {test.status === 'completed' && (
-        <SpeedAssessmentCard assessment={assessSpeedResult(result)} />
-      )}
+      {hasSpeed && <SpeedResultCards test={test} />}
+      {!hasSpeed && result.latencyMs !== null && <LatencyCard test={test} />}
+      {test.status === 'completed' && <SpeedAssessmentCard result={result} />}
       {series.length > 0 && <ThroughputCard series={series} />}
-      <LoadedLatencyCard {...cardProps} />
+      <LoadedLatencyCard test={test} />
       <EmbeddedMap testId={test.id} mapProps={mapProps} />
     </>
   );

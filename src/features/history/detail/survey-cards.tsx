@@ -2,13 +2,13 @@ import type { ReactElement } from 'react';
 
 import { useFormatters } from '@/components/domain/formatters-context';
 import { GradeShareBar } from '@/components/domain/grade-share-bar';
+import type { LoadedTest } from '@/components/domain/test-loader';
 import { Card, Divider } from '@/components/ui/card';
 import { Metric, MetricRow } from '@/components/ui/metric';
 import { isRouteSurvey, type SurveyTest } from '@/modules/model/test-record';
 
 import { LatencyGraph } from './latency-graph';
-import type { LoadedTest } from './test-loader';
-import type { SampleSelection } from './use-test-map';
+import type { SampleSelection } from './test-map';
 
 export function SurveySummaryCard({ test }: { test: SurveyTest }): ReactElement {
   const { formatLatency, formatDistance, formatElapsedTime } = useFormatters();

@@ -11,13 +11,12 @@ import { IconTile } from '@/components/ui/icon-tile';
 import { getTextColor, Text } from '@/components/ui/text';
 import { sizes, spacing, type Tone, useTheme } from '@/components/ui/theme';
 import { Touchable } from '@/components/ui/touchable';
-import { useTestSyncStatus } from '@/hooks/use-test-sync-status';
 import type { Formatters } from '@/modules/format/formatters';
 import { getTestTitle } from '@/modules/format/test-title';
 import { getTestHeadline } from '@/modules/history/test-headline';
 import { isRouteSurvey, type Test } from '@/modules/model/test-record';
 
-import { SYNC_PRESENTATIONS } from '../sync-presentation';
+import { useSyncPresentation } from '../use-sync-presentation';
 import type { RowSelection } from './use-comparison-selection';
 
 const ACCESSIBILITY_ACTIONS = [{ name: 'delete', label: 'Delete' }];
@@ -58,7 +57,7 @@ export function TestRow({ test, selection, onPress, onDelete }: TestRowProps): R
   const theme = useTheme();
   const formatters = useFormatters();
   const isStacked = useWindowDimensions().fontScale >= STACKED_FONT_SCALE;
-  const sync = SYNC_PRESENTATIONS[useTestSyncStatus(test)];
+  const sync = useSyncPresentation(test);
   const title = getTestTitle(test);
   const subtitle = getSubtitle(test, formatters);
   const headline = getTestHeadline(test, formatters);

@@ -7,13 +7,12 @@ import { DRIVE_MODE_LABELS } from '@/components/domain/test-presentation';
 import { ListCard } from '@/components/ui/card';
 import { ListRow } from '@/components/ui/list-row';
 import { Section } from '@/components/ui/section';
-import { useTestSyncStatus } from '@/hooks/use-test-sync-status';
 import { getProbeRegionName } from '@/modules/format/probe-region-name';
 import type { SpeedResult } from '@/modules/model/speed-result';
 import type { Test } from '@/modules/model/test-record';
 import { formatServerAddress } from '@/modules/servers/server-address';
 
-import { SYNC_PRESENTATIONS } from '../sync-presentation';
+import { useSyncPresentation } from '../use-sync-presentation';
 
 function describeNetwork({ networkType, carrierOrSsid }: Test): string {
   const { label } = NETWORK_PRESENTATIONS[networkType];
@@ -44,9 +43,9 @@ function describeMethod(test: Test): Record<string, string | null> {
 }
 
 /** When and how a test ran. A row that does not apply to it is left out. */
-export function TestFacts({ test }: { test: Test }): ReactElement {
+export function TestMetadata({ test }: { test: Test }): ReactElement {
   const { formatDateTime, formatBytes } = useFormatters();
-  const syncStatus = useTestSyncStatus(test);
+  const sync = useSyncPresentation(test);
   const dataUsed = formatBytes(test.bytesUsed).text;
   const valuesByTitle = {
     Started: formatDateTime(test.startedAt),
@@ -54,7 +53,7 @@ export function TestFacts({ test }: { test: Test }): ReactElement {
     ...describeMethod(test),
     // The platforms report no byte count for a survey's probes and video.
     'Data used': test.type === 'speed' ? dataUsed : `About ${dataUsed}`,
-    Sync: SYNC_PRESENTATIONS[syncStatus].label,
+    Sync: sync.label,
   };
 
   return (

@@ -1,18 +1,44 @@
 import { type ReactElement, useMemo } from 'react';
 
+import { LocalNetworkNote } from '@/components/domain/analysis/speed-assessment-card';
+import { VerdictRow } from '@/components/domain/analysis/verdict-row';
 import { useFormatters } from '@/components/domain/formatters-context';
 import { GradeShareBar } from '@/components/domain/grade-share-bar';
+import { LatencyCard } from '@/components/domain/speed-result/latency-card';
+import { TransferCards } from '@/components/domain/speed-result/transfer-cards';
+import type { LoadedTest } from '@/components/domain/test-loader';
 import { Card } from '@/components/ui/card';
 import { Metric, MetricRow, MetricValue } from '@/components/ui/metric';
 import { Text } from '@/components/ui/text';
+import { assessSpeedResult } from '@/modules/analysis/assessment/speed-assessment';
 import { findDegradedSegments } from '@/modules/analysis/outages/degraded-segments';
 import { formatReplyLatency, formatWindowLatency } from '@/modules/format/reply-latency';
 import type { RoomSummary, SurveySummary } from '@/modules/model/survey-summary';
-import type { TestEvent } from '@/modules/model/test-event';
+import { filterEvents, type TestEvent } from '@/modules/model/test-event';
+import type { SpeedTest } from '@/modules/model/test-record';
 
-type RouteFiguresProps = { summary: SurveySummary; events: readonly TestEvent[] };
+function SpeedMetrics({ test, events }: LoadedTest<SpeedTest>): ReactElement {
+  const assessment = assessSpeedResult(test.speedResult);
+  const verdicts = assessment.verdicts.filter(({ grade }) => grade !== null);
+  return (
+    <>
+      <TransferCards result={test.speedResult} series={filterEvents(events, 'throughput')} />
+      <LatencyCard test={test} />
+      {verdicts.length > 0 && (
+        <Card>
+          {assessment.serverScope === 'local' && <LocalNetworkNote />}
+          {verdicts.map((verdict) => (
+            <VerdictRow key={verdict.activity} verdict={verdict} />
+          ))}
+        </Card>
+      )}
+    </>
+  );
+}
 
-export function RoomFigures({ room }: { room: RoomSummary }): ReactElement {
+type RouteMetricsProps = { summary: SurveySummary; events: readonly TestEvent[] };
+
+function RoomMetrics({ room }: { room: RoomSummary }): ReactElement {
   const formatters = useFormatters();
   return (
     <Card>
@@ -38,8 +64,8 @@ export function RoomFigures({ room }: { room: RoomSummary }): ReactElement {
   );
 }
 
-/** There is no map, because even the bare shape of a route can reveal where it is. */
-export function RouteFigures({ summary, events }: RouteFiguresProps): ReactElement {
+/** There is no map, because a route's geometry alone can identify its location. */
+function RouteMetrics({ summary, events }: RouteMetricsProps): ReactElement {
   const { formatDistance, formatInteger, formatSpeed } = useFormatters();
   const segmentCount = useMemo(() => findDegradedSegments(events).length, [events]);
   const { distanceM, stallCount, medianDownMbps, medianUpMbps, isDownLowerBound, isUpLowerBound } =
@@ -71,7 +97,7 @@ export function RouteFigures({ summary, events }: RouteFiguresProps): ReactEleme
   );
 }
 
-export function SurveyFigures({ summary }: { summary: SurveySummary }): ReactElement {
+function SurveyMetrics({ summary }: { summary: SurveySummary }): ReactElement {
   const formatters = useFormatters();
   const { gradeShares, medianLatencyMs, activeDurationMs, lostProbeCount, probeCount } = summary;
   return (
@@ -99,6 +125,27 @@ export function SurveyFigures({ summary }: { summary: SurveySummary }): ReactEle
           />
         </MetricRow>
       </Card>
+    </>
+  );
+}
+
+function TypeSpecificMetrics({ test, events }: LoadedTest): ReactElement {
+  switch (test.type) {
+    case 'speed':
+      return <SpeedMetrics test={test} events={events} />;
+    case 'coverage':
+    case 'drive':
+      return <RouteMetrics summary={test.surveySummary} events={events} />;
+    case 'room':
+      return <RoomMetrics room={test.roomSummary} />;
+  }
+}
+
+export function ResultMetrics({ test, events }: LoadedTest): ReactElement {
+  return (
+    <>
+      {test.type !== 'speed' && <SurveyMetrics summary={test.surveySummary} />}
+      <TypeSpecificMetrics test={test} events={events} />
     </>
   );
 }

@@ -1,6 +1,9 @@
-import { useMemo, useState } from 'react';
+import { type ReactElement, useMemo, useState } from 'react';
 
 import { useFormatters } from '@/components/domain/formatters-context';
+import type { LoadedTest } from '@/components/domain/test-loader';
+import { RouteMap } from '@/components/map/route-map';
+import { useAppNavigation } from '@/hooks/use-app-navigation';
 import { useRouteMap } from '@/hooks/use-route-map';
 import {
   type DegradedSegment,
@@ -14,15 +17,13 @@ import { type Coordinates, hasCoordinates } from '@/modules/model/position';
 import type { Sample } from '@/modules/model/survey-events';
 import { isRouteSurvey, type Test } from '@/modules/model/test-record';
 
-import type { LoadedTest } from './test-loader';
-
-/** The moment that the user touched on the latency graph. */
+/** The sample that the user selected on the latency graph. */
 export type SampleSelection = {
   selectedSample: Sample | null;
   onSelectSample: (sample: Sample) => void;
 };
 
-export type TestMap = {
+type TestMap = {
   /** Null when the test has no position. */
   mapProps: (RouteMapState & { summary: string }) | null;
   degradedSegments: readonly DegradedSegment[];
@@ -75,4 +76,18 @@ export function useTestMap(
     degradedSegments,
     selection: { selectedSample, onSelectSample },
   };
+}
+
+type EmbeddedMapProps = Pick<TestMap, 'mapProps'> & { testId: string };
+
+export function EmbeddedMap({ testId, mapProps }: EmbeddedMapProps): ReactElement | null {
+  const navigation = useAppNavigation();
+  if (mapProps === null) return null;
+  return (
+    <RouteMap
+      {...mapProps}
+      layout="embedded"
+      onExpand={() => navigation.navigate('FullScreenMap', { testId })}
+    />
+  );
 }

@@ -1,7 +1,7 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import Share from 'lucide-react-native/icons/share';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
-import type { ReactElement, ReactNode, Ref } from 'react';
+import { type ReactElement, type ReactNode, useRef } from 'react';
 import { Image, StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/ui/button';
@@ -10,36 +10,53 @@ import { Screen } from '@/components/ui/screen';
 import { StackHeader } from '@/components/ui/screen-header';
 import { Text } from '@/components/ui/text';
 import { radii, spacing, useTheme } from '@/components/ui/theme';
+import { useServices } from '@/hooks/app-context';
+import { useAppNavigation } from '@/hooks/use-app-navigation';
+import { useShareFile } from '@/hooks/use-share-file';
+import { createFileName } from '@/modules/export/file-name';
 
-import { MeasurementNote } from '../measurement-note';
+import { MeasurementNote } from './measurement-note';
 
-const APP_ICON = require('../../../../assets/icon.png');
+const APP_ICON = require('../../../assets/icon.png');
 
 type ImagePreviewScreenProps = {
   /** Shown opposite the logo. */
   caption: string;
   /** The content of the image. It must hold no position, network name or custom server. */
   children: ReactNode;
-  imageRef: Ref<View>;
-  isSharing: boolean;
-  onShare: () => void;
-  onBack: () => void;
+  /** The PNG's file name is derived from `title` and `timestamp`. */
+  title: string;
+  timestamp: number;
 };
 
 /** Shows the branded card exactly as it will be shared. */
 export function ImagePreviewScreen({
   caption,
   children,
-  imageRef,
-  isSharing,
-  onShare,
-  onBack,
+  title,
+  timestamp,
 }: ImagePreviewScreenProps): ReactElement {
   const { colors, tones } = useTheme();
+  const { goBack } = useAppNavigation();
+  const { viewCapturer } = useServices();
+  const { shareFile, isSharing } = useShareFile();
+  const imageRef = useRef<View>(null);
+
+  function shareImage(): void {
+    shareFile(async () => ({
+      fileName: createFileName(title, timestamp, 'png'),
+      mimeType: 'image/png',
+      encoding: 'base64',
+      content: await viewCapturer.capturePng(imageRef),
+    }));
+  }
+
   return (
     <Screen
-      header={<StackHeader title="Share as image" onBack={onBack} />}
-      footer={<Button label="Share image" icon={Share} isLoading={isSharing} onPress={onShare} />}
+      header={<StackHeader title="Share as image" onBack={goBack} />}
+      footer={
+        <Button label="Share image" icon={Share} isLoading={isSharing} onPress={shareImage} />
+      }
     >
       <View style={styles.preview}>
         {/* The frame rounds the corners, because some apps show transparent pixels as black. */}

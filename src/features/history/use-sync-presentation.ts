@@ -3,13 +3,16 @@ import CloudAlert from 'lucide-react-native/icons/cloud-alert';
 import CloudCheck from 'lucide-react-native/icons/cloud-check';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
+import { useStore } from 'zustand';
 
 import type { TextColor } from '@/components/ui/text';
-import type { TestSyncStatus } from '@/modules/sync/test-sync-status';
+import { useStores } from '@/hooks/app-context';
+import type { Test } from '@/modules/model/test-record';
+import { getTestSyncStatus, type TestSyncStatus } from '@/modules/sync/test-sync-status';
 
 type SyncPresentation = { label: string; icon: LucideIcon; color: TextColor };
 
-export const SYNC_PRESENTATIONS: Record<TestSyncStatus, SyncPresentation> = {
+const SYNC_PRESENTATIONS: Record<TestSyncStatus, SyncPresentation> = {
   local: { label: 'On this phone only', icon: CloudOff, color: 'secondary' },
   pending: { label: 'Waiting to sync', icon: CloudUpload, color: 'accent' },
   synced: { label: 'Synced', icon: CloudCheck, color: 'secondary' },
@@ -17,3 +20,14 @@ export const SYNC_PRESENTATIONS: Record<TestSyncStatus, SyncPresentation> = {
   signedOut: { label: 'Not syncing: signed out', icon: CloudOff, color: 'secondary' },
   otherAccount: { label: 'Not syncing: another account', icon: CloudOff, color: 'secondary' },
 };
+
+/** Unlike `test.syncState`, this considers whether the test's account syncs on this phone now. */
+export function useSyncPresentation(test: Test): SyncPresentation {
+  const { accountStore, syncStore } = useStores();
+  const isAccountDeleted = useStore(syncStore, (state) => state.status === 'accountDeleted');
+  const status = useStore(accountStore, ({ isRestoring, account }) => {
+    if (isRestoring) return test.syncState;
+    return getTestSyncStatus(test, account === null || isAccountDeleted ? null : account.userId);
+  });
+  return SYNC_PRESENTATIONS[status];
+}

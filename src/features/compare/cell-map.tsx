@@ -11,6 +11,7 @@ import type { RouteComparison } from '@/modules/analysis/comparison/route-compar
 import { EMPTY_ROUTE } from '@/modules/map/route';
 
 import { OUTCOME_PRESENTATIONS } from './outcome-presentation';
+import { CHANGE_ADJECTIVES } from './sentences';
 
 const CHANGES: Change[] = ['better', 'same', 'worse'];
 
@@ -25,7 +26,7 @@ function useCellShares({
   const { formatPercent } = useFormatters();
   return CHANGES.filter((change) => cellCounts[change] > 0).map((change) => ({
     change,
-    label: `${formatPercent(cellCounts[change] / cells.length)} ${change}`,
+    label: `${formatPercent(cellCounts[change] / cells.length)} ${CHANGE_ADJECTIVES[change]}`,
   }));
 }
 

@@ -11,7 +11,7 @@ import { formatReplyLatency, formatWindowLatency } from '@/modules/format/reply-
 import type { RoomSummary, SurveySummary } from '@/modules/model/survey-summary';
 import { isRouteSurvey, type Test } from '@/modules/model/test-record';
 
-/** A null text is a figure that the run did not measure. */
+/** A text is null when the run did not measure the metric. */
 export type ComparisonRow = {
   label: string;
   before: string | null;
@@ -21,7 +21,7 @@ export type ComparisonRow = {
 
 type TextsByLabel = Record<string, string | null>;
 
-/** Events that change what a survey's other figures mean. */
+/** Events that affect the interpretation of a survey's metrics. */
 const INCIDENTS = [
   {
     label: 'Wi-Fi lost',
@@ -44,7 +44,7 @@ function listDelayRows(formatters: Formatters, { metrics }: SpeedComparison): Co
   }));
 }
 
-function formatRoomFigures(formatters: Formatters, room: RoomSummary): TextsByLabel {
+function formatRoomMetrics(formatters: Formatters, room: RoomSummary): TextsByLabel {
   const { medianRouterRttMs } = room;
   return {
     Best: formatWindowLatency(formatters, room.bestGrade, room.bestLatencyMs).text,
@@ -53,7 +53,7 @@ function formatRoomFigures(formatters: Formatters, room: RoomSummary): TextsByLa
   };
 }
 
-function formatRouteFigures(
+function formatRouteMetrics(
   { formatDistance, formatInteger, formatSpeed }: Formatters,
   summary: SurveySummary,
 ): TextsByLabel {
@@ -67,15 +67,15 @@ function formatRouteFigures(
   };
 }
 
-function formatSurveyFigures(formatters: Formatters, test: Test): TextsByLabel {
+function formatSurveyMetrics(formatters: Formatters, test: Test): TextsByLabel {
   if (test.type === 'speed') return {};
   const { medianLatencyMs, lostProbeCount, probeCount, gradeShares } = test.surveySummary;
   return {
     'Typical latency': formatReplyLatency(formatters, medianLatencyMs).text,
     'No reply': formatters.formatPercent(lostProbeCount / probeCount),
     'Rated good': gradeShares && formatters.formatPercent(gradeShares.good),
-    ...(test.type === 'room' && formatRoomFigures(formatters, test.roomSummary)),
-    ...(isRouteSurvey(test) && formatRouteFigures(formatters, test.surveySummary)),
+    ...(test.type === 'room' && formatRoomMetrics(formatters, test.roomSummary)),
+    ...(isRouteSurvey(test) && formatRouteMetrics(formatters, test.surveySummary)),
   };
 }
 
@@ -91,8 +91,8 @@ function listIncidentRows({ before, after }: Comparison): ComparisonRow[] {
 
 function listSurveyRows(formatters: Formatters, comparison: Comparison): ComparisonRow[] {
   const { before, after } = comparison;
-  const afterTexts = formatSurveyFigures(formatters, after);
-  const rows = Object.entries(formatSurveyFigures(formatters, before)).map(
+  const afterTexts = formatSurveyMetrics(formatters, after);
+  const rows = Object.entries(formatSurveyMetrics(formatters, before)).map(
     ([label, beforeText]) => ({
       label,
       before: beforeText,
@@ -102,7 +102,7 @@ function listSurveyRows(formatters: Formatters, comparison: Comparison): Compari
   return [...rows, ...listIncidentRows(comparison)];
 }
 
-/** Returns a row for each figure that at least one run measured. */
+/** Returns a row for each metric that at least one run measured. */
 export function listComparisonRows(
   formatters: Formatters,
   comparison: Comparison,

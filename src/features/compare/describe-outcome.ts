@@ -9,7 +9,7 @@ import type { Formatters } from '@/modules/format/formatters';
 import { getTestTitle } from '@/modules/format/test-title';
 
 import { comparesTwoSpots } from './run-labels';
-import { capitalizeText, joinPhrases } from './sentences';
+import { capitalizeText, CHANGE_ADJECTIVES, joinPhrases } from './sentences';
 
 /** From this difference in loss ratio, the user needs to know why it is not called a change. */
 const NOTABLE_LOSS_DIFFERENCE = 0.1;
@@ -28,26 +28,26 @@ const FIXED_TITLES = {
   noOverlap: 'These routes don’t overlap',
 };
 
-/** `subject` names a figure in the middle of a sentence. */
-type Figure = { subject: string; change: FigureChange | null };
+/** `subject` names the metric in the middle of a sentence. */
+type SubjectChange = { subject: string; change: FigureChange | null };
 
 export function getOutcomeTitle(comparison: Comparison): string {
   const { kind, outcome, before, after } = comparison;
   if (outcome === 'same' && comparesTwoSpots(comparison)) return 'No clear difference';
   if (outcome !== 'better' && outcome !== 'worse') return FIXED_TITLES[outcome];
   if (comparesTwoSpots(comparison))
-    return `${getTestTitle(after)} is ${outcome} than ${getTestTitle(before)}`;
+    return `${getTestTitle(after)} is ${CHANGE_ADJECTIVES[outcome]} than ${getTestTitle(before)}`;
 
   const subjects = { speed: 'The connection', route: 'The route', room: getTestTitle(after) };
-  return `${subjects[kind]} got ${outcome}`;
+  return `${subjects[kind]} got ${CHANGE_ADJECTIVES[outcome]}`;
 }
 
-function listSubjects(figures: readonly Figure[], change: FigureChange): string[] {
-  return figures.filter((figure) => figure.change === change).map(({ subject }) => subject);
+function listSubjects(subjectChanges: readonly SubjectChange[], change: FigureChange): string[] {
+  return subjectChanges.filter((entry) => entry.change === change).map(({ subject }) => subject);
 }
 
-function describeInconclusiveFigures(figures: readonly Figure[]): string | null {
-  const subjects = listSubjects(figures, 'inconclusive');
+function describeInconclusiveChanges(subjectChanges: readonly SubjectChange[]): string | null {
+  const subjects = listSubjects(subjectChanges, 'inconclusive');
   if (subjects.length === 0) return null;
   return `There are too few comparable readings to tell whether ${joinPhrases(subjects)} really changed.`;
 }
@@ -56,17 +56,17 @@ function describeSpeedOutcome({ outcome, metrics }: SpeedComparison): string {
   if (outcome === 'same')
     return 'In the figures that can be compared, any difference is too small to notice, or within the tests’ own variation.';
 
-  const figures = metrics.map(({ metric, change }) => ({
+  const subjectChanges = metrics.map(({ metric, change }) => ({
     subject: METRIC_PRESENTATIONS[metric].subject.toLowerCase(),
     change,
   }));
   const sentences = CLEAR_CHANGES.flatMap((change) => {
-    const subjects = listSubjects(figures, change);
+    const subjects = listSubjects(subjectChanges, change);
     return subjects.length === 0
       ? []
-      : capitalizeText(`${joinPhrases(subjects)} got clearly ${change}.`);
+      : capitalizeText(`${joinPhrases(subjects)} got clearly ${CHANGE_ADJECTIVES[change]}.`);
   });
-  return sentences.concat(describeInconclusiveFigures(figures) ?? []).join(' ');
+  return sentences.concat(describeInconclusiveChanges(subjectChanges) ?? []).join(' ');
 }
 
 function describeLatencyChange(
@@ -107,17 +107,19 @@ function describeRouteOutcome(formatters: Formatters, comparison: RouteCompariso
   if (outcome === 'noOverlap')
     return 'They share too little ground with a known position. Follow the same route to see what changed.';
 
-  const driveFigures = [
+  const driveSubjectChanges = [
     { subject: 'download speed', change: driveChanges.download },
     { subject: 'upload speed', change: driveChanges.upload },
     { subject: 'video playback', change: driveChanges.stalls },
   ];
   const sharePhrases = CLEAR_CHANGES.filter((change) => cellCounts[change] > 0).map(
     (change) =>
-      `${formatters.formatPercent(cellCounts[change] / cells.length)} of the way is ${change}`,
+      `${formatters.formatPercent(cellCounts[change] / cells.length)} of the way is ${CHANGE_ADJECTIVES[change]}`,
   );
   const drivePhrases = CLEAR_CHANGES.flatMap((change) =>
-    listSubjects(driveFigures, change).map((subject) => `${subject} is ${change}`),
+    listSubjects(driveSubjectChanges, change).map(
+      (subject) => `${subject} is ${CHANGE_ADJECTIVES[change]}`,
+    ),
   );
   const phrases = sharePhrases.concat(
     describeLatencyChange(formatters, probes) ?? [],
@@ -131,8 +133,11 @@ function describeRouteOutcome(formatters: Formatters, comparison: RouteCompariso
       : `${changeSentence} That could be chance.`;
   }
 
-  const figures = [{ subject: 'latency', change: probes.latencyChange }, ...driveFigures];
-  return [changeSentence, describeInconclusiveFigures(figures)].filter(Boolean).join(' ');
+  const subjectChanges = [
+    { subject: 'latency', change: probes.latencyChange },
+    ...driveSubjectChanges,
+  ];
+  return [changeSentence, describeInconclusiveChanges(subjectChanges)].filter(Boolean).join(' ');
 }
 
 export function describeOutcome(formatters: Formatters, comparison: Comparison): string {

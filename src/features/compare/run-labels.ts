@@ -11,7 +11,7 @@ export function comparesTwoSpots({ kind, before, after }: Comparison): boolean {
   return kind === 'room' && !isSameSpot(before, after);
 }
 
-/** Two different spots are not a before and an after, so they go by their names. */
+/** Returns the spot names for surveys of two different spots, otherwise RUN_SIDE_LABELS. */
 export function getRunLabels(comparison: Comparison): Record<RunSide, string> {
   if (!comparesTwoSpots(comparison)) return RUN_SIDE_LABELS;
   return { before: getTestTitle(comparison.before), after: getTestTitle(comparison.after) };

@@ -4,14 +4,20 @@ import { StyleSheet, View } from 'react-native';
 import { Badge } from '@/components/domain/badge';
 import { useFormatters } from '@/components/domain/formatters-context';
 import { DirectionLabel } from '@/components/domain/speed-result/direction-label';
-import { describeSpeed, DIRECTION_PRESENTATIONS } from '@/components/domain/speed-result/direction-presentation';
+import {
+  describeSpeed,
+  DIRECTION_PRESENTATIONS,
+} from '@/components/domain/speed-result/direction-presentation';
 import { ListCard } from '@/components/ui/card';
 import { MetricValue } from '@/components/ui/metric';
 import { Text } from '@/components/ui/text';
 import { radii, spacing, useTheme } from '@/components/ui/theme';
 import { isThroughputMetric } from '@/modules/analysis/assessment/speed-metrics';
 import type { Comparison } from '@/modules/analysis/comparison/comparison';
-import type { MetricComparison, SpeedComparison } from '@/modules/analysis/comparison/speed-comparison';
+import type {
+  MetricComparison,
+  SpeedComparison,
+} from '@/modules/analysis/comparison/speed-comparison';
 import type { TransferDirection } from '@/modules/model/speed-result';
 
 import { CHANGE_LABELS, OUTCOME_PRESENTATIONS } from './outcome-presentation';
@@ -35,7 +41,7 @@ function SpeedColumn({
   return (
     <View
       accessible
-      aria-label={`${label} ${side}: ${describeSpeed(formatters, speeds[side])}`}
+      aria-label={`${label} ${RUN_SIDE_LABELS[side].toLowerCase()}: ${describeSpeed(formatters, speeds[side])}`}
       style={[styles.column, styles.speed]}
     >
       {isLowerBound && (

@@ -4,7 +4,10 @@ import { SpeedAssessmentCard } from '@/components/domain/analysis/speed-assessme
 import { useFormatters } from '@/components/domain/formatters-context';
 import { MeasurementNote } from '@/components/domain/measurement-note';
 import { NETWORK_PRESENTATIONS } from '@/components/domain/network-pill';
-import { describeSpeed, DIRECTION_PRESENTATIONS } from '@/components/domain/speed-result/direction-presentation';
+import {
+  describeSpeed,
+  DIRECTION_PRESENTATIONS,
+} from '@/components/domain/speed-result/direction-presentation';
 import { FAILURE_PRESENTATIONS } from '@/components/domain/speed-result/failure-presentation';
 import { describeResultOptions } from '@/components/domain/speed-result/options-presentation';
 import { SpeedResultCards } from '@/components/domain/speed-result/speed-result-cards';

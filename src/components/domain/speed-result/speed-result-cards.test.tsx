@@ -1,13 +1,19 @@
 import { screen } from '@testing-library/react-native';
 
 import type { SpeedResult } from '@/modules/model/speed-result';
-import { buildSpeedResult, buildTest, buildTransferDetails } from '@dev/sample-data/record-builders';
+import {
+  buildSpeedResult,
+  buildTest,
+  buildTransferDetails,
+} from '@dev/sample-data/record-builders';
 import { renderComponent } from '@tests/support/render-component';
 
 import { SpeedResultCards } from './speed-result-cards';
 
 function renderResult(overrides: Partial<SpeedResult>) {
-  renderComponent(<SpeedResultCards test={buildTest({ speedResult: buildSpeedResult(overrides) })} />);
+  renderComponent(
+    <SpeedResultCards test={buildTest({ speedResult: buildSpeedResult(overrides) })} />,
+  );
 }
 
 describe('SpeedResultCards', () => {

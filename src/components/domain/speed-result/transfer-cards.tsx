@@ -6,7 +6,13 @@ import { Card } from '@/components/ui/card';
 import { MetricValue } from '@/components/ui/metric';
 import { Text } from '@/components/ui/text';
 import { spacing, useTheme } from '@/components/ui/theme';
-import { getTransferSpeed, listDirections, type SpeedResult, type ThroughputSeries, type TransferDirection } from '@/modules/model/speed-result';
+import {
+  getTransferSpeed,
+  listDirections,
+  type SpeedResult,
+  type ThroughputSeries,
+  type TransferDirection,
+} from '@/modules/model/speed-result';
 
 import { useFormatters } from '../formatters-context';
 import { DirectionLabel } from './direction-label';

@@ -5,7 +5,11 @@ import { Card } from '@/components/ui/card';
 import { Metric, MetricRow } from '@/components/ui/metric';
 import { Text } from '@/components/ui/text';
 import { spacing } from '@/components/ui/theme';
-import { listDirections, type SpeedResult, type TransferDetails } from '@/modules/model/speed-result';
+import {
+  listDirections,
+  type SpeedResult,
+  type TransferDetails,
+} from '@/modules/model/speed-result';
 import type { SpeedTest } from '@/modules/model/test-record';
 
 import { useFormatters } from '../formatters-context';

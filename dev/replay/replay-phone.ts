@@ -3,7 +3,7 @@ import { setImmediate as waitForPromiseJobs } from 'node:timers/promises';
 import { createStores } from '@/modules/app/stores';
 import { readEvents } from '@/modules/history/event-files';
 import type { LocationFix } from '@/modules/location/location-provider';
-import type { SurveyRequest } from '@/modules/measurement/survey/survey-state';
+import type { SurveyRequest } from '@/modules/measurement/survey/survey-definitions';
 import { SAMPLE_INTERVAL_MS } from '@/modules/measurement/survey/survey-timing';
 import type { TestEvent } from '@/modules/model/test-event';
 import type { Test } from '@/modules/model/test-record';

@@ -1,6 +1,6 @@
 import { listOutages, type Outage, type OutageCause } from '@/modules/analysis/outages/outages';
 import { convertToSeconds, roundDegrees, roundMeasurement } from '@/modules/export/export-fields';
-import type { SurveyRequest } from '@/modules/measurement/survey/survey-state';
+import type { SurveyRequest } from '@/modules/measurement/survey/survey-definitions';
 import type { SurveyType } from '@/modules/model/test-record';
 
 import { createReplayPhone, type RecordedSurvey } from './replay-phone';

@@ -1,10 +1,14 @@
 import { calculateByteCount } from '@/modules/measurement/speed-test/throughput';
 import { estimateBytesPerHour } from '@/modules/measurement/survey/drive/data-estimate';
-import { createSummaryAccumulator } from '@/modules/measurement/survey/summary-accumulator';
+import {
+  SURVEY_DEFINITIONS,
+  type SurveyRequest,
+} from '@/modules/measurement/survey/survey-definitions';
 import type { ThroughputSeries, TransferDirection } from '@/modules/model/speed-result';
 import type { TestEvent } from '@/modules/model/test-event';
 import type { Test } from '@/modules/model/test-record';
 import { NETWORK_STATES } from '@dev/stand-ins/fake-network-monitor';
+import { buildServer } from '@dev/stand-ins/fake-server-directory';
 
 import { buildSpeedResult, buildTest } from './record-builders';
 import { createSeededRandom } from './seeded-random';
@@ -40,28 +44,39 @@ function buildFinishedTest(
   });
 }
 
+function createRequest({ type, name, driveMode = 'quality' }: SurveyScenario): SurveyRequest {
+  switch (type) {
+    case 'coverage':
+      return { type };
+    case 'room':
+      return { type, spotName: name ?? '' };
+    case 'drive': {
+      const server = buildServer('Example Net');
+      return { type, driveMode, server, cellularLimitBytes: null, shouldSpeakAlerts: false };
+    }
+  }
+}
+
 function recordSurvey(scenario: SurveyScenario, recording: Recording): RecordedTest {
   const { type, name, networkType, durationS, driveMode = null } = scenario;
-  const survey = { type, name, networkType, driveMode };
+  const run = {
+    request: createRequest(scenario),
+    elapsedMs: durationS * 1000,
+    probeRegion: 'europe-west1',
+    cellularBytesUsed: 0,
+    hasStreamPlayed: driveMode === 'stream',
+  };
   const events = generateSurveyEvents(scenario, recording.startedAt, recording.seed);
-  const accumulator = createSummaryAccumulator(survey);
+  const accumulator = SURVEY_DEFINITIONS[type].createAccumulator(scenario, run.request);
   events.forEach(accumulator.addEvent);
 
   const test = buildFinishedTest(
     recording,
     events[events.length - 1]?.timestamp ?? recording.startedAt,
     {
-      type,
       name,
       networkType,
-      ...(driveMode && { driveMode }),
-      ...accumulator.createSummaries({
-        activeDurationMs: durationS * 1000,
-        probeRegion: 'europe-west1',
-        serverName: driveMode === 'speed30' ? 'Example Net' : null,
-        wasDataLimitReached: false,
-        hasStreamPlayed: driveMode === 'stream',
-      }),
+      ...accumulator.createResults(run),
       bytesUsed: (estimateBytesPerHour(driveMode ?? 'quality') * durationS) / 3600,
     },
   );

@@ -1,5 +1,5 @@
 import { DEFAULT_FUNCTION_REGION } from '@/lib/firebase/function-url';
-import { STREAM_BYTES_PER_SECOND } from '@/modules/measurement/survey/drive/video-stream';
+import { STREAM_BYTES_PER_SECOND } from '@/modules/measurement/survey/drive/data-estimate';
 import { createEmulatorFunctionUrlResolver } from '@dev/emulators/emulator-settings';
 import { LOOPBACK_HOST } from '@dev/endpoints';
 

@@ -1,5 +1,6 @@
 import { createStores } from '@/modules/app/stores';
-import type { DriveRequest, SurveyRequest } from '@/modules/measurement/survey/survey-state';
+import type { DriveRequest } from '@/modules/measurement/survey/drive/drive-run';
+import type { SurveyRequest } from '@/modules/measurement/survey/survey-definitions';
 import { filterEvents, type TestEvent } from '@/modules/model/test-event';
 import { createFakeFileStore } from '@dev/stand-ins/fake-file-store';
 import { createFakeServices } from '@dev/stand-ins/fake-services';

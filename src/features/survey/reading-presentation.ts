@@ -5,7 +5,7 @@ import Radar from 'lucide-react-native/icons/radar';
 
 import { GRADE_PRESENTATIONS } from '@/components/domain/grade-presentation';
 import type { Tone } from '@/components/ui/theme';
-import type { SurveyRun } from '@/modules/measurement/survey/survey-state';
+import type { SurveyRun } from '@/modules/measurement/survey/survey-definitions';
 import type { Grade } from '@/modules/model/grade';
 
 /** The headline of a run: its current grade, or the reason that it has none. */

@@ -1,19 +1,36 @@
 import { useIsFocused } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { type ReactElement, useMemo } from 'react';
 
+import { SpotRankingRow } from '@/components/domain/analysis/spot-links';
 import { NetworkPill } from '@/components/domain/network-pill';
+import { ListCard } from '@/components/ui/card';
 import { OfflineNotice } from '@/components/ui/notice';
 import { Screen } from '@/components/ui/screen';
 import { TabHeader } from '@/components/ui/screen-header';
+import { useAppNavigation } from '@/hooks/use-app-navigation';
+import { useFinishedTests } from '@/hooks/use-finished-tests';
 import { useNetworkType } from '@/hooks/use-network-type';
-import type { SurveyType } from '@/modules/model/test-record';
+import { rankSpots } from '@/modules/analysis/assessment/spots';
+import { TEST_TYPES } from '@/modules/model/test-record';
 
 import { ActiveRunCard } from './hub/active-run-card';
-import { SpotRankingLink } from './hub/spot-ranking-link';
 import { SurveyCard } from './hub/survey-card';
 import { useActiveRequest } from './use-run';
 
-const SURVEY_TYPES: SurveyType[] = ['coverage', 'drive', 'room'];
+const SURVEY_TYPES = TEST_TYPES.filter((type) => type !== 'speed');
+
+function SpotRankingLink(): ReactElement | null {
+  const navigation = useAppNavigation();
+  const tests = useFinishedTests();
+  const spotCount = useMemo(() => rankSpots(tests).length, [tests]);
+  if (spotCount === 0) return null;
+
+  return (
+    <ListCard>
+      <SpotRankingRow spotCount={spotCount} onPress={() => navigation.navigate('SpotRanking')} />
+    </ListCard>
+  );
+}
 
 export function SurveyHubScreen(): ReactElement {
   const networkType = useNetworkType();

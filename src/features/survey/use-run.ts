@@ -1,8 +1,8 @@
 import { useStore } from 'zustand';
 
 import { useStores } from '@/hooks/app-context';
-import type { LiveSurveyState } from '@/modules/measurement/survey/live-survey-store';
-import type { SurveyRequest, SurveyRun } from '@/modules/measurement/survey/survey-state';
+import type { SurveyRequest, SurveyRun } from '@/modules/measurement/survey/survey-definitions';
+import type { SurveyType } from '@/modules/model/test-record';
 
 /** The request of the running or paused survey, or null without one. */
 export function useActiveRequest(): SurveyRequest | null {
@@ -17,6 +17,15 @@ export function useRun<Value>(selector: (run: SurveyRun) => Value): Value {
   });
 }
 
-export function useLiveSurvey<Value>(selector: (state: LiveSurveyState) => Value): Value {
-  return useStore(useStores().liveSurveyStore, selector);
+/** For components that are mounted only during a survey of `surveyType`. */
+export function useRunOfType<Type extends SurveyType, Value>(
+  surveyType: Type,
+  selector: (run: Extract<SurveyRun, { type: Type }>) => Value,
+): Value {
+  return useRun((run) => {
+    if (run.type !== surveyType) {
+      throw new Error(`Expected run.type=${surveyType}, but run.type=${run.type}`);
+    }
+    return selector(run as Extract<SurveyRun, { type: Type }>);
+  });
 }

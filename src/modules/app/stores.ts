@@ -5,10 +5,6 @@ import {
   createSpeedTestStore,
   type SpeedTestStore,
 } from '@/modules/measurement/speed-test/speed-test-store';
-import {
-  createLiveSurveyStore,
-  type LiveSurveyStore,
-} from '@/modules/measurement/survey/live-survey-store';
 import type { SurveyStore } from '@/modules/measurement/survey/survey-state';
 import { createSurveyStore } from '@/modules/measurement/survey/survey-store';
 import { createServerProber, type ServerProber } from '@/modules/servers/server-prober';
@@ -23,7 +19,6 @@ export type Stores = {
   settingsStore: SettingsStore;
   speedTestStore: SpeedTestStore;
   surveyStore: SurveyStore;
-  liveSurveyStore: LiveSurveyStore;
   serverProber: ServerProber;
   accountStore: AccountStore;
   syncStore: SyncStore;
@@ -49,7 +44,6 @@ export function createStores(services: Services): Stores {
     accountStore,
     speedTestStore: createSpeedTestStore(dependencies),
     serverProber: createServerProber(dependencies),
-    liveSurveyStore: createLiveSurveyStore({ ...dependencies, surveyStore }),
     syncStore: createSyncStore({ ...dependencies, accountStore }),
   };
 }

@@ -13,6 +13,7 @@ import { Text } from '@/components/ui/text';
 import { spacing } from '@/components/ui/theme';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
 import { estimateBytesPerHour } from '@/modules/measurement/survey/drive/data-estimate';
+import { SURVEY_DEFINITIONS } from '@/modules/measurement/survey/survey-definitions';
 import type { SurveyType } from '@/modules/model/test-record';
 
 const DESCRIPTIONS: Record<SurveyType, string> = {
@@ -47,7 +48,9 @@ export function SurveyCard({ surveyType, isAvailable }: SurveyCardProps): ReactE
       <Text color={isAvailable ? 'primary' : 'secondary'}>{DESCRIPTIONS[surveyType]}</Text>
       <View style={styles.requirements}>
         <IconLabel icon={Database} label={dataWarning} />
-        <IconLabel icon={MapPin} label="Needs your location" />
+        {SURVEY_DEFINITIONS[surveyType].needsLocation && (
+          <IconLabel icon={MapPin} label="Needs your location" />
+        )}
       </View>
     </Card>
   );

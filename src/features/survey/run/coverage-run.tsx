@@ -9,11 +9,10 @@ import { sizes, spacing } from '@/components/ui/theme';
 import { useNetworkType } from '@/hooks/use-network-type';
 import { FOLLOW_ZOOMS } from '@/modules/map/map-camera';
 
-import { useLiveSurvey, useRun } from '../use-run';
-import { LiveReading } from './live-reading';
+import { useRun } from '../use-run';
+import { LiveReading, useLiveLatency } from './live-reading';
 import { MapRunLayout } from './map-run-layout';
 import { RunNotices } from './run-notices';
-import { useLiveLatency } from './use-live-latency';
 
 function LastLatency(): ReactElement | null {
   const latency = useLiveLatency();
@@ -48,7 +47,7 @@ function DistanceMetric(): ReactElement {
 
 function DegradedSegmentMetric(): ReactElement {
   const { formatInteger } = useFormatters();
-  const segmentCount = useLiveSurvey((state) => state.degradedSegmentCount);
+  const segmentCount = useRun((run) => run.degradedSegmentCount);
   return <Metric label="Weak spots" quantity={{ value: formatInteger(segmentCount) }} />;
 }
 

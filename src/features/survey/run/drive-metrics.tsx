@@ -7,13 +7,13 @@ import { Text, type TextColor } from '@/components/ui/text';
 import { spacing } from '@/components/ui/theme';
 import { textVariants } from '@/components/ui/typography';
 import { useServices } from '@/hooks/app-context';
-import type { StreamStatus } from '@/modules/measurement/survey/survey-state';
+import type { StreamStatus } from '@/modules/measurement/survey/drive/drive-run';
 import { SPEED_SLOT_INTERVAL_MS } from '@/modules/measurement/survey/survey-timing';
 import type { DriveMode } from '@/modules/model/survey-summary';
 
-import { useLiveSurvey, useRun } from '../use-run';
+import { useRun, useRunOfType } from '../use-run';
+import { useLiveLatency } from './live-reading';
 import { useLargePrintVariant } from './use-large-print-variant';
-import { useLiveLatency } from './use-live-latency';
 
 /** By this age, the next speed sample has normally ended. */
 const MAX_SPEED_AGE_MS = SPEED_SLOT_INTERVAL_MS + 15_000;
@@ -42,7 +42,7 @@ function QualityMetrics(): ReactElement {
   const { formatInteger, formatLatency } = useFormatters();
   const latency = useLiveLatency();
   const latencyMs = useRun((run) => run.latencyMs);
-  const segmentCount = useLiveSurvey((state) => state.degradedSegmentCount);
+  const segmentCount = useRun((run) => run.degradedSegmentCount);
   // "No reply" is too wide for large print, so it takes the label's place.
   const label = latency !== null && latencyMs === null ? latency.text : 'Latency, ms';
   return (
@@ -56,7 +56,7 @@ function QualityMetrics(): ReactElement {
 /** Returns the age of the last measured speed once it is out of date, and null before that. */
 function useStaleSpeedAgeS(): number | null {
   const { clock } = useServices();
-  return useRun(({ summary: { lastSpeedSample, lastMeasuredSpeedSample } }) => {
+  return useRunOfType('drive', ({ summary: { lastSpeedSample, lastMeasuredSpeedSample } }) => {
     if (lastMeasuredSpeedSample === null) return null;
     const ageMs = Math.max(0, clock.getWallTimeMs() - lastMeasuredSpeedSample.timestamp);
     const isStale = lastSpeedSample !== lastMeasuredSpeedSample || ageMs > MAX_SPEED_AGE_MS;
@@ -66,7 +66,7 @@ function useStaleSpeedAgeS(): number | null {
 
 function SpeedMetrics(): ReactElement {
   const { formatSpeed, formatDuration } = useFormatters();
-  const sample = useRun((run) => run.summary.lastMeasuredSpeedSample);
+  const sample = useRunOfType('drive', (run) => run.summary.lastMeasuredSpeedSample);
   const staleAgeS = useStaleSpeedAgeS();
   const { unit } = formatSpeed(0);
   const color = staleAgeS === null ? 'primary' : 'secondary';
@@ -96,8 +96,8 @@ function StreamMetrics(): ReactElement {
   const { VideoView } = useNativeViews();
   const { formatInteger } = useFormatters();
   const { lineHeight } = textVariants[useLargePrintVariant()];
-  const endedStallCount = useRun((run) => run.summary.stallCount ?? 0);
-  const streamStatus = useRun((run) => run.streamStatus ?? 'loading');
+  const endedStallCount = useRunOfType('drive', (run) => run.summary.stallCount ?? 0);
+  const streamStatus = useRunOfType('drive', (run) => run.streamStatus ?? 'loading');
   const stallCount = endedStallCount + (streamStatus === 'stalled' ? 1 : 0);
   const { label, color } = STREAM_PRESENTATIONS[streamStatus];
 
@@ -124,7 +124,7 @@ const METRICS_BY_MODE = { quality: QualityMetrics, speed30: SpeedMetrics, stream
 /** Shows only what is being measured now: nothing in a pause, and quality at the data limit. */
 export function DriveMetrics({ driveMode }: { driveMode: DriveMode }): ReactElement | null {
   const isPaused = useRun((run) => run.status === 'paused');
-  const isDataLimitReached = useRun((run) => run.isDataLimitReached);
+  const isDataLimitReached = useRunOfType('drive', (run) => run.isDataLimitReached);
   if (isPaused) return null;
 
   const Metrics = METRICS_BY_MODE[isDataLimitReached ? 'quality' : driveMode];

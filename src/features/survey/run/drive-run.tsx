@@ -10,7 +10,7 @@ import { useIsCompactHeight } from '@/components/ui/use-is-compact-height';
 import { FOLLOW_ZOOMS } from '@/modules/map/map-camera';
 import type { DriveMode } from '@/modules/model/survey-summary';
 
-import { useRun } from '../use-run';
+import { useRun, useRunOfType } from '../use-run';
 import { DriveMetrics } from './drive-metrics';
 import { LiveReading, ReadingSurface } from './live-reading';
 import { MapRunLayout } from './map-run-layout';
@@ -31,9 +31,15 @@ function TotalsPill(): ReactElement {
 
 /** Says that a speed sample is running, or why the last one failed. */
 function SpeedSamplePill(): ReactElement | null {
-  const isSampling = useRun((run) => run.status === 'recording' && !run.isDataLimitReached);
+  const isSampling = useRunOfType(
+    'drive',
+    (run) => run.status === 'recording' && !run.isDataLimitReached,
+  );
   const isTransferActive = useRun((run) => run.isTransferActive);
-  const failureReason = useRun((run) => run.summary.lastSpeedSample?.failureReason ?? null);
+  const failureReason = useRunOfType(
+    'drive',
+    (run) => run.summary.lastSpeedSample?.failureReason ?? null,
+  );
   const hasProbeReply = useRun((run) => run.latencyMs !== null);
   if (!isSampling) return null;
   if (isTransferActive) return <Pill icon={Gauge} label="Testing speed" />;

@@ -8,7 +8,7 @@ import { useAppNavigation } from '@/hooks/use-app-navigation';
 import { useRouteMap } from '@/hooks/use-route-map';
 import type { MapPadding } from '@/modules/map/map-view-props';
 
-import { useLiveSurvey, useRun } from '../use-run';
+import { useRun } from '../use-run';
 import { GpsPill } from './gps-pill';
 
 export type LiveMapProps = {
@@ -28,8 +28,8 @@ export function LiveMap({
 }: LiveMapProps): ReactElement {
   const navigation = useAppNavigation();
   const { formatDistance } = useFormatters();
-  const route = useLiveSurvey((state) => state.route);
-  const degradedSegmentCount = useLiveSurvey((state) => state.degradedSegmentCount);
+  const route = useRun((run) => run.route);
+  const degradedSegmentCount = useRun((run) => run.degradedSegmentCount);
   const distanceM = useRun((run) => run.summary.distanceM);
   const isPositionCurrent = useRun((run) => run.status === 'recording' && !run.isWaitingForGps);
   const markedPosition = isPositionCurrent ? route.lastPoint?.fix.coordinates : null;

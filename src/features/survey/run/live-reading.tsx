@@ -2,15 +2,26 @@ import type { ReactElement, ReactNode } from 'react';
 import { type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
 import Animated, { FadeIn, useAnimatedStyle, withTiming } from 'react-native-reanimated';
 
+import { useFormatters } from '@/components/domain/formatters-context';
 import { Text } from '@/components/ui/text';
 import { spacing, useTheme } from '@/components/ui/theme';
 import { type TextVariant, textVariants } from '@/components/ui/typography';
 import { useAnnouncement } from '@/components/ui/use-announcement';
+import type { Quantity } from '@/modules/format/number-formatters';
+import { formatReplyLatency } from '@/modules/format/reply-latency';
 
 import { getReading, hasCurrentGrade } from '../reading-presentation';
 import { useRun } from '../use-run';
 
 const STACKED_ICON_SIZE = 36;
+
+/** The last probe's latency, or "No reply" without a unit. Null while the run has no grade. */
+export function useLiveLatency(): Quantity | null {
+  const formatters = useFormatters();
+  const hasGrade = useRun(hasCurrentGrade);
+  const latencyMs = useRun((run) => run.latencyMs);
+  return hasGrade ? formatReplyLatency(formatters, latencyMs) : null;
+}
 
 type LiveReadingProps = { variant: TextVariant; isStacked?: boolean };
 

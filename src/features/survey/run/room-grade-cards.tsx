@@ -12,7 +12,7 @@ import { textVariants } from '@/components/ui/typography';
 import { formatWindowLatency } from '@/modules/format/reply-latency';
 import type { Grade } from '@/modules/model/grade';
 
-import { useRun } from '../use-run';
+import { useRunOfType } from '../use-run';
 
 type GradeCardProps = { label: string; grade?: Grade | null; latencyMs?: number | null };
 
@@ -42,11 +42,11 @@ function GradeCard({ label, grade = null, latencyMs = null }: GradeCardProps): R
 }
 
 export function RoomGradeCards(): ReactElement {
-  const grades = useRun((run) => run.summary.roomGrades);
+  const grades = useRunOfType('room', (run) => run.summary.roomGrades);
   return (
     <View style={styles.row}>
-      <GradeCard label="Best" grade={grades?.bestGrade} latencyMs={grades?.bestLatencyMs} />
-      <GradeCard label="Worst" grade={grades?.worstGrade} latencyMs={grades?.worstLatencyMs} />
+      <GradeCard label="Best" grade={grades.bestGrade} latencyMs={grades.bestLatencyMs} />
+      <GradeCard label="Worst" grade={grades.worstGrade} latencyMs={grades.worstLatencyMs} />
     </View>
   );
 }

@@ -16,13 +16,12 @@ import { useAppNavigation } from '@/hooks/use-app-navigation';
 import { MIN_COMPARABLE_PROBE_COUNT } from '@/modules/analysis/comparison/room-comparison';
 import { GRADE_THRESHOLDS } from '@/modules/model/grade';
 
-import { useLiveSurvey, useRun } from '../use-run';
+import { useRun } from '../use-run';
 import { GpsPill } from './gps-pill';
-import { LiveReading, ReadingSurface } from './live-reading';
+import { LiveReading, ReadingSurface, useLiveLatency } from './live-reading';
 import { RoomGradeCards } from './room-grade-cards';
 import { RunControls } from './run-controls';
 import { RunNotices } from './run-notices';
-import { useLiveLatency } from './use-live-latency';
 
 function CurrentLatency(): ReactElement | null {
   const latency = useLiveLatency();
@@ -61,7 +60,7 @@ function LostProbeLabel(): ReactElement {
 }
 
 function LiveLatencyChart(): ReactElement {
-  const series = useLiveSurvey((state) => state.latencySeries);
+  const series = useRun((run) => run.latencySeries);
   return (
     <LatencyChart series={series} thresholds={GRADE_THRESHOLDS} timeAxis="elapsed" height={88} />
   );

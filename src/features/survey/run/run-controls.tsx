@@ -1,3 +1,4 @@
+import type { LucideIcon } from 'lucide-react-native';
 import Pause from 'lucide-react-native/icons/pause';
 import Play from 'lucide-react-native/icons/play';
 import Square from 'lucide-react-native/icons/square';
@@ -5,27 +6,37 @@ import type { ReactElement } from 'react';
 
 import { Button, ButtonRow } from '@/components/ui/button';
 import { useStores } from '@/hooks/app-context';
+import type { SurveyType } from '@/modules/model/test-record';
 
 import { useRun } from '../use-run';
 
-/** Any survey can be paused by leaving the app, but only a walk has a Pause button. */
+type ControlOptions = {
+  /** Without the button, leaving the app still pauses the survey. */
+  hasPauseButton: boolean;
+  stopButton: { label: string; icon?: LucideIcon; isLarge: boolean };
+};
+
+const CONTROL_OPTIONS: Record<SurveyType, ControlOptions> = {
+  coverage: { hasPauseButton: true, stopButton: { label: 'Stop', icon: Square, isLarge: false } },
+  drive: { hasPauseButton: false, stopButton: { label: 'Stop', icon: Square, isLarge: true } },
+  room: { hasPauseButton: false, stopButton: { label: 'Finish', isLarge: false } },
+};
+
 export function RunControls(): ReactElement {
   const { pauseSurvey, resumeSurvey, stopSurvey } = useStores().surveyStore.getState();
-  const surveyType = useRun((run) => run.request.type);
+  const { hasPauseButton, stopButton } = useRun((run) => CONTROL_OPTIONS[run.type]);
   const isPaused = useRun((run) => run.status === 'paused');
-  const stopPresentation =
-    surveyType === 'room' ? { label: 'Finish' } : { label: 'Stop', icon: Square };
 
   return (
     <ButtonRow>
       {isPaused && <Button label="Resume" icon={Play} isIconFilled onPress={resumeSurvey} />}
-      {!isPaused && surveyType === 'coverage' && (
+      {!isPaused && hasPauseButton && (
         <Button label="Pause" icon={Pause} isIconFilled variant="secondary" onPress={pauseSurvey} />
       )}
       <Button
-        {...stopPresentation}
+        {...stopButton}
         isIconFilled
-        isLarge={surveyType === 'drive' && !isPaused}
+        isLarge={stopButton.isLarge && !isPaused}
         variant={isPaused ? 'secondary' : 'primary'}
         onPress={stopSurvey}
       />

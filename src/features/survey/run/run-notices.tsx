@@ -10,7 +10,7 @@ import { useShallow } from 'zustand/react/shallow';
 
 import { Notice } from '@/components/ui/notice';
 import { useAnnouncement } from '@/components/ui/use-announcement';
-import type { SurveyRun } from '@/modules/measurement/survey/survey-state';
+import type { SurveyRun } from '@/modules/measurement/survey/survey-definitions';
 import type { PauseReason } from '@/modules/model/survey-events';
 
 import { LocationNotice } from '../location-notice';
@@ -79,10 +79,10 @@ export function listNotices(run: SurveyRun): RunNotice[] {
   if (run.pauseReason !== null) return [PAUSE_NOTICES[run.pauseReason]];
   return [
     run.hasProbeServiceError && PROBE_SERVICE_NOTICE,
-    run.streamStatus === 'serviceError' && VIDEO_SERVICE_NOTICE,
-    run.isDataLimitReached && DATA_LIMIT_NOTICE,
+    run.type === 'drive' && run.streamStatus === 'serviceError' && VIDEO_SERVICE_NOTICE,
+    run.type === 'drive' && run.isDataLimitReached && DATA_LIMIT_NOTICE,
     run.isCaptivePortalLikely && CAPTIVE_PORTAL_NOTICE,
-    run.isWifiLost && WIFI_LOST_NOTICE,
+    run.type === 'room' && run.isWifiLost && WIFI_LOST_NOTICE,
   ].filter((notice) => notice !== false);
 }
 

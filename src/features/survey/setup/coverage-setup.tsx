@@ -10,7 +10,7 @@ import { SurveyInstructions } from './survey-instructions';
 import { useSurveyStart } from './use-survey-start';
 
 export function CoverageSetup(): ReactElement {
-  const { canStart, isStarting, startSurvey } = useSurveyStart();
+  const { canStart, isStarting, startSurvey } = useSurveyStart('coverage');
   const isCompact = useIsCompactHeight();
   const bytesPerHour = estimateBytesPerHour('quality');
 

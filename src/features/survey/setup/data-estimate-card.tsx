@@ -7,7 +7,7 @@ import { Metric } from '@/components/ui/metric';
 import { Text } from '@/components/ui/text';
 import { spacing } from '@/components/ui/theme';
 import { ASSUMED_SPEEDS, type LinkSpeeds } from '@/modules/measurement/survey/drive/data-estimate';
-import { STREAM_BITRATE_MBPS } from '@/modules/measurement/survey/drive/video-stream';
+import { STREAM_BITRATE_MBPS } from '@/modules/measurement/survey/drive/data-estimate';
 import type { DriveMode } from '@/modules/model/survey-summary';
 
 type DataEstimateCardProps = {

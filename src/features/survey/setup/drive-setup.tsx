@@ -28,7 +28,7 @@ import { useSurveyStart } from './use-survey-start';
 export function DriveSetup(): ReactElement {
   const navigation = useAppNavigation();
   const { formatBytes, formatDuration } = useFormatters();
-  const { canStart, isStarting, startSurvey } = useSurveyStart();
+  const { canStart, isStarting, startSurvey } = useSurveyStart('drive');
   const { server } = useSelectedServer();
   const isOnWifi = useNetworkType() === 'wifi';
   const [driveMode, setDriveMode] = useSetting('driveMode');

@@ -19,7 +19,7 @@ import { SurveyInstructions } from './survey-instructions';
 import { useSurveyStart } from './use-survey-start';
 
 export function RoomSetup(): ReactElement {
-  const { canStart, isStarting, startSurvey } = useSurveyStart();
+  const { canStart, isStarting, startSurvey } = useSurveyStart('room');
   const hasStarted = useActiveRequest() !== null;
   const tests = useFinishedTests();
   const recentNames = useMemo(() => listRecentSpotNames(tests), [tests]);

@@ -10,6 +10,7 @@ import { StackHeader } from '@/components/ui/screen-header';
 import { useStores } from '@/hooks/app-context';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
 import { useNetworkType } from '@/hooks/use-network-type';
+import { SURVEY_DEFINITIONS } from '@/modules/measurement/survey/survey-definitions';
 import { mayUseCellularData } from '@/modules/model/network';
 import type { SurveyType } from '@/modules/model/test-record';
 
@@ -22,7 +23,7 @@ type SetupFrameProps = {
   footer?: ReactNode;
 };
 
-/** A setup screen, which opens with whatever blocks the survey or costs data. */
+/** A setup screen. Notices of unmet preconditions and cellular data use precede `children`. */
 export function SetupFrame({
   surveyType,
   bytesPerHour,
@@ -49,7 +50,7 @@ export function SetupFrame({
           message="You can start as soon as it ends."
         />
       )}
-      <LocationNotice phase="setup" />
+      {SURVEY_DEFINITIONS[surveyType].needsLocation && <LocationNotice phase="setup" />}
       {mayUseCellularData(networkType) && (
         <Notice
           icon={NETWORK_PRESENTATIONS[networkType].icon}

@@ -10,7 +10,7 @@ import { ListRow } from '@/components/ui/list-row';
 
 type SurveyInstructionsProps = { title: string; subtitle: string; bytesPerHour: number };
 
-/** What to know before a survey on foot. `title` and `subtitle` say how to walk. */
+/** The instructions of a coverage or room survey: `title`, `subtitle` and its data use. */
 export function SurveyInstructions({
   title,
   subtitle,

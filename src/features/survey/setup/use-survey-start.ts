@@ -5,7 +5,11 @@ import { useStores } from '@/hooks/app-context';
 import { showErrorToast } from '@/hooks/toasts';
 import { useNetworkType } from '@/hooks/use-network-type';
 import { canReceiveFixes } from '@/modules/location/location-provider';
-import type { SurveyRequest } from '@/modules/measurement/survey/survey-state';
+import {
+  SURVEY_DEFINITIONS,
+  type SurveyRequest,
+} from '@/modules/measurement/survey/survey-definitions';
+import type { SurveyType } from '@/modules/model/test-record';
 
 import { useLocationAccess } from '../use-location-access';
 
@@ -16,10 +20,12 @@ type SurveyStart = {
   startSurvey: (request: SurveyRequest) => void;
 };
 
-export function useSurveyStart(): SurveyStart {
+export function useSurveyStart(surveyType: SurveyType): SurveyStart {
   const { surveyStore, activeRunStore } = useStores();
   const isOnline = useNetworkType() !== 'none';
   const access = useLocationAccess();
+  const mayReceiveFixes = access === null || access === 'notAsked' || canReceiveFixes(access);
+  const isLocationReady = mayReceiveFixes || !SURVEY_DEFINITIONS[surveyType].needsLocation;
   const isLockFree = useStore(activeRunStore, (state) => state.activeTestType === null);
   const { mutate, isPending } = useMutation({
     mutationFn: (request: SurveyRequest) => surveyStore.getState().startSurvey(request),
@@ -32,10 +38,7 @@ export function useSurveyStart(): SurveyStart {
   });
 
   return {
-    canStart:
-      isOnline &&
-      isLockFree &&
-      (access === null || access === 'notAsked' || canReceiveFixes(access)),
+    canStart: isOnline && isLockFree && isLocationReady,
     isStarting: isPending,
     startSurvey: mutate,
   };

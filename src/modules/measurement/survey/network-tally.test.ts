@@ -1,7 +1,7 @@
 import type { NetworkType } from '@/modules/model/network';
 import { buildDriveRequest, recordSurvey } from '@tests/support/survey-phone';
 
-import type { SurveyRequest } from './survey-state';
+import type { SurveyRequest } from './survey-definitions';
 
 async function recordAfterLeavingWifi(request: SurveyRequest, networkType: NetworkType) {
   const phone = await recordSurvey(5000, request);

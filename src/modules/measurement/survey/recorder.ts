@@ -1,24 +1,33 @@
-import type { StoreApi } from 'zustand/vanilla';
-
 import { mayUseCellularData } from '@/modules/model/network';
 import type { PauseReason, SurveyEvent } from '@/modules/model/survey-events';
 import type { Test } from '@/modules/model/test-record';
 
-import { createSpokenAlerts, type Speech } from './drive/spoken-alerts';
-import { type MeasurementDependencies, startMeasurement } from './measurement';
+import { startMeasurement } from './measurement';
 import { createNetworkTally } from './network-tally';
-import type { EventTime } from './run-context';
-import { createRunLog, IDLE_READINGS } from './run-log';
-import { findInterruptedStall, type RunSnapshot } from './run-snapshots';
+import type { EventTime, RunAccess, RunDependencies } from './run-context';
+import { createRunLog } from './run-log';
+import type { RunSnapshot } from './run-snapshots';
 import { createRunWriter, type RunWriterDependencies } from './run-writer';
-import type { SurveyRun } from './survey-state';
+import { SURVEY_DEFINITIONS, type SurveyRun } from './survey-definitions';
+import type { BaseRun, SurveyStore } from './survey-state';
 
-export type RecorderDependencies = MeasurementDependencies &
-  RunWriterDependencies & { speech: Speech };
+/** The live values of a run that is not measuring. */
+const IDLE_READINGS = {
+  grade: null,
+  latencyMs: null,
+  isWaitingForGps: false,
+  hasProbeServiceError: false,
+  isCaptivePortalLikely: false,
+  isTransferActive: false,
+} satisfies Partial<BaseRun>;
+
+export type RecorderDependencies = RunDependencies & RunWriterDependencies;
+
+type RecorderOptions = { surveyStore: SurveyStore; onTimeLimit: () => void };
 
 /** The life cycle of one run. `startRun` and `finishRun` return false when their write fails. */
 export type Recorder = {
-  runStore: StoreApi<SurveyRun>;
+  getRun: () => SurveyRun;
   startRun: () => boolean;
   /** Replaces `startRun` for a run whose recording a crash ended at `crashTime`. */
   restoreRun: (crashTime: EventTime) => void;
@@ -30,38 +39,77 @@ export type Recorder = {
 export function createRecorder(
   dependencies: RecorderDependencies,
   snapshot: RunSnapshot,
-  onTimeLimit: () => void,
+  { surveyStore, onTimeLimit }: RecorderOptions,
 ): Recorder {
-  const { clock, networkMonitor, speech } = dependencies;
+  const { clock, networkMonitor } = dependencies;
   const { request } = snapshot.checkpoint;
-  const { runStore, addEvent, addBytes, createResults } = createRunLog(snapshot);
+  const definition = SURVEY_DEFINITIONS[request.type];
+  const survey = { type: request.type, networkType: snapshot.test.networkType };
+  const accumulator = definition.createAccumulator(survey, request);
+  const alerts = definition.createAlerts?.(dependencies, request);
   const writer = createRunWriter(dependencies, snapshot.test, snapshot.events.length);
   const networkTally = createNetworkTally(snapshot);
-  const alerts =
-    request.type === 'drive' && request.shouldSpeakAlerts ? createSpokenAlerts(speech) : null;
-  let measurementController: AbortController | null = null;
+  const runLog = createRunLog(survey, accumulator);
+  snapshot.events.forEach(runLog.addEvent);
 
-  runStore.subscribe((run) => {
-    if (run.isDataLimitReached) alerts?.announceDataLimit();
-  });
+  const runAccess: RunAccess<SurveyRun> = {
+    getRun,
+    updateRun,
+    subscribeToRun: surveyStore.subscribe,
+  };
+  let measurementController: AbortController | null = null;
+  // The compiler cannot infer that the definition, checkpoint and summary have the same survey type.
+  let run = {
+    ...definition.initialState,
+    ...snapshot.checkpoint,
+    ...runLog.getState(),
+    ...IDLE_READINGS,
+    status: 'warmingUp',
+    pauseReason: null,
+    elapsedMs: 0,
+  } as SurveyRun;
+
+  function getRun(): SurveyRun {
+    return run;
+  }
+
+  function updateRun(changes: Partial<BaseRun>): void {
+    run = Object.assign({}, run, changes);
+    if (surveyStore.getState().run?.testId === run.testId) surveyStore.setState({ run });
+    alerts?.announceState(run);
+  }
+
+  function addEvent(event: SurveyEvent): void {
+    runLog.addEvent(event);
+    updateRun(runLog.getState());
+  }
+
+  function countBytes(byteCount: number): void {
+    const isCellular = mayUseCellularData(networkMonitor.getState().type);
+    updateRun({
+      bytesUsed: run.bytesUsed + byteCount,
+      cellularBytesUsed: run.cellularBytesUsed + (isCellular ? byteCount : 0),
+    });
+  }
 
   function getCurrentTime(): EventTime {
-    return { timestamp: clock.getWallTimeMs(), elapsedMs: runStore.getState().elapsedMs };
+    return { timestamp: clock.getWallTimeMs(), elapsedMs: run.elapsedMs };
   }
 
   /** Returns null unless the last event is a pause. */
   function getPauseTimestamp(): number | null {
-    const { events } = runStore.getState();
+    const { events } = run;
     const lastEvent = events[events.length - 1];
     return lastEvent?.kind === 'pause' ? lastEvent.timestamp : null;
   }
 
   function saveTest(status: Test['status'], endedAt: number | null = null): boolean {
-    // A room is graded against the network on which its survey started.
-    const network = request.type === 'room' ? {} : networkTally.getMainNetwork();
-    return writer.writeTest(runStore.getState(), {
-      ...createResults(),
+    const network = definition.savedNetwork === 'mostSampled' && networkTally.getMainNetwork();
+    return writer.writeTest(run, {
+      ...accumulator.createResults(run),
       ...network,
+      bytesUsed: run.bytesUsed,
+      cellularBytesUsed: run.cellularBytesUsed,
       status,
       endedAt,
     });
@@ -74,20 +122,19 @@ export function createRecorder(
       networkTally.addSample({ networkType, carrierOrSsid });
       alerts?.addSample(event);
     }
-    if (!writer.writeProgress(runStore.getState())) pauseRun('storageError');
+    if (!writer.writeProgress(run)) pauseRun('storageError');
   }
 
   function beginMeasuring(): void {
     measurementController = new AbortController();
-    runStore.setState({ status: 'warmingUp', pauseReason: null });
+    updateRun({ status: 'warmingUp', pauseReason: null });
     void startMeasurement(dependencies, {
-      survey: snapshot.test,
-      runStore,
+      ...runAccess,
+      survey,
       signal: measurementController.signal,
       recordEvent,
       onTimeLimit,
-      countBytes: (byteCount) =>
-        addBytes(byteCount, mayUseCellularData(networkMonitor.getState().type)),
+      countBytes,
     });
   }
 
@@ -101,7 +148,7 @@ export function createRecorder(
   function recordPause(reason: PauseReason, time: EventTime): void {
     if (getPauseTimestamp() === null) addEvent({ kind: 'pause', ...time, reason });
     const pauseReason = saveTest('paused') ? reason : 'storageError';
-    runStore.setState({ ...IDLE_READINGS, status: 'paused', pauseReason });
+    updateRun({ ...IDLE_READINGS, status: 'paused', pauseReason });
   }
 
   function pauseRun(reason: PauseReason): void {
@@ -112,7 +159,7 @@ export function createRecorder(
   }
 
   return {
-    runStore,
+    getRun,
     pauseRun,
 
     startRun: () => {
@@ -122,9 +169,8 @@ export function createRecorder(
     },
 
     restoreRun: (crashTime) => {
-      const stall = findInterruptedStall(snapshot, crashTime);
-      if (stall !== null) addEvent(stall);
-      runStore.setState({ elapsedMs: crashTime.elapsedMs, stallStart: null });
+      definition.recoverEvents?.(runAccess, crashTime).forEach(addEvent);
+      updateRun({ elapsedMs: crashTime.elapsedMs });
       recordPause('crash', crashTime);
     },
 
@@ -134,7 +180,7 @@ export function createRecorder(
         beginMeasuring();
         recordEvent({ kind: 'resume', ...getCurrentTime() });
       } else {
-        runStore.setState({ pauseReason: 'storageError' });
+        updateRun({ pauseReason: 'storageError' });
       }
     },
 

@@ -1,15 +1,30 @@
-import type { StoreApi } from 'zustand/vanilla';
-
 import type { GradedSurvey } from '@/modules/grading/grade-window';
+import type { LocationDependencies } from '@/modules/location/location-provider';
 import type { Position } from '@/modules/model/position';
 import type { SurveyEvent } from '@/modules/model/survey-events';
+import type { RouterTimerDependencies } from '@/modules/network/router/router-timer';
 
-import type { SurveyRun } from './survey-state';
+import type { DriveTransferDependencies } from './drive/drive-transfers';
+import type { Speech } from './drive/spoken-alerts';
+import type { RunProber, RunProberDependencies } from './run-prober';
+import type { BaseRun } from './survey-state';
+
+export type RunDependencies = LocationDependencies &
+  RunProberDependencies &
+  RouterTimerDependencies &
+  DriveTransferDependencies & { speech: Speech };
+
+/** Reads and updates one run. Updates after the run has finished do not reach the survey store. */
+export type RunAccess<Run = BaseRun> = {
+  getRun(this: void): Run;
+  updateRun(this: void, changes: Partial<Run>): void;
+  /** Returns the function that unsubscribes. */
+  subscribeToRun(this: void, listener: () => void): () => void;
+};
 
 /** What the recorder gives to the parts that measure. */
-export type RunContext = {
+export type RunContext<Run = BaseRun> = RunAccess<Run> & {
   survey: GradedSurvey;
-  runStore: StoreApi<SurveyRun>;
   /** Aborts at the next pause or stop. An abort listener can still record an event. */
   signal: AbortSignal;
   recordEvent: (event: SurveyEvent) => void;
@@ -21,4 +36,7 @@ export type EventTime = Pick<SurveyEvent, 'timestamp' | 'elapsedMs'>;
 export type TimeAndPosition = EventTime & Position;
 
 /** A run's context once its warm-up has ended and its time is running. */
-export type RecordingContext = RunContext & { getTimeAndPosition: () => TimeAndPosition };
+export type RecordingContext<Run = BaseRun> = RunContext<Run> & {
+  getTimeAndPosition: () => TimeAndPosition;
+  sendSampleProbe: RunProber['sendSampleProbe'];
+};

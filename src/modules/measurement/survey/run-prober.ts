@@ -25,7 +25,7 @@ export type RunProber = {
 
 export function createRunProber(
   { probeClient, clock, networkMonitor }: RunProberDependencies,
-  { runStore, signal, countBytes }: RunContext,
+  { getRun, updateRun, signal, countBytes }: RunContext,
 ): RunProber {
   const probeDependencies: ProbeDependencies = {
     clock,
@@ -46,7 +46,7 @@ export function createRunProber(
   async function selectRegion(): Promise<void> {
     isSelectingRegion = true;
     const probeRegion = await selectFastestRegion(probeDependencies);
-    if (!signal.aborted) runStore.setState({ probeRegion });
+    if (!signal.aborted) updateRun({ probeRegion });
     isSelectingRegion = false;
   }
 
@@ -64,14 +64,14 @@ export function createRunProber(
   return {
     warmUp: async () => {
       if (isOffline()) return;
-      const { probeRegion } = runStore.getState();
+      const { probeRegion } = getRun();
       if (probeRegion === null) await selectRegion();
       else await warmUpRegion(probeDependencies, probeRegion);
     },
 
     sendSampleProbe: () => {
       if (isOffline()) return Promise.resolve(createFailedResult('offline'));
-      const { probeRegion } = runStore.getState();
+      const { probeRegion } = getRun();
       if (probeRegion === null) return sendProbeWithoutRegion();
       return sendProbe(probeDependencies, probeRegion);
     },

@@ -1,74 +1,48 @@
 import type { Clock } from '@/lib/utils/clock';
-import { collapseWhitespace } from '@/lib/utils/text';
 import type { NetworkMonitor } from '@/modules/device/device-state';
 import { readEvents } from '@/modules/history/event-files';
-import { DEFAULT_SETTINGS } from '@/modules/model/settings';
-import type { StallEvent, SurveyEvent } from '@/modules/model/survey-events';
-import {
-  type BaseTest,
-  createRunningTest,
-  getDriveMode,
-  type SurveyTest,
-} from '@/modules/model/test-record';
+import type { SurveyEvent } from '@/modules/model/survey-events';
+import { type BaseTest, createRunningTest, type SurveyTest } from '@/modules/model/test-record';
 import type { FileStore } from '@/modules/storage/file-store';
 
 import { type Checkpoint, readCheckpoint } from './checkpoint';
-import { getSpeedServer } from './drive/drive-options';
 import type { EventTime } from './run-context';
-import type { SurveyRequest } from './survey-state';
+import { SURVEY_DEFINITIONS, type SurveyRequest } from './survey-definitions';
 import { SAMPLE_INTERVAL_MS } from './survey-timing';
 
 /** What a recorder starts from: a new run, or one that a crash left on disk. */
 export type RunSnapshot = {
-  test: SurveyTest;
+  test: BaseTest;
   checkpoint: Checkpoint;
   events: readonly SurveyEvent[];
 };
 
 type NewRunDependencies = { createId: () => string; networkMonitor: NetworkMonitor; clock: Clock };
 
-function createCheckpoint(
-  test: BaseTest & Partial<Pick<SurveyTest, 'surveySummary'>>,
-  request: SurveyRequest,
-): Checkpoint {
+function inferCheckpoint(test: SurveyTest): Checkpoint {
   return {
     testId: test.id,
-    request,
-    probeRegion: test.surveySummary?.probeRegion ?? null,
+    probeRegion: test.surveySummary.probeRegion,
     bytesUsed: test.bytesUsed,
     cellularBytesUsed: test.cellularBytesUsed,
-    hasStreamPlayed: typeof test.surveySummary?.stallCount === 'number',
-    stallStart: null,
+    ...SURVEY_DEFINITIONS[test.type].inferCheckpoint(test),
   };
-}
-
-/** Reconstructs the request of a run whose checkpoint is damaged. */
-function inferRequest(test: SurveyTest): SurveyRequest {
-  const { type, name } = test;
-  const driveMode = getDriveMode(test);
-  if (type === 'room') return { type, spotName: name ?? '' };
-  if (driveMode === null) return { type: 'coverage' };
-  const { cellularLimitBytes } = DEFAULT_SETTINGS;
-  return { type: 'drive', driveMode, server: null, cellularLimitBytes, shouldSpeakAlerts: false };
 }
 
 export function createNewSnapshot(
   { createId, networkMonitor, clock }: NewRunDependencies,
   request: SurveyRequest,
 ): RunSnapshot {
-  // The recorder adds the summaries before the first write.
-  const test = {
-    ...createRunningTest({
-      id: createId(),
-      startedAt: clock.getWallTimeMs(),
-      network: networkMonitor.getState(),
-    }),
-    type: request.type,
-    name: request.type === 'room' ? collapseWhitespace(request.spotName) : null,
-    ...(request.type === 'drive' && { driveMode: request.driveMode }),
-    serverId: getSpeedServer(request)?.id ?? null,
-  } as SurveyTest;
-  return { test, checkpoint: createCheckpoint(test, request), events: [] };
+  const test = createRunningTest({
+    id: createId(),
+    startedAt: clock.getWallTimeMs(),
+    network: networkMonitor.getState(),
+  });
+  return {
+    test,
+    checkpoint: { testId: test.id, request, probeRegion: null, bytesUsed: 0, cellularBytesUsed: 0 },
+    events: [],
+  };
 }
 
 export async function readSnapshot(fileStore: FileStore, test: SurveyTest): Promise<RunSnapshot> {
@@ -78,8 +52,7 @@ export async function readSnapshot(fileStore: FileStore, test: SurveyTest): Prom
   ]);
   return {
     test,
-    checkpoint:
-      checkpoint?.testId === test.id ? checkpoint : createCheckpoint(test, inferRequest(test)),
+    checkpoint: checkpoint?.testId === test.id ? checkpoint : inferCheckpoint(test),
     events: events.filter((event) => 'elapsedMs' in event),
   };
 }
@@ -94,19 +67,4 @@ export function findRecordingEnd({ test, events }: RunSnapshot): EventTime {
     timestamp: lastEvent.timestamp + durationMs,
     elapsedMs: lastEvent.elapsedMs + durationMs,
   };
-}
-
-/** Returns the stall that was in progress at `crashTime`, if any. */
-export function findInterruptedStall(
-  { checkpoint: { stallStart }, events }: RunSnapshot,
-  crashTime: EventTime,
-): StallEvent | null {
-  if (stallStart === null) return null;
-
-  // Events are written before the checkpoint, so a crash between the two leaves the stall in both.
-  const isStored = events.some(
-    ({ kind, elapsedMs }) => kind === 'stall' && elapsedMs === stallStart.elapsedMs,
-  );
-  const durationMs = crashTime.elapsedMs - stallStart.elapsedMs;
-  return isStored || durationMs <= 0 ? null : { kind: 'stall', ...stallStart, durationMs };
 }

@@ -1,42 +1,46 @@
 import type { Clock } from '@/lib/utils/clock';
+import type { Logger } from '@/modules/device/logger';
 import { appendEvent } from '@/modules/history/event-files';
 import type { HistoryStore } from '@/modules/history/history-store';
-import { isFinishedTest, reviseTest, type Test } from '@/modules/model/test-record';
+import { type BaseTest, isFinishedTest, reviseTest } from '@/modules/model/test-record';
 import type { FileStore } from '@/modules/storage/file-store';
 
 import { deleteCheckpoint, writeCheckpoint } from './checkpoint';
-import type { SurveyRun } from './survey-state';
+import type { SurveyResults } from './summary-accumulator';
+import type { SurveyRun } from './survey-definitions';
 
 export type RunWriterDependencies = {
   fileStore: FileStore;
   historyStore: HistoryStore;
   clock: Clock;
+  logger: Logger;
 };
 
-/** Each method returns false when the disk refuses a write. The next call writes what is missing. */
+/** Each method returns false when a write fails. The next call writes what is missing. */
 type RunWriter = {
   /** Writes the run's new events and its checkpoint, at a constant cost. */
   writeProgress: (run: SurveyRun) => boolean;
-  /** Writes the run's new events, and its test record with `changes`. */
-  writeTest: (run: SurveyRun, changes: Partial<Test>) => boolean;
+  /** Writes the run's new events, and its test record with `results`. */
+  writeTest: (run: SurveyRun, results: SurveyResults) => boolean;
 };
 
-function attemptWrite(write: () => void): boolean {
-  try {
-    write();
-    return true;
-  } catch {
-    return false;
-  }
-}
-
 export function createRunWriter(
-  { fileStore, historyStore, clock }: RunWriterDependencies,
-  initialTest: Test,
+  { fileStore, historyStore, clock, logger }: RunWriterDependencies,
+  initialTest: BaseTest,
   storedEventCount: number,
 ): RunWriter {
   let test = initialTest;
   let writtenEventCount = storedEventCount;
+
+  function attemptWrite(write: () => void): boolean {
+    try {
+      write();
+      return true;
+    } catch (error) {
+      logger.logError(`Writing the survey failed: testId=${test.id}`, error);
+      return false;
+    }
+  }
 
   // One append per event, so that a retry after a partial write duplicates nothing.
   function writeNewEvents({ events }: SurveyRun): void {
@@ -53,12 +57,13 @@ export function createRunWriter(
         writeCheckpoint(fileStore, run);
       }),
 
-    writeTest: (run, changes) =>
+    writeTest: (run, results) =>
       attemptWrite(() => {
         writeNewEvents(run);
-        test = reviseTest(test, changes, clock.getWallTimeMs());
+        const survey = { ...reviseTest(test, {}, clock.getWallTimeMs()), ...results };
+        test = survey;
         if (!isFinishedTest(test)) writeCheckpoint(fileStore, run);
-        historyStore.getState().saveTest(test);
+        historyStore.getState().saveTest(survey);
         if (isFinishedTest(test)) deleteCheckpoint(fileStore);
       }),
   };

@@ -1,38 +1,33 @@
 import { startInterval } from '@/lib/utils/interval';
-import {
-  createGradeWindow,
-  getGradedLatencyMs,
-  isWifiLostSample,
-} from '@/modules/grading/grade-window';
+import { createGradeWindow, getGradedLatencyMs } from '@/modules/grading/grade-window';
 import type { Sample } from '@/modules/model/survey-events';
 import { createCaptivePortalDetector } from '@/modules/network/probe/captive-portal';
-import {
-  createRouterTimer,
-  type RouterTimerDependencies,
-} from '@/modules/network/router/router-timer';
 
-import type { RecordingContext } from './run-context';
-import type { RunProber } from './run-prober';
+import type { RecordingContext, RunDependencies } from './run-context';
 import { SAMPLE_INTERVAL_MS } from './survey-timing';
+
+type SamplingOptions = {
+  /** Runs beside each probe. Without it, a sample's `routerRttMs` is null. */
+  measureRouterRtt?: () => Promise<number | null>;
+  onSample?: (sample: Sample) => void;
+};
 
 /** Records a sample every 2 s. A probe in flight at a pause is discarded. */
 export function startSampling(
-  dependencies: RouterTimerDependencies,
+  { clock, networkMonitor }: RunDependencies,
   context: RecordingContext,
-  prober: RunProber,
+  { measureRouterRtt, onSample }: SamplingOptions = {},
 ): void {
-  const { clock, networkMonitor } = dependencies;
-  const { survey, runStore, signal } = context;
+  const { survey, getRun, updateRun, signal } = context;
   const gradeWindow = createGradeWindow(survey);
   const detectCaptivePortal = createCaptivePortalDetector();
-  const measureRouterRtt = survey.type === 'room' ? createRouterTimer(dependencies, signal) : null;
 
   async function measureUngradedSample(): Promise<Sample | null> {
     const timeAndPosition = context.getTimeAndPosition();
     const networkType = networkMonitor.getState().type;
-    const { isTransferActive } = runStore.getState();
+    const { isTransferActive } = getRun();
     const [result, routerRttMs = null] = await Promise.all([
-      prober.sendSampleProbe(),
+      context.sendSampleProbe(),
       measureRouterRtt?.(),
     ]);
     if (result === null) return null;
@@ -52,14 +47,14 @@ export function startSampling(
   function recordSample(ungradedSample: Sample): void {
     const sample = { ...ungradedSample, grade: gradeWindow.addSample(ungradedSample) };
     if (!sample.isTransferActive) {
-      runStore.setState({
+      updateRun({
         grade: sample.grade,
         latencyMs: getGradedLatencyMs(survey, sample),
         hasProbeServiceError: sample.probeFailure === 'serviceError',
         isCaptivePortalLikely: detectCaptivePortal(sample),
-        isWifiLost: isWifiLostSample(survey, sample),
       });
     }
+    onSample?.(sample);
     context.recordEvent(sample);
   }
 

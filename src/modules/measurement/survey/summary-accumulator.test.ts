@@ -2,26 +2,35 @@ import { UNKNOWN_POSITION } from '@/modules/model/position';
 import type { Sample } from '@/modules/model/survey-events';
 import type { SurveyType } from '@/modules/model/test-record';
 import { buildSample } from '@dev/sample-data/record-builders';
+import { buildDriveRequest } from '@tests/support/survey-phone';
 
-import { createSummaryAccumulator } from './summary-accumulator';
+import { SURVEY_DEFINITIONS } from './survey-definitions';
 
 const LOST = { latencyMs: null, lost: true, probeFailure: 'timeout' } as const;
 const OFFLINE = { ...LOST, probeFailure: 'offline', networkType: 'none', grade: 'none' } as const;
 
+const REQUESTS = {
+  coverage: { type: 'coverage' },
+  drive: buildDriveRequest(),
+  room: { type: 'room', spotName: 'Kitchen' },
+} as const;
+
 /** A number is a reply with that latency. */
 function summarizeSurvey(type: SurveyType, entries: (number | Partial<Sample> | 'pause')[]) {
-  const survey = { type, name: 'Kitchen', networkType: 'wifi', driveMode: null } as const;
-  const { addEvent, createSummaries } = createSummaryAccumulator(survey);
+  const request = REQUESTS[type];
+  const { addEvent, createResults } = SURVEY_DEFINITIONS[type].createAccumulator(
+    { type, networkType: 'wifi' },
+    request,
+  );
   for (const entry of entries) {
     if (entry === 'pause') addEvent({ kind: 'pause', timestamp: 0, elapsedMs: 0, reason: 'user' });
     else addEvent(buildSample(typeof entry === 'number' ? { latencyMs: entry } : entry));
   }
-  const { surveySummary, roomSummary } = createSummaries({
-    activeDurationMs: 0,
+  const { surveySummary, roomSummary } = createResults({
+    request,
+    elapsedMs: 0,
     probeRegion: null,
-    serverName: null,
-    wasDataLimitReached: false,
-    hasStreamPlayed: false,
+    cellularBytesUsed: 0,
   });
   return { ...surveySummary, ...roomSummary };
 }

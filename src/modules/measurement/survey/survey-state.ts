@@ -1,49 +1,39 @@
 import type { StoreApi } from 'zustand/vanilla';
 
+import type { LatencySeries } from '@/modules/grading/latency-series';
+import type { Route } from '@/modules/map/route';
 import type { Grade } from '@/modules/model/grade';
-import type { Server } from '@/modules/model/server';
-import type { PauseReason, StallEvent, SurveyEvent } from '@/modules/model/survey-events';
-import type { DriveMode } from '@/modules/model/survey-summary';
+import type { PauseReason, SurveyEvent } from '@/modules/model/survey-events';
 
 import type { LiveSummary } from './summary-accumulator';
+import type { SurveyRequest, SurveyRun } from './survey-definitions';
 
-export type DriveRequest = {
-  type: 'drive';
-  driveMode: DriveMode;
-  /** The server of mode `speed30`. Without one, the drive records quality only. */
-  server: Server | null;
-  /** Null turns the limit off. */
-  cellularLimitBytes: number | null;
-  shouldSpeakAlerts: boolean;
-};
-
-export type SurveyRequest =
-  { type: 'coverage' } | { type: 'room'; spotName: string } | DriveRequest;
-
-/** `loading` is a stream's initial buffering, until it has lasted long enough to be a stall. */
-export type StreamStatus = 'loading' | 'playing' | 'stalled' | 'serviceError';
-
-/** A running or paused survey. */
-export type SurveyRun = {
-  testId: string;
-  request: SurveyRequest;
-  /** `warmingUp` follows each start and resume, and takes no samples. */
-  status: 'warmingUp' | 'recording' | 'paused';
-  /** Null unless paused. */
-  pauseReason: PauseReason | null;
+export type RunLogState = {
   /**
    * One array for the whole run, appended in place: select `eventCount` and read the new entries.
    * Samples, pauses and resumes are in time order. A stall or speed sample follows when it ends.
    */
   events: readonly SurveyEvent[];
   eventCount: number;
+  summary: LiveSummary;
+  route: Route;
+  latencySeries: LatencySeries;
+  degradedSegmentCount: number;
+};
+
+/** The state that runs of every survey type have. */
+export type BaseRun = RunLogState & {
+  testId: string;
+  /** `warmingUp` follows each start and resume, and takes no samples. */
+  status: 'warmingUp' | 'recording' | 'paused';
+  /** Null unless paused. */
+  pauseReason: PauseReason | null;
   /** Recording time, updated every second. */
   elapsedMs: number;
   /** The grade of the last gradable sample since the start or resume. */
   grade: Grade | null;
   /** The latency of that sample; null when its probe was lost. */
   latencyMs: number | null;
-  summary: LiveSummary;
   /** Null until a region has replied. */
   probeRegion: string | null;
   bytesUsed: number;
@@ -53,17 +43,8 @@ export type SurveyRun = {
   hasProbeServiceError: boolean;
   /** The last probes were intercepted or reset, as by a network that requires a sign-in. */
   isCaptivePortalLikely: boolean;
-  /** A room survey that started on Wi-Fi is now without it. */
-  isWifiLost: boolean;
   /** A speed sample is moving data. */
   isTransferActive: boolean;
-  /** Transfers have stopped at the cellular limit. They continue on Wi-Fi. */
-  isDataLimitReached: boolean;
-  /** Null while no stream is open. */
-  streamStatus: StreamStatus | null;
-  hasStreamPlayed: boolean;
-  /** The start of the stall in progress, which becomes an event when it ends. */
-  stallStart: Omit<StallEvent, 'kind' | 'durationMs'> | null;
 };
 
 export type StartOutcome =
@@ -76,12 +57,12 @@ export type SurveyState = {
   run: SurveyRun | null;
   /** Set in the update that clears `run`, and cleared by the next start. */
   finishedRun: FinishedRun | null;
-  /** Asks for location access first if it was never asked. `run` is set once it has `started`. */
+  /** Asks for location access if the type needs it. `run` is set once it has `started`. */
   startSurvey: (request: SurveyRequest) => Promise<StartOutcome>;
   pauseSurvey: () => void;
-  /** While the disk refuses writes, the run stays paused with `storageError`. */
+  /** While writes fail, the run stays paused with `storageError`. */
   resumeSurvey: () => void;
-  /** Saves the run. When the disk refuses it, the run is paused with `storageError` instead. */
+  /** Saves the run. When the write fails, the run is paused with `storageError` instead. */
   stopSurvey: () => void;
 };
 export type SurveyStore = StoreApi<SurveyState>;

@@ -7,15 +7,14 @@ import { isFinishedTest, type SurveyTest } from '@/modules/model/test-record';
 
 import type { ActiveRunStore } from '../active-run-store';
 import { createRecorder, type Recorder, type RecorderDependencies } from './recorder';
-import { createNewSnapshot, findRecordingEnd, readSnapshot } from './run-snapshots';
-import type {
-  FinishedRun,
-  StartOutcome,
-  SurveyRequest,
-  SurveyRun,
-  SurveyState,
-  SurveyStore,
-} from './survey-state';
+import {
+  createNewSnapshot,
+  findRecordingEnd,
+  readSnapshot,
+  type RunSnapshot,
+} from './run-snapshots';
+import { SURVEY_DEFINITIONS, type SurveyRequest } from './survey-definitions';
+import type { FinishedRun, StartOutcome, SurveyState, SurveyStore } from './survey-state';
 
 type SurveyDependencies = RecorderDependencies & {
   activeRunStore: ActiveRunStore;
@@ -24,7 +23,8 @@ type SurveyDependencies = RecorderDependencies & {
 };
 
 export function createSurveyStore(dependencies: SurveyDependencies): SurveyStore {
-  const { fileStore, historyStore, locationProvider, networkMonitor, haptics } = dependencies;
+  const { fileStore, historyStore, locationProvider, networkMonitor, haptics, logger } =
+    dependencies;
   const { acquireLock, setMeasuring, releaseLock } = dependencies.activeRunStore.getState();
   let activeRecorder: Recorder | null = null;
 
@@ -37,7 +37,7 @@ export function createSurveyStore(dependencies: SurveyDependencies): SurveyStore
     stopSurvey: () => finishRun('user'),
   }));
 
-  // Only a change pauses: Android still reports `background` when its permission dialog resolves.
+  // The current visibility is not checked: on Android it is `background` after a permission dialog.
   dependencies.visibilityMonitor.subscribe((visibility) => {
     if (visibility === 'background') activeRecorder?.pauseRun('background');
   });
@@ -45,26 +45,29 @@ export function createSurveyStore(dependencies: SurveyDependencies): SurveyStore
   historyStore.subscribe(({ status }, previousState) => {
     if (status !== 'ready' || previousState.status === 'ready') return;
     recoverInterruptedTests().catch((error: unknown) =>
-      console.warn('Reading an interrupted survey failed; the next launch retries', error),
+      logger.logError('Reading an interrupted survey failed; the next launch retries', error),
     );
   });
 
-  function publishRun(run: SurveyRun): void {
-    if (run.status !== store.getState().run?.status) setMeasuring(run.status !== 'paused');
-    store.setState({ run, finishedRun: null });
+  store.subscribe(({ run }, { run: previousRun }) => {
+    if (run !== null && run.status !== previousRun?.status) setMeasuring(run.status !== 'paused');
+  });
+
+  function openRecorder(snapshot: RunSnapshot): Recorder {
+    return createRecorder(dependencies, snapshot, {
+      surveyStore: store,
+      onTimeLimit: () => finishRun('timeLimit'),
+    });
   }
 
   function activateRecorder(recorder: Recorder): void {
     activeRecorder = recorder;
-    publishRun(recorder.runStore.getState());
-    recorder.runStore.subscribe((run) => {
-      if (activeRecorder === recorder) publishRun(run);
-    });
+    store.setState({ run: recorder.getRun(), finishedRun: null });
   }
 
   function finishRun(reason: FinishedRun['reason']): void {
     if (!activeRecorder?.finishRun()) return;
-    const { testId } = activeRecorder.runStore.getState();
+    const { testId } = activeRecorder.getRun();
     activeRecorder = null;
     releaseLock();
     haptics.playHaptic('success');
@@ -72,14 +75,16 @@ export function createSurveyStore(dependencies: SurveyDependencies): SurveyStore
   }
 
   async function startSurvey(request: SurveyRequest): Promise<StartOutcome> {
-    let access = await locationProvider.getAccess();
-    if (access === 'notAsked') access = await locationProvider.requestAccess();
-    if (!canReceiveFixes(access)) return 'locationUnavailable';
+    if (SURVEY_DEFINITIONS[request.type].needsLocation) {
+      let access = await locationProvider.getAccess();
+      if (access === 'notAsked') access = await locationProvider.requestAccess();
+      if (!canReceiveFixes(access)) return 'locationUnavailable';
+    }
     if (networkMonitor.getState().type === 'none') return 'offline';
     if (!acquireLock(request.type)) return 'anotherTestActive';
 
     const snapshot = createNewSnapshot(dependencies, request);
-    const recorder = createRecorder(dependencies, snapshot, () => finishRun('timeLimit'));
+    const recorder = openRecorder(snapshot);
     if (!recorder.startRun()) {
       releaseLock();
       return 'storageError';
@@ -89,10 +94,10 @@ export function createSurveyStore(dependencies: SurveyDependencies): SurveyStore
     return 'started';
   }
 
-  /** A run that cannot come back, because another test holds the lock, is saved as it is. */
+  /** Restores `test` as the paused run, or saves it as completed if another test holds the lock. */
   async function recoverTest(test: SurveyTest): Promise<void> {
     const snapshot = await readSnapshot(fileStore, test);
-    const recorder = createRecorder(dependencies, snapshot, () => finishRun('timeLimit'));
+    const recorder = openRecorder(snapshot);
     recorder.restoreRun(findRecordingEnd(snapshot));
     if (acquireLock(test.type)) activateRecorder(recorder);
     else recorder.finishRun();

@@ -1,4 +1,4 @@
-import type { SurveyRequest } from '@/modules/measurement/survey/survey-state';
+import type { SurveyRequest } from '@/modules/measurement/survey/survey-definitions';
 import { addFakeRouter } from '@dev/stand-ins/fake-gateway';
 import { launchSurveyPhone, recordSurvey } from '@tests/support/survey-phone';
 

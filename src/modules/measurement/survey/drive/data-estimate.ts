@@ -5,7 +5,12 @@ import type { DriveMode } from '@/modules/model/survey-summary';
 import type { Test } from '@/modules/model/test-record';
 
 import { SAMPLE_INTERVAL_MS, SPEED_SLOT_INTERVAL_MS } from '../survey-timing';
-import { STREAM_BYTES_PER_SECOND } from './video-stream';
+
+/** The video stream's nominal rate, for display. */
+export const STREAM_BITRATE_MBPS = 3;
+
+/** The exact rate of the segment in functions/assets. */
+export const STREAM_BYTES_PER_SECOND = 374_358;
 
 /** A HEAD request and its response with TLS and TCP overhead. The platforms report no count. */
 export const ESTIMATED_PROBE_BYTES = 1000;

@@ -1,7 +1,6 @@
 import { runOnAbort } from '@/lib/utils/abort';
 
-import { getSpeedServer, hasUsedCellularLimit } from './drive-options';
-import type { RecordingContext } from '../run-context';
+import { type DriveContext, getSpeedServer, hasUsedCellularLimit } from './drive-run';
 import { type SpeedSlotDependencies, startSpeedSlots } from './speed-slots';
 import { type StreamingDependencies, streamUntilAborted } from './streaming';
 
@@ -10,17 +9,17 @@ export type DriveTransferDependencies = SpeedSlotDependencies & StreamingDepende
 /** Runs a drive's speed slots or stream whenever its cellular limit allows them. */
 export function startDriveTransfers(
   dependencies: DriveTransferDependencies,
-  context: RecordingContext,
+  context: DriveContext,
 ): void {
   const { networkMonitor } = dependencies;
-  const { runStore, signal } = context;
-  const { request } = runStore.getState();
+  const { getRun, updateRun, subscribeToRun, signal } = context;
+  const { request } = getRun();
   let transferController = new AbortController();
   let wasLimitReached: boolean | null = null;
 
   function allowTransfers(): void {
     transferController = new AbortController();
-    if (request.type === 'drive' && request.driveMode === 'stream') {
+    if (request.driveMode === 'stream') {
       void streamUntilAborted(dependencies, { ...context, signal: transferController.signal });
     }
   }
@@ -28,16 +27,16 @@ export function startDriveTransfers(
   function applyLimit(): void {
     // The limit also holds offline, or every dead zone would restart the transfers.
     const isOnWifi = networkMonitor.getState().type === 'wifi';
-    const isDataLimitReached = !isOnWifi && hasUsedCellularLimit(runStore.getState());
+    const isDataLimitReached = !isOnWifi && hasUsedCellularLimit(getRun());
     if (signal.aborted || isDataLimitReached === wasLimitReached) return;
 
     wasLimitReached = isDataLimitReached;
-    runStore.setState({ isDataLimitReached });
+    updateRun({ isDataLimitReached });
     if (isDataLimitReached) transferController.abort();
     else allowTransfers();
   }
 
-  runOnAbort(signal, runStore.subscribe(applyLimit));
+  runOnAbort(signal, subscribeToRun(applyLimit));
   runOnAbort(signal, networkMonitor.subscribe(applyLimit));
   runOnAbort(signal, () => transferController.abort());
   applyLimit();

@@ -1,9 +1,12 @@
-import { isGradableSample, type PauseReason, type Sample } from '@/modules/model/survey-events';
+import { isGradableSample, type PauseReason } from '@/modules/model/survey-events';
+
+import type { RunAlerts } from '../survey-definitions';
+import type { DriveRun } from './drive-run';
 
 const LOST_MIN_PROBE_COUNT = 3;
 const BACK_MIN_PROBE_COUNT = 5;
 
-/** After "Connection back", the next loss is not announced sooner, so a flapping link stays quiet. */
+/** The minimum time from "Connection back" to the next alert, to limit alerts on a flapping link. */
 const LOSS_ALERT_COOLDOWN_MS = 60_000;
 
 /** The pauses that a driver can miss. */
@@ -14,14 +17,7 @@ const PAUSE_TEXTS: Partial<Record<PauseReason, string>> = {
 
 export type Speech = { speakText: (text: string) => void };
 
-type SpokenAlerts = {
-  addSample: (sample: Sample) => void;
-  /** Speaks only on the first call. */
-  announceDataLimit: () => void;
-  announcePause: (reason: PauseReason) => void;
-};
-
-export function createSpokenAlerts(speech: Speech): SpokenAlerts {
+export function createSpokenAlerts(speech: Speech): RunAlerts<DriveRun> {
   let consecutiveLostCount = 0;
   let consecutiveReplyCount = 0;
   let isLossAnnounced = false;
@@ -47,9 +43,10 @@ export function createSpokenAlerts(speech: Speech): SpokenAlerts {
       }
     },
 
-    announceDataLimit: () => {
-      if (!isDataLimitAnnounced) speech.speakText('Data limit reached');
+    announceState: ({ isDataLimitReached }) => {
+      if (!isDataLimitReached || isDataLimitAnnounced) return;
       isDataLimitAnnounced = true;
+      speech.speakText('Data limit reached');
     },
 
     announcePause: (reason) => {

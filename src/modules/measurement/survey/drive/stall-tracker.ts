@@ -1,7 +1,8 @@
 import { runOnAbort } from '@/lib/utils/abort';
 import type { CancelTimeout, Clock } from '@/lib/utils/clock';
 
-import type { RecordingContext, TimeAndPosition } from '../run-context';
+import type { TimeAndPosition } from '../run-context';
+import type { DriveContext } from './drive-run';
 
 // Buffering is a stall once it lasts longer than the threshold for its situation.
 const PLAYBACK_THRESHOLD_MS = 500;
@@ -29,14 +30,14 @@ type Interruption = {
   cancelStatusUpdate: CancelTimeout;
 };
 
-export function createStallTracker(clock: Clock, context: RecordingContext): StallTracker {
-  const { runStore, signal, getTimeAndPosition } = context;
+export function createStallTracker(clock: Clock, context: DriveContext): StallTracker {
+  const { getRun, updateRun, signal, getTimeAndPosition } = context;
   let interruption: Interruption | null = null;
 
   function startInterruption(thresholdMs: number): void {
     const start = getTimeAndPosition();
     const cancelStatusUpdate = clock.startTimeout(
-      () => runStore.setState({ streamStatus: 'stalled', stallStart: start }),
+      () => updateRun({ streamStatus: 'stalled', stallStart: start }),
       thresholdMs,
     );
     interruption = { start, thresholdMs, confirmedElapsedMs: start.elapsedMs, cancelStatusUpdate };
@@ -47,32 +48,32 @@ export function createStallTracker(clock: Clock, context: RecordingContext): Sta
     const { start, thresholdMs, cancelStatusUpdate } = interruption;
     interruption = null;
     cancelStatusUpdate();
-    runStore.setState({ stallStart: null });
+    updateRun({ stallStart: null });
 
     const durationMs = endElapsedMs - start.elapsedMs;
     if (durationMs > thresholdMs) context.recordEvent({ kind: 'stall', ...start, durationMs });
   }
 
   function startLoading(): void {
-    const { hasStreamPlayed } = runStore.getState();
-    runStore.setState({ streamStatus: 'loading' });
+    const { hasStreamPlayed } = getRun();
+    updateRun({ streamStatus: 'loading' });
     startInterruption(hasStreamPlayed ? RELOAD_THRESHOLD_MS : FIRST_LOAD_THRESHOLD_MS);
   }
 
   startLoading();
   runOnAbort(signal, () => {
-    runStore.setState({ streamStatus: null });
+    updateRun({ streamStatus: null });
     endInterruption();
   });
 
   return {
     reportPlaying: () => {
-      runStore.setState({ streamStatus: 'playing', hasStreamPlayed: true });
+      updateRun({ streamStatus: 'playing', hasStreamPlayed: true });
       endInterruption();
     },
 
     reportInterruption: () => {
-      const isPlaying = interruption === null && runStore.getState().streamStatus === 'playing';
+      const isPlaying = interruption === null && getRun().streamStatus === 'playing';
       if (isPlaying) startInterruption(PLAYBACK_THRESHOLD_MS);
     },
 
@@ -82,7 +83,7 @@ export function createStallTracker(clock: Clock, context: RecordingContext): Sta
     },
 
     reportServiceError: () => {
-      runStore.setState({ streamStatus: 'serviceError' });
+      updateRun({ streamStatus: 'serviceError' });
       endInterruption(interruption?.confirmedElapsedMs);
     },
 

@@ -4,9 +4,9 @@ import { waitForDelay } from '@/lib/utils/timeouts';
 import type { PlayerStatus, VideoPlayer } from '@/modules/device/video-player';
 import { isServiceErrorStatus } from '@/modules/network/probe/service-error';
 
-import type { RecordingContext } from '../run-context';
+import { STREAM_BYTES_PER_SECOND } from './data-estimate';
+import type { DriveContext } from './drive-run';
 import { createStallTracker, type StallTracker } from './stall-tracker';
-import { STREAM_BYTES_PER_SECOND } from './video-stream';
 
 /** A player can wait on a dead connection without ever reporting an error. */
 const BUFFERING_TIMEOUT_MS = 15_000;
@@ -22,7 +22,7 @@ export type StreamingDependencies = {
 type StreamOutcome = 'ended' | 'error' | 'aborted';
 
 /** The players expose no byte count, so it is derived from the buffered media time. */
-function createByteCounter({ countBytes }: RecordingContext): (bufferedPositionS: number) => void {
+function createByteCounter({ countBytes }: DriveContext): (bufferedPositionS: number) => void {
   let countedPositionS = 0;
   return (bufferedPositionS) => {
     if (bufferedPositionS <= countedPositionS) return;
@@ -34,7 +34,7 @@ function createByteCounter({ countBytes }: RecordingContext): (bufferedPositionS
 
 function playOneStream(
   { videoPlayer, createId, clock }: StreamingDependencies,
-  context: RecordingContext,
+  context: DriveContext,
   stallTracker: StallTracker,
 ): Promise<StreamOutcome> {
   return new Promise((resolve) => {
@@ -89,7 +89,7 @@ async function isServiceFailing({
 /** Plays the test stream and records its stalls, reloading it whenever it ends or fails. */
 export async function streamUntilAborted(
   dependencies: StreamingDependencies,
-  context: RecordingContext,
+  context: DriveContext,
 ): Promise<void> {
   const { signal } = context;
   const stallTracker = createStallTracker(dependencies.clock, context);

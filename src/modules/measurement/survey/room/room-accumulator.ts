@@ -1,3 +1,5 @@
+import { calculateMedian } from '@/lib/utils/statistics';
+import { collapseWhitespace } from '@/lib/utils/text';
 import { calculateReplyMedianMs } from '@/modules/grading/grade';
 import {
   createGradeWindow,
@@ -5,12 +7,20 @@ import {
   isWifiLostSample,
 } from '@/modules/grading/grade-window';
 import { type Grade, GRADE_THRESHOLDS, GRADES } from '@/modules/model/grade';
-import type { Sample } from '@/modules/model/survey-events';
+import { isGradableSample, type Sample } from '@/modules/model/survey-events';
 import type { RoomSummary } from '@/modules/model/survey-summary';
 
-export type RoomGrades = Omit<RoomSummary, 'spotName' | 'medianRouterRttMs'>;
+import {
+  createBaseAccumulator,
+  type LiveSummary,
+  type SummaryAccumulator,
+} from '../summary-accumulator';
 
-type RoomAccumulator = {
+type RoomGrades = Omit<RoomSummary, 'spotName' | 'medianRouterRttMs'>;
+
+export type RoomLiveSummary = LiveSummary & { roomGrades: RoomGrades };
+
+type GradeTracker = {
   addSample: (sample: Sample) => void;
   clearWindow: () => void;
   getGrades: () => RoomGrades;
@@ -43,7 +53,7 @@ function selectWindow(
  * Tracks the best, last and worst of the grades that a room survey showed. It reports them from the
  * fifth probe, or once it is offline or poor with lost probes, so a short survey hides no failure.
  */
-export function createRoomAccumulator(survey: GradedSurvey): RoomAccumulator {
+function createGradeTracker(survey: GradedSurvey): GradeTracker {
   const gradeWindow = createGradeWindow(survey);
   let best: WindowResult | null = null;
   let last: WindowResult | null = null;
@@ -85,5 +95,46 @@ export function createRoomAccumulator(survey: GradedSurvey): RoomAccumulator {
         wasWifiLost,
       };
     },
+  };
+}
+
+export function createRoomAccumulator(
+  survey: GradedSurvey,
+  enteredSpotName: string,
+): SummaryAccumulator<RoomLiveSummary> {
+  const spotName = collapseWhitespace(enteredSpotName);
+  const baseAccumulator = createBaseAccumulator(survey);
+  const gradeTracker = createGradeTracker(survey);
+  const routerRttsMs: number[] = [];
+
+  function addSample(sample: Sample): void {
+    gradeTracker.addSample(sample);
+    if (isGradableSample(sample) && sample.routerRttMs !== null) {
+      routerRttsMs.push(sample.routerRttMs);
+    }
+  }
+
+  return {
+    addEvent: (event) => {
+      baseAccumulator.addEvent(event);
+      if (event.kind === 'sample') addSample(event);
+      if (event.kind === 'pause') gradeTracker.clearWindow();
+    },
+
+    getLiveSummary: () => ({
+      ...baseAccumulator.getLiveSummary(),
+      roomGrades: gradeTracker.getGrades(),
+    }),
+
+    createResults: (run) => ({
+      type: 'room',
+      name: spotName,
+      surveySummary: baseAccumulator.createSummary(run),
+      roomSummary: {
+        ...gradeTracker.getGrades(),
+        spotName,
+        medianRouterRttMs: calculateMedian(routerRttsMs),
+      },
+    }),
   };
 }

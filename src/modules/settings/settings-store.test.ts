@@ -1,6 +1,8 @@
-import { DEFAULT_SETTINGS } from '@/modules/model/settings';
+import { DEFAULT_SETTINGS, SETTINGS_SCHEMA_VERSION } from '@/modules/model/settings';
+import { createCustomServer, saveCustomServer } from '@/modules/servers/custom-servers';
 import type { FileStore } from '@/modules/storage/file-store';
 import { createFakeFileStore } from '@dev/stand-ins/fake-file-store';
+import { addUnknownFields } from '@tests/support/unknown-fields';
 
 import { createSettingsStore } from './settings-store';
 
@@ -63,5 +65,44 @@ describe('settings store', () => {
     fileStore.setDiskFull(false);
     store.getState().updateSettings({ driveMode: 'stream' });
     expect(await loadSettings(fileStore)).toMatchObject({ units: 'mbyte', driveMode: 'stream' });
+  });
+});
+
+describe('settings from a later release', () => {
+  async function loadStoredSettings(storedSettings: object) {
+    const textsByPath = new Map([['settings.json', JSON.stringify(storedSettings)]]);
+    const store = createSettingsStore({ fileStore: createFakeFileStore(textsByPath) });
+    await store.getState().loadSettings();
+    return { ...store.getState(), readFile: () => JSON.parse(textsByPath.get('settings.json')!) };
+  }
+
+  it.each([
+    ['unknown fields', addUnknownFields(DEFAULT_SETTINGS)],
+    ['an unknown value', { ...DEFAULT_SETTINGS, driveMode: 'unknownMode' }],
+  ])('keeps %s when another setting changes', async (_name, storedSettings) => {
+    const { updateSettings, readFile } = await loadStoredSettings(storedSettings);
+    updateSettings({ units: 'mbyte' });
+    expect(readFile()).toEqual({ ...storedSettings, units: 'mbyte' });
+  });
+
+  it('keeps the unknown fields of the setting that changes', async () => {
+    const { settings, updateSettings, readFile } = await loadStoredSettings(addUnknownFields(DEFAULT_SETTINGS));
+    updateSettings({ speedTestOptions: { ...settings.speedTestOptions, mode: 'udp' } });
+    expect(readFile().speedTestOptions).toMatchObject({ mode: 'udp', unknownField: 'value' });
+  });
+
+  it('keeps the unknown fields of an edited server', async () => {
+    const portRange = { first: 5201, last: 5201 };
+    const server = createCustomServer('a', { name: 'NAS', host: 'nas.example', portRange });
+    const { settings, updateSettings, readFile } = await loadStoredSettings({ customServers: [addUnknownFields(server)] });
+    updateSettings(saveCustomServer(settings, { ...server, name: 'Office' }));
+    expect(readFile().customServers).toMatchObject([{ name: 'Office', unknownField: 'value' }]);
+  });
+
+  it('does not overwrite a newer schema version', async () => {
+    const storedSettings = { ...DEFAULT_SETTINGS, schemaVersion: SETTINGS_SCHEMA_VERSION + 1 };
+    const { updateSettings, readFile } = await loadStoredSettings(storedSettings);
+    updateSettings({ units: 'mbyte' });
+    expect(readFile()).toEqual(storedSettings);
   });
 });

@@ -12,11 +12,11 @@ function loadPhoneFiles() {
 
 const { textsByPath: TEXTS_BY_PATH } = loadPhoneFiles();
 
-function parseFixtureLines(path: string) {
-  return splitLines(TEXTS_BY_PATH.get(path)!).map((line) => JSON.parse(line));
+function parseLines(path: string, textsByPath = TEXTS_BY_PATH) {
+  return splitLines(textsByPath.get(path)!).map((line) => JSON.parse(line));
 }
 
-const RECORDS_BY_ID = new Map(parseFixtureLines('index.jsonl').map((test) => [test.id, test]));
+const RECORDS_BY_ID = new Map(parseLines('index.jsonl').map((test) => [test.id, test]));
 const TESTS = [...RECORDS_BY_ID.values()].filter((test) => !test.deleted);
 
 /** Format 1 also stored the fields of the other test types, as null. */
@@ -39,7 +39,7 @@ describe('format 1 tests', () => {
   });
 
   it.each(TESTS)('keeps every event of $id', async ({ id }) => {
-    const lines = parseFixtureLines(`events/${id}.jsonl`);
+    const lines = parseLines(`events/${id}.jsonl`);
     const expectedEvents = lines.filter(({ kind }) => kind !== 'summary');
     expect(await readEvents(loadPhoneFiles(), id)).toMatchObject(expectedEvents);
   });
@@ -51,12 +51,17 @@ describe('format 1 tests', () => {
 
   it('keeps the tombstone', async () => {
     const { testsById } = await launchHistory(loadPhoneFiles());
-    expect(testsById.get('park-walk')).toEqual(createExpectedRecord(RECORDS_BY_ID.get('park-walk')));
+    expect(testsById.get('park-walk')).toEqual(
+      createExpectedRecord(RECORDS_BY_ID.get('park-walk')),
+    );
   });
 
   it('keeps the unsynced rename pending', async () => {
     const { testsById } = await launchHistory(loadPhoneFiles());
-    expect(testsById.get('speed-lan')).toMatchObject({ name: 'Renamed offline', syncState: 'pending' });
+    expect(testsById.get('speed-lan')).toMatchObject({
+      name: 'Renamed offline',
+      syncState: 'pending',
+    });
   });
 
   it('restores every test from its event file when the index is lost', async () => {
@@ -69,8 +74,8 @@ describe('format 1 tests', () => {
   it('compacts the index without migrating its lines', async () => {
     const fileStore = loadPhoneFiles();
     await launchHistory(fileStore);
-    expect(splitLines(TEXTS_BY_PATH.get('index.jsonl')!)).toEqual(
-      expect.arrayContaining(splitLines(await fileStore.readText('index.jsonl'))),
+    expect(new Set(parseLines('index.jsonl', fileStore.textsByPath))).toEqual(
+      new Set(RECORDS_BY_ID.values()),
     );
   });
 
@@ -88,7 +93,7 @@ describe('format 1 settings', () => {
   it('keeps every value', async () => {
     const { settingsStore } = await launchSurveyPhone(loadPhoneFiles());
     await settingsStore.getState().loadSettings();
-    expect(settingsStore.getState().settings).toMatchObject(parseFixtureLines('settings.json')[0]);
+    expect(settingsStore.getState().settings).toMatchObject(parseLines('settings.json')[0]);
   });
 });
 
@@ -100,9 +105,12 @@ describe('format 1 interrupted survey', () => {
   }
 
   it('completes with every sample', async () => {
-    const lines = parseFixtureLines('events/interrupted-walk.jsonl');
+    const lines = parseLines('events/interrupted-walk.jsonl');
     const probeCount = lines.filter(({ kind }) => kind === 'sample').length;
-    expect(await stopInterruptedSurvey()).toMatchObject({ status: 'completed', surveySummary: { probeCount } });
+    expect(await stopInterruptedSurvey()).toMatchObject({
+      status: 'completed',
+      surveySummary: { probeCount },
+    });
   });
 
   it('completes with the values of its checkpoint', async () => {

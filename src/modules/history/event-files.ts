@@ -6,7 +6,7 @@ import {
   type TestEvent,
   testEventSchema,
 } from '@/modules/model/test-event';
-import { type Test, testSchema } from '@/modules/model/test-record';
+import type { Test } from '@/modules/model/test-record';
 import type { FileStore } from '@/modules/storage/file-store';
 import { parseJson, serializeJsonLines, splitLines } from '@/modules/storage/json-codec';
 
@@ -17,7 +17,7 @@ const SUMMARY_LINE_PREFIX = '{"kind":"summary"';
 
 const eventLineSchema = z.compile(testEventSchema);
 const storedEventLineSchema = z.compile(storedEventSchema);
-const summaryLineSchema = z.object({ test: testSchema });
+const summaryLineSchema = z.object({ test: z.looseObject({ updatedAt: z.number() }) });
 
 function getEventFilePath(testId: string): string {
   return `${EVENT_DIRECTORY}/${testId}${EVENT_FILE_SUFFIX}`;
@@ -73,7 +73,11 @@ export async function readStoredEvents(
   return parseEventLines(await readEventLines(fileStore, testId), storedEventLineSchema);
 }
 
-export async function readLastSummary(fileStore: FileStore, testId: string): Promise<Test | null> {
+/** Returns the last complete summary as stored, whatever its schema version. */
+export async function readLastSummary(
+  fileStore: FileStore,
+  testId: string,
+): Promise<{ updatedAt: number } | null> {
   const lines = await readEventLines(fileStore, testId);
   const summaries = lines
     .filter((line) => line.startsWith(SUMMARY_LINE_PREFIX))

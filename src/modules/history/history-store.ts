@@ -1,7 +1,8 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { Clock } from '@/lib/utils/clock';
-import type { TestEvent } from '@/modules/model/test-event';
+import type { UnsupportedTest } from '@/modules/model/migrations';
+import type { StoredEvent } from '@/modules/model/test-event';
 import {
   createTombstone,
   reviseTest,
@@ -18,9 +19,11 @@ export type HistoryState = {
   status: 'loading' | 'ready' | 'error';
   /** Includes unfinished tests and tombstones. */
   testsById: ReadonlyMap<string, TestRecord>;
+  /** Records that only a later release can read. Saving a test with one of their IDs throws. */
+  unsupportedTestsById: ReadonlyMap<string, UnsupportedTest>;
   loadHistory: () => Promise<void>;
   /** Stores `test` exactly as given. `events` replace its events, completely or not at all. */
-  saveTest: (test: TestRecord, events?: readonly TestEvent[]) => void;
+  saveTest: (test: TestRecord, events?: readonly StoredEvent[]) => void;
   /** Stores each of `tests` exactly as given, with one state update. */
   saveTests: (tests: readonly TestRecord[]) => void;
   renameTest: (testId: string, name: string | null) => void;
@@ -53,6 +56,14 @@ export function createHistoryStore({
       return test;
     }
 
+    function assertWritable(testId: string): void {
+      const schemaVersion = get().unsupportedTestsById.get(testId)?.schemaVersion;
+      if (schemaVersion === undefined) return;
+      throw new Error(
+        `Cannot overwrite unsupported testId=${testId}, schemaVersion=${schemaVersion}`,
+      );
+    }
+
     function indexTests(tests: readonly TestRecord[]): void {
       appendToIndex(fileStore, tests);
       const testsById = new Map(get().testsById);
@@ -70,6 +81,7 @@ export function createHistoryStore({
     return {
       status: 'loading',
       testsById: new Map(),
+      unsupportedTestsById: new Map(),
 
       loadHistory: async () => {
         set({ status: 'loading' });
@@ -78,7 +90,8 @@ export function createHistoryStore({
           // A test that was saved during the read is newer than what the read returned.
           for (const test of get().testsById.values()) replaceIndexedTest(index, test);
           repairFiles(fileStore, index);
-          set({ status: 'ready', testsById: index.testsById });
+          const { testsById, unsupportedTestsById } = index;
+          set({ status: 'ready', testsById, unsupportedTestsById });
         } catch (error) {
           console.warn('Loading the test index failed', error);
           set({ status: 'error' });
@@ -87,11 +100,13 @@ export function createHistoryStore({
 
       saveTest: (test, events) => {
         if (events === undefined || test.deleted) return get().saveTests([test]);
+        assertWritable(test.id);
         replaceEventFile(fileStore, test, events);
         indexTests([test]);
       },
 
       saveTests: (tests) => {
+        for (const test of tests) assertWritable(test.id);
         for (const test of tests) {
           if (!test.deleted) appendSummary(fileStore, test);
         }

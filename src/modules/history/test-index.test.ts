@@ -144,7 +144,7 @@ describe('compaction', () => {
   });
 
   it('keeps a line of a newer schema version after the line that it supersedes', async () => {
-    const newerLine = JSON.stringify({ ...TEST, schemaVersion: 2 });
+    const newerLine = JSON.stringify({ ...TEST, schemaVersion: TEST.schemaVersion + 1 });
     expect(await compactLines([LINE, LINE, newerLine])).toEqual([LINE, newerLine]);
   });
 

@@ -1,6 +1,11 @@
 import { z } from 'zod';
 
-import { isFinishedTest, type TestRecord, testRecordSchema } from '@/modules/model/test-record';
+import {
+  storedTestSchema,
+  type UnsupportedTest,
+  unsupportedTestSchema,
+} from '@/modules/model/migrations';
+import { isFinishedTest, type TestRecord } from '@/modules/model/test-record';
 import type { FileStore } from '@/modules/storage/file-store';
 import {
   parseJson,
@@ -19,16 +24,15 @@ import {
 
 const INDEX_PATH = 'index.jsonl';
 
-/** Without a JIT, a compiled schema validates about four times faster. */
-const indexLineSchema = z.compile(testRecordSchema);
-
 type TestIndex = {
   testsById: Map<string, TestRecord>;
+  unsupportedTestsById: Map<string, UnsupportedTest>;
   /**
    * What compaction writes, in order: the last line of each test by its ID, and each line that is
-   * damaged or has a newer schema version by its line index.
+   * damaged or unsupported by its line index.
    */
   linesByKey: Map<string | number, string>;
+  lineCount: number;
   /** Whether the last write to the index was interrupted. */
   isTruncated: boolean;
   needsCompaction: boolean;
@@ -50,11 +54,28 @@ export async function readIndex(fileStore: FileStore): Promise<TestIndex> {
   return index;
 }
 
-function setLine({ testsById, linesByKey }: TestIndex, test: TestRecord, line: string): void {
+function setLine(index: TestIndex, test: TestRecord, line: string): void {
+  const { testsById, unsupportedTestsById, linesByKey } = index;
+  const unsupportedTest = unsupportedTestsById.get(test.id);
+  if (unsupportedTest !== undefined && unsupportedTest.updatedAt >= test.updatedAt) return;
+
+  unsupportedTestsById.delete(test.id);
   testsById.set(test.id, test);
   // Deleting first moves the line to the end.
   linesByKey.delete(test.id);
   linesByKey.set(test.id, line);
+}
+
+function addLine(index: TestIndex, line: string): void {
+  const lineIndex = index.lineCount++;
+  const test = parseJson(line, storedTestSchema);
+  if (test !== null) return setLine(index, test, line);
+
+  index.linesByKey.set(lineIndex, line);
+  const unsupportedTest = parseJson(line, unsupportedTestSchema);
+  if (unsupportedTest === null) return;
+  index.testsById.delete(unsupportedTest.id);
+  index.unsupportedTestsById.set(unsupportedTest.id, unsupportedTest);
 }
 
 export function replaceIndexedTest(index: TestIndex, test: TestRecord): void {
@@ -66,26 +87,26 @@ function parseIndex(text: string): TestIndex {
   const lines = splitLines(text);
   const index: TestIndex = {
     testsById: new Map(),
+    unsupportedTestsById: new Map(),
     linesByKey: new Map(),
+    lineCount: 0,
     isTruncated: false,
     needsCompaction: false,
     obsoleteEventFileIds: [],
   };
-  lines.forEach((line, lineIndex) => {
-    const test = parseJson(line, indexLineSchema);
-    if (test === null) index.linesByKey.set(lineIndex, line);
-    else setLine(index, test, line);
-  });
+  for (const line of lines) addLine(index, line);
 
-  index.isTruncated = index.linesByKey.has(lines.length - 1) && !text.endsWith('\n');
+  const unterminatedLine = text.slice(text.lastIndexOf('\n') + 1);
+  index.isTruncated = unterminatedLine !== '' && parseJson(unterminatedLine, z.unknown()) === null;
   index.needsCompaction = index.isTruncated || index.linesByKey.size < lines.length;
   return index;
 }
 
 /** A summary reaches its event file before the index, so after a crash the file can be ahead. */
-function mayBeOutdated({ testsById, isTruncated }: TestIndex, testId: string): boolean {
-  const test = testsById.get(testId);
-  return test === undefined || isTruncated || !isFinishedTest(test);
+function mayBeOutdated(index: TestIndex, testId: string): boolean {
+  const test = index.testsById.get(testId);
+  if (test === undefined) return !index.unsupportedTestsById.has(testId);
+  return index.isTruncated || !isFinishedTest(test);
 }
 
 async function restoreFromEventFile(
@@ -96,8 +117,9 @@ async function restoreFromEventFile(
   try {
     const lastSummary = await readLastSummary(fileStore, testId);
     const indexedUpdatedAt = index.testsById.get(testId)?.updatedAt ?? 0;
-    if (lastSummary !== null && lastSummary.updatedAt >= indexedUpdatedAt)
-      replaceIndexedTest(index, lastSummary);
+    if (lastSummary === null || lastSummary.updatedAt < indexedUpdatedAt) return;
+    addLine(index, serializeJson(lastSummary));
+    index.needsCompaction = true;
   } catch (error) {
     // One unreadable file must not hide the other tests.
     console.warn(`Reading the event file of testId=${testId} failed`, error);

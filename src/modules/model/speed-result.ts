@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { positionSchema } from './position';
+import { createStoredObjectSchema } from './stored-object';
 
 export const STREAM_COUNT_RANGE = { min: 1, max: 8 } as const;
 export const DURATION_RANGE_S = { min: 5, max: 60 } as const;
@@ -8,7 +9,7 @@ export const DURATION_RANGE_S = { min: 5, max: 60 } as const;
 export const transferDirectionSchema = z.enum(['download', 'upload']);
 export type TransferDirection = z.infer<typeof transferDirectionSchema>;
 
-export const speedTestOptionsSchema = z.object({
+export const speedTestOptionsSchema = createStoredObjectSchema({
   mode: z.enum(['tcp', 'udp']),
   streamCount: z.int().min(STREAM_COUNT_RANGE.min).max(STREAM_COUNT_RANGE.max),
   /** The total for all directions. */
@@ -41,7 +42,7 @@ export const failureReasonSchema = z.enum([
 ]);
 export type FailureReason = z.infer<typeof failureReasonSchema>;
 
-export const transferDetailsSchema = z.object({
+export const transferDetailsSchema = createStoredObjectSchema({
   /** Set when something other than the network limited the speed, which makes it a lower bound. */
   limitedBy: z.enum(['device', 'udpTarget', 'rampUp']).nullable(),
   loadedLatencyMs: z.number().nullable(),

@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import { type NetworkState, networkTypeSchema } from './network';
 import { failureReasonSchema, speedResultSchema } from './speed-result';
+import { createStoredObjectSchema } from './stored-object';
 import {
   type DriveMode,
   driveModeSchema,
@@ -9,14 +10,14 @@ import {
   surveySummarySchema,
 } from './survey-summary';
 
-export const SCHEMA_VERSION = 1;
+export const TEST_SCHEMA_VERSION = 2;
 
 /** The longest name of a test, spot or server. */
 export const MAX_NAME_LENGTH = 80;
 
 /** The fields that outlive a test's deletion. Times are Unix milliseconds. */
-const baseRecordSchema = z.object({
-  schemaVersion: z.literal(SCHEMA_VERSION),
+const baseRecordSchema = createStoredObjectSchema({
+  schemaVersion: z.literal(TEST_SCHEMA_VERSION),
   /** Also the name of the test's event file, so it cannot hold a path separator. */
   id: z.string().regex(/^[\w-]{1,64}$/),
   startedAt: z.number(),
@@ -79,7 +80,7 @@ type NewTestFields = Pick<Test, 'id' | 'startedAt'> & { network: NetworkState };
 /** A new test has no owner. Sync assigns one once the test has finished. */
 export function createRunningTest({ id, startedAt, network }: NewTestFields): BaseTest {
   return {
-    schemaVersion: SCHEMA_VERSION,
+    schemaVersion: TEST_SCHEMA_VERSION,
     id,
     name: null,
     startedAt,

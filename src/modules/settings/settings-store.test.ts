@@ -86,7 +86,9 @@ describe('settings from a later release', () => {
   });
 
   it('keeps the unknown fields of the setting that changes', async () => {
-    const { settings, updateSettings, readFile } = await loadStoredSettings(addUnknownFields(DEFAULT_SETTINGS));
+    const { settings, updateSettings, readFile } = await loadStoredSettings(
+      addUnknownFields(DEFAULT_SETTINGS),
+    );
     updateSettings({ speedTestOptions: { ...settings.speedTestOptions, mode: 'udp' } });
     expect(readFile().speedTestOptions).toMatchObject({ mode: 'udp', unknownField: 'value' });
   });
@@ -94,7 +96,9 @@ describe('settings from a later release', () => {
   it('keeps the unknown fields of an edited server', async () => {
     const portRange = { first: 5201, last: 5201 };
     const server = createCustomServer('a', { name: 'NAS', host: 'nas.example', portRange });
-    const { settings, updateSettings, readFile } = await loadStoredSettings({ customServers: [addUnknownFields(server)] });
+    const { settings, updateSettings, readFile } = await loadStoredSettings({
+      customServers: [addUnknownFields(server)],
+    });
     updateSettings(saveCustomServer(settings, { ...server, name: 'Office' }));
     expect(readFile().customServers).toMatchObject([{ name: 'Office', unknownField: 'value' }]);
   });

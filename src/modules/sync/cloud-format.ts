@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { storedTestSchema } from '@/modules/model/migrations';
 import { speedResultSchema } from '@/modules/model/speed-result';
 import {
   driveModeSchema,
@@ -7,12 +8,7 @@ import {
   surveySummarySchema,
 } from '@/modules/model/survey-summary';
 import { type TestEvent, testEventSchema } from '@/modules/model/test-event';
-import {
-  baseTestSchema,
-  TEST_TYPES,
-  type TestRecord,
-  testRecordSchema,
-} from '@/modules/model/test-record';
+import { baseTestSchema, TEST_TYPES, type TestRecord } from '@/modules/model/test-record';
 import { parseJson } from '@/modules/storage/json-codec';
 
 const EVENTS_PER_CHUNK = 500;
@@ -22,17 +18,21 @@ export const MAX_CHUNK_COUNT = 400;
 export const MAX_CHUNK_LENGTH = 300_000;
 
 /** A finished test as the cloud stores it. The backend adds `serverUpdatedAt`. */
-export const cloudSummarySchema = baseTestSchema.omit({ syncState: true }).extend({
-  type: z.enum(TEST_TYPES),
-  driveMode: driveModeSchema.nullable(),
-  speedResult: speedResultSchema.nullable(),
-  surveySummary: surveySummarySchema.nullable(),
-  roomSummary: roomSummarySchema.nullable(),
-  deleted: z.boolean(),
-  status: baseTestSchema.shape.status.exclude(['running', 'paused']),
-  userId: z.string(),
-  chunkCount: z.int().min(0).max(MAX_CHUNK_COUNT),
-});
+export const cloudSummarySchema = z
+  .object(baseTestSchema.shape)
+  .omit({ syncState: true })
+  .extend({
+    schemaVersion: z.literal(1),
+    type: z.enum(TEST_TYPES),
+    driveMode: driveModeSchema.nullable(),
+    speedResult: speedResultSchema.nullable(),
+    surveySummary: surveySummarySchema.nullable(),
+    roomSummary: roomSummarySchema.nullable(),
+    deleted: z.boolean(),
+    status: baseTestSchema.shape.status.exclude(['running', 'paused']),
+    userId: z.string(),
+    chunkCount: z.int().min(0).max(MAX_CHUNK_COUNT),
+  });
 export type CloudSummary = z.infer<typeof cloudSummarySchema>;
 
 const chunkSchema = z.array(testEventSchema);
@@ -40,11 +40,16 @@ const chunkSchema = z.array(testEventSchema);
 /** Throws unless `test` is finished and has an owner. */
 export function convertToCloudSummary(test: TestRecord, chunkCount: number): CloudSummary {
   const nullFields = Object.keys(cloudSummarySchema.shape).map((key) => [key, null] as const);
-  return cloudSummarySchema.parse({ ...Object.fromEntries(nullFields), ...test, chunkCount });
+  return cloudSummarySchema.parse({
+    ...Object.fromEntries(nullFields),
+    ...test,
+    schemaVersion: 1,
+    chunkCount,
+  });
 }
 
-export function convertToSyncedTest(summary: CloudSummary): TestRecord {
-  return testRecordSchema.parse({ ...summary, syncState: 'synced' });
+export function convertToSyncedTest({ chunkCount, ...summary }: CloudSummary): TestRecord {
+  return storedTestSchema.parse({ ...summary, syncState: 'synced' });
 }
 
 export function countChunks(events: readonly TestEvent[]): number {

@@ -1,10 +1,11 @@
 import { z } from 'zod';
 
 import type { Clock } from '@/lib/utils/clock';
-import { SCHEMA_VERSION } from '@/modules/model/test-record';
 import type { FileStore } from '@/modules/storage/file-store';
 import { parseJson, serializeJson } from '@/modules/storage/json-codec';
 import { readReplacedFile, replaceFile } from '@/modules/storage/replace-file';
+
+const SCHEMA_VERSION = 1;
 
 const testIdSetSchema = z.codec(z.array(z.string()), z.set(z.string()), {
   decode: (testIds) => new Set(testIds),

@@ -3,6 +3,7 @@ const path = require('node:path');
 
 const { defineConfig, globalIgnores } = require('eslint/config');
 const expoConfig = require('eslint-config-expo/flat');
+const testingLibrary = require('eslint-plugin-testing-library');
 
 const TEST_FILES = ['**/*.test.{ts,tsx}', 'tests/**'];
 
@@ -73,6 +74,14 @@ module.exports = defineConfig([
       '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }],
       '@typescript-eslint/no-non-null-assertion': 'error',
     },
+  },
+  {
+    files: ['**/*.test.tsx', 'tests/support/**'],
+    // Playwright's locators have the same names as Testing Library's queries.
+    ignores: ['tests/support/*-page.ts'],
+    extends: [testingLibrary.configs['flat/react']],
+    // `renderApp` and its wrappers return stores and fakes, not a render result.
+    rules: { 'testing-library/render-result-naming-convention': 'off' },
   },
   {
     files: ['index.ts', 'src/**/*.{ts,tsx}'],

@@ -2,19 +2,20 @@ import { screen } from '@testing-library/react-native';
 
 import { advanceTime, pressButton, renderApp } from '@tests/support/render-app';
 import { createSpeedPhone } from '@tests/support/speed-phone';
-import { openSetup, startCoverage } from '@tests/support/survey-screens';
+import { openSurveySetup, startCoverageSurvey } from '@tests/support/survey-screens';
 import { doubleTapButton } from '@tests/support/tap-button';
 
 describe('a double tap in a speed test', () => {
-  beforeEach(() => renderApp(createSpeedPhone().services));
-
   it('on Start does not cancel the test', async () => {
+    await renderApp(createSpeedPhone().services);
+
     await doubleTapButton('Start', 'Cancel');
 
     expect(screen.getByRole('button', { name: 'Cancel' })).toBeOnTheScreen();
   });
 
   it('on Cancel does not start a new test', async () => {
+    await renderApp(createSpeedPhone().services);
     await pressButton('Start');
 
     await doubleTapButton('Cancel', 'Test again');
@@ -23,6 +24,7 @@ describe('a double tap in a speed test', () => {
   });
 
   it('on Test again does not cancel the test', async () => {
+    await renderApp(createSpeedPhone().services);
     await pressButton('Start');
     await advanceTime(30_000);
 
@@ -32,6 +34,7 @@ describe('a double tap in a speed test', () => {
   });
 
   it('on a stepper makes two steps', async () => {
+    await renderApp(createSpeedPhone().services);
     await pressButton(/Advanced/);
 
     await doubleTapButton('Duration: increase', 'Duration: increase');
@@ -42,7 +45,7 @@ describe('a double tap in a speed test', () => {
 
 describe('a double tap in a survey', () => {
   it('on Start does not press Stop on the next screen', async () => {
-    await openSetup('Coverage');
+    await openSurveySetup('Coverage');
 
     await doubleTapButton('Start', 'Stop');
 
@@ -50,7 +53,7 @@ describe('a double tap in a survey', () => {
   });
 
   it('on Pause does not resume', async () => {
-    await startCoverage();
+    await startCoverageSurvey();
 
     await doubleTapButton('Pause', 'Resume');
 
@@ -58,7 +61,7 @@ describe('a double tap in a survey', () => {
   });
 
   it('on Resume does not pause', async () => {
-    await startCoverage();
+    await startCoverageSurvey();
     await pressButton('Pause');
 
     await doubleTapButton('Resume', 'Pause');
@@ -69,7 +72,7 @@ describe('a double tap in a survey', () => {
 
 describe('a double tap around a dialog', () => {
   beforeEach(async () => {
-    await startCoverage();
+    await startCoverageSurvey();
     await advanceTime(5000);
     await pressButton('Stop');
     await pressButton('More actions');

@@ -9,42 +9,55 @@ import { advanceTime, openTab, pressButton } from '@tests/support/render-app';
 import {
   getMapLabels,
   getMapShapes,
-  openSetup,
-  startCoverage,
-  startDrive,
-  startRoom,
+  openSurveySetup,
+  startCoverageSurvey,
+  startDriveSurvey,
+  startRoomSurvey,
 } from '@tests/support/survey-screens';
 
 it('acceptance check 5: denied location shows the permission message and disables Start', async () => {
   const services = createFakeServices();
   services.locationProvider.setState({ access: 'denied' });
 
-  await openSetup('Coverage', services);
+  await openSurveySetup('Coverage', services);
 
   expect(screen.getByText('Location is needed to place results on the route')).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Start' })).toBeDisabled();
 });
 
-it('acceptance check 6: locking the phone pauses, and Resume continues after a dashed gap', async () => {
-  const { visibilityMonitor } = await startCoverage();
-  await advanceTime(10_500);
+describe('acceptance check 6: locking the phone during a survey', () => {
+  beforeEach(async () => {
+    const { visibilityMonitor } = await startCoverageSurvey();
+    await advanceTime(10_500);
+    act(() => visibilityMonitor.setState('background'));
+    await advanceTime(10_000);
+    act(() => visibilityMonitor.setState('foreground'));
+  });
 
-  act(() => visibilityMonitor.setState('background'));
-  await advanceTime(10_000);
-  act(() => visibilityMonitor.setState('foreground'));
-  expect(screen.getByText('Paused')).toBeOnTheScreen();
+  it('pauses the survey', () => {
+    expect(screen.getByText('Paused')).toBeOnTheScreen();
+  });
 
-  await pressButton('Resume');
-  await advanceTime(5000);
-  expect(screen.getByLabelText(/^Time: 0:1[45]$/)).toBeOnTheScreen();
-  expect(getMapShapes()).toContainEqual(expect.objectContaining({ isDashed: true }));
+  it('excludes the pause from the time after Resume', async () => {
+    await pressButton('Resume');
+    await advanceTime(5000);
+
+    expect(screen.getByLabelText(/^Time: 0:1[45]$/)).toBeOnTheScreen();
+  });
+
+  it('leaves a dashed gap in the route after Resume', async () => {
+    await pressButton('Resume');
+    await advanceTime(5000);
+
+    expect(getMapShapes()).toContainEqual(expect.objectContaining({ isDashed: true }));
+  });
 });
 
 it('acceptance check 7: 200 ms probes show a poor badge and a poor route', async () => {
   const services = createFakeServices();
   services.probeClient.setState({ delayMs: 200 });
 
-  await startCoverage(services);
+  await startCoverageSurvey(services);
   await advanceTime(12_000);
 
   expect(screen.getByLabelText('Connection quality: Poor')).toBeOnTheScreen();
@@ -58,7 +71,7 @@ it('acceptance check 8: two minutes of speed mode put four speed samples on the 
   const server = addFakeIperf3Server(services.sockets, services.serverDirectory.bundledServers[0]!);
   Object.assign(server.behavior, { downMbps: 8, upMbps: 2 });
 
-  await startDrive('Speed every 30 s', services);
+  await startDriveSurvey('Speed every 30 s', services);
   await advanceTime(120_000);
   await pressButton('Stop');
 
@@ -67,7 +80,7 @@ it('acceptance check 8: two minutes of speed mode put four speed samples on the 
 });
 
 it('acceptance check 9: throttling the stream for 1 s logs one stall with a position', async () => {
-  const { videoPlayer, fileStore, surveyStore } = await startDrive('Streaming');
+  const { videoPlayer, fileStore, surveyStore } = await startDriveSurvey('Streaming');
   await advanceTime(5000);
 
   act(() => videoPlayer.setState({ condition: 'throttled' }));
@@ -83,20 +96,32 @@ it('acceptance check 9: throttling the stream for 1 s logs one stall with a posi
   ]);
 });
 
-it('acceptance check 10: a room survey shows best, current and worst, and is saved by name', async () => {
-  const { probeClient } = await startRoom('Kitchen');
-  for (const delayMs of [30, 200, 90]) {
-    probeClient.setState({ delayMs });
-    await advanceTime(12_000);
-  }
-  expect(screen.getByLabelText('Connection quality: Fair')).toBeOnTheScreen();
+describe('acceptance check 10: a room survey', () => {
+  beforeEach(async () => {
+    const { probeClient } = await startRoomSurvey('Kitchen');
+    for (const delayMs of [30, 200, 90]) {
+      probeClient.setState({ delayMs });
+      await advanceTime(12_000);
+    }
+  });
 
-  await pressButton('Finish');
-  expect(await screen.findByLabelText('Last: Fair, 90 ms')).toBeOnTheScreen();
-  expect(screen.getByLabelText('Best: Good, 30 ms')).toBeOnTheScreen();
-  expect(screen.getByLabelText('Worst: Poor, 200 ms')).toBeOnTheScreen();
+  it('shows the current grade', () => {
+    expect(screen.getByLabelText('Connection quality: Fair')).toBeOnTheScreen();
+  });
 
-  await pressButton('Back');
-  await openTab('History');
-  expect(await screen.findByRole('button', { name: /^Kitchen/ })).toBeOnTheScreen();
+  it('shows the last, best and worst grade when finished', async () => {
+    await pressButton('Finish');
+
+    expect(await screen.findByLabelText('Last: Fair, 90 ms')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Best: Good, 30 ms')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Worst: Poor, 200 ms')).toBeOnTheScreen();
+  });
+
+  it('is saved under its spot name', async () => {
+    await pressButton('Finish');
+    await pressButton('Back');
+    await openTab('History');
+
+    expect(await screen.findByRole('button', { name: /^Kitchen/ })).toBeOnTheScreen();
+  });
 });

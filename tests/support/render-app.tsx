@@ -1,4 +1,4 @@
-import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { act, fireEventAsync, render, screen } from '@testing-library/react-native';
 
 import { App } from '@/App';
 import type { Services } from '@/modules/app/services';
@@ -19,15 +19,19 @@ export async function renderApp(services: Services) {
 
 export async function pressButton(name: string | RegExp) {
   const button = await screen.findByRole('button', { name });
-  await act(async () => fireEvent.press(button));
+  await fireEventAsync.press(button);
+}
+
+export async function pressRadio(name: string | RegExp) {
+  await fireEventAsync.press(screen.getByRole('radio', { name }));
 }
 
 export async function openTab(name: string) {
-  await act(async () => fireEvent.press(screen.getByRole('tab', { name })));
+  await fireEventAsync.press(screen.getByRole('tab', { name }));
 }
 
 export async function enterText(label: string, text: string) {
-  await act(async () => fireEvent.changeText(screen.getByLabelText(label), text));
+  await fireEventAsync.changeText(screen.getByLabelText(label), text);
 }
 
 /** Advances the fake clock, running timers and the promises that they settle. */

@@ -1,4 +1,4 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { fireEventAsync, screen } from '@testing-library/react-native';
 import { View } from 'react-native';
 
 import type { Services } from '@/modules/app/services';
@@ -23,25 +23,21 @@ export function createSpeedPhone() {
   return { services, farServer, nearServer };
 }
 
-/** Puts settings on the disk, as an earlier launch of the app would have. */
+/** Writes `settings` to the file store, as an earlier launch of the app would have. */
 export function storeSettings(services: Services, settings: Partial<Settings>) {
   createSettingsStore(services).getState().updateSettings(settings);
 }
 
-export function buildOptions(overrides: Partial<SpeedTestOptions>): SpeedTestOptions {
+export function buildSpeedTestOptions(overrides: Partial<SpeedTestOptions>): SpeedTestOptions {
   return { ...DEFAULT_SETTINGS.speedTestOptions, ...overrides };
-}
-
-export async function pressRadio(name: string | RegExp) {
-  await act(async () => fireEvent.press(screen.getByRole('radio', { name })));
 }
 
 export async function chooseDropdownOption(title: string, optionLabel: string) {
   // The menu opens only once its field has a position, which Jest's views never report.
   jest
     .mocked(View.prototype.measureInWindow)
-    .mockImplementation((report) => report(20, 200, 176, 44));
+    .mockImplementation((callback) => callback(20, 200, 176, 44));
   const dropdown = screen.getByRole('combobox', { name: new RegExp(`^${title}:`) });
-  await act(async () => fireEvent.press(dropdown));
-  await act(async () => fireEvent.press(screen.getByRole('menuitem', { name: optionLabel })));
+  await fireEventAsync.press(dropdown);
+  await fireEventAsync.press(screen.getByRole('menuitem', { name: optionLabel }));
 }

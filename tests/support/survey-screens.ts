@@ -1,13 +1,13 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import type { MapShape } from '@/modules/map/map-view-props';
 import { createFakeServices, type FakeServices } from '@dev/stand-ins/fake-services';
 import { SvgMapView } from '@dev/stand-ins/map/svg-map-view';
 
-import { advanceTime, enterText, openTab, pressButton, renderApp } from './render-app';
+import { advanceTime, enterText, openTab, pressButton, pressRadio, renderApp } from './render-app';
 
 /** Launches the app and opens the setup screen of the survey named `surveyLabel`. */
-export async function openSetup(surveyLabel: string, services = createFakeServices()) {
+export async function openSurveySetup(surveyLabel: string, services = createFakeServices()) {
   const stores = await renderApp(services);
   await openTab('Survey');
   await pressButton(new RegExp(`^${surveyLabel}`));
@@ -15,27 +15,23 @@ export async function openSetup(surveyLabel: string, services = createFakeServic
   return { ...services, ...stores };
 }
 
-export async function selectOption(name: string) {
-  await act(async () => fireEvent.press(screen.getByRole('radio', { name })));
-}
-
-export async function startCoverage(services?: FakeServices) {
-  const phone = await openSetup('Coverage', services);
+export async function startCoverageSurvey(services?: FakeServices) {
+  const phone = await openSurveySetup('Coverage', services);
   await pressButton('Start');
   return phone;
 }
 
-export async function startDrive(modeLabel: string, services = createFakeServices()) {
+export async function startDriveSurvey(modeLabel: string, services = createFakeServices()) {
   services.locationProvider.setState({ movement: 'drive' });
-  const phone = await openSetup('Drive', services);
-  await selectOption(modeLabel);
+  const phone = await openSurveySetup('Drive', services);
+  await pressRadio(modeLabel);
   await pressButton('Start');
   if (modeLabel !== 'Quality only') await pressButton('Start drive');
   return phone;
 }
 
-export async function startRoom(spotName: string, services?: FakeServices) {
-  const phone = await openSetup('Room', services);
+export async function startRoomSurvey(spotName: string, services?: FakeServices) {
+  const phone = await openSurveySetup('Room', services);
   await enterText('Spot name', spotName);
   await pressButton('Start');
   return phone;

@@ -1,4 +1,4 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, fireEventAsync, screen } from '@testing-library/react-native';
 
 /** Longer than any double tap. */
 const SEPARATE_TAP_DELAY_MS = 1000;
@@ -16,7 +16,7 @@ export async function tapButton(
   await act(() => jest.advanceTimersByTimeAsync(delayMs));
   const button = screen.getByRole('button', { name });
   fireEvent(button, 'pressIn', buildTouchEvent(pageY));
-  await act(async () => fireEvent.press(button));
+  await fireEventAsync.press(button);
 }
 
 /** Taps one position twice. By the second tap, `secondName` has replaced `firstName` there. */

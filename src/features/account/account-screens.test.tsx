@@ -1,7 +1,8 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, fireEventAsync, screen } from '@testing-library/react-native';
 import { RefreshControl } from 'react-native';
 
 import { BackendError } from '@/lib/utils/backend-error';
+import { TEST_LOGIN } from '@dev/emulators/test-login';
 import { buildTest } from '@dev/sample-data/record-builders';
 import { createFakeCloud } from '@dev/stand-ins/cloud/fake-cloud';
 import { createFakeCloudServices } from '@dev/stand-ins/cloud/fake-cloud-services';
@@ -9,14 +10,12 @@ import { createFakeServices } from '@dev/stand-ins/fake-services';
 import { advanceTime, enterText, openTab, pressButton, renderApp } from '@tests/support/render-app';
 import { storeTest } from '@tests/support/store-test';
 
-const LOGIN = { email: 'name@example.com', password: 'password-1' };
-
-/** Opens Settings on a phone that has one test. The account `LOGIN` exists. */
+/** Opens Settings on a phone that has one test. The account `TEST_LOGIN` exists. */
 async function openSettings({ isSignedIn }: { isSignedIn: boolean }) {
   const cloud = createFakeCloud();
   const services = { ...createFakeServices(), ...createFakeCloudServices(cloud) };
   storeTest(services.fileStore, buildTest());
-  await services.accountService.createAccount(LOGIN, new AbortController().signal);
+  await services.accountService.createAccount(TEST_LOGIN, new AbortController().signal);
   if (!isSignedIn) await services.accountService.signOut();
 
   const { historyStore } = await renderApp(services);
@@ -30,7 +29,7 @@ async function openForm(name: 'Sign in' | 'Create account' | 'Delete account dat
   return phone;
 }
 
-async function submitCredentials(buttonName: string, { email, password } = LOGIN) {
+async function submitCredentials(buttonName: string, { email, password } = TEST_LOGIN) {
   await enterText('Email', email);
   await enterText('Password', password);
   await pressButton(buttonName);
@@ -44,15 +43,15 @@ describe('sign-in', () => {
 
   it('accepts an address with stray spaces and capitals', async () => {
     await openForm('Sign in');
-    await submitCredentials('Sign in', { ...LOGIN, email: ' Name@Example.com ' });
-    expect(await screen.findByText('name@example.com')).toBeOnTheScreen();
+    await submitCredentials('Sign in', { ...TEST_LOGIN, email: ' Tester@Example.com ' });
+    expect(await screen.findByText(TEST_LOGIN.email)).toBeOnTheScreen();
   });
 
   it('reports a wrong password and keeps the typed address', async () => {
     await openForm('Sign in');
-    await submitCredentials('Sign in', { ...LOGIN, password: 'wrong' });
+    await submitCredentials('Sign in', { ...TEST_LOGIN, password: 'wrong' });
     expect(await screen.findByText('Wrong email or password')).toBeOnTheScreen();
-    expect(screen.getByLabelText('Email')).toHaveDisplayValue('name@example.com');
+    expect(screen.getByLabelText('Email')).toHaveDisplayValue(TEST_LOGIN.email);
   });
 
   it('reports a server that is silent for 10 s', async () => {
@@ -72,11 +71,11 @@ describe('sign-in', () => {
 
   it('sends a password reset to the typed address', async () => {
     const { cloud } = await openForm('Sign in');
-    await enterText('Email', 'Name@example.com');
+    await enterText('Email', 'Tester@example.com');
     await pressButton('Forgot password?');
     await pressButton('Send link');
     await screen.findByText('Check your inbox');
-    expect(cloud.passwordResetEmails).toEqual(['name@example.com']);
+    expect(cloud.passwordResetEmails).toEqual([TEST_LOGIN.email]);
   });
 });
 
@@ -91,7 +90,7 @@ describe('account creation', () => {
     await openForm('Sign in');
     await enterText('Email', 'new');
     await pressButton('Create an account');
-    await submitCredentials('Create account', { ...LOGIN, email: 'new@example.com' });
+    await submitCredentials('Create account', { ...TEST_LOGIN, email: 'new@example.com' });
     expect(await screen.findByText('new@example.com')).toBeOnTheScreen();
   });
 });
@@ -120,7 +119,7 @@ describe('the account section', () => {
     await openSettings({ isSignedIn: true });
     await pressButton('Sign out');
     const dialogButton = screen.getAllByRole('button', { name: 'Sign out' }).pop()!;
-    await act(async () => fireEvent.press(dialogButton));
+    await fireEventAsync.press(dialogButton);
     await openTab('History');
     expect(await screen.findByLabelText(/^Speed test.*Not syncing: signed out/)).toBeOnTheScreen();
   });
@@ -129,7 +128,7 @@ describe('the account section', () => {
 describe('pull-to-refresh in History', () => {
   async function pullToRefresh() {
     await openTab('History');
-    await act(async () => fireEvent(screen.UNSAFE_getByType(RefreshControl), 'refresh'));
+    await fireEventAsync(screen.UNSAFE_getByType(RefreshControl), 'refresh');
   }
 
   it('runs a pass', async () => {
@@ -157,7 +156,7 @@ describe('account deletion', () => {
 
   it("keeps this phone's tests by default", async () => {
     const { getTest } = await openForm('Delete account data');
-    await enterText('Password', LOGIN.password);
+    await enterText('Password', TEST_LOGIN.password);
     await pressButton('Delete account data');
     await screen.findByRole('button', { name: 'Sign in' });
     expect(getTest()).toMatchObject({ deleted: false, userId: null });
@@ -166,7 +165,7 @@ describe('account deletion', () => {
   it("deletes this phone's tests on request", async () => {
     const { getTest } = await openForm('Delete account data');
     fireEvent(screen.getByLabelText('Keep tests on this phone'), 'valueChange', false);
-    await enterText('Password', LOGIN.password);
+    await enterText('Password', TEST_LOGIN.password);
     await pressButton('Delete account data');
     await screen.findByRole('button', { name: 'Sign in' });
     expect(getTest()?.deleted).toBe(true);

@@ -1,4 +1,4 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, fireEventAsync, screen } from '@testing-library/react-native';
 
 import { advanceTime, enterText, pressButton } from '@tests/support/render-app';
 import { listHistoryRows, renderHistory } from '@tests/support/render-history';
@@ -8,9 +8,7 @@ const ROOM_ROW = 'Living room, 22 ms';
 
 async function deleteRow(name: RegExp) {
   const row = screen.getByRole('button', { name });
-  await act(async () =>
-    fireEvent(row, 'accessibilityAction', { nativeEvent: { actionName: 'delete' } }),
-  );
+  await fireEventAsync(row, 'accessibilityAction', { nativeEvent: { actionName: 'delete' } });
 }
 
 describe('History list', () => {
@@ -90,7 +88,7 @@ describe('deleting from the list', () => {
   it('restores every pending test on Undo', async () => {
     await deleteSpeedTest();
     await deleteRow(/^Living room/);
-    await act(async () => fireEvent.press(screen.getByText('Undo')));
+    await fireEventAsync.press(screen.getByText('Undo'));
     await advanceTime(8000);
     expect(listHistoryRows()).toEqual([SPEED_ROW, ROOM_ROW]);
   });

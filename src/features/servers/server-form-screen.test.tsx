@@ -1,4 +1,4 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { fireEventAsync, screen } from '@testing-library/react-native';
 
 import { createCustomServer } from '@/modules/servers/custom-servers';
 import { advanceTime, enterText, pressButton, renderApp } from '@tests/support/render-app';
@@ -30,7 +30,7 @@ describe('server form', () => {
   it('moves a pasted port into the port field', async () => {
     await renderForm('Add server');
     await enterText('Host', '[2001:db8::1]:5202');
-    await act(async () => fireEvent(screen.getByLabelText('Host'), 'endEditing'));
+    await fireEventAsync(screen.getByLabelText('Host'), 'endEditing');
     expect(screen.getByLabelText('Host')).toHaveDisplayValue('2001:db8::1');
     expect(screen.getByLabelText('Port')).toHaveDisplayValue('5202');
   });

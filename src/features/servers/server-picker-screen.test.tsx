@@ -2,8 +2,14 @@ import { screen } from '@testing-library/react-native';
 
 import type { Services } from '@/modules/app/services';
 import { buildServer } from '@dev/stand-ins/fake-server-directory';
-import { advanceTime, enterText, pressButton, renderApp } from '@tests/support/render-app';
-import { createSpeedPhone, pressRadio } from '@tests/support/speed-phone';
+import {
+  advanceTime,
+  enterText,
+  pressButton,
+  pressRadio,
+  renderApp,
+} from '@tests/support/render-app';
+import { createSpeedPhone } from '@tests/support/speed-phone';
 
 async function openPicker() {
   await pressButton(/Near/);

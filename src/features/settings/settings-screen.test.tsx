@@ -2,8 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { buildTest } from '@dev/sample-data/record-builders';
 import { createFakeServices } from '@dev/stand-ins/fake-services';
-import { openTab, pressButton, renderApp } from '@tests/support/render-app';
-import { pressRadio } from '@tests/support/speed-phone';
+import { openTab, pressButton, pressRadio, renderApp } from '@tests/support/render-app';
 import { storeTest } from '@tests/support/store-test';
 
 async function renderSettings(test = buildTest()) {

@@ -4,14 +4,14 @@ import { AccessibilityInfo } from 'react-native';
 import type { SpeedTestOptions } from '@/modules/model/speed-result';
 import { buildServer } from '@dev/stand-ins/fake-server-directory';
 import { advanceTime, pressButton, renderApp } from '@tests/support/render-app';
-import { buildOptions, createSpeedPhone, storeSettings } from '@tests/support/speed-phone';
+import { buildSpeedTestOptions, createSpeedPhone, storeSettings } from '@tests/support/speed-phone';
 
 const TEST_END_MS = 8000;
 
 /** Launches the app with a 5 s test on the server "Near". */
 async function renderSpeedScreen(options: Partial<SpeedTestOptions> = {}) {
   const phone = createSpeedPhone();
-  const speedTestOptions = buildOptions({ durationS: 5, ...options });
+  const speedTestOptions = buildSpeedTestOptions({ durationS: 5, ...options });
   storeSettings(phone.services, { selectedServerId: 'Near', speedTestOptions });
   return { ...phone, stores: await renderApp(phone.services) };
 }

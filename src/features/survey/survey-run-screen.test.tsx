@@ -6,15 +6,15 @@ import { createFakeServices } from '@dev/stand-ins/fake-services';
 import { advanceTime, pressButton, renderApp } from '@tests/support/render-app';
 import {
   getMapShapes,
-  openSetup,
-  startCoverage,
-  startDrive,
-  startRoom,
+  openSurveySetup,
+  startCoverageSurvey,
+  startDriveSurvey,
+  startRoomSurvey,
 } from '@tests/support/survey-screens';
 
 describe('coverage run', () => {
   it('shows the latency, time and distance', async () => {
-    await startCoverage();
+    await startCoverageSurvey();
     await advanceTime(9500);
     expect(screen.getByLabelText('Latency: 30 ms')).toBeOnTheScreen();
     expect(screen.getByLabelText('Time: 0:09')).toBeOnTheScreen();
@@ -22,7 +22,7 @@ describe('coverage run', () => {
   });
 
   it('does not render the map for a tick of the clock', async () => {
-    await startCoverage();
+    await startCoverageSurvey();
     await advanceTime(4500);
     const shapes = getMapShapes();
 
@@ -33,7 +33,7 @@ describe('coverage run', () => {
   });
 
   it('counts going offline as a weak spot', async () => {
-    const { networkMonitor } = await startCoverage();
+    const { networkMonitor } = await startCoverageSurvey();
     await advanceTime(3000);
     act(() => networkMonitor.setNetworkType('none'));
     await advanceTime(6000);
@@ -42,7 +42,7 @@ describe('coverage run', () => {
   });
 
   it('says that it is waiting for GPS', async () => {
-    const { locationProvider } = await startCoverage();
+    const { locationProvider } = await startCoverageSurvey();
     await advanceTime(1000);
     locationProvider.setState({ hasReception: false });
     await advanceTime(13_000);
@@ -54,7 +54,7 @@ describe('coverage run', () => {
     ['denied', 'Location isn’t allowed', 'Open settings'],
     ['notAsked', 'Location permission expired', 'Allow location'],
   ] as const)('names the cause and the fix when access becomes %s', async (access, title, name) => {
-    const { locationProvider } = await startCoverage();
+    const { locationProvider } = await startCoverageSurvey();
     locationProvider.setState({ access });
     await advanceTime(13_000);
     expect(await screen.findByText(title)).toBeOnTheScreen();
@@ -63,7 +63,7 @@ describe('coverage run', () => {
   });
 
   it('records positions again once an expired permission is renewed', async () => {
-    const { locationProvider, surveyStore } = await startCoverage();
+    const { locationProvider, surveyStore } = await startCoverageSurvey();
     locationProvider.setState({ access: 'notAsked' });
     await advanceTime(13_000);
     await screen.findByText('Location permission expired');
@@ -75,13 +75,13 @@ describe('coverage run', () => {
   it('says to sign in behind a captive portal', async () => {
     const services = createFakeServices();
     services.probeClient.setState({ response: 'captivePortal' });
-    await startCoverage(services);
+    await startCoverageSurvey(services);
     await advanceTime(6000);
     expect(screen.getByText('You may need to sign in to this network')).toBeOnTheScreen();
   });
 
   it('gives no grade for an error of the probe service', async () => {
-    const { probeClient } = await startCoverage();
+    const { probeClient } = await startCoverageSurvey();
     await advanceTime(3000);
     probeClient.setState({ response: 'serviceError' });
     await advanceTime(2000);
@@ -90,7 +90,7 @@ describe('coverage run', () => {
   });
 
   it('stops the time while paused', async () => {
-    await startCoverage();
+    await startCoverageSurvey();
     await advanceTime(3500);
     await pressButton('Pause');
     await advanceTime(5000);
@@ -98,7 +98,7 @@ describe('coverage run', () => {
   });
 
   it('keeps recording after Back, and the hub returns to it', async () => {
-    await startCoverage();
+    await startCoverageSurvey();
     await pressButton('Back');
     await advanceTime(6500);
     await pressButton('Return to survey');
@@ -106,7 +106,7 @@ describe('coverage run', () => {
   });
 
   it('stays open when full storage prevents saving', async () => {
-    const { fileStore } = await startCoverage();
+    const { fileStore } = await startCoverageSurvey();
     await advanceTime(3000);
     fileStore.setDiskFull(true);
     await pressButton('Stop');
@@ -114,7 +114,7 @@ describe('coverage run', () => {
   });
 
   it('says that a survey was saved at the time limit', async () => {
-    const { surveyStore } = await startCoverage();
+    const { surveyStore } = await startCoverageSurvey();
     const { testId } = surveyStore.getState().run!;
     await act(async () => {
       surveyStore.getState().stopSurvey();
@@ -124,7 +124,7 @@ describe('coverage run', () => {
   });
 
   it('opens by itself after a crash', async () => {
-    const { fileStore } = await startCoverage();
+    const { fileStore } = await startCoverageSurvey();
     await advanceTime(5000);
     screen.unmount();
     jest.clearAllTimers();
@@ -138,7 +138,7 @@ describe('coverage run', () => {
 
 describe('drive run', () => {
   it('lets the screen rotate', async () => {
-    await startDrive('Quality only');
+    await startDriveSurvey('Quality only');
     expect(screen.UNSAFE_getAllByType(ScreenStackItem).at(-1)?.props.screenOrientation).toBe(
       'default',
     );
@@ -151,7 +151,7 @@ describe('drive run', () => {
       services.serverDirectory.bundledServers[0]!,
     );
     Object.assign(server.behavior, { downMbps: 8, upMbps: 2 });
-    const phone = await startDrive('Speed every 30 s', services);
+    const phone = await startDriveSurvey('Speed every 30 s', services);
     await advanceTime(8000);
     return phone;
   }
@@ -180,13 +180,13 @@ describe('drive run', () => {
   });
 
   it('says why a speed sample failed', async () => {
-    await startDrive('Speed every 30 s');
+    await startDriveSurvey('Speed every 30 s');
     await advanceTime(12_000);
     expect(screen.getByText('The server refused the test')).toBeOnTheScreen();
   });
 
   it('says that the video is stalling', async () => {
-    const { videoPlayer } = await startDrive('Streaming');
+    const { videoPlayer } = await startDriveSurvey('Streaming');
     await advanceTime(3000);
     act(() => videoPlayer.setState({ condition: 'throttled' }));
     await advanceTime(1000);
@@ -194,7 +194,7 @@ describe('drive run', () => {
   });
 
   it('shows quality once the data limit is reached', async () => {
-    const { settingsStore, networkMonitor } = await openSetup('Drive');
+    const { settingsStore, networkMonitor } = await openSurveySetup('Drive');
     act(() =>
       settingsStore
         .getState()
@@ -211,7 +211,7 @@ describe('drive run', () => {
 
 describe('room run', () => {
   it('shows "No reply" as the worst of five replies and five lost probes', async () => {
-    const { probeClient } = await startRoom('Kitchen');
+    const { probeClient } = await startRoomSurvey('Kitchen');
     await advanceTime(9000);
     probeClient.setState({ lossPercent: 100 });
     await advanceTime(12_000);
@@ -223,13 +223,13 @@ describe('room run', () => {
     [20_000, /Walk slowly around for 30 s/],
     [31_000, /Long enough to compare/],
   ])('after %d ms says %s', async (durationMs, expectedText) => {
-    await startRoom('Kitchen');
+    await startRoomSurvey('Kitchen');
     await advanceTime(durationMs);
     expect(screen.getByText(expectedText)).toBeOnTheScreen();
   });
 
   it('says that Wi-Fi was lost', async () => {
-    const { networkMonitor } = await startRoom('Kitchen');
+    const { networkMonitor } = await startRoomSurvey('Kitchen');
     await advanceTime(3000);
     act(() => networkMonitor.setNetworkType('cellular'));
     await advanceTime(2000);
@@ -237,7 +237,7 @@ describe('room run', () => {
   });
 
   it('leads to the spot ranking from the hub once finished', async () => {
-    await startRoom('Kitchen');
+    await startRoomSurvey('Kitchen');
     await advanceTime(12_000);
     await pressButton('Finish');
     await pressButton('Back');

@@ -4,14 +4,13 @@ import { buildSpeedResult, buildTest } from '@dev/sample-data/record-builders';
 import { APP_SETTINGS_URL, LOCATION_SETTINGS_URL } from '@dev/stand-ins/fake-device-actions';
 import type { FakeLocationState } from '@dev/stand-ins/fake-location-provider';
 import { createFakeServices } from '@dev/stand-ins/fake-services';
-import { advanceTime, enterText, pressButton } from '@tests/support/render-app';
+import { advanceTime, enterText, pressButton, pressRadio } from '@tests/support/render-app';
 import { storeTest } from '@tests/support/store-test';
 import {
-  openSetup,
-  selectOption,
-  startCoverage,
-  startDrive,
-  startRoom,
+  openSurveySetup,
+  startCoverageSurvey,
+  startDriveSurvey,
+  startRoomSurvey,
 } from '@tests/support/survey-screens';
 
 function createServicesWithLocation(locationState: Partial<FakeLocationState>) {
@@ -32,7 +31,7 @@ function getStartButton() {
 
 describe('survey setup', () => {
   it.each(['Drive', 'Room'])('blocks %s when location is denied', async (surveyLabel) => {
-    await openSetup(surveyLabel, createServicesWithLocation({ access: 'denied' }));
+    await openSurveySetup(surveyLabel, createServicesWithLocation({ access: 'denied' }));
     expect(getStartButton()).toBeDisabled();
   });
 
@@ -40,17 +39,24 @@ describe('survey setup', () => {
     ['denied', APP_SETTINGS_URL],
     ['servicesOff', LOCATION_SETTINGS_URL],
   ] as const)('links location access %s to %s', async (access, expectedUrl) => {
-    const { linkOpener } = await openSetup('Coverage', createServicesWithLocation({ access }));
+    const { linkOpener } = await openSurveySetup(
+      'Coverage',
+      createServicesWithLocation({ access }),
+    );
     await pressButton('Open settings');
     expect(linkOpener.openedUrls).toEqual([expectedUrl]);
   });
 
+  it('says that location is switched off', async () => {
+    await openSurveySetup('Coverage', createServicesWithLocation({ access: 'servicesOff' }));
+    expect(screen.getByText('Location is switched off')).toBeOnTheScreen();
+  });
+
   it('enables Start once location is switched on', async () => {
-    const { locationProvider } = await openSetup(
+    const { locationProvider } = await openSurveySetup(
       'Coverage',
       createServicesWithLocation({ access: 'servicesOff' }),
     );
-    expect(screen.getByText('Location is switched off')).toBeOnTheScreen();
 
     locationProvider.setState({ access: 'granted' });
     await advanceTime(1100);
@@ -59,45 +65,47 @@ describe('survey setup', () => {
   });
 
   it('warns of an approximate location without blocking', async () => {
-    await openSetup('Coverage', createServicesWithLocation({ access: 'approximate' }));
+    await openSurveySetup('Coverage', createServicesWithLocation({ access: 'approximate' }));
     expect(screen.getByText('Your location is only approximate')).toBeOnTheScreen();
     expect(getStartButton()).toBeEnabled();
   });
 
   it('shows the permission message when the prompt at Start is refused', async () => {
-    await startCoverage(createServicesWithLocation({ access: 'notAsked', promptAnswer: 'denied' }));
+    await startCoverageSurvey(
+      createServicesWithLocation({ access: 'notAsked', promptAnswer: 'denied' }),
+    );
     await advanceTime(1100);
     expect(screen.getByText('Location is needed to place results on the route')).toBeOnTheScreen();
   });
 
   it('blocks Start while offline', async () => {
-    const { networkMonitor } = await openSetup('Coverage');
+    const { networkMonitor } = await openSurveySetup('Coverage');
     act(() => networkMonitor.setNetworkType('none'));
     expect(screen.getByText('No connection – tests need a network.')).toBeOnTheScreen();
     expect(getStartButton()).toBeDisabled();
   });
 
   it('blocks Start while a speed test runs', async () => {
-    const { activeRunStore } = await openSetup('Coverage');
+    const { activeRunStore } = await openSurveySetup('Coverage');
     await act(async () => activeRunStore.getState().acquireLock('speed'));
     expect(screen.getByText('A speed test is running')).toBeOnTheScreen();
     expect(getStartButton()).toBeDisabled();
   });
 
   it('says so when full storage prevents the start', async () => {
-    const { fileStore } = await openSetup('Coverage');
+    const { fileStore } = await openSurveySetup('Coverage');
     fileStore.setDiskFull(true);
     await pressButton('Start');
     expect(await screen.findByText(/^The survey couldn’t be saved/)).toBeOnTheScreen();
   });
 
   it('shows the estimated data use on cellular', async () => {
-    await openSetup('Room', createCellularServices());
+    await openSurveySetup('Room', createCellularServices());
     expect(screen.getByText(/^This uses about 1.8 MB an hour/)).toBeOnTheScreen();
   });
 
   it('warns of cellular data through a VPN', async () => {
-    const { networkMonitor } = await openSetup('Room');
+    const { networkMonitor } = await openSurveySetup('Room');
     act(() => networkMonitor.setNetworkType('other'));
     expect(screen.getByText('You may be on cellular data')).toBeOnTheScreen();
   });
@@ -108,25 +116,25 @@ describe('drive setup', () => {
     ['Streaming', /1\.3 GB an hour\. Your 2 GB limit lasts about 1 h 29 min/],
     ['Speed every 30 s', /4\.5 GB an hour\. Your 2 GB limit lasts about 27 min/],
   ])('asks before starting %s on cellular', async (modeLabel, expectedText) => {
-    const { surveyStore } = await openSetup('Drive', createCellularServices());
-    await selectOption(modeLabel);
+    const { surveyStore } = await openSurveySetup('Drive', createCellularServices());
+    await pressRadio(modeLabel);
     await pressButton('Start');
     expect(screen.getByText(expectedText)).toBeOnTheScreen();
     expect(surveyStore.getState().run).toBeNull();
   });
 
   it('asks before streaming on Wi-Fi, which the drive will leave', async () => {
-    const { surveyStore } = await openSetup('Drive');
-    await selectOption('Streaming');
+    const { surveyStore } = await openSurveySetup('Drive');
+    await pressRadio('Streaming');
     await pressButton('Start');
     expect(screen.getByText('Use cellular data once you leave Wi-Fi?')).toBeOnTheScreen();
     expect(surveyStore.getState().run).toBeNull();
   });
 
   it('starts with the chosen limit once confirmed', async () => {
-    const { surveyStore } = await openSetup('Drive', createCellularServices());
-    await selectOption('Streaming');
-    await selectOption('500 MB');
+    const { surveyStore } = await openSurveySetup('Drive', createCellularServices());
+    await pressRadio('Streaming');
+    await pressRadio('500 MB');
     await pressButton('Start');
     await pressButton('Start drive');
     expect(surveyStore.getState().run?.request).toMatchObject({
@@ -136,7 +144,7 @@ describe('drive setup', () => {
   });
 
   it('starts quality mode on cellular without a question', async () => {
-    await startDrive('Quality only', createCellularServices());
+    await startDriveSurvey('Quality only', createCellularServices());
     expect(screen.getByRole('button', { name: 'Stop' })).toBeOnTheScreen();
   });
 
@@ -146,15 +154,15 @@ describe('drive setup', () => {
       services.fileStore,
       buildTest({ speedResult: buildSpeedResult({ downMbps: 30, upMbps: 10 }) }),
     );
-    await openSetup('Drive', services);
-    await selectOption('Speed every 30 s');
+    await openSurveySetup('Drive', services);
+    await pressRadio('Speed every 30 s');
     expect(screen.getByLabelText('Estimated data use: 1.5 GB an hour')).toBeOnTheScreen();
   });
 });
 
 describe('room setup', () => {
   it('requires a spot name', async () => {
-    const { surveyStore } = await startRoom('   ');
+    const { surveyStore } = await startRoomSurvey('   ');
     expect(screen.getByRole('alert')).toHaveTextContent(
       'Name this spot, so that you can compare it later.',
     );
@@ -164,13 +172,13 @@ describe('room setup', () => {
   it('fills in a recent spot name', async () => {
     const services = createFakeServices();
     storeTest(services.fileStore, buildTest({ type: 'room' }));
-    await openSetup('Room', services);
+    await openSurveySetup('Room', services);
     await pressButton('Kitchen');
     expect(screen.getByLabelText('Spot name')).toHaveDisplayValue('Kitchen');
   });
 
   it('asks before discarding a typed name', async () => {
-    await openSetup('Room');
+    await openSurveySetup('Room');
     await enterText('Spot name', 'Attic');
     await pressButton('Back');
     expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();

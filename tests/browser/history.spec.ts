@@ -10,30 +10,30 @@ import {
 } from '@tests/support/history-page';
 import { pressButton, pressControl } from '@tests/support/phone-page';
 
-test('a test that was found, restored and renamed is shared under its new name', async ({
-  page,
-}) => {
-  await openSampleHistory(page, ['speed-wifi', 'canal-walk']);
+test.beforeEach(({ page }) => openSampleHistory(page, ['speed-wifi', 'canal-walk']));
+
+test('the Coverage filter hides speed tests', async ({ page }) => {
+  await pressButton(page, 'Coverage');
+
+  await expect(getTestRows(page, 'Speed test')).toBeHidden();
+});
+
+test('Undo restores a test that was deleted with a swipe', async ({ page }) => {
   const walkRow = getTestRows(page, 'Canal walk');
+  await swipeLeft(page, walkRow);
+  await pressButton(page, 'Delete');
+  await expect(walkRow).toBeHidden();
 
-  await test.step('filter', async () => {
-    await pressButton(page, 'Coverage');
-    await expect(getTestRows(page, 'Speed test')).toBeHidden();
-  });
+  await pressControl(page.getByText('Undo'));
 
-  await test.step('delete and undo', async () => {
-    await swipeLeft(page, walkRow);
-    await pressButton(page, 'Delete');
-    await expect(walkRow).toBeHidden();
-    await pressControl(page.getByText('Undo'));
-  });
+  await expect(walkRow).toBeVisible();
+});
 
-  await test.step('rename', async () => {
-    await pressControl(walkRow);
-    await pressMenuItem(page, 'Rename');
-    await page.getByLabel('Name').fill('São João');
-    await pressButton(page, 'Save');
-  });
+test('a renamed test is shared under its new name', async ({ page }) => {
+  await pressControl(getTestRows(page, 'Canal walk'));
+  await pressMenuItem(page, 'Rename');
+  await page.getByLabel('Name').fill('São João');
+  await pressButton(page, 'Save');
 
   await pressMenuItem(page, 'Share');
   const [download] = await Promise.all([

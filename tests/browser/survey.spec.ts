@@ -6,10 +6,13 @@ import { PROBE_HEADER_NAME } from '@/modules/network/probe/probe-service';
 import { openPhone, pressButton } from '@tests/support/phone-page';
 import { openSurveySetup, setProbeState } from '@tests/support/survey-page';
 
-test('a walk is graded from replies of the real probe function', async ({ page }) => {
+test.beforeEach(async ({ page }) => {
   await openPhone(page);
   await setProbeState(page, { response: 'emulator' });
   await openSurveySetup(page, 'Coverage');
+});
+
+test('a walk measures latency from replies of the real probe function', async ({ page }) => {
   const probeReply = page.waitForResponse(
     (response) =>
       response.request().method() === 'HEAD' &&
@@ -17,9 +20,16 @@ test('a walk is graded from replies of the real probe function', async ({ page }
   );
 
   await pressButton(page, 'Start');
+
   expect((await probeReply).status()).toBe(200);
   await expect(page.getByLabel(/^Latency: [\d.,]+ ms$/)).toBeVisible();
+});
+
+test('a stopped walk opens its result with a latency graph', async ({ page }) => {
+  await pressButton(page, 'Start');
+  await page.getByLabel(/^Latency: [\d.,]+ ms$/).waitFor();
   await expect(page.getByLabel(/^Distance: [1-9]\d* m$/)).toBeVisible();
+
   await pressButton(page, 'Stop');
 
   await expect(page.getByRole('heading', { name: 'Coverage survey' })).toBeVisible();
@@ -29,13 +39,10 @@ test('a walk is graded from replies of the real probe function', async ({ page }
 test("the phone's probe adapter times slow replies, although resource entries have no duration", async ({
   page,
 }) => {
-  await openPhone(page);
-  await setProbeState(page, { response: 'emulator' });
   await page.route('**/probe', async (route) => {
     await setTimeout(300);
     await route.continue();
   });
-  await openSurveySetup(page, 'Coverage');
 
   await pressButton(page, 'Start');
 

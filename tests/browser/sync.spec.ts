@@ -11,31 +11,42 @@ async function syncAndOpenHistory(page: Page) {
   await openTab(page, 'History');
 }
 
-test('acceptance check 11: a test run on A appears on B, and deleting it on B removes it from A', async ({
-  browser,
-  page: phoneA,
-}) => {
-  const contextB = await browser.newContext();
-  const phoneB = await contextB.newPage();
-  const credentials = createUniqueCredentials();
-  await openAuthenticatedPhone(phoneA, 'Create account', credentials);
-  await openAuthenticatedPhone(phoneB, 'Sign in', credentials);
+test.describe('acceptance check 11: a test run on phone A', () => {
+  const SYNCED_ROW_PATTERN = /^Speed test, .* Mbit\/s, .*Synced$/;
+  let phoneA: Page;
+  let phoneB: Page;
 
-  await openTab(phoneA, 'Speed');
-  await pressButton(phoneA, /^Start/);
-  await phoneA.getByRole('button', { name: 'Test again' }).waitFor({ timeout: 60_000 });
-  await syncAndOpenHistory(phoneA);
-  await syncAndOpenHistory(phoneB);
-  await pressButton(phoneB, /^Speed test, .* Mbit\/s, .*Synced$/);
+  // A speed test runs in real time, so these tests share one.
+  test.beforeAll(async ({ browser }) => {
+    phoneA = await browser.newPage();
+    phoneB = await browser.newPage();
+    const credentials = createUniqueCredentials();
+    await openAuthenticatedPhone(phoneA, 'Create account', credentials);
+    await openAuthenticatedPhone(phoneB, 'Sign in', credentials);
 
-  await pressButton(phoneB, 'More actions');
-  await pressButton(phoneB, 'Delete');
-  await pressControl(phoneB.getByRole('dialog').getByRole('button', { name: 'Delete' }));
-  await syncAndOpenHistory(phoneB);
-  await syncAndOpenHistory(phoneA);
+    await openTab(phoneA, 'Speed');
+    await pressButton(phoneA, /^Start/);
+    await phoneA.getByRole('button', { name: 'Test again' }).waitFor({ timeout: 60_000 });
+    await syncAndOpenHistory(phoneA);
+    await syncAndOpenHistory(phoneB);
+  });
 
-  await expect(phoneA.getByText('No tests yet. Run a speed test or a survey.')).toBeVisible();
-  await contextB.close();
+  test.afterAll(() => Promise.all([phoneA.close(), phoneB.close()]));
+
+  test('appears on phone B', async () => {
+    await expect(phoneB.getByRole('button', { name: SYNCED_ROW_PATTERN })).toBeVisible();
+  });
+
+  test('is removed from phone A when phone B deletes it', async () => {
+    await pressButton(phoneB, SYNCED_ROW_PATTERN);
+    await pressButton(phoneB, 'More actions');
+    await pressButton(phoneB, 'Delete');
+    await pressControl(phoneB.getByRole('dialog').getByRole('button', { name: 'Delete' }));
+    await syncAndOpenHistory(phoneB);
+    await syncAndOpenHistory(phoneA);
+
+    await expect(phoneA.getByText('No tests yet. Run a speed test or a survey.')).toBeVisible();
+  });
 });
 
 test("the dev panel's test login survives a restart", async ({ page }) => {

@@ -94,7 +94,7 @@ describe('renameTest', () => {
     const { saveTest, renameTest, getTest } = createHistory();
     saveTest(buildTest({ id: 'room', type: 'room' }));
     renameTest('room', 'Study');
-    expect(getTest('room')?.roomSummary?.spotName).toBe('Study');
+    expect(getTest('room')?.roomSummary.spotName).toBe('Study');
   });
 
   it('makes no revision for an unchanged name', () => {

@@ -7,7 +7,7 @@ describe('the probe region', () => {
     await phone.startRecording();
     phone.stopSurvey();
 
-    expect(phone.getTest().surveySummary?.probeRegion).toBe('australia-southeast1');
+    expect(phone.getTest().surveySummary.probeRegion).toBe('australia-southeast1');
   });
 
   it('is kept after a pause', async () => {

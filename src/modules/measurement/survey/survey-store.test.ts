@@ -128,7 +128,7 @@ describe('stopping', () => {
     await jest.advanceTimersByTimeAsync(60_000);
 
     expect(phone.surveyStore.getState().finishedRun?.reason).toBe('timeLimit');
-    expect(phone.getTest().surveySummary?.activeDurationMs).toBe(86_400_000);
+    expect(phone.getTest().surveySummary.activeDurationMs).toBe(86_400_000);
   });
 });
 

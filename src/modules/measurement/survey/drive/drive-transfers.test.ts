@@ -68,6 +68,6 @@ describe('the cellular data limit', () => {
   it('is noted in the saved summary', async () => {
     const phone = await streamOntoCellular(3_000_000);
     phone.stopSurvey();
-    expect(phone.getTest().surveySummary?.wasDataLimitReached).toBe(true);
+    expect(phone.getTest().surveySummary.wasDataLimitReached).toBe(true);
   });
 });

@@ -62,7 +62,7 @@ describe('buffering', () => {
     const phone = await recordSurvey(0, STREAM_REQUEST);
     await applyCondition(phone, 'throttled', 60_000);
     phone.stopSurvey();
-    expect(phone.getTest().surveySummary?.stallCount).toBe(1);
+    expect(phone.getTest().surveySummary.stallCount).toBe(1);
   });
 
   it.each([
@@ -86,13 +86,13 @@ describe('buffering', () => {
     const phone = await recordSurvey(0, STREAM_REQUEST);
     await applyCondition(phone, 'serviceError', 20_000);
     phone.stopSurvey();
-    expect(phone.getTest().surveySummary?.stallCount).toBeNull();
+    expect(phone.getTest().surveySummary.stallCount).toBeNull();
   });
 
   it('gives a saved stall count of 0 when it never occurs', async () => {
     const phone = await recordSurvey(4000, STREAM_REQUEST);
     phone.stopSurvey();
-    expect(phone.getTest().surveySummary?.stallCount).toBe(0);
+    expect(phone.getTest().surveySummary.stallCount).toBe(0);
   });
 
   it('reloads the stream under a new id after 15 s', async () => {
@@ -110,7 +110,7 @@ describe('buffering', () => {
 
     const events = await readEvents(phone.fileStore, phone.getTest().id);
     expect(filterEvents(events, 'stall')).toMatchObject([{ durationMs: 3000 }]);
-    expect(phone.getTest().surveySummary?.stallCount).toBe(1);
+    expect(phone.getTest().surveySummary.stallCount).toBe(1);
   });
 });
 
@@ -127,7 +127,7 @@ describe('a crash', () => {
 
     const events = await readEvents(phone.fileStore, phone.getTest().id);
     expect(filterEvents(events, 'stall')).toMatchObject([{ elapsedMs: 4000, durationMs: 30_000 }]);
-    expect(phone.getTest().surveySummary?.stallCount).toBe(1);
+    expect(phone.getTest().surveySummary.stallCount).toBe(1);
   });
 
   it('that repeats does not count the stall twice', async () => {

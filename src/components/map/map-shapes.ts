@@ -109,7 +109,11 @@ function createShape(overlay: RouteOverlay, theme: Theme, formatters: Formatters
         borderColor: color,
       };
     }
-    default:
+    case 'sample':
+    case 'speedSample':
+    case 'stall':
+    case 'degradedSegment':
+    case 'position':
       return {
         kind: 'marker',
         id,

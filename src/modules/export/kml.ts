@@ -30,16 +30,16 @@ const LINE_STYLES: Record<Grade | 'ungraded' | 'degraded', { color: string; widt
 
 function getLabel(record: ExportRecord): string {
   const duration = `${Number(Number(record.duration_s).toFixed(1))} s`;
-  switch (record.record_type) {
-    case 'weak_spot':
-      return `${record.weak_spot_kind === 'outage' ? 'No connection' : 'Slow'}, ${duration}`;
-    case 'speed_sample':
-      return record.download_mbit_s === null ? 'Not measured' : `${record.download_mbit_s} Mbit/s`;
-    case 'stall':
-      return `Stall, ${duration}`;
-    default:
-      return record.grade === 'none' ? 'offline' : String(record.grade ?? 'not graded');
+  if (record.record_type === 'weak_spot') {
+    return `${record.weak_spot_kind === 'outage' ? 'No connection' : 'Slow'}, ${duration}`;
   }
+  if (record.record_type === 'speed_sample') {
+    return record.download_mbit_s === null ? 'Not measured' : `${record.download_mbit_s} Mbit/s`;
+  }
+  if (record.record_type === 'stall') {
+    return `Stall, ${duration}`;
+  }
+  return record.grade === 'none' ? 'offline' : String(record.grade ?? 'not graded');
 }
 
 function getPositionNote({ positions, record }: RouteFeature): string {

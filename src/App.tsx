@@ -10,15 +10,13 @@ import { ErrorBoundary, type FallbackProps } from 'react-error-boundary';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { useStore } from 'zustand';
 
-import { FormattersContext } from '@/components/domain/formatters-context';
-import { type NativeViews, NativeViewsContext } from '@/components/domain/native-views-context';
 import { Screen } from '@/components/ui/screen';
 import { StateView } from '@/components/ui/state-view';
 import { ThemeProvider } from '@/components/ui/theme-provider';
 import { ToastHost } from '@/components/ui/toast-host';
-import { AppContext, type AppDependencies, useServices, useStores } from '@/hooks/app-context';
-import { useSetting } from '@/hooks/use-setting';
+import { AppContext, type AppDependencies } from '@/hooks/app-context';
 import { launchApp } from '@/modules/app/launch';
 import { createFormatters } from '@/modules/format/formatters';
 
@@ -60,11 +58,12 @@ function ErrorScreen({ resetErrorBoundary }: FallbackProps): ReactElement {
   );
 }
 
-function AppContent(): ReactElement | null {
-  const services = useServices();
-  const stores = useStores();
-  const [units] = useSetting('units');
-  const formatters = useMemo(() => createFormatters(services.locale, units), [services, units]);
+function AppContent({ services, stores, nativeViews }: AppDependencies): ReactElement | null {
+  const units = useStore(stores.settingsStore, (state) => state.settings.units);
+  const contextValue = useMemo(
+    () => ({ services, stores, nativeViews, formatters: createFormatters(services.locale, units) }),
+    [services, stores, nativeViews, units],
+  );
   const { isSuccess: isLaunched } = useQuery({
     queryKey: ['launch'],
     queryFn: () =>
@@ -79,18 +78,16 @@ function AppContent(): ReactElement | null {
   if (!isLaunched) return null;
 
   return (
-    <FormattersContext value={formatters}>
+    <AppContext value={contextValue}>
       <BottomSheetModalProvider>
         <RootNavigator />
       </BottomSheetModalProvider>
       <ToastHost />
-    </FormattersContext>
+    </AppContext>
   );
 }
 
-type AppProps = AppDependencies & { nativeViews: NativeViews };
-
-export function App(props: AppProps): ReactElement {
+export function App(props: AppDependencies): ReactElement {
   const [queryClient] = useState(createQueryClient);
 
   function clearFailedQueries(): void {
@@ -99,19 +96,15 @@ export function App(props: AppProps): ReactElement {
 
   return (
     <PlatformProviders>
-      <AppContext value={props}>
-        <NativeViewsContext value={props.nativeViews}>
-          <QueryClientProvider client={queryClient}>
-            <ErrorBoundary
-              FallbackComponent={ErrorScreen}
-              onError={(error) => props.services.logger.logError('Rendering the app failed', error)}
-              onReset={clearFailedQueries}
-            >
-              <AppContent />
-            </ErrorBoundary>
-          </QueryClientProvider>
-        </NativeViewsContext>
-      </AppContext>
+      <QueryClientProvider client={queryClient}>
+        <ErrorBoundary
+          FallbackComponent={ErrorScreen}
+          onError={(error) => props.services.logger.logError('Rendering the app failed', error)}
+          onReset={clearFailedQueries}
+        >
+          <AppContent {...props} />
+        </ErrorBoundary>
+      </QueryClientProvider>
     </PlatformProviders>
   );
 }

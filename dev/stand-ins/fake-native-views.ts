@@ -1,4 +1,4 @@
-import type { NativeViews } from '@/components/domain/native-views-context';
+import type { NativeViews } from '@/hooks/app-context';
 
 import { FakeVideoView } from './fake-video-view';
 import { SvgMapView } from './map/svg-map-view';

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import type { VideoViewProps } from '@/components/domain/video-view-props';
+import type { VideoViewProps } from '@/hooks/app-context';
 
 const BAR_COLORS = ['#BFBFBF', '#BFBF00', '#00BFBF', '#00BF00', '#BF00BF', '#BF0000', '#0000BF'];
 

@@ -1,23 +1,47 @@
-import { createContext, useContext } from 'react';
+import { type ComponentType, createContext, useContext } from 'react';
+import type { StyleProp, ViewStyle } from 'react-native';
 
 import type { Services } from '@/modules/app/services';
 import type { Stores } from '@/modules/app/stores';
+import type { Formatters } from '@/modules/format/formatters';
+import type { MapViewProps } from '@/modules/map/map-view-props';
 
-/** What an entry point hands to the app. */
-export type AppDependencies = { services: Services; stores: Stores };
+/** The view shows the output of `services.videoPlayer`, so it takes no source. */
+export type VideoViewProps = { style: StyleProp<ViewStyle> };
 
-export const AppContext = createContext<AppDependencies | null>(null);
+/** The views that need native code. */
+export type NativeViews = {
+  /** Null in a build without a Google Maps API key. */
+  MapView: ComponentType<MapViewProps> | null;
+  VideoView: ComponentType<VideoViewProps>;
+};
 
-function useAppDependencies(): AppDependencies {
-  const dependencies = useContext(AppContext);
-  if (dependencies === null) throw new Error('AppContext has no provider');
-  return dependencies;
+/** The dependencies that an entry point injects. */
+export type AppDependencies = { services: Services; stores: Stores; nativeViews: NativeViews };
+
+type AppContextValue = AppDependencies & { formatters: Formatters };
+
+export const AppContext = createContext<AppContextValue | null>(null);
+
+function useAppContext(): AppContextValue {
+  const value = useContext(AppContext);
+  if (value === null) throw new Error('AppContext has no provider');
+  return value;
 }
 
 export function useServices(): Services {
-  return useAppDependencies().services;
+  return useAppContext().services;
 }
 
 export function useStores(): Stores {
-  return useAppDependencies().stores;
+  return useAppContext().stores;
+}
+
+export function useNativeViews(): NativeViews {
+  return useAppContext().nativeViews;
+}
+
+/** The formatters for the phone's locale and the user's speed units. */
+export function useFormatters(): Formatters {
+  return useAppContext().formatters;
 }

@@ -1,17 +1,22 @@
 import { render } from '@testing-library/react-native';
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement } from 'react';
 
-import { FormattersContext } from '@/components/domain/formatters-context';
+import { AppContext, type NativeViews } from '@/hooks/app-context';
+import { createStores } from '@/modules/app/stores';
 import { createFormatters } from '@/modules/format/formatters';
-import { DEFAULT_LOCALE } from '@dev/stand-ins/default-locale';
+import { FAKE_NATIVE_VIEWS } from '@dev/stand-ins/fake-native-views';
+import { createFakeServices } from '@dev/stand-ins/fake-services';
 
-const formatters = createFormatters(DEFAULT_LOCALE, 'mbit');
-
-function FormattersProvider({ children }: { children: ReactNode }) {
-  return <FormattersContext value={formatters}>{children}</FormattersContext>;
-}
-
-/** Renders one design-system component without the app around it. */
-export function renderComponent(element: ReactElement) {
-  return render(element, { wrapper: FormattersProvider });
+/** Renders one component on fake services, without navigation. */
+export function renderComponent(element: ReactElement, nativeViews: Partial<NativeViews> = {}) {
+  const services = createFakeServices();
+  const contextValue = {
+    services,
+    stores: createStores(services),
+    nativeViews: { ...FAKE_NATIVE_VIEWS, ...nativeViews },
+    formatters: createFormatters(services.locale, 'mbit'),
+  };
+  return render(element, {
+    wrapper: ({ children }) => <AppContext value={contextValue}>{children}</AppContext>,
+  });
 }

@@ -2,7 +2,6 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
 import { createLatencySeries } from '@/modules/grading/latency-series';
-import { GRADE_THRESHOLDS } from '@/modules/model/grade';
 import type { TestEvent } from '@/modules/model/test-event';
 import { buildSample } from '@dev/sample-data/record-builders';
 import { renderComponent } from '@tests/support/render-component';
@@ -17,7 +16,6 @@ function renderChart(events: TestEvent[], onSelectSample = jest.fn()) {
   renderComponent(
     <LatencyChart
       series={createLatencySeries(events)}
-      thresholds={GRADE_THRESHOLDS}
       timeAxis="elapsed"
       onSelectSample={onSelectSample}
     />,

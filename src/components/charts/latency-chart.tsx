@@ -4,10 +4,10 @@ import Pause from 'lucide-react-native/icons/pause';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { useFormatters } from '@/components/domain/formatters-context';
 import { IconLabel } from '@/components/ui/icon-label';
 import { Text } from '@/components/ui/text';
 import { spacing } from '@/components/ui/theme';
+import { useFormatters } from '@/hooks/app-context';
 import type { Formatters } from '@/modules/format/formatters';
 import type { LatencySeries } from '@/modules/grading/latency-series';
 import type { Sample } from '@/modules/model/survey-events';

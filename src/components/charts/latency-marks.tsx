@@ -3,7 +3,7 @@ import Svg, { Circle, G, Line, Rect } from 'react-native-svg';
 
 import { useTheme } from '@/components/ui/theme';
 import type { LatencyBucket } from '@/modules/grading/latency-series';
-import type { GradeThresholds } from '@/modules/model/grade';
+import { GRADE_THRESHOLDS } from '@/modules/model/grade';
 
 import type { LatencyScale } from './latency-scale';
 
@@ -49,16 +49,12 @@ function BucketMarks({ buckets, scale, index }: MarksProps & { index: number }):
 }
 
 /** What the latency chart draws behind its line: thresholds, lost probes and pauses. */
-export function LatencyMarks({
-  buckets,
-  scale,
-  thresholds,
-}: MarksProps & { thresholds: GradeThresholds }): ReactElement {
+export function LatencyMarks({ buckets, scale }: MarksProps): ReactElement {
   const { colors, tones } = useTheme();
   const { width, height } = scale;
   const thresholdLines = [
-    { y: scale.getY(thresholds.fairMinLatencyMs), color: tones.fair.text },
-    { y: scale.getY(thresholds.fairMaxLatencyMs), color: tones.poor.text },
+    { y: scale.getY(GRADE_THRESHOLDS.fairMinLatencyMs), color: tones.fair.text },
+    { y: scale.getY(GRADE_THRESHOLDS.fairMaxLatencyMs), color: tones.poor.text },
   ];
 
   return (

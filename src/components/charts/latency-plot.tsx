@@ -2,16 +2,18 @@ import { memo, type ReactElement, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
-import { useFormatters } from '@/components/domain/formatters-context';
 import { Text } from '@/components/ui/text';
 import { radii, useTheme } from '@/components/ui/theme';
+import { useFormatters } from '@/hooks/app-context';
 import type { LatencyBucket } from '@/modules/grading/latency-series';
-import type { GradeThresholds } from '@/modules/model/grade';
+import { GRADE_THRESHOLDS } from '@/modules/model/grade';
 import type { Sample } from '@/modules/model/survey-events';
 
 import { LatencyMarks } from './latency-marks';
 import { createLatencyScale, type LatencyScale, listPeakLatencies } from './latency-scale';
 import { LinePlot } from './line-plot';
+
+const { fairMinLatencyMs, fairMaxLatencyMs } = GRADE_THRESHOLDS;
 
 export const AXIS_LABEL_WIDTH = 56;
 const AXIS_LABEL_HEIGHT = 20;
@@ -22,7 +24,6 @@ const DRAG_THRESHOLD = 8;
 
 export type LatencyPlotProps = {
   buckets: readonly LatencyBucket[];
-  thresholds: GradeThresholds;
   width: number;
   height: number;
   selectedSample?: Sample | null;
@@ -30,7 +31,7 @@ export type LatencyPlotProps = {
   onSelectSample?: (sample: Sample) => void;
 };
 
-type ScaledPlotProps = Pick<LatencyPlotProps, 'buckets' | 'thresholds'> & { scale: LatencyScale };
+type ScaledPlotProps = { buckets: readonly LatencyBucket[]; scale: LatencyScale };
 
 function getWorstSample(bucket: LatencyBucket): Sample {
   return bucket.lostSample ?? bucket.peakSample ?? bucket.firstSample;
@@ -38,13 +39,13 @@ function getWorstSample(bucket: LatencyBucket): Sample {
 
 /** Memoized, so that moving the cursor does not redraw it. */
 const LatencyLine = memo(function LatencyLine(props: ScaledPlotProps): ReactElement {
-  const { buckets, thresholds, scale } = props;
+  const { buckets, scale } = props;
   const { tones } = useTheme();
   const { formatLatency } = useFormatters();
   const heights = listPeakLatencies(buckets).map((latencyMs) =>
     latencyMs === null ? null : scale.height - scale.getY(latencyMs),
   );
-  const ticksMs = [thresholds.fairMinLatencyMs, thresholds.fairMaxLatencyMs, scale.topLatencyMs];
+  const ticksMs = [fairMinLatencyMs, fairMaxLatencyMs, scale.topLatencyMs];
 
   return (
     <>
@@ -84,7 +85,6 @@ function Cursor({ x, y }: { x: number; y: number | null }): ReactElement {
 
 export function LatencyPlot({
   buckets,
-  thresholds,
   width,
   height,
   selectedSample,
@@ -92,9 +92,9 @@ export function LatencyPlot({
 }: LatencyPlotProps): ReactElement {
   const scale = useMemo(() => {
     const size = { width: width - AXIS_LABEL_WIDTH, height };
-    return createLatencyScale(buckets, thresholds.fairMaxLatencyMs, size);
-  }, [buckets, thresholds, width, height]);
-  const line = <LatencyLine buckets={buckets} thresholds={thresholds} scale={scale} />;
+    return createLatencyScale(buckets, fairMaxLatencyMs, size);
+  }, [buckets, width, height]);
+  const line = <LatencyLine buckets={buckets} scale={scale} />;
   if (onSelectSample === undefined) return line;
 
   function selectSample({ x }: { x: number }): void {

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { useFormatters } from '@/components/domain/formatters-context';
 import { DIRECTION_PRESENTATIONS } from '@/components/domain/speed-result/direction-presentation';
 import { Text } from '@/components/ui/text';
 import { radii, useTheme } from '@/components/ui/theme';
+import { useFormatters } from '@/hooks/app-context';
 import type { ThroughputPoint, TransferDirection } from '@/modules/model/speed-result';
 
 import { ChartFrame } from './chart-frame';

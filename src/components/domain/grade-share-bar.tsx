@@ -3,9 +3,9 @@ import { StyleSheet, View } from 'react-native';
 
 import { IconLabel } from '@/components/ui/icon-label';
 import { spacing, useTheme } from '@/components/ui/theme';
+import { useFormatters } from '@/hooks/app-context';
 import { GRADES, type GradeShares } from '@/modules/model/grade';
 
-import { useFormatters } from './formatters-context';
 import { GRADE_PRESENTATIONS } from './grade-presentation';
 
 type GradeShareBarProps = { shares: GradeShares | null; hasLegend?: boolean };

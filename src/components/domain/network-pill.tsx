@@ -6,6 +6,7 @@ import Wifi from 'lucide-react-native/icons/wifi';
 import type { ReactElement } from 'react';
 
 import { Pill } from '@/components/ui/pill';
+import { useNetworkType } from '@/hooks/use-network-type';
 import type { NetworkType } from '@/modules/model/network';
 
 export const NETWORK_PRESENTATIONS: Record<NetworkType, { label: string; icon: LucideIcon }> = {
@@ -15,6 +16,7 @@ export const NETWORK_PRESENTATIONS: Record<NetworkType, { label: string; icon: L
   none: { label: 'Offline', icon: CircleOff },
 };
 
-export function NetworkPill({ networkType }: { networkType: NetworkType }): ReactElement {
-  return <Pill {...NETWORK_PRESENTATIONS[networkType]} />;
+/** The phone's current network type. */
+export function NetworkPill(): ReactElement {
+  return <Pill {...NETWORK_PRESENTATIONS[useNetworkType()]} />;
 }

@@ -3,9 +3,8 @@ import { ActivityIndicator } from 'react-native';
 
 import { Text } from '@/components/ui/text';
 import { useTheme } from '@/components/ui/theme';
+import { useFormatters } from '@/hooks/app-context';
 import type { ProbedServer } from '@/modules/servers/server-selection';
-
-import { useFormatters } from './formatters-context';
 
 /** A server's latency, or why it cannot be used now. */
 export function ProbeStatus({

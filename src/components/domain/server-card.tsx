@@ -7,6 +7,7 @@ import { IconTile } from '@/components/ui/icon-tile';
 import { Chevron } from '@/components/ui/list-row';
 import { Text } from '@/components/ui/text';
 import { spacing } from '@/components/ui/theme';
+import { useAppNavigation } from '@/hooks/use-app-navigation';
 import type { Server } from '@/modules/model/server';
 
 type ServerSummaryProps = { server: Server; description: string; status?: ReactNode };
@@ -29,12 +30,10 @@ export function ServerSummary({ server, description, status }: ServerSummaryProp
 }
 
 /** The selected server, as a button that opens the picker. */
-export function ServerCard({
-  onPress,
-  ...summaryProps
-}: ServerSummaryProps & { onPress: () => void }): ReactElement {
+export function ServerCard(summaryProps: ServerSummaryProps): ReactElement {
+  const navigation = useAppNavigation();
   return (
-    <Card onPress={onPress} style={styles.card}>
+    <Card onPress={() => navigation.navigate('ServerPicker')} style={styles.card}>
       <IconTile icon={ServerIcon} />
       <ServerSummary {...summaryProps} />
       <Chevron />

@@ -6,18 +6,17 @@ import { type ReactElement, type ReactNode, useEffect, useMemo, useState } from 
 import { type LayoutChangeEvent, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { useFormatters } from '@/components/domain/formatters-context';
-import { useNativeViews } from '@/components/domain/native-views-context';
 import { IconButton } from '@/components/ui/icon-button';
 import { Pill } from '@/components/ui/pill';
 import { SegmentedControl } from '@/components/ui/segmented-control';
 import { radii, sizes, spacing, useTheme } from '@/components/ui/theme';
+import { useFormatters, useNativeViews } from '@/hooks/app-context';
 import type { MapPadding } from '@/modules/map/map-view-props';
-import type { RouteMapState } from '@/modules/map/route-map-state';
 
 import { MAP_PALETTES } from './map-palette';
 import { MapPlaceholder } from './map-placeholder';
 import { createShapeCache } from './map-shapes';
+import { type MapContent, useMapViewport } from './use-map-viewport';
 
 const PITCH_OPTIONS = [
   { value: 0, label: '2D' },
@@ -29,7 +28,7 @@ const HEADER_HEIGHT = sizes.touchTarget + 2 * spacing.small;
 /** Google Maps reports no tile error, so tiles that take longer than this count as unavailable. */
 const TILE_TIMEOUT_MS = 12_000;
 
-type RouteMapProps = RouteMapState & {
+export type RouteMapProps = MapContent & {
   /** What the map shows, for screen readers. */
   summary: string;
   /** An embedded map is a card that takes no gestures, so the page around it scrolls. */
@@ -54,7 +53,7 @@ function useTileStatus(isMapMounted: boolean): { hasTimedOut: boolean; onTilesLo
 }
 
 export function RouteMap(props: RouteMapProps): ReactElement {
-  const { overlays, camera, isMovedByUser, onExpand } = props;
+  const { overlays, camera, isMovedByUser, ...viewport } = useMapViewport(props);
   const { MapView } = useNativeViews();
   const theme = useTheme();
   const formatters = useFormatters();
@@ -70,7 +69,7 @@ export function RouteMap(props: RouteMapProps): ReactElement {
   const padding = isEmbedded ? NO_PADDING : { ...insets, top: insets.top + HEADER_HEIGHT };
 
   function reportSize({ nativeEvent: { layout } }: LayoutChangeEvent): void {
-    if (layout.width > 0 && layout.height > 0) props.onResize(layout);
+    if (layout.width > 0 && layout.height > 0) viewport.onResize(layout);
   }
 
   const pitchControl = isMapMounted && (
@@ -82,11 +81,11 @@ export function RouteMap(props: RouteMapProps): ReactElement {
       onChange={setPitchDegrees}
     />
   );
-  const expandButton = isMapMounted && onExpand && (
-    <IconButton icon={Maximize2} label="Expand map" hasSurface onPress={onExpand} />
+  const expandButton = isMapMounted && props.onExpand && (
+    <IconButton icon={Maximize2} label="Expand map" hasSurface onPress={props.onExpand} />
   );
   const recenterButton = isMovedByUser && (
-    <IconButton icon={LocateFixed} label="Recentre" hasSurface onPress={props.onRecenter} />
+    <IconButton icon={LocateFixed} label="Recentre" hasSurface onPress={viewport.onRecenter} />
   );
 
   return (
@@ -105,8 +104,8 @@ export function RouteMap(props: RouteMapProps): ReactElement {
             isCameraControlled={!isMovedByUser}
             pitchDegrees={pitchDegrees}
             padding={padding}
-            onGestureStart={props.onGestureStart}
-            onCameraIdle={props.onCameraIdle}
+            onGestureStart={viewport.onGestureStart}
+            onCameraIdle={viewport.onCameraIdle}
             onTilesLoad={onTilesLoad}
           />
         </View>

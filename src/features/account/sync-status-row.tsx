@@ -8,11 +8,10 @@ import type { ReactElement } from 'react';
 import { ActivityIndicator } from 'react-native';
 import { useStore } from 'zustand';
 
-import { useFormatters } from '@/components/domain/formatters-context';
 import { IconTile } from '@/components/ui/icon-tile';
 import { ListRow } from '@/components/ui/list-row';
 import { type Tone, useTheme } from '@/components/ui/theme';
-import { useStores } from '@/hooks/app-context';
+import { useFormatters, useStores } from '@/hooks/app-context';
 import { describeSync } from '@/modules/sync/describe-sync';
 import type { SyncStatus } from '@/modules/sync/sync-store';
 

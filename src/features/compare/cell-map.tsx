@@ -1,11 +1,10 @@
-import type { ComponentProps, ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Badge } from '@/components/domain/badge';
-import { useFormatters } from '@/components/domain/formatters-context';
-import { RouteMap } from '@/components/map/route-map';
+import { RouteMap, type RouteMapProps } from '@/components/map/route-map';
 import { spacing } from '@/components/ui/theme';
-import { useRouteMap } from '@/hooks/use-route-map';
+import { useFormatters } from '@/hooks/app-context';
 import type { Change } from '@/modules/analysis/comparison/change';
 import type { RouteComparison } from '@/modules/analysis/comparison/route-comparison';
 import { EMPTY_ROUTE } from '@/modules/map/route';
@@ -15,7 +14,7 @@ import { CHANGE_ADJECTIVES } from './sentences';
 
 const CHANGES: Change[] = ['better', 'same', 'worse'];
 
-type CellMapProps = Pick<ComponentProps<typeof RouteMap>, 'layout' | 'insets' | 'onExpand'> & {
+type CellMapProps = Pick<RouteMapProps, 'layout' | 'insets' | 'onExpand'> & {
   comparison: RouteComparison;
 };
 
@@ -31,10 +30,14 @@ function useCellShares({
 }
 
 export function CellMap({ comparison, ...layoutProps }: CellMapProps): ReactElement {
-  const mapState = useRouteMap(EMPTY_ROUTE, { cells: comparison.cells });
   const labels = useCellShares(comparison).map(({ label }) => label);
   return (
-    <RouteMap {...mapState} {...layoutProps} summary={`Map of the overlap: ${labels.join(', ')}`} />
+    <RouteMap
+      {...layoutProps}
+      route={EMPTY_ROUTE}
+      cells={comparison.cells}
+      summary={`Map of the overlap: ${labels.join(', ')}`}
+    />
   );
 }
 

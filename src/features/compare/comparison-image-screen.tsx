@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
-import { useFormatters } from '@/components/domain/formatters-context';
 import { ImagePreviewScreen } from '@/components/domain/image-preview-screen';
+import { useFormatters } from '@/hooks/app-context';
 import type { ScreenProps } from '@/hooks/use-app-navigation';
 import type { Comparison } from '@/modules/analysis/comparison/comparison';
 

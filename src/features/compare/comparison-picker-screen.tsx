@@ -1,12 +1,12 @@
 import GitCompareArrows from 'lucide-react-native/icons/git-compare-arrows';
 import { type ReactElement, useMemo } from 'react';
 
-import { useFormatters } from '@/components/domain/formatters-context';
 import { TEST_TYPE_PRESENTATIONS } from '@/components/domain/test-presentation';
 import { IconTile } from '@/components/ui/icon-tile';
 import { Screen } from '@/components/ui/screen';
 import { StackHeader } from '@/components/ui/screen-header';
 import { StateView } from '@/components/ui/state-view';
+import { useFormatters } from '@/hooks/app-context';
 import type { ScreenProps } from '@/hooks/use-app-navigation';
 import { useFinishedTests } from '@/hooks/use-finished-tests';
 import { useTest } from '@/hooks/use-test';

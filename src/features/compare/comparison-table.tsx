@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { useFormatters } from '@/components/domain/formatters-context';
 import { ListCard } from '@/components/ui/card';
 import { IconLabel } from '@/components/ui/icon-label';
 import { Text } from '@/components/ui/text';
 import { spacing } from '@/components/ui/theme';
+import { useFormatters } from '@/hooks/app-context';
 import type { Comparison } from '@/modules/analysis/comparison/comparison';
 
 import { type ComparisonRow, listComparisonRows } from './comparison-rows';

@@ -1,11 +1,11 @@
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement } from 'react';
 
-import { useFormatters } from '@/components/domain/formatters-context';
 import { NETWORK_PRESENTATIONS } from '@/components/domain/network-pill';
 import { describeOptions } from '@/components/domain/speed-result/options-presentation';
 import { DRIVE_MODE_LABELS } from '@/components/domain/test-presentation';
 import { Notice } from '@/components/ui/notice';
+import { useFormatters } from '@/hooks/app-context';
 import type { Comparison } from '@/modules/analysis/comparison/comparison';
 import type { TestCondition } from '@/modules/analysis/comparison/test-conditions';
 import type { Formatters } from '@/modules/format/formatters';

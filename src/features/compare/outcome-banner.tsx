@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { useFormatters } from '@/components/domain/formatters-context';
 import { Text } from '@/components/ui/text';
 import { radii, spacing, useTheme } from '@/components/ui/theme';
 import { useAnnouncement } from '@/components/ui/use-announcement';
+import { useFormatters } from '@/hooks/app-context';
 import type { Comparison } from '@/modules/analysis/comparison/comparison';
 
 import { describeOutcome, getOutcomeTitle } from './describe-outcome';

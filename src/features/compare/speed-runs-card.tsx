@@ -2,7 +2,6 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Badge } from '@/components/domain/badge';
-import { useFormatters } from '@/components/domain/formatters-context';
 import { DirectionLabel } from '@/components/domain/speed-result/direction-label';
 import {
   describeSpeed,
@@ -12,6 +11,7 @@ import { ListCard } from '@/components/ui/card';
 import { MetricValue } from '@/components/ui/metric';
 import { Text } from '@/components/ui/text';
 import { radii, spacing, useTheme } from '@/components/ui/theme';
+import { useFormatters } from '@/hooks/app-context';
 import { isThroughputMetric } from '@/modules/analysis/assessment/speed-metrics';
 import type { Comparison } from '@/modules/analysis/comparison/comparison';
 import type {

@@ -3,7 +3,6 @@ import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { type ReactElement, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { useFormatters } from '@/components/domain/formatters-context';
 import { GradeShareBar } from '@/components/domain/grade-share-bar';
 import { Button } from '@/components/ui/button';
 import { IconLabel } from '@/components/ui/icon-label';
@@ -12,6 +11,7 @@ import { StackHeader } from '@/components/ui/screen-header';
 import { StateView } from '@/components/ui/state-view';
 import { Text } from '@/components/ui/text';
 import { radii, sizes, useTheme } from '@/components/ui/theme';
+import { useFormatters } from '@/hooks/app-context';
 import type { ScreenProps } from '@/hooks/use-app-navigation';
 import { useFinishedTests } from '@/hooks/use-finished-tests';
 import { type RankedSpot, rankSpots } from '@/modules/analysis/assessment/spots';

@@ -1,5 +1,4 @@
-import { useFormatters } from '@/components/domain/formatters-context';
-import { useServices } from '@/hooks/app-context';
+import { useFormatters, useServices } from '@/hooks/app-context';
 
 /** Formats a timestamp like "Yesterday 12:20". */
 export function useDayTimeFormatter(): (timestamp: number) => string {

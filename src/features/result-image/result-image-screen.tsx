@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { useFormatters } from '@/components/domain/formatters-context';
 import { ImagePreviewScreen } from '@/components/domain/image-preview-screen';
 import { NETWORK_PRESENTATIONS } from '@/components/domain/network-pill';
 import { MODE_LABELS } from '@/components/domain/speed-result/options-presentation';
@@ -9,6 +8,7 @@ import { type LoadedTest, TestLoader } from '@/components/domain/test-loader';
 import { DRIVE_MODE_LABELS, TEST_TYPE_PRESENTATIONS } from '@/components/domain/test-presentation';
 import { Text } from '@/components/ui/text';
 import { spacing } from '@/components/ui/theme';
+import { useFormatters } from '@/hooks/app-context';
 import type { ScreenProps } from '@/hooks/use-app-navigation';
 import { getTestTitle } from '@/modules/format/test-title';
 import type { Test } from '@/modules/model/test-record';

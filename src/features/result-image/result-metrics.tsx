@@ -2,7 +2,6 @@ import { type ReactElement, useMemo } from 'react';
 
 import { LocalNetworkNote } from '@/components/domain/analysis/speed-assessment-card';
 import { VerdictRow } from '@/components/domain/analysis/verdict-row';
-import { useFormatters } from '@/components/domain/formatters-context';
 import { GradeShareBar } from '@/components/domain/grade-share-bar';
 import { LatencyCard } from '@/components/domain/speed-result/latency-card';
 import { TransferCards } from '@/components/domain/speed-result/transfer-cards';
@@ -10,6 +9,7 @@ import type { LoadedTest } from '@/components/domain/test-loader';
 import { Card } from '@/components/ui/card';
 import { Metric, MetricRow, MetricValue } from '@/components/ui/metric';
 import { Text } from '@/components/ui/text';
+import { useFormatters } from '@/hooks/app-context';
 import { assessSpeedResult } from '@/modules/analysis/assessment/speed-assessment';
 import { findDegradedSegments } from '@/modules/analysis/outages/degraded-segments';
 import { formatReplyLatency, formatWindowLatency } from '@/modules/format/reply-latency';

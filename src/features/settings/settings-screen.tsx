@@ -4,7 +4,6 @@ import Sun from 'lucide-react-native/icons/sun';
 import type { ReactElement, ReactNode } from 'react';
 import { useStore } from 'zustand';
 
-import { useFormatters } from '@/components/domain/formatters-context';
 import { ListCard } from '@/components/ui/card';
 import { IconTile } from '@/components/ui/icon-tile';
 import { ListRow } from '@/components/ui/list-row';
@@ -12,7 +11,7 @@ import { Screen } from '@/components/ui/screen';
 import { TabHeader } from '@/components/ui/screen-header';
 import { Section } from '@/components/ui/section';
 import { SegmentedControl } from '@/components/ui/segmented-control';
-import { useServices, useStores } from '@/hooks/app-context';
+import { useFormatters, useServices, useStores } from '@/hooks/app-context';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
 import { useSetting } from '@/hooks/use-setting';
 import { sumMonthlyCellularBytes } from '@/modules/history/monthly-cellular-use';

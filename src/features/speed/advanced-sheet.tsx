@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 
-import { useFormatters } from '@/components/domain/formatters-context';
 import {
   DIRECTION_OPTION_LABELS,
   MODE_LABELS,
 } from '@/components/domain/speed-result/options-presentation';
 import { Divider } from '@/components/ui/card';
 import { Sheet } from '@/components/ui/sheet';
+import { useFormatters } from '@/hooks/app-context';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
 import { useSetting } from '@/hooks/use-setting';
 import type { Server } from '@/modules/model/server';

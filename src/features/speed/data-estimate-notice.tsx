@@ -1,8 +1,8 @@
 import Database from 'lucide-react-native/icons/database';
 import type { ReactElement } from 'react';
 
-import { useFormatters } from '@/components/domain/formatters-context';
 import { Notice } from '@/components/ui/notice';
+import { useFormatters } from '@/hooks/app-context';
 import { useFinishedTests } from '@/hooks/use-finished-tests';
 import {
   estimateSpeedTestBytes,

@@ -7,9 +7,9 @@ import Animated, {
   withTiming,
 } from 'react-native-reanimated';
 
-import { useFormatters } from '@/components/domain/formatters-context';
 import { useTheme } from '@/components/ui/theme';
 import { type TextVariant, textVariants } from '@/components/ui/typography';
+import { useFormatters } from '@/hooks/app-context';
 
 const FRAME_COUNT = 6;
 const EASE_TIMING = { duration: 220, easing: Easing.out(Easing.quad) };

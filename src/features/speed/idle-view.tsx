@@ -5,7 +5,6 @@ import { StyleSheet, View } from 'react-native';
 import { ProbeStatus } from '@/components/domain/probe-status';
 import { ServerCard } from '@/components/domain/server-card';
 import { Screen } from '@/components/ui/screen';
-import { useAppNavigation } from '@/hooks/use-app-navigation';
 import { useNetworkType } from '@/hooks/use-network-type';
 import { useServerProbes } from '@/hooks/use-server-probes';
 import { mayUseCellularData } from '@/modules/model/network';
@@ -21,7 +20,6 @@ import { UdpUnavailableNotice } from './udp-unavailable-notice';
 import { useTestSetup } from './use-test-setup';
 
 export function IdleView(): ReactElement {
-  const navigation = useAppNavigation();
   const isFocused = useIsFocused();
   const networkType = useNetworkType();
   const { server, isPreselecting, options, canStart, startTest } = useTestSetup();
@@ -44,7 +42,6 @@ export function IdleView(): ReactElement {
         server={server}
         description={isPreselecting ? 'Finding the nearest server…' : describeServer(server)}
         status={probedServer && <ProbeStatus {...probedServer} />}
-        onPress={() => navigation.navigate('ServerPicker')}
       />
       <OptionsCard options={options} server={server} />
     </Screen>

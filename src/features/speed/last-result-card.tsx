@@ -2,14 +2,13 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
-import { useFormatters } from '@/components/domain/formatters-context';
 import { DIRECTION_PRESENTATIONS } from '@/components/domain/speed-result/direction-presentation';
 import { Card } from '@/components/ui/card';
 import { Chevron } from '@/components/ui/list-row';
 import { Metric, MetricRow } from '@/components/ui/metric';
 import { Text } from '@/components/ui/text';
 import { spacing } from '@/components/ui/theme';
-import { useStores } from '@/hooks/app-context';
+import { useFormatters, useStores } from '@/hooks/app-context';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
 import { useFinishedTests } from '@/hooks/use-finished-tests';
 import { getTransferSpeed, listDirections } from '@/modules/model/speed-result';

@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { useFormatters } from '@/components/domain/formatters-context';
 import { DirectionLabel } from '@/components/domain/speed-result/direction-label';
 import { DIRECTION_PRESENTATIONS } from '@/components/domain/speed-result/direction-presentation';
 import { Text } from '@/components/ui/text';
 import { useIsCompactHeight } from '@/components/ui/use-is-compact-height';
+import { useFormatters } from '@/hooks/app-context';
 import type { TransferDirection } from '@/modules/model/speed-result';
 
 import { EasedSpeed } from './eased-speed';

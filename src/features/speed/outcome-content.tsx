@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 
 import { SpeedAssessmentCard } from '@/components/domain/analysis/speed-assessment-card';
-import { useFormatters } from '@/components/domain/formatters-context';
 import { MeasurementNote } from '@/components/domain/measurement-note';
 import { NETWORK_PRESENTATIONS } from '@/components/domain/network-pill';
 import {
@@ -15,6 +14,7 @@ import { Notice } from '@/components/ui/notice';
 import { StateView } from '@/components/ui/state-view';
 import { Text } from '@/components/ui/text';
 import { useAnnouncement } from '@/components/ui/use-announcement';
+import { useFormatters } from '@/hooks/app-context';
 import { getFailureCause } from '@/modules/analysis/assessment/failure-cause';
 import type { Formatters } from '@/modules/format/formatters';
 import type { SpeedTestOutcome } from '@/modules/measurement/speed-test/speed-test-store';

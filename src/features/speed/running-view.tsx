@@ -2,13 +2,12 @@ import Router from 'lucide-react-native/icons/router';
 import Timer from 'lucide-react-native/icons/timer';
 import { Fragment, type ReactElement } from 'react';
 
-import { useFormatters } from '@/components/domain/formatters-context';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { Metric, MetricRow } from '@/components/ui/metric';
 import { Screen } from '@/components/ui/screen';
 import { StateView } from '@/components/ui/state-view';
-import { useStores } from '@/hooks/app-context';
+import { useFormatters, useStores } from '@/hooks/app-context';
 
 import { LiveChart } from './live-chart';
 import { LiveReading } from './live-reading';

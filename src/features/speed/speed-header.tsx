@@ -6,16 +6,14 @@ import { NetworkPill } from '@/components/domain/network-pill';
 import { IconButton } from '@/components/ui/icon-button';
 import { TabHeader } from '@/components/ui/screen-header';
 import { spacing } from '@/components/ui/theme';
-import { useNetworkType } from '@/hooks/use-network-type';
 
 export function SpeedHeader({ onClose }: { onClose?: () => void }): ReactElement {
-  const networkType = useNetworkType();
   return (
     <TabHeader
       title="Speed"
       trailing={
         <View style={styles.trailing}>
-          <NetworkPill networkType={networkType} />
+          <NetworkPill />
           {onClose && <IconButton icon={X} label="Close result" onPress={onClose} hasSurface />}
         </View>
       }

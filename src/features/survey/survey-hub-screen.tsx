@@ -7,7 +7,6 @@ import { ListCard } from '@/components/ui/card';
 import { OfflineNotice } from '@/components/ui/notice';
 import { Screen } from '@/components/ui/screen';
 import { TabHeader } from '@/components/ui/screen-header';
-import { useAppNavigation } from '@/hooks/use-app-navigation';
 import { useFinishedTests } from '@/hooks/use-finished-tests';
 import { useNetworkType } from '@/hooks/use-network-type';
 import { rankSpots } from '@/modules/analysis/assessment/spots';
@@ -20,14 +19,13 @@ import { useActiveRequest } from './use-run';
 const SURVEY_TYPES = TEST_TYPES.filter((type) => type !== 'speed');
 
 function SpotRankingLink(): ReactElement | null {
-  const navigation = useAppNavigation();
   const tests = useFinishedTests();
   const spotCount = useMemo(() => rankSpots(tests).length, [tests]);
   if (spotCount === 0) return null;
 
   return (
     <ListCard>
-      <SpotRankingRow spotCount={spotCount} onPress={() => navigation.navigate('SpotRanking')} />
+      <SpotRankingRow spotCount={spotCount} />
     </ListCard>
   );
 }
@@ -38,9 +36,7 @@ export function SurveyHubScreen(): ReactElement {
   const isFocused = useIsFocused();
 
   return (
-    <Screen
-      header={<TabHeader title="Survey" trailing={<NetworkPill networkType={networkType} />} />}
-    >
+    <Screen header={<TabHeader title="Survey" trailing={<NetworkPill />} />}>
       {hasActiveRun && isFocused && <ActiveRunCard />}
       {!hasActiveRun && networkType === 'none' && <OfflineNotice />}
       {SURVEY_TYPES.map((surveyType) => (

@@ -23,4 +23,3 @@ export const GRADE_THRESHOLDS = {
   fairMinLatencyMs: 60,
   fairMaxLatencyMs: 150,
 } as const;
-export type GradeThresholds = typeof GRADE_THRESHOLDS;

@@ -6,11 +6,11 @@ import { ListRow } from '@/components/ui/list-row';
 import { PagedListCard } from '@/components/ui/paged-list-card';
 import { Section } from '@/components/ui/section';
 import { SegmentedControl } from '@/components/ui/segmented-control';
+import { useFormatters } from '@/hooks/app-context';
 import type { DegradedSegment } from '@/modules/analysis/outages/degraded-segments';
 import type { Formatters } from '@/modules/format/formatters';
 import type { Grade } from '@/modules/model/grade';
 
-import { useFormatters } from '../formatters-context';
 import { GRADE_PRESENTATIONS } from '../grade-presentation';
 
 const MIN_SORTABLE_COUNT = 6;

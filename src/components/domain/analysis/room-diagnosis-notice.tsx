@@ -4,10 +4,10 @@ import Router from 'lucide-react-native/icons/router';
 import type { ReactElement } from 'react';
 
 import { Notice } from '@/components/ui/notice';
+import { useFormatters } from '@/hooks/app-context';
 import { type DelayCause, diagnoseRoom } from '@/modules/analysis/assessment/diagnosis';
 import type { RoomSurvey } from '@/modules/model/test-record';
 
-import { useFormatters } from '../formatters-context';
 import { describeDiagnosis } from './diagnosis-presentation';
 
 const CAUSE_PRESENTATIONS: Record<DelayCause, { title: string; icon: LucideIcon }> = {

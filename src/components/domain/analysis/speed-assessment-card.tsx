@@ -6,6 +6,7 @@ import { Chevron } from '@/components/ui/list-row';
 import { Text } from '@/components/ui/text';
 import { sizes, spacing } from '@/components/ui/theme';
 import { Touchable } from '@/components/ui/touchable';
+import { useFormatters } from '@/hooks/app-context';
 import type { ActivityVerdict } from '@/modules/analysis/assessment/activity-verdicts';
 import {
   assessSpeedResult,
@@ -14,7 +15,6 @@ import {
 } from '@/modules/analysis/assessment/speed-assessment';
 import type { SpeedResult } from '@/modules/model/speed-result';
 
-import { useFormatters } from '../formatters-context';
 import { ACTIVITY_PRESENTATIONS } from './activity-presentation';
 import { describeDiagnosis } from './diagnosis-presentation';
 import { getVerdictLabel, VerdictRow } from './verdict-row';

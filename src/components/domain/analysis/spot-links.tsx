@@ -5,23 +5,21 @@ import { type ReactElement, useMemo } from 'react';
 import { ListCard } from '@/components/ui/card';
 import { IconTile } from '@/components/ui/icon-tile';
 import { ListRow } from '@/components/ui/list-row';
+import { useFormatters } from '@/hooks/app-context';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
 import { useFinishedTests } from '@/hooks/use-finished-tests';
 import { findPreviousSurvey, rankSpots } from '@/modules/analysis/assessment/spots';
 import { hasResult } from '@/modules/analysis/comparison/comparable-tests';
 import type { RoomSurvey } from '@/modules/model/test-record';
 
-import { useFormatters } from '../formatters-context';
-
-type SpotRankingRowProps = { spotCount: number; onPress: () => void };
-
-export function SpotRankingRow({ spotCount, onPress }: SpotRankingRowProps): ReactElement {
+export function SpotRankingRow({ spotCount }: { spotCount: number }): ReactElement {
+  const navigation = useAppNavigation();
   return (
     <ListRow
       leading={<IconTile icon={ListOrdered} />}
       title="Spot ranking"
       subtitle={spotCount === 1 ? 'One spot so far' : `Your ${spotCount} spots, best first`}
-      onPress={onPress}
+      onPress={() => navigation.navigate('SpotRanking')}
     />
   );
 }
@@ -51,9 +49,7 @@ export function SpotLinks({ test }: { test: RoomSurvey }): ReactElement | null {
           }
         />
       )}
-      {hasRanking && (
-        <SpotRankingRow spotCount={spotCount} onPress={() => navigation.navigate('SpotRanking')} />
-      )}
+      {hasRanking && <SpotRankingRow spotCount={spotCount} />}
     </ListCard>
   );
 }

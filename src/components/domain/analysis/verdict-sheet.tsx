@@ -5,11 +5,11 @@ import { ListCard } from '@/components/ui/card';
 import { ListRow } from '@/components/ui/list-row';
 import { Notice } from '@/components/ui/notice';
 import { Sheet } from '@/components/ui/sheet';
+import { useFormatters } from '@/hooks/app-context';
 import type { ActivityVerdict, Requirement } from '@/modules/analysis/assessment/activity-verdicts';
 import type { Formatters } from '@/modules/format/formatters';
 
 import { GradeBadge } from '../badge';
-import { useFormatters } from '../formatters-context';
 import { GRADE_PRESENTATIONS } from '../grade-presentation';
 import { ACTIVITY_PRESENTATIONS } from './activity-presentation';
 import { formatMeasurement, METRIC_PRESENTATIONS } from './metric-presentation';

@@ -2,10 +2,9 @@ import type { ReactElement } from 'react';
 
 import { Card } from '@/components/ui/card';
 import { Metric, MetricRow } from '@/components/ui/metric';
+import { useFormatters } from '@/hooks/app-context';
 import { getMeasurement } from '@/modules/analysis/assessment/speed-metrics';
 import type { SpeedTest } from '@/modules/model/test-record';
-
-import { useFormatters } from '../formatters-context';
 
 /** Loaded latency is the maximum of both directions. The router is measured only on Wi-Fi. */
 export function LatencyCard({ test }: { test: SpeedTest }): ReactElement {

@@ -5,6 +5,7 @@ import TrendingUp from 'lucide-react-native/icons/trending-up';
 import type { ReactElement } from 'react';
 
 import { Notice } from '@/components/ui/notice';
+import { useFormatters } from '@/hooks/app-context';
 import type {
   SpeedResult,
   ThroughputSeries,
@@ -12,7 +13,6 @@ import type {
 } from '@/modules/model/speed-result';
 import type { SpeedTest } from '@/modules/model/test-record';
 
-import { useFormatters } from '../formatters-context';
 import { DIRECTION_PRESENTATIONS } from './direction-presentation';
 import { LatencyCard } from './latency-card';
 import { TransferCards } from './transfer-cards';

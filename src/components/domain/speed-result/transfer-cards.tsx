@@ -6,6 +6,7 @@ import { Card } from '@/components/ui/card';
 import { MetricValue } from '@/components/ui/metric';
 import { Text } from '@/components/ui/text';
 import { spacing, useTheme } from '@/components/ui/theme';
+import { useFormatters } from '@/hooks/app-context';
 import {
   getTransferSpeed,
   listDirections,
@@ -14,7 +15,6 @@ import {
   type TransferDirection,
 } from '@/modules/model/speed-result';
 
-import { useFormatters } from '../formatters-context';
 import { DirectionLabel } from './direction-label';
 import { describeSpeed, DIRECTION_PRESENTATIONS } from './direction-presentation';
 

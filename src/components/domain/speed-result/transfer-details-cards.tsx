@@ -5,6 +5,7 @@ import { Card } from '@/components/ui/card';
 import { Metric, MetricRow } from '@/components/ui/metric';
 import { Text } from '@/components/ui/text';
 import { spacing } from '@/components/ui/theme';
+import { useFormatters } from '@/hooks/app-context';
 import {
   listDirections,
   type SpeedResult,
@@ -12,7 +13,6 @@ import {
 } from '@/modules/model/speed-result';
 import type { SpeedTest } from '@/modules/model/test-record';
 
-import { useFormatters } from '../formatters-context';
 import { DirectionLabel } from './direction-label';
 
 type TransferDetailsCardProps = {

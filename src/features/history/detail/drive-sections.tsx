@@ -4,7 +4,6 @@ import Gauge from 'lucide-react-native/icons/gauge';
 import VideoOff from 'lucide-react-native/icons/video-off';
 import type { ReactElement } from 'react';
 
-import { useFormatters } from '@/components/domain/formatters-context';
 import { FAILURE_PRESENTATIONS } from '@/components/domain/speed-result/failure-presentation';
 import { Card } from '@/components/ui/card';
 import { IconTile } from '@/components/ui/icon-tile';
@@ -15,6 +14,7 @@ import { PagedListCard } from '@/components/ui/paged-list-card';
 import { Section } from '@/components/ui/section';
 import { Text } from '@/components/ui/text';
 import type { Tone } from '@/components/ui/theme';
+import { useFormatters } from '@/hooks/app-context';
 import { hasCoordinates, type Position } from '@/modules/model/position';
 import type { SpeedSample } from '@/modules/model/survey-events';
 import { filterEvents } from '@/modules/model/test-event';

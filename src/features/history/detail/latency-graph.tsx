@@ -2,16 +2,15 @@ import { type ReactElement, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { formatSampleTime, LatencyChart, type TimeAxis } from '@/components/charts/latency-chart';
-import { useFormatters } from '@/components/domain/formatters-context';
 import type { LoadedTest } from '@/components/domain/test-loader';
 import { Text } from '@/components/ui/text';
 import { spacing } from '@/components/ui/theme';
+import { useFormatters } from '@/hooks/app-context';
 import type { Formatters } from '@/modules/format/formatters';
 import { formatReplyLatency } from '@/modules/format/reply-latency';
 import { convertToGradedEvent } from '@/modules/grading/graded-event';
 import { createLatencySeries, type LatencySeries } from '@/modules/grading/latency-series';
 import { SAMPLE_INTERVAL_MS } from '@/modules/measurement/survey/survey-timing';
-import { GRADE_THRESHOLDS } from '@/modules/model/grade';
 import { isGradableSample, type Sample } from '@/modules/model/survey-events';
 import type { SurveyTest, SurveyType } from '@/modules/model/test-record';
 
@@ -67,14 +66,7 @@ export function LatencyGraph({
           <Text variant="label">{describeSample(selectedSample, timeAxis, formatters)}</Text>
         )}
       </View>
-      <LatencyChart
-        {...selection}
-        hasLegend
-        series={series}
-        thresholds={GRADE_THRESHOLDS}
-        timeAxis={timeAxis}
-        height={height}
-      />
+      <LatencyChart {...selection} hasLegend series={series} timeAxis={timeAxis} height={height} />
     </View>
   );
 }

@@ -2,13 +2,13 @@ import { Fragment, type ReactElement } from 'react';
 
 import { ThroughputChart } from '@/components/charts/throughput-chart';
 import { SpeedAssessmentCard } from '@/components/domain/analysis/speed-assessment-card';
-import { useFormatters } from '@/components/domain/formatters-context';
 import { DirectionLabel } from '@/components/domain/speed-result/direction-label';
 import { LatencyCard } from '@/components/domain/speed-result/latency-card';
 import { SpeedResultCards } from '@/components/domain/speed-result/speed-result-cards';
 import { LoadedLatencyCard } from '@/components/domain/speed-result/transfer-details-cards';
 import type { LoadedTest } from '@/components/domain/test-loader';
 import { Card } from '@/components/ui/card';
+import { useFormatters } from '@/hooks/app-context';
 import type { ThroughputSeries } from '@/modules/model/speed-result';
 import { filterEvents } from '@/modules/model/test-event';
 import type { SpeedTest } from '@/modules/model/test-record';

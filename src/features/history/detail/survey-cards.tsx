@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 
-import { useFormatters } from '@/components/domain/formatters-context';
 import { GradeShareBar } from '@/components/domain/grade-share-bar';
 import type { LoadedTest } from '@/components/domain/test-loader';
 import { Card, Divider } from '@/components/ui/card';
 import { Metric, MetricRow } from '@/components/ui/metric';
+import { useFormatters } from '@/hooks/app-context';
 import { isRouteSurvey, type SurveyTest } from '@/modules/model/test-record';
 
 import { LatencyGraph } from './latency-graph';

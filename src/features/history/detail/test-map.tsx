@@ -1,10 +1,9 @@
 import { type ReactElement, useMemo, useState } from 'react';
 
-import { useFormatters } from '@/components/domain/formatters-context';
 import type { LoadedTest } from '@/components/domain/test-loader';
-import { RouteMap } from '@/components/map/route-map';
+import { RouteMap, type RouteMapProps } from '@/components/map/route-map';
+import { useFormatters } from '@/hooks/app-context';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
-import { useRouteMap } from '@/hooks/use-route-map';
 import {
   type DegradedSegment,
   findDegradedSegments,
@@ -12,7 +11,6 @@ import {
 import type { Formatters } from '@/modules/format/formatters';
 import { locateEvent } from '@/modules/location/located-events';
 import { buildRoute, type Route } from '@/modules/map/route';
-import type { RouteMapState } from '@/modules/map/route-map-state';
 import { type Coordinates, hasCoordinates } from '@/modules/model/position';
 import type { Sample } from '@/modules/model/survey-events';
 import { isRouteSurvey, type Test } from '@/modules/model/test-record';
@@ -25,23 +23,23 @@ export type SampleSelection = {
 
 type TestMap = {
   /** Null when the test has no position. */
-  mapProps: (RouteMapState & { summary: string }) | null;
+  mapProps: Omit<RouteMapProps, 'layout'> | null;
   degradedSegments: readonly DegradedSegment[];
   selection: SampleSelection;
 };
 
-type MapContent = { route: Route; degradedSegments: readonly DegradedSegment[] };
+type RouteAnalysis = { route: Route; degradedSegments: readonly DegradedSegment[] };
 
 /** The detail and its full-screen map get the same `events` array, so the route is built once. */
-const mapContentsByEvents = new WeakMap<LoadedTest['events'], MapContent>();
+const analysesByEvents = new WeakMap<LoadedTest['events'], RouteAnalysis>();
 
-function getMapContent({ test, events }: LoadedTest): MapContent {
-  const content = mapContentsByEvents.get(events) ?? {
+function getRouteAnalysis({ test, events }: LoadedTest): RouteAnalysis {
+  const analysis = analysesByEvents.get(events) ?? {
     route: buildRoute(events),
     degradedSegments: isRouteSurvey(test) ? findDegradedSegments(events) : [],
   };
-  mapContentsByEvents.set(events, content);
-  return content;
+  analysesByEvents.set(events, analysis);
+  return analysis;
 }
 
 function describeMap(test: Test, segmentCount: number, formatters: Formatters): string {
@@ -59,7 +57,7 @@ export function useTestMap(
 ): TestMap {
   const formatters = useFormatters();
   const [selectedSample, onSelectSample] = useState<Sample | null>(null);
-  const { route, degradedSegments } = getMapContent({ test, events });
+  const { route, degradedSegments } = getRouteAnalysis({ test, events });
   const degradedPositions = useMemo(
     () => degradedSegments.flatMap(({ path }) => path[Math.floor(path.length / 2)] ?? []),
     [degradedSegments],
@@ -68,11 +66,12 @@ export function useTestMap(
     const sample = selectedSample && locateEvent(route.trackPoints, selectedSample);
     return sample && hasCoordinates(sample) ? sample : null;
   }, [route, selectedSample]);
-  const mapState = useRouteMap(route, { degradedPositions, focusPositions, markedPosition });
   const summary = describeMap(test, degradedSegments.length, formatters);
 
   return {
-    mapProps: route.hasPositions() ? { ...mapState, summary } : null,
+    mapProps: route.hasPositions()
+      ? { route, degradedPositions, focusPositions, markedPosition, summary }
+      : null,
     degradedSegments,
     selection: { selectedSample, onSelectSample },
   };

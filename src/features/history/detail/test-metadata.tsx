@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 
-import { useFormatters } from '@/components/domain/formatters-context';
 import { NETWORK_PRESENTATIONS } from '@/components/domain/network-pill';
 import { describeResultOptions } from '@/components/domain/speed-result/options-presentation';
 import { DRIVE_MODE_LABELS } from '@/components/domain/test-presentation';
 import { ListCard } from '@/components/ui/card';
 import { ListRow } from '@/components/ui/list-row';
 import { Section } from '@/components/ui/section';
+import { useFormatters } from '@/hooks/app-context';
 import { getProbeRegionName } from '@/modules/format/probe-region-name';
 import type { SpeedResult } from '@/modules/model/speed-result';
 import type { Test } from '@/modules/model/test-record';

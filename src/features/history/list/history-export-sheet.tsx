@@ -1,10 +1,9 @@
 import type { ReactElement } from 'react';
 
-import { useFormatters } from '@/components/domain/formatters-context';
 import { ListCard } from '@/components/ui/card';
 import { Sheet } from '@/components/ui/sheet';
 import { Text } from '@/components/ui/text';
-import { useServices } from '@/hooks/app-context';
+import { useFormatters, useServices } from '@/hooks/app-context';
 import { CSV_DIALECTS, exportHistory } from '@/modules/export/export-file';
 import type { Test } from '@/modules/model/test-record';
 

@@ -14,11 +14,10 @@ import {
 } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { useFormatters } from '@/components/domain/formatters-context';
 import { Divider } from '@/components/ui/card';
 import { SectionTitle } from '@/components/ui/section';
 import { radii, spacing, useTheme } from '@/components/ui/theme';
-import { useServices } from '@/hooks/app-context';
+import { useFormatters, useServices } from '@/hooks/app-context';
 import {
   groupTestsByDay,
   type HistoryFilter,

@@ -4,13 +4,13 @@ import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Badge } from '@/components/domain/badge';
-import { useFormatters } from '@/components/domain/formatters-context';
 import { NETWORK_PRESENTATIONS } from '@/components/domain/network-pill';
 import { TEST_TYPE_PRESENTATIONS } from '@/components/domain/test-presentation';
 import { IconTile } from '@/components/ui/icon-tile';
 import { getTextColor, Text } from '@/components/ui/text';
 import { sizes, spacing, type Tone, useTheme } from '@/components/ui/theme';
 import { Touchable } from '@/components/ui/touchable';
+import { useFormatters } from '@/hooks/app-context';
 import type { Formatters } from '@/modules/format/formatters';
 import { getTestTitle } from '@/modules/format/test-title';
 import { getTestHeadline } from '@/modules/history/test-headline';

@@ -3,7 +3,6 @@ import MapPin from 'lucide-react-native/icons/map-pin';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { useFormatters } from '@/components/domain/formatters-context';
 import { TEST_TYPE_PRESENTATIONS } from '@/components/domain/test-presentation';
 import { Card } from '@/components/ui/card';
 import { IconLabel } from '@/components/ui/icon-label';
@@ -11,6 +10,7 @@ import { IconTile } from '@/components/ui/icon-tile';
 import { Chevron } from '@/components/ui/list-row';
 import { Text } from '@/components/ui/text';
 import { spacing } from '@/components/ui/theme';
+import { useFormatters } from '@/hooks/app-context';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
 import { estimateBytesPerHour } from '@/modules/measurement/survey/drive/data-estimate';
 import { SURVEY_DEFINITIONS } from '@/modules/measurement/survey/survey-definitions';

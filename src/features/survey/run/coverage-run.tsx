@@ -1,12 +1,11 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { useFormatters } from '@/components/domain/formatters-context';
 import { GradeShareBar } from '@/components/domain/grade-share-bar';
 import { NetworkPill } from '@/components/domain/network-pill';
 import { Metric, MetricRow, MetricValue } from '@/components/ui/metric';
 import { sizes, spacing } from '@/components/ui/theme';
-import { useNetworkType } from '@/hooks/use-network-type';
+import { useFormatters } from '@/hooks/app-context';
 import { FOLLOW_ZOOMS } from '@/modules/map/map-camera';
 
 import { useRun } from '../use-run';
@@ -52,12 +51,8 @@ function DegradedSegmentMetric(): ReactElement {
 }
 
 export function CoverageRun(): ReactElement {
-  const networkType = useNetworkType();
   return (
-    <MapRunLayout
-      followZoom={FOLLOW_ZOOMS.coverage}
-      headerPill={<NetworkPill networkType={networkType} />}
-    >
+    <MapRunLayout followZoom={FOLLOW_ZOOMS.coverage} headerPill={<NetworkPill />}>
       <View style={styles.readingRow}>
         <LiveReading variant="metricMedium" />
         <LastLatency />

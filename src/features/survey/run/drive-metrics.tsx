@@ -1,12 +1,10 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { useFormatters } from '@/components/domain/formatters-context';
-import { useNativeViews } from '@/components/domain/native-views-context';
 import { Text, type TextColor } from '@/components/ui/text';
 import { spacing } from '@/components/ui/theme';
 import { textVariants } from '@/components/ui/typography';
-import { useServices } from '@/hooks/app-context';
+import { useFormatters, useNativeViews, useServices } from '@/hooks/app-context';
 import type { StreamStatus } from '@/modules/measurement/survey/drive/drive-run';
 import { SPEED_SLOT_INTERVAL_MS } from '@/modules/measurement/survey/survey-timing';
 import type { DriveMode } from '@/modules/model/survey-summary';

@@ -2,11 +2,11 @@ import Gauge from 'lucide-react-native/icons/gauge';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { useFormatters } from '@/components/domain/formatters-context';
 import { FAILURE_PRESENTATIONS } from '@/components/domain/speed-result/failure-presentation';
 import { Pill } from '@/components/ui/pill';
 import { radii, spacing } from '@/components/ui/theme';
 import { useIsCompactHeight } from '@/components/ui/use-is-compact-height';
+import { useFormatters } from '@/hooks/app-context';
 import { FOLLOW_ZOOMS } from '@/modules/map/map-camera';
 import type { DriveMode } from '@/modules/model/survey-summary';
 

@@ -1,11 +1,10 @@
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import type { ReactElement, ReactNode } from 'react';
 
-import { useFormatters } from '@/components/domain/formatters-context';
 import { RouteMap } from '@/components/map/route-map';
 import { IconButton } from '@/components/ui/icon-button';
+import { useFormatters } from '@/hooks/app-context';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
-import { useRouteMap } from '@/hooks/use-route-map';
 import type { MapPadding } from '@/modules/map/map-view-props';
 
 import { useRun } from '../use-run';
@@ -33,11 +32,12 @@ export function LiveMap({
   const distanceM = useRun((run) => run.summary.distanceM);
   const isPositionCurrent = useRun((run) => run.status === 'recording' && !run.isWaitingForGps);
   const markedPosition = isPositionCurrent ? route.lastPoint?.fix.coordinates : null;
-  const map = useRouteMap(route, { followZoom, markedPosition });
 
   return (
     <RouteMap
-      {...map}
+      route={route}
+      followZoom={followZoom}
+      markedPosition={markedPosition}
       layout="fullScreen"
       summary={`Map of your route, ${formatDistance(distanceM).text} so far. Weak spots: ${degradedSegmentCount}`}
       insets={insets}

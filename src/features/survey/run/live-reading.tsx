@@ -2,11 +2,11 @@ import type { ReactElement, ReactNode } from 'react';
 import { type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
 import Animated, { FadeIn, useAnimatedStyle, withTiming } from 'react-native-reanimated';
 
-import { useFormatters } from '@/components/domain/formatters-context';
 import { Text } from '@/components/ui/text';
 import { spacing, useTheme } from '@/components/ui/theme';
 import { type TextVariant, textVariants } from '@/components/ui/typography';
 import { useAnnouncement } from '@/components/ui/use-announcement';
+import { useFormatters } from '@/hooks/app-context';
 import type { Quantity } from '@/modules/format/number-formatters';
 import { formatReplyLatency } from '@/modules/format/reply-latency';
 

@@ -2,13 +2,13 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { GradeBadge } from '@/components/domain/badge';
-import { useFormatters } from '@/components/domain/formatters-context';
 import { GRADE_PRESENTATIONS } from '@/components/domain/grade-presentation';
 import { Card } from '@/components/ui/card';
 import { MetricValue } from '@/components/ui/metric';
 import { Text } from '@/components/ui/text';
 import { spacing } from '@/components/ui/theme';
 import { textVariants } from '@/components/ui/typography';
+import { useFormatters } from '@/hooks/app-context';
 import { formatWindowLatency } from '@/modules/format/reply-latency';
 import type { Grade } from '@/modules/model/grade';
 

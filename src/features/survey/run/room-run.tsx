@@ -2,7 +2,6 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { LatencyChart } from '@/components/charts/latency-chart';
-import { useFormatters } from '@/components/domain/formatters-context';
 import { GRADE_PRESENTATIONS } from '@/components/domain/grade-presentation';
 import { Card } from '@/components/ui/card';
 import { IconLabel } from '@/components/ui/icon-label';
@@ -12,9 +11,9 @@ import { StackHeader } from '@/components/ui/screen-header';
 import { Text } from '@/components/ui/text';
 import { radii, spacing } from '@/components/ui/theme';
 import { useIsCompactHeight } from '@/components/ui/use-is-compact-height';
+import { useFormatters } from '@/hooks/app-context';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
 import { MIN_COMPARABLE_PROBE_COUNT } from '@/modules/analysis/comparison/room-comparison';
-import { GRADE_THRESHOLDS } from '@/modules/model/grade';
 
 import { useRun } from '../use-run';
 import { GpsPill } from './gps-pill';
@@ -61,9 +60,7 @@ function LostProbeLabel(): ReactElement {
 
 function LiveLatencyChart(): ReactElement {
   const series = useRun((run) => run.latencySeries);
-  return (
-    <LatencyChart series={series} thresholds={GRADE_THRESHOLDS} timeAxis="elapsed" height={88} />
-  );
+  return <LatencyChart series={series} timeAxis="elapsed" height={88} />;
 }
 
 export function RoomRun({ spotName }: { spotName: string }): ReactElement {

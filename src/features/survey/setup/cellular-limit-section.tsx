@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 
-import { useFormatters } from '@/components/domain/formatters-context';
 import { Section } from '@/components/ui/section';
 import { SegmentedControl } from '@/components/ui/segmented-control';
+import { useFormatters } from '@/hooks/app-context';
 import { useSetting } from '@/hooks/use-setting';
 
 const TITLE = 'Cellular data limit';

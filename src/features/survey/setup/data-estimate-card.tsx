@@ -1,13 +1,16 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { useFormatters } from '@/components/domain/formatters-context';
 import { Card } from '@/components/ui/card';
 import { Metric } from '@/components/ui/metric';
 import { Text } from '@/components/ui/text';
 import { spacing } from '@/components/ui/theme';
-import { ASSUMED_SPEEDS, type LinkSpeeds } from '@/modules/measurement/survey/drive/data-estimate';
-import { STREAM_BITRATE_MBPS } from '@/modules/measurement/survey/drive/data-estimate';
+import { useFormatters } from '@/hooks/app-context';
+import {
+  ASSUMED_SPEEDS,
+  type LinkSpeeds,
+  STREAM_BITRATE_MBPS,
+} from '@/modules/measurement/survey/drive/data-estimate';
 import type { DriveMode } from '@/modules/model/survey-summary';
 
 type DataEstimateCardProps = {

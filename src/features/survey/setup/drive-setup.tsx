@@ -1,13 +1,12 @@
 import { type ReactElement, useState } from 'react';
 
-import { useFormatters } from '@/components/domain/formatters-context';
 import { ServerCard } from '@/components/domain/server-card';
 import { Button } from '@/components/ui/button';
 import { ListCard } from '@/components/ui/card';
 import { Dialog } from '@/components/ui/dialog';
 import { Section } from '@/components/ui/section';
 import { SwitchRow } from '@/components/ui/switch-row';
-import { useAppNavigation } from '@/hooks/use-app-navigation';
+import { useFormatters } from '@/hooks/app-context';
 import { useFinishedTests } from '@/hooks/use-finished-tests';
 import { useNetworkType } from '@/hooks/use-network-type';
 import { useSelectedServer } from '@/hooks/use-selected-server';
@@ -26,7 +25,6 @@ import { SetupFrame } from './setup-frame';
 import { useSurveyStart } from './use-survey-start';
 
 export function DriveSetup(): ReactElement {
-  const navigation = useAppNavigation();
   const { formatBytes, formatDuration } = useFormatters();
   const { canStart, isStarting, startSurvey } = useSurveyStart('drive');
   const { server } = useSelectedServer();
@@ -73,11 +71,7 @@ export function DriveSetup(): ReactElement {
         measuredSpeeds={measuredSpeeds}
       />
       {driveMode === 'speed30' && (
-        <ServerCard
-          server={server}
-          description={describeServer(server)}
-          onPress={() => navigation.navigate('ServerPicker')}
-        />
+        <ServerCard server={server} description={describeServer(server)} />
       )}
       {hasTransfers && <CellularLimitSection />}
       <Section

@@ -1,13 +1,12 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useStore } from 'zustand';
 
-import { useFormatters } from '@/components/domain/formatters-context';
 import { NETWORK_PRESENTATIONS } from '@/components/domain/network-pill';
 import { TEST_TYPE_PRESENTATIONS } from '@/components/domain/test-presentation';
 import { Notice, OfflineNotice } from '@/components/ui/notice';
 import { Screen } from '@/components/ui/screen';
 import { StackHeader } from '@/components/ui/screen-header';
-import { useStores } from '@/hooks/app-context';
+import { useFormatters, useStores } from '@/hooks/app-context';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
 import { useNetworkType } from '@/hooks/use-network-type';
 import { SURVEY_DEFINITIONS } from '@/modules/measurement/survey/survey-definitions';

@@ -3,10 +3,10 @@ import Footprints from 'lucide-react-native/icons/footprints';
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import type { ReactElement } from 'react';
 
-import { useFormatters } from '@/components/domain/formatters-context';
 import { ListCard } from '@/components/ui/card';
 import { IconTile } from '@/components/ui/icon-tile';
 import { ListRow } from '@/components/ui/list-row';
+import { useFormatters } from '@/hooks/app-context';
 
 type SurveyInstructionsProps = { title: string; subtitle: string; bytesPerHour: number };
 

@@ -3,7 +3,6 @@ import { useMemo, useState } from 'react';
 import { fitCamera, type MapCamera, type MapSize } from '@/modules/map/map-camera';
 import type { Route } from '@/modules/map/route';
 import { annotateRoute, type RouteAnnotations } from '@/modules/map/route-annotations';
-import type { RouteMapState } from '@/modules/map/route-map-state';
 import type { RouteOverlay } from '@/modules/map/route-overlay';
 import { selectVisibleOverlays } from '@/modules/map/visible-overlays';
 import { EMPTY_BOX, extendWrappingBox, projectCoordinates } from '@/modules/map/world-geometry';
@@ -12,21 +11,33 @@ import type { Coordinates } from '@/modules/model/position';
 const SIZE_BEFORE_LAYOUT: MapSize = { width: 350, height: 220 };
 
 /** Arrays are compared by identity. */
-type RouteMapOptions = RouteAnnotations & {
+export type MapContent = RouteAnnotations & {
+  route: Route;
   /** Follows the route's end at this zoom instead of fitting the whole route. */
   followZoom?: number;
   /** Fits these positions instead of the whole route. */
-  focusPositions?: readonly Coordinates[] | null;
-  /** The phone's position, or that of the moment selected on a graph. */
+  focusPositions?: readonly Coordinates[];
+  /** The phone's position, or that of the sample selected on a graph. */
   markedPosition?: Coordinates | null;
 };
 
+type MapViewport = {
+  overlays: readonly RouteOverlay[];
+  /** Null while there is no position to show. */
+  camera: MapCamera | null;
+  isMovedByUser: boolean;
+  onResize: (size: MapSize) => void;
+  onGestureStart: () => void;
+  onCameraIdle: (camera: MapCamera) => void;
+  onRecenter: () => void;
+};
+
 /** Where the user moved the camera. A change of focus overrides it. */
-type UserView = { camera: MapCamera | null; focusPositions: readonly Coordinates[] | null };
+type UserView = { camera: MapCamera | null; focusPositions?: readonly Coordinates[] };
 
 /** Computes the camera and the overlays for a `RouteMap`. */
-export function useRouteMap(route: Route, options: RouteMapOptions = {}): RouteMapState {
-  const { cells, degradedPositions, followZoom, focusPositions = null, markedPosition } = options;
+export function useMapViewport(content: MapContent): MapViewport {
+  const { route, cells, degradedPositions, followZoom, focusPositions, markedPosition } = content;
   const [size, setSize] = useState(SIZE_BEFORE_LAYOUT);
   const [userView, setUserView] = useState<UserView>({ camera: null, focusPositions });
   if (userView.focusPositions !== focusPositions) setUserView({ camera: null, focusPositions });

@@ -1,35 +1,28 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { useMemo } from 'react';
 
-import { NativeViewsContext } from '@/components/domain/native-views-context';
-import { RouteMap } from '@/components/map/route-map';
 import type { MapViewProps } from '@/modules/map/map-view-props';
 import { buildRoute } from '@/modules/map/route';
-import { FAKE_NATIVE_VIEWS } from '@dev/stand-ins/fake-native-views';
 import { renderComponent } from '@tests/support/render-component';
 import { buildNorthboundSamples, getPositionNorth } from '@tests/support/route-overlays';
 
-import { useRouteMap } from './use-route-map';
+import { RouteMap, type RouteMapProps } from './route-map';
 
 const USER_CAMERA = { center: getPositionNorth(500), zoom: 12 };
 const MapView = jest.fn((_props: MapViewProps) => null);
 
-type TestMapProps = Parameters<typeof useRouteMap>[1] & {
-  sampleCount?: number;
-  hasApiKey?: boolean;
-};
+type TestMapProps = Partial<RouteMapProps> & { sampleCount?: number };
 
-function TestMap({ sampleCount = 3, hasApiKey = true, ...options }: TestMapProps) {
+function TestMap({ sampleCount = 3, ...options }: TestMapProps) {
   const route = useMemo(
     () => buildRoute(buildNorthboundSamples(Array(sampleCount).fill({}))),
     [sampleCount],
   );
-  const map = useRouteMap(route, options);
-  return (
-    <NativeViewsContext value={{ ...FAKE_NATIVE_VIEWS, MapView: hasApiKey ? MapView : null }}>
-      <RouteMap {...map} layout="fullScreen" summary="A route of 40 m" />
-    </NativeViewsContext>
-  );
+  return <RouteMap {...options} route={route} layout="fullScreen" summary="A route of 40 m" />;
+}
+
+function renderMap(props: TestMapProps = {}) {
+  renderComponent(<TestMap {...props} />, { MapView });
 }
 
 function getViewProps() {
@@ -43,40 +36,40 @@ function panMap() {
 
 describe('route map camera', () => {
   it('follows the end of the route', () => {
-    renderComponent(<TestMap followZoom={17} />);
+    renderMap({ followZoom: 17 });
     screen.rerender(<TestMap followZoom={17} sampleCount={4} />);
     expect(getViewProps().camera).toEqual({ center: getPositionNorth(60), zoom: 17 });
   });
 
   it('keeps following after its own animation ends', () => {
-    renderComponent(<TestMap followZoom={17} />);
+    renderMap({ followZoom: 17 });
     act(() => getViewProps().onCameraIdle(USER_CAMERA));
     expect(getViewProps().isCameraControlled).toBe(true);
   });
 
   it('stops following when the user pans', () => {
-    renderComponent(<TestMap followZoom={17} />);
+    renderMap({ followZoom: 17 });
     panMap();
     screen.rerender(<TestMap followZoom={17} sampleCount={4} />);
     expect(getViewProps()).toMatchObject({ camera: USER_CAMERA, isCameraControlled: false });
   });
 
   it('follows again after Recentre', () => {
-    renderComponent(<TestMap followZoom={17} />);
+    renderMap({ followZoom: 17 });
     panMap();
     fireEvent.press(screen.getByRole('button', { name: 'Recentre' }));
     expect(getViewProps().camera).toEqual({ center: getPositionNorth(40), zoom: 17 });
   });
 
   it('moves to a new focus even after a pan', () => {
-    renderComponent(<TestMap />);
+    renderMap();
     panMap();
     screen.rerender(<TestMap focusPositions={[getPositionNorth(40)]} />);
     expect(getViewProps().camera.center.lat).toBeCloseTo(getPositionNorth(40).lat, 8);
   });
 
   it('tilts for 3D', () => {
-    renderComponent(<TestMap />);
+    renderMap();
     fireEvent.press(screen.getByRole('radio', { name: '3D' }));
     expect(getViewProps().pitchDegrees).toBe(50);
   });
@@ -84,17 +77,17 @@ describe('route map camera', () => {
 
 describe('route map content', () => {
   it('has a text summary', () => {
-    renderComponent(<TestMap />);
+    renderMap();
     expect(screen.getByRole('img', { name: 'A route of 40 m' })).toBeOnTheScreen();
   });
 
   it('does not let the 2D and 3D segments grow over the other controls', () => {
-    renderComponent(<TestMap />);
+    renderMap();
     expect(screen.getByRole('radio', { name: '3D' })).not.toHaveStyle({ flexGrow: 1 });
   });
 
   it('keeps the other shapes identical when a position is marked', () => {
-    renderComponent(<TestMap />);
+    renderMap();
     const previousShapes = getViewProps().shapes;
     screen.rerender(<TestMap markedPosition={getPositionNorth(20)} />);
     expect(getViewProps().shapes.filter((shape) => !previousShapes.includes(shape))).toMatchObject([
@@ -103,23 +96,23 @@ describe('route map content', () => {
   });
 
   it('says so when there is no position yet', () => {
-    renderComponent(<TestMap sampleCount={0} />);
+    renderMap({ sampleCount: 0 });
     expect(screen.getByText('No position yet')).toBeOnTheScreen();
   });
 
   it('is unavailable without an API key', () => {
-    renderComponent(<TestMap hasApiKey={false} />);
+    renderComponent(<TestMap />, { MapView: null });
     expect(screen.getByText('Map unavailable')).toBeOnTheScreen();
   });
 
   it('is unavailable when no tiles load within 12 s', () => {
-    renderComponent(<TestMap />);
+    renderMap();
     act(() => jest.advanceTimersByTime(12_000));
     expect(screen.getByText('Map unavailable')).toBeOnTheScreen();
   });
 
   it('becomes available when tiles load late', () => {
-    renderComponent(<TestMap />);
+    renderMap();
     act(() => jest.advanceTimersByTime(12_000));
     act(() => getViewProps().onTilesLoad());
     expect(screen.queryByText('Map unavailable')).toBeNull();

@@ -3,8 +3,12 @@ const PATH_ALIASES = {
   '^@(dev|tests)/(.*)$': '<rootDir>/$1/$2',
 };
 
+/** The packages that `src/modules` loads and that are published only as ES modules. */
+const ESM_PACKAGES = ['p-limit', 'yocto-queue', 'rbush', 'quickselect'];
+
 /** Name prefixes of the packages that are published as ES modules or JSX. */
 const UNTRANSPILED_PACKAGES = [
+  ...ESM_PACKAGES,
   '@?react-native',
   '@?expo',
   '@react-navigation',
@@ -51,8 +55,8 @@ function createNodeProject(displayName, directories) {
     testEnvironment: 'node',
     testMatch: createTestPatterns(directories),
     moduleNameMapper: PATH_ALIASES,
-    // Babel turns `process.env.EXPO_PUBLIC_*` into an import of this ES module.
-    transformIgnorePatterns: ['/node_modules/(?!expo/virtual/env)'],
+    // Babel turns `process.env.EXPO_PUBLIC_*` into an import of the ES module expo/virtual/env.
+    transformIgnorePatterns: [`/node_modules/(?!(expo/virtual/env|${ESM_PACKAGES.join('|')}))`],
   };
 }
 

@@ -43,7 +43,7 @@ export function appendToLatencySeries(series: LatencySeries, event: TestEvent): 
 }
 
 function appendSample({ buckets, bucketCapacity }: LatencySeries, sample: Sample): LatencySeries {
-  const lastBucket = buckets[buckets.length - 1];
+  const lastBucket = buckets.at(-1);
   const newBucket = createBucket(sample);
 
   if (lastBucket !== undefined && lastBucket.sampleCount < bucketCapacity) {
@@ -62,7 +62,7 @@ function appendSample({ buckets, bucketCapacity }: LatencySeries, sample: Sample
 
 function appendPause(series: LatencySeries): LatencySeries {
   const { buckets } = series;
-  const lastBucket = buckets[buckets.length - 1];
+  const lastBucket = buckets.at(-1);
   if (lastBucket === undefined) return series;
   return { ...series, buckets: replaceLastBucket(buckets, { ...lastBucket, hasPause: true }) };
 }

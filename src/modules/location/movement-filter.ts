@@ -49,7 +49,7 @@ function isImpreciseAfterGap(routeEnd: TimedFix, fix: TimedFix): boolean {
 }
 
 function getDurationMs(sequence: readonly TimedFix[]): number {
-  return (sequence[sequence.length - 1]?.elapsedMs ?? 0) - (sequence[0]?.elapsedMs ?? 0);
+  return (sequence.at(-1)?.elapsedMs ?? 0) - (sequence[0]?.elapsedMs ?? 0);
 }
 
 /** One cached fix does not confirm itself by being delivered again and again. */
@@ -63,7 +63,7 @@ function isConfirmed(sequence: readonly TimedFix[]): boolean {
 }
 
 function getDistanceFromEndM(sequence: readonly TimedFix[], { coordinates }: TimedFix): number {
-  const lastFix = sequence[sequence.length - 1];
+  const lastFix = sequence.at(-1);
   return lastFix === undefined ? Infinity : calculateDistanceM(lastFix.coordinates, coordinates);
 }
 
@@ -106,7 +106,7 @@ export function createMovementFilter(): MovementFilter {
   }
 
   function getDistanceM(): number | null {
-    const distanceM = Math.max(routeFixes[routeFixes.length - 1]?.distanceM ?? 0, startDistanceM);
+    const distanceM = Math.max(routeFixes.at(-1)?.distanceM ?? 0, startDistanceM);
     return hasPreciseFix || distanceM > 0 ? distanceM : null;
   }
 
@@ -141,7 +141,7 @@ export function createMovementFilter(): MovementFilter {
   }
 
   function addFix(fix: TimedFix): void {
-    const routeEnd = sequence[sequence.length - 1];
+    const routeEnd = sequence.at(-1);
     const continuesCandidate =
       candidate.length > 0 &&
       getDistanceFromEndM(candidate, fix) < getDistanceFromEndM(sequence, fix) &&

@@ -33,7 +33,7 @@ export function isReachable(from: TimedFix, to: TimedFix, speedMps = MAX_SPEED_M
 
 /** Whether `fix` is reachable by accelerating from the speed at the end of `sequence`. */
 export function canExtendSequence(sequence: readonly TimedFix[], fix: TimedFix): boolean {
-  const lastFix = sequence[sequence.length - 1];
+  const lastFix = sequence.at(-1);
   const previousFix = sequence[sequence.length - 2];
   if (lastFix === undefined) return true;
   if (previousFix === undefined) return isReachable(lastFix, fix);

@@ -69,7 +69,7 @@ export function createTrackBuilder(): TrackBuilder {
   function addPendingSamples(nextFix?: RouteFix): void {
     const pendingSamples = samples.slice(points.length, nextFix?.fix.sampleIndex);
     if (pendingSamples.length === 0) return;
-    const previousFix = appliedFixes[appliedFixes.length - 1];
+    const previousFix = appliedFixes.at(-1);
     for (const point of locateSamples(pendingSamples, previousFix, nextFix)) points.push(point);
   }
 
@@ -81,9 +81,9 @@ export function createTrackBuilder(): TrackBuilder {
   }
 
   function revertRemovedFixes(): void {
-    while (appliedFixes[appliedFixes.length - 1] !== routeFixes[appliedFixes.length - 1]) {
+    while (appliedFixes.at(-1) !== routeFixes[appliedFixes.length - 1]) {
       appliedFixes.pop();
-      points.length = (appliedFixes[appliedFixes.length - 1]?.fix.sampleIndex ?? -1) + 1;
+      points.length = (appliedFixes.at(-1)?.fix.sampleIndex ?? -1) + 1;
     }
   }
 

@@ -23,7 +23,7 @@ function findMergedChange({ better, worse }: ChangeCounts): ComparisonCell['chan
 
 export function createCellLayer(zoom: number): OverlayLayer<ComparisonCell> {
   const squareSize = convertToWorldLength(MIN_CELL_SIZE, zoom);
-  const index = createOverlayIndex(zoom);
+  const index = createOverlayIndex();
   const changeCountsById = new Map<string, ChangeCounts>();
 
   function mergeIntoSquare(point: WorldPoint, change: ComparisonCell['change']): void {

@@ -51,7 +51,7 @@ export function createLineLayer(zoom: number): OverlayLayer<RoutePoint> {
   const traceEdge = createEdgeTracer(convertToWorldLength(MIN_EDGE_LENGTH, zoom));
   const isVisibleEdge = createOverlapFilter(convertToWorldLength(OVERLAP_CELL_SIZE, zoom));
   const tolerance = convertToWorldLength(SIMPLIFICATION_TOLERANCE, zoom);
-  const closedLines = createOverlayIndex(zoom);
+  const closedLines = createOverlayIndex();
   let openLine: Line | null = null;
   let lineCount = 0;
 

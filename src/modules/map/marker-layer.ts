@@ -12,7 +12,7 @@ import {
 /** A marker is hidden below `minZoom`. */
 export type RouteMarker = { content: MarkerContent; minZoom: number };
 
-/** In screen points. A power of two, so that no cell spans two tiles of the overlay index. */
+/** In screen points. */
 const CELL_SIZE = 16;
 
 /** Ranks markers of one kind. Higher is worse, and takes precedence where markers collide. */
@@ -33,7 +33,7 @@ export function getMarkerSeverity(content: MarkerContent): number {
 /** Keeps the worst marker of each kind in each cell of a grid. */
 export function createMarkerLayer(zoom: number): OverlayLayer<RouteMarker> {
   const cellSize = convertToWorldLength(CELL_SIZE, zoom);
-  const index = createOverlayIndex(zoom);
+  const index = createOverlayIndex();
   const severitiesById = new Map<string, number>();
 
   return {

@@ -76,7 +76,7 @@ function drawTrackPoint(drawing: RouteDrawing, trackPoint: TrackPoint): void {
   drawing.trackPointCount += 1;
   if (trackPoint.position === null) return;
 
-  const previousPoint = drawing.points[drawing.points.length - 1] ?? null;
+  const previousPoint = drawing.points.at(-1) ?? null;
   const point = createRoutePoint(trackPoint.sample, trackPoint.position, previousPoint);
   drawing.points.push(point);
   drawing.markers.push(createPointMarker(point, previousPoint));
@@ -113,7 +113,7 @@ export function createRouteBuilder(): RouteBuilder {
       }
       if (isDriveResult(event)) results.push(event);
       track.addEvent(event);
-      updateDrawing(track.points[track.points.length - 1]?.sample.elapsedMs ?? -Infinity);
+      updateDrawing(track.points.at(-1)?.sample.elapsedMs ?? -Infinity);
     },
     flushEvents: () => {
       track.flushSamples();
@@ -121,7 +121,7 @@ export function createRouteBuilder(): RouteBuilder {
     },
     createSnapshot: () => {
       const { box, points, overlaySources } = drawing;
-      const lastPoint = points[points.length - 1] ?? null;
+      const lastPoint = points.at(-1) ?? null;
       return {
         box,
         lastPoint,

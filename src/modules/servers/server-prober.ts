@@ -1,3 +1,5 @@
+import pLimit from 'p-limit';
+
 import type { Clock } from '@/lib/utils/clock';
 import { waitForDelay } from '@/lib/utils/timeouts';
 import type { ActiveRunStore } from '@/modules/measurement/active-run-store';
@@ -21,19 +23,7 @@ type ServerProberDependencies = { sockets: Sockets; clock: Clock; activeRunStore
 
 export function createServerProber(dependencies: ServerProberDependencies): ServerProber {
   const { activeRunStore, clock } = dependencies;
-  const waitingRequests: (() => void)[] = [];
-  let freeSlotCount = MAX_CONCURRENT_PROBE_COUNT;
-
-  async function acquireSlot(): Promise<void> {
-    if (freeSlotCount > 0) freeSlotCount -= 1;
-    else await new Promise<void>((resolve) => waitingRequests.push(resolve));
-  }
-
-  function releaseSlot(): void {
-    const resumeRequest = waitingRequests.shift();
-    if (resumeRequest === undefined) freeSlotCount += 1;
-    else resumeRequest();
-  }
+  const limitConcurrency = pLimit(MAX_CONCURRENT_PROBE_COUNT);
 
   async function requestProbe(server: Server, signal: AbortSignal): Promise<ServerProbe> {
     const controller = new AbortController();
@@ -50,14 +40,14 @@ export function createServerProber(dependencies: ServerProberDependencies): Serv
     signal.addEventListener('abort', abortIfInterrupted);
     abortIfInterrupted();
     await waitForDelay(clock, START_DELAY_MS, controller.signal);
-    await acquireSlot();
     try {
-      assertNotAborted();
-      const probe = await probeServer(dependencies, server, controller.signal);
+      const probe = await limitConcurrency(() => {
+        assertNotAborted();
+        return probeServer(dependencies, server, controller.signal);
+      });
       assertNotAborted();
       return probe;
     } finally {
-      releaseSlot();
       unsubscribe();
       signal.removeEventListener('abort', abortIfInterrupted);
     }

@@ -84,7 +84,7 @@ export function createTransferMonitor(
   function takeSample(): void {
     const elapsedMs = getElapsedMs();
     const lagMs = Math.max(0, elapsedMs - nextSampleMs - DISPLAY_FRAME_MS);
-    if (byteCount !== samples[samples.length - 1]?.byteCount) lastActivityMs = elapsedMs;
+    if (byteCount !== samples.at(-1)?.byteCount) lastActivityMs = elapsedMs;
     samples.push({ elapsedMs, byteCount });
 
     nextSampleMs = (Math.floor(elapsedMs / SAMPLE_INTERVAL_MS) + 1) * SAMPLE_INTERVAL_MS;

@@ -23,7 +23,7 @@ export function findReceivingWindow(
 
   // A retransmitted TEST_END looks like a long queue. Earlier intervals are right in both cases.
   const earlierIntervals = intervals.filter(({ endMs }) => endMs <= idleRttMs + sendingMs);
-  const earlierMs = (earlierIntervals[earlierIntervals.length - 1]?.endMs ?? 0) - idleRttMs;
+  const earlierMs = (earlierIntervals.at(-1)?.endMs ?? 0) - idleRttMs;
   if (drainMs >= MIN_RETRANSMISSION_MS && earlierMs > 0) {
     return {
       byteCount: sum(earlierIntervals.map((interval) => interval.byteCount)),

@@ -33,7 +33,7 @@ import { SpeedScreen } from '@/features/speed/speed-screen';
 import { SurveyHubScreen } from '@/features/survey/survey-hub-screen';
 import { SurveyRunScreen } from '@/features/survey/survey-run-screen';
 import { SurveySetupScreen } from '@/features/survey/survey-setup-screen';
-import { useOpenInterruptedSurvey } from '@/features/survey/use-open-interrupted-survey';
+import { useOpenInterruptedSurvey } from '@/features/survey/use-run';
 import { useStores } from '@/hooks/app-context';
 import { showErrorToast } from '@/hooks/toasts';
 import type { StackRoutes, TabRoutes } from '@/hooks/use-app-navigation';

@@ -1,6 +1,8 @@
+import { useEffect } from 'react';
 import { useStore } from 'zustand';
 
 import { useStores } from '@/hooks/app-context';
+import { useAppNavigation } from '@/hooks/use-app-navigation';
 import type { SurveyRequest, SurveyRun } from '@/modules/measurement/survey/survey-definitions';
 import type { SurveyType } from '@/modules/model/test-record';
 
@@ -28,4 +30,17 @@ export function useRunOfType<Type extends SurveyType, Value>(
     }
     return selector(run as Extract<SurveyRun, { type: Type }>);
   });
+}
+
+/** Opens the run screen when a survey pauses for a reason other than `user`. */
+export function useOpenInterruptedSurvey(): void {
+  const navigation = useAppNavigation();
+  const isInterrupted = useStore(
+    useStores().surveyStore,
+    ({ run }) => run?.status === 'paused' && run.pauseReason !== 'user',
+  );
+
+  useEffect(() => {
+    if (isInterrupted) navigation.navigate('SurveyRun');
+  }, [isInterrupted, navigation]);
 }

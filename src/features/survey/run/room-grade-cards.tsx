@@ -14,9 +14,9 @@ import type { Grade } from '@/modules/model/grade';
 
 import { useRunOfType } from '../use-run';
 
-type GradeCardProps = { label: string; grade?: Grade | null; latencyMs?: number | null };
+type GradeCardProps = { label: string; grade: Grade | null; latencyMs: number | null };
 
-function GradeCard({ label, grade = null, latencyMs = null }: GradeCardProps): ReactElement {
+function GradeCard({ label, grade, latencyMs }: GradeCardProps): ReactElement {
   const latency = formatWindowLatency(useFormatters(), grade, latencyMs);
   const description =
     grade === null ? 'not measured yet' : `${GRADE_PRESENTATIONS[grade].label}, ${latency.text}`;

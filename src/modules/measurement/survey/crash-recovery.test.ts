@@ -48,6 +48,32 @@ describe('after a crash', () => {
     });
   });
 
+  it.each([
+    { type: 'coverage' } as const,
+    { type: 'room', spotName: 'Kitchen' } as const,
+    buildDriveRequest({ cellularLimitBytes: 500_000_000 }),
+  ])('a $type survey resumes from a format 1 checkpoint', async (request) => {
+    const { fileStore, getRun } = await recordSurvey(5000, request);
+    const checkpoint = {
+      testId: getRun().testId,
+      request,
+      probeRegion: 'asia-south1',
+      bytesUsed: 53_000,
+      cellularBytesUsed: 53_000,
+      hasStreamPlayed: false,
+    };
+    fileStore.writeText('survey-checkpoint.json', JSON.stringify(checkpoint));
+    const phone = await launchSurveyPhone(fileStore);
+    await phone.resumeRecording();
+
+    expect(phone.getRun()).toMatchObject({
+      status: 'recording',
+      request,
+      probeRegion: 'asia-south1',
+      cellularBytesUsed: 53_000,
+    });
+  });
+
   it('a resumed run continues the same test', async () => {
     const crashedPhone = await recordSurvey(9000);
     const phone = await launchSurveyPhone(crashedPhone.fileStore);

@@ -98,8 +98,7 @@ export function createRecorder(
 
   /** Returns null unless the last event is a pause. */
   function getPauseTimestamp(): number | null {
-    const { events } = run;
-    const lastEvent = events[events.length - 1];
+    const lastEvent = run.events.at(-1);
     return lastEvent?.kind === 'pause' ? lastEvent.timestamp : null;
   }
 

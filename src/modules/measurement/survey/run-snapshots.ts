@@ -59,7 +59,7 @@ export async function readSnapshot(fileStore: FileStore, test: SurveyTest): Prom
 
 /** Returns the end of the time that the stored events cover. A sample covers its interval. */
 export function findRecordingEnd({ test, events }: RunSnapshot): EventTime {
-  const lastEvent = events.filter(({ kind }) => kind !== 'stall' && kind !== 'speedSample').pop();
+  const lastEvent = events.findLast(({ kind }) => kind !== 'stall' && kind !== 'speedSample');
   if (lastEvent === undefined) return { timestamp: test.startedAt, elapsedMs: 0 };
 
   const durationMs = lastEvent.kind === 'sample' ? SAMPLE_INTERVAL_MS : 0;

@@ -181,6 +181,14 @@ describe('a full disk', () => {
     },
   );
 
+  it('logs the failed write with the test ID', async () => {
+    const phone = await recordUntilDiskIsFull();
+    expect(phone.logger.entries).toContainEqual({
+      message: expect.stringContaining(`testId=${phone.getRun().testId}`),
+      error: expect.any(Error),
+    });
+  });
+
   it('loses no event once there is space again', async () => {
     const phone = await recordUntilDiskIsFull();
     phone.fileStore.setDiskFull(false);

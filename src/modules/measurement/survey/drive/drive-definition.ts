@@ -77,7 +77,7 @@ function createDriveAccumulator(
     getLiveSummary: () => ({
       ...baseAccumulator.getLiveSummary(),
       stallCount: request.driveMode === 'stream' ? stallCount : null,
-      lastSpeedSample: speedSamples[speedSamples.length - 1] ?? null,
+      lastSpeedSample: speedSamples.at(-1) ?? null,
       lastMeasuredSpeedSample,
     }),
 

@@ -1,11 +1,7 @@
 rules_version = '2';
 
-// Whatever no rule allows is denied, collection-group queries included.
-//
-// The field checks mirror cloudSummarySchema in src/modules/sync/cloud-format.ts, and
-// tests/emulator/rules-schema.test.ts fails when the two differ. Reading a missing field is an
-// error, which denies the request, so every field is required. Firestore also denies a request
-// after 1,000 expressions; the costliest valid test needs about 750.
+// Whatever no rule allows is denied, collection-group queries included. Reading a missing field is
+// an error, which denies the request. The app validates what is inside `content`.
 service cloud.firestore {
   match /databases/{database}/documents {
     match /users/{userId} {
@@ -13,199 +9,117 @@ service cloud.firestore {
         return request.auth != null && request.auth.uid == userId;
       }
 
-      // An ID token stays valid for up to an hour after its login is deleted.
-      function isActiveOwner() {
-        let userPath = /databases/$(database)/documents/users/$(userId);
-        return isOwner() && !(exists(userPath) && 'deletedAt' in get(userPath).data);
-      }
-
-      // Only the server writes this document, the home of deletedAt and of any role or plan.
+      // Only the server writes this document, which holds deletedAt and any role or plan.
       allow get: if isOwner();
 
-      // A test is never deleted here: its tombstone tells the other phones.
-      match /tests/{testId} {
-        function isValidWrite(test) {
-          return test.id == testId
-            && test.userId == userId
-            && test.serverUpdatedAt == request.time
-            && isValidTest(test)
-            && (!test.deleted || isEmptyTombstone(test));
+      // A record is never deleted here, because other phones need its tombstone.
+      match /{collectionName}/{recordId} {
+        function canRead() {
+          return isOwner() && collectionName in ['tests'];
         }
 
-        allow read: if isOwner();
-        allow create: if isActiveOwner() && isValidWrite(request.resource.data);
-        allow update: if isActiveOwner()
-          && supersedesTest(request.resource.data, resource.data)
-          && isValidWrite(request.resource.data);
+        // An ID token stays valid for up to an hour after its login is deleted.
+        function canWrite() {
+          let userPath = /databases/$(database)/documents/users/$(userId);
+          return canRead() && !(exists(userPath) && 'deletedAt' in get(userPath).data);
+        }
+
+        function getRecordPath() {
+          return /databases/$(database)/documents/users/$(userId)/$(collectionName)/$(recordId);
+        }
+
+        function isValidRecord(record) {
+          return record.id == recordId
+            && record.userId == userId
+            && isValidEnvelope(record)
+            && (collectionName == 'tests' && isValidTest(record));
+        }
+
+        allow read: if canRead();
+        allow create: if canWrite() && isValidRecord(request.resource.data);
+        allow update: if canWrite()
+          && isValidRecord(request.resource.data)
+          && supersedesRecord(request.resource.data, resource.data);
 
         match /chunks/{chunkIndex} {
-          allow read: if isOwner();
-          allow create, update: if isActiveOwner()
-            && isValidChunk(chunkIndex, request.resource.data);
-          allow delete: if isActiveOwner()
-            && getAfter(/databases/$(database)/documents/users/$(userId)/tests/$(testId)).data.deleted;
+          allow read: if canRead();
+          allow create, update: if canWrite()
+            && isValidChunk(chunkIndex, request.resource.data)
+            && (resource == null || !isDowngrade(resource.data))
+            && (!exists(getRecordPath()) || !isDowngrade(get(getRecordPath()).data));
+          allow delete: if canWrite() && getAfter(getRecordPath()).data.deleted;
         }
       }
     }
 
-    function supersedesTest(test, storedTest) {
-      return test.updatedAt > storedTest.updatedAt
-        || (test.updatedAt == storedTest.updatedAt && test.deleted);
+    // A format 1 chunk has no schemaVersion.
+    function isDowngrade(storedData) {
+      return request.resource.data.schemaVersion < storedData.get('schemaVersion', 1);
     }
 
-    function isEmptyTombstone(test) {
-      return test.chunkCount == 0
-        && [
-          test.name, test.failureReason, test.carrierOrSsid, test.serverId, test.driveMode,
-          test.speedResult, test.surveySummary, test.roomSummary
-        ].hasOnly([null]);
+    function supersedesRecord(record, storedRecord) {
+      return !isDowngrade(storedRecord)
+        && (record.updatedAt > storedRecord.updatedAt
+          || (record.updatedAt == storedRecord.updatedAt && record.deleted));
+    }
+
+    function isValidEnvelope(record) {
+      return isWritableVersion(record.schemaVersion)
+        && record.id.matches('[A-Za-z0-9_-]{1,64}')
+        && record.updatedAt is number
+        && record.serverUpdatedAt == request.time
+        && record.deleted is bool
+        && isIntegerInRange(record.chunkCount, 0, record.deleted ? 0 : 400)
+        && isText(record.content, record.deleted ? 300 : 50000);
+    }
+
+    function hasOnlyEnvelopeAnd(record, fieldNames) {
+      return record.keys().removeAll(fieldNames).hasOnly([
+        'schemaVersion', 'id', 'userId', 'updatedAt', 'serverUpdatedAt', 'deleted', 'chunkCount',
+        'content'
+      ]);
     }
 
     function isValidChunk(chunkIndex, chunk) {
       return chunkIndex.matches('0|[1-9][0-9]{0,2}')
         && int(chunkIndex) < 400
-        && chunk.keys().hasOnly(['events'])
-        && chunk.events is string
-        && chunk.events.size() <= 300000;
+        && chunk.keys().hasOnly(['schemaVersion', 'content'])
+        && isWritableVersion(chunk.schemaVersion)
+        && isText(chunk.content, 300000);
     }
 
+    // `type` is any identifier, so that a new test type needs no rule. A name has up to 80
+    // characters; size() counts UTF-16 code units, and an emoji has two.
     function isValidTest(test) {
-      return test.keys().hasOnly([
-          'schemaVersion', 'id', 'type', 'name', 'startedAt', 'endedAt', 'status', 'failureReason',
-          'networkType', 'carrierOrSsid', 'serverId', 'driveMode', 'bytesUsed', 'cellularBytesUsed',
-          'speedResult', 'surveySummary', 'roomSummary', 'userId', 'updatedAt', 'deleted',
-          'chunkCount', 'serverUpdatedAt'
+      let name = test.get('name', null);
+      let endedAt = test.get('endedAt', null);
+      let carrierOrSsid = test.get('carrierOrSsid', null);
+      let serverId = test.get('serverId', null);
+      let driveMode = test.get('driveMode', null);
+      return hasOnlyEnvelopeAnd(test, [
+          'type', 'name', 'startedAt', 'endedAt', 'status', 'networkType', 'carrierOrSsid',
+          'serverId', 'driveMode', 'bytesUsed'
         ])
-        && test.schemaVersion == 1
-        && test.id.matches('[A-Za-z0-9_-]{1,64}')
-        && test.type in ['speed', 'coverage', 'drive', 'room']
-        && (test.name == null || isName(test.name))
+        && test.type.matches('[a-z][A-Za-z0-9]{0,31}')
+        && (name == null || isText(name, 160))
         && test.startedAt is number
-        && isNullableNumber(test.endedAt)
+        && (endedAt == null || endedAt is number)
         && test.status in ['completed', 'cancelled', 'failed']
-        && test.failureReason in [
-          null, 'busy', 'refused', 'unknownHost', 'unreachable', 'timeout', 'protocolError',
-          'serverError', 'connectionLost', 'noConnection', 'udpBlocked', 'userCancelled',
-          'networkChanged', 'appBackgrounded'
-        ]
         && test.networkType in ['wifi', 'cellular', 'other', 'none']
-        && isNullableText(test.carrierOrSsid)
-        && isNullableText(test.serverId)
-        && test.driveMode in [null, 'quality', 'speed30', 'stream']
+        && (carrierOrSsid == null || isText(carrierOrSsid, 300))
+        && (serverId == null || isText(serverId, 300))
+        && driveMode in [null, 'quality', 'speed30', 'stream']
         && test.bytesUsed is number
-        && test.cellularBytesUsed is number
-        && (test.speedResult == null || isValidSpeedResult(test.speedResult))
-        && (test.surveySummary == null || isValidSurveySummary(test.surveySummary))
-        && (test.roomSummary == null || isValidRoomSummary(test.roomSummary))
-        && test.updatedAt is number
-        && test.deleted is bool
-        && isIntegerInRange(test.chunkCount, 0, 400);
+        && (!test.deleted || [name, carrierOrSsid, serverId, driveMode].hasOnly([null]));
     }
 
-    function isValidSpeedResult(result) {
-      return result.keys().hasOnly([
-          'mode', 'streamCount', 'durationS', 'direction', 'udpTargetMbps', 'downMbps', 'upMbps',
-          'latencyMs', 'jitterMs', 'routerRttMs', 'download', 'upload', 'serverName', 'serverHost',
-          'serverPort', 'isBuiltInServer'
-        ])
-        && result.mode in ['tcp', 'udp']
-        && isIntegerInRange(result.streamCount, 1, 8)
-        && isIntegerInRange(result.durationS, 5, 60)
-        && result.direction in ['both', 'download', 'upload']
-        && (result.udpTargetMbps == null || result.udpTargetMbps > 0)
-        && isNullableNumber(result.downMbps)
-        && isNullableNumber(result.upMbps)
-        && isNullableNumber(result.latencyMs)
-        && isNullableNumber(result.jitterMs)
-        && isNullableNumber(result.routerRttMs)
-        && (result.download == null || isValidTransferDetails(result.download))
-        && (result.upload == null || isValidTransferDetails(result.upload))
-        && isText(result.serverName)
-        && isText(result.serverHost)
-        && result.serverPort is number
-        && result.isBuiltInServer is bool;
+    // Format 1 is read-only, so version 1.0.0 of the app cannot write.
+    function isWritableVersion(schemaVersion) {
+      return schemaVersion is int && schemaVersion >= 2;
     }
 
-    function isValidTransferDetails(details) {
-      return details.keys().hasOnly([
-          'limitedBy', 'loadedLatencyMs', 'loadedRouterRttMs', 'udpTargetMbps', 'udpLossRatio',
-          'udpJitterMs', 'udpEarlyEndMs'
-        ])
-        && details.limitedBy in [null, 'device', 'udpTarget', 'rampUp']
-        && isNullableNumber(details.loadedLatencyMs)
-        && isNullableNumber(details.loadedRouterRttMs)
-        && isNullableNumber(details.udpTargetMbps)
-        && isNullableNumber(details.udpLossRatio)
-        && isNullableNumber(details.udpJitterMs)
-        && isNullableNumber(details.get('udpEarlyEndMs', null));
-    }
-
-    function isValidSurveySummary(summary) {
-      return summary.keys().hasOnly([
-          'activeDurationMs', 'distanceM', 'probeCount', 'lostProbeCount', 'gradeShares',
-          'medianLatencyMs', 'p95LatencyMs', 'probeRegion', 'medianDownMbps', 'medianUpMbps',
-          'isDownLowerBound', 'isUpLowerBound', 'serverName', 'stallCount', 'wasDataLimitReached'
-        ])
-        && summary.activeDurationMs is number
-        && isNullableNumber(summary.distanceM)
-        && summary.probeCount is number
-        && summary.lostProbeCount is number
-        && (summary.gradeShares == null || isValidGradeShares(summary.gradeShares))
-        && isNullableNumber(summary.medianLatencyMs)
-        && isNullableNumber(summary.p95LatencyMs)
-        && isNullableText(summary.probeRegion)
-        && isNullableNumber(summary.medianDownMbps)
-        && isNullableNumber(summary.medianUpMbps)
-        && summary.isDownLowerBound is bool
-        && summary.isUpLowerBound is bool
-        && isNullableText(summary.serverName)
-        && isNullableNumber(summary.stallCount)
-        && summary.wasDataLimitReached is bool;
-    }
-
-    function isValidGradeShares(shares) {
-      return shares.keys().hasOnly(['good', 'fair', 'poor', 'none'])
-        && shares.good is number
-        && shares.fair is number
-        && shares.poor is number
-        && shares.none is number;
-    }
-
-    function isValidRoomSummary(summary) {
-      return summary.keys().hasOnly([
-          'spotName', 'bestGrade', 'bestLatencyMs', 'lastGrade', 'lastLatencyMs', 'worstGrade',
-          'worstLatencyMs', 'medianRouterRttMs', 'wasWifiLost'
-        ])
-        && isName(summary.spotName)
-        && isNullableGrade(summary.bestGrade)
-        && isNullableNumber(summary.bestLatencyMs)
-        && isNullableGrade(summary.lastGrade)
-        && isNullableNumber(summary.lastLatencyMs)
-        && isNullableGrade(summary.worstGrade)
-        && isNullableNumber(summary.worstLatencyMs)
-        && isNullableNumber(summary.medianRouterRttMs)
-        && summary.wasWifiLost is bool;
-    }
-
-    // A name has up to 80 characters. size() counts UTF-16 code units, and an emoji has two.
-    function isName(value) {
-      return value is string && value.size() <= 160;
-    }
-
-    function isText(value) {
-      return value is string && value.size() <= 300;
-    }
-
-    function isNullableText(value) {
-      return value == null || isText(value);
-    }
-
-    function isNullableNumber(value) {
-      return value is number || value == null;
-    }
-
-    function isNullableGrade(value) {
-      return value in [null, 'good', 'fair', 'poor', 'none'];
+    function isText(value, maxLength) {
+      return value is string && value.size() <= maxLength;
     }
 
     function isIntegerInRange(value, minimum, maximum) {

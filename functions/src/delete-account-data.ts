@@ -7,7 +7,7 @@ const MAX_AUTHENTICATION_AGE_S = 300;
 let adminApp: App | undefined;
 
 /**
- * Deletes the caller's tests and login. Each step is idempotent and the login is deleted last, so
+ * Deletes the caller's collections and login. Each step is idempotent and the login is deleted last, so
  * a caller can always repeat an interrupted deletion.
  */
 export const deleteAccountData = onCall(
@@ -33,7 +33,9 @@ export const deleteAccountData = onCall(
       await userReference.set({ deletedAt: FieldValue.serverTimestamp() });
     }
 
-    await firestore.recursiveDelete(userReference.collection('tests'));
+    for (const collection of await userReference.listCollections()) {
+      await firestore.recursiveDelete(collection);
+    }
     await getAuth(adminApp)
       .deleteUser(auth.uid)
       .catch((error: { code?: string }) => {

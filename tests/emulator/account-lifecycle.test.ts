@@ -2,6 +2,7 @@ import { DEFAULT_FUNCTION_REGION } from '@/lib/firebase/function-url';
 import { createEmulatorFunctionUrlResolver } from '@dev/emulators/emulator-settings';
 import { EMULATOR_PORTS, EMULATOR_PROJECT_ID, LOOPBACK_HOST } from '@dev/endpoints';
 import { createEmulatorServices } from '@tests/support/emulator-services';
+import { createRulesEnvironment, EMPTY_CHUNK } from '@tests/support/rules-environment';
 import { launchPhonePair, syncPhones } from '@tests/support/sync-phone';
 
 const FUNCTION_URL = createEmulatorFunctionUrlResolver(LOOPBACK_HOST)(
@@ -35,7 +36,11 @@ async function launchPairWithDeletedAccount() {
   const { userId, password } = login;
   phoneA.saveSurvey('walk');
   await syncPhones(phoneA, phoneB);
-  await phoneA.services.syncBackend.writeChunk({ userId, testId: 'interrupted' }, 0, '[]');
+  await phoneA.services.syncBackend.writeChunk(
+    { userId, collectionName: 'tests', id: 'interrupted' },
+    0,
+    EMPTY_CHUNK,
+  );
 
   const failure = await phoneA.accountStore
     .getState()
@@ -46,18 +51,39 @@ async function launchPairWithDeletedAccount() {
 }
 
 describe('deleteAccountData', () => {
-  it('deletes every summary', async () => {
+  it('deletes every test', async () => {
     const { backend, userId } = await launchPairWithDeletedAccount();
-    expect(await backend.listSummaries(userId, { serverUpdatedAtUs: 0 }, 10)).toEqual([]);
+    expect(
+      await backend.listDocuments(
+        { userId, collectionName: 'tests' },
+        { serverUpdatedAtUs: 0 },
+        10,
+      ),
+    ).toEqual([]);
   });
 
   it.each([
     ['a test', 'walk'],
     ['an interrupted upload', 'interrupted'],
-  ])('deletes the chunks of %s', async (_, testId) => {
+  ])('deletes the chunks of %s', async (_, id) => {
     const { backend, userId } = await launchPairWithDeletedAccount();
-    expect(await backend.listChunkIndexes({ userId, testId })).toEqual([]);
+    expect(await backend.listChunkIndexes({ userId, collectionName: 'tests', id })).toEqual([]);
   });
+
+  it.each(['sites/home', 'floors/attic/chunks/0'])(
+    'deletes %s in another collection',
+    async (path) => {
+      const userId = crypto.randomUUID();
+      const environment = await createRulesEnvironment();
+      await environment.withSecurityRulesDisabled(async (context) => {
+        const reference = context.firestore().doc(`users/${userId}/${path}`);
+        await reference.set({ content: '{}' });
+        await callFunction(createIdToken(userId, 10));
+        expect((await reference.get()).exists).toBe(false);
+      });
+      await environment.cleanup();
+    },
+  );
 
   it('leaves other accounts intact', async () => {
     const { phoneA, phoneB } = await launchPhonePair(createEmulatorServices);

@@ -7,7 +7,11 @@ import {
 
 import { createTombstone } from '@/modules/model/test-record';
 import { buildTest } from '@dev/sample-data/record-builders';
-import { buildSummaryDocument, createRulesEnvironment } from '@tests/support/rules-environment';
+import {
+  buildTestDocument,
+  createRulesEnvironment,
+  EMPTY_CHUNK,
+} from '@tests/support/rules-environment';
 
 type Database = ReturnType<RulesTestContext['firestore']>;
 type Operation = (database: Database) => Promise<unknown>;
@@ -32,19 +36,22 @@ const WRITES: Record<string, Operation> = {
   'create a test': (database) =>
     getTests(database)
       .doc('test-2')
-      .set(buildSummaryDocument(userId, buildTest({ id: 'test-2' }))),
+      .set(buildTestDocument(userId, buildTest({ id: 'test-2' }))),
   'update a test': (database) =>
     getTests(database)
       .doc('test-1')
-      .set(buildSummaryDocument(userId, buildTest({ updatedAt: 2000 }))),
-  'create a chunk': (database) => getChunks(database).doc('1').set({ events: '[]' }),
-  'update a chunk': (database) => getChunks(database).doc('0').set({ events: '[ ]' }),
+      .set(buildTestDocument(userId, buildTest({ updatedAt: 2000 }))),
+  'create a chunk': (database) => getChunks(database).doc('1').set(EMPTY_CHUNK),
+  'update a chunk': (database) =>
+    getChunks(database)
+      .doc('0')
+      .set({ ...EMPTY_CHUNK, content: '[ ]' }),
   'delete a chunk along with a tombstone': (database) =>
     database
       .batch()
       .set(
         getTests(database).doc('test-1'),
-        buildSummaryDocument(userId, createTombstone(buildTest(), 2000)),
+        buildTestDocument(userId, createTombstone(buildTest(), 2000)),
       )
       .delete(getChunks(database).doc('0'))
       .commit(),
@@ -60,7 +67,13 @@ const FORBIDDEN_OPERATIONS: Record<string, Operation> = {
   'query the tests collection group': (database) =>
     database.collectionGroup('tests').where('userId', '==', userId).get(),
   'query the chunks collection group': (database) => database.collectionGroup('chunks').get(),
-  'write another subcollection': (database) => getUser(database).collection('roles').add({}),
+  'read another subcollection': (database) => getUser(database).collection('roles').get(),
+  'write another subcollection': (database) =>
+    database.doc(`users/${userId}/roles/test-1`).set(buildTestDocument(userId)),
+  'read a chunk in another subcollection': (database) =>
+    database.doc(`users/${userId}/roles/test-1/chunks/0`).get(),
+  'write a chunk in another subcollection': (database) =>
+    database.doc(`users/${userId}/roles/test-1/chunks/0`).set(EMPTY_CHUNK),
   'write another collection': (database) => database.doc(`plans/${userId}`).set({}),
 };
 
@@ -73,12 +86,12 @@ beforeEach(async () => {
   ownerDatabase = environment.authenticatedContext(userId).firestore();
   await environment.withSecurityRulesDisabled((context) => {
     const database = context.firestore();
-    const summary = buildSummaryDocument(userId, buildTest({ updatedAt: 1000 }));
+    const summary = buildTestDocument(userId, buildTest({ updatedAt: 1000 }));
     return database
       .batch()
       .set(getUser(database), { plan: 'free' })
       .set(getTests(database).doc('test-1'), summary)
-      .set(getChunks(database).doc('0'), { events: '[]' })
+      .set(getChunks(database).doc('0'), EMPTY_CHUNK)
       .commit();
   });
 });

@@ -1,7 +1,8 @@
 import { createTombstone } from '@/modules/model/test-record';
-import { type CloudSummary, convertToCloudSummary } from '@/modules/sync/cloud-format';
-import type { SyncBackend, TestKey } from '@/modules/sync/sync-backend';
-import { buildSpeedResult, buildTest } from '@dev/sample-data/record-builders';
+import { type DocumentData, encodeDocument } from '@/modules/sync/cloud-format';
+import type { DocumentKey, SyncBackend } from '@/modules/sync/sync-backend';
+import { TEST_DOCUMENT_FIELD_NAMES } from '@/modules/sync/test-collection';
+import { buildTest } from '@dev/sample-data/record-builders';
 import { createFakeCloudServices } from '@dev/stand-ins/cloud/fake-cloud-services';
 import { createEmulatorServices } from '@tests/support/emulator-services';
 import { launchSyncPhone, type SyncPhone } from '@tests/support/sync-phone';
@@ -14,48 +15,55 @@ describe.each([
 ])('the %s sync backend', (_, createServices) => {
   let phone: SyncPhone;
   let backend: SyncBackend;
-  let key: TestKey;
+  let key: DocumentKey;
 
-  function buildSummary(changes: object = {}, test = buildTest({ updatedAt: 1000 })) {
-    return { ...convertToCloudSummary({ ...test, userId: key.userId }, 0), ...changes };
+  function buildData(changes: object = {}, test = buildTest({ updatedAt: 1000 })) {
+    return {
+      ...encodeDocument({ ...test, userId: key.userId }, TEST_DOCUMENT_FIELD_NAMES, 0),
+      ...changes,
+    };
   }
 
   function buildTombstone(changes: object = {}) {
-    return buildSummary(changes, createTombstone(buildTest({ updatedAt: 0 }), 1000));
+    return buildData(changes, createTombstone(buildTest({ updatedAt: 0 }), 1000));
   }
 
   /** Replaces whichever version is stored. */
-  async function writeSummary(summary: CloudSummary, deletedChunkIndexes: number[] = []) {
-    const summaryKey = { ...key, testId: summary.id };
-    const storedDocument = await backend.readSummary(summaryKey);
-    return backend.writeSummary(summaryKey, {
-      summary,
+  async function writeDocument(data: DocumentData, deletedChunkIndexes: number[] = []) {
+    const documentKey = { ...key, id: data.id };
+    const storedDocument = await backend.readDocument(documentKey);
+    return backend.writeDocument(documentKey, {
+      data,
       expectedServerUpdatedAtUs: storedDocument?.serverUpdatedAtUs ?? null,
       deletedChunkIndexes,
     });
   }
 
-  function createSummary(changes: object) {
-    return backend.writeSummary(key, {
-      summary: buildSummary(changes),
+  function createDocument(changes: object) {
+    return backend.writeDocument(key, {
+      data: buildData(changes),
       expectedServerUpdatedAtUs: null,
       deletedChunkIndexes: [],
     });
   }
 
+  function writeChunk(chunkIndex: number, content: string, schemaVersion = 2) {
+    return backend.writeChunk(key, chunkIndex, { schemaVersion, content });
+  }
+
   beforeEach(async () => {
     phone = await launchSyncPhone(createServices());
     backend = phone.services.syncBackend;
-    key = { userId: (await phone.createAccount()).userId, testId: 'test-1' };
+    key = { userId: (await phone.createAccount()).userId, collectionName: 'tests', id: 'test-1' };
   });
 
-  it('reads back a summary', async () => {
-    await writeSummary(buildSummary({ name: 'São João 客厅' }));
-    expect((await backend.readSummary(key))?.data).toEqual(buildSummary({ name: 'São João 客厅' }));
+  it('reads back a document', async () => {
+    await writeDocument(buildData({ name: 'São João 客厅' }));
+    expect((await backend.readDocument(key))?.data).toEqual(buildData({ name: 'São João 客厅' }));
   });
 
   it('reads back a chunk', async () => {
-    await backend.writeChunk(key, 7, '[1]');
+    await writeChunk(7, '[1]');
     expect(await backend.readChunk(key, 7)).toBe('[1]');
   });
 
@@ -64,29 +72,32 @@ describe.each([
   });
 
   it('reports a conflict for a write that expects another version', async () => {
-    await createSummary({ updatedAt: 1000 });
-    expect(await createSummary({ updatedAt: 2000 })).toBe('conflict');
+    await createDocument({ updatedAt: 1000 });
+    expect(await createDocument({ updatedAt: 2000 })).toBe('conflict');
   });
 
   it('lets exactly one of two simultaneous writes succeed', async () => {
-    const results = await Promise.all([createSummary({ name: 'A' }), createSummary({ name: 'B' })]);
+    const results = await Promise.all([
+      createDocument({ name: 'A' }),
+      createDocument({ name: 'B' }),
+    ]);
     expect(results.sort()).toEqual(['conflict', 'written']);
   });
 
   it('deletes the largest number of chunks along with a tombstone', async () => {
-    await backend.writeChunk(key, 399, '[]');
-    await writeSummary(buildTombstone(), [...Array(400).keys()]);
+    await writeChunk(399, '[]');
+    await writeDocument(buildTombstone(), [...Array(400).keys()]);
     expect(await backend.listChunkIndexes(key)).toEqual([]);
   });
 
-  describe('with three summaries', () => {
+  describe('with three documents', () => {
     async function listTestIds(start: { serverUpdatedAtUs: number }, pageSize = 10) {
-      const documents = await backend.listSummaries(key.userId, start, pageSize);
-      return documents.map((document) => document.testId);
+      const documents = await backend.listDocuments(key, start, pageSize);
+      return documents.map((document) => document.id);
     }
 
     beforeEach(async () => {
-      for (const id of ['c', 'a', 'b']) await writeSummary(buildSummary({ id }));
+      for (const id of ['c', 'a', 'b']) await writeDocument(buildData({ id }));
     });
 
     it('lists one page in write order', async () => {
@@ -94,51 +105,64 @@ describe.each([
     });
 
     it('starts a page after a document', async () => {
-      const document = await backend.readSummary({ ...key, testId: 'a' });
+      const document = await backend.readDocument({ ...key, id: 'a' });
       expect(await listTestIds(document!)).toEqual(['b']);
     });
 
     it('starts a page at a time', async () => {
-      const { serverUpdatedAtUs } = (await backend.readSummary({ ...key, testId: 'a' }))!;
+      const { serverUpdatedAtUs } = (await backend.readDocument({ ...key, id: 'a' }))!;
       expect(await listTestIds({ serverUpdatedAtUs })).toEqual(['a', 'b']);
     });
   });
 
   it.each([
-    ['an unknown key', () => createSummary({ role: 'admin' })],
-    ['an invalid enum value', () => createSummary({ status: 'running' })],
-    ['a foreign userId', () => createSummary({ userId: 'other-user' })],
-    ['a long name', () => createSummary({ name: 'x'.repeat(161) })],
-    [
-      'a long host',
-      () => createSummary({ speedResult: buildSpeedResult({ serverHost: 'x'.repeat(301) }) }),
-    ],
-    ['a tombstone with a name', () => writeSummary(buildTombstone({ name: 'Kitchen' }))],
-    ['deleting a chunk of a live test', () => writeSummary(buildSummary(), [0])],
-    ['an oversized chunk', () => backend.writeChunk(key, 0, 'x'.repeat(300_001))],
-    ['a chunk index out of range', () => backend.writeChunk(key, 400, '[]')],
-    ['reading another account', () => backend.readSummary({ ...key, userId: 'other-user' })],
+    ['an unknown key', () => createDocument({ role: 'admin' })],
+    ['an invalid enum value', () => createDocument({ status: 'running' })],
+    ['a foreign userId', () => createDocument({ userId: 'other-user' })],
+    ['a long name', () => createDocument({ name: 'x'.repeat(161) })],
+    ['oversized content', () => createDocument({ content: 'x'.repeat(50_001) })],
+    ['a format 1 document', () => createDocument({ schemaVersion: 1 })],
+    ['a format 1 chunk', () => writeChunk(0, '[]', 1)],
+    ['an unknown collection', () => backend.readDocument({ ...key, collectionName: 'roles' })],
+    ['a tombstone with a name', () => writeDocument(buildTombstone({ name: 'Kitchen' }))],
+    ['deleting a chunk of a live test', () => writeDocument(buildData(), [0])],
+    ['an oversized chunk', () => writeChunk(0, 'x'.repeat(300_001))],
+    ['a chunk index out of range', () => writeChunk(400, '[]')],
+    ['reading another account', () => backend.readDocument({ ...key, userId: 'other-user' })],
   ])('refuses %s', async (_description, sendRequest) => {
     await expect(sendRequest()).rejects.toMatchObject(PERMISSION_DENIED);
   });
 
   it('refuses an update without a later updatedAt', async () => {
-    await writeSummary(buildSummary());
-    await expect(writeSummary(buildSummary())).rejects.toMatchObject(PERMISSION_DENIED);
+    await writeDocument(buildData());
+    await expect(writeDocument(buildData())).rejects.toMatchObject(PERMISSION_DENIED);
+  });
+
+  it.each([
+    ['replace', () => writeDocument(buildData({ updatedAt: 2000 }))],
+    ['add a chunk to', () => writeChunk(0, '[]')],
+  ])('refuses to %s a document of a newer version', async (_description, sendRequest) => {
+    await createDocument({ schemaVersion: 3 });
+    await expect(sendRequest()).rejects.toMatchObject(PERMISSION_DENIED);
+  });
+
+  it('refuses to replace a chunk of a newer version', async () => {
+    await writeChunk(0, '[]', 3);
+    await expect(writeChunk(0, '[]')).rejects.toMatchObject(PERMISSION_DENIED);
   });
 
   it('accepts a tombstone with an equal updatedAt', async () => {
-    await writeSummary(buildSummary());
-    expect(await writeSummary(buildTombstone())).toBe('written');
+    await writeDocument(buildData());
+    expect(await writeDocument(buildTombstone())).toBe('written');
   });
 
   it('refuses a read after sign-out', async () => {
     await phone.signOut();
-    await expect(backend.readSummary(key)).rejects.toMatchObject(PERMISSION_DENIED);
+    await expect(backend.readDocument(key)).rejects.toMatchObject(PERMISSION_DENIED);
   });
 
   it('refuses a write after account deletion', async () => {
     await phone.services.accountService.deleteAccountData();
-    await expect(createSummary({})).rejects.toMatchObject(PERMISSION_DENIED);
+    await expect(createDocument({})).rejects.toMatchObject(PERMISSION_DENIED);
   });
 });

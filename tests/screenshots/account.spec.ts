@@ -35,6 +35,7 @@ const SYNC_STATES: Record<string, Partial<SyncProgress>> = {
   unreachable: { status: 'unreachable' },
   'server-error': { status: 'serverError' },
   'storage-error': { status: 'storageError' },
+  'internal-error': { status: 'internalError' },
   'deleted-elsewhere': { status: 'accountDeleted' },
   'unreadable-tests': { status: 'synced', unreadableTestCount: 3 },
 };

@@ -1,10 +1,13 @@
 import { initializeTestEnvironment } from '@firebase/rules-unit-testing';
 import { serverTimestamp, setLogLevel } from 'firebase/firestore';
 
-import type { Test } from '@/modules/model/test-record';
-import { convertToCloudSummary } from '@/modules/sync/cloud-format';
+import type { TestRecord } from '@/modules/model/test-record';
+import { encodeDocument } from '@/modules/sync/cloud-format';
+import { TEST_DOCUMENT_FIELD_NAMES } from '@/modules/sync/test-collection';
 import { EMULATOR_PORTS, EMULATOR_PROJECT_ID, LOOPBACK_HOST } from '@dev/endpoints';
 import { buildTest } from '@dev/sample-data/record-builders';
+
+export const EMPTY_CHUNK = { schemaVersion: 2, content: '[]' };
 
 /** Test files share the emulator and its rules, so each test uses its own user IDs. */
 export function createRulesEnvironment() {
@@ -16,6 +19,7 @@ export function createRulesEnvironment() {
 }
 
 /** The document that the app writes for `test`. */
-export function buildSummaryDocument(userId: string, test: Test = buildTest()) {
-  return { ...convertToCloudSummary({ ...test, userId }, 0), serverUpdatedAt: serverTimestamp() };
+export function buildTestDocument(userId: string, test: TestRecord = buildTest()) {
+  const data = encodeDocument({ ...test, userId }, TEST_DOCUMENT_FIELD_NAMES, 0);
+  return { ...data, serverUpdatedAt: serverTimestamp() };
 }

@@ -6,15 +6,17 @@ import { createHistoryStore } from '@/modules/history/history-store';
 import { createActiveRunStore } from '@/modules/measurement/active-run-store';
 import type { TestEvent } from '@/modules/model/test-event';
 import type { SyncBackend } from '@/modules/sync/sync-backend';
+import type { SyncCollection } from '@/modules/sync/sync-collection';
 import { createSyncStore } from '@/modules/sync/sync-store';
+import { createTestCollection } from '@/modules/sync/test-collection';
 import { createUniqueCredentials } from '@dev/emulators/test-login';
 import { buildSample, buildTest, START_TIMESTAMP } from '@dev/sample-data/record-builders';
 import { createFakeServices, type FakeServices } from '@dev/stand-ins/fake-services';
 
 export type SyncRequest = {
   method: keyof SyncBackend;
-  /** Undefined for `listSummaries`. */
-  testId: string | undefined;
+  /** Undefined for `listDocuments`. */
+  id: string | undefined;
   /** Passes the request on to the backend. */
   forwardRequest: () => Promise<unknown>;
 };
@@ -30,23 +32,24 @@ export function buildSamples(sampleCount: number, latencyMs = 30): TestEvent[] {
 function interceptBackend(backend: SyncBackend, interceptor: RequestInterceptor) {
   const entries = Object.entries(backend).map(([method, sendRequest]) => [
     method,
-    (key: { testId?: string }, ...parameters: unknown[]) =>
+    (key: { id?: string }, ...parameters: unknown[]) =>
       interceptor({
         method: method as keyof SyncBackend,
-        testId: key.testId,
+        id: key.id,
         forwardRequest: () => Reflect.apply(sendRequest, backend, [key, ...parameters]),
       }),
   ]);
   return Object.fromEntries(entries) as SyncBackend;
 }
 
-function createSyncStores(services: FakeServices) {
+function createSyncStores(services: FakeServices, extraCollections: SyncCollection[]) {
   const baseStores = {
     activeRunStore: createActiveRunStore(services),
     historyStore: createHistoryStore(services),
   };
   const accountStore = createAccountStore({ ...services, ...baseStores });
-  const syncStore = createSyncStore({ ...services, ...baseStores, accountStore });
+  const collections = [createTestCollection({ ...services, ...baseStores }), ...extraCollections];
+  const syncStore = createSyncStore({ ...services, ...baseStores, accountStore, collections });
   return { ...baseStores, accountStore, syncStore };
 }
 
@@ -54,7 +57,10 @@ function createSyncStores(services: FakeServices) {
  * Launches the stores that take part in sync. Unless `overrides` has a clock, time passes only
  * when the test says so, and no timeout or retry fires.
  */
-export async function launchSyncPhone(overrides: Partial<FakeServices> = {}) {
+export async function launchSyncPhone(
+  overrides: Partial<FakeServices> = {},
+  extraCollections: SyncCollection[] = [],
+) {
   const time = { wallTimeMs: START_TIMESTAMP, monotonicTimeMs: 0 };
   const clock: Clock = {
     getWallTimeMs: () => time.wallTimeMs,
@@ -67,7 +73,7 @@ export async function launchSyncPhone(overrides: Partial<FakeServices> = {}) {
     interceptor === null ? request.forwardRequest() : interceptor(request),
   );
 
-  const stores = createSyncStores({ ...services, syncBackend });
+  const stores = createSyncStores({ ...services, syncBackend }, extraCollections);
   const { accountStore, historyStore, syncStore } = stores;
   const { requestSync } = syncStore.getState();
   const { loadHistory, saveTest, renameTest, deleteTest } = historyStore.getState();

@@ -33,11 +33,7 @@ export function createFakeAccountService(session: FakeSession): AccountService {
       if (cloud.loginsByEmail.has(email)) throw new BackendError('emailInUse');
       const userId = `user-${cloud.dataByUserId.size + 1}`;
       cloud.loginsByEmail.set(email, { userId, password });
-      cloud.dataByUserId.set(userId, {
-        isDeleted: false,
-        summariesByTestId: new Map(),
-        chunksByTestId: new Map(),
-      });
+      cloud.dataByUserId.set(userId, { isDeleted: false, collectionsByName: new Map() });
       await signIn({ email, password }, signal);
     },
 
@@ -56,8 +52,10 @@ export function createFakeAccountService(session: FakeSession): AccountService {
       if (account === null) throw new BackendError('permissionDenied');
       const userData = getOwnData(session, account.userId);
       userData.isDeleted = true;
-      userData.summariesByTestId.clear();
-      userData.chunksByTestId.clear();
+      for (const { documentsById, chunksById } of userData.collectionsByName.values()) {
+        documentsById.clear();
+        chunksById.clear();
+      }
       cloud.loginsByEmail.delete(account.email);
     },
 

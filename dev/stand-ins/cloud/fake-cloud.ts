@@ -2,20 +2,25 @@ import type { StoreApi } from 'zustand/vanilla';
 
 import { BackendError } from '@/lib/utils/backend-error';
 import type { Account } from '@/modules/account/account-service';
-import type { SummaryDocument } from '@/modules/sync/sync-backend';
+import type { Chunk, CloudDocument } from '@/modules/sync/sync-backend';
 
-export type FakeUserData = {
-  isDeleted: boolean;
-  summariesByTestId: Map<string, SummaryDocument>;
-  chunksByTestId: Map<string, Map<number, string>>;
+import { COLLECTION_RULES, type CollectionRules } from './fake-rules';
+
+export type FakeCollection = {
+  documentsById: Map<string, CloudDocument>;
+  chunksById: Map<string, Map<number, Chunk>>;
 };
+
+export type FakeUserData = { isDeleted: boolean; collectionsByName: Map<string, FakeCollection> };
 
 /** The server's state. Phones that are given the same one sync with each other. */
 export type FakeCloud = {
+  /** The collections that the rules allow. */
+  rules: CollectionRules;
   loginsByEmail: Map<string, { userId: string; password: string }>;
   dataByUserId: Map<string, FakeUserData>;
   passwordResetEmails: string[];
-  /** Each summary write advances it. */
+  /** Each document write advances it. */
   serverTimeUs: number;
 };
 
@@ -24,6 +29,7 @@ export type FakeSession = { cloud: FakeCloud; currentAccount: StoreApi<Account |
 
 export function createFakeCloud(): FakeCloud {
   return {
+    rules: { ...COLLECTION_RULES },
     loginsByEmail: new Map(),
     dataByUserId: new Map(),
     passwordResetEmails: [],
@@ -38,4 +44,13 @@ export function getOwnData({ cloud, currentAccount }: FakeSession, userId: strin
     throw new BackendError('permissionDenied');
   }
   return userData;
+}
+
+export function ensureCollection(userData: FakeUserData, collectionName: string): FakeCollection {
+  const collection = userData.collectionsByName.get(collectionName) ?? {
+    documentsById: new Map(),
+    chunksById: new Map(),
+  };
+  userData.collectionsByName.set(collectionName, collection);
+  return collection;
 }

@@ -1,64 +1,86 @@
 // The write conditions of firestore.rules. One contract suite runs against both.
-import { createTombstone, MAX_NAME_LENGTH } from '@/modules/model/test-record';
-import {
-  type CloudSummary,
-  cloudSummarySchema,
-  convertToSyncedTest,
-  MAX_CHUNK_COUNT,
-  MAX_CHUNK_LENGTH,
-} from '@/modules/sync/cloud-format';
-import type { SummaryDocument, SummaryWrite, TestKey } from '@/modules/sync/sync-backend';
+import { z } from 'zod';
 
-const MAX_NAME_CODE_UNITS = 2 * MAX_NAME_LENGTH;
-const MAX_TEXT_CODE_UNITS = 300;
-const NAME_KEYS = ['name', 'spotName'];
+import { networkTypeSchema } from '@/modules/model/network';
+import { driveModeSchema } from '@/modules/model/survey-summary';
+import { type DocumentData, MAX_CHUNK_COUNT } from '@/modules/sync/cloud-format';
+import type { Chunk, DocumentKey, DocumentWrite } from '@/modules/sync/sync-backend';
 
-/** Lists the entries of `value` and of every object nested in it. */
-function listFields(value: unknown): [string, unknown][] {
-  if (typeof value !== 'object' || value === null) return [];
-  return [...Object.entries(value), ...Object.values(value).flatMap(listFields)];
-}
+export const MAX_CHUNK_LENGTH = 300_000;
+export const MAX_CONTENT_LENGTH = 50_000;
+export const MAX_TOMBSTONE_CONTENT_LENGTH = 300;
+const MIN_SCHEMA_VERSION = 2;
 
-function hasValidFields(summary: CloudSummary): boolean {
-  const fields = listFields(summary);
-  // Parsing drops unknown keys, and yields no fields at all for an invalid summary.
-  const knownFields = listFields(cloudSummarySchema.safeParse(summary).data);
-  return (
-    fields.length === knownFields.length &&
-    fields.every(
-      ([key, value]) =>
-        typeof value !== 'string' ||
-        value.length <= (NAME_KEYS.includes(key) ? MAX_NAME_CODE_UNITS : MAX_TEXT_CODE_UNITS),
-    )
-  );
-}
+/** The schema of a document in each allowed collection. */
+export type CollectionRules = Record<string, z.ZodType>;
 
-function isEmptyTombstone(summary: CloudSummary): boolean {
-  const test = convertToSyncedTest(summary);
-  const { updatedAt, syncState } = test;
-  const emptyTest = { ...createTombstone(test, updatedAt), updatedAt, syncState };
-  return summary.chunkCount === 0 && JSON.stringify(test) === JSON.stringify(emptyTest);
-}
+export const envelopeRuleSchema = z.strictObject({
+  schemaVersion: z.int().min(MIN_SCHEMA_VERSION),
+  id: z.string().regex(/^[\w-]{1,64}$/),
+  userId: z.string(),
+  updatedAt: z.number(),
+  deleted: z.boolean(),
+  chunkCount: z.int().min(0).max(MAX_CHUNK_COUNT),
+  content: z.string().max(MAX_CONTENT_LENGTH),
+});
 
-function supersedesDocument(summary: CloudSummary, document: SummaryDocument): boolean {
-  const { updatedAt } = document.data as CloudSummary;
-  return summary.updatedAt > updatedAt || (summary.updatedAt === updatedAt && summary.deleted);
-}
+export const COLLECTION_RULES: CollectionRules = {
+  tests: envelopeRuleSchema
+    .extend({
+      type: z.string().regex(/^[a-z][A-Za-z0-9]{0,31}$/),
+      name: z.string().max(160).nullish(),
+      startedAt: z.number(),
+      endedAt: z.number().nullish(),
+      status: z.enum(['completed', 'cancelled', 'failed']),
+      networkType: networkTypeSchema,
+      carrierOrSsid: z.string().max(300).nullish(),
+      serverId: z.string().max(300).nullish(),
+      driveMode: driveModeSchema.nullish(),
+      bytesUsed: z.number(),
+    })
+    .refine(
+      ({ deleted, name, carrierOrSsid, serverId, driveMode }) =>
+        !deleted || (name ?? carrierOrSsid ?? serverId ?? driveMode ?? null) === null,
+    ),
+};
 
-export function isSummaryWriteAllowed(
-  key: TestKey,
-  { summary, deletedChunkIndexes }: SummaryWrite,
-  storedDocument: SummaryDocument | undefined,
+function supersedesDocument(
+  data: DocumentData,
+  { schemaVersion, updatedAt }: DocumentData,
 ): boolean {
   return (
-    summary.id === key.testId &&
-    summary.userId === key.userId &&
-    hasValidFields(summary) &&
-    (summary.deleted ? isEmptyTombstone(summary) : deletedChunkIndexes.length === 0) &&
-    (storedDocument === undefined || supersedesDocument(summary, storedDocument))
+    data.schemaVersion >= schemaVersion &&
+    (data.updatedAt > updatedAt || (data.updatedAt === updatedAt && data.deleted))
   );
 }
 
-export function isChunkWriteAllowed(chunkIndex: number, text: string): boolean {
-  return chunkIndex >= 0 && chunkIndex < MAX_CHUNK_COUNT && text.length <= MAX_CHUNK_LENGTH;
+export function isDocumentWriteAllowed(
+  rules: CollectionRules,
+  key: DocumentKey,
+  { data, deletedChunkIndexes }: DocumentWrite,
+  storedData: DocumentData | undefined,
+): boolean {
+  const isEmpty = data.chunkCount === 0 && data.content.length <= MAX_TOMBSTONE_CONTENT_LENGTH;
+  return (
+    data.id === key.id &&
+    data.userId === key.userId &&
+    rules[key.collectionName]?.safeParse(data).success === true &&
+    (data.deleted ? isEmpty : deletedChunkIndexes.length === 0) &&
+    (storedData === undefined || supersedesDocument(data, storedData))
+  );
+}
+
+/** `storedItems` are the chunk that the write replaces and its parent document. */
+export function isChunkWriteAllowed(
+  chunkIndex: number,
+  { schemaVersion, content }: Chunk,
+  storedItems: ({ schemaVersion: number } | undefined)[],
+): boolean {
+  return (
+    chunkIndex >= 0 &&
+    chunkIndex < MAX_CHUNK_COUNT &&
+    content.length <= MAX_CHUNK_LENGTH &&
+    schemaVersion >= MIN_SCHEMA_VERSION &&
+    storedItems.every((item) => item === undefined || schemaVersion >= item.schemaVersion)
+  );
 }

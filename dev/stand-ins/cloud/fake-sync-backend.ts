@@ -1,49 +1,69 @@
 import { BackendError } from '@/lib/utils/backend-error';
-import type { PageStart, SyncBackend, TestKey } from '@/modules/sync/sync-backend';
+import type { DocumentData } from '@/modules/sync/cloud-format';
+import type {
+  Chunk,
+  CollectionKey,
+  DocumentKey,
+  PageStart,
+  SyncBackend,
+} from '@/modules/sync/sync-backend';
 
-import { type FakeSession, getOwnData } from './fake-cloud';
-import { isChunkWriteAllowed, isSummaryWriteAllowed } from './fake-rules';
+import { ensureCollection, type FakeCollection, type FakeSession, getOwnData } from './fake-cloud';
+import { isChunkWriteAllowed, isDocumentWriteAllowed } from './fake-rules';
 
 const WRITE_DURATION_US = 1000;
 
 function comparePositions(first: PageStart, second: PageStart): number {
-  const [firstId, secondId] = [first.testId ?? '', second.testId ?? ''];
+  const [firstId, secondId] = [first.id ?? '', second.id ?? ''];
   const idOrder = Number(firstId > secondId) - Number(firstId < secondId);
   return first.serverUpdatedAtUs - second.serverUpdatedAtUs || idOrder;
 }
 
 export function createFakeSyncBackend(session: FakeSession): SyncBackend {
-  function getChunks({ userId, testId }: TestKey): Map<number, string> {
-    const { chunksByTestId } = getOwnData(session, userId);
-    const chunks = chunksByTestId.get(testId) ?? new Map<number, string>();
-    chunksByTestId.set(testId, chunks);
+  const { cloud } = session;
+
+  function getCollection({ userId, collectionName }: CollectionKey): FakeCollection {
+    if (!(collectionName in cloud.rules)) throw new BackendError('permissionDenied');
+    return ensureCollection(getOwnData(session, userId), collectionName);
+  }
+
+  function getStoredData(key: DocumentKey): DocumentData | undefined {
+    return getCollection(key).documentsById.get(key.id)?.data as DocumentData | undefined;
+  }
+
+  function getChunks(key: DocumentKey): Map<number, Chunk> {
+    const { chunksById } = getCollection(key);
+    const chunks = chunksById.get(key.id) ?? new Map<number, Chunk>();
+    chunksById.set(key.id, chunks);
     return chunks;
   }
 
+  function authorizeWrite({ userId }: DocumentKey, isAllowed: boolean): void {
+    if (getOwnData(session, userId).isDeleted || !isAllowed) {
+      throw new BackendError('permissionDenied');
+    }
+  }
+
   return {
-    listSummaries: async (userId, start, pageSize) =>
-      [...getOwnData(session, userId).summariesByTestId.values()]
+    listDocuments: async (key, start, limit) =>
+      [...getCollection(key).documentsById.values()]
         .filter((document) => comparePositions(document, start) > 0)
         .sort(comparePositions)
-        .slice(0, pageSize),
+        .slice(0, limit),
 
-    readSummary: async ({ userId, testId }) =>
-      getOwnData(session, userId).summariesByTestId.get(testId) ?? null,
+    readDocument: async (key) => getCollection(key).documentsById.get(key.id) ?? null,
 
-    writeSummary: async (key, write) => {
-      const { isDeleted, summariesByTestId } = getOwnData(session, key.userId);
-      const storedDocument = summariesByTestId.get(key.testId);
-      const storedVersion = storedDocument?.serverUpdatedAtUs ?? null;
+    writeDocument: async (key, write) => {
+      const { documentsById } = getCollection(key);
+      const storedVersion = documentsById.get(key.id)?.serverUpdatedAtUs ?? null;
       if (storedVersion !== write.expectedServerUpdatedAtUs) return 'conflict';
-      if (isDeleted || !isSummaryWriteAllowed(key, write, storedDocument)) {
-        throw new BackendError('permissionDenied');
-      }
+      authorizeWrite(key, isDocumentWriteAllowed(cloud.rules, key, write, getStoredData(key)));
 
-      session.cloud.serverTimeUs += WRITE_DURATION_US;
-      summariesByTestId.set(key.testId, {
-        testId: key.testId,
-        serverUpdatedAtUs: session.cloud.serverTimeUs,
-        data: write.summary,
+      cloud.serverTimeUs += WRITE_DURATION_US;
+      documentsById.set(key.id, {
+        id: key.id,
+        serverUpdatedAtUs: cloud.serverTimeUs,
+        data: write.data,
       });
       for (const chunkIndex of write.deletedChunkIndexes) getChunks(key).delete(chunkIndex);
       return 'written';
@@ -51,13 +71,12 @@ export function createFakeSyncBackend(session: FakeSession): SyncBackend {
 
     listChunkIndexes: async (key) => [...getChunks(key).keys()],
 
-    readChunk: async (key, chunkIndex) => getChunks(key).get(chunkIndex) ?? null,
+    readChunk: async (key, chunkIndex) => getChunks(key).get(chunkIndex)?.content ?? null,
 
-    writeChunk: async (key, chunkIndex, text) => {
-      if (getOwnData(session, key.userId).isDeleted || !isChunkWriteAllowed(chunkIndex, text)) {
-        throw new BackendError('permissionDenied');
-      }
-      getChunks(key).set(chunkIndex, text);
+    writeChunk: async (key, chunkIndex, chunk) => {
+      const storedItems = [getChunks(key).get(chunkIndex), getStoredData(key)];
+      authorizeWrite(key, isChunkWriteAllowed(chunkIndex, chunk, storedItems));
+      getChunks(key).set(chunkIndex, chunk);
     },
   };
 }

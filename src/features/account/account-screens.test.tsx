@@ -133,9 +133,9 @@ describe('pull-to-refresh in History', () => {
 
   it('runs a pass', async () => {
     const { syncBackend } = await openSettings({ isSignedIn: true });
-    const listSummaries = jest.spyOn(syncBackend, 'listSummaries');
+    const listDocuments = jest.spyOn(syncBackend, 'listDocuments');
     await pullToRefresh();
-    expect(listSummaries).toHaveBeenCalledTimes(1);
+    expect(listDocuments).toHaveBeenCalledTimes(1);
   });
 
   it('says why it cannot sync', async () => {

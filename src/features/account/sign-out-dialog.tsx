@@ -5,7 +5,7 @@ import { Dialog } from '@/components/ui/dialog';
 import { Text } from '@/components/ui/text';
 import { useStores } from '@/hooks/app-context';
 import { showErrorToast } from '@/hooks/toasts';
-import { listUnsyncedTests } from '@/modules/sync/test-sync-status';
+import { listUnsyncedRecords } from '@/modules/sync/sync-collection';
 
 type SignOutDialogProps = { userId: string; onClose: () => void };
 
@@ -14,7 +14,7 @@ export function SignOutDialog({ userId, onClose }: SignOutDialogProps): ReactEle
   const isAccountDeleted = useStore(syncStore, (state) => state.status === 'accountDeleted');
   const hasUnsyncedChanges = useStore(
     historyStore,
-    (state) => listUnsyncedTests(state.testsById, userId).length > 0,
+    (state) => listUnsyncedRecords(state.testsById, userId).length > 0,
   );
 
   function signOut(): void {

@@ -19,7 +19,12 @@ import {
   where,
 } from 'firebase/firestore/lite';
 
-import type { SummaryDocument, SyncBackend, TestKey } from '@/modules/sync/sync-backend';
+import type {
+  CloudDocument,
+  CollectionKey,
+  DocumentKey,
+  SyncBackend,
+} from '@/modules/sync/sync-backend';
 
 import { throwBackendError } from './firebase-errors';
 
@@ -34,13 +39,13 @@ function convertToTimestamp(timeUs: number): Timestamp {
 }
 
 /** Firestore stores timestamps in whole microseconds, so the conversion is exact. */
-function convertSnapshot(snapshot: DocumentSnapshot): SummaryDocument | null {
+function convertSnapshot(snapshot: DocumentSnapshot): CloudDocument | null {
   const { serverUpdatedAt, ...data } = snapshot.data() ?? {};
   if (!(serverUpdatedAt instanceof Timestamp)) return null;
   const serverUpdatedAtUs =
     serverUpdatedAt.seconds * MICROSECONDS_PER_SECOND +
     serverUpdatedAt.nanoseconds / NANOSECONDS_PER_MICROSECOND;
-  return { testId: snapshot.id, serverUpdatedAtUs, data };
+  return { id: snapshot.id, serverUpdatedAtUs, data };
 }
 
 function hasVersion(snapshot: DocumentSnapshot, serverUpdatedAtUs: number | null): boolean {
@@ -48,48 +53,49 @@ function hasVersion(snapshot: DocumentSnapshot, serverUpdatedAtUs: number | null
 }
 
 export function createFirestoreSyncBackend(firestore: Firestore): SyncBackend {
-  function getTestsReference(userId: string): CollectionReference {
-    return collection(firestore, 'users', userId, 'tests');
+  function getCollectionReference({ userId, collectionName }: CollectionKey): CollectionReference {
+    return collection(firestore, 'users', userId, collectionName);
   }
 
-  function getSummaryReference({ userId, testId }: TestKey): DocumentReference {
-    return doc(getTestsReference(userId), testId);
+  function getDocumentReference(key: DocumentKey): DocumentReference {
+    return doc(getCollectionReference(key), key.id);
   }
 
-  function getChunksReference(key: TestKey): CollectionReference {
-    return collection(getSummaryReference(key), 'chunks');
+  function getChunksReference(key: DocumentKey): CollectionReference {
+    return collection(getDocumentReference(key), 'chunks');
   }
 
-  function getChunkReference(key: TestKey, chunkIndex: number): DocumentReference {
+  function getChunkReference(key: DocumentKey, chunkIndex: number): DocumentReference {
     return doc(getChunksReference(key), String(chunkIndex));
   }
 
   return {
-    listSummaries: async (userId, { serverUpdatedAtUs, testId }, pageSize) => {
+    listDocuments: async (key, { serverUpdatedAtUs, id }, pageSize) => {
       const startTime = convertToTimestamp(serverUpdatedAtUs);
       const pageQuery = query(
-        getTestsReference(userId),
+        getCollectionReference(key),
         where('serverUpdatedAt', '>=', startTime),
         orderBy('serverUpdatedAt'),
         orderBy(documentId()),
-        ...(testId === undefined ? [] : [startAfter(startTime, testId)]),
+        ...(id === undefined ? [] : [startAfter(startTime, id)]),
         limit(pageSize),
       );
       const { docs } = await getDocs(pageQuery).catch(throwBackendError);
       return docs.map(convertSnapshot).filter((document) => document !== null);
     },
 
-    readSummary: (key) => getDoc(getSummaryReference(key)).then(convertSnapshot, throwBackendError),
+    readDocument: (key) =>
+      getDoc(getDocumentReference(key)).then(convertSnapshot, throwBackendError),
 
-    writeSummary: async (key, { summary, expectedServerUpdatedAtUs, deletedChunkIndexes }) => {
-      const reference = getSummaryReference(key);
+    writeDocument: async (key, { data, expectedServerUpdatedAtUs, deletedChunkIndexes }) => {
+      const reference = getDocumentReference(key);
       try {
         return await runTransaction(
           firestore,
           async (transaction) => {
             const snapshot = await transaction.get(reference);
             if (!hasVersion(snapshot, expectedServerUpdatedAtUs)) return 'conflict';
-            transaction.set(reference, { ...summary, serverUpdatedAt: serverTimestamp() });
+            transaction.set(reference, { ...data, serverUpdatedAt: serverTimestamp() });
             for (const chunkIndex of deletedChunkIndexes) {
               transaction.delete(getChunkReference(key, chunkIndex));
             }
@@ -114,10 +120,11 @@ export function createFirestoreSyncBackend(firestore: Firestore): SyncBackend {
 
     readChunk: async (key, chunkIndex) => {
       const snapshot = await getDoc(getChunkReference(key, chunkIndex)).catch(throwBackendError);
-      return snapshot.exists() ? String(snapshot.get('events')) : null;
+      // Format 1 names the field `events`.
+      return snapshot.exists() ? String(snapshot.get('content') ?? snapshot.get('events')) : null;
     },
 
-    writeChunk: (key, chunkIndex, text) =>
-      setDoc(getChunkReference(key, chunkIndex), { events: text }).catch(throwBackendError),
+    writeChunk: (key, chunkIndex, chunk) =>
+      setDoc(getChunkReference(key, chunkIndex), chunk).catch(throwBackendError),
   };
 }

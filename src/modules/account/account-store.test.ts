@@ -46,18 +46,18 @@ describe('signOut', () => {
 
 describe('deleteAccount', () => {
   async function launchWithSyncedTest() {
-    const { phoneA: phone, login, userData } = await launchPairWithSyncedTest();
+    const { phoneA: phone, login, cloudTests } = await launchPairWithSyncedTest();
     const deleteAccount = (changes = {}) =>
       phone.accountStore
         .getState()
         .deleteAccount({ password: login.password, shouldKeepTests: true, ...changes });
-    return { phone, userData, deleteAccount };
+    return { phone, cloudTests, deleteAccount };
   }
 
   it('deletes nothing with a wrong password', async () => {
-    const { userData, deleteAccount } = await launchWithSyncedTest();
+    const { cloudTests, deleteAccount } = await launchWithSyncedTest();
     expect(await deleteAccount({ password: 'wrong' })).toBe('invalidCredentials');
-    expect(userData.summariesByTestId.size).toBe(1);
+    expect(cloudTests.documentsById.size).toBe(1);
   });
 
   it('signs out', async () => {

@@ -4,6 +4,7 @@ import { BackendError, type BackendErrorReason } from '@/lib/utils/backend-error
 import type { Clock } from '@/lib/utils/clock';
 import { applyTimeout, TimeoutError } from '@/lib/utils/timeouts';
 import type { NetworkMonitor } from '@/modules/device/device-state';
+import type { Logger } from '@/modules/device/logger';
 import type { HistoryStore } from '@/modules/history/history-store';
 
 import type { AccountDeletion } from './account-forms';
@@ -35,12 +36,13 @@ export type AccountStore = StoreApi<AccountState>;
 type AccountDependencies = {
   accountService: AccountService;
   clock: Clock;
+  logger: Logger;
   networkMonitor: NetworkMonitor;
   historyStore: HistoryStore;
 };
 
 export function createAccountStore(dependencies: AccountDependencies): AccountStore {
-  const { accountService, clock, networkMonitor, historyStore } = dependencies;
+  const { accountService, clock, logger, networkMonitor, historyStore } = dependencies;
 
   async function sendRequest(
     request: (signal: AbortSignal) => Promise<void>,
@@ -80,7 +82,8 @@ export function createAccountStore(dependencies: AccountDependencies): AccountSt
       if (deletion.shouldKeepTests) releaseAccountTests(historyStore, account.userId);
       else deleteAccountTests(historyStore, account.userId, clock.getWallTimeMs());
       return null;
-    } catch {
+    } catch (error) {
+      logger.logError(`Releasing the tests of userId=${account.userId} failed`, error);
       return 'storageError';
     }
   }

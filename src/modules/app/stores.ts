@@ -10,6 +10,7 @@ import { createSurveyStore } from '@/modules/measurement/survey/survey-store';
 import { createServerProber, type ServerProber } from '@/modules/servers/server-prober';
 import { createSettingsStore, type SettingsStore } from '@/modules/settings/settings-store';
 import { createSyncStore, type SyncStore } from '@/modules/sync/sync-store';
+import { createTestCollection } from '@/modules/sync/test-collection';
 
 import type { Services } from './services';
 
@@ -37,6 +38,7 @@ export function createStores(services: Services): Stores {
   const dependencies = { ...services, ...baseStores };
   const surveyStore = createSurveyStore(dependencies);
   const accountStore = createAccountStore(dependencies);
+  const collections = [createTestCollection(dependencies)];
 
   return {
     ...baseStores,
@@ -44,6 +46,6 @@ export function createStores(services: Services): Stores {
     accountStore,
     speedTestStore: createSpeedTestStore(dependencies),
     serverProber: createServerProber(dependencies),
-    syncStore: createSyncStore({ ...dependencies, accountStore }),
+    syncStore: createSyncStore({ ...dependencies, accountStore, collections }),
   };
 }

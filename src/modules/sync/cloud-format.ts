@@ -1,67 +1,54 @@
 import { z } from 'zod';
 
-import { storedTestSchema } from '@/modules/model/migrations';
-import { speedResultSchema } from '@/modules/model/speed-result';
-import {
-  driveModeSchema,
-  roomSummarySchema,
-  surveySummarySchema,
-} from '@/modules/model/survey-summary';
-import { type TestEvent, testEventSchema } from '@/modules/model/test-event';
-import { baseTestSchema, TEST_TYPES, type TestRecord } from '@/modules/model/test-record';
 import { parseJson } from '@/modules/storage/json-codec';
 
-const EVENTS_PER_CHUNK = 500;
+import type { SyncCollection, SyncRecord } from './sync-collection';
 
-// firestore.rules repeats these two limits.
+/** firestore.rules repeats this limit. */
 export const MAX_CHUNK_COUNT = 400;
-export const MAX_CHUNK_LENGTH = 300_000;
 
-/** A finished test as the cloud stores it. The backend adds `serverUpdatedAt`. */
-export const cloudSummarySchema = z
-  .object(baseTestSchema.shape)
-  .omit({ syncState: true })
-  .extend({
-    schemaVersion: z.literal(1),
-    type: z.enum(TEST_TYPES),
-    driveMode: driveModeSchema.nullable(),
-    speedResult: speedResultSchema.nullable(),
-    surveySummary: surveySummarySchema.nullable(),
-    roomSummary: roomSummarySchema.nullable(),
-    deleted: z.boolean(),
-    status: baseTestSchema.shape.status.exclude(['running', 'paused']),
-    userId: z.string(),
-    chunkCount: z.int().min(0).max(MAX_CHUNK_COUNT),
-  });
-export type CloudSummary = z.infer<typeof cloudSummarySchema>;
+/** The backend adds `serverUpdatedAt`. */
+const envelopeSchema = z.looseObject({
+  schemaVersion: z.int(),
+  id: z.string(),
+  userId: z.string(),
+  updatedAt: z.number(),
+  deleted: z.boolean(),
+  chunkCount: z.int().min(0).max(MAX_CHUNK_COUNT),
+});
 
-const chunkSchema = z.array(testEventSchema);
+/** A format 1 document has no `content`, because all of its fields are document fields. */
+const documentDataSchema = envelopeSchema.extend({ content: z.string().default('{}') });
+export type DocumentData = z.infer<typeof documentDataSchema>;
 
-/** Throws unless `test` is finished and has an owner. */
-export function convertToCloudSummary(test: TestRecord, chunkCount: number): CloudSummary {
-  const nullFields = Object.keys(cloudSummarySchema.shape).map((key) => [key, null] as const);
-  return cloudSummarySchema.parse({
-    ...Object.fromEntries(nullFields),
-    ...test,
-    schemaVersion: 1,
-    chunkCount,
-  });
+const contentSchema = z.looseObject({});
+
+/** Throws unless `record` has an owner. */
+export function encodeDocument(
+  record: SyncRecord,
+  documentFieldNames: readonly string[],
+  chunkCount: number,
+): DocumentData {
+  const fields: Record<string, unknown> = {};
+  const content: Record<string, unknown> = {};
+  for (const [name, value] of Object.entries(record)) {
+    if (name in envelopeSchema.shape || documentFieldNames.includes(name)) fields[name] = value;
+    else if (name !== 'syncState') content[name] = value;
+  }
+  return documentDataSchema.parse({ ...fields, chunkCount, content: JSON.stringify(content) });
 }
 
-export function convertToSyncedTest({ chunkCount, ...summary }: CloudSummary): TestRecord {
-  return storedTestSchema.parse({ ...summary, syncState: 'synced' });
-}
+/** Returns null when `data` is invalid or needs a newer app. */
+export function decodeDocument(
+  data: unknown,
+  collection: SyncCollection,
+): { record: SyncRecord; chunkCount: number } | null {
+  const result = documentDataSchema.safeParse(data);
+  if (!result.success) return null;
 
-export function countChunks(events: readonly TestEvent[]): number {
-  return Math.ceil(events.length / EVENTS_PER_CHUNK);
-}
-
-export function serializeChunk(events: readonly TestEvent[], chunkIndex: number): string {
-  const startIndex = chunkIndex * EVENTS_PER_CHUNK;
-  return JSON.stringify(events.slice(startIndex, startIndex + EVENTS_PER_CHUNK));
-}
-
-/** Returns null when any event in `text` is invalid. */
-export function parseChunk(text: string): TestEvent[] | null {
-  return parseJson(text, chunkSchema);
+  const { chunkCount, content, ...fields } = result.data;
+  const contentFields = parseJson(content, contentSchema);
+  const record =
+    contentFields && collection.parseRecord({ ...contentFields, ...fields, syncState: 'synced' });
+  return record && { record, chunkCount };
 }

@@ -52,7 +52,7 @@ function holdRequests(phone: SyncPhone, heldRequests: ((delivery: Delivery) => v
 }
 
 async function simulateSteps(steps: Step[]) {
-  const { phoneA, phoneB, login, cloud, userData } = await launchFakePhonePair();
+  const { phoneA, phoneB, login, cloud, cloudTests } = await launchFakePhonePair();
   const phoneC = await launchSyncPhone(createFakeCloudServices(cloud));
   await phoneC.signIn(login);
   const clients = [phoneA, phoneB, phoneC].map((phone) => holdRequests(phone, []));
@@ -104,7 +104,7 @@ async function simulateSteps(steps: Step[]) {
   }
   const phones = clients.map(({ phone }) => phone);
   await syncPhones(...phones, ...phones);
-  return { phones, userData, eventsByTestId, savedVersions };
+  return { phones, cloudTests, eventsByTestId, savedVersions };
 }
 
 /** The versions that may win: the latest ones, and of those the tombstones if there are any. */
@@ -121,7 +121,7 @@ it('converges on three phones with random edits, outages and clock skew, with ev
   const stepsArbitrary = fc.array(stepArbitrary, { maxLength: 100, size: 'max' });
 
   const property = fc.asyncProperty(stepsArbitrary, async (steps) => {
-    const { phones, userData, eventsByTestId, savedVersions } = await simulateSteps(steps);
+    const { phones, cloudTests, eventsByTestId, savedVersions } = await simulateSteps(steps);
 
     for (const [testId, events] of eventsByTestId) {
       const finalTest = phones[0]!.getTest(testId)!;
@@ -133,7 +133,7 @@ it('converges on three phones with random edits, outages and clock skew, with ev
         expect(phone.getTest(testId)).toEqual(finalTest);
         expect(await phone.readEvents(testId)).toEqual(expectedEvents);
       }
-      const cloudChunkCount = userData.chunksByTestId.get(testId)?.size ?? 0;
+      const cloudChunkCount = cloudTests.chunksById.get(testId)?.size ?? 0;
       expect(cloudChunkCount).toBe(Math.ceil(expectedEvents.length / 500));
     }
   });

@@ -41,6 +41,8 @@ export function describeSync({ status, queuedTestCount }: SyncProgress): SyncDes
         title: 'Couldn’t sync',
         explanation: 'This phone’s storage may be full. Free up some space.',
       };
+    case 'internalError':
+      return { title: 'Couldn’t sync', explanation: 'Your tests are safe on this phone.' };
     case 'accountDeleted':
       return {
         title: 'This account was deleted',

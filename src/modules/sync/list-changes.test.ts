@@ -1,24 +1,24 @@
 import { launchFakePhonePair, launchPairWithSyncedTest } from '@tests/support/fake-phone-pair';
 import { launchSyncPhone, type SyncPhone, syncPhones } from '@tests/support/sync-phone';
 
-/** Runs a pass and returns the number of summaries that it lists. */
-async function countListedSummaries(phone: SyncPhone) {
-  let summaryCount = 0;
+/** Runs a pass and returns the number of documents that it lists. */
+async function countListedDocuments(phone: SyncPhone) {
+  let documentCount = 0;
   phone.interceptRequests(async ({ method, forwardRequest }) => {
     const response = await forwardRequest();
-    if (method === 'listSummaries') summaryCount += (response as unknown[]).length;
+    if (method === 'listDocuments') documentCount += (response as unknown[]).length;
     return response;
   });
   await phone.requestSync();
-  return summaryCount;
+  return documentCount;
 }
 
 describe('listChanges', () => {
   it('pages through tests that share one server timestamp', async () => {
-    const { phoneA, phoneB, userData } = await launchFakePhonePair();
+    const { phoneA, phoneB, cloudTests } = await launchFakePhonePair();
     for (let index = 0; index < 101; index++) phoneA.saveSurvey(`walk-${index}`, []);
     await syncPhones(phoneA);
-    for (const document of userData.summariesByTestId.values()) document.serverUpdatedAtUs = 1e15;
+    for (const document of cloudTests.documentsById.values()) document.serverUpdatedAtUs = 1e15;
 
     await syncPhones(phoneB);
 
@@ -42,14 +42,14 @@ describe('listChanges', () => {
     const { phoneB } = await launchPairWithSyncedTest();
     phoneB.advanceTime(60_001);
     await syncPhones(phoneB);
-    expect(await countListedSummaries(phoneB)).toBe(0);
+    expect(await countListedDocuments(phoneB)).toBe(0);
   });
 
   it('keeps the cursor across a launch', async () => {
     const { phoneB } = await launchPairWithSyncedTest();
     phoneB.advanceTime(60_001);
     await syncPhones(phoneB);
-    expect(await countListedSummaries(await launchSyncPhone(phoneB.services))).toBe(0);
+    expect(await countListedDocuments(await launchSyncPhone(phoneB.services))).toBe(0);
   });
 
   it('counts the time that the app was closed towards that minute', async () => {
@@ -57,7 +57,7 @@ describe('listChanges', () => {
     phoneB.advanceTime(60_001);
     const relaunchedPhone = await launchSyncPhone(phoneB.services);
     await syncPhones(relaunchedPhone);
-    expect(await countListedSummaries(relaunchedPhone)).toBe(0);
+    expect(await countListedDocuments(relaunchedPhone)).toBe(0);
   });
 
   it('keeps a separate cursor for each account', async () => {

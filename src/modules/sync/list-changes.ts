@@ -1,50 +1,52 @@
-import { type PassContext, sendRequest } from './pass-context';
-import type { PageStart, SummaryDocument } from './sync-backend';
-import type { SyncCheckpoint } from './sync-checkpoint';
+import { type CollectionContext, sendRequest } from './pass-context';
+import type { PageStart, CloudDocument } from './sync-backend';
+import type { CollectionCheckpoint } from './sync-checkpoint';
 
 const PAGE_SIZE = 100;
 
 /** Server timestamps are not in commit order: a write can appear up to this far behind the cursor. */
 const OVERLAP_MS = 60_000;
 
-function getFirstPageStart({ cursor, isCursorSettled }: SyncCheckpoint): PageStart {
+function getFirstPageStart({ cursor, isCursorSettled }: CollectionCheckpoint): PageStart {
   if (cursor === null) return { serverUpdatedAtUs: 0 };
   if (isCursorSettled) return cursor;
   return { serverUpdatedAtUs: cursor.serverUpdatedAtUs - OVERLAP_MS * 1000 };
 }
 
-async function listAllPages(context: PassContext, start: PageStart): Promise<SummaryDocument[]> {
-  const { syncBackend, userId } = context;
-  const documents: SummaryDocument[] = [];
-  let page: SummaryDocument[];
+async function listAllPages(
+  context: CollectionContext,
+  start: PageStart,
+): Promise<CloudDocument[]> {
+  const { collection, syncBackend, userId } = context;
+  const key = { userId, collectionName: collection.name };
+  const documents: CloudDocument[] = [];
+  let page: CloudDocument[];
   do {
     const pageStart = documents[documents.length - 1] ?? start;
-    page = await sendRequest(context, () =>
-      syncBackend.listSummaries(userId, pageStart, PAGE_SIZE),
-    );
+    page = await sendRequest(context, () => syncBackend.listDocuments(key, pageStart, PAGE_SIZE));
     documents.push(...page);
   } while (page.length === PAGE_SIZE);
   return documents;
 }
 
-/** Lists the summaries that changed since `checkpoint`, queues them and advances its cursor. */
+/** Lists the documents that changed since `checkpoint`, queues them and advances its cursor. */
 export async function listChanges(
-  context: PassContext,
-  checkpoint: SyncCheckpoint,
-): Promise<SummaryDocument[]> {
+  context: CollectionContext,
+  checkpoint: CollectionCheckpoint,
+): Promise<CloudDocument[]> {
   const { clock } = context;
   const startedAtMs = clock.getMonotonicTimeMs();
   // Newest first, so that a new phone fills the top of History first.
   const documents = (await listAllPages(context, getFirstPageStart(checkpoint))).reverse();
-  for (const { testId } of documents) checkpoint.queuedTestIds.add(testId);
+  for (const { id } of documents) checkpoint.queuedIds.add(id);
 
   const { cursor } = checkpoint;
   const [newest] = documents;
   const hasCursorMoved =
     newest !== undefined &&
-    (newest.serverUpdatedAtUs !== cursor?.serverUpdatedAtUs || newest.testId !== cursor.testId);
+    (newest.serverUpdatedAtUs !== cursor?.serverUpdatedAtUs || newest.id !== cursor.id);
   if (hasCursorMoved) {
-    checkpoint.cursor = { serverUpdatedAtUs: newest.serverUpdatedAtUs, testId: newest.testId };
+    checkpoint.cursor = { serverUpdatedAtUs: newest.serverUpdatedAtUs, id: newest.id };
     checkpoint.cursorMovedAt = clock.getWallTimeMs();
     checkpoint.cursorMovedAtMonotonicMs = clock.getMonotonicTimeMs();
     checkpoint.isCursorSettled = false;

@@ -2,10 +2,11 @@ import { BackendError } from '@/lib/utils/backend-error';
 import type { Clock } from '@/lib/utils/clock';
 import { applyTimeout, TimeoutError } from '@/lib/utils/timeouts';
 import type { AccountService } from '@/modules/account/account-service';
-import type { HistoryStore } from '@/modules/history/history-store';
+import type { Logger } from '@/modules/device/logger';
 import type { FileStore } from '@/modules/storage/file-store';
 
 import type { SyncBackend } from './sync-backend';
+import type { SyncCollection } from './sync-collection';
 
 /** Enough for one chunk, about 150 kB, at 50 kbit/s. */
 const REQUEST_TIMEOUT_MS = 30_000;
@@ -15,11 +16,15 @@ export type PassDependencies = {
   syncBackend: SyncBackend;
   clock: Clock;
   fileStore: FileStore;
-  historyStore: HistoryStore;
+  logger: Logger;
+  appVersion: string;
+  /** Synced in this order. */
+  collections: readonly SyncCollection[];
 };
 
 /** One pass syncs the account `userId` until it is done or `signal` aborts. */
 export type PassContext = PassDependencies & { userId: string; signal: AbortSignal };
+export type CollectionContext = PassContext & { collection: SyncCollection };
 
 /** Every request of a pass goes through here, so an aborted pass sends and stores nothing more. */
 export function sendRequest<Response>(

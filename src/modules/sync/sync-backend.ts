@@ -1,28 +1,33 @@
-import type { CloudSummary } from './cloud-format';
+import type { DocumentData } from './cloud-format';
 
-export type TestKey = { userId: string; testId: string };
+export type CollectionKey = { userId: string; collectionName: string };
+export type DocumentKey = CollectionKey & { id: string };
 
-/** A stored summary. `data` is not validated, and `serverUpdatedAtUs` is its version. */
-export type SummaryDocument = { testId: string; serverUpdatedAtUs: number; data: unknown };
+/** `data` is not validated, and `serverUpdatedAtUs` is the document's version. */
+export type CloudDocument = { id: string; serverUpdatedAtUs: number; data: unknown };
 
-/** Starts at `serverUpdatedAtUs`, or with a `testId`, just after that document. */
-export type PageStart = { serverUpdatedAtUs: number; testId?: string };
+/** Starts at `serverUpdatedAtUs`, or with an `id`, just after that document. */
+export type PageStart = { serverUpdatedAtUs: number; id?: string };
 
-export type SummaryWrite = {
-  summary: CloudSummary;
+export type DocumentWrite = {
+  data: DocumentData;
   /** The version that the write replaces; null when the document must not exist. */
   expectedServerUpdatedAtUs: number | null;
   deletedChunkIndexes: readonly number[];
 };
 
-/** The cloud copy of each account's tests. Requests have no timeout, and reject with a BackendError. */
+/** `schemaVersion` is that of the chunk's record. */
+export type Chunk = { schemaVersion: number; content: string };
+
+/** The cloud copy of each account's records. Requests have no timeout, and reject with a BackendError. */
 export type SyncBackend = {
-  /** Ordered by `(serverUpdatedAtUs, testId)`. */
-  listSummaries: (userId: string, start: PageStart, pageSize: number) => Promise<SummaryDocument[]>;
-  readSummary: (key: TestKey) => Promise<SummaryDocument | null>;
+  /** Ordered by `(serverUpdatedAtUs, id)`. */
+  listDocuments: (key: CollectionKey, start: PageStart, limit: number) => Promise<CloudDocument[]>;
+  readDocument: (key: DocumentKey) => Promise<CloudDocument | null>;
   /** One transaction. It writes nothing when the stored version is not the expected one. */
-  writeSummary: (key: TestKey, write: SummaryWrite) => Promise<'written' | 'conflict'>;
-  listChunkIndexes: (key: TestKey) => Promise<number[]>;
-  readChunk: (key: TestKey, chunkIndex: number) => Promise<string | null>;
-  writeChunk: (key: TestKey, chunkIndex: number, text: string) => Promise<void>;
+  writeDocument: (key: DocumentKey, write: DocumentWrite) => Promise<'written' | 'conflict'>;
+  listChunkIndexes: (key: DocumentKey) => Promise<number[]>;
+  /** Resolves to the chunk's `content`. */
+  readChunk: (key: DocumentKey, chunkIndex: number) => Promise<string | null>;
+  writeChunk: (key: DocumentKey, chunkIndex: number, chunk: Chunk) => Promise<void>;
 };

@@ -1,6 +1,6 @@
 import { BackendError, type BackendErrorReason } from '@/lib/utils/backend-error';
 import { systemClock } from '@/lib/utils/clock';
-import type { FakeUserData } from '@dev/stand-ins/cloud/fake-cloud';
+import type { FakeCollection } from '@dev/stand-ins/cloud/fake-cloud';
 import { launchFakePhonePair } from '@tests/support/fake-phone-pair';
 import {
   buildSamples,
@@ -13,11 +13,11 @@ jest.useFakeTimers();
 
 let phoneA: SyncPhone;
 let phoneB: SyncPhone;
-let userData: FakeUserData;
+let cloudTests: FakeCollection;
 
 function failRequestsForTest(phone: SyncPhone, failingTestId: string, reason: BackendErrorReason) {
-  phone.interceptRequests(({ testId, forwardRequest }) =>
-    testId === failingTestId ? Promise.reject(new BackendError(reason)) : forwardRequest(),
+  phone.interceptRequests(({ id, forwardRequest }) =>
+    id === failingTestId ? Promise.reject(new BackendError(reason)) : forwardRequest(),
   );
 }
 
@@ -30,12 +30,12 @@ function listSyncStates(phone: SyncPhone) {
   return ['first', 'second', 'third'].map((testId) => phone.getTest(testId)?.syncState);
 }
 
-function changeCloudSummary(testId: string, changes: object) {
-  Object.assign(userData.summariesByTestId.get(testId)!.data as object, changes);
+function changeCloudDocument(testId: string, changes: object) {
+  Object.assign(cloudTests.documentsById.get(testId)!.data as object, changes);
 }
 
 beforeEach(async () => {
-  ({ phoneA, phoneB, userData } = await launchFakePhonePair());
+  ({ phoneA, phoneB, cloudTests } = await launchFakePhonePair());
 });
 
 describe.each(['permissionDenied', 'unreachable'] as const)('an upload that is %s', (reason) => {
@@ -50,6 +50,13 @@ describe.each(['permissionDenied', 'unreachable'] as const)('an upload that is %
 
   it('is reported', () => {
     expect(phoneA.syncStore.getState()).toMatchObject({ status: 'incomplete', queuedTestCount: 1 });
+  });
+
+  it('is logged', () => {
+    expect(phoneA.services.logger.entries).toContainEqual({
+      message: 'Syncing collection=tests id=second failed',
+      error: new BackendError(reason),
+    });
   });
 
   it('is retried', async () => {
@@ -80,10 +87,15 @@ describe('a failed download', () => {
 });
 
 describe.each([
-  ['a newer schema version', () => changeCloudSummary('second', { schemaVersion: 2 })],
-  ['an invalid field', () => changeCloudSummary('second', { startedAt: 'noon' })],
-  ['the ID of another test', () => changeCloudSummary('second', { id: 'first' })],
-  ['an invalid chunk', () => userData.chunksByTestId.get('second')!.set(0, '[{"kind":"new"}]')],
+  ['a newer schema version', () => changeCloudDocument('second', { schemaVersion: 3 })],
+  ['an invalid field', () => changeCloudDocument('second', { startedAt: 'noon' })],
+  ['invalid content', () => changeCloudDocument('second', { content: '{' })],
+  ['an unknown type', () => changeCloudDocument('second', { type: 'satellite' })],
+  ['the ID of another test', () => changeCloudDocument('second', { id: 'first' })],
+  [
+    'an invalid chunk',
+    () => cloudTests.chunksById.get('second')!.set(0, { schemaVersion: 2, content: '[1]' }),
+  ],
 ])('a cloud test with %s', (_, damageTest) => {
   it('is counted as unreadable without blocking the others', async () => {
     await uploadThreeSurveys();
@@ -97,13 +109,13 @@ describe.each([
 describe('a cloud test of a newer schema version', () => {
   beforeEach(async () => {
     await uploadThreeSurveys();
-    changeCloudSummary('second', { schemaVersion: 2 });
+    changeCloudDocument('second', { schemaVersion: 3 });
   });
 
   it('is not overwritten by a local edit', async () => {
     phoneA.renameTest('second', 'Canal');
     await syncPhones(phoneA);
-    expect(userData.summariesByTestId.get('second')?.data).toMatchObject({ name: null });
+    expect(cloudTests.documentsById.get('second')?.data).toMatchObject({ name: null });
     expect(phoneA.getTest('second')?.syncState).toBe('error');
   });
 
@@ -112,11 +124,26 @@ describe('a cloud test of a newer schema version', () => {
     phoneB.advanceTime(120_000);
     await syncPhones(phoneB);
 
-    changeCloudSummary('second', { schemaVersion: 1 });
+    changeCloudDocument('second', { schemaVersion: 2 });
     const updatedPhone = await launchSyncPhone({ ...phoneB.services, appVersion: '2.0.0' });
     await syncPhones(updatedPhone);
 
     expect(updatedPhone.getTest('second')).toBeDefined();
+  });
+});
+
+it('keeps a local test of a newer schema version, and counts its cloud copy as unreadable', async () => {
+  await uploadThreeSurveys();
+  const newerLine = JSON.stringify({ ...phoneA.getTest('second'), schemaVersion: 3 });
+  phoneB.services.fileStore.appendText('index.jsonl', `\n${newerLine}`);
+
+  const relaunchedPhone = await launchSyncPhone(phoneB.services);
+  await syncPhones(relaunchedPhone);
+
+  expect(listSyncStates(relaunchedPhone)).toEqual(['synced', undefined, 'synced']);
+  expect(relaunchedPhone.syncStore.getState()).toMatchObject({
+    status: 'synced',
+    unreadableTestCount: 1,
   });
 });
 
@@ -150,8 +177,8 @@ describe('a pass', () => {
   });
 
   it('ends after two connection errors, and the next one starts with the remaining tests', async () => {
-    phoneA.interceptRequests(({ testId, forwardRequest }) =>
-      testId === 'first' || testId === 'second'
+    phoneA.interceptRequests(({ id, forwardRequest }) =>
+      id === 'first' || id === 'second'
         ? Promise.reject(new BackendError('unreachable'))
         : forwardRequest(),
     );
@@ -174,6 +201,19 @@ describe('a pass', () => {
     phoneB.services.fileStore.setDiskFull(true);
     await syncPhones(phoneB);
     expect(phoneB.syncStore.getState().status).toBe('storageError');
+  });
+
+  it('does not report a programming error as a full disk', async () => {
+    phoneA.interceptRequests(() => Promise.reject(new TypeError('Not a function')));
+    await syncPhones(phoneA);
+    expect(phoneA.syncStore.getState().status).toBe('internalError');
+  });
+
+  it('logs the error that ends it', async () => {
+    const error = new TypeError('Not a function');
+    phoneA.interceptRequests(() => Promise.reject(error));
+    await syncPhones(phoneA);
+    expect(phoneA.services.logger.entries).toEqual([{ message: 'The sync pass failed', error }]);
   });
 
   it('downloads what a full disk refused once there is space', async () => {

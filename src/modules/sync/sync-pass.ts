@@ -1,55 +1,64 @@
-import type { TestRecord } from '@/modules/model/test-record';
-
 import { listChanges } from './list-changes';
-import { isConnectionError, type PassContext, sendRequest } from './pass-context';
-import { reconcileTest } from './reconcile-test';
-import type { SummaryDocument } from './sync-backend';
-import { saveCheckpoint, type SyncCheckpoint } from './sync-checkpoint';
-import { listUnsyncedTests } from './test-sync-status';
+import {
+  type CollectionContext,
+  isConnectionError,
+  type PassContext,
+  sendRequest,
+} from './pass-context';
+import { reconcileRecord } from './reconcile-record';
+import {
+  countRecords,
+  ensureCollectionCheckpoint,
+  saveCheckpoint,
+  type SyncCheckpoint,
+} from './sync-checkpoint';
+import { listUnsyncedRecords, type SyncCollection, type SyncRecord } from './sync-collection';
 
-/** One connection error can be one large test on a slow link. Two in a row are an outage. */
+/** One connection error can be one large record on a slow link. Two in a row are an outage. */
 const MAX_CONSECUTIVE_CONNECTION_ERRORS = 2;
 
-/** `incomplete` means that the checkpoint's queued tests failed and all others are synced. */
+/** `incomplete` means that the checkpoint's queued records failed and all others are synced. */
 export type PassResult = 'synced' | 'incomplete' | 'accountDeleted';
 
-function listUnsyncedTestIds({ historyStore, userId }: PassContext): string[] {
-  return listUnsyncedTests(historyStore.getState().testsById, userId).map((test) => test.id);
+function listUnsyncedIds(collection: SyncCollection, userId: string): string[] {
+  return listUnsyncedRecords(collection.getRecordsById(), userId).map((record) => record.id);
 }
 
-function markPendingTestsAsFailed({ historyStore }: PassContext, testIds: readonly string[]): void {
-  const { testsById, saveTests } = historyStore.getState();
-  const failedTests = testIds.flatMap((testId): TestRecord[] => {
-    const test = testsById.get(testId);
-    return test?.syncState === 'pending' ? [{ ...test, syncState: 'error' }] : [];
+function markPendingRecordsAsFailed(collection: SyncCollection, ids: readonly string[]): void {
+  const failedRecords = ids.flatMap((id): SyncRecord[] => {
+    const record = collection.getRecordsById().get(id);
+    return record?.syncState === 'pending' ? [{ ...record, syncState: 'error' }] : [];
   });
-  if (failedTests.length > 0) saveTests(failedTests);
+  if (failedRecords.length > 0) collection.saveRecords(failedRecords);
 }
 
-async function reconcileTests(
-  context: PassContext,
-  { queuedTestIds, unreadableTestIds }: SyncCheckpoint,
-  listedDocuments: readonly SummaryDocument[],
+async function syncCollection(
+  context: CollectionContext,
+  checkpoint: SyncCheckpoint,
 ): Promise<void> {
-  const documentsById = new Map(listedDocuments.map((document) => [document.testId, document]));
-  const editedTestIds = listUnsyncedTestIds(context).filter((testId) => !queuedTestIds.has(testId));
+  const { collection, logger, signal, userId } = context;
+  const collectionCheckpoint = ensureCollectionCheckpoint(checkpoint, collection.name);
+  const { queuedIds, unreadableIds } = collectionCheckpoint;
+  const listedDocuments = await listChanges(context, collectionCheckpoint);
+  const documentsById = new Map(listedDocuments.map((document) => [document.id, document]));
+  const editedIds = listUnsyncedIds(collection, userId).filter((id) => !queuedIds.has(id));
   let connectionErrorCount = 0;
 
-  for (const testId of [...editedTestIds, ...queuedTestIds]) {
-    queuedTestIds.delete(testId);
-    unreadableTestIds.delete(testId);
+  for (const id of [...editedIds, ...queuedIds]) {
+    queuedIds.delete(id);
+    unreadableIds.delete(id);
     try {
-      const result = await reconcileTest(context, testId, documentsById.get(testId));
-      if (result === 'unreadable') {
-        unreadableTestIds.add(testId);
-        markPendingTestsAsFailed(context, [testId]);
+      if ((await reconcileRecord(context, id, documentsById.get(id))) === 'unreadable') {
+        unreadableIds.add(id);
+        markPendingRecordsAsFailed(collection, [id]);
       }
       connectionErrorCount = 0;
     } catch (error) {
-      // The test moves to the end of the queue, so it cannot block the others in the next pass.
-      queuedTestIds.add(testId);
-      if (context.signal.aborted) throw error;
-      markPendingTestsAsFailed(context, [testId]);
+      // The record moves to the end of the queue, so it cannot block the others in the next pass.
+      queuedIds.add(id);
+      if (signal.aborted) throw error;
+      logger.logError(`Syncing collection=${collection.name} id=${id} failed`, error);
+      markPendingRecordsAsFailed(collection, [id]);
       connectionErrorCount = isConnectionError(error) ? connectionErrorCount + 1 : 0;
       if (connectionErrorCount === MAX_CONSECUTIVE_CONNECTION_ERRORS) throw error;
     }
@@ -57,24 +66,29 @@ async function reconcileTests(
 }
 
 /**
- * Reconciles every test that changed on either side. Throws when the pass as a whole cannot
+ * Reconciles every record that changed on either side. Throws when the pass as a whole cannot
  * continue; the saved checkpoint then holds the remaining work.
  */
 export async function runSyncPass(
   context: PassContext,
   checkpoint: SyncCheckpoint,
 ): Promise<PassResult> {
-  const { accountService, clock, fileStore, signal, userId } = context;
+  const { accountService, clock, collections, fileStore, signal, userId } = context;
   try {
     const isDeleted = await sendRequest(context, () => accountService.isAccountDeleted(userId));
     if (isDeleted) return 'accountDeleted';
 
-    await reconcileTests(context, checkpoint, await listChanges(context, checkpoint));
-    if (checkpoint.queuedTestIds.size > 0) return 'incomplete';
+    for (const collection of collections) {
+      await syncCollection({ ...context, collection }, checkpoint);
+    }
+    if (countRecords(checkpoint, 'queuedIds') > 0) return 'incomplete';
     checkpoint.lastSyncedAt = clock.getWallTimeMs();
     return 'synced';
   } catch (error) {
-    if (!signal.aborted) markPendingTestsAsFailed(context, listUnsyncedTestIds(context));
+    if (signal.aborted) throw error;
+    for (const collection of collections) {
+      markPendingRecordsAsFailed(collection, listUnsyncedIds(collection, userId));
+    }
     throw error;
   } finally {
     saveCheckpoint(fileStore, userId, checkpoint);

@@ -2,12 +2,15 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { BackendError } from '@/lib/utils/backend-error';
 import { adoptLocalTests } from '@/modules/account/test-ownership';
+import { StorageError } from '@/modules/storage/file-store';
 
 import { isConnectionError, type PassDependencies } from './pass-context';
-import { loadCheckpoint, type SyncCheckpoint } from './sync-checkpoint';
+import { countRecords, loadCheckpoint, type SyncCheckpoint } from './sync-checkpoint';
 import { type PassResult, runSyncPass } from './sync-pass';
 import { createSyncScheduler } from './sync-scheduler';
 import { subscribeToSyncTriggers, type TriggerSources } from './sync-triggers';
+
+const ERROR_STATUSES = ['unreachable', 'serverError', 'storageError', 'internalError'] as const;
 
 export type SyncStatus =
   | PassResult
@@ -16,9 +19,7 @@ export type SyncStatus =
   | 'syncing'
   | 'offline'
   | 'waitingForTest'
-  | 'unreachable'
-  | 'serverError'
-  | 'storageError';
+  | (typeof ERROR_STATUSES)[number];
 
 /** Describes the signed-in account. */
 export type SyncProgress = {
@@ -31,7 +32,7 @@ export type SyncProgress = {
 };
 export type SyncStore = StoreApi<SyncProgress & { requestSync: () => Promise<void> }>;
 
-type SyncDependencies = PassDependencies & TriggerSources & { appVersion: string };
+type SyncDependencies = PassDependencies & TriggerSources;
 
 const INITIAL_PROGRESS: SyncProgress = {
   status: 'idle',
@@ -41,20 +42,21 @@ const INITIAL_PROGRESS: SyncProgress = {
 };
 
 export function isSyncFailure(status: SyncStatus): boolean {
-  return ['incomplete', 'unreachable', 'serverError', 'storageError'].includes(status);
+  return ['incomplete', ...ERROR_STATUSES].includes(status);
 }
 
 function classifyPassError(error: unknown): SyncStatus {
   if (isConnectionError(error)) return 'unreachable';
-  return error instanceof BackendError ? 'serverError' : 'storageError';
+  if (error instanceof BackendError) return 'serverError';
+  return error instanceof StorageError ? 'storageError' : 'internalError';
 }
 
 function createProgress(status: SyncStatus, checkpoint: SyncCheckpoint): SyncProgress {
   return {
     status,
     lastSyncedAt: checkpoint.lastSyncedAt,
-    queuedTestCount: checkpoint.queuedTestIds.size,
-    unreadableTestCount: checkpoint.unreadableTestIds.size,
+    queuedTestCount: countRecords(checkpoint, 'queuedIds'),
+    unreadableTestCount: countRecords(checkpoint, 'unreadableIds'),
   };
 }
 
@@ -89,6 +91,7 @@ export function createSyncStore(dependencies: SyncDependencies): SyncStore {
       const result = await runSyncPass({ ...dependencies, userId, signal }, checkpoint);
       reportProgress(createProgress(result, checkpoint));
     } catch (error) {
+      if (!signal.aborted) dependencies.logger.logError('The sync pass failed', error);
       reportProgress({ status: classifyPassError(error) });
     }
   }

@@ -1,7 +1,7 @@
 import { BackendError } from '@/lib/utils/backend-error';
 import { systemClock } from '@/lib/utils/clock';
 import { buildTest } from '@dev/sample-data/record-builders';
-import type { FakeUserData } from '@dev/stand-ins/cloud/fake-cloud';
+import type { FakeCollection } from '@dev/stand-ins/cloud/fake-cloud';
 import { launchFakePhonePair } from '@tests/support/fake-phone-pair';
 import { buildSamples, launchSyncPhone, type SyncPhone } from '@tests/support/sync-phone';
 
@@ -10,7 +10,7 @@ jest.useFakeTimers();
 let phoneA: SyncPhone;
 let phoneB: SyncPhone;
 let login: { email: string; password: string; userId: string };
-let userData: FakeUserData;
+let cloudTests: FakeCollection;
 
 /** Lets the passes that were triggered run, without requesting one. */
 function runTriggeredPasses(durationMs = 0) {
@@ -23,7 +23,7 @@ async function uploadSurveyFromPhoneB() {
 }
 
 beforeEach(async () => {
-  ({ phoneA, phoneB, login, userData } = await launchFakePhonePair({ clock: systemClock }));
+  ({ phoneA, phoneB, login, cloudTests } = await launchFakePhonePair({ clock: systemClock }));
 });
 
 describe('sync runs', () => {
@@ -44,7 +44,7 @@ describe('sync runs', () => {
     await uploadSurveyFromPhoneB();
     phoneB.renameTest('walk', 'Canal');
     await runTriggeredPasses();
-    expect(userData.summariesByTestId.get('walk')?.data).toMatchObject({ name: 'Canal' });
+    expect(cloudTests.documentsById.get('walk')?.data).toMatchObject({ name: 'Canal' });
   });
 
   it('on connect', async () => {
@@ -106,7 +106,7 @@ describe('when a measurement starts during an upload', () => {
   });
 
   it('stops after the chunk in flight', () => {
-    expect(userData.chunksByTestId.get('walk')?.size).toBe(1);
+    expect(cloudTests.chunksById.get('walk')?.size).toBe(1);
   });
 
   it('reports waiting, not a failure', () => {
@@ -139,6 +139,6 @@ describe('adoption', () => {
     phoneA.saveSurvey('walk');
     phoneA.deleteTest('walk');
     await phoneA.signIn(login);
-    expect(userData.summariesByTestId.size).toBe(0);
+    expect(cloudTests.documentsById.size).toBe(0);
   });
 });

@@ -4,8 +4,8 @@ import type { NetworkMonitor, VisibilityMonitor } from '@/modules/device/device-
 import type { HistoryState, HistoryStore } from '@/modules/history/history-store';
 import type { ActiveRunStore } from '@/modules/measurement/active-run-store';
 
+import { listUnsyncedRecords } from './sync-collection';
 import type { SyncScheduler } from './sync-scheduler';
-import { listUnsyncedTests } from './test-sync-status';
 
 export type TriggerSources = {
   accountStore: AccountStore;
@@ -17,7 +17,7 @@ export type TriggerSources = {
 
 /** A pass only ever marks tests `synced` or `error`, so its own writes do not count. */
 function hasNewEdit(history: HistoryState, previousHistory: HistoryState, userId: string): boolean {
-  return listUnsyncedTests(history.testsById, userId).some(
+  return listUnsyncedRecords(history.testsById, userId).some(
     (test) => test.syncState === 'pending' && test !== previousHistory.testsById.get(test.id),
   );
 }

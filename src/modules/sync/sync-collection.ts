@@ -1,0 +1,41 @@
+import type { SyncState } from '@/modules/model/test-record';
+
+/** The fields that sync reads. It carries all others unchanged. */
+export type SyncRecord = {
+  schemaVersion: number;
+  id: string;
+  userId: string | null;
+  updatedAt: number;
+  deleted: boolean;
+  syncState: SyncState;
+};
+
+/**
+ * This phone's copy of one cloud collection. A record's chunks are immutable, so replaceable data
+ * needs a record of its own, with a new ID for each replacement.
+ */
+export type SyncCollection<Item extends SyncRecord = SyncRecord> = {
+  name: string;
+  /** Stored as document fields, which firestore.rules lists, instead of in `content`. */
+  documentFieldNames: readonly string[];
+  /** Migrates `value`. Returns null when it is invalid or needs a newer app. */
+  parseRecord(value: unknown): Item | null;
+  /** Includes tombstones. Takes constant time, and an unchanged record keeps its identity. */
+  getRecordsById(): ReadonlyMap<string, Item>;
+  /** Whether a newer app stored a record under `id` on this phone. */
+  hasUnsupportedRecord(id: string): boolean;
+  saveRecords(records: readonly Item[]): void;
+  readChunks(id: string): Promise<string[]>;
+  /** Stores both or neither. */
+  saveRecordWithChunks(record: Item, chunks: readonly string[]): 'saved' | 'unreadable';
+};
+
+/** The records and tombstones of `userId` whose latest version may be missing from the cloud. */
+export function listUnsyncedRecords<Item extends SyncRecord>(
+  recordsById: ReadonlyMap<string, Item>,
+  userId: string,
+): Item[] {
+  return [...recordsById.values()].filter(
+    (record) => record.userId === userId && record.syncState !== 'synced',
+  );
+}

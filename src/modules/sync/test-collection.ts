@@ -1,0 +1,58 @@
+import { z } from 'zod';
+
+import { readStoredEvents } from '@/modules/history/event-files';
+import type { HistoryStore } from '@/modules/history/history-store';
+import { parseStoredTest } from '@/modules/model/migrations';
+import { type StoredEvent, storedEventSchema } from '@/modules/model/test-event';
+import type { TestRecord } from '@/modules/model/test-record';
+import type { FileStore } from '@/modules/storage/file-store';
+import { parseJson } from '@/modules/storage/json-codec';
+
+import type { SyncCollection } from './sync-collection';
+
+const EVENTS_PER_CHUNK = 500;
+
+export const TEST_DOCUMENT_FIELD_NAMES = [
+  'type',
+  'name',
+  'startedAt',
+  'endedAt',
+  'status',
+  'networkType',
+  'carrierOrSsid',
+  'serverId',
+  'driveMode',
+  'bytesUsed',
+];
+
+const chunkSchema = z.array(storedEventSchema);
+
+export function serializeChunks(events: readonly StoredEvent[]): string[] {
+  return Array.from({ length: Math.ceil(events.length / EVENTS_PER_CHUNK) }, (_, index) =>
+    JSON.stringify(events.slice(index * EVENTS_PER_CHUNK, (index + 1) * EVENTS_PER_CHUNK)),
+  );
+}
+
+export function createTestCollection({
+  fileStore,
+  historyStore,
+}: {
+  fileStore: FileStore;
+  historyStore: HistoryStore;
+}): SyncCollection<TestRecord> {
+  return {
+    name: 'tests',
+    documentFieldNames: TEST_DOCUMENT_FIELD_NAMES,
+    parseRecord: parseStoredTest,
+    getRecordsById: () => historyStore.getState().testsById,
+    hasUnsupportedRecord: (id) => historyStore.getState().unsupportedTestsById.has(id),
+    saveRecords: (tests) => historyStore.getState().saveTests(tests),
+    readChunks: async (id) => serializeChunks(await readStoredEvents(fileStore, id)),
+    saveRecordWithChunks: (test, chunks) => {
+      const eventLists = chunks.map((chunk) => parseJson(chunk, chunkSchema));
+      if (!eventLists.every((events) => events !== null)) return 'unreadable';
+      historyStore.getState().saveTest(test, eventLists.flat());
+      return 'saved';
+    },
+  };
+}

@@ -1,9 +1,11 @@
 import { browserLocalPersistence } from 'firebase/auth';
 
+import { deviceLogger } from '@/lib/device/logger';
 import { createHttpProbeClient } from '@/lib/device/probe-client';
 import { deviceViewCapturer } from '@/lib/device/view-capturer';
 import { createCloudServices } from '@/lib/firebase/cloud-services';
 import { createStores, type Stores } from '@/modules/app/stores';
+import type { Logger } from '@/modules/device/logger';
 import { createSelfTestStore, type SelfTestStore } from '@dev/device/self-test/self-test-store';
 import { createEmulatorClients } from '@dev/emulators/emulator-clients';
 import { createEmulatorFunctionUrlResolver } from '@dev/emulators/emulator-settings';
@@ -19,7 +21,7 @@ import { loadBrowserFileStore } from './browser-file-store';
 
 /** The running app, as the dev panel and browser tests control it. */
 export type PreviewPhone = {
-  services: Omit<FakeServices, keyof LinkServices> & LinkServices;
+  services: Omit<FakeServices, keyof LinkServices | 'logger'> & LinkServices & { logger: Logger };
   stores: Stores;
   linkStore: LinkStore;
   selfTestStore: SelfTestStore;
@@ -45,6 +47,7 @@ export async function createPreviewPhone(): Promise<PreviewPhone> {
     ...fakeServices,
     ...linkServices,
     ...createCloudServices(createEmulatorClients(LOOPBACK_HOST, browserLocalPersistence)),
+    logger: deviceLogger,
     fileStore: await loadBrowserFileStore(),
     fileSharer: createFakeFileSharer(downloadFile),
     viewCapturer: deviceViewCapturer,

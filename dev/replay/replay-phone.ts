@@ -1,8 +1,8 @@
 import { setImmediate as waitForPromiseJobs } from 'node:timers/promises';
 
 import { createStores } from '@/modules/app/stores';
+import type { LocationFix } from '@/modules/device/location-provider';
 import { readEvents } from '@/modules/history/event-files';
-import type { LocationFix } from '@/modules/location/location-provider';
 import type { SurveyRequest } from '@/modules/measurement/survey/survey-definitions';
 import { SAMPLE_INTERVAL_MS } from '@/modules/measurement/survey/survey-timing';
 import type { TestEvent } from '@/modules/model/test-event';

@@ -1,7 +1,7 @@
 import Papa from 'papaparse';
 import { z } from 'zod';
 
-import type { LocationFix } from '@/modules/location/location-provider';
+import type { LocationFix } from '@/modules/device/location-provider';
 import { MAX_SURVEY_DURATION_MS } from '@/modules/measurement/survey/survey-timing';
 import { type NetworkType, networkTypeSchema } from '@/modules/model/network';
 

@@ -1,7 +1,7 @@
 // Simulates trips with a known length, as different receivers would report them.
 import { probit } from 'simple-statistics';
 
-import { MAX_FIX_AGE_MS } from '@/modules/location/location-provider';
+import { MAX_FIX_AGE_MS } from '@/modules/device/location-provider';
 import { SAMPLE_INTERVAL_MS } from '@/modules/measurement/survey/survey-timing';
 import { type Position, UNKNOWN_POSITION } from '@/modules/model/position';
 import type { Sample } from '@/modules/model/survey-events';

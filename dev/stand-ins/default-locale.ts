@@ -1,4 +1,4 @@
-import type { Locale } from '@/modules/format/locale';
+import type { Locale } from '@/modules/device/device-state';
 
 export const DEFAULT_LOCALE: Locale = {
   languageTag: 'en-GB',

@@ -1,5 +1,9 @@
-import type { HapticPattern, Haptics, LinkOpener } from '@/modules/device/device-actions';
-import type { KeepAwake } from '@/modules/measurement/active-run-store';
+import type {
+  HapticPattern,
+  Haptics,
+  KeepAwake,
+  LinkOpener,
+} from '@/modules/device/device-actions';
 
 export type FakeKeepAwake = KeepAwake & { isEnabled: boolean };
 export type FakeHaptics = Haptics & { playedPatterns: HapticPattern[] };

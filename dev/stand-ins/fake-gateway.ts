@@ -1,4 +1,4 @@
-import type { GatewayLocator } from '@/modules/network/router/router';
+import type { GatewayLocator } from '@/modules/device/device-state';
 import type { Endpoint } from '@/modules/network/sockets/sockets';
 
 import { type FakeHost, type FakeSockets, SILENT_PEER } from './fake-sockets';

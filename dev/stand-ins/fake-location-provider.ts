@@ -6,7 +6,7 @@ import {
   type LocationAccess,
   type LocationFix,
   type LocationProvider,
-} from '@/modules/location/location-provider';
+} from '@/modules/device/location-provider';
 import { createStreetPath, TRAVEL_SPEEDS_MPS, type TravelMode } from '@dev/sample-data/street-grid';
 
 const FIX_INTERVAL_MS = 1000;

@@ -1,6 +1,6 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import type { Speech } from '@/modules/measurement/survey/drive/spoken-alerts';
+import type { Speech } from '@/modules/device/device-actions';
 
 export type FakeSpeech = Speech & { spokenTexts: string[]; lastTextStore: StoreApi<string | null> };
 

@@ -1,4 +1,4 @@
-import type { ViewCapturer } from '@/modules/device/view-capturer';
+import type { ViewCapturer } from '@/modules/device/device-actions';
 
 /** The eight bytes with which every PNG starts. */
 const PNG_SIGNATURE_BASE64 = 'iVBORw0KGgo=';

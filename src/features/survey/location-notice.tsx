@@ -7,7 +7,7 @@ import { type Action, Notice } from '@/components/ui/notice';
 import { useAnnouncement } from '@/components/ui/use-announcement';
 import { useServices } from '@/hooks/app-context';
 import { showErrorToast } from '@/hooks/toasts';
-import type { LocationAccess } from '@/modules/location/location-provider';
+import type { LocationAccess } from '@/modules/device/location-provider';
 
 import { useLocationAccess } from './use-location-access';
 

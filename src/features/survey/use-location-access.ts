@@ -1,7 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 
 import { useServices } from '@/hooks/app-context';
-import type { LocationAccess } from '@/modules/location/location-provider';
+import type { LocationAccess } from '@/modules/device/location-provider';
 
 /** No event reports a change, and Android's quick settings make one without leaving the app. */
 const POLL_INTERVAL_MS = 1000;

@@ -1,24 +1,21 @@
 import Constants from 'expo-constants';
 import { randomUUID } from 'expo-crypto';
+import { speak } from 'expo-speech';
+import * as SplashScreen from 'expo-splash-screen';
 
 import { systemClock } from '@/lib/utils/clock';
 import type { Services } from '@/modules/app/services';
 
+import { deviceHaptics, deviceKeepAwake, deviceLinkOpener } from './device-actions';
+import { createDeviceVisibilityMonitor, getDeviceLocale } from './device-state';
 import { createDeviceFileSharer } from './file-sharer';
 import { deviceFileStore } from './file-store';
 import { deviceGatewayLocator } from './gateway-locator';
-import { deviceHaptics } from './haptics';
-import { deviceKeepAwake } from './keep-awake';
-import { deviceLinkOpener } from './link-opener';
-import { getDeviceLocale } from './locale';
 import { deviceLocationProvider } from './location-provider';
 import { deviceLogger } from './logger';
 import { createDeviceNetworkMonitor } from './network-monitor';
 import { createDeviceSockets } from './sockets';
-import { deviceSpeech } from './speech';
-import { createDeviceSplashScreen } from './splash-screen';
 import { deviceViewCapturer } from './view-capturer';
-import { createDeviceVisibilityMonitor } from './visibility-monitor';
 
 /** The services that are the same against the deployed backend and against the emulators. */
 type DeviceServices = Omit<
@@ -27,6 +24,9 @@ type DeviceServices = Omit<
 >;
 
 export function createDeviceServices(): DeviceServices {
+  // By default, the splash screen hides while the app's root view is still empty.
+  void SplashScreen.preventAutoHideAsync();
+
   return {
     appVersion: Constants.expoConfig?.version ?? 'unknown',
     locale: getDeviceLocale(),
@@ -43,8 +43,11 @@ export function createDeviceServices(): DeviceServices {
     keepAwake: deviceKeepAwake,
     haptics: deviceHaptics,
     linkOpener: deviceLinkOpener,
-    splashScreen: createDeviceSplashScreen(),
+    splashScreen: { hideSplashScreen: SplashScreen.hide },
     locationProvider: deviceLocationProvider,
-    speech: deviceSpeech,
+    speech: {
+      // In a separate audio session, iOS ducks music and navigation during the alert.
+      speakText: (text) => speak(text, { language: 'en', useApplicationAudioSession: false }),
+    },
   };
 }

@@ -1,7 +1,9 @@
 import { IPv4 } from 'ipaddr.js';
 import { NetworkInfo } from 'react-native-network-info';
 
-import type { GatewayLocator } from '@/modules/network/router/router';
+import type { GatewayLocator } from '@/modules/device/device-state';
+
+import { deviceLogger } from './logger';
 
 /** DNS comes first, because iOS exempts the network's DNS server from its Local Network prompt. */
 const GATEWAY_PORTS = [53, 80, 443];
@@ -30,7 +32,10 @@ function convertToAsciiDigit(character: string): string {
 
 export const deviceGatewayLocator: GatewayLocator = {
   getGatewayEndpoints: async () => {
-    const address = await NetworkInfo.getGatewayIPAddress().catch(() => null);
+    const address = await NetworkInfo.getGatewayIPAddress().catch((error: unknown) => {
+      deviceLogger.logError('getGatewayIPAddress failed', error);
+      return null;
+    });
     // Android formats the address with the digits of the phone's locale (RNNetworkInfo.java).
     const host = Array.from(address ?? '', convertToAsciiDigit).join('');
     if (host === UNSPECIFIED_ADDRESS || !IPv4.isValidFourPartDecimal(host)) return [];

@@ -7,6 +7,7 @@ import type { MapViewProps } from '@/modules/map/map-view-props';
 
 import { convertToLatLng, GoogleMapShape } from './google-map-shapes';
 import { createGoogleMapStyle } from './google-map-style';
+import { deviceLogger } from './logger';
 
 /** Android throws when a camera prop lacks `pitch` or `heading`. */
 function createGoogleCamera({ center, zoom }: MapCamera, pitch: number): Camera {
@@ -47,7 +48,7 @@ function ThemedGoogleMap({
     mapRef.current?.getCamera().then(
       ({ center, zoom = camera.zoom }) =>
         onCameraIdle({ center: { lat: center.latitude, lon: center.longitude }, zoom }),
-      (error: unknown) => console.warn('MapView.getCamera failed', error),
+      (error: unknown) => deviceLogger.logError('MapView.getCamera failed', error),
     );
   }
 

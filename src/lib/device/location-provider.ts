@@ -12,7 +12,9 @@ import type {
   LocationAccess,
   LocationFix,
   LocationProvider,
-} from '@/modules/location/location-provider';
+} from '@/modules/device/location-provider';
+
+import { deviceLogger } from './logger';
 
 const MAX_CACHED_FIX_AGE_MS = 2000;
 
@@ -55,8 +57,8 @@ function convertOptionalField(value: number | null): number | null {
   return value !== 0 && Number.isFinite(value) ? value : null;
 }
 
-function warnOfWatchFailure(error: unknown): void {
-  console.warn('watchPositionAsync failed', error);
+function logWatchFailure(error: unknown): void {
+  deviceLogger.logError('watchPositionAsync failed', error);
 }
 
 export const deviceLocationProvider: LocationProvider = {
@@ -86,8 +88,8 @@ export const deviceLocationProvider: LocationProvider = {
     const pendingSubscription = watchPositionAsync(
       WATCH_OPTIONS,
       deliverLocation,
-      warnOfWatchFailure,
-    ).catch(warnOfWatchFailure);
+      logWatchFailure,
+    ).catch(logWatchFailure);
 
     return () => {
       isWatching = false;

@@ -1,5 +1,6 @@
 import type { VideoPlayer } from '@/modules/device/video-player';
 
+import { deviceLogger } from './logger';
 import { getNativeVideoPlayer } from './native-video-player';
 
 /** `streamUrl` is the URL of the `serveVideoStream` function, or of a CDN in front of it. */
@@ -32,7 +33,8 @@ export function createDeviceVideoPlayer(streamUrl: string): VideoPlayer {
         .then(() => {
           if (!isStopped) player.play();
         })
-        .catch(() => {
+        .catch((error: unknown) => {
+          deviceLogger.logError(`replaceAsync failed for streamId=${streamId}`, error);
           if (!isStopped) onStatusChange('error');
         });
 

@@ -1,6 +1,6 @@
 import { captureRef } from 'react-native-view-shot';
 
-import type { ViewCapturer } from '@/modules/device/view-capturer';
+import type { ViewCapturer } from '@/modules/device/device-actions';
 
 export const deviceViewCapturer: ViewCapturer = {
   // The default result is a temporary file, which Android may put on external storage.

@@ -1,17 +1,24 @@
 import type { Clock } from '@/lib/utils/clock';
 import type { AccountService } from '@/modules/account/account-service';
-import type { Haptics, LinkOpener, SplashScreen } from '@/modules/device/device-actions';
-import type { NetworkMonitor, VisibilityMonitor } from '@/modules/device/device-state';
+import type {
+  Haptics,
+  KeepAwake,
+  LinkOpener,
+  Speech,
+  SplashScreen,
+  ViewCapturer,
+} from '@/modules/device/device-actions';
+import type {
+  GatewayLocator,
+  Locale,
+  NetworkMonitor,
+  VisibilityMonitor,
+} from '@/modules/device/device-state';
 import type { FileSharer } from '@/modules/device/file-sharer';
+import type { LocationProvider } from '@/modules/device/location-provider';
 import type { Logger } from '@/modules/device/logger';
 import type { VideoPlayer } from '@/modules/device/video-player';
-import type { ViewCapturer } from '@/modules/device/view-capturer';
-import type { Locale } from '@/modules/format/locale';
-import type { LocationProvider } from '@/modules/location/location-provider';
-import type { KeepAwake } from '@/modules/measurement/active-run-store';
-import type { Speech } from '@/modules/measurement/survey/drive/spoken-alerts';
 import type { ProbeClient } from '@/modules/network/probe/probe';
-import type { GatewayLocator } from '@/modules/network/router/router';
 import type { Sockets } from '@/modules/network/sockets/sockets';
 import type { ServerDirectory } from '@/modules/servers/server-directory';
 import type { FileStore } from '@/modules/storage/file-store';

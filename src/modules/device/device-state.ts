@@ -1,5 +1,6 @@
 import type { StateSource } from '@/lib/utils/subscription';
 import type { NetworkState } from '@/modules/model/network';
+import type { Endpoint } from '@/modules/network/sockets/sockets';
 
 export type NetworkMonitor = StateSource<NetworkState> & {
   /** Resolves once `getState` reflects the phone's current network. */
@@ -9,3 +10,19 @@ export type NetworkMonitor = StateSource<NetworkState> & {
 /** A system dialog over the app, such as a permission prompt, counts as `foreground` on iOS. */
 export type AppVisibility = 'foreground' | 'background';
 export type VisibilityMonitor = StateSource<AppVisibility>;
+
+export type GatewayLocator = {
+  /** The Wi-Fi gateway's address with each port worth trying; empty when it is unknown. */
+  getGatewayEndpoints: () => Promise<Endpoint[]>;
+};
+
+export type Locale = {
+  /** BCP 47, such as `pt-BR`. */
+  languageTag: string;
+  /** ISO 3166-1 alpha-2. */
+  regionCode: string | null;
+  /** IANA name, such as `Europe/Amsterdam`. */
+  timeZone: string | null;
+  uses24HourClock: boolean;
+  usesMiles: boolean;
+};

@@ -13,13 +13,19 @@ import {
   SURVEY_FIELDS,
 } from './export-fields';
 import { listExportRecords } from './export-records';
-import { escapeNumericText } from './numeric-text';
 
 /** `semicolon` also writes decimal commas, as Excel expects in much of Europe and South America. */
 export type CsvDialect = 'comma' | 'semicolon';
 
 const DELIMITERS: Record<CsvDialect, string> = { comma: ',', semicolon: ';' };
 const NEWLINE = '\r\n';
+
+const DATE_WORD_PATTERN =
+  /jan(uary)?|feb(ruary)?|mar(ch)?|apr(il)?|may|june?|july?|aug(ust)?|sep(tember|t)?|oct(ober)?|nov(ember)?|dec(ember)?|[ap]m/gi;
+const NUMERIC_TEXT_PATTERN = /^(?=.*\d)[\d\s.,:/()%$€£¥-]+(e[+-]?\d+)?$/i;
+
+/** A spreadsheet shows an integer of up to 11 digits unchanged. */
+const PLAIN_INTEGER_PATTERN = /^[1-9]\d{0,10}$/;
 
 /** Text that a spreadsheet would evaluate. A negative number with a decimal comma is not. */
 const FORMULA_PATTERN = /^(?!-\d+,\d+$)[=+\-@\t\r]/;
@@ -39,6 +45,12 @@ function listFields(tests: readonly Test[]): ExportField[] {
     ...(tests.some((test) => test.type === 'speed') ? SPEED_FIELDS : []),
     ...SUMMARY_FIELDS,
   ];
+}
+
+/** Prefixes an apostrophe if a spreadsheet would convert `text` to a date, a time or a number. */
+export function escapeNumericText(text: string): string {
+  const isNumeric = NUMERIC_TEXT_PATTERN.test(text.replace(DATE_WORD_PATTERN, ''));
+  return isNumeric && !PLAIN_INTEGER_PATTERN.test(text) ? `'${text}` : text;
 }
 
 /** The table has the columns that the types of `tests` need. */

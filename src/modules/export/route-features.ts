@@ -22,7 +22,7 @@ function createFeature(path: readonly Coordinates[], record: ExportRecord): Rout
   return { positions, record };
 }
 
-/** One line for each stretch of one grade. No line crosses a pause. */
+/** One line for each segment of one grade. No line crosses a pause. */
 export function listLineFeatures(test: Test, events: readonly TestEvent[]): RouteFeature[] {
   if (!isRouteSurvey(test)) return [];
   return listRouteSegments(events).map(({ grade, isEstimated, coordinates }) =>

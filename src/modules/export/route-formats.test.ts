@@ -97,7 +97,7 @@ describe('KML', () => {
     );
   });
 
-  it('draws a poor stretch in red', () => {
+  it('draws a poor segment in red', () => {
     expect(serializeKml(DRIVE, poorSamples)).toMatch(
       /<Style id="poor">\s*<LineStyle>\s*<color>ff4328d9<.*<styleUrl>#poor</s,
     );

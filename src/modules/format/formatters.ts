@@ -1,6 +1,6 @@
+import type { Locale } from '@/modules/device/device-state';
 import type { SpeedUnits } from '@/modules/model/settings';
 
-import type { Locale } from './locale';
 import { createNumberFormatters, type NumberFormatters } from './number-formatters';
 import { createTimeFormatters, type TimeFormatters } from './time-formatters';
 

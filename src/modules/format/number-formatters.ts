@@ -1,6 +1,5 @@
+import type { Locale } from '@/modules/device/device-state';
 import type { SpeedUnits } from '@/modules/model/settings';
-
-import type { Locale } from './locale';
 
 /** A formatted measurement. `text` is the whole of it, for a sentence or a screen reader. */
 export type Quantity = { value: string; unit: string; text: string };

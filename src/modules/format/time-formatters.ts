@@ -1,6 +1,6 @@
 import dayjs from 'dayjs';
 
-import type { Locale } from './locale';
+import type { Locale } from '@/modules/device/device-state';
 
 export type TimeFormatters = {
   /** "18:42" or "6:42 PM". */

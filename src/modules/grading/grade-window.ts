@@ -1,5 +1,6 @@
 import { type Grade, GRADE_THRESHOLDS } from '@/modules/model/grade';
 import { isGradableSample, type Sample } from '@/modules/model/survey-events';
+import type { TestEvent } from '@/modules/model/test-event';
 import type { Test } from '@/modules/model/test-record';
 
 import { calculateGrade, type ProbeLatenciesMs } from './grade';
@@ -42,4 +43,10 @@ export function createGradeWindow(survey: GradedSurvey): GradeWindow {
       latenciesMs = [];
     },
   };
+}
+
+/** Returns `event` as the grades count it: a cellular reply in a Wi-Fi room is a lost probe. */
+export function convertToGradedEvent(survey: GradedSurvey, event: TestEvent): TestEvent {
+  const isWifiLost = event.kind === 'sample' && isWifiLostSample(survey, event);
+  return isWifiLost ? { ...event, latencyMs: null, lost: true } : event;
 }

@@ -1,4 +1,8 @@
-import { canReceiveFixes, type LocationDependencies, type LocationFix } from './location-provider';
+import {
+  canReceiveFixes,
+  type LocationDependencies,
+  type LocationFix,
+} from '@/modules/device/location-provider';
 
 const FIX_TIMEOUT_MS = 4000;
 

@@ -1,7 +1,7 @@
+import { MAX_FIX_AGE_MS } from '@/modules/device/location-provider';
 import { type Coordinates, hasCoordinates, type Position } from '@/modules/model/position';
 
 import { calculateDistanceM } from './distance';
-import { MAX_FIX_AGE_MS } from './location-provider';
 import { createOdometer, type Odometer, type OdometerReading } from './odometer';
 import { canExtendSequence, hasStaleFirstFix, isReachable } from './reachability';
 import { hasPreciseAccuracy, type TimedFix } from './timed-fix';
@@ -12,7 +12,7 @@ const MIN_ACCURACY_M = 4;
 /** A fix with a larger radius comes from cell towers, or from an approximate permission. */
 const MAX_SATELLITE_ACCURACY_M = 100;
 
-/** A sequence of fixes that lasts this long is not a jump. */
+/** The minimum duration for a sequence of fixes to be accepted instead of dropped as outliers. */
 const CONFIRMATION_DURATION_MS = 30_000;
 
 /** After this long without a better fix, the route follows tower fixes or an impossible jump. */
@@ -42,7 +42,7 @@ function isTowerFix({ accuracyM }: TimedFix): boolean {
   return accuracyM > MAX_SATELLITE_ACCURACY_M;
 }
 
-/** Almost any place is reachable after a gap, and a network fix can overstate its accuracy. */
+/** After a gap most positions are reachable, and a network fix can overstate its accuracy. */
 function isImpreciseAfterGap(routeEnd: TimedFix, fix: TimedFix): boolean {
   const isAfterGap = fix.elapsedMs - routeEnd.elapsedMs > MAX_FIX_AGE_MS;
   return isAfterGap && hasPreciseAccuracy(routeEnd) && !hasPreciseAccuracy(fix);
@@ -52,7 +52,7 @@ function getDurationMs(sequence: readonly TimedFix[]): number {
   return (sequence.at(-1)?.elapsedMs ?? 0) - (sequence[0]?.elapsedMs ?? 0);
 }
 
-/** One cached fix does not confirm itself by being delivered again and again. */
+/** Repeated deliveries of one cached fix do not count as confirmation. */
 function isConfirmed(sequence: readonly TimedFix[]): boolean {
   const [firstFix] = sequence;
   return (

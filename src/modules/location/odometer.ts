@@ -8,7 +8,7 @@ import { hasPreciseAccuracy, type TimedFix } from './timed-fix';
 const MIN_STEP_RADII = 1;
 const MAX_STEP_RADII = 3;
 
-/** Given time, noise alone makes a step. This many radii from the mean hold every fix. */
+/** Fixes within this many accuracy radii of the mean position are treated as noise. */
 const RESTING_THRESHOLD_RADII = 3.5;
 
 /** For each fix. Without this limit, the mean position would follow a phone that walks away. */
@@ -17,7 +17,7 @@ const MAX_CENTROID_SHIFT_M = 0.5;
 /** A phone that is slower than this to leave a vertex is at rest. */
 const MIN_WALKING_SPEED_MPS = 0.5;
 
-/** Noise does not form such a line at walking speed, so one ends a rest early. */
+/** Fixes that advance this smoothly at walking speed end the stationary state early. */
 const MIN_LINE_FIX_COUNT = 5;
 const MIN_LINE_SMOOTHNESS = 0.98;
 

@@ -1,7 +1,10 @@
 import { runOnAbort } from '@/lib/utils/abort';
+import {
+  type LocationDependencies,
+  type LocationFix,
+  MAX_FIX_AGE_MS,
+} from '@/modules/device/location-provider';
 import { type Position, UNKNOWN_POSITION } from '@/modules/model/position';
-
-import { type LocationDependencies, type LocationFix, MAX_FIX_AGE_MS } from './location-provider';
 
 /** iOS ends a watch on an error, and can pause it while the phone is stationary. */
 const WATCH_RESTART_TIMEOUT_MS = 8000;

@@ -42,7 +42,7 @@ export function canExtendSequence(sequence: readonly TimedFix[], fix: TimedFix):
   return isReachable(lastFix, fix, calculateMaxSpeedMps(previousFix, lastFix) + meanSpeedGainMps);
 }
 
-/** No speed precedes the first fix of a sequence, so the speed after it has to explain it. */
+/** The first fix of a sequence has no preceding speed, so it is checked against the next one. */
 export function hasStaleFirstFix([first, second, third]: readonly TimedFix[]): boolean {
   if (first === undefined || second === undefined || third === undefined) return false;
   return !isReachable(first, second, calculateMaxSpeedMps(second, third));

@@ -28,7 +28,7 @@ describe('route lines', () => {
     ]);
   });
 
-  it('draws each grade of a stretch without fixes as an estimated line', () => {
+  it('draws each grade of a segment without fixes as an estimated line', () => {
     const lines = filterOverlays(selectOverlays(buildTunnelDrive()), 'estimatedLine');
     expect(lines.map(({ grade }) => grade)).toEqual(['good', 'none', 'good']);
   });
@@ -45,7 +45,7 @@ describe('route lines', () => {
     expect(filterOverlays(selectOverlays(samples), 'line')).toMatchObject([{ grade: 'good' }]);
   });
 
-  it('leaves a stretch of service errors ungraded', () => {
+  it('leaves a segment of service errors ungraded', () => {
     const samples = buildNorthboundSamples([{}, {}, { grade: null, probeFailure: 'serviceError' }]);
     expect(filterOverlays(selectOverlays(samples), 'line')).toMatchObject([
       { grade: 'good' },

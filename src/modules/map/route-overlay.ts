@@ -8,7 +8,7 @@ export type ComparisonCell = {
   change: 'better' | 'same' | 'worse';
 };
 
-/** An `estimatedLine` crosses a stretch without fixes, and a `gap` crosses a pause. */
+/** An `estimatedLine` crosses a segment without fixes, and a `gap` crosses a pause. */
 export type LineKind = 'line' | 'estimatedLine' | 'gap';
 
 export type MarkerContent = { coordinates: Coordinates } & (
@@ -25,7 +25,7 @@ export type MarkerContent = { coordinates: Coordinates } & (
   | { kind: 'position' }
 );
 
-/** One thing on the map, without colors or text. A null grade is a stretch that was not graded. */
+/** One thing on the map, without colors or text. A null grade is a segment that was not graded. */
 export type RouteOverlay = { id: string } & (
   | MarkerContent
   | { kind: LineKind; grade: Grade | null; path: readonly Coordinates[] }

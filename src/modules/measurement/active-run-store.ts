@@ -1,8 +1,7 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
+import type { KeepAwake } from '@/modules/device/device-actions';
 import type { TestType } from '@/modules/model/test-record';
-
-export type KeepAwake = { setKeepAwake: (isEnabled: boolean) => void };
 
 /** The lock that lets only one test run at a time. The screen is awake exactly while it measures. */
 export type ActiveRunState = {

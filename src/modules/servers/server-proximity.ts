@@ -1,4 +1,4 @@
-import type { Locale } from '@/modules/format/locale';
+import type { Locale } from '@/modules/device/device-state';
 import type { Server } from '@/modules/model/server';
 
 /** The area is the part of an IANA time zone name before the slash. */

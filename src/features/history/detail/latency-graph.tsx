@@ -8,7 +8,7 @@ import { spacing } from '@/components/ui/theme';
 import { useFormatters } from '@/hooks/app-context';
 import type { Formatters } from '@/modules/format/formatters';
 import { formatReplyLatency } from '@/modules/format/reply-latency';
-import { convertToGradedEvent } from '@/modules/grading/graded-event';
+import { convertToGradedEvent } from '@/modules/grading/grade-window';
 import { createLatencySeries, type LatencySeries } from '@/modules/grading/latency-series';
 import { SAMPLE_INTERVAL_MS } from '@/modules/measurement/survey/survey-timing';
 import { isGradableSample, type Sample } from '@/modules/model/survey-events';

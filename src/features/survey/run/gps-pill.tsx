@@ -2,7 +2,7 @@ import Satellite from 'lucide-react-native/icons/satellite';
 import type { ReactElement } from 'react';
 
 import { Pill } from '@/components/ui/pill';
-import { canReceiveFixes } from '@/modules/location/location-provider';
+import { canReceiveFixes } from '@/modules/device/location-provider';
 
 import { useLocationAccess } from '../use-location-access';
 import { useRun } from '../use-run';

@@ -4,7 +4,7 @@ import { useStore } from 'zustand';
 import { useStores } from '@/hooks/app-context';
 import { showErrorToast } from '@/hooks/toasts';
 import { useNetworkType } from '@/hooks/use-network-type';
-import { canReceiveFixes } from '@/modules/location/location-provider';
+import { canReceiveFixes } from '@/modules/device/location-provider';
 import {
   SURVEY_DEFINITIONS,
   type SurveyRequest,

@@ -28,7 +28,7 @@ function meetsLimit(metric: SpeedMetric, value: number, limit: number): boolean 
   return isThroughputMetric(metric) ? value >= limit : value < limit;
 }
 
-/** Returns the grade that `value` guarantees. No value guarantees nothing, which is poor. */
+/** Returns the lowest grade that is possible given `value`, which is `poor` for null. */
 function getGuaranteedGrade(threshold: Threshold, value: number | null): VerdictGrade {
   const { metric, goodLimit, fairLimit } = threshold;
   if (value === null || !meetsLimit(metric, value, fairLimit)) return 'poor';
@@ -55,7 +55,7 @@ function calculateMarginRatio({ metric, value, goodLimit }: Requirement): number
   return isThroughputMetric(metric) ? value / goodLimit : goodLimit / value;
 }
 
-/** A known grade decides over an unknown one that cannot be worse. */
+/** A graded requirement takes precedence over an ungraded one that cannot be worse. */
 function selectWeakerRequirement(first: Requirement, second: Requirement): Requirement {
   const firstRank = GRADES.indexOf(getGuaranteedGrade(first, first.value));
   const secondRank = GRADES.indexOf(getGuaranteedGrade(second, second.value));

@@ -1,10 +1,10 @@
 import { gradeLatency } from '@/modules/grading/grade';
 import type { RoomSurvey } from '@/modules/model/test-record';
 
-/** Healthy Wi-Fi adds a few milliseconds. From here it takes up half of the limit for good. */
+/** Half of the latency threshold for `good`. A normal router RTT is a few milliseconds. */
 const SLOW_ROUTER_MIN_RTT_MS = 30;
 
-/** Every reply crosses the Wi-Fi, so a router this much slower than the internet is just busy. */
+/** A router RTT this far above the total RTT measures the router's load, not the Wi-Fi link. */
 const MAX_PLAUSIBLE_ROUTER_RATIO = 2;
 
 /** From this share of lost probes, the medians of the replies leave out too much of a survey. */
@@ -31,18 +31,18 @@ export function diagnoseDelay(routerRttMs: number | null, internetRttMs: number)
   return { cause: getDelayCause(routerRttMs, internetRttMs), routerRttMs, internetRttMs };
 }
 
-/** A quick router does not clear Wi-Fi that dropped, or that could have lost the missing probes. */
+/** A low router RTT does not exclude Wi-Fi as the cause after a disconnection or probe loss. */
 export function diagnoseRoom({ roomSummary, surveySummary }: RoomSurvey): Diagnosis | null {
   const { medianRouterRttMs: routerRttMs, wasWifiLost, worstGrade } = roomSummary;
   const { medianLatencyMs: internetRttMs, lostProbeCount, probeCount } = surveySummary;
   const isTooShort = worstGrade === null;
   if (routerRttMs === null || isTooShort) return null;
 
-  const isRouterQuick = routerRttMs < SLOW_ROUTER_MIN_RTT_MS;
-  if (isRouterQuick && wasWifiLost) return null;
+  const isRouterRttLow = routerRttMs < SLOW_ROUTER_MIN_RTT_MS;
+  if (isRouterRttLow && wasWifiLost) return null;
   if (internetRttMs === null) {
-    return isRouterQuick ? { cause: 'beyondRouter', routerRttMs, internetRttMs } : null;
+    return isRouterRttLow ? { cause: 'beyondRouter', routerRttMs, internetRttMs } : null;
   }
-  if (isRouterQuick && lostProbeCount / probeCount >= HIGH_LOSS_RATIO) return null;
+  if (isRouterRttLow && lostProbeCount / probeCount >= HIGH_LOSS_RATIO) return null;
   return diagnoseDelay(routerRttMs, internetRttMs);
 }

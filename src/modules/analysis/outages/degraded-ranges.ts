@@ -6,14 +6,14 @@ const { windowProbeCount, poorMinLostCount } = GRADE_THRESHOLDS;
 /** `outage` has no reply at all. `slow` has slow replies, or lost probes between replies. */
 export type DegradationKind = 'outage' | 'slow';
 
-/** The indices of a stretch's first and last degraded probes. */
+/** The indices of a segment's first and last degraded probes. */
 export type DegradedRange = { kind: DegradationKind; firstIndex: number; lastIndex: number };
 
 /** `latencyMs` is null for a lost probe. */
 type Probe = { index: number; latencyMs: number | null; isOffline: boolean };
 
 type DegradedRangeDetector = {
-  /** Ordered oldest first. The last range grows while its stretch continues. */
+  /** Ordered oldest first. The last range grows while its segment continues. */
   ranges: readonly DegradedRange[];
   addProbe: (probe: Probe) => void;
   /** Reports a reply whose latency does not describe the network. It still disproves an outage. */
@@ -33,7 +33,7 @@ function isPoorWindow(window: readonly Probe[]): boolean {
 
 /**
  * The five-probe grade turns poor late and recovers later still. This detector uses the same
- * thresholds to confirm a stretch, and takes the boundaries from the probes themselves.
+ * thresholds to confirm a segment, and takes the boundaries from the probes themselves.
  */
 export function createDegradedRangeDetector(): DegradedRangeDetector {
   const ranges: DegradedRange[] = [];

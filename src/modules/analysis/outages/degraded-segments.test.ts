@@ -61,7 +61,7 @@ describe('outages', () => {
     expect(findSegments('XXX.XX')).toMatchObject([{ durationMs: 6000 }, { durationMs: 4000 }]);
   });
 
-  it('separates an outage from the slow stretches around it', () => {
+  it('separates an outage from the slow segments around it', () => {
     expect(findSegments('.SSSXXXXSSS.')).toMatchObject([
       { kind: 'slow', startElapsedMs: 2000, durationMs: 6000 },
       { kind: 'outage', startElapsedMs: 8000, durationMs: 8000 },
@@ -74,7 +74,7 @@ describe('outages', () => {
   });
 });
 
-describe('slow stretches', () => {
+describe('slow segments', () => {
   it('spans the first to the last slow reply', () => {
     expect(findSegments('.....SSSS.....')).toMatchObject([
       { kind: 'slow', startElapsedMs: 10_000, durationMs: 8000 },
@@ -118,7 +118,7 @@ describe('probes that do not describe the network', () => {
     expect(findSegments('..sxxxs..')).toEqual([]);
   });
 
-  it('continues a slow stretch across a speed test, without its latencies', () => {
+  it('continues a slow segment across a speed test, without its latencies', () => {
     expect(findSegments('SSSsssSSS')).toMatchObject([{ probeCount: 6, worstLatencyMs: 200 }]);
   });
 
@@ -161,7 +161,7 @@ describe('positions', () => {
 });
 
 describe('createDegradedSegmentDetector', () => {
-  it('counts a stretch from the probe that confirms it', () => {
+  it('counts a segment from the probe that confirms it', () => {
     const detector = createDegradedSegmentDetector();
     const counts = buildDrive('.XXX.SSS').map((sample) => {
       detector.addEvent(sample);

@@ -10,10 +10,10 @@ import {
   type DegradedRange,
 } from './degraded-ranges';
 
-/** A stretch continues across one of a drive's speed tests, but not across a longer gap. */
+/** A segment continues across one of a drive's speed tests, but not across a longer gap. */
 const MAX_PROBE_GAP_MS = 15_000;
 
-/** One stretch of poor or no connection, from its first degraded probe to the next probe after it. */
+/** One segment of poor or no connection, from its first degraded probe to the next probe after it. */
 export type DegradedSegment = {
   kind: DegradationKind;
   startTimestamp: number;
@@ -36,7 +36,7 @@ export type DegradedSegment = {
 type DegradedSegmentDetector = {
   /** Takes a survey's events in stored order, at a constant cost. */
   addEvent: (event: TestEvent) => void;
-  /** Ranges of sample indexes, including that of a stretch which has not ended. */
+  /** Ranges of sample indexes, including that of a segment which has not ended. */
   ranges: readonly DegradedRange[];
 };
 

@@ -2,7 +2,7 @@ import type { TestEvent } from '@/modules/model/test-event';
 
 import { type DegradedSegment, findDegradedSegments } from './degraded-segments';
 
-/** `captivePortal`: the network answered in the probe service's place. */
+/** `captivePortal`: a response came from a host other than the probe service. */
 export type OutageCause = 'captivePortal' | 'unknown';
 
 export type Outage = DegradedSegment & { cause: OutageCause };

@@ -14,7 +14,7 @@ export type InterruptionSources = {
 /** Android emits no event when only the Wi-Fi name changes. */
 const NETWORK_POLL_INTERVAL_MS = 1000;
 
-/** Null means that the platform withholds the value, which is not a change. */
+/** Returns false if either value is null, which means that the platform did not report it. */
 function hasChanged(knownValue: string | null, value: string | null): boolean {
   return knownValue !== null && value !== null && value !== knownValue;
 }

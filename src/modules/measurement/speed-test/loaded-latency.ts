@@ -6,7 +6,7 @@ import {
 } from '@/modules/network/sockets/round-trip';
 import type { SocketDependencies } from '@/modules/network/sockets/sockets';
 
-/** Long enough for a badly buffered link, whose slowest answers are the point of the figure. */
+/** Exceeds the round trip under severe bufferbloat, so that slow replies are measured. */
 const PROBE_TIMEOUT_MS = 5000;
 
 /** Collects the round trips to one host during one transfer. */

@@ -1,5 +1,5 @@
+import type { LocationProvider } from '@/modules/device/location-provider';
 import { getCurrentFix } from '@/modules/location/current-fix';
-import type { LocationProvider } from '@/modules/location/location-provider';
 import { mayUseCellularData } from '@/modules/model/network';
 import type { FailureReason } from '@/modules/model/speed-result';
 import type { TestEvent } from '@/modules/model/test-event';

@@ -20,7 +20,7 @@ const STREAM_COUNT = 4;
 /** The total for both directions. */
 export const SHORT_SPEED_TEST_DURATION_MS = 5000;
 
-/** An upload whose results take longer than this is in a dead zone, not still draining. */
+/** The timeout for the results of an upload. A longer wait counts as a lost connection. */
 const MAX_UPLOAD_DRAIN_MS = 3000;
 
 export type ShortSpeedTestRequest = {

@@ -81,7 +81,7 @@ function calculateSlowStartMs({ rttMs, streamCount }: TcpTransfer, mbps: number)
   return rttMs * Math.log2(Math.max(1, windowRatio));
 }
 
-/** A recovery from an outage is no rise, so the time before `start` is compared too. */
+/** Also compares the rate before `start`, so that recovery from an outage is not a ramp-up. */
 function isSecondHalfFaster(transfer: TcpTransfer, start: ByteSample, end: ByteSample): boolean {
   const halfMs = (end.elapsedMs - start.elapsedMs) / 2;
   const earlier = findWindowEdge(transfer, start.elapsedMs - halfMs);

@@ -1,7 +1,7 @@
 import type { ThroughputPoint } from '@/modules/model/speed-result';
 import type { ServerInterval, ServerResults } from '@/modules/network/iperf3/server-results';
 
-/** Servers end a test with a fragment of an interval, whose rate is mostly noise. */
+/** The server's last interval can be shorter than this, which makes its rate unreliable. */
 const MIN_INTERVAL_MS = 400;
 
 /** The bytes transferred from the start of a test until `elapsedMs`. */

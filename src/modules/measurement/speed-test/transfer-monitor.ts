@@ -1,7 +1,7 @@
 import type { CancelTimeout, Clock } from '@/lib/utils/clock';
 import { createDeferred } from '@/lib/utils/deferred';
 import type { ThroughputPoint } from '@/modules/model/speed-result';
-import { SILENCE_TIMEOUT_MS } from '@/modules/network/iperf3/protocol';
+import { IDLE_TIMEOUT_MS } from '@/modules/network/iperf3/protocol';
 import type { Session } from '@/modules/network/iperf3/session';
 
 import { type ByteSample, calculateMbpsBetween } from './throughput';
@@ -94,7 +94,7 @@ export function createTransferMonitor(
 
     totalLagMs += lagMs;
     if (elapsedMs >= nextPointMs) addPoint({ elapsedMs, byteCount });
-    if (elapsedMs - lastActivityMs >= SILENCE_TIMEOUT_MS) scope.reportFailure('connectionLost');
+    if (elapsedMs - lastActivityMs >= IDLE_TIMEOUT_MS) scope.reportFailure('connectionLost');
     if (elapsedMs >= durationMs) endTransfer();
   }
 

@@ -13,7 +13,7 @@ import {
 import type { UdpTestResult } from './udp-test';
 import { runUdpUpload } from './udp-upload';
 
-/** A test that delivers this share of its target says nothing about the link's limit. */
+/** A test that delivers this share of its target gives only a lower bound of the link's rate. */
 const FULL_DELIVERY_RATIO = 0.95;
 
 const MIN_MEASUREMENT_MS = 2000;

@@ -1,11 +1,11 @@
+import type { Speech } from '@/modules/device/device-actions';
+import type { LocationDependencies } from '@/modules/device/location-provider';
 import type { GradedSurvey } from '@/modules/grading/grade-window';
-import type { LocationDependencies } from '@/modules/location/location-provider';
 import type { Position } from '@/modules/model/position';
 import type { SurveyEvent } from '@/modules/model/survey-events';
 import type { RouterTimerDependencies } from '@/modules/network/router/router-timer';
 
 import type { DriveTransferDependencies } from './drive/drive-transfers';
-import type { Speech } from './drive/spoken-alerts';
 import type { RunProber, RunProberDependencies } from './run-prober';
 import type { BaseRun } from './survey-state';
 

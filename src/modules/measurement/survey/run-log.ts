@@ -1,6 +1,5 @@
 import { createDegradedSegmentDetector } from '@/modules/analysis/outages/degraded-segments';
-import type { GradedSurvey } from '@/modules/grading/grade-window';
-import { convertToGradedEvent } from '@/modules/grading/graded-event';
+import { convertToGradedEvent, type GradedSurvey } from '@/modules/grading/grade-window';
 import { appendToLatencySeries, EMPTY_LATENCY_SERIES } from '@/modules/grading/latency-series';
 import { createRouteBuilder } from '@/modules/map/route';
 import type { SurveyEvent } from '@/modules/model/survey-events';

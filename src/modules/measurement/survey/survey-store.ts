@@ -2,7 +2,7 @@ import { createStore } from 'zustand/vanilla';
 
 import type { Haptics } from '@/modules/device/device-actions';
 import type { VisibilityMonitor } from '@/modules/device/device-state';
-import { canReceiveFixes } from '@/modules/location/location-provider';
+import { canReceiveFixes } from '@/modules/device/location-provider';
 import { isFinishedTest, type SurveyTest } from '@/modules/model/test-record';
 
 import type { ActiveRunStore } from '../active-run-store';

@@ -4,7 +4,7 @@ import type { Endpoint, SocketDependencies } from '@/modules/network/sockets/soc
 
 import { hasFailure, type Iperf3Error } from './iperf3-error';
 import { listPorts } from './ports';
-import { SILENCE_TIMEOUT_MS, type TestParameters } from './protocol';
+import { IDLE_TIMEOUT_MS, type TestParameters } from './protocol';
 import { openSession, type Session } from './session';
 
 /** A server restarts its listener after every test, and refuses or resets connections meanwhile. */
@@ -31,10 +31,10 @@ type ClientOptions = { server: ServerAddress; firstPort?: number; signal: AbortS
 
 function getRetryPeriodMs(error: unknown, hasPreviousTestEnded: boolean): number {
   // On a lossy link, the message that ends the previous test can take seconds to arrive.
-  if (hasFailure(error, 'busy') && !hasPreviousTestEnded) return SILENCE_TIMEOUT_MS;
+  if (hasFailure(error, 'busy') && !hasPreviousTestEnded) return IDLE_TIMEOUT_MS;
   if (hasFailure(error, 'busy', 'refused')) return LISTENER_RETRY_PERIOD_MS;
   // The user needs time to answer the Local Network prompt.
-  return hasFailure(error, 'localNetworkDenied') ? SILENCE_TIMEOUT_MS : 0;
+  return hasFailure(error, 'localNetworkDenied') ? IDLE_TIMEOUT_MS : 0;
 }
 
 export function createIperf3Client(
@@ -47,7 +47,7 @@ export function createIperf3Client(
   let hasPreviousTestEnded = true;
 
   async function openOnFreePort(parameters: TestParameters): Promise<Session> {
-    const deadlineMs = clock.getMonotonicTimeMs() + SILENCE_TIMEOUT_MS;
+    const deadlineMs = clock.getMonotonicTimeMs() + IDLE_TIMEOUT_MS;
     let portError: Iperf3Error | undefined;
     for (const port of listPorts(server.portRange, endpoint.port)) {
       try {
@@ -55,7 +55,7 @@ export function createIperf3Client(
         return await openSession(dependencies, request);
       } catch (error) {
         if (!hasFailure(error, 'busy', 'refused')) throw error;
-        // One busy port shows that the server is running.
+        // `busy` takes precedence over `refused`, because it shows that the server is running.
         if (portError?.failure !== 'busy') portError = error;
       }
       if (clock.getMonotonicTimeMs() >= deadlineMs) break;

@@ -7,7 +7,7 @@ import { connectTcp } from '@/modules/network/sockets/tcp-connect';
 import { type ControlMessage, createControlReader } from './control-reader';
 import type { FailureScope } from './failure-scope';
 import { Iperf3Error, type Iperf3Failure } from './iperf3-error';
-import { encodeBytes, SILENCE_TIMEOUT_MS, STATES } from './protocol';
+import { encodeBytes, IDLE_TIMEOUT_MS, STATES } from './protocol';
 import type { ServerResults } from './server-results';
 
 const SERVER_CLOSE_TIMEOUT_MS = 1000;
@@ -27,7 +27,7 @@ export type ControlConnection = {
   close: () => Promise<void>;
 };
 
-/** Whatever goes wrong on the connection fails `scope`, which rejects the pending wait. */
+/** Any connection error fails `scope`, which rejects the pending wait. */
 export async function openControlConnection(
   dependencies: SocketDependencies,
   endpoint: Endpoint,
@@ -79,11 +79,11 @@ export async function openControlConnection(
 
   function waitForAnswer<Value>(answer: Promise<Value>): Promise<Value> {
     const failure = receivedStates.has(STATES.TEST_RUNNING) ? 'connectionLost' : 'timeout';
-    return scope.waitWithTimeout(answer, SILENCE_TIMEOUT_MS, failure);
+    return scope.waitWithTimeout(answer, IDLE_TIMEOUT_MS, failure);
   }
 
   const connection = await connectTcp(dependencies, endpoint, {
-    timeoutMs: SILENCE_TIMEOUT_MS,
+    timeoutMs: IDLE_TIMEOUT_MS,
     signal: scope.signal,
     onData: (base64) => readMessages(toByteArray(base64)).forEach(handleMessage),
     onClose: handleClose,

@@ -46,7 +46,7 @@ export function createFailureScope(
     return Promise.race([rejection.promise, promise]);
   }
 
-  // A failure that nothing is waiting for is not an unhandled rejection.
+  // Prevents an unhandled rejection when the scope fails while no `waitFor` is pending.
   rejection.promise.catch(() => {});
   parentSignal.addEventListener('abort', abortScope);
   if (parentSignal.aborted) abortScope();

@@ -19,8 +19,8 @@ export const STATES = {
 /** A JSON message starts with its byte length as a big-endian uint32. */
 export const LENGTH_PREFIX_BYTES = 4;
 
-/** How long a server may stay silent when it owes an answer or data. */
-export const SILENCE_TIMEOUT_MS = 10_000;
+/** The timeout for an expected reply or data from the server. */
+export const IDLE_TIMEOUT_MS = 10_000;
 
 const COOKIE_ALPHABET = 'abcdefghijklmnopqrstuvwxyz234567';
 const COOKIE_CHARACTER_COUNT = 36;

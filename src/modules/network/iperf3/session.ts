@@ -19,7 +19,7 @@ import {
   encodeBytes,
   frameJson,
   LENGTH_PREFIX_BYTES,
-  SILENCE_TIMEOUT_MS,
+  IDLE_TIMEOUT_MS,
   STATES,
   type TestParameters,
 } from './protocol';
@@ -127,7 +127,7 @@ function createSession(
 
   async function openTcpStream(onData?: (base64: string) => void): Promise<TcpSocket> {
     const connection = await connectTcp(dependencies, endpoint, {
-      timeoutMs: SILENCE_TIMEOUT_MS,
+      timeoutMs: IDLE_TIMEOUT_MS,
       signal: scope.signal,
       onData,
       onClose: () => {
@@ -147,7 +147,7 @@ function createSession(
   async function openUdpStream(onDatagram?: DatagramHandler): Promise<UdpSocket> {
     const reply = createDeferred();
     let hasReply = false;
-    // The reply's content depends on the server's version and byte order, and means nothing.
+    // The reply's content is ignored, because it depends on the server's version and byte order.
     const socket = await dependencies.sockets.openUdpSocket(endpoint, (base64, arrivalTimeMs) => {
       if (hasReply) return onDatagram?.(base64, arrivalTimeMs);
       hasReply = true;

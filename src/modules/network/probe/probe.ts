@@ -3,7 +3,6 @@ import type { Clock } from '@/lib/utils/clock';
 import type { ProbeFailure } from '@/modules/model/survey-events';
 
 import { PROBE_HEADER_NAME } from './probe-service';
-import { isServiceErrorStatus } from './service-error';
 
 const PROBE_TIMEOUT_MS = 2000;
 
@@ -36,7 +35,7 @@ function classifyResponse({ status, durationMs, hasHeader }: ProbeResponse): Pro
     return createFailedResult('unexpectedResponse');
   }
   const latencyMs = Math.round(durationMs * 10) / 10;
-  // Like a failing function, an impossible duration says nothing about the connection.
+  // An invalid duration is classified like a service error, so that it is not graded.
   if (!Number.isFinite(latencyMs) || latencyMs <= 0) return createFailedResult('serviceError');
   return { latencyMs, probeFailure: null };
 }
@@ -64,4 +63,12 @@ export async function warmUpRegion(
     probeClient.sendRequest(region, timeoutSignal),
   );
   return response !== null;
+}
+
+/** A proxy or a captive portal that requires authentication. */
+const NETWORK_AUTHENTICATION_STATUSES = [407, 511];
+
+/** An error status crossed the network over TLS, so it is the fault of the service that sent it. */
+export function isServiceErrorStatus(httpStatus: number): boolean {
+  return httpStatus >= 400 && !NETWORK_AUTHENTICATION_STATUSES.includes(httpStatus);
 }

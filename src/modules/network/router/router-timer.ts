@@ -1,9 +1,9 @@
 import type { Clock } from '@/lib/utils/clock';
-import type { NetworkMonitor } from '@/modules/device/device-state';
+import type { GatewayLocator, NetworkMonitor } from '@/modules/device/device-state';
 import { measureRoundTrip } from '@/modules/network/sockets/round-trip';
 import type { Endpoint, Sockets } from '@/modules/network/sockets/sockets';
 
-import { findRouter, type GatewayLocator } from './router';
+import { findRouter } from './router';
 
 /** A search fails until iOS's Local Network prompt is answered, so it is repeated. */
 const SEARCH_RETRY_DELAY_MS = 10_000;

@@ -1,14 +1,10 @@
 import { waitForDelay } from '@/lib/utils/timeouts';
+import type { GatewayLocator } from '@/modules/device/device-state';
 import { measureRoundTrip } from '@/modules/network/sockets/round-trip';
 import type { Endpoint, SocketDependencies } from '@/modules/network/sockets/sockets';
 
 const PORT_TIMEOUT_MS = 1000;
 const SEARCH_RETRY_DELAY_MS = 1000;
-
-export type GatewayLocator = {
-  /** The Wi-Fi gateway's address with each port worth trying; empty when it is unknown. */
-  getGatewayEndpoints: () => Promise<Endpoint[]>;
-};
 
 export type RouterDependencies = SocketDependencies & { gatewayLocator: GatewayLocator };
 

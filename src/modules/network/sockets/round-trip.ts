@@ -18,7 +18,7 @@ export type RoundTripTarget = Endpoint & { roundTripsPerReply?: number };
 
 type ProbeOptions = { timeoutMs: number; signal: AbortSignal };
 
-/** A refusal is an answer: it takes one round trip too. */
+/** A refused connect also counts as a reply, because the RST arrives after one round trip. */
 async function measureHandshakeMs(
   dependencies: SocketDependencies,
   endpoint: Endpoint,

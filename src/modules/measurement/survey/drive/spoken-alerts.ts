@@ -1,3 +1,4 @@
+import type { Speech } from '@/modules/device/device-actions';
 import { isGradableSample, type PauseReason } from '@/modules/model/survey-events';
 
 import type { RunAlerts } from '../survey-definitions';
@@ -14,8 +15,6 @@ const PAUSE_TEXTS: Partial<Record<PauseReason, string>> = {
   background: 'Drive paused. Open Wayping to resume.',
   storageError: 'Drive paused. Storage is full.',
 };
-
-export type Speech = { speakText: (text: string) => void };
 
 export function createSpokenAlerts(speech: Speech): RunAlerts<DriveRun> {
   let consecutiveLostCount = 0;

@@ -2,7 +2,7 @@ import { runWithTimeoutSignal } from '@/lib/utils/abort';
 import type { CancelTimeout, Clock } from '@/lib/utils/clock';
 import { waitForDelay } from '@/lib/utils/timeouts';
 import type { PlayerStatus, VideoPlayer } from '@/modules/device/video-player';
-import { isServiceErrorStatus } from '@/modules/network/probe/service-error';
+import { isServiceErrorStatus } from '@/modules/network/probe/probe';
 
 import { STREAM_BYTES_PER_SECOND } from './data-estimate';
 import type { DriveContext } from './drive-run';

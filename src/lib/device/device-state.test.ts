@@ -1,6 +1,7 @@
 import { getLocales } from 'expo-localization';
+import { AppState, type AppStateStatus } from 'react-native';
 
-import { getDeviceLocale } from './locale';
+import { createDeviceVisibilityMonitor, getDeviceLocale } from './device-state';
 
 jest.mock('expo-localization', () => ({
   getLocales: jest.fn(),
@@ -33,5 +34,26 @@ describe('getDeviceLocale', () => {
 
   it.each(['us', 'uk'])('uses miles in the %s measurement system', (measurementSystem) => {
     expect(getLocaleFor({ measurementSystem }).usesMiles).toBe(true);
+  });
+});
+
+function getVisibilityAfter(statuses: AppStateStatus[]) {
+  const monitor = createDeviceVisibilityMonitor();
+  const [, listener] = jest.mocked(AppState.addEventListener).mock.lastCall!;
+  statuses.forEach((status) => listener(status));
+  return monitor.getState();
+}
+
+describe('device visibility monitor', () => {
+  it('reports background when the user leaves the app', () => {
+    expect(getVisibilityAfter(['inactive', 'background'])).toBe('background');
+  });
+
+  it('stays in the foreground under a system dialog', () => {
+    expect(getVisibilityAfter(['inactive'])).toBe('foreground');
+  });
+
+  it('reports foreground when the user returns', () => {
+    expect(getVisibilityAfter(['background', 'active'])).toBe('foreground');
   });
 });

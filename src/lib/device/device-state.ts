@@ -1,7 +1,20 @@
+import { getCalendars, getLocales } from 'expo-localization';
 import { AppState } from 'react-native';
 import { createStore } from 'zustand/vanilla';
 
-import type { AppVisibility, VisibilityMonitor } from '@/modules/device/device-state';
+import type { AppVisibility, Locale, VisibilityMonitor } from '@/modules/device/device-state';
+
+export function getDeviceLocale(): Locale {
+  const [{ languageTag, regionCode, measurementSystem }] = getLocales();
+  const [{ timeZone, uses24hourClock }] = getCalendars();
+  return {
+    languageTag,
+    regionCode,
+    timeZone,
+    uses24HourClock: uses24hourClock ?? true,
+    usesMiles: measurementSystem === 'us' || measurementSystem === 'uk',
+  };
+}
 
 export function createDeviceVisibilityMonitor(): VisibilityMonitor {
   const store = createStore<AppVisibility>(() => 'foreground');

@@ -1,6 +1,6 @@
 import { buildSample } from '@dev/sample-data/record-builders';
 
-import { convertToGradedEvent } from './graded-event';
+import { convertToGradedEvent } from './grade-window';
 
 const CELLULAR_REPLY = buildSample({ networkType: 'cellular' });
 

@@ -1,4 +1,4 @@
-import { escapeNumericText } from './numeric-text';
+import { escapeNumericText } from './csv';
 
 describe('escapeNumericText', () => {
   it.each(['1/2', '3-4', '9.1.27', 'May 5', '5 September'])('escapes the date %j', (text) => {

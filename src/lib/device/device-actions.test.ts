@@ -1,6 +1,7 @@
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
+import { Linking, Platform } from 'react-native';
 
-import { deviceKeepAwake } from './keep-awake';
+import { deviceKeepAwake, deviceLinkOpener } from './device-actions';
 
 jest.mock('expo-keep-awake', () => ({
   activateKeepAwakeAsync: jest.fn(async () => {}),
@@ -21,5 +22,14 @@ describe('device keep-awake', () => {
     deviceKeepAwake.setKeepAwake(false);
     await jest.runAllTimersAsync();
     expect(logWarning).toHaveBeenCalledWith('setKeepAwake(false) failed', expect.any(Error));
+  });
+});
+
+describe('device link opener', () => {
+  it("opens Android's location switch", async () => {
+    const platform = jest.replaceProperty(Platform, 'OS', 'android');
+    await deviceLinkOpener.openLocationSettings();
+    platform.restore();
+    expect(Linking.sendIntent).toHaveBeenCalledWith('android.settings.LOCATION_SOURCE_SETTINGS');
   });
 });

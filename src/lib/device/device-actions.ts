@@ -1,0 +1,57 @@
+import {
+  impactAsync,
+  ImpactFeedbackStyle,
+  notificationAsync,
+  NotificationFeedbackType,
+} from 'expo-haptics';
+import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
+import { openBrowserAsync } from 'expo-web-browser';
+import { Linking, Platform } from 'react-native';
+
+import type {
+  HapticPattern,
+  Haptics,
+  KeepAwake,
+  LinkOpener,
+} from '@/modules/device/device-actions';
+
+import { deviceLogger } from './logger';
+
+const PLAYERS_BY_PATTERN: Record<HapticPattern, () => Promise<void>> = {
+  start: () => impactAsync(ImpactFeedbackStyle.Medium),
+  success: () => notificationAsync(NotificationFeedbackType.Success),
+  failure: () => notificationAsync(NotificationFeedbackType.Error),
+};
+
+export const deviceHaptics: Haptics = {
+  playHaptic: (pattern) => {
+    PLAYERS_BY_PATTERN[pattern]().catch((error: unknown) =>
+      deviceLogger.logError(`playHaptic(${pattern}) failed`, error),
+    );
+  },
+};
+
+const KEEP_AWAKE_TAG = 'wayping-test';
+
+export const deviceKeepAwake: KeepAwake = {
+  setKeepAwake: (isEnabled) => {
+    const request = isEnabled
+      ? activateKeepAwakeAsync(KEEP_AWAKE_TAG)
+      : deactivateKeepAwake(KEEP_AWAKE_TAG);
+    // Android rejects when there is no activity, and then there is no screen to keep awake.
+    request.catch((error: unknown) =>
+      deviceLogger.logError(`setKeepAwake(${isEnabled}) failed`, error),
+    );
+  },
+};
+
+export const deviceLinkOpener: LinkOpener = {
+  openWebPage: async (url) => {
+    await openBrowserAsync(url);
+  },
+  openAppSettings: () => Linking.openSettings(),
+  openLocationSettings: () =>
+    Platform.OS === 'android'
+      ? Linking.sendIntent('android.settings.LOCATION_SOURCE_SETTINGS')
+      : Linking.openSettings(),
+};

@@ -10,8 +10,11 @@ import { createDeviceVideoPlayer } from '@/lib/device/video-player';
 import { DeviceVideoView } from '@/lib/device/video-view';
 import { createCloudServices } from '@/lib/firebase/cloud-services';
 import { createFirebaseClients } from '@/lib/firebase/firebase-clients';
-import { readFirebaseSettings } from '@/lib/firebase/firebase-settings';
-import { createFunctionUrlResolver, DEFAULT_FUNCTION_REGION } from '@/lib/firebase/function-url';
+import {
+  readFirebaseSettings,
+  createFunctionUrlResolver,
+  DEFAULT_FUNCTION_REGION,
+} from '@/lib/firebase/firebase-settings';
 import { systemClock } from '@/lib/utils/clock';
 import { createStores } from '@/modules/app/stores';
 import { createServerDirectory } from '@/modules/servers/server-directory';

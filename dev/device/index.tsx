@@ -11,7 +11,7 @@ import { createHttpProbeClient } from '@/lib/device/probe-client';
 import { createDeviceVideoPlayer } from '@/lib/device/video-player';
 import { DeviceVideoView } from '@/lib/device/video-view';
 import { createCloudServices } from '@/lib/firebase/cloud-services';
-import { DEFAULT_FUNCTION_REGION } from '@/lib/firebase/function-url';
+import { DEFAULT_FUNCTION_REGION } from '@/lib/firebase/firebase-settings';
 import { createStores } from '@/modules/app/stores';
 import { createEmulatorClients } from '@dev/emulators/emulator-clients';
 import { createEmulatorFunctionUrlResolver } from '@dev/emulators/emulator-settings';

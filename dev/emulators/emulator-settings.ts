@@ -1,5 +1,4 @@
-import type { FirebaseSettings } from '@/lib/firebase/firebase-settings';
-import type { FunctionUrlResolver } from '@/lib/firebase/function-url';
+import type { FirebaseSettings, FunctionUrlResolver } from '@/lib/firebase/firebase-settings';
 import { EMULATOR_PORTS, EMULATOR_PROJECT_ID } from '@dev/endpoints';
 
 /** The emulators accept any API key and app ID. */

@@ -2,7 +2,7 @@ import { setTimeout as waitForTimeout } from 'node:timers/promises';
 
 import { createUserWithEmailAndPassword, inMemoryPersistence } from 'firebase/auth';
 
-import { DEFAULT_FUNCTION_REGION } from '@/lib/firebase/function-url';
+import { DEFAULT_FUNCTION_REGION } from '@/lib/firebase/firebase-settings';
 
 import { createEmulatorClients } from '../emulators/emulator-clients';
 import { createEmulatorFunctionUrlResolver } from '../emulators/emulator-settings';

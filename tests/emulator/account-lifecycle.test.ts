@@ -1,4 +1,4 @@
-import { DEFAULT_FUNCTION_REGION } from '@/lib/firebase/function-url';
+import { DEFAULT_FUNCTION_REGION } from '@/lib/firebase/firebase-settings';
 import { createEmulatorFunctionUrlResolver } from '@dev/emulators/emulator-settings';
 import { EMULATOR_PORTS, EMULATOR_PROJECT_ID, LOOPBACK_HOST } from '@dev/endpoints';
 import { createEmulatorServices } from '@tests/support/emulator-services';

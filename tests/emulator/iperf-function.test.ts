@@ -1,4 +1,4 @@
-import { DEFAULT_FUNCTION_REGION } from '@/lib/firebase/function-url';
+import { DEFAULT_FUNCTION_REGION } from '@/lib/firebase/firebase-settings';
 import { systemClock } from '@/lib/utils/clock';
 import { createServerDirectory } from '@/modules/servers/server-directory';
 import { createEmulatorFunctionUrlResolver } from '@dev/emulators/emulator-settings';

@@ -1,4 +1,4 @@
-import { DEFAULT_FUNCTION_REGION } from '@/lib/firebase/function-url';
+import { DEFAULT_FUNCTION_REGION } from '@/lib/firebase/firebase-settings';
 import { STREAM_BYTES_PER_SECOND } from '@/modules/measurement/survey/drive/data-estimate';
 import { createEmulatorFunctionUrlResolver } from '@dev/emulators/emulator-settings';
 import { LOOPBACK_HOST } from '@dev/endpoints';

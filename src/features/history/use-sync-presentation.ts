@@ -8,7 +8,7 @@ import { useStore } from 'zustand';
 import type { TextColor } from '@/components/ui/text';
 import { useStores } from '@/hooks/app-context';
 import type { Test } from '@/modules/model/test-record';
-import { getTestSyncStatus, type TestSyncStatus } from '@/modules/sync/test-sync-status';
+import { getTestSyncStatus, type TestSyncStatus } from '@/modules/sync/test-collection';
 
 type SyncPresentation = { label: string; icon: LucideIcon; color: TextColor };
 

@@ -1,4 +1,4 @@
-import { readFirebaseSettings } from './firebase-settings';
+import { createFunctionUrlResolver, readFirebaseSettings } from './firebase-settings';
 
 const VARIABLES = {
   EXPO_PUBLIC_FIREBASE_API_KEY: 'key',
@@ -22,5 +22,13 @@ describe('readFirebaseSettings', () => {
   it.each(Object.keys(VARIABLES))('names %s when it is blank', (name) => {
     Object.assign(process.env, { [name]: ' ' });
     expect(readFirebaseSettings).toThrow(`Environment variable ${name} is not set`);
+  });
+});
+
+describe('createFunctionUrlResolver', () => {
+  it('returns the URL of a function in a region', () => {
+    expect(createFunctionUrlResolver('wayping')('europe-west1', 'probe')).toBe(
+      'https://europe-west1-wayping.cloudfunctions.net/probe',
+    );
   });
 });

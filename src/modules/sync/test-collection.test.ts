@@ -3,7 +3,7 @@ import { MAX_CHUNK_LENGTH } from '@dev/stand-ins/cloud/fake-rules';
 import { launchFakePhonePair } from '@tests/support/fake-phone-pair';
 import { syncPhones } from '@tests/support/sync-phone';
 
-import { serializeChunks } from './test-collection';
+import { getTestSyncStatus, serializeChunks } from './test-collection';
 
 const LONGEST_NUMBER = -1.2345678901234567e-100;
 
@@ -53,5 +53,20 @@ describe('a test from a later release', () => {
   it('keeps its unknown event kinds and event fields', async () => {
     const { chunksById } = await uploadFromSecondPhone();
     expect(JSON.parse(chunksById.get('speed')!.get(0)!.content)).toEqual(events);
+  });
+});
+
+describe('getTestSyncStatus', () => {
+  it('returns local for a test without an owner', () => {
+    expect(getTestSyncStatus(buildTest(), null)).toBe('local');
+  });
+
+  it.each([
+    ['pending', 'owner'],
+    ['signedOut', null],
+    ['otherAccount', 'other-user'],
+  ])('returns %s for a pending test when syncingUserId is %s', (expectedStatus, syncingUserId) => {
+    const test = buildTest({ userId: 'owner', syncState: 'pending' });
+    expect(getTestSyncStatus(test, syncingUserId)).toBe(expectedStatus);
   });
 });

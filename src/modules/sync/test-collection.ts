@@ -4,7 +4,7 @@ import { readStoredEvents } from '@/modules/history/event-files';
 import type { HistoryStore } from '@/modules/history/history-store';
 import { parseStoredTest } from '@/modules/model/migrations';
 import { type StoredEvent, storedEventSchema } from '@/modules/model/test-event';
-import type { TestRecord } from '@/modules/model/test-record';
+import type { SyncState, Test, TestRecord } from '@/modules/model/test-record';
 import type { FileStore } from '@/modules/storage/file-store';
 import { parseJson } from '@/modules/storage/json-codec';
 
@@ -55,4 +55,14 @@ export function createTestCollection({
       return 'saved';
     },
   };
+}
+
+/** `signedOut` and `otherAccount` mean that the test has an owner but does not sync now. */
+export type TestSyncStatus = SyncState | 'signedOut' | 'otherAccount';
+
+/** `syncingUserId` is the account that this phone syncs, or null. */
+export function getTestSyncStatus(test: Test, syncingUserId: string | null): TestSyncStatus {
+  if (test.userId === null) return 'local';
+  if (syncingUserId === null) return 'signedOut';
+  return test.userId === syncingUserId ? test.syncState : 'otherAccount';
 }

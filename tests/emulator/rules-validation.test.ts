@@ -8,7 +8,12 @@ import {
 
 import { networkTypeSchema } from '@/modules/model/network';
 import { driveModeSchema } from '@/modules/model/survey-summary';
-import { createTombstone, MAX_NAME_LENGTH, TEST_TYPES } from '@/modules/model/test-record';
+import {
+  createTombstone,
+  type TestRecord,
+  MAX_NAME_LENGTH,
+  TEST_TYPES,
+} from '@/modules/model/test-record';
 import { MAX_CHUNK_COUNT } from '@/modules/sync/cloud-format';
 import { buildSpeedResult, buildTest } from '@dev/sample-data/record-builders';
 import {
@@ -70,7 +75,7 @@ function writeDocument(path: string, data: object) {
   return database.doc(`users/${userId}/tests/${path}`).set(Object.fromEntries(fields));
 }
 
-function writeTest(changes: object, test = buildTest()) {
+function writeTest(changes: object, test: TestRecord = buildTest()) {
   return writeDocument('test-1', { ...buildTestDocument(userId, test), ...changes });
 }
 

@@ -1,4 +1,4 @@
-import { createTombstone } from '@/modules/model/test-record';
+import { createTombstone, type TestRecord } from '@/modules/model/test-record';
 import { type DocumentData, encodeDocument } from '@/modules/sync/cloud-format';
 import type { DocumentKey, SyncBackend } from '@/modules/sync/sync-backend';
 import { TEST_DOCUMENT_FIELD_NAMES } from '@/modules/sync/test-collection';
@@ -17,7 +17,7 @@ describe.each([
   let backend: SyncBackend;
   let key: DocumentKey;
 
-  function buildData(changes: object = {}, test = buildTest({ updatedAt: 1000 })) {
+  function buildData(changes: object = {}, test: TestRecord = buildTest({ updatedAt: 1000 })) {
     return {
       ...encodeDocument({ ...test, userId: key.userId }, TEST_DOCUMENT_FIELD_NAMES, 0),
       ...changes,

@@ -5,7 +5,7 @@ import fc from 'fast-check';
 import { BackendError } from '@/lib/utils/backend-error';
 import { listFinishedTests } from '@/modules/history/finished-tests';
 import type { TestEvent } from '@/modules/model/test-event';
-import type { Test } from '@/modules/model/test-record';
+import type { TestRecord } from '@/modules/model/test-record';
 import { START_TIMESTAMP } from '@dev/sample-data/record-builders';
 import { createFakeCloudServices } from '@dev/stand-ins/cloud/fake-cloud-services';
 import { createFakeNetworkMonitor } from '@dev/stand-ins/fake-network-monitor';
@@ -57,7 +57,7 @@ async function simulateSteps(steps: Step[]) {
   await phoneC.signIn(login);
   const clients = [phoneA, phoneB, phoneC].map((phone) => holdRequests(phone, []));
   const eventsByTestId = new Map<string, TestEvent[]>();
-  const savedVersions: Test[] = [];
+  const savedVersions: TestRecord[] = [];
 
   async function performAction({ phoneIndex, action, choiceIndex }: Step, stepIndex: number) {
     const { phone, heldRequests } = clients[phoneIndex]!;
@@ -108,7 +108,7 @@ async function simulateSteps(steps: Step[]) {
 }
 
 /** The versions that may win: the latest ones, and of those the tombstones if there are any. */
-function listWinningVersions(versions: Test[]) {
+function listWinningVersions(versions: TestRecord[]) {
   const latestUpdatedAt = Math.max(...versions.map((version) => version.updatedAt));
   const latestVersions = versions.filter((version) => version.updatedAt === latestUpdatedAt);
   const isDeleted = latestVersions.some((version) => version.deleted);

@@ -13,6 +13,7 @@ import { calculateAxisTicks, downsampleThroughput } from './throughput-scale';
 
 const AXIS_LABEL_WIDTH = 40;
 const MARKER_SIZE = 10;
+const SPARKLINE_HEIGHT = 28;
 
 type ThroughputChartProps = {
   direction: TransferDirection;
@@ -88,6 +89,29 @@ export function ThroughputChart({
       height={height}
       summary={`${label} graph: ${description}`}
       renderChart={renderChart}
+    />
+  );
+}
+
+type SparklineProps = { points: readonly ThroughputPoint[]; color: string };
+
+/** A small chart of throughput over time, without axes. */
+export function Sparkline({ points, color }: SparklineProps): ReactElement {
+  const valuesMbps = downsampleThroughput(points);
+  return (
+    <ChartFrame
+      height={SPARKLINE_HEIGHT}
+      summary={null}
+      renderChart={(width) => (
+        <LinePlot
+          hasFill
+          values={valuesMbps}
+          maxValue={Math.max(...valuesMbps)}
+          width={width}
+          height={SPARKLINE_HEIGHT}
+          color={color}
+        />
+      )}
     />
   );
 }

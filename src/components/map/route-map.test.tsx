@@ -95,7 +95,7 @@ describe('route map content', () => {
     ]);
   });
 
-  it('says so when there is no position yet', () => {
+  it('shows a placeholder when there is no position yet', () => {
     renderMap({ sampleCount: 0 });
     expect(screen.getByText('No position yet')).toBeOnTheScreen();
   });

@@ -8,7 +8,7 @@ import type { SpeedComparison } from '@/modules/analysis/comparison/speed-compar
 import type { Formatters } from '@/modules/format/formatters';
 import { getTestTitle } from '@/modules/format/test-title';
 
-import { comparesTwoSpots } from './run-labels';
+import { hasDifferentSpots } from './run-labels';
 import { capitalizeText, CHANGE_ADJECTIVES, joinPhrases } from './sentences';
 
 /** From this difference in loss ratio, the user needs to know why it is not called a change. */
@@ -33,9 +33,9 @@ type SubjectChange = { subject: string; change: FigureChange | null };
 
 export function getOutcomeTitle(comparison: Comparison): string {
   const { kind, outcome, before, after } = comparison;
-  if (outcome === 'same' && comparesTwoSpots(comparison)) return 'No clear difference';
+  if (outcome === 'same' && hasDifferentSpots(comparison)) return 'No clear difference';
   if (outcome !== 'better' && outcome !== 'worse') return FIXED_TITLES[outcome];
-  if (comparesTwoSpots(comparison))
+  if (hasDifferentSpots(comparison))
     return `${getTestTitle(after)} is ${CHANGE_ADJECTIVES[outcome]} than ${getTestTitle(before)}`;
 
   const subjects = { speed: 'The connection', route: 'The route', room: getTestTitle(after) };

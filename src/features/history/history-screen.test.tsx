@@ -103,7 +103,7 @@ describe('deleting from the list', () => {
     expect(deleteSharedCopy).not.toHaveBeenCalled();
   });
 
-  it('says so when the deletion fails', async () => {
+  it('shows an error when the deletion fails', async () => {
     const { fileStore } = await deleteSpeedTest();
     fileStore.setDiskFull(true);
     await advanceTime(8000);

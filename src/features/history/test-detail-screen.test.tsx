@@ -28,7 +28,7 @@ describe('test detail', () => {
     expect(screen.getByLabelText('Download: 214 Mbit/s')).toBeOnTheScreen();
   });
 
-  it('shows no latency for a worst moment without a reply', async () => {
+  it('shows no latency for a worst grade window without a reply', async () => {
     await renderTestDetail('garden-shed');
     expect(screen.getByLabelText('Worst: Poor, No reply')).toBeOnTheScreen();
   });
@@ -38,7 +38,7 @@ describe('test detail', () => {
     expect(screen.getByText('No route to show')).toBeOnTheScreen();
   });
 
-  it('marks the touched moment of the graph on the map', async () => {
+  it('marks the selected sample of the graph on the map', async () => {
     await renderTestDetail('too-short');
     const graph = screen.getByRole('img', { name: /^Latency graph/ });
 
@@ -48,7 +48,7 @@ describe('test detail', () => {
     expect(shapes.at(-1)).toMatchObject({ id: 'marked', coordinates: { lat: 52.3701, lon: 4.89 } });
   });
 
-  it('says so when another phone deletes the open test', async () => {
+  it('shows the deleted state when another phone deletes the open test', async () => {
     const { historyStore } = await renderTestDetail('speed-cellular');
     act(() => historyStore.getState().deleteTest('speed-cellular'));
     expect(screen.getByText(/was deleted/)).toBeOnTheScreen();
@@ -106,7 +106,7 @@ describe('sharing', () => {
     expect(screen.getByRole('button', { name: /write 1\.5$/ })).toBeDisabled();
   });
 
-  it('says so when the file cannot be written', async () => {
+  it('shows an error when the file cannot be written', async () => {
     const { fileSharer } = await renderTestDetail('speed-cellular');
     jest.spyOn(fileSharer, 'shareFile').mockRejectedValue(new Error('ENOSPC'));
     await shareTest(/^CSV with semicolons/);

@@ -26,7 +26,7 @@ function getRow(name: RegExp) {
 }
 
 describe('server picker', () => {
-  it('shows a latency while a silent server is still being probed', async () => {
+  it('shows a latency while an unresponsive server is still being probed', async () => {
     const { services, farServer } = createSpeedPhone();
     farServer.behavior.interceptConnect = () => 'timeout';
     await renderPicker(services);

@@ -15,7 +15,7 @@ import { findBestCandidate, listAlternativeServers } from '@/modules/servers/ser
 
 import type { TestSetup } from './use-test-setup';
 
-type RemedyProps = { failedTest: SpeedTest; setup: TestSetup };
+type RecoveryProps = { failedTest: SpeedTest; setup: TestSetup };
 
 function TcpRetryButton({ setup }: { setup: TestSetup }): ReactElement {
   const { settingsStore, speedTestStore } = useStores();
@@ -30,7 +30,7 @@ function TcpRetryButton({ setup }: { setup: TestSetup }): ReactElement {
 }
 
 /** Renders nothing once every alternative has turned out to be busy or unreachable. */
-function AlternativeServerButton({ failedTest, setup }: RemedyProps): ReactElement | null {
+function AlternativeServerButton({ failedTest, setup }: RecoveryProps): ReactElement | null {
   const { settingsStore, speedTestStore } = useStores();
   const { builtInServers } = useServers();
   const alternatives = listAlternativeServers(builtInServers, failedTest, useFinishedTests());
@@ -51,10 +51,10 @@ function AlternativeServerButton({ failedTest, setup }: RemedyProps): ReactEleme
   );
 }
 
-function RemedyButton({ failedTest, setup }: RemedyProps): ReactElement | null {
+function RecoveryButton({ failedTest, setup }: RecoveryProps): ReactElement | null {
   const failureCause = getFailureCause(failedTest);
   if (failureCause === 'udpBlocked') return <TcpRetryButton setup={setup} />;
-  // The remedy is in the phone's settings. Another server would only measure cellular.
+  // Only the phone's settings can fix this. Any other server would measure the cellular link.
   if (failureCause === 'localServerOnCellular') return null;
   return <AlternativeServerButton failedTest={failedTest} setup={setup} />;
 }
@@ -84,7 +84,7 @@ export function OutcomeActions({
   }
   return (
     <>
-      <RemedyButton failedTest={test} setup={setup} />
+      <RecoveryButton failedTest={test} setup={setup} />
       <ButtonRow>
         <Button
           label="All servers"

@@ -62,7 +62,7 @@ describe('a result', () => {
     expect(screen.getByRole('heading', { name: 'Speed test' })).toBeOnTheScreen();
   });
 
-  it('gives way to Start when closed', async () => {
+  it('is replaced by Start when closed', async () => {
     await renderSpeedScreen();
     await runTest();
     await pressButton('Close result');
@@ -85,7 +85,7 @@ describe('a result', () => {
     expect(screen.getByText('A test uses about 38 MB')).toBeOnTheScreen();
   });
 
-  it('can be saved again after the disk refused it', async () => {
+  it('can be saved again after a failed write', async () => {
     jest.spyOn(console, 'warn').mockImplementationOnce(() => {});
     const { services, stores } = await renderSpeedScreen();
     services.fileStore.setDiskFull(true);

@@ -20,7 +20,7 @@ describe('diagnosis', () => {
     expect(screen.getByText('Fast, but slower to respond while uploading')).toBeOnTheScreen();
   });
 
-  it('blames the Wi-Fi for a slow router', () => {
+  it('attributes a high router round-trip time to Wi-Fi', () => {
     renderCard({ routerRttMs: 90, latencyMs: 110 });
     expect(screen.getByText(/90 ms.*110 ms.*most likely in your Wi-Fi/)).toBeOnTheScreen();
   });

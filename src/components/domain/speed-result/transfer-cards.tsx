@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Sparkline } from '@/components/charts/sparkline';
+import { Sparkline } from '@/components/charts/throughput-chart';
 import { Card } from '@/components/ui/card';
 import { MetricValue } from '@/components/ui/metric';
 import { Text } from '@/components/ui/text';

@@ -1,9 +1,12 @@
+import type { LucideIcon } from 'lucide-react-native';
+import Globe from 'lucide-react-native/icons/globe';
+import Router from 'lucide-react-native/icons/router';
 import Timer from 'lucide-react-native/icons/timer';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { RoomDiagnosisNotice } from '@/components/domain/analysis/room-diagnosis-notice';
+import { describeDiagnosis } from '@/components/domain/analysis/diagnosis-presentation';
 import { SpotLinks } from '@/components/domain/analysis/spot-links';
 import { GradeBadge } from '@/components/domain/badge';
 import { GRADE_PRESENTATIONS } from '@/components/domain/grade-presentation';
@@ -15,6 +18,7 @@ import { Text } from '@/components/ui/text';
 import { spacing } from '@/components/ui/theme';
 import { useIsCompactHeight } from '@/components/ui/use-is-compact-height';
 import { useFormatters } from '@/hooks/app-context';
+import { type DelayCause, diagnoseRoom } from '@/modules/analysis/assessment/diagnosis';
 import { formatReplyLatency } from '@/modules/format/reply-latency';
 import type { Grade } from '@/modules/model/grade';
 import type { RoomSummary } from '@/modules/model/survey-summary';
@@ -22,6 +26,25 @@ import type { RoomSurvey } from '@/modules/model/test-record';
 
 import { SurveyLatencyCard, SurveySummaryCard } from './survey-cards';
 import { EmbeddedMap, useTestMap } from './test-map';
+
+const CAUSE_PRESENTATIONS: Record<DelayCause, { title: string; icon: LucideIcon }> = {
+  wifi: { title: 'Wi-Fi is the weak link here', icon: Router },
+  beyondRouter: { title: 'Your Wi-Fi responds quickly here', icon: Globe },
+  both: { title: 'Wi-Fi is part of the delay here', icon: Router },
+};
+
+function RoomDiagnosisNotice({ test }: { test: RoomSurvey }): ReactElement | null {
+  const formatters = useFormatters();
+  const diagnosis = diagnoseRoom(test);
+  if (diagnosis === null) return null;
+  return (
+    <Notice
+      {...CAUSE_PRESENTATIONS[diagnosis.cause]}
+      tone="accent"
+      message={describeDiagnosis(formatters, diagnosis, 'internet')}
+    />
+  );
+}
 
 type GradeWindowMetricProps = { label: string; grade: Grade | null; latencyMs: number | null };
 

@@ -2,7 +2,6 @@ import Database from 'lucide-react-native/icons/database';
 import MapPinOff from 'lucide-react-native/icons/map-pin-off';
 import type { ReactElement } from 'react';
 
-import { DegradedSegmentList } from '@/components/domain/analysis/degraded-segment-list';
 import type { LoadedTest } from '@/components/domain/test-loader';
 import { Notice } from '@/components/ui/notice';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
@@ -10,6 +9,7 @@ import type { Coordinates } from '@/modules/model/position';
 import { isGradableSample } from '@/modules/model/survey-events';
 import { getDriveMode, type RouteSurvey } from '@/modules/model/test-record';
 
+import { DegradedSegmentList } from './degraded-segment-list';
 import { SpeedSampleSection, StallSection } from './drive-sections';
 import { SurveyLatencyCard, SurveySummaryCard } from './survey-cards';
 import { EmbeddedMap, useTestMap } from './test-map';

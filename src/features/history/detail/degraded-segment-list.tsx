@@ -1,5 +1,6 @@
 import { type ReactElement, useState } from 'react';
 
+import { GRADE_PRESENTATIONS } from '@/components/domain/grade-presentation';
 import { ListCard } from '@/components/ui/card';
 import { IconTile } from '@/components/ui/icon-tile';
 import { ListRow } from '@/components/ui/list-row';
@@ -10,8 +11,6 @@ import { useFormatters } from '@/hooks/app-context';
 import type { DegradedSegment } from '@/modules/analysis/outages/degraded-segments';
 import type { Formatters } from '@/modules/format/formatters';
 import type { Grade } from '@/modules/model/grade';
-
-import { GRADE_PRESENTATIONS } from '../grade-presentation';
 
 const MIN_SORTABLE_COUNT = 6;
 

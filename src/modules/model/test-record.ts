@@ -32,7 +32,7 @@ const baseRecordSchema = createStoredObjectSchema({
 });
 
 /** The fields of every test type. */
-export const baseTestSchema = baseRecordSchema.extend({
+const baseTestSchema = baseRecordSchema.extend({
   name: z.string().nullable(),
   failureReason: failureReasonSchema.nullable(),
   carrierOrSsid: z.string().nullable(),
@@ -55,17 +55,15 @@ export type TestType = Test['type'];
 export type SyncState = Test['syncState'];
 
 export type SpeedTest = Extract<Test, { type: 'speed' }>;
-export type CoverageSurvey = Extract<Test, { type: 'coverage' }>;
-export type DriveSurvey = Extract<Test, { type: 'drive' }>;
 export type RoomSurvey = Extract<Test, { type: 'room' }>;
-export type RouteSurvey = CoverageSurvey | DriveSurvey;
+export type RouteSurvey = Extract<Test, { type: 'coverage' | 'drive' }>;
 export type SurveyTest = Exclude<Test, SpeedTest>;
 export type SurveyType = SurveyTest['type'];
 
 export const TEST_TYPES = testSchema.options.map(({ shape }) => shape.type.value);
 
 /** A deleted test. It keeps the byte counts, because deleting a test does not undo its data use. */
-export const tombstoneSchema = baseRecordSchema.extend({
+const tombstoneSchema = baseRecordSchema.extend({
   type: z.enum(TEST_TYPES),
   deleted: z.literal(true),
 });

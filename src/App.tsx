@@ -17,7 +17,7 @@ import { StateView } from '@/components/ui/state-view';
 import { ThemeProvider } from '@/components/ui/theme-provider';
 import { ToastHost } from '@/components/ui/toast-host';
 import { AppContext, type AppDependencies } from '@/hooks/app-context';
-import { launchApp } from '@/modules/app/launch';
+import { launchApp } from '@/modules/app/stores';
 import { createFormatters } from '@/modules/format/formatters';
 
 import { RootNavigator } from './root-navigator';

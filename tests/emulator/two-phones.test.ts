@@ -1,6 +1,5 @@
 import { type CancelTimeout, type Clock, systemClock } from '@/lib/utils/clock';
-import { launchApp } from '@/modules/app/launch';
-import { createStores } from '@/modules/app/stores';
+import { createStores, launchApp } from '@/modules/app/stores';
 import { readEvents } from '@/modules/history/event-files';
 import { listFinishedTests } from '@/modules/history/finished-tests';
 import { DEFAULT_SETTINGS } from '@/modules/model/settings';

@@ -49,3 +49,12 @@ export function createStores(services: Services): Stores {
     syncStore: createSyncStore({ ...dependencies, accountStore, collections }),
   };
 }
+
+/** Resolves when the first screen can render. History continues to load after that. */
+export async function launchApp(services: Services, stores: Stores): Promise<void> {
+  await Promise.all([
+    stores.settingsStore.getState().loadSettings(),
+    services.networkMonitor.refreshState(),
+  ]);
+  void stores.historyStore.getState().loadHistory();
+}

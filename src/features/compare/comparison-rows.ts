@@ -3,7 +3,7 @@ import {
   METRIC_PRESENTATIONS,
 } from '@/components/domain/analysis/metric-presentation';
 import { isThroughputMetric } from '@/modules/analysis/assessment/speed-metrics';
-import type { FigureChange } from '@/modules/analysis/comparison/change';
+import type { MetricChange } from '@/modules/analysis/comparison/change';
 import type { Comparison } from '@/modules/analysis/comparison/comparison';
 import type { SpeedComparison } from '@/modules/analysis/comparison/speed-comparison';
 import type { Formatters } from '@/modules/format/formatters';
@@ -16,7 +16,7 @@ export type ComparisonRow = {
   label: string;
   before: string | null;
   after: string | null;
-  change?: FigureChange | null;
+  change?: MetricChange | null;
 };
 
 type TextsByLabel = Record<string, string | null>;

@@ -1,5 +1,5 @@
 import { METRIC_PRESENTATIONS } from '@/components/domain/analysis/metric-presentation';
-import { CLEAR_CHANGES, type FigureChange } from '@/modules/analysis/comparison/change';
+import { SIGNIFICANT_CHANGES, type MetricChange } from '@/modules/analysis/comparison/change';
 import type { Comparison } from '@/modules/analysis/comparison/comparison';
 import type { ProbeComparison } from '@/modules/analysis/comparison/probe-comparison';
 import type { RoomComparison } from '@/modules/analysis/comparison/room-comparison';
@@ -29,7 +29,7 @@ const FIXED_TITLES = {
 };
 
 /** `subject` names the metric in the middle of a sentence. */
-type SubjectChange = { subject: string; change: FigureChange | null };
+type SubjectChange = { subject: string; change: MetricChange | null };
 
 export function getOutcomeTitle(comparison: Comparison): string {
   const { kind, outcome, before, after } = comparison;
@@ -42,7 +42,7 @@ export function getOutcomeTitle(comparison: Comparison): string {
   return `${subjects[kind]} got ${CHANGE_ADJECTIVES[outcome]}`;
 }
 
-function listSubjects(subjectChanges: readonly SubjectChange[], change: FigureChange): string[] {
+function listSubjects(subjectChanges: readonly SubjectChange[], change: MetricChange): string[] {
   return subjectChanges.filter((entry) => entry.change === change).map(({ subject }) => subject);
 }
 
@@ -60,7 +60,7 @@ function describeSpeedOutcome({ outcome, metrics }: SpeedComparison): string {
     subject: METRIC_PRESENTATIONS[metric].subject.toLowerCase(),
     change,
   }));
-  const sentences = CLEAR_CHANGES.flatMap((change) => {
+  const sentences = SIGNIFICANT_CHANGES.flatMap((change) => {
     const subjects = listSubjects(subjectChanges, change);
     return subjects.length === 0
       ? []
@@ -92,7 +92,7 @@ function describeRoomOutcome(formatters: Formatters, comparison: RoomComparison)
       : 'Any difference is too small to notice, or within the surveys’ own variation.';
   }
 
-  const burstPhrases = CLEAR_CHANGES.map((change) => {
+  const burstPhrases = SIGNIFICANT_CHANGES.map((change) => {
     if (lossChange === change || outageChange === change) return LOSS_PHRASES[change];
     return spikeChange === change && latencyChange !== change ? SPIKE_PHRASES[change] : null;
   });
@@ -112,11 +112,11 @@ function describeRouteOutcome(formatters: Formatters, comparison: RouteCompariso
     { subject: 'upload speed', change: driveChanges.upload },
     { subject: 'video playback', change: driveChanges.stalls },
   ];
-  const sharePhrases = CLEAR_CHANGES.filter((change) => cellCounts[change] > 0).map(
+  const sharePhrases = SIGNIFICANT_CHANGES.filter((change) => cellCounts[change] > 0).map(
     (change) =>
       `${formatters.formatPercent(cellCounts[change] / cells.length)} of the way is ${CHANGE_ADJECTIVES[change]}`,
   );
-  const drivePhrases = CLEAR_CHANGES.flatMap((change) =>
+  const drivePhrases = SIGNIFICANT_CHANGES.flatMap((change) =>
     listSubjects(driveSubjectChanges, change).map(
       (subject) => `${subject} is ${CHANGE_ADJECTIVES[change]}`,
     ),

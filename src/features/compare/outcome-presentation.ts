@@ -8,7 +8,7 @@ import RouteOff from 'lucide-react-native/icons/route-off';
 import Timer from 'lucide-react-native/icons/timer';
 
 import type { Tone } from '@/components/ui/theme';
-import type { FigureChange } from '@/modules/analysis/comparison/change';
+import type { MetricChange } from '@/modules/analysis/comparison/change';
 import type { Comparison } from '@/modules/analysis/comparison/comparison';
 
 export const OUTCOME_PRESENTATIONS: Record<
@@ -24,7 +24,7 @@ export const OUTCOME_PRESENTATIONS: Record<
   noOverlap: { icon: RouteOff, tone: 'none' },
 };
 
-export const CHANGE_LABELS: Record<FigureChange, string> = {
+export const CHANGE_LABELS: Record<MetricChange, string> = {
   better: 'Better',
   same: 'No clear change',
   worse: 'Worse',

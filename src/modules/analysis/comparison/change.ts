@@ -8,12 +8,12 @@ const MIN_DELAY_CHANGE_MS = 5;
 export type Change = ComparisonCell['change'];
 export type OverallChange = Change | 'mixed';
 
-export const CLEAR_CHANGES = ['better', 'worse'] as const;
+export const SIGNIFICANT_CHANGES = ['better', 'worse'] as const;
 
 /** `inconclusive` means that both runs measured a figure, but too little of it to compare. */
-export type FigureChange = Change | 'inconclusive';
+export type MetricChange = Change | 'inconclusive';
 
-export function combineChanges(changes: readonly (FigureChange | null)[]): OverallChange {
+export function combineChanges(changes: readonly (MetricChange | null)[]): OverallChange {
   const hasBetter = changes.includes('better');
   if (changes.includes('worse')) return hasBetter ? 'mixed' : 'worse';
   return hasBetter ? 'better' : 'same';
@@ -21,14 +21,14 @@ export function combineChanges(changes: readonly (FigureChange | null)[]): Overa
 
 /** Like `combineChanges`, but never `same` while a figure is inconclusive. */
 export function combineFigureChanges(
-  changes: readonly (FigureChange | null)[],
+  changes: readonly (MetricChange | null)[],
 ): OverallChange | 'inconclusive' {
   const change = combineChanges(changes);
   return change === 'same' && changes.includes('inconclusive') ? 'inconclusive' : change;
 }
 
 /** A figure's `change` counts when its series agree. A null `seriesChange` is too short a series. */
-export function confirmChange(change: Change, seriesChange: Change | null): FigureChange {
+export function confirmChange(change: Change, seriesChange: Change | null): MetricChange {
   if (change === 'same' || change === seriesChange) return change;
   return seriesChange === null ? 'inconclusive' : 'same';
 }

@@ -7,7 +7,7 @@ import type { SurveySummary } from '@/modules/model/survey-summary';
 import { filterEvents } from '@/modules/model/test-event';
 
 import { MIN_INTERRUPTION_CHANGE_MS } from './burst-comparison';
-import type { Change, FigureChange } from './change';
+import type { Change, MetricChange } from './change';
 import type { ComparedRun } from './compared-run';
 import { getCellKey, type Grid } from './route-grid';
 import { compareThroughputs } from './throughput-comparison';
@@ -21,7 +21,7 @@ const CRITICAL_Z = 2.58;
 const MEDIAN_FIELDS = { download: 'medianDownMbps', upload: 'medianUpMbps' } as const;
 
 /** A change is null unless both runs measured its figure. */
-export type DriveChanges = Record<TransferDirection | 'stalls', FigureChange | null>;
+export type DriveChanges = Record<TransferDirection | 'stalls', MetricChange | null>;
 
 function wasDataLimitReached({ test }: ComparedRun): boolean {
   return test.type === 'drive' && test.surveySummary.wasDataLimitReached;
@@ -62,7 +62,7 @@ function compareSpeedSamples(
   beforeRun: ComparedRun,
   afterRun: ComparedRun,
   direction: TransferDirection,
-): FigureChange | null {
+): MetricChange | null {
   if (!isMeasuredByAll([beforeRun, afterRun], MEDIAN_FIELDS[direction])) return null;
 
   const before = calculateMedianSpeed(filterEvents(beforeRun.events, 'speedSample'), direction);
@@ -87,7 +87,7 @@ function listStallDurationsMs({ events }: ComparedRun): number[] {
   return filterEvents(events, 'stall').map(({ durationMs }) => durationMs);
 }
 
-function compareStalls(before: ComparedRun, after: ComparedRun): FigureChange | null {
+function compareStalls(before: ComparedRun, after: ComparedRun): MetricChange | null {
   if (!isMeasuredByAll([before, after], 'stallCount')) return null;
 
   const change = compareStallDurations(listStallDurationsMs(before), listStallDurationsMs(after));

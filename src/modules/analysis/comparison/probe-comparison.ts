@@ -2,7 +2,7 @@ import { calculateMean } from '@/lib/utils/statistics';
 import { calculateReplyMedianMs, type ProbeLatenciesMs } from '@/modules/grading/grade';
 import { SAMPLE_INTERVAL_MS } from '@/modules/measurement/survey/survey-timing';
 
-import { type Change, compareDelays, confirmChange, type FigureChange } from './change';
+import { type Change, compareDelays, confirmChange, type MetricChange } from './change';
 import { BETTER_HALF_RATIO, compareSeries } from './series-comparison';
 
 /** A probe is lost when the next one is due, so this ranks it below every reply. */
@@ -13,7 +13,7 @@ type ProbeStatistics = { medianLatencyMs: number | null; lossRatio: number | nul
 export type ProbeComparison = {
   before: ProbeStatistics;
   after: ProbeStatistics;
-  latencyChange: FigureChange;
+  latencyChange: MetricChange;
   lossChange: Change;
 };
 

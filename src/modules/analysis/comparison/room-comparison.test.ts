@@ -13,7 +13,7 @@ function buildRoom(latenciesMs: (number | null)[], overrides: Partial<Sample> = 
   return { test: buildTest({ type: 'room' }), events };
 }
 
-function buildSteadyRoom(latencyMs: number | null, overrides?: Partial<Sample>) {
+function buildConstantLatencyRun(latencyMs: number | null, overrides?: Partial<Sample>) {
   return buildRoom(Array(ONE_MINUTE_PROBE_COUNT).fill(latencyMs), overrides);
 }
 
@@ -63,34 +63,40 @@ describe('200 seeded pairs of one-minute surveys', () => {
 
 describe('compareRooms', () => {
   it('reports no change for a steady difference too small to notice', () => {
-    expect(compareRooms(buildSteadyRoom(20), buildSteadyRoom(24)).outcome).toBe('same');
+    expect(compareRooms(buildConstantLatencyRun(20), buildConstantLatencyRun(24)).outcome).toBe(
+      'same',
+    );
   });
 
   it('reports a room without any reply as worse', () => {
-    expect(compareRooms(buildSteadyRoom(200), buildSteadyRoom(null)).outcome).toBe('worse');
+    expect(compareRooms(buildConstantLatencyRun(200), buildConstantLatencyRun(null)).outcome).toBe(
+      'worse',
+    );
   });
 
   it('reports no change between two rooms without any reply', () => {
-    expect(compareRooms(buildSteadyRoom(null), buildSteadyRoom(null)).outcome).toBe('same');
+    expect(compareRooms(buildConstantLatencyRun(null), buildConstantLatencyRun(null)).outcome).toBe(
+      'same',
+    );
   });
 
   it('reports quicker replies with more lost probes as mixed', () => {
     const lossyRoom = buildRoom(Array(10).fill([20, 20, null]).flat());
-    expect(compareRooms(buildSteadyRoom(100), lossyRoom).outcome).toBe('mixed');
+    expect(compareRooms(buildConstantLatencyRun(100), lossyRoom).outcome).toBe('mixed');
   });
 
   it('counts cellular replies in a Wi-Fi room as lost', () => {
-    const cellularRoom = buildSteadyRoom(20, { networkType: 'cellular' });
-    expect(compareRooms(buildSteadyRoom(100), cellularRoom).outcome).toBe('worse');
+    const cellularRoom = buildConstantLatencyRun(20, { networkType: 'cellular' });
+    expect(compareRooms(buildConstantLatencyRun(100), cellularRoom).outcome).toBe('worse');
   });
 
   it('does not count service errors as probes', () => {
-    const failedRoom = buildSteadyRoom(null, { lost: false, probeFailure: 'serviceError' });
-    expect(compareRooms(buildSteadyRoom(20), failedRoom).outcome).toBe('tooShort');
+    const failedRoom = buildConstantLatencyRun(null, { lost: false, probeFailure: 'serviceError' });
+    expect(compareRooms(buildConstantLatencyRun(20), failedRoom).outcome).toBe('tooShort');
   });
 
   it('gives no verdict for a survey of under 30 seconds', () => {
-    expect(compareRooms(buildSteadyRoom(20), buildRoom(Array(14).fill(200))).outcome).toBe(
+    expect(compareRooms(buildConstantLatencyRun(20), buildRoom(Array(14).fill(200))).outcome).toBe(
       'tooShort',
     );
   });
@@ -100,15 +106,15 @@ describe('bursts', () => {
   it.each([17, 24, 27])(
     'reports the end of an outage of %d in 30 probes as better',
     (lostCount) => {
-      expect(compareRooms(buildRoomWithBurst(lostCount, null), buildSteadyRoom(30)).outcome).toBe(
-        'better',
-      );
+      expect(
+        compareRooms(buildRoomWithBurst(lostCount, null), buildConstantLatencyRun(30)).outcome,
+      ).toBe('better');
     },
   );
 
   it('adds up separate outages', () => {
     const room = buildRoom(Array(30).fill(null).fill(30, 12, 18));
-    expect(compareRooms(buildSteadyRoom(30), room).outcome).toBe('worse');
+    expect(compareRooms(buildConstantLatencyRun(30), room).outcome).toBe('worse');
   });
 
   it('reports a one-minute outage in ten minutes as worse', () => {
@@ -118,11 +124,13 @@ describe('bursts', () => {
 
   it('reports no change for an outage that the shorter survey could have missed', () => {
     const room = buildRoom(Array(300).fill(30).fill(null, 100, 130));
-    expect(compareRooms(buildSteadyRoom(30), room).outcome).toBe('same');
+    expect(compareRooms(buildConstantLatencyRun(30), room).outcome).toBe('same');
   });
 
   it('reports a long latency spike as worse', () => {
-    expect(compareRooms(buildSteadyRoom(30), buildRoomWithBurst(24, 800)).outcome).toBe('worse');
+    expect(compareRooms(buildConstantLatencyRun(30), buildRoomWithBurst(24, 800)).outcome).toBe(
+      'worse',
+    );
   });
 
   it('reports a latency spike that became an outage as worse', () => {
@@ -132,6 +140,8 @@ describe('bursts', () => {
   });
 
   it('reports no change for a ten-second outage', () => {
-    expect(compareRooms(buildSteadyRoom(30), buildRoomWithBurst(5, null)).outcome).toBe('same');
+    expect(compareRooms(buildConstantLatencyRun(30), buildRoomWithBurst(5, null)).outcome).toBe(
+      'same',
+    );
   });
 });

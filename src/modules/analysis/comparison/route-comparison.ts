@@ -20,7 +20,7 @@ import {
   type PositionedSample,
   type RouteType,
 } from './route-grid';
-import { listSignificantChanges } from './route-stretches';
+import { listSignificantChanges } from './cell-sequences';
 
 /** Routes that only cross share one or two cells. */
 const MIN_SHARED_CELL_COUNT = 3;

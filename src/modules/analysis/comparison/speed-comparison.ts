@@ -10,7 +10,7 @@ import { filterEvents } from '@/modules/model/test-event';
 import {
   combineFigureChanges,
   compareDelays,
-  type FigureChange,
+  type MetricChange,
   type OverallChange,
 } from './change';
 import type { ComparedRun } from './compared-run';
@@ -29,7 +29,7 @@ export type MetricComparison = {
   before: Measurement;
   after: Measurement;
   /** Null when a missing value or a lower bound leaves the order of the two unknown. */
-  change: FigureChange | null;
+  change: MetricChange | null;
 };
 
 export type SpeedComparison = {
@@ -58,7 +58,7 @@ function getMetricChange(
   metric: SpeedMetric,
   beforeRun: ComparedRun,
   afterRun: ComparedRun,
-): FigureChange | null {
+): MetricChange | null {
   const before = getRunMeasurement(beforeRun, metric);
   const after = getRunMeasurement(afterRun, metric);
   if (before.value === null || after.value === null) return null;

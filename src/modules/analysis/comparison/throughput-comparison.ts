@@ -1,4 +1,4 @@
-import { compareSpeeds, confirmChange, type FigureChange } from './change';
+import { compareSpeeds, confirmChange, type MetricChange } from './change';
 import { BETTER_HALF_RATIO, compareSeries } from './series-comparison';
 
 /** A run's speed in one direction, and the series that it summarizes, which can be empty. */
@@ -26,7 +26,7 @@ export function compareThroughputs(
   before: Throughput,
   after: Throughput,
   largeChangeFactor: number,
-): FigureChange | null {
+): MetricChange | null {
   const change = compareSpeeds(before.mbps, after.mbps);
   if (before.isLowerBound && change !== 'worse') return null;
   if (after.isLowerBound && change !== 'better') return null;

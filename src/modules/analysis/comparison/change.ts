@@ -20,7 +20,7 @@ export function combineChanges(changes: readonly (MetricChange | null)[]): Overa
 }
 
 /** Like `combineChanges`, but never `same` while a figure is inconclusive. */
-export function combineFigureChanges(
+export function combineMetricChanges(
   changes: readonly (MetricChange | null)[],
 ): OverallChange | 'inconclusive' {
   const change = combineChanges(changes);

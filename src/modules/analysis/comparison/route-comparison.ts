@@ -2,7 +2,7 @@ import { calculateMedian } from '@/lib/utils/statistics';
 import { calculateReplyMedianMs, type ProbeLatenciesMs } from '@/modules/grading/grade';
 import type { ComparisonCell } from '@/modules/map/route-overlay';
 
-import { type Change, combineFigureChanges, compareDelays, type OverallChange } from './change';
+import { type Change, combineMetricChanges, compareDelays, type OverallChange } from './change';
 import type { ComparedRun } from './compared-run';
 import { compareDrives, type DriveChanges } from './drive-comparison';
 import {
@@ -119,7 +119,7 @@ export function compareRoutes(
 
   const probes = compareProbes(beforeLatenciesMs, afterLatenciesMs);
   const driveChanges = compareDrives(before, after, grid);
-  const change = combineFigureChanges([
+  const change = combineMetricChanges([
     probes.latencyChange,
     probes.lossChange,
     ...listSignificantChanges(cells, routeType),

@@ -8,7 +8,7 @@ import type { Measurement, TransferDirection } from '@/modules/model/speed-resul
 import { filterEvents } from '@/modules/model/test-event';
 
 import {
-  combineFigureChanges,
+  combineMetricChanges,
   compareDelays,
   type MetricChange,
   type OverallChange,
@@ -96,6 +96,6 @@ export function compareSpeedTests(before: ComparedRun, after: ComparedRun): Spee
     after: getRunMeasurement(after, metric),
     change: getMetricChange(metric, before, after),
   }));
-  const outcome = combineFigureChanges(metrics.map(({ change }) => change));
+  const outcome = combineMetricChanges(metrics.map(({ change }) => change));
   return { kind: 'speed', outcome, metrics };
 }

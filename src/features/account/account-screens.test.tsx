@@ -54,7 +54,7 @@ describe('sign-in', () => {
     expect(screen.getByLabelText('Email')).toHaveDisplayValue(TEST_LOGIN.email);
   });
 
-  it('reports a server that is silent for 10 s', async () => {
+  it('reports a timeout after 10 s without a response', async () => {
     const { accountService } = await openForm('Sign in');
     jest.spyOn(accountService, 'signIn').mockReturnValue(new Promise(() => {}));
     await submitCredentials('Sign in');
@@ -131,7 +131,7 @@ describe('pull-to-refresh in History', () => {
     await fireEventAsync(screen.UNSAFE_getByType(RefreshControl), 'refresh');
   }
 
-  it('runs a pass', async () => {
+  it('runs a sync pass', async () => {
     const { syncBackend } = await openSettings({ isSignedIn: true });
     const listDocuments = jest.spyOn(syncBackend, 'listDocuments');
     await pullToRefresh();

@@ -72,14 +72,18 @@ function TabNavigator(): ReactElement {
 
 /** Tells the user whenever a settings change, made on any screen, could not be written. */
 function useSettingsSaveAlert(): void {
-  const failedSaveCount = useStore(useStores().settingsStore, (state) => state.failedSaveCount);
+  const { settingsStore } = useStores();
+  const failedSaveCount = useStore(settingsStore, (state) => state.failedSaveCount);
+  const isReadOnly = useStore(settingsStore, (state) => state.isReadOnly);
   useEffect(() => {
     if (failedSaveCount === 0) return;
     showErrorToast('Couldn’t save that change', {
       id: 'settingsSaveFailure',
-      description: 'It lasts until you close Wayping. Free up some storage to keep it.',
+      description: isReadOnly
+        ? 'It lasts until you close Wayping. Update the app to save changes.'
+        : 'It lasts until you close Wayping. Free up some storage to keep it.',
     });
-  }, [failedSaveCount]);
+  }, [failedSaveCount, isReadOnly]);
 }
 
 export function RootNavigator(): ReactElement {

@@ -27,6 +27,17 @@ test('history list', async ({ page }) => {
   await captureState(page, 'history-export');
 });
 
+test('history with tests from a later release', async ({ page }) => {
+  await openSampleHistory(page);
+  await page.evaluate(() => {
+    const record = { schemaVersion: 99, id: 'later', updatedAt: 1, deleted: false };
+    window.previewPhone.stores.historyStore.setState({
+      unsupportedTestsById: new Map([[record.id, record]]),
+    });
+  });
+  await captureState(page, 'history-unsupported-tests');
+});
+
 test('history search and empty filter', async ({ page }) => {
   await openSampleHistory(page, ['kitchen', 'kitchen-earlier', 'no-positions']);
   await pressButton(page, 'Drive');

@@ -1,10 +1,13 @@
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { type ReactElement, useCallback, useMemo, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
+import { Notice } from '@/components/ui/notice';
 import { Screen } from '@/components/ui/screen';
 import { TabHeader } from '@/components/ui/screen-header';
 import { LoadingView, StateView } from '@/components/ui/state-view';
+import { spacing } from '@/components/ui/theme';
 import { useStores } from '@/hooks/app-context';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
 import { useFinishedTests } from '@/hooks/use-finished-tests';
@@ -19,6 +22,22 @@ import { useComparisonSelection } from './list/use-comparison-selection';
 import { useUndoableDeletion } from './list/use-undoable-deletion';
 
 const NO_FILTER: HistoryFilter = { type: null, query: '' };
+
+function UnsupportedTestsNotice(): ReactElement | null {
+  const testsById = useStore(useStores().historyStore, (state) => state.unsupportedTestsById);
+  const testCount = [...testsById.values()].filter((test) => !test.deleted).length;
+  if (testCount === 0) return null;
+
+  return (
+    <View style={styles.notice}>
+      <Notice
+        icon={TriangleAlert}
+        tone="fair"
+        title={`Update Wayping to see ${testCount} saved ${testCount === 1 ? 'test' : 'tests'}`}
+      />
+    </View>
+  );
+}
 
 /** The History screen once its tests have loaded. */
 function HistoryBrowser(): ReactElement {
@@ -44,6 +63,7 @@ function HistoryBrowser(): ReactElement {
     if (filter !== NO_FILTER) setFilter(NO_FILTER);
     return (
       <Screen isScrollable={false} header={<TabHeader title="History" />}>
+        <UnsupportedTestsNotice />
         <EmptyList filter={NO_FILTER} onClearFilter={() => setFilter(NO_FILTER)} />
       </Screen>
     );
@@ -66,6 +86,7 @@ function HistoryBrowser(): ReactElement {
         )
       }
     >
+      <UnsupportedTestsNotice />
       {listedTests.length === 0 ? (
         <EmptyList filter={filter} onClearFilter={() => setFilter(NO_FILTER)} />
       ) : (
@@ -104,3 +125,7 @@ export function HistoryScreen(): ReactElement {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  notice: { paddingHorizontal: spacing.screen, paddingVertical: spacing.tiny },
+});

@@ -42,7 +42,7 @@ async function compareRecordedTests(page: Page, runs: RecordedTest[], expectedTi
 }
 
 /** Runs are a week apart, and that with index 0 is the earlier. */
-function getRecording(index: number) {
+function buildRecordingOptions(index: number) {
   return { id: `run-${index}`, startedAt: Date.now() - (2 - index) * WEEK_MS };
 }
 
@@ -64,7 +64,7 @@ test('compare speed-same', async ({ page }) => {
 
 test('compare speed-inconclusive', async ({ page }) => {
   const runs = [20, 28].map((upMbps, index) => ({
-    test: buildTest({ ...getRecording(index), speedResult: buildSpeedResult({ upMbps }) }),
+    test: buildTest({ ...buildRecordingOptions(index), speedResult: buildSpeedResult({ upMbps }) }),
     events: [],
   }));
   await compareRecordedTests(page, runs, 'Not enough data');
@@ -73,7 +73,7 @@ test('compare speed-inconclusive', async ({ page }) => {
 
 test('compare route-same', async ({ page }) => {
   const runs = [0, 1].map((seed) =>
-    recordTest(SURVEY_SCENARIOS['canal-walk'], { ...getRecording(seed), seed }),
+    recordTest(SURVEY_SCENARIOS['canal-walk'], { ...buildRecordingOptions(seed), seed }),
   );
   await compareRecordedTests(page, runs, 'No clear change');
   await captureState(page, 'compare-route-same');
@@ -83,7 +83,7 @@ test('compare drive-slower', async ({ page }) => {
   const runs = [38, 52].map((baseLatencyMs, seed) =>
     recordTest(
       { ...SURVEY_SCENARIOS['drive-speed'], baseLatencyMs, zones: [] },
-      { ...getRecording(seed), seed },
+      { ...buildRecordingOptions(seed), seed },
     ),
   );
   await compareRecordedTests(page, runs, 'The route got worse');

@@ -3,7 +3,7 @@ import { test } from '@playwright/test';
 import { SURVEY_SCENARIOS, type SurveyScenario } from '@dev/sample-data/survey-scenarios';
 import { captureState } from '@tests/support/capture-state';
 import { openPhone, pressButton } from '@tests/support/phone-page';
-import { recoverSurvey, waitForReading } from '@tests/support/survey-page';
+import { recoverSurvey, waitForGrade } from '@tests/support/survey-page';
 
 const TUNNEL_DRIVE: SurveyScenario = {
   ...SURVEY_SCENARIOS['drive-speed'],
@@ -20,7 +20,7 @@ for (const driveMode of ['speed30', 'stream'] as const) {
     await openPhone(page);
     await recoverSurvey(page, { ...TUNNEL_DRIVE, driveMode });
     await pressButton(page, 'Resume');
-    await waitForReading(page, 'Good');
+    await waitForGrade(page, 'Good');
     await captureState(page, `tunnel-${driveMode}-run`, ['large']);
 
     await pressButton(page, 'Stop');

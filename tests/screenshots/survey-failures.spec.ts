@@ -9,7 +9,7 @@ import {
   setLocationState,
   setNetworkType,
   setProbeState,
-  waitForReading,
+  waitForGrade,
 } from '@tests/support/survey-page';
 
 test.beforeEach(({ page }) => openPhone(page));
@@ -53,7 +53,7 @@ test('drive from Wi-Fi into a dead zone', async ({ page }) => {
   await page.getByLabel(/^Download, Mbit\/s: .*\d/).waitFor();
   await setProbeState(page, { lossPercent: 100 });
   await page.evaluate(() => window.previewPhone.linkStore.setState({ downMbps: 0, upMbps: 0 }));
-  await waitForReading(page, 'Poor');
+  await waitForGrade(page, 'Poor');
   await page.getByText('No connection').waitFor({ timeout: 60_000 });
   await captureState(page, 'drive-run-no-connection', ['small', 'large', 'landscape']);
 

@@ -9,7 +9,7 @@ import {
   setLocationState,
   setNetworkType,
   setProbeState,
-  waitForReading,
+  waitForGrade,
 } from '@tests/support/survey-page';
 
 const SHORT_WALK: SurveyScenario = {
@@ -24,7 +24,7 @@ const SHORT_WALK: SurveyScenario = {
 
 async function resumeRun(page: Page) {
   await pressButton(page, 'Resume');
-  await waitForReading(page, 'Good');
+  await waitForGrade(page, 'Good');
 }
 
 async function captureDriveState(page: Page, stateName: string) {
@@ -41,14 +41,14 @@ test('coverage grades', async ({ page }) => {
 
   await setProbeState(page, { delayMs: 90 });
   await pressControl(page.getByRole('radio', { name: '3D' }));
-  await waitForReading(page, 'Fair');
+  await waitForGrade(page, 'Fair');
   await captureState(page, 'coverage-run-fair-3d');
 
   await setProbeState(page, { lossPercent: 100 });
   await pressControl(page.getByRole('radio', { name: '2D' }));
   await page.mouse.move(200, 300);
   await page.mouse.wheel(0, 150);
-  await waitForReading(page, 'Poor');
+  await waitForGrade(page, 'Poor');
   await captureState(page, 'coverage-run-poor-zoomed');
 
   await setNetworkType(page, 'none');
@@ -65,11 +65,11 @@ test('coverage interruptions', async ({ page }) => {
 
   await resumeRun(page);
   await setProbeState(page, { response: 'serviceError' });
-  await waitForReading(page, 'No grade');
+  await waitForGrade(page, 'No grade');
   await captureState(page, 'coverage-run-service-error');
 
   await page.evaluate(() => window.previewPhone.services.fileStore.setDiskFull(true));
-  await waitForReading(page, 'Paused');
+  await waitForGrade(page, 'Paused');
   await captureState(page, 'coverage-run-storage-full');
 });
 

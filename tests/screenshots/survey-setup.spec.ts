@@ -7,7 +7,7 @@ import {
   openSurveySetup,
   setLocationState,
   setNetworkType,
-  waitForReading,
+  waitForGrade,
 } from '@tests/support/survey-page';
 
 test.beforeEach(({ page }) => openPhone(page));
@@ -23,7 +23,7 @@ test('survey hub', async ({ page }) => {
   await setNetworkType(page, 'wifi');
   await pressButton(page, /^Coverage/);
   await pressButton(page, 'Start');
-  await waitForReading(page, 'Good');
+  await waitForGrade(page, 'Good');
   await pressButton(page, 'Back');
   await captureState(page, 'survey-hub-running');
 });

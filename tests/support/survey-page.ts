@@ -35,7 +35,7 @@ export async function setNetworkType(page: Page, networkType: NetworkType) {
   );
 }
 
-export async function waitForReading(page: Page, label: string) {
+export async function waitForGrade(page: Page, label: string) {
   await page.getByLabel(`Connection quality: ${label}`).waitFor();
 }
 

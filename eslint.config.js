@@ -70,9 +70,16 @@ module.exports = defineConfig([
   {
     files: ['**/*.{ts,tsx}'],
     ignores: TEST_FILES,
+    languageOptions: {
+      parserOptions: { project: './tsconfig.source.json', tsconfigRootDir: __dirname },
+    },
     rules: {
       '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }],
       '@typescript-eslint/no-non-null-assertion': 'error',
+      '@typescript-eslint/switch-exhaustiveness-check': [
+        'error',
+        { allowDefaultCaseForExhaustiveSwitch: false, considerDefaultExhaustiveForUnions: false },
+      ],
     },
   },
   {

@@ -53,6 +53,8 @@ function createNodeProject(displayName, directories) {
   return {
     displayName,
     testEnvironment: 'node',
+    // Global lookups are slow in Jest's sandbox, and the geometry tests call Math in tight loops.
+    sandboxInjectedGlobals: ['Math'],
     testMatch: createTestPatterns(directories),
     moduleNameMapper: PATH_ALIASES,
     // Babel turns `process.env.EXPO_PUBLIC_*` into an import of the ES module expo/virtual/env.

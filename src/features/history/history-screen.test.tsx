@@ -1,5 +1,7 @@
 import { act, fireEvent, fireEventAsync, screen } from '@testing-library/react-native';
 
+import { serializeJsonLines } from '@/modules/storage/json-codec';
+import { createFakeServices } from '@dev/stand-ins/fake-services';
 import { advanceTime, enterText, pressButton } from '@tests/support/render-app';
 import { listHistoryRows, renderHistory } from '@tests/support/render-history';
 
@@ -15,6 +17,17 @@ describe('History list', () => {
   it('marks failed and cancelled tests instead of showing a number', async () => {
     await renderHistory(['speed-cancelled', 'speed-partial']);
     expect(listHistoryRows()).toEqual(['Speed test, Cancelled', 'Speed test, Failed']);
+  });
+
+  it('counts the tests that need a later release, without deleted ones', async () => {
+    const services = createFakeServices();
+    const records = [
+      { schemaVersion: 99, id: 'a', deleted: false },
+      { schemaVersion: 99, id: 'b', deleted: true },
+    ];
+    services.fileStore.appendText('index.jsonl', serializeJsonLines(records));
+    await renderHistory(['speed-wifi'], services);
+    expect(screen.getByText('Update Wayping to see 1 saved test')).toBeOnTheScreen();
   });
 
   it('filters by type', async () => {

@@ -1,12 +1,13 @@
+import { readEvents, readStoredEvents } from '@/modules/history/event-files';
+import { readCheckpoint } from '@/modules/measurement/survey/checkpoint';
 import { TEST_SCHEMA_VERSION } from '@/modules/model/test-record';
 import { serializeJsonLines, splitLines } from '@/modules/storage/json-codec';
 import { buildSample, START_TIMESTAMP } from '@dev/sample-data/record-builders';
 import { createSampleHistory } from '@dev/sample-data/sample-history';
+import { loadDirectoryFileStore } from '@dev/stand-ins/directory-file-store';
 import { createFakeFileStore, type FakeFileStore } from '@dev/stand-ins/fake-file-store';
 import { launchHistory } from '@tests/support/launch-history';
 import { addUnknownFields } from '@tests/support/unknown-fields';
-
-import { readEvents, readStoredEvents } from './event-files';
 
 const SAMPLE_TESTS = createSampleHistory(START_TIMESTAMP).map(({ test }) => test);
 const TEST = { ...SAMPLE_TESTS[0]!, id: 'a', updatedAt: 1 };
@@ -96,5 +97,15 @@ describe.each([
   it('is superseded by a later line that this release can read', async () => {
     const state = await launchHistory(createFiles([unsupportedTest, { ...TEST, updatedAt: 3 }]));
     expect(state.unsupportedTestsById.size).toBe(0);
+  });
+});
+
+describe('a survey checkpoint of a newer version', () => {
+  it('is ignored', async () => {
+    const fileStore = loadDirectoryFileStore('tests/fixtures/format-1/phone');
+    const path = 'survey-checkpoint.json';
+    const checkpoint = JSON.parse(fileStore.textsByPath.get(path)!);
+    fileStore.writeText(path, JSON.stringify({ ...checkpoint, schemaVersion: 99 }));
+    expect(await readCheckpoint(fileStore)).toBeNull();
   });
 });

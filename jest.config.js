@@ -4,7 +4,7 @@ const PATH_ALIASES = {
 };
 
 /** The packages that `src/modules` loads and that are published only as ES modules. */
-const ESM_PACKAGES = ['p-limit', 'yocto-queue', 'rbush', 'quickselect'];
+const ESM_PACKAGES = ['p-limit', 'yocto-queue', 'rbush', 'quickselect', 'd3-', 'internmap'];
 
 /** Name prefixes of the packages that are published as ES modules or JSX. */
 const UNTRANSPILED_PACKAGES = [

@@ -6,7 +6,8 @@ import { Text } from './text';
 import { radii, sizes, spacing, type Theme, useTheme } from './theme';
 import { Touchable } from './touchable';
 
-type ButtonVariant = 'primary' | 'secondary' | 'destructive' | 'link';
+/** `surface` is for a tinted background, such as a ConclusionBanner. */
+type ButtonVariant = 'primary' | 'secondary' | 'surface' | 'destructive' | 'link';
 
 type ButtonProps = {
   label: string;
@@ -30,6 +31,8 @@ function getButtonColors(
       return { background: tones.accent.fill, foreground: colors.onAccent };
     case 'secondary':
       return { background: colors.surfaceRaised, foreground: colors.text };
+    case 'surface':
+      return { background: colors.surface, foreground: tones.accent.text };
     case 'destructive':
       return { background: tones.poor.text, foreground: colors.onAccent };
     case 'link':

@@ -1,6 +1,7 @@
 import { Children, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
+import { ExplainedFigure } from './explained-figure';
 import { Text, type TextColor } from './text';
 import { spacing } from './theme';
 import type { TextVariant } from './typography';
@@ -32,19 +33,35 @@ export function MetricValue({
   );
 }
 
+type MetricProps = MetricValueProps & {
+  label: string;
+  /** Opens on a tap. Omit it inside another control or a shared image. */
+  explanation?: string;
+};
+
 /** A labelled number, which screen readers announce as "Latency: 12 ms". */
-export function Metric({
-  label,
-  ...valueProps
-}: MetricValueProps & { label: string }): ReactElement {
+export function Metric({ label, explanation, ...valueProps }: MetricProps): ReactElement {
   const { value, unit = '', text = `${value} ${unit}`.trim() } = valueProps.quantity;
-  return (
-    <View accessible aria-label={`${label}: ${text}`}>
+  const content = (
+    <>
       <Text variant="caption" color="secondary">
         {label}
       </Text>
       <MetricValue {...valueProps} />
-    </View>
+    </>
+  );
+
+  if (explanation === undefined) {
+    return (
+      <View accessible aria-label={`${label}: ${text}`}>
+        {content}
+      </View>
+    );
+  }
+  return (
+    <ExplainedFigure label={label} valueText={text} explanation={explanation}>
+      {content}
+    </ExplainedFigure>
   );
 }
 

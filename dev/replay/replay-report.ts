@@ -48,7 +48,7 @@ function createOutageReport({
 function createTestReport({ test, events }: RecordedSurvey): TestReport {
   return {
     distanceM: test.type === 'speed' ? null : roundMeasurement(test.surveySummary.distanceM),
-    outages: listOutages(events).map(createOutageReport),
+    outages: listOutages(test, events).map(createOutageReport),
   };
 }
 

@@ -14,8 +14,8 @@ import { assessSpeedResult } from '@/modules/analysis/assessment/speed-assessmen
 import { findDegradedSegments } from '@/modules/analysis/outages/degraded-segments';
 import { formatReplyLatency, formatWindowLatency } from '@/modules/format/reply-latency';
 import type { RoomSummary, SurveySummary } from '@/modules/model/survey-summary';
-import { filterEvents, type TestEvent } from '@/modules/model/test-event';
-import type { SpeedTest } from '@/modules/model/test-record';
+import { filterEvents } from '@/modules/model/test-event';
+import type { RouteSurvey, SpeedTest } from '@/modules/model/test-record';
 
 function SpeedMetrics({ test, events }: LoadedTest<SpeedTest>): ReactElement {
   const assessment = assessSpeedResult(test.speedResult);
@@ -35,8 +35,6 @@ function SpeedMetrics({ test, events }: LoadedTest<SpeedTest>): ReactElement {
     </>
   );
 }
-
-type RouteMetricsProps = { summary: SurveySummary; events: readonly TestEvent[] };
 
 function RoomMetrics({ room }: { room: RoomSummary }): ReactElement {
   const formatters = useFormatters();
@@ -65,9 +63,10 @@ function RoomMetrics({ room }: { room: RoomSummary }): ReactElement {
 }
 
 /** There is no map, because a route's geometry alone can identify its location. */
-function RouteMetrics({ summary, events }: RouteMetricsProps): ReactElement {
+function RouteMetrics({ test, events }: LoadedTest<RouteSurvey>): ReactElement {
+  const summary = test.surveySummary;
   const { formatDistance, formatInteger, formatSpeed } = useFormatters();
-  const segmentCount = useMemo(() => findDegradedSegments(events).length, [events]);
+  const segmentCount = useMemo(() => findDegradedSegments(test, events).length, [test, events]);
   const { distanceM, stallCount, medianDownMbps, medianUpMbps, isDownLowerBound, isUpLowerBound } =
     summary;
   return (
@@ -135,7 +134,7 @@ function TypeSpecificMetrics({ test, events }: LoadedTest): ReactElement {
       return <SpeedMetrics test={test} events={events} />;
     case 'coverage':
     case 'drive':
-      return <RouteMetrics summary={test.surveySummary} events={events} />;
+      return <RouteMetrics test={test} events={events} />;
     case 'room':
       return <RoomMetrics room={test.roomSummary} />;
   }

@@ -43,7 +43,7 @@ function createSummaryRecord(test: Test, events: readonly TestEvent[]): ExportRe
 
 /** Returns the test's summary, then its weak spots, then its events in stored order. */
 export function listExportRecords(test: Test, events: readonly TestEvent[]): ExportRecord[] {
-  const degradedSegments = isRouteSurvey(test) ? findDegradedSegments(events) : [];
+  const degradedSegments = isRouteSurvey(test) ? findDegradedSegments(test, events) : [];
   const locatedEvents = isRouteSurvey(test) ? locateEvents(events) : events;
   return [
     createSummaryRecord(test, events),

@@ -33,7 +33,7 @@ export function listLineFeatures(test: Test, events: readonly TestEvent[]): Rout
 /** Includes weak spots without a position, so that a file never looks better than its survey. */
 export function listDegradedFeatures(test: Test, events: readonly TestEvent[]): RouteFeature[] {
   if (!isRouteSurvey(test)) return [];
-  return findDegradedSegments(events).map((segment) =>
+  return findDegradedSegments(test, events).map((segment) =>
     createFeature(segment.path, createDegradedSegmentRecord(segment)),
   );
 }

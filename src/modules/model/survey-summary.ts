@@ -6,12 +6,20 @@ import { createStoredObjectSchema } from './stored-object';
 export const driveModeSchema = z.enum(['quality', 'speed30', 'stream']);
 export type DriveMode = z.infer<typeof driveModeSchema>;
 
+/** Null when it does not apply to the survey, or when release 1.0.0 stored the survey. */
+const totalSchema = z.number().nullable().default(null);
+
 /** What History shows of a survey without reading its events. Covers gradable samples only. */
 export const surveySummarySchema = createStoredObjectSchema({
   activeDurationMs: z.number(),
   distanceM: z.number().nullable(),
   probeCount: z.number(),
   lostProbeCount: z.number(),
+  /** Read these three through `getConnectionTotals`, which replaces a null. */
+  outageCount: totalSchema,
+  outageDurationMs: totalSchema,
+  /** Recording time in which the probe service failed, so the network was not measured. */
+  unmeasuredDurationMs: totalSchema,
   gradeShares: gradeSharesSchema.nullable(),
   medianLatencyMs: z.number().nullable(),
   p95LatencyMs: z.number().nullable(),
@@ -22,10 +30,17 @@ export const surveySummarySchema = createStoredObjectSchema({
   /** Whether speed samples that are lower bounds hold that median down. */
   isDownLowerBound: z.boolean(),
   isUpLowerBound: z.boolean(),
+  /** Includes the failed and the refused samples. */
+  speedSampleCount: totalSchema,
+  /** Samples that lack a direction for lack of connection. That direction counts as 0 Mbit/s. */
+  failedSpeedSampleCount: totalSchema,
+  /** Samples that lack a direction because of the server. The medians exclude that direction. */
+  refusedSpeedSampleCount: totalSchema,
   /** The speed server of drive mode `speed30`. */
   serverName: z.string().nullable(),
   /** Measured only in drive mode `stream`. */
   stallCount: z.number().nullable(),
+  stallDurationMs: totalSchema,
   /** Whether the cellular limit stopped a drive's transfers, so they cover only part of it. */
   wasDataLimitReached: z.boolean(),
 });

@@ -36,7 +36,7 @@ const analysesByEvents = new WeakMap<LoadedTest['events'], RouteAnalysis>();
 function getRouteAnalysis({ test, events }: LoadedTest): RouteAnalysis {
   const analysis = analysesByEvents.get(events) ?? {
     route: buildRoute(events),
-    degradedSegments: isRouteSurvey(test) ? findDegradedSegments(events) : [],
+    degradedSegments: isRouteSurvey(test) ? findDegradedSegments(test, events) : [],
   };
   analysesByEvents.set(events, analysis);
   return analysis;

@@ -6,11 +6,11 @@ const { windowProbeCount, poorMinLostCount } = GRADE_THRESHOLDS;
 /** `outage` has no reply at all. `slow` has slow replies, or lost probes between replies. */
 export type DegradationKind = 'outage' | 'slow';
 
-/** The indices of a segment's first and last degraded probes. */
-export type DegradedRange = { kind: DegradationKind; firstIndex: number; lastIndex: number };
+/** `index` counts a survey's samples. `latencyMs` is null for a lost probe. */
+type Probe = { index: number; elapsedMs: number; latencyMs: number | null; isOffline: boolean };
 
-/** `latencyMs` is null for a lost probe. */
-type Probe = { index: number; latencyMs: number | null; isOffline: boolean };
+/** A segment's first and last degraded probes. */
+export type DegradedRange = { kind: DegradationKind; first: Probe; last: Probe };
 
 type DegradedRangeDetector = {
   /** Ordered oldest first. The last range grows while its segment continues. */
@@ -43,7 +43,7 @@ export function createDegradedRangeDetector(): DegradedRangeDetector {
   let pendingLostProbes: Probe[] = [];
 
   function startRange(kind: DegradationKind, firstProbe: Probe, lastProbe: Probe): void {
-    openRange = { kind, firstIndex: firstProbe.index, lastIndex: lastProbe.index };
+    openRange = { kind, first: firstProbe, last: lastProbe };
     ranges.push(openRange);
   }
 
@@ -59,7 +59,7 @@ export function createDegradedRangeDetector(): DegradedRangeDetector {
       const nextWindow = window.slice(1 - windowProbeCount);
       if (!nextWindow.some(isDegraded)) openRange = null;
     } else if (openRange !== null) {
-      openRange.lastIndex = probe.index;
+      openRange.last = probe;
     } else if (isPoorWindow(window)) {
       startRange('slow', window.find(isDegraded) ?? probe, probe);
     }
@@ -67,7 +67,7 @@ export function createDegradedRangeDetector(): DegradedRangeDetector {
 
   function addLostProbe(probe: Probe): void {
     if (openRange?.kind === 'outage') {
-      openRange.lastIndex = probe.index;
+      openRange.last = probe;
       return;
     }
     const firstLostProbe = pendingLostProbes[0] ?? probe;

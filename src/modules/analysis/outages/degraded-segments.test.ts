@@ -7,6 +7,8 @@ import { buildProbeSeries } from '@dev/sample-data/probe-series';
 
 import { createDegradedSegmentDetector, findDegradedSegments } from './degraded-segments';
 
+const DRIVE = { type: 'drive', networkType: 'wifi' } as const;
+const ROOM = { type: 'room', networkType: 'wifi' } as const;
 const SPEED_100_KMH_MPS = 100 / 3.6;
 const PAUSE: TestEvent = { kind: 'pause', reason: 'user', timestamp: 0, elapsedMs: 0 };
 
@@ -15,6 +17,7 @@ const PROBES_BY_SYMBOL: Record<string, Partial<Sample>> = {
   S: { latencyMs: 200 },
   X: { latencyMs: null, lost: true, probeFailure: 'timeout' },
   O: { latencyMs: null, lost: true, probeFailure: 'offline', networkType: 'none' },
+  C: { latencyMs: 30, networkType: 'cellular' },
   E: { latencyMs: null, probeFailure: 'serviceError' },
   // Lower case is a probe under the app's own load.
   s: { latencyMs: 900, isTransferActive: true },
@@ -28,13 +31,13 @@ function buildDrive(pattern: string) {
 }
 
 function findSegments(pattern: string) {
-  return findDegradedSegments(buildDrive(pattern));
+  return findDegradedSegments(DRIVE, buildDrive(pattern));
 }
 
 describe('outages', () => {
   it('starts an outage at its first lost probe, not 56 m later', () => {
     const samples = buildDrive('.....XXXXX.....');
-    const [segment] = findDegradedSegments(samples);
+    const [segment] = findDegradedSegments(DRIVE, samples);
     expect(segment?.startElapsedMs).toBe(10_000);
     expect(segment?.path[0]).toEqual({ lat: samples[5]?.lat, lon: samples[5]?.lon });
   });
@@ -55,6 +58,20 @@ describe('outages', () => {
 
   it('counts a single offline sample', () => {
     expect(findSegments('..O..')).toMatchObject([{ kind: 'outage', durationMs: 2000 }]);
+  });
+
+  it('counts leaving Wi-Fi in a room', () => {
+    expect(findDegradedSegments(ROOM, buildDrive('..CCC..'))).toMatchObject([
+      { kind: 'outage', durationMs: 6000, lostProbeCount: 3 },
+    ]);
+  });
+
+  it('counts a single sample off Wi-Fi in a room', () => {
+    expect(findDegradedSegments(ROOM, buildDrive('..C..'))).toMatchObject([{ kind: 'outage' }]);
+  });
+
+  it('ignores leaving Wi-Fi on a drive', () => {
+    expect(findSegments('..CCC..')).toEqual([]);
   });
 
   it('separates two outages at a reply', () => {
@@ -83,11 +100,11 @@ describe('slow segments', () => {
 
   it('reports the worst latency', () => {
     const samples = buildProbeSeries([30, 160, 231, 170, 30]);
-    expect(findDegradedSegments(samples)).toMatchObject([{ worstLatencyMs: 231 }]);
+    expect(findDegradedSegments(DRIVE, samples)).toMatchObject([{ worstLatencyMs: 231 }]);
   });
 
   it('does not count 150 ms as slow', () => {
-    expect(findDegradedSegments(buildProbeSeries([150, 150, 150, 150]))).toEqual([]);
+    expect(findDegradedSegments(DRIVE, buildProbeSeries([150, 150, 150, 150]))).toEqual([]);
   });
 
   it('ignores two slow replies among five', () => {
@@ -135,13 +152,13 @@ describe('pauses', () => {
   it('does not join two losses across a pause', () => {
     const samples = buildDrive('.XX.');
     const events = [...samples.slice(0, 2), PAUSE, ...samples.slice(2)];
-    expect(findDegradedSegments(events)).toEqual([]);
+    expect(findDegradedSegments(DRIVE, events)).toEqual([]);
   });
 
   it('ends the path where the pause began', () => {
     const samples = buildDrive('XXX..');
     const events = [...samples.slice(0, 3), PAUSE, ...samples.slice(3)];
-    const [segment] = findDegradedSegments(events);
+    const [segment] = findDegradedSegments(DRIVE, events);
     expect(segment?.path).toHaveLength(3);
     expect(segment?.lengthM).toBeCloseTo(111, 0);
   });
@@ -150,24 +167,30 @@ describe('pauses', () => {
 describe('positions', () => {
   it('has no length without positions', () => {
     const samples = buildDrive('.XXX.').map((sample) => ({ ...sample, ...UNKNOWN_POSITION }));
-    expect(findDegradedSegments(samples)).toMatchObject([{ lengthM: null, path: [] }]);
+    expect(findDegradedSegments(DRIVE, samples)).toMatchObject([{ lengthM: null, path: [] }]);
   });
 
   it('adds no length for an impossible jump', () => {
     const samples = buildDrive('.XXXXX.');
     samples[3] = { ...samples[3]!, lat: 53 };
-    expect(findDegradedSegments(samples)[0]?.lengthM).toBeCloseTo(278, 0);
+    expect(findDegradedSegments(DRIVE, samples)[0]?.lengthM).toBeCloseTo(278, 0);
   });
 });
 
 describe('createDegradedSegmentDetector', () => {
   it('counts a segment from the probe that confirms it', () => {
-    const detector = createDegradedSegmentDetector();
+    const detector = createDegradedSegmentDetector(DRIVE);
     const counts = buildDrive('.XXX.SSS').map((sample) => {
       detector.addEvent(sample);
       return detector.ranges.length;
     });
     expect(counts).toEqual([0, 0, 1, 1, 1, 1, 1, 2]);
+  });
+
+  it('totals the outages and no slow segment', () => {
+    const detector = createDegradedSegmentDetector(DRIVE);
+    buildDrive('.XXX.SSS.O').forEach(detector.addEvent);
+    expect(detector.calculateOutageTotals()).toEqual({ outageCount: 2, outageDurationMs: 8000 });
   });
 
   it('never returns overlapping segments', () => {

@@ -1,3 +1,10 @@
+import { sum } from 'simple-statistics';
+
+import {
+  convertToGradedEvent,
+  type GradedSurvey,
+  isWifiLostSample,
+} from '@/modules/grading/grade-window';
 import { buildTrack, type TrackPoint } from '@/modules/location/track';
 import { SAMPLE_INTERVAL_MS } from '@/modules/measurement/survey/survey-timing';
 import type { Coordinates } from '@/modules/model/position';
@@ -38,6 +45,8 @@ type DegradedSegmentDetector = {
   addEvent: (event: TestEvent) => void;
   /** Ranges of sample indexes, including that of a segment which has not ended. */
   ranges: readonly DegradedRange[];
+  /** Its cost grows with the number of ranges. */
+  calculateOutageTotals: () => { outageCount: number; outageDurationMs: number };
 };
 
 function getPoint(points: readonly TrackPoint[], index: number): TrackPoint {
@@ -45,6 +54,10 @@ function getPoint(points: readonly TrackPoint[], index: number): TrackPoint {
   if (point === undefined)
     throw new RangeError(`index=${index} is outside ${points.length} points`);
   return point;
+}
+
+function getDurationMs({ first, last }: DegradedRange): number {
+  return last.elapsedMs + SAMPLE_INTERVAL_MS - first.elapsedMs;
 }
 
 function getWorstLatencyMs(samples: readonly Sample[]): number | null {
@@ -56,7 +69,8 @@ function getWorstLatencyMs(samples: readonly Sample[]): number | null {
 }
 
 function createSegment(points: readonly TrackPoint[], range: DegradedRange): DegradedSegment {
-  const { kind, firstIndex, lastIndex } = range;
+  const firstIndex = range.first.index;
+  const lastIndex = range.last.index;
   const nextPosition = points[lastIndex + 1]?.position;
   const endIndex = nextPosition && !nextPosition.isStart ? lastIndex + 1 : lastIndex;
   const start = getPoint(points, firstIndex);
@@ -66,17 +80,16 @@ function createSegment(points: readonly TrackPoint[], range: DegradedRange): Deg
     .flatMap(({ position }) => position ?? []);
   const lengthM =
     start.position && end.position && end.position.distanceM - start.position.distanceM;
-  const endElapsedMs = getPoint(points, lastIndex).sample.elapsedMs + SAMPLE_INTERVAL_MS;
   const samples = points
     .slice(firstIndex, lastIndex + 1)
     .map(({ sample }) => sample)
     .filter(isGradableSample);
 
   return {
-    kind,
+    kind: range.kind,
     startTimestamp: start.sample.timestamp,
     startElapsedMs: start.sample.elapsedMs,
-    durationMs: endElapsedMs - start.sample.elapsedMs,
+    durationMs: getDurationMs(range),
     lengthM,
     worstLatencyMs: getWorstLatencyMs(samples),
     probeCount: samples.length,
@@ -87,15 +100,17 @@ function createSegment(points: readonly TrackPoint[], range: DegradedRange): Deg
   };
 }
 
-export function createDegradedSegmentDetector(): DegradedSegmentDetector {
+export function createDegradedSegmentDetector(survey: GradedSurvey): DegradedSegmentDetector {
   const rangeDetector = createDegradedRangeDetector();
   let sampleCount = 0;
   let lastProbeElapsedMs = 0;
 
-  function addProbe({ elapsedMs, latencyMs, probeFailure }: Sample, index: number): void {
+  function addProbe(sample: Sample, index: number): void {
+    const { elapsedMs, latencyMs } = sample;
+    const isOffline = sample.probeFailure === 'offline' || isWifiLostSample(survey, sample);
     if (elapsedMs - lastProbeElapsedMs > MAX_PROBE_GAP_MS) rangeDetector.breakSeries();
     lastProbeElapsedMs = elapsedMs;
-    rangeDetector.addProbe({ index, latencyMs, isOffline: probeFailure === 'offline' });
+    rangeDetector.addProbe({ index, elapsedMs, latencyMs, isOffline });
   }
 
   function addSample(sample: Sample): void {
@@ -106,17 +121,26 @@ export function createDegradedSegmentDetector(): DegradedSegmentDetector {
   }
 
   return {
-    addEvent: (event) => {
+    addEvent: (storedEvent) => {
+      const event = convertToGradedEvent(survey, storedEvent);
       if (event.kind === 'sample') addSample(event);
       if (event.kind === 'pause') rangeDetector.breakSeries();
     },
     ranges: rangeDetector.ranges,
+    calculateOutageTotals: () => {
+      const outages = rangeDetector.ranges.filter(({ kind }) => kind === 'outage');
+      return { outageCount: outages.length, outageDurationMs: sum(outages.map(getDurationMs)) };
+    },
   };
 }
 
-export function findDegradedSegments(events: readonly TestEvent[]): DegradedSegment[] {
-  const detector = createDegradedSegmentDetector();
+/** Returns the segments oldest first. In a room, time off its Wi-Fi is an outage. */
+export function findDegradedSegments(
+  survey: GradedSurvey,
+  events: readonly TestEvent[],
+): DegradedSegment[] {
+  const detector = createDegradedSegmentDetector(survey);
   events.forEach(detector.addEvent);
-  const points = buildTrack(events);
+  const points = buildTrack(events.map((event) => convertToGradedEvent(survey, event)));
   return detector.ranges.map((range) => createSegment(points, range));
 }

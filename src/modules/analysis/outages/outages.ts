@@ -1,3 +1,4 @@
+import type { GradedSurvey } from '@/modules/grading/grade-window';
 import type { TestEvent } from '@/modules/model/test-event';
 
 import { type DegradedSegment, findDegradedSegments } from './degraded-segments';
@@ -14,9 +15,9 @@ function findCause({ samples }: DegradedSegment): OutageCause {
   return hasPortalResponse ? 'captivePortal' : 'unknown';
 }
 
-/** Returns each period of a survey without any reply, oldest first. */
-export function listOutages(events: readonly TestEvent[]): Outage[] {
-  return findDegradedSegments(events)
+/** Returns each period of a survey without any reply, or off a room's Wi-Fi, oldest first. */
+export function listOutages(survey: GradedSurvey, events: readonly TestEvent[]): Outage[] {
+  return findDegradedSegments(survey, events)
     .filter(({ kind }) => kind === 'outage')
     .map((segment) => ({ ...segment, cause: findCause(segment) }));
 }

@@ -16,7 +16,7 @@ type RunLog = {
 export function createRunLog(survey: GradedSurvey, accumulator: SummaryAccumulator): RunLog {
   const events: SurveyEvent[] = [];
   const routeBuilder = createRouteBuilder();
-  const segmentDetector = createDegradedSegmentDetector();
+  const segmentDetector = createDegradedSegmentDetector(survey);
   let latencySeries = EMPTY_LATENCY_SERIES;
 
   return {

@@ -1,4 +1,5 @@
 import { calculateMedian, calculateQuantile } from '@/lib/utils/statistics';
+import { createDegradedSegmentDetector } from '@/modules/analysis/outages/degraded-segments';
 import { getGradedLatencyMs, type GradedSurvey } from '@/modules/grading/grade-window';
 import { createMovementFilter } from '@/modules/location/movement-filter';
 import type { Grade, GradeShares } from '@/modules/model/grade';
@@ -6,6 +7,8 @@ import { isGradableSample, type Sample } from '@/modules/model/survey-events';
 import type { SurveySummary } from '@/modules/model/survey-summary';
 import type { TestEvent } from '@/modules/model/test-event';
 import type { BaseTest, SurveyTest } from '@/modules/model/test-record';
+
+import { SAMPLE_INTERVAL_MS } from './survey-timing';
 
 export type LiveSummary = Pick<
   SurveySummary,
@@ -29,7 +32,7 @@ export type SummaryAccumulator<Summary = LiveSummary, Stored = object> = {
   createResults(run: RunTotals & Stored): SurveyResults;
 };
 
-/** Accumulates distance, grades and latency. Each type's accumulator builds on it. */
+/** Accumulates distance, outages, grades and latency. Each type's accumulator builds on it. */
 type BaseAccumulator = Omit<SummaryAccumulator, 'createResults'> & {
   createSummary: (run: RunTotals) => SurveySummary;
 };
@@ -48,12 +51,15 @@ function calculateGradeShares(counts: Record<Grade, number>): GradeShares | null
 
 export function createBaseAccumulator(survey: GradedSurvey): BaseAccumulator {
   const movementFilter = createMovementFilter();
+  const segmentDetector = createDegradedSegmentDetector(survey);
   const gradeCounts = { good: 0, fair: 0, poor: 0, none: 0 };
   const latenciesMs: number[] = [];
   let probeCount = 0;
+  let serviceErrorCount = 0;
 
   function addSample(sample: Sample): void {
     movementFilter.addSample(sample);
+    if (sample.probeFailure === 'serviceError') serviceErrorCount += 1;
     if (!isGradableSample(sample)) return;
 
     const latencyMs = getGradedLatencyMs(survey, sample);
@@ -75,13 +81,16 @@ export function createBaseAccumulator(survey: GradedSurvey): BaseAccumulator {
     getLiveSummary,
 
     addEvent: (event) => {
+      segmentDetector.addEvent(event);
       if (event.kind === 'sample') addSample(event);
       if (event.kind === 'pause') movementFilter.breakRoute();
     },
 
     createSummary: ({ elapsedMs, probeRegion }) => ({
       ...getLiveSummary(),
+      ...segmentDetector.calculateOutageTotals(),
       activeDurationMs: elapsedMs,
+      unmeasuredDurationMs: Math.min(elapsedMs, serviceErrorCount * SAMPLE_INTERVAL_MS),
       probeRegion,
       distanceM: movementFilter.getFinalDistanceM(),
       medianLatencyMs: calculateMedian(latenciesMs),
@@ -90,8 +99,12 @@ export function createBaseAccumulator(survey: GradedSurvey): BaseAccumulator {
       medianUpMbps: null,
       isDownLowerBound: false,
       isUpLowerBound: false,
+      speedSampleCount: null,
+      failedSpeedSampleCount: null,
+      refusedSpeedSampleCount: null,
       serverName: null,
       stallCount: null,
+      stallDurationMs: null,
       wasDataLimitReached: false,
     }),
   };

@@ -17,7 +17,7 @@ import {
   hasUsedCellularLimit,
 } from './drive-run';
 import { startDriveTransfers } from './drive-transfers';
-import { calculateMedianSpeed } from './median-speed';
+import { summarizeSpeedSamples } from './median-speed';
 import { createSpokenAlerts } from './spoken-alerts';
 
 export const DRIVE_DEFINITION: SurveyDefinition<DriveRun, DriveCheckpoint> = {
@@ -63,11 +63,15 @@ function createDriveAccumulator(
   const speedSamples: SpeedSample[] = [];
   let lastMeasuredSpeedSample: SpeedSample | null = null;
   let stallCount = 0;
+  let stallDurationMs = 0;
 
   return {
     addEvent: (event) => {
       baseAccumulator.addEvent(event);
-      if (event.kind === 'stall') stallCount += 1;
+      if (event.kind === 'stall') {
+        stallCount += 1;
+        stallDurationMs += event.durationMs;
+      }
       if (event.kind === 'speedSample') {
         speedSamples.push(event);
         if (event.speedDownMbps !== null) lastMeasuredSpeedSample = event;
@@ -81,26 +85,19 @@ function createDriveAccumulator(
       lastMeasuredSpeedSample,
     }),
 
-    createResults: (run) => {
-      const download = calculateMedianSpeed(speedSamples, 'download');
-      const upload = calculateMedianSpeed(speedSamples, 'upload');
-      return {
-        type: 'drive',
-        driveMode: request.driveMode,
-        ...(server && { serverId: server.id }),
-        surveySummary: {
-          ...baseAccumulator.createSummary(run),
-          medianDownMbps: download?.mbps ?? null,
-          medianUpMbps: upload?.mbps ?? null,
-          isDownLowerBound: download?.isLowerBound ?? false,
-          isUpLowerBound: upload?.isLowerBound ?? false,
-          serverName: server?.name ?? null,
-          // A count of 0 is a measurement only if the stream has played.
-          stallCount: run.hasStreamPlayed || stallCount > 0 ? stallCount : null,
-          wasDataLimitReached: hasUsedCellularLimit(run),
-        },
-      };
-    },
+    createResults: (run) => ({
+      type: 'drive',
+      driveMode: request.driveMode,
+      ...(server && { serverId: server.id }),
+      surveySummary: {
+        ...baseAccumulator.createSummary(run),
+        ...(request.driveMode === 'speed30' && summarizeSpeedSamples(speedSamples)),
+        // A count of 0 is a measurement only if the stream has played.
+        ...((run.hasStreamPlayed || stallCount > 0) && { stallCount, stallDurationMs }),
+        serverName: server?.name ?? null,
+        wasDataLimitReached: hasUsedCellularLimit(run),
+      },
+    }),
   };
 }
 

@@ -2,13 +2,30 @@ import { median } from 'simple-statistics';
 
 import type { TransferDirection } from '@/modules/model/speed-result';
 import type { SpeedSample } from '@/modules/model/survey-events';
+import type { SurveySummary } from '@/modules/model/survey-summary';
 
 type MedianSpeed = { mbps: number; isLowerBound: boolean; seriesMbps: number[] };
+
+type SpeedSummary = Pick<
+  SurveySummary,
+  | 'medianDownMbps'
+  | 'medianUpMbps'
+  | 'isDownLowerBound'
+  | 'isUpLowerBound'
+  | 'speedSampleCount'
+  | 'failedSpeedSampleCount'
+  | 'refusedSpeedSampleCount'
+>;
 
 const SAMPLE_FIELDS = {
   download: { speed: 'speedDownMbps', lowerBound: 'isDownLowerBound' },
   upload: { speed: 'speedUpMbps', lowerBound: 'isUpLowerBound' },
 } as const;
+
+function hasNoConnection({ failureReason, networkType }: SpeedSample): boolean {
+  // Version 1.0.0 stored an offline sample as `unreachable`.
+  return failureReason === 'noConnection' || networkType === 'none';
+}
 
 /**
  * Returns the speed that `sample` counts as: 0 for a direction that failed without a connection, and
@@ -18,9 +35,7 @@ export function getCountedSpeedMbps(
   sample: SpeedSample,
   direction: TransferDirection,
 ): number | null {
-  // Version 1.0.0 stored an offline sample as `unreachable`.
-  const hasNoConnection = sample.failureReason === 'noConnection' || sample.networkType === 'none';
-  return sample[SAMPLE_FIELDS[direction].speed] ?? (hasNoConnection ? 0 : null);
+  return sample[SAMPLE_FIELDS[direction].speed] ?? (hasNoConnection(sample) ? 0 : null);
 }
 
 /** Returns null when no sample counts for `direction`. */
@@ -41,4 +56,22 @@ export function calculateMedianSpeed(
   );
   const mbps = median(seriesMbps);
   return { mbps, isLowerBound: median(highestPossibleMbps) > mbps, seriesMbps };
+}
+
+export function summarizeSpeedSamples(samples: readonly SpeedSample[]): SpeedSummary {
+  const download = calculateMedianSpeed(samples, 'download');
+  const upload = calculateMedianSpeed(samples, 'upload');
+  const incompleteSamples = samples.filter(
+    ({ speedDownMbps, speedUpMbps }) => speedDownMbps === null || speedUpMbps === null,
+  );
+  const failedSpeedSampleCount = incompleteSamples.filter(hasNoConnection).length;
+  return {
+    medianDownMbps: download?.mbps ?? null,
+    medianUpMbps: upload?.mbps ?? null,
+    isDownLowerBound: download?.isLowerBound ?? false,
+    isUpLowerBound: upload?.isLowerBound ?? false,
+    speedSampleCount: samples.length,
+    failedSpeedSampleCount,
+    refusedSpeedSampleCount: incompleteSamples.length - failedSpeedSampleCount,
+  };
 }

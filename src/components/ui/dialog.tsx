@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button, ButtonRow } from './button';
 import { Text } from './text';
 import { radii, spacing, useTheme } from './theme';
+import { useCloseOnBlur } from './use-close-on-blur';
 
 type DialogProps = {
   title: string;
@@ -33,6 +34,7 @@ export function Dialog({
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const safeAreaStyle = { paddingTop: insets.top, paddingBottom: insets.bottom };
+  useCloseOnBlur(onCancel);
 
   return (
     <Modal

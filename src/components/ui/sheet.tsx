@@ -14,6 +14,7 @@ import { IconButton } from './icon-button';
 import { Text } from './text';
 import { radii, spacing, useTheme } from './theme';
 import { Touchable } from './touchable';
+import { useCloseOnBlur } from './use-close-on-blur';
 
 type SheetProps = { title: string; onClose: () => void; children: ReactNode };
 
@@ -46,6 +47,7 @@ export function Sheet({ title, onClose, children }: SheetProps): ReactElement {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const sheetRef = useRef<BottomSheetModal>(null);
+  useCloseOnBlur(onClose);
 
   useEffect(() => {
     sheetRef.current?.present();

@@ -81,7 +81,7 @@ export const FAILURE_PRESENTATIONS: Record<FailureCause, FailurePresentation> = 
     icon: CircleOff,
     tone: 'poor',
     title: 'No connection',
-    message: 'Nothing got through here, to this server or any other.',
+    message: 'The phone went offline, so nothing got through to this server or any other.',
   },
   udpBlocked: {
     icon: ShieldBan,

@@ -3,7 +3,7 @@ import { startInterval } from '@/lib/utils/interval';
 import type { Unsubscribe } from '@/lib/utils/subscription';
 import type { NetworkMonitor, VisibilityMonitor } from '@/modules/device/device-state';
 
-export type Interruption = 'networkChanged' | 'appBackgrounded';
+export type Interruption = 'noConnection' | 'networkChanged' | 'appBackgrounded';
 
 export type InterruptionSources = {
   clock: Clock;
@@ -20,9 +20,9 @@ function hasChanged(knownValue: string | null, value: string | null): boolean {
 }
 
 /**
- * Reports what makes a running test's figures meaningless: another network type, name or Wi-Fi
- * address, or the app leaving the screen, where the system stops its timers. A 4G/5G change is
- * neither.
+ * Reports what makes a running test's figures meaningless: going offline, another network type,
+ * name or Wi-Fi address, or the app leaving the screen, where the system stops its timers. A 4G/5G
+ * change is none of these.
  */
 export function subscribeToInterruptions(
   { clock, networkMonitor, visibilityMonitor }: InterruptionSources,
@@ -36,7 +36,7 @@ export function subscribeToInterruptions(
       hasChanged(knownNetwork.carrierOrSsid, carrierOrSsid) ||
       hasChanged(knownNetwork.ipAddress, ipAddress)
     ) {
-      onInterruption('networkChanged');
+      onInterruption(type === 'none' ? 'noConnection' : 'networkChanged');
     }
     knownNetwork.carrierOrSsid ??= carrierOrSsid;
     knownNetwork.ipAddress ??= ipAddress;

@@ -158,12 +158,17 @@ describe('an interrupted speed test', () => {
 
   it.each<[string, Partial<NetworkState>]>([
     ['moves to cellular', NETWORK_STATES.cellular],
-    ['goes offline', NETWORK_STATES.none],
     ['joins another Wi-Fi network', { ipAddress: '127.0.0.3' }],
   ])('is cancelled when the phone %s', async (_description, network) => {
     const { runTest, networkMonitor } = createPhone();
     const test = await runTest(() => networkMonitor.setState(network));
     expect(test).toMatchObject({ status: 'cancelled', failureReason: 'networkChanged' });
+  });
+
+  it('reports no connection when the phone goes offline', async () => {
+    const { runTest, networkMonitor } = createPhone();
+    const test = await runTest(() => networkMonitor.setState(NETWORK_STATES.none));
+    expect(test).toMatchObject({ status: 'cancelled', failureReason: 'noConnection' });
   });
 
   it('continues through a change between 4G and 5G', async () => {

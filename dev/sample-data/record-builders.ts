@@ -1,6 +1,10 @@
 import type { Position } from '@/modules/model/position';
 // Valid records with plain values, for tests, benchmarks and sample data to override.
-import type { SpeedResult, TransferDetails } from '@/modules/model/speed-result';
+import {
+  NO_SERVER_COUNTS,
+  type SpeedResult,
+  type TransferDetails,
+} from '@/modules/model/speed-result';
 import type { Sample, SpeedSample } from '@/modules/model/survey-events';
 import type { RoomSummary, SurveySummary } from '@/modules/model/survey-summary';
 import { createRunningTest, type Test, type TestType } from '@/modules/model/test-record';
@@ -17,6 +21,7 @@ export function buildTransferDetails(overrides: Partial<TransferDetails> = {}): 
     udpLossRatio: null,
     udpJitterMs: null,
     udpEarlyEndMs: null,
+    serverCounts: NO_SERVER_COUNTS,
     ...overrides,
   };
 }

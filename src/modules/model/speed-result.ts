@@ -42,6 +42,22 @@ export const failureReasonSchema = z.enum([
 ]);
 export type FailureReason = z.infer<typeof failureReasonSchema>;
 
+/** What the server counted, over all streams. A count that it did not report is null. */
+const serverCountsSchema = createStoredObjectSchema({
+  retransmitCount: z.number().nullable(),
+  sentDatagramCount: z.number().nullable(),
+  receivedDatagramCount: z.number().nullable(),
+  lostDatagramCount: z.number().nullable(),
+});
+export type ServerCounts = z.infer<typeof serverCountsSchema>;
+
+export const NO_SERVER_COUNTS: ServerCounts = {
+  retransmitCount: null,
+  sentDatagramCount: null,
+  receivedDatagramCount: null,
+  lostDatagramCount: null,
+};
+
 export const transferDetailsSchema = createStoredObjectSchema({
   /** Set when something other than the network limited the speed, which makes it a lower bound. */
   limitedBy: z.enum(['device', 'udpTarget', 'rampUp']).nullable(),
@@ -52,6 +68,7 @@ export const transferDetailsSchema = createStoredObjectSchema({
   udpJitterMs: z.number().nullable(),
   /** How long a UDP transfer ran when it had to end before its duration was over. */
   udpEarlyEndMs: z.number().nullable().default(null),
+  serverCounts: serverCountsSchema.default(NO_SERVER_COUNTS),
 });
 export type TransferDetails = z.infer<typeof transferDetailsSchema>;
 

@@ -1,5 +1,6 @@
 import { getDecodedByteCount } from '@/lib/utils/base64';
 import type { Clock } from '@/lib/utils/clock';
+import { NO_SERVER_COUNTS } from '@/modules/model/speed-result';
 import { hasFailure } from '@/modules/network/iperf3/iperf3-error';
 import type { TestParameters } from '@/modules/network/iperf3/protocol';
 import type { TcpSocket } from '@/modules/network/sockets/sockets';
@@ -71,11 +72,12 @@ export function measureTcpDownload(
       monitor.isThreadSaturated() ||
       backpressure.getPausedMs() >= durationMs * DEVICE_LIMITED_PAUSE_RATIO;
     const chunkCountAtEnd = chunkCount;
-    await session.exchangeResults().catch((error: unknown) => {
+    const results = await session.exchangeResults().catch((error: unknown) => {
       // The server's answer only confirms that the link held, and it can time out behind a backlog
       // of data events. Data that is still arriving confirms the same.
       const isBehindBacklog = isDeviceLimited && chunkCount > chunkCountAtEnd;
       if (!isBehindBacklog || !hasFailure(error, 'connectionLost')) throw error;
+      return null;
     });
 
     const { mbps, limitedBy } = estimateTcpRate({
@@ -88,6 +90,7 @@ export function measureTcpDownload(
       ...NO_UDP_DETAILS,
       mbps,
       points: monitor.points,
+      serverCounts: { ...NO_SERVER_COUNTS, retransmitCount: results?.retransmitCount ?? null },
       limitedBy: isDeviceLimited ? 'device' : limitedBy,
     };
   });

@@ -2,6 +2,7 @@ import { fromByteArray } from 'base64-js';
 
 import { getDecodedByteCount } from '@/lib/utils/base64';
 import type { Clock } from '@/lib/utils/clock';
+import { NO_SERVER_COUNTS } from '@/modules/model/speed-result';
 import type { TestParameters } from '@/modules/network/iperf3/protocol';
 import type { TcpSocket } from '@/modules/network/sockets/sockets';
 
@@ -92,6 +93,7 @@ export function measureTcpUpload(
       ...NO_UDP_DETAILS,
       mbps,
       points: convertIntervalsToPoints(results.intervals),
+      serverCounts: NO_SERVER_COUNTS,
       limitedBy: isDeviceLimited ? 'device' : limitedBy,
     };
   });

@@ -9,7 +9,7 @@ import type { TransferRequest } from './transfer';
 
 const SAMPLE_INTERVAL_MS = 50;
 const POINT_INTERVAL_MS = 250;
-const POINTS_PER_LIVE_WINDOW = 4;
+export const POINTS_PER_LIVE_WINDOW = 4;
 
 /** Phones fire timers once per frame, so even an idle thread is this late. */
 const DISPLAY_FRAME_MS = 17;

@@ -1,4 +1,10 @@
-import type { TransferDirection } from '@/modules/model/speed-result';
+import { sum } from 'simple-statistics';
+
+import {
+  NO_SERVER_COUNTS,
+  type ServerCounts,
+  type TransferDirection,
+} from '@/modules/model/speed-result';
 import { hasFailure, Iperf3Error } from '@/modules/network/iperf3/iperf3-error';
 import { calculateLossRatio, calculateUdpJitterMs } from '@/modules/network/iperf3/udp-statistics';
 
@@ -56,6 +62,20 @@ async function retryHandshake(
   }
 }
 
+/** The server knows only its own side: what it sent in a download, or received in an upload. */
+function getServerCounts(
+  direction: TransferDirection,
+  { streams, sentCount }: UdpTestResult,
+): ServerCounts {
+  if (direction === 'download') {
+    return { ...NO_SERVER_COUNTS, sentDatagramCount: Math.round(sentCount) };
+  }
+  const expectedCount = sum(streams.map((stream) => stream.highestSequenceNumber));
+  const lostDatagramCount = sum(streams.map((stream) => stream.lostCount));
+  const receivedDatagramCount = expectedCount - lostDatagramCount;
+  return { ...NO_SERVER_COUNTS, receivedDatagramCount, lostDatagramCount };
+}
+
 export async function measureUdpTransfer(
   dependencies: TransferDependencies,
   request: UdpTransferRequest,
@@ -102,6 +122,7 @@ export async function measureUdpTransfer(
       udpLossRatio: calculateLossRatio(result.streams, result.sentCount),
       udpJitterMs: calculateUdpJitterMs(result.streams),
       udpEarlyEndMs: result.endedEarlyAtMs,
+      serverCounts: getServerCounts(direction, result),
     };
   }
 

@@ -17,6 +17,25 @@ describe('parseServerResults', () => {
     ]);
   });
 
+  it('adds up the retransmits of all streams', () => {
+    const streams = [3, 0, 4].map((retransmits) => ({ ...STREAM, retransmits }));
+    expect(parseResults({ sender_has_retransmits: 1, streams })?.retransmitCount).toBe(7);
+  });
+
+  it.each([
+    [0, 0],
+    [-1, 0],
+    [1, -1],
+    [1, 2 ** 64],
+    [1, undefined],
+  ])(
+    'has no retransmit count for sender_has_retransmits=%d, retransmits=%d',
+    (flag, retransmits) => {
+      const streams = [{ ...STREAM, retransmits }];
+      expect(parseResults({ sender_has_retransmits: flag, streams })?.retransmitCount).toBeNull();
+    },
+  );
+
   it('has no duration for a 3.1 server, which sends no end_time', () => {
     expect(parseResults({})?.durationMs).toBeNull();
   });

@@ -13,6 +13,8 @@ const streamSchema = z
     jitter: quantitySchema,
     errors: quantitySchema,
     packets: quantitySchema,
+    // A server without this count sends -1, which version 3.12 encodes as 2^64.
+    retransmits: quantitySchema.nullable().catch(null),
     end_time: quantitySchema.optional(),
   })
   .refine(({ errors, packets }) => errors <= packets);
@@ -23,6 +25,7 @@ const intervalSchema = z.object({
 
 const resultsSchema = z.object({
   streams: z.array(streamSchema).min(1),
+  sender_has_retransmits: z.number().catch(0),
   // The intervals are optional, so output in an unknown format does not fail the test.
   server_output_text: z.string().catch(''),
   server_output_json: z
@@ -45,6 +48,8 @@ export type ServerResults = {
   byteCount: number;
   /** The time in which it counted them. Null from servers before 3.2. */
   durationMs: number | null;
+  /** Null unless the server sent over TCP, on a system that counts retransmitted segments. */
+  retransmitCount: number | null;
   udpStreams: UdpStreamStatistics[];
   /** Empty unless the test asked for `get_server_output`. */
   intervals: ServerInterval[];
@@ -72,9 +77,13 @@ export function parseServerResults(text: string): ServerResults | null {
 
   const { streams, server_output_json: jsonOutput, server_output_text: textOutput } = results;
   const endTimesS = streams.flatMap((stream) => stream.end_time ?? []);
+  const retransmitCounts = streams.flatMap((stream) => stream.retransmits ?? []);
+  const hasRetransmitCount =
+    results.sender_has_retransmits === 1 && retransmitCounts.length === streams.length;
   return {
     byteCount: sum(streams.map((stream) => stream.bytes)),
     durationMs: endTimesS.length > 0 ? max(endTimesS) * 1000 : null,
+    retransmitCount: hasRetransmitCount ? sum(retransmitCounts) : null,
     udpStreams: streams.map((stream) => ({
       highestSequenceNumber: stream.packets,
       lostCount: stream.errors,

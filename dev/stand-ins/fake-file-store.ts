@@ -18,10 +18,11 @@ export function createFakeFileStore(
   }
 
   // FileSystemFile.kt and FileSystemFile.swift create or truncate a file before they write to it, so
-  // a failed write leaves only `retainedText`.
+  // a failed write leaves only `retainedText`. Writing no bytes needs no space.
   function writeAfter(path: string, retainedText: string, text: string): void {
     setText(path, isDiskFull ? retainedText : retainedText + text);
-    if (isDiskFull) throw new StorageError(path, new Error('ENOSPC: no space left on device'));
+    if (isDiskFull && text !== '')
+      throw new StorageError(path, new Error('ENOSPC: no space left on device'));
   }
 
   function deleteFile(path: string): void {

@@ -8,6 +8,11 @@ import { useStores } from './app-context';
 
 /** The tests that History lists, newest first. */
 export function useFinishedTests(): Test[] {
-  const testsById = useStore(useStores().historyStore, (state) => state.testsById);
-  return useMemo(() => listFinishedTests(testsById), [testsById]);
+  const { historyStore } = useStores();
+  const testsById = useStore(historyStore, (state) => state.testsById);
+  const pendingDeletionsById = useStore(historyStore, (state) => state.pendingDeletionsById);
+  return useMemo(
+    () => listFinishedTests(testsById).filter((test) => !pendingDeletionsById.has(test.id)),
+    [testsById, pendingDeletionsById],
+  );
 }

@@ -42,12 +42,8 @@ function UnsupportedTestsNotice(): ReactElement | null {
 /** The History screen once its tests have loaded. */
 function HistoryBrowser(): ReactElement {
   const navigation = useAppNavigation();
-  const finishedTests = useFinishedTests();
-  const { pendingTestIds, requestDeletion } = useUndoableDeletion();
-  const tests = useMemo(
-    () => finishedTests.filter((test) => !pendingTestIds.includes(test.id)),
-    [finishedTests, pendingTestIds],
-  );
+  const tests = useFinishedTests();
+  const requestDeletion = useUndoableDeletion();
   const [filter, setFilter] = useState(NO_FILTER);
   const listedTests = useMemo(() => filterTests(tests, filter), [tests, filter]);
   const selection = useComparisonSelection(tests);

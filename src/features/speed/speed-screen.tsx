@@ -2,21 +2,23 @@ import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
 
 import { useStores } from '@/hooks/app-context';
+import { useTest } from '@/hooks/use-test';
+import type { SpeedTestOutcome } from '@/modules/measurement/speed-test/speed-test-store';
 
 import { IdleView } from './idle-view';
 import { OutcomeView } from './outcome-view';
 import { RunningView } from './running-view';
 
+function OutcomeUnlessDeleted({ outcome }: { outcome: SpeedTestOutcome }): ReactElement {
+  const isDeleted = useTest(outcome.test.id) === null && outcome.isSaved;
+  return isDeleted ? <IdleView /> : <OutcomeView outcome={outcome} />;
+}
+
 export function SpeedScreen(): ReactElement {
-  const { speedTestStore, historyStore } = useStores();
+  const { speedTestStore } = useStores();
   const isRunning = useStore(speedTestStore, (state) => state.progress !== null);
   const outcome = useStore(speedTestStore, (state) => state.outcome);
-  const isOutcomeDeleted = useStore(
-    historyStore,
-    (state) => outcome !== null && state.testsById.get(outcome.test.id)?.deleted,
-  );
 
   if (isRunning) return <RunningView />;
-  if (outcome === null || isOutcomeDeleted) return <IdleView />;
-  return <OutcomeView outcome={outcome} />;
+  return outcome === null ? <IdleView /> : <OutcomeUnlessDeleted outcome={outcome} />;
 }

@@ -42,6 +42,20 @@ describe('saveTest', () => {
     expect(getTest('walk')).toBeUndefined();
   });
 
+  it.each([
+    ['the start of a survey', { ...WALK, status: 'running' as const }, undefined],
+    ['a finished test', WALK, SAMPLES],
+  ])('does not restore %s that the index refused', async (_name, test, events) => {
+    const { fileStore, saveTest } = createHistory();
+    const { appendText } = fileStore;
+    fileStore.appendText = (path, text) => {
+      if (path === 'index.jsonl') throw new Error('ENOSPC');
+      appendText(path, text);
+    };
+    expect(() => saveTest(test, events)).toThrow('ENOSPC');
+    expect((await launchHistory(fileStore)).testsById.size).toBe(0);
+  });
+
   it('duplicates no event when it is retried after a failed write to the index', async () => {
     const { fileStore, saveTest } = createHistory();
     jest.spyOn(fileStore, 'appendText').mockImplementationOnce(() => {

@@ -11,6 +11,12 @@ import {
 } from '@/modules/model/test-record';
 import type { FileStore } from '@/modules/storage/file-store';
 
+import {
+  deleteMarker,
+  type DeletionMarker,
+  type DeletionScope,
+  writeMarker,
+} from './deletion-markers';
 import { appendSummary, deleteEventFile, replaceEventFile } from './event-files';
 import { appendToIndex, readIndex, repairFiles, replaceIndexedTest } from './test-index';
 
@@ -21,13 +27,22 @@ export type HistoryState = {
   testsById: ReadonlyMap<string, TestRecord>;
   /** Records that only a later release can read. Saving a test with one of their IDs throws. */
   unsupportedTestsById: ReadonlyMap<string, UnsupportedTest>;
+  /** Deletions that can be undone. Their tests are still in `testsById`, and screens hide them. */
+  pendingDeletionsById: ReadonlyMap<string, DeletionMarker>;
   loadHistory: () => Promise<void>;
   /** Stores `test` exactly as given. `events` replace its events, completely or not at all. */
   saveTest: (test: TestRecord, events?: readonly StoredEvent[]) => void;
   /** Stores each of `tests` exactly as given, with one state update. */
   saveTests: (tests: readonly TestRecord[]) => void;
   renameTest: (testId: string, name: string | null) => void;
+  /** Replaces the test with a tombstone. Like every deletion, it works on a full disk. */
   deleteTest: (testId: string) => void;
+  /** Removes records, unsupported ones too, from this phone only: no tombstone remains. */
+  removeTests: (testIds: readonly string[]) => void;
+  /** Starts a pending deletion. Unless it is undone, the next launch completes it at the latest. */
+  requestDeletion: (testId: string, scope: DeletionScope) => void;
+  undoPendingDeletions: () => void;
+  commitPendingDeletions: () => void;
 };
 export type HistoryStore = StoreApi<HistoryState>;
 
@@ -49,6 +64,9 @@ export function createHistoryStore({
   clock,
   onTestDeleted,
 }: HistoryDependencies): HistoryStore {
+  /** Completed deletions whose marker may still be on disk. */
+  const markersByTestId = new Map<string, DeletionMarker>();
+
   return createStore<HistoryState>((set, get) => {
     function getTest(testId: string): TestRecord {
       const test = get().testsById.get(testId);
@@ -64,7 +82,54 @@ export function createHistoryStore({
       );
     }
 
+    function createMarker(testId: string, scope: DeletionScope): DeletionMarker {
+      return { testId, scope, deletedAt: clock.getWallTimeMs() };
+    }
+
+    function clearMarker(testId: string): void {
+      const marker = markersByTestId.get(testId);
+      if (marker !== undefined) deleteMarker(fileStore, marker);
+      markersByTestId.delete(testId);
+    }
+
+    function completeDeletions(markers: readonly DeletionMarker[]): void {
+      if (markers.length === 0) return;
+      const testsById = new Map(get().testsById);
+      const unsupportedTestsById = new Map(get().unsupportedTestsById);
+      const tombstones: TestRecord[] = [];
+
+      for (const marker of markers) {
+        const { testId, scope, deletedAt } = marker;
+        // The event file goes first, which frees space for the writes.
+        deleteEventFile(fileStore, testId);
+        clearMarker(testId);
+        writeMarker(fileStore, marker);
+        markersByTestId.set(testId, marker);
+
+        const test = testsById.get(testId);
+        if (scope === 'thisPhone') {
+          testsById.delete(testId);
+          unsupportedTestsById.delete(testId);
+        } else if (test?.deleted === false) {
+          tombstones.push(createTombstone(test, deletedAt));
+        }
+      }
+
+      try {
+        appendToIndex(fileStore, tombstones);
+      } catch (error) {
+        console.warn('Appending tombstones failed; the next launch applies their markers', error);
+      }
+      for (const tombstone of tombstones) testsById.set(tombstone.id, tombstone);
+      set({ testsById, unsupportedTestsById });
+      onTestDeleted?.();
+    }
+
     function indexTests(tests: readonly TestRecord[]): void {
+      // Sync can restore a deleted test, which the next launch must not delete again.
+      for (const test of tests) {
+        if (!test.deleted) clearMarker(test.id);
+      }
       appendToIndex(fileStore, tests);
       const testsById = new Map(get().testsById);
       const hasDeletion = tests.some(
@@ -82,6 +147,7 @@ export function createHistoryStore({
       status: 'loading',
       testsById: new Map(),
       unsupportedTestsById: new Map(),
+      pendingDeletionsById: new Map(),
 
       loadHistory: async () => {
         set({ status: 'loading' });
@@ -90,6 +156,7 @@ export function createHistoryStore({
           // A test that was saved during the read is newer than what the read returned.
           for (const test of get().testsById.values()) replaceIndexedTest(index, test);
           repairFiles(fileStore, index);
+          for (const marker of index.markers) markersByTestId.set(marker.testId, marker);
           const { testsById, unsupportedTestsById } = index;
           set({ status: 'ready', testsById, unsupportedTestsById });
         } catch (error) {
@@ -99,10 +166,16 @@ export function createHistoryStore({
       },
 
       saveTest: (test, events) => {
-        if (events === undefined || test.deleted) return get().saveTests([test]);
         assertWritable(test.id);
-        replaceEventFile(fileStore, test, events);
-        indexTests([test]);
+        try {
+          if (events === undefined || test.deleted) return get().saveTests([test]);
+          replaceEventFile(fileStore, test, events);
+          indexTests([test]);
+        } catch (error) {
+          // The next launch would restore a refused new test from the summary in its event file.
+          if (!get().testsById.has(test.id)) deleteEventFile(fileStore, test.id);
+          throw error;
+        }
       },
 
       saveTests: (tests) => {
@@ -121,8 +194,35 @@ export function createHistoryStore({
       },
 
       deleteTest: (testId) => {
-        const test = getTest(testId);
-        if (!test.deleted) get().saveTest(createTombstone(test, clock.getWallTimeMs()));
+        if (!getTest(testId).deleted) completeDeletions([createMarker(testId, 'everywhere')]);
+      },
+
+      removeTests: (testIds) =>
+        completeDeletions(testIds.map((testId) => createMarker(testId, 'thisPhone'))),
+
+      requestDeletion: (testId, scope) => {
+        if (get().pendingDeletionsById.has(testId)) return;
+        const marker = createMarker(testId, scope);
+        try {
+          writeMarker(fileStore, marker);
+        } catch {
+          // Without space even for an empty file, the deletion cannot wait to free some.
+          return completeDeletions([marker]);
+        }
+        set({ pendingDeletionsById: new Map(get().pendingDeletionsById).set(testId, marker) });
+      },
+
+      undoPendingDeletions: () => {
+        for (const marker of get().pendingDeletionsById.values()) deleteMarker(fileStore, marker);
+        set({ pendingDeletionsById: new Map() });
+      },
+
+      commitPendingDeletions: () => {
+        try {
+          completeDeletions([...get().pendingDeletionsById.values()]);
+        } finally {
+          set({ pendingDeletionsById: new Map() });
+        }
       },
     };
   });

@@ -5,7 +5,7 @@ import {
   type UnsupportedTest,
   unsupportedTestSchema,
 } from '@/modules/model/migrations';
-import { isFinishedTest, type TestRecord } from '@/modules/model/test-record';
+import { createTombstone, isFinishedTest, type TestRecord } from '@/modules/model/test-record';
 import type { FileStore } from '@/modules/storage/file-store';
 import {
   parseJson,
@@ -15,6 +15,7 @@ import {
 } from '@/modules/storage/json-codec';
 import { readReplacedFile, replaceFile } from '@/modules/storage/replace-file';
 
+import { deleteMarker, type DeletionMarker, listMarkers } from './deletion-markers';
 import {
   deleteEventFile,
   deleteTemporaryEventFile,
@@ -33,25 +34,50 @@ type TestIndex = {
    */
   linesByKey: Map<string | number, string>;
   lineCount: number;
-  /** Whether the last write to the index was interrupted. */
+  /** Whether a write to the index was interrupted. */
   isTruncated: boolean;
   needsCompaction: boolean;
   /** Deleted tests whose event file still exists. */
   obsoleteEventFileIds: string[];
+  /** Deletions that `testsById` includes and the index file may lack. */
+  markers: DeletionMarker[];
 };
 
 export function appendToIndex(fileStore: FileStore, tests: readonly TestRecord[]): void {
   fileStore.appendText(INDEX_PATH, serializeJsonLines(tests));
 }
 
-/** Reads every test, tombstones included, and restores those that a crash kept from the index. */
+/** Reads every test, tombstones included, with the changes that did not reach the index file. */
 export async function readIndex(fileStore: FileStore): Promise<TestIndex> {
   const index = parseIndex((await readReplacedFile(fileStore, INDEX_PATH)) ?? '');
   for (const testId of listEventFileTestIds(fileStore)) {
     if (index.testsById.get(testId)?.deleted) index.obsoleteEventFileIds.push(testId);
     else if (mayBeOutdated(index, testId)) await restoreFromEventFile(fileStore, index, testId);
   }
+  for (const marker of listMarkers(fileStore)) applyMarker(index, marker);
   return index;
+}
+
+function applyMarker(index: TestIndex, marker: DeletionMarker): void {
+  const test = index.testsById.get(marker.testId);
+  if (marker.scope === 'thisPhone') removeIndexedTest(index, marker.testId);
+  else if (test?.deleted === false)
+    replaceIndexedTest(index, createTombstone(test, marker.deletedAt));
+  index.obsoleteEventFileIds.push(marker.testId);
+  index.markers.push(marker);
+}
+
+function removeIndexedTest(index: TestIndex, testId: string): void {
+  index.testsById.delete(testId);
+  index.linesByKey.delete(testId);
+  index.needsCompaction = true;
+  if (!index.unsupportedTestsById.delete(testId)) return;
+
+  for (const [key, line] of index.linesByKey) {
+    if (typeof key === 'number' && parseJson(line, unsupportedTestSchema)?.id === testId) {
+      index.linesByKey.delete(key);
+    }
+  }
 }
 
 function setLine(index: TestIndex, test: TestRecord, line: string): void {
@@ -93,11 +119,14 @@ function parseIndex(text: string): TestIndex {
     isTruncated: false,
     needsCompaction: false,
     obsoleteEventFileIds: [],
+    markers: [],
   };
   for (const line of lines) addLine(index, line);
 
   const unterminatedLine = text.slice(text.lastIndexOf('\n') + 1);
-  index.isTruncated = unterminatedLine !== '' && parseJson(unterminatedLine, z.unknown()) === null;
+  const isLastLineCut =
+    unterminatedLine !== '' && parseJson(unterminatedLine, z.unknown()) === null;
+  index.isTruncated = isLastLineCut || text.includes('\0');
   index.needsCompaction = index.isTruncated || index.linesByKey.size < lines.length;
   return index;
 }
@@ -134,6 +163,7 @@ export function repairFiles(fileStore: FileStore, index: TestIndex): void {
     // The final newline tells the next launch that a damaged last line is not new.
     if (index.needsCompaction)
       replaceFile(fileStore, INDEX_PATH, `${[...index.linesByKey.values()].join('\n')}\n`);
+    for (const marker of index.markers) deleteMarker(fileStore, marker);
   } catch (error) {
     // History must open on a full disk. The previous index is intact, and the next launch retries.
     console.warn('Repairing the stored files failed', error);

@@ -18,14 +18,21 @@ export function serializeJsonLines(values: readonly unknown[]): string {
   return values.map((value) => `\n${serializeJson(value)}`).join('');
 }
 
+/** A power cut can leave zero bytes in place of unwritten data. JSON never contains one. */
+function replaceZeroBytes(text: string): string {
+  return text.replaceAll('\0', '\n');
+}
+
 export function splitLines(text: string | null): string[] {
-  return (text ?? '').split('\n').filter((line) => line !== '');
+  return replaceZeroBytes(text ?? '')
+    .split('\n')
+    .filter((line) => line !== '');
 }
 
 /** Returns null when `text` is not JSON or does not match `schema`. */
 export function parseJson<Value>(text: string, schema: ZodType<Value>): Value | null {
   try {
-    return schema.parse(JSON.parse(text));
+    return schema.parse(JSON.parse(replaceZeroBytes(text)));
   } catch {
     return null;
   }

@@ -1,37 +1,34 @@
 import Trash2 from 'lucide-react-native/icons/trash-2';
-import { createElement, useCallback, useEffect, useState } from 'react';
+import { createElement, useCallback, useEffect } from 'react';
 import { StyleSheet } from 'react-native';
+import { useStore } from 'zustand';
 
 import { Button } from '@/components/ui/button';
 import { spacing, useTheme } from '@/components/ui/theme';
-import { useServices } from '@/hooks/app-context';
+import { useServices, useStores } from '@/hooks/app-context';
 import { showToast } from '@/hooks/toasts';
 
-import { useDeleteTests } from '../use-delete-tests';
+import { useDeletionAttempt } from '../use-delete-tests';
 
 const UNDO_TIMEOUT_MS = 8000;
 
-type UndoableDeletion = {
-  /** Tests that are hidden from the list and not yet deleted from disk. */
-  pendingTestIds: readonly string[];
-  requestDeletion: (testId: string) => void;
-};
-
-/** Deletes the requested tests when Undo expires: after a timeout, or on leaving the app. */
-export function useUndoableDeletion(): UndoableDeletion {
+/**
+ * Returns a function that deletes a test and offers Undo, which expires after a timeout or on
+ * leaving the app.
+ */
+export function useUndoableDeletion(): (testId: string) => void {
   const { clock, visibilityMonitor } = useServices();
+  const { historyStore } = useStores();
   const iconColor = useTheme().colors.textSecondary;
-  const deleteTests = useDeleteTests();
-  const [pendingTestIds, setPendingTestIds] = useState<readonly string[]>([]);
-  const pendingCount = pendingTestIds.length;
+  const attemptDeletion = useDeletionAttempt();
+  const pendingCount = useStore(historyStore, (state) => state.pendingDeletionsById.size);
   const message = pendingCount === 1 ? 'Test deleted' : `${pendingCount} tests deleted`;
 
   useEffect(() => {
-    if (pendingTestIds.length === 0) return;
+    if (pendingCount === 0) return;
 
     function commitDeletion(): void {
-      deleteTests(pendingTestIds);
-      setPendingTestIds((testIds) => testIds.filter((id) => !pendingTestIds.includes(id)));
+      attemptDeletion(historyStore.getState().commitPendingDeletions);
     }
 
     const cancelTimeout = clock.startTimeout(commitDeletion, UNDO_TIMEOUT_MS);
@@ -42,7 +39,7 @@ export function useUndoableDeletion(): UndoableDeletion {
       cancelTimeout();
       unsubscribe();
     };
-  }, [pendingTestIds, clock, visibilityMonitor, deleteTests]);
+  }, [pendingCount, clock, visibilityMonitor, historyStore, attemptDeletion]);
 
   useEffect(() => {
     if (pendingCount === 0) return;
@@ -53,17 +50,18 @@ export function useUndoableDeletion(): UndoableDeletion {
       action: createElement(Button, {
         label: 'Undo',
         variant: 'link',
-        onPress: () => setPendingTestIds([]),
+        onPress: historyStore.getState().undoPendingDeletions,
       }),
       styles: singleLineToastStyles,
     });
-  }, [pendingCount, message, iconColor]);
+  }, [pendingCount, message, iconColor, historyStore]);
 
-  const requestDeletion = useCallback(
-    (testId: string) => setPendingTestIds((testIds) => [...new Set([...testIds, testId])]),
-    [],
+  return useCallback(
+    (testId) => {
+      attemptDeletion(() => historyStore.getState().requestDeletion(testId, 'everywhere'));
+    },
+    [historyStore, attemptDeletion],
   );
-  return { pendingTestIds, requestDeletion };
 }
 
 const singleLineToastStyles = StyleSheet.create({

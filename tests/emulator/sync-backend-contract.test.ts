@@ -71,6 +71,14 @@ describe.each([
     expect(await backend.readChunk(key, 0)).toBeNull();
   });
 
+  it.each([
+    ['without a gap', [...Array(32).keys()]],
+    ['with gaps', [0, 2, 10]],
+  ])('lists chunk indexes %s in ascending order', async (_description, chunkIndexes) => {
+    await Promise.all(chunkIndexes.map((chunkIndex) => writeChunk(chunkIndex, '[]')));
+    expect(await backend.listChunkIndexes(key)).toEqual(chunkIndexes);
+  });
+
   it('reports a conflict for a write that expects another version', async () => {
     await createDocument({ updatedAt: 1000 });
     expect(await createDocument({ updatedAt: 2000 })).toBe('conflict');

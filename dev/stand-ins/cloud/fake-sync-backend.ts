@@ -13,6 +13,9 @@ import { isChunkWriteAllowed, isDocumentWriteAllowed } from './fake-rules';
 
 const WRITE_DURATION_US = 1000;
 
+/** Firestore's limit, which counts deleted documents. */
+const MAX_TRANSACTION_BYTES = 10 * 1024 * 1024;
+
 function comparePositions(first: PageStart, second: PageStart): number {
   const [firstId, secondId] = [first.id ?? '', second.id ?? ''];
   const idOrder = Number(firstId > secondId) - Number(firstId < secondId);
@@ -58,6 +61,13 @@ export function createFakeSyncBackend(session: FakeSession): SyncBackend {
       const storedVersion = documentsById.get(key.id)?.serverUpdatedAtUs ?? null;
       if (storedVersion !== write.expectedServerUpdatedAtUs) return 'conflict';
       authorizeWrite(key, isDocumentWriteAllowed(cloud.rules, key, write, getStoredData(key)));
+      const deletedChunks = write.deletedChunkIndexes.map((index) => getChunks(key).get(index));
+      const { byteLength } = new TextEncoder().encode(
+        [write.data, ...deletedChunks].map((item) => item?.content ?? '').join(''),
+      );
+      if (byteLength > MAX_TRANSACTION_BYTES) {
+        throw new BackendError('unknown', `Transaction too big: byteLength=${byteLength}`);
+      }
 
       cloud.serverTimeUs += WRITE_DURATION_US;
       documentsById.set(key.id, {
@@ -69,7 +79,8 @@ export function createFakeSyncBackend(session: FakeSession): SyncBackend {
       return 'written';
     },
 
-    listChunkIndexes: async (key) => [...getChunks(key).keys()],
+    listChunkIndexes: async (key) =>
+      [...getChunks(key).keys()].sort((first, second) => first - second),
 
     readChunk: async (key, chunkIndex) => getChunks(key).get(chunkIndex)?.content ?? null,
 

@@ -31,19 +31,24 @@ const STATUS_TILES: Record<SyncStatus, { icon: LucideIcon; tone: Tone }> = {
 
 export function SyncStatusRow(): ReactElement {
   const progress = useStore(useStores().syncStore);
-  const { formatDateTime } = useFormatters();
+  const { formatDateTime, formatInteger } = useFormatters();
   const { tones } = useTheme();
   const { title, explanation } = describeSync(progress);
   const lastSyncText =
     progress.lastSyncedAt === null
       ? 'Not synced yet'
       : `Last synced ${formatDateTime(progress.lastSyncedAt)}`;
+  const { testProgress } = progress;
+  const detail =
+    testProgress !== null && testProgress.syncedCount < testProgress.totalCount
+      ? `${formatInteger(testProgress.syncedCount)} of ${formatInteger(testProgress.totalCount)} ${testProgress.totalCount === 1 ? 'test' : 'tests'}`
+      : lastSyncText;
 
   return (
     <ListRow
       leading={<IconTile {...STATUS_TILES[progress.status]} />}
       title={title}
-      subtitle={explanation === null ? lastSyncText : `${explanation}\n${lastSyncText}`}
+      subtitle={explanation === null ? detail : `${explanation}\n${detail}`}
       trailing={
         progress.status === 'syncing' && <ActivityIndicator aria-hidden color={tones.accent.fill} />
       }

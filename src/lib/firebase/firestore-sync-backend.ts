@@ -6,11 +6,13 @@ import {
   type DocumentReference,
   type DocumentSnapshot,
   type Firestore,
+  getCount,
   getDoc,
   getDocs,
   limit,
   orderBy,
   query,
+  type QueryConstraint,
   runTransaction,
   serverTimestamp,
   setDoc,
@@ -30,6 +32,7 @@ import { throwBackendError } from './firebase-errors';
 
 const MICROSECONDS_PER_SECOND = 1_000_000;
 const NANOSECONDS_PER_MICROSECOND = 1000;
+const MAX_IN_FILTER_VALUE_COUNT = 30;
 
 function convertToTimestamp(timeUs: number): Timestamp {
   return new Timestamp(
@@ -50,6 +53,29 @@ function convertSnapshot(snapshot: DocumentSnapshot): CloudDocument | null {
 
 function hasVersion(snapshot: DocumentSnapshot, serverUpdatedAtUs: number | null): boolean {
   return (convertSnapshot(snapshot)?.serverUpdatedAtUs ?? null) === serverUpdatedAtUs;
+}
+
+async function countDocuments(
+  reference: CollectionReference,
+  ...constraints: QueryConstraint[]
+): Promise<number> {
+  return (await getCount(query(reference, ...constraints))).data().count;
+}
+
+/**
+ * Listing chunks downloads their content, up to 120 MB. Their indexes nearly always run from 0
+ * without a gap, which counting confirms without a download.
+ */
+async function listChunkIndexes(chunksReference: CollectionReference): Promise<number[]> {
+  const indexes = [...Array(await countDocuments(chunksReference)).keys()];
+  for (let start = 0; start < indexes.length; start += MAX_IN_FILTER_VALUE_COUNT) {
+    const ids = indexes.slice(start, start + MAX_IN_FILTER_VALUE_COUNT).map(String);
+    if ((await countDocuments(chunksReference, where(documentId(), 'in', ids))) < ids.length) {
+      const { docs } = await getDocs(chunksReference);
+      return docs.map(({ id }) => Number(id)).sort((first, second) => first - second);
+    }
+  }
+  return indexes;
 }
 
 export function createFirestoreSyncBackend(firestore: Firestore): SyncBackend {
@@ -113,10 +139,7 @@ export function createFirestoreSyncBackend(firestore: Firestore): SyncBackend {
       }
     },
 
-    listChunkIndexes: async (key) => {
-      const { docs } = await getDocs(getChunksReference(key)).catch(throwBackendError);
-      return docs.map((snapshot) => Number(snapshot.id));
-    },
+    listChunkIndexes: (key) => listChunkIndexes(getChunksReference(key)).catch(throwBackendError),
 
     readChunk: async (key, chunkIndex) => {
       const snapshot = await getDoc(getChunkReference(key, chunkIndex)).catch(throwBackendError);

@@ -23,6 +23,12 @@ export type DocumentData = z.infer<typeof documentDataSchema>;
 
 const contentSchema = z.looseObject({});
 
+const tombstoneDataSchema = z.object({ deleted: z.boolean() });
+
+export function isTombstoneDocument(data: unknown): boolean {
+  return tombstoneDataSchema.safeParse(data).data?.deleted === true;
+}
+
 /** Throws unless `record` has an owner. */
 export function encodeDocument(
   record: SyncRecord,

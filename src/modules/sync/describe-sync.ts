@@ -23,7 +23,7 @@ export function describeSync({ status, queuedTestCount }: SyncProgress): SyncDes
       };
     case 'incomplete':
       return {
-        title: `${formatTestCount(queuedTestCount)} couldn’t sync`,
+        title: `${queuedTestCount > 0 ? formatTestCount(queuedTestCount) : 'Part of a place'} couldn’t sync`,
         explanation: 'Nothing is lost, and the rest are up to date.',
       };
     case 'unreachable':

@@ -26,9 +26,9 @@ export type PassDependencies = {
 export type PassContext = PassDependencies & { userId: string; signal: AbortSignal };
 export type CollectionContext = PassContext & { collection: SyncCollection };
 
-/** Every request of a pass goes through here, so an aborted pass sends and stores nothing more. */
+/** Every request of a pass goes through here, so an aborted pass sends and receives nothing more. */
 export function sendRequest<Response>(
-  { clock, signal }: PassContext,
+  { clock, signal }: Pick<PassContext, 'clock' | 'signal'>,
   request: () => Promise<Response>,
 ): Promise<Response> {
   return new Promise((resolve, reject) => {

@@ -1,14 +1,28 @@
+import { downloadChunks, uploadChunks } from './chunk-transfer';
 import { decodeDocument, encodeDocument } from './cloud-format';
 import { type CollectionContext, sendRequest } from './pass-context';
-import type { CloudDocument, DocumentKey, DocumentWrite } from './sync-backend';
+import type { SaveBatch } from './save-batch';
+import type { CloudDocument, DocumentKey } from './sync-backend';
+import type { SyncCheckpoint } from './sync-checkpoint';
 import type { SyncRecord } from './sync-collection';
 
-const MAX_ATTEMPT_COUNT = 3;
+const MAX_CONFLICT_COUNT = 3;
 
-/** `conflict` means that either side changed during the attempt. */
-type AttemptResult = 'reconciled' | 'unreadable' | 'conflict';
+/** Deleted chunks count toward a transaction's 10 MiB, and one chunk can hold 900 kB. */
+const DELETION_BATCH_SIZE = 10;
 
-type RecordContext = CollectionContext & { key: DocumentKey };
+/**
+ * `conflict` means that either side changed during the attempt. `chunksRemain` means that the
+ * tombstone is written, and the next attempt deletes more of its chunks.
+ */
+type AttemptResult = 'reconciled' | 'unreadable' | 'conflict' | 'chunksRemain';
+type WriteResult = 'written' | 'conflict' | 'chunksRemain';
+
+export type ReconciliationContext = CollectionContext & {
+  checkpoint: SyncCheckpoint;
+  saveBatch: SaveBatch;
+};
+type RecordContext = ReconciliationContext & { key: DocumentKey };
 type RemoteVersion = { record: SyncRecord; chunkCount: number; serverUpdatedAtUs: number };
 
 /** Returns the version that wins: the latest, then a tombstone, then the server's. */
@@ -31,20 +45,6 @@ function getLocalRecord({ collection, key }: RecordContext): SyncRecord | undefi
   return collection.getRecordsById().get(key.id);
 }
 
-/**
- * Returns the number of chunks written. A request cannot be cancelled, so sending one at a time
- * bounds the traffic that is still in flight when a measurement starts.
- */
-async function uploadChunks(context: RecordContext, record: SyncRecord): Promise<number> {
-  const { collection, key, syncBackend } = context;
-  const chunks = await collection.readChunks(record.id);
-  for (const [chunkIndex, content] of chunks.entries()) {
-    const chunk = { schemaVersion: record.schemaVersion, content };
-    await sendRequest(context, () => syncBackend.writeChunk(key, chunkIndex, chunk));
-  }
-  return chunks.length;
-}
-
 /** Without a live document, any chunks are left over from an interrupted upload. */
 async function listRemoteChunkIndexes(
   context: RecordContext,
@@ -54,28 +54,49 @@ async function listRemoteChunkIndexes(
   return sendRequest(context, () => context.syncBackend.listChunkIndexes(context.key));
 }
 
-/** Uploads the chunks if the cloud lacks them, and returns the write that publishes `record`. */
-async function prepareWrite(
+/**
+ * Writes `tombstone` and deletes the last batch of `chunkIndexes`. Each batch changes the document's
+ * version, so a phone that is restoring the record meanwhile conflicts and uploads its chunks again.
+ */
+async function writeTombstone(
+  context: RecordContext,
+  tombstone: SyncRecord,
+  { remote, chunkIndexes }: { remote: RemoteVersion | null; chunkIndexes: readonly number[] },
+): Promise<WriteResult> {
+  const result = await sendRequest(context, () =>
+    context.syncBackend.writeDocument(context.key, {
+      data: encodeDocument(tombstone, context.collection.documentFieldNames, 0),
+      expectedServerUpdatedAtUs: remote?.serverUpdatedAtUs ?? null,
+      deletedChunkIndexes: chunkIndexes.slice(-DELETION_BATCH_SIZE),
+    }),
+  );
+  const hasMoreChunks = chunkIndexes.length > DELETION_BATCH_SIZE;
+  return result === 'written' && hasMoreChunks ? 'chunksRemain' : result;
+}
+
+/** Publishes `record`, after uploading its chunks if the cloud lacks them. */
+async function writeRecord(
   context: RecordContext,
   record: SyncRecord,
   remote: RemoteVersion | null,
-): Promise<DocumentWrite> {
-  const remoteChunkCount = remote?.record.deleted === false ? remote.chunkCount : null;
-  const chunkCount = record.deleted
-    ? 0
-    : (remoteChunkCount ?? (await uploadChunks(context, record)));
-  return {
-    data: encodeDocument(record, context.collection.documentFieldNames, chunkCount),
-    expectedServerUpdatedAtUs: remote?.serverUpdatedAtUs ?? null,
-    deletedChunkIndexes: record.deleted ? await listRemoteChunkIndexes(context, remote) : [],
-  };
-}
+): Promise<WriteResult> {
+  if (record.deleted) {
+    const chunkIndexes = await listRemoteChunkIndexes(context, remote);
+    return writeTombstone(context, record, { remote, chunkIndexes });
+  }
 
-function commitWrite(
-  context: RecordContext,
-  write: DocumentWrite,
-): Promise<'written' | 'conflict'> {
-  return sendRequest(context, () => context.syncBackend.writeDocument(context.key, write));
+  const expectedServerUpdatedAtUs = remote?.serverUpdatedAtUs ?? null;
+  const chunkCount =
+    remote?.record.deleted === false
+      ? remote.chunkCount
+      : await uploadChunks(context, record, expectedServerUpdatedAtUs);
+  return sendRequest(context, () =>
+    context.syncBackend.writeDocument(context.key, {
+      data: encodeDocument(record, context.collection.documentFieldNames, chunkCount),
+      expectedServerUpdatedAtUs,
+      deletedChunkIndexes: [],
+    }),
+  );
 }
 
 async function pushRecord(
@@ -83,13 +104,9 @@ async function pushRecord(
   local: SyncRecord,
   remote: RemoteVersion | null,
 ): Promise<AttemptResult> {
-  const write = await prepareWrite(context, local, remote);
-  if ((await commitWrite(context, write)) === 'conflict') return 'conflict';
-
-  // An edit made during the upload stays pending.
-  if (getLocalRecord(context) === local) {
-    context.collection.saveRecords([{ ...local, syncState: 'synced' }]);
-  }
+  const result = await writeRecord(context, local, remote);
+  if (result !== 'written') return result;
+  context.saveBatch.addRecord({ ...local, syncState: 'synced' }, local);
   return 'reconciled';
 }
 
@@ -102,13 +119,15 @@ async function pullWithoutChunks(
   if (local?.syncState === 'synced') {
     if (isSameVersion(local, remote.record)) return 'reconciled';
   } else if (local !== undefined && remote.record.deleted) {
-    // Deletes the chunks that this phone uploaded for the version that lost to the tombstone.
-    const write = await prepareWrite(context, remote.record, remote);
-    const result = write.deletedChunkIndexes.length > 0 ? await commitWrite(context, write) : null;
-    if (result === 'conflict' || getLocalRecord(context) !== local) return 'conflict';
+    // Chunks remain from this phone's own deletion, or from its upload that lost to the tombstone.
+    const chunkIndexes = await listRemoteChunkIndexes(context, remote);
+    if (chunkIndexes.length > 0) {
+      const result = await writeTombstone(context, remote.record, { remote, chunkIndexes });
+      if (result !== 'written') return result;
+    }
   }
 
-  context.collection.saveRecords([remote.record]);
+  context.saveBatch.addRecord(remote.record, local);
   return 'reconciled';
 }
 
@@ -117,21 +136,14 @@ async function pullRecord(
   local: SyncRecord | undefined,
   remote: RemoteVersion,
 ): Promise<AttemptResult> {
-  const { collection, key, syncBackend } = context;
   const hasChunks = local?.deleted === false;
   if (hasChunks || remote.record.deleted) return pullWithoutChunks(context, local, remote);
 
-  const chunks: string[] = [];
-  for (let chunkIndex = 0; chunkIndex < remote.chunkCount; chunkIndex++) {
-    const chunk = await sendRequest(context, () => syncBackend.readChunk(key, chunkIndex));
-    // The record was deleted after its document was read.
-    if (chunk === null) return 'conflict';
-    chunks.push(chunk);
-  }
-  if (getLocalRecord(context) !== local) return 'conflict';
-
-  const result = collection.saveRecordWithChunks(remote.record, chunks);
-  return result === 'saved' ? 'reconciled' : result;
+  const chunks = await downloadChunks(context, context.key, remote.chunkCount);
+  if (chunks === null || getLocalRecord(context) !== local) return 'conflict';
+  if (context.collection.saveChunks(remote.record, chunks) === 'unreadable') return 'unreadable';
+  context.saveBatch.addRecord(remote.record, local);
+  return 'reconciled';
 }
 
 async function attemptReconciliation(
@@ -162,24 +174,27 @@ async function attemptReconciliation(
 }
 
 /**
- * Makes this phone and the cloud agree on one record, as `resolveConflict` decides.
+ * Makes this phone and the cloud agree on one record, as `resolveConflict` decides. The phone's
+ * side takes effect when `context.saveBatch` is flushed.
  * `listedDocument` saves the first read when the pass has already listed the record's document.
  */
 export async function reconcileRecord(
-  context: CollectionContext,
+  context: ReconciliationContext,
   id: string,
   listedDocument: CloudDocument | undefined,
 ): Promise<'reconciled' | 'unreadable'> {
   if (context.collection.hasUnsupportedRecord(id)) return 'unreadable';
   const key = { userId: context.userId, collectionName: context.collection.name, id };
 
-  for (let attemptIndex = 0; attemptIndex < MAX_ATTEMPT_COUNT; attemptIndex++) {
+  let knownDocument = listedDocument;
+  let conflictCount = 0;
+  while (conflictCount < MAX_CONFLICT_COUNT) {
     const document =
-      attemptIndex === 0 && listedDocument !== undefined
-        ? listedDocument
-        : await sendRequest(context, () => context.syncBackend.readDocument(key));
+      knownDocument ?? (await sendRequest(context, () => context.syncBackend.readDocument(key)));
     const result = await attemptReconciliation({ ...context, key }, document);
-    if (result !== 'conflict') return result;
+    if (result === 'reconciled' || result === 'unreadable') return result;
+    if (result === 'conflict') conflictCount++;
+    knownDocument = undefined;
   }
-  throw new Error(`id=${id} conflicted in ${MAX_ATTEMPT_COUNT} consecutive attempts`);
+  throw new Error(`id=${id} conflicted in ${MAX_CONFLICT_COUNT} attempts`);
 }

@@ -24,8 +24,12 @@ export type SyncBackend = {
   /** Ordered by `(serverUpdatedAtUs, id)`. */
   listDocuments: (key: CollectionKey, start: PageStart, limit: number) => Promise<CloudDocument[]>;
   readDocument: (key: DocumentKey) => Promise<CloudDocument | null>;
-  /** One transaction. It writes nothing when the stored version is not the expected one. */
+  /**
+   * One transaction of up to 10 MiB, deleted chunks included. It writes nothing when the stored
+   * version is not the expected one.
+   */
   writeDocument: (key: DocumentKey, write: DocumentWrite) => Promise<'written' | 'conflict'>;
+  /** In ascending order. */
   listChunkIndexes: (key: DocumentKey) => Promise<number[]>;
   /** Resolves to the chunk's `content`. */
   readChunk: (key: DocumentKey, chunkIndex: number) => Promise<string | null>;

@@ -26,6 +26,10 @@ const collectionCheckpointSchema = z.object({
   queuedIds: idSetSchema.prefault([]),
   /** Cloud records that `appVersion` cannot parse. */
   unreadableIds: idSetSchema.prefault([]),
+  /** How many chunks of each unfinished upload the cloud has, while `fingerprint` is unchanged. */
+  uploadsById: z
+    .record(z.string(), z.object({ fingerprint: z.string(), chunkCount: z.int() }))
+    .prefault({}),
 });
 export type CollectionCheckpoint = z.infer<typeof collectionCheckpointSchema>;
 
@@ -66,13 +70,6 @@ export function ensureCollectionCheckpoint(
   collectionName: string,
 ): CollectionCheckpoint {
   return (collections[collectionName] ??= collectionCheckpointSchema.parse({}));
-}
-
-export function countRecords(
-  { collections }: SyncCheckpoint,
-  setName: 'queuedIds' | 'unreadableIds',
-): number {
-  return Object.values(collections).reduce((sum, collection) => sum + collection[setName].size, 0);
 }
 
 /** A missing, damaged or newer checkpoint costs one full listing and loses nothing. */

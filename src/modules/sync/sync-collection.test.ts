@@ -15,12 +15,13 @@ function createNoteCollection(): SyncCollection<Note> {
     name: 'notes',
     documentFieldNames: [],
     parseRecord: (value) => value as Note,
+    getStatus: () => 'ready',
+    subscribe: () => {},
     getRecordsById: () => notesById,
     hasUnsupportedRecord: () => false,
     saveRecords: (notes) => notes.forEach((note) => notesById.set(note.id, note)),
     readChunks: async (id) => chunksById.get(id) ?? [],
-    saveRecordWithChunks: (note, chunks) => {
-      notesById.set(note.id, note);
+    saveChunks: (note, chunks) => {
       chunksById.set(note.id, [...chunks]);
       return 'saved';
     },
@@ -47,7 +48,8 @@ async function launchPairWithNote() {
     syncState: 'pending',
     title: 'Attic',
   };
-  notesA.saveRecordWithChunks(note, ['first', 'second']);
+  notesA.saveChunks(note, ['first', 'second']);
+  notesA.saveRecords([note]);
   return { phoneA, phoneB, notesA, notesB, note, userId };
 }
 

@@ -20,14 +20,18 @@ export type SyncCollection<Item extends SyncRecord = SyncRecord> = {
   documentFieldNames: readonly string[];
   /** Migrates `value`. Returns null when it is invalid or needs a newer app. */
   parseRecord(value: unknown): Item | null;
+  /** Whether the stored records have been read. */
+  getStatus(): 'loading' | 'ready' | 'error';
+  /** Calls `listener` whenever the status or the records may have changed. */
+  subscribe(listener: () => void): void;
   /** Includes tombstones. Takes constant time, and an unchanged record keeps its identity. */
   getRecordsById(): ReadonlyMap<string, Item>;
   /** Whether a newer app stored a record under `id` on this phone. */
   hasUnsupportedRecord(id: string): boolean;
   saveRecords(records: readonly Item[]): void;
   readChunks(id: string): Promise<string[]>;
-  /** Stores both or neither. */
-  saveRecordWithChunks(record: Item, chunks: readonly string[]): 'saved' | 'unreadable';
+  /** Replaces the chunks, completely or not at all. The record is saved afterwards. */
+  saveChunks(record: Item, chunks: readonly string[]): 'saved' | 'unreadable';
 };
 
 /** The records and tombstones of `userId` whose latest version may be missing from the cloud. */

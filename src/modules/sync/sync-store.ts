@@ -5,10 +5,12 @@ import { adoptLocalTests } from '@/modules/account/test-ownership';
 import { StorageError } from '@/modules/storage/file-store';
 
 import { isConnectionError, type PassDependencies } from './pass-context';
-import { countRecords, loadCheckpoint, type SyncCheckpoint } from './sync-checkpoint';
+import { ensureCollectionCheckpoint, loadCheckpoint, type SyncCheckpoint } from './sync-checkpoint';
 import { type PassResult, runSyncPass } from './sync-pass';
 import { createSyncScheduler } from './sync-scheduler';
 import { subscribeToSyncTriggers, type TriggerSources } from './sync-triggers';
+import { TEST_COLLECTION_NAME } from './test-collection';
+import type { TransferProgress } from './transfer-progress';
 
 const ERROR_STATUSES = ['unreachable', 'serverError', 'storageError', 'internalError'] as const;
 
@@ -29,6 +31,8 @@ export type SyncProgress = {
   queuedTestCount: number;
   /** Cloud tests that are invalid or need a newer version of the app. */
   unreadableTestCount: number;
+  /** Null unless `status` is `syncing` and the pass has found tests to reconcile. */
+  testProgress: TransferProgress | null;
 };
 export type SyncStore = StoreApi<SyncProgress & { requestSync: () => Promise<void> }>;
 
@@ -39,6 +43,7 @@ const INITIAL_PROGRESS: SyncProgress = {
   lastSyncedAt: null,
   queuedTestCount: 0,
   unreadableTestCount: 0,
+  testProgress: null,
 };
 
 export function isSyncFailure(status: SyncStatus): boolean {
@@ -52,23 +57,27 @@ function classifyPassError(error: unknown): SyncStatus {
 }
 
 function createProgress(status: SyncStatus, checkpoint: SyncCheckpoint): SyncProgress {
+  const { queuedIds, unreadableIds } = ensureCollectionCheckpoint(checkpoint, TEST_COLLECTION_NAME);
   return {
     status,
     lastSyncedAt: checkpoint.lastSyncedAt,
-    queuedTestCount: countRecords(checkpoint, 'queuedIds'),
-    unreadableTestCount: countRecords(checkpoint, 'unreadableIds'),
+    queuedTestCount: queuedIds.size,
+    unreadableTestCount: unreadableIds.size,
+    testProgress: null,
   };
 }
 
-/** Syncs by itself from the moment that History has loaded and an account is signed in. */
+/** Syncs by itself from the moment that the collections have loaded and an account is signed in. */
 export function createSyncStore(dependencies: SyncDependencies): SyncStore {
-  const { accountStore, activeRunStore, clock, historyStore, networkMonitor } = dependencies;
+  const { accountStore, activeRunStore, clock, collections, historyStore, networkMonitor } =
+    dependencies;
   const checkpointsByUserId = new Map<string, SyncCheckpoint>();
 
   /** Returns the status that explains why no pass can run now, or null. */
   function getBlockingStatus(): SyncStatus | null {
-    if (historyStore.getState().status === 'loading') return 'idle';
-    if (historyStore.getState().status === 'error') return 'storageError';
+    const loadStatuses = collections.map((collection) => collection.getStatus());
+    if (loadStatuses.includes('loading')) return 'idle';
+    if (loadStatuses.includes('error')) return 'storageError';
     if (networkMonitor.getState().type === 'none') return 'offline';
     return activeRunStore.getState().isMeasuring ? 'waitingForTest' : null;
   }
@@ -88,11 +97,14 @@ export function createSyncStore(dependencies: SyncDependencies): SyncStore {
       reportProgress(createProgress(blockingStatus ?? 'syncing', checkpoint));
       if (blockingStatus !== null) return;
 
-      const result = await runSyncPass({ ...dependencies, userId, signal }, checkpoint);
+      const context = { ...dependencies, userId, signal };
+      const result = await runSyncPass(context, checkpoint, (collectionName, testProgress) => {
+        if (collectionName === TEST_COLLECTION_NAME) reportProgress({ testProgress });
+      });
       reportProgress(createProgress(result, checkpoint));
     } catch (error) {
       if (!signal.aborted) dependencies.logger.logError('The sync pass failed', error);
-      reportProgress({ status: classifyPassError(error) });
+      reportProgress({ status: classifyPassError(error), testProgress: null });
     }
   }
 
@@ -108,6 +120,10 @@ export function createSyncStore(dependencies: SyncDependencies): SyncStore {
     requestSync: scheduler.requestSync,
   }));
 
+  // An account's checkpoint file can be deleted while it is signed out.
+  accountStore.subscribe(({ account }, previousState) => {
+    if (account?.userId !== previousState.account?.userId) checkpointsByUserId.clear();
+  });
   subscribeToSyncTriggers(dependencies, scheduler);
   return store;
 }

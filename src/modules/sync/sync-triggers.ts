@@ -1,31 +1,63 @@
 import type { AccountStore } from '@/modules/account/account-store';
 import { adoptLocalTests } from '@/modules/account/test-ownership';
 import type { NetworkMonitor, VisibilityMonitor } from '@/modules/device/device-state';
-import type { HistoryState, HistoryStore } from '@/modules/history/history-store';
+import type { HistoryStore } from '@/modules/history/history-store';
 import type { ActiveRunStore } from '@/modules/measurement/active-run-store';
 
-import { listUnsyncedRecords } from './sync-collection';
+import { listUnsyncedRecords, type SyncCollection, type SyncRecord } from './sync-collection';
 import type { SyncScheduler } from './sync-scheduler';
 
 export type TriggerSources = {
   accountStore: AccountStore;
   activeRunStore: ActiveRunStore;
+  collections: readonly SyncCollection[];
   historyStore: HistoryStore;
   networkMonitor: NetworkMonitor;
   visibilityMonitor: VisibilityMonitor;
 };
 
-/** A pass only ever marks tests `synced` or `error`, so its own writes do not count. */
-function hasNewEdit(history: HistoryState, previousHistory: HistoryState, userId: string): boolean {
-  return listUnsyncedRecords(history.testsById, userId).some(
-    (test) => test.syncState === 'pending' && test !== previousHistory.testsById.get(test.id),
+/** A pass only ever marks records `synced` or `error`, so its own writes do not count. */
+function hasNewEdit(
+  recordsById: ReadonlyMap<string, SyncRecord>,
+  previousRecordsById: ReadonlyMap<string, SyncRecord>,
+  userId: string,
+): boolean {
+  return listUnsyncedRecords(recordsById, userId).some(
+    (record) => record.syncState === 'pending' && record !== previousRecordsById.get(record.id),
   );
 }
 
-export function subscribeToSyncTriggers(
-  { accountStore, activeRunStore, historyStore, networkMonitor, visibilityMonitor }: TriggerSources,
+function subscribeToCollection(
+  collection: SyncCollection,
+  { accountStore, historyStore }: TriggerSources,
   { requestSync, restartSync }: SyncScheduler,
 ): void {
+  let state = { status: collection.getStatus(), recordsById: collection.getRecordsById() };
+
+  collection.subscribe(() => {
+    const previousState = state;
+    state = { status: collection.getStatus(), recordsById: collection.getRecordsById() };
+    const { account } = accountStore.getState();
+    if (account === null) return;
+    if (state.status !== previousState.status) return restartSync();
+    if (hasNewEdit(state.recordsById, previousState.recordsById, account.userId)) {
+      void requestSync();
+    }
+
+    try {
+      // Adopting at once keeps a record from going to whichever account signs in next.
+      adoptLocalTests(historyStore, account.userId);
+    } catch {
+      // The save that notified this listener has succeeded. A pass retries and reports the error.
+      void requestSync();
+    }
+  });
+}
+
+export function subscribeToSyncTriggers(sources: TriggerSources, scheduler: SyncScheduler): void {
+  const { accountStore, activeRunStore, collections, networkMonitor, visibilityMonitor } = sources;
+  const { requestSync, restartSync } = scheduler;
+
   accountStore.subscribe(({ account }, previousState) => {
     if (account?.userId !== previousState.account?.userId) restartSync();
   });
@@ -42,18 +74,5 @@ export function subscribeToSyncTriggers(
     if (visibility === 'foreground') void requestSync();
   });
 
-  historyStore.subscribe((history, previousHistory) => {
-    const { account } = accountStore.getState();
-    if (account === null) return;
-    if (history.status !== previousHistory.status) return restartSync();
-    if (hasNewEdit(history, previousHistory, account.userId)) void requestSync();
-
-    try {
-      // Adopting at once keeps a test from going to whichever account signs in next.
-      adoptLocalTests(historyStore, account.userId);
-    } catch {
-      // The save that notified this listener has succeeded. A pass retries and reports the error.
-      void requestSync();
-    }
-  });
+  for (const collection of collections) subscribeToCollection(collection, sources, scheduler);
 }

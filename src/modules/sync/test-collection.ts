@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { readStoredEvents } from '@/modules/history/event-files';
+import { readStoredEvents, replaceEventFile } from '@/modules/history/event-files';
 import type { HistoryStore } from '@/modules/history/history-store';
 import { parseStoredTest } from '@/modules/model/migrations';
 import { type StoredEvent, storedEventSchema } from '@/modules/model/test-event';
@@ -11,6 +11,8 @@ import { parseJson } from '@/modules/storage/json-codec';
 import type { SyncCollection } from './sync-collection';
 
 const EVENTS_PER_CHUNK = 500;
+
+export const TEST_COLLECTION_NAME = 'tests';
 
 export const TEST_DOCUMENT_FIELD_NAMES = [
   'type',
@@ -41,17 +43,19 @@ export function createTestCollection({
   historyStore: HistoryStore;
 }): SyncCollection<TestRecord> {
   return {
-    name: 'tests',
+    name: TEST_COLLECTION_NAME,
     documentFieldNames: TEST_DOCUMENT_FIELD_NAMES,
     parseRecord: parseStoredTest,
+    getStatus: () => historyStore.getState().status,
+    subscribe: historyStore.subscribe,
     getRecordsById: () => historyStore.getState().testsById,
     hasUnsupportedRecord: (id) => historyStore.getState().unsupportedTestsById.has(id),
     saveRecords: (tests) => historyStore.getState().saveTests(tests),
     readChunks: async (id) => serializeChunks(await readStoredEvents(fileStore, id)),
-    saveRecordWithChunks: (test, chunks) => {
+    saveChunks: (test, chunks) => {
       const eventLists = chunks.map((chunk) => parseJson(chunk, chunkSchema));
-      if (!eventLists.every((events) => events !== null)) return 'unreadable';
-      historyStore.getState().saveTest(test, eventLists.flat());
+      if (test.deleted || !eventLists.every((events) => events !== null)) return 'unreadable';
+      replaceEventFile(fileStore, test, eventLists.flat());
       return 'saved';
     },
   };

@@ -7,6 +7,8 @@ import { GATEWAY_ENDPOINT, LINK_PORT_RANGES } from './link-ports';
 export type LinkConditions = {
   downMbps: number;
   upMbps: number;
+  /** Caps both directions, like weak Wi-Fi between the phone and the router. */
+  wifiMbps: number;
   /** To the nearest server. */
   rttMs: number;
   routerRttMs: number;
@@ -20,6 +22,7 @@ export type LinkConditions = {
 export const DEFAULT_LINK_CONDITIONS: LinkConditions = {
   downMbps: 60,
   upMbps: 15,
+  wifiMbps: 1000,
   rttMs: 12,
   routerRttMs: 2,
   hasGateway: true,

@@ -35,7 +35,7 @@ function createLinkShaper(
 
   function getRateMbps(): number {
     const conditions = getConditions();
-    return conditions.isOnline ? conditions[rateKey] : 0;
+    return conditions.isOnline ? Math.min(conditions[rateKey], conditions.wifiMbps) : 0;
   }
 
   /** Queues `byteCount` bytes and returns the time until they have been sent. */

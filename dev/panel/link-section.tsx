@@ -9,6 +9,7 @@ import { NumberControl, PanelSection, ToggleControl } from './panel-controls';
 const NUMBER_FIELDS = [
   { key: 'downMbps', label: 'Download (Mbit/s)' },
   { key: 'upMbps', label: 'Upload (Mbit/s)' },
+  { key: 'wifiMbps', label: 'Wi-Fi rate (Mbit/s)' },
   { key: 'rttMs', label: 'Server round trip (ms)' },
   { key: 'routerRttMs', label: 'Router round trip (ms)' },
 ] as const;

@@ -16,11 +16,15 @@ describe('formatSpeed', () => {
     [492.4, '492'],
     [51.26, '51.3'],
     [1, '1.00'],
-    [0.5, '0.500'],
+    [0.996, '1.00'],
     [99.96, '100'],
     [2346, '2,350'],
   ])('shows %p Mbit/s with three significant digits', (mbps, expected) => {
     expect(british.formatSpeed(mbps).value).toBe(expected);
+  });
+
+  it('shows a speed under 1 Mbit/s with two significant digits', () => {
+    expect(british.formatSpeed(0.794).value).toBe('0.79');
   });
 
   it('converts to megabytes per second', () => {

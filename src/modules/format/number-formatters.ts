@@ -1,6 +1,8 @@
 import type { Locale } from '@/modules/device/device-state';
 import type { SpeedUnits } from '@/modules/model/settings';
 
+import { getSpeedDigitCount, roundSpeedMbps } from './display-precision';
+
 /** A formatted measurement. `text` is the whole of it, for a sentence or a screen reader. */
 export type Quantity = { value: string; unit: string; text: string };
 
@@ -46,11 +48,11 @@ export function createNumberFormatters(locale: Locale, units: SpeedUnits): Numbe
     return numberFormat.format(value);
   }
 
-  function formatThreeSignificantDigits(value: number): string {
+  function formatSignificantDigits(value: number, digitCount: number): string {
     if (value === 0) return formatFixed(0, 0);
-    const roundedValue = Number(value.toPrecision(3));
+    const roundedValue = Number(value.toPrecision(digitCount));
     const exponent = Math.floor(Math.log10(Math.abs(roundedValue)));
-    return formatFixed(roundedValue, Math.min(3, Math.max(0, 2 - exponent)));
+    return formatFixed(roundedValue, Math.min(3, Math.max(0, digitCount - 1 - exponent)));
   }
 
   /** One decimal below 10, where it carries information, and none from there. */
@@ -65,7 +67,12 @@ export function createNumberFormatters(locale: Locale, units: SpeedUnits): Numbe
 
     formatSpeed: (mbps, isLowerBound = false) => {
       if (mbps === null) return NOT_MEASURED;
-      const speed = createQuantity(formatThreeSignificantDigits(mbps / mbpsPerUnit), speedUnit);
+      const roundedMbps = roundSpeedMbps(mbps);
+      const value = formatSignificantDigits(
+        roundedMbps / mbpsPerUnit,
+        getSpeedDigitCount(roundedMbps),
+      );
+      const speed = createQuantity(value, speedUnit);
       if (!isLowerBound) return speed;
       return { ...speed, value: `≥${speed.value}`, text: `at least ${speed.text}` };
     },

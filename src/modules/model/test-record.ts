@@ -45,7 +45,14 @@ const baseSurveySchema = baseTestSchema.extend({ surveySummary: surveySummarySch
 
 /** A test's summary. A value that was not measured is null. */
 export const testSchema = z.discriminatedUnion('type', [
-  baseTestSchema.extend({ type: z.literal('speed'), speedResult: speedResultSchema }),
+  baseTestSchema.extend({
+    type: z.literal('speed'),
+    speedResult: speedResultSchema,
+    /** Whether the test ran beside the router. */
+    isReferenceMeasurement: z.boolean().default(false),
+    /** The test that a reference measurement repeats. */
+    originalTestId: z.string().nullable().default(null),
+  }),
   baseSurveySchema.extend({ type: z.literal('coverage') }),
   baseSurveySchema.extend({ type: z.literal('drive'), driveMode: driveModeSchema }),
   baseSurveySchema.extend({ type: z.literal('room'), roomSummary: roomSummarySchema }),

@@ -16,6 +16,11 @@ import { runSpeedTest, type SpeedTestRequest } from './run-speed-test';
 export type RecordingDependencies = RouterDependencies &
   InterruptionSources & { createId: () => string; locationProvider: LocationProvider };
 
+export type RecordingRequest = Omit<SpeedTestRequest, 'networkType'> & {
+  /** Makes the test a reference measurement that repeats this test. */
+  originalTestId?: string;
+};
+
 export type SpeedTestRecord = { test: SpeedTest; events: TestEvent[] };
 
 export function getTestStatus(failureReason: FailureReason | null): SpeedTest['status'] {
@@ -26,7 +31,7 @@ export function getTestStatus(failureReason: FailureReason | null): SpeedTest['s
 /** Runs a speed test on the phone's current network, and returns what History stores for it. */
 export async function recordSpeedTest(
   dependencies: RecordingDependencies,
-  request: Omit<SpeedTestRequest, 'networkType'>,
+  { originalTestId, ...request }: RecordingRequest,
 ): Promise<SpeedTestRecord> {
   const { clock, createId, networkMonitor } = dependencies;
   const network = networkMonitor.getState();
@@ -63,6 +68,8 @@ export async function recordSpeedTest(
     failureReason: failureReason === 'userCancelled' ? cancelReason : failureReason,
     serverId: request.server.id,
     speedResult: result,
+    isReferenceMeasurement: originalTestId !== undefined,
+    originalTestId: originalTestId ?? null,
     bytesUsed,
     cellularBytesUsed: mayUseCellularData(network.type) ? bytesUsed : 0,
   };

@@ -92,7 +92,11 @@ export function buildRoomSummary(overrides: Partial<RoomSummary> = {}): RoomSumm
 }
 
 const RESULT_BUILDERS = {
-  speed: () => ({ speedResult: buildSpeedResult() }),
+  speed: () => ({
+    speedResult: buildSpeedResult(),
+    isReferenceMeasurement: false,
+    originalTestId: null,
+  }),
   coverage: () => ({ surveySummary: buildSurveySummary() }),
   drive: () => ({ driveMode: 'quality', surveySummary: buildSurveySummary() }),
   room: () => ({ surveySummary: buildSurveySummary(), roomSummary: buildRoomSummary() }),

@@ -7,7 +7,8 @@ const DEFAULT_TITLES: Record<Exclude<TestType, 'room'>, string> = {
 };
 
 export function getTestTitle(test: Test): string {
-  return (
-    test.name ?? (test.type === 'room' ? test.roomSummary.spotName : DEFAULT_TITLES[test.type])
-  );
+  if (test.name !== null) return test.name;
+  if (test.type === 'room') return test.roomSummary.spotName;
+  if (test.type === 'speed' && test.isReferenceMeasurement) return 'Beside the router';
+  return DEFAULT_TITLES[test.type];
 }

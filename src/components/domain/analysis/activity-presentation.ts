@@ -9,6 +9,8 @@ import type { VerdictGrade } from '@/modules/analysis/assessment/activity-verdic
 
 type ActivityPresentation = {
   label: string;
+  /** The activity's name inside a sentence. */
+  noun: string;
   icon: LucideIcon;
   expectations: Record<VerdictGrade, string>;
 };
@@ -16,6 +18,7 @@ type ActivityPresentation = {
 export const ACTIVITY_PRESENTATIONS: Record<Activity, ActivityPresentation> = {
   browsing: {
     label: 'Browsing',
+    noun: 'browsing',
     icon: Globe,
     expectations: {
       good: 'Pages should load quickly',
@@ -25,6 +28,7 @@ export const ACTIVITY_PRESENTATIONS: Record<Activity, ActivityPresentation> = {
   },
   streaming: {
     label: 'Streaming',
+    noun: 'video',
     icon: Tv,
     expectations: {
       good: '4K video should play smoothly',
@@ -34,6 +38,7 @@ export const ACTIVITY_PRESENTATIONS: Record<Activity, ActivityPresentation> = {
   },
   videoCalls: {
     label: 'Video calls',
+    noun: 'calls',
     icon: Video,
     expectations: {
       good: 'Calls should be sharp and smooth',
@@ -43,6 +48,7 @@ export const ACTIVITY_PRESENTATIONS: Record<Activity, ActivityPresentation> = {
   },
   gaming: {
     label: 'Gaming',
+    noun: 'games',
     icon: Gamepad2,
     expectations: {
       good: 'Online games should feel responsive',

@@ -8,10 +8,10 @@ import { sizes, spacing } from '@/components/ui/theme';
 import { Touchable } from '@/components/ui/touchable';
 import { useFormatters } from '@/hooks/app-context';
 import type { ActivityVerdict } from '@/modules/analysis/assessment/activity-verdicts';
+import type { ServerScope } from '@/modules/analysis/assessment/server-scope';
 import {
   assessSpeedResult,
   type LatencyPhase,
-  type SpeedAssessment,
 } from '@/modules/analysis/assessment/speed-assessment';
 import type { SpeedResult } from '@/modules/model/speed-result';
 
@@ -20,18 +20,16 @@ import { describeDiagnosis } from './diagnosis-presentation';
 import { getVerdictLabel, VerdictRow } from './verdict-row';
 import { VerdictSheet } from './verdict-sheet';
 
-const DELAY_HEADLINES: Record<LatencyPhase, string> = {
-  idle: 'Slow to respond',
-  download: 'Slower to respond while downloading',
-  upload: 'Slower to respond while uploading',
+const CARD_TITLES: Record<ServerScope, string> = {
+  internet: 'What this connection is good for',
+  local: 'What your local network is good for',
 };
 
-function getHeadline({ delayedPhase, isFast, serverScope }: SpeedAssessment): string {
-  const subject = serverScope === 'local' ? 'your local network' : 'this connection';
-  if (delayedPhase === null) return `What ${subject} is good for`;
-  const headline = DELAY_HEADLINES[delayedPhase];
-  return isFast ? `Fast, but ${headline.toLowerCase()}` : headline;
-}
+const DELAY_SENTENCES: Record<LatencyPhase, string> = {
+  idle: 'It was slow to respond.',
+  download: 'It was slower to respond while downloading.',
+  upload: 'It was slower to respond while uploading.',
+};
 
 function isPreventedByDevice({ grade, decidingRequirement }: ActivityVerdict): boolean {
   return grade === null && decidingRequirement.isDeviceLimited;
@@ -50,13 +48,12 @@ export function LocalNetworkNote(): ReactElement {
 export function SpeedAssessmentCard({ result }: { result: SpeedResult }): ReactElement {
   const formatters = useFormatters();
   const [selectedVerdict, setSelectedVerdict] = useState<ActivityVerdict | null>(null);
-  const assessment = assessSpeedResult(result);
-  const { diagnosis, serverScope, verdicts } = assessment;
+  const { delayedPhase, diagnosis, serverScope, verdicts } = assessSpeedResult(result);
 
   return (
-    <Card title={getHeadline(assessment)} style={styles.card}>
-      {diagnosis && (
-        <Text color="secondary">{describeDiagnosis(formatters, diagnosis, serverScope)}</Text>
+    <Card title={CARD_TITLES[serverScope]} style={styles.card}>
+      {delayedPhase && diagnosis && (
+        <Text color="secondary">{`${DELAY_SENTENCES[delayedPhase]} ${describeDiagnosis(formatters, diagnosis, serverScope)}`}</Text>
       )}
       {serverScope === 'local' && <LocalNetworkNote />}
       {verdicts.some(isPreventedByDevice) && (

@@ -12,14 +12,8 @@ import type { Formatters } from '@/modules/format/formatters';
 import { GradeBadge } from '../badge';
 import { GRADE_PRESENTATIONS } from '../grade-presentation';
 import { ACTIVITY_PRESENTATIONS } from './activity-presentation';
-import { formatMeasurement, METRIC_PRESENTATIONS } from './metric-presentation';
+import { describeGoodLimit, formatMeasurement, METRIC_PRESENTATIONS } from './metric-presentation';
 import { getVerdictLabel } from './verdict-row';
-
-function describeGoodLimit(formatters: Formatters, { metric, goodLimit }: Requirement): string {
-  return METRIC_PRESENTATIONS[metric].quantityKind === 'speed'
-    ? `${formatters.formatNominalSpeed(goodLimit).text} or more`
-    : `under ${formatters.formatLatency(goodLimit).text}`;
-}
 
 function describeDecidingRequirement(formatters: Formatters, requirement: Requirement): string {
   const { metric, value, grade, isDeviceLimited } = requirement;
@@ -36,7 +30,7 @@ function describeDecidingRequirement(formatters: Formatters, requirement: Requir
       : 'the test didn’t reach the connection’s limit';
     return `${subject} was ${measurement}, but ${cause}.`;
   }
-  if (grade === 'good') return `Every need is met. ${subject} has the least to spare.`;
+  if (grade === 'good') return `Everything measured is good. ${subject} has the least to spare.`;
   return `${subject} holds it back: it was ${measurement}, and good is ${describeGoodLimit(formatters, requirement)}.`;
 }
 

@@ -3,12 +3,16 @@ import { buildSpeedResult, buildTransferDetails } from '@dev/sample-data/record-
 
 import type { Activity } from './activity-thresholds';
 import { gradeActivity } from './activity-verdicts';
+import { getResultMeasurements } from './result-measurements';
 
 const LIMITED_BY_DEVICE = buildTransferDetails({ limitedBy: 'device' });
 const DOWNLOAD_ONLY = { direction: 'download', upMbps: null, upload: null } as const;
 
 function getVerdict(activity: Activity, overrides: Partial<SpeedResult>) {
-  const { grade, decidingRequirement } = gradeActivity(activity, buildSpeedResult(overrides));
+  const { grade, decidingRequirement } = gradeActivity(
+    activity,
+    getResultMeasurements(buildSpeedResult(overrides)),
+  );
   return { grade, metric: decidingRequirement.metric };
 }
 

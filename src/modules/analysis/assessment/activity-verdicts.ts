@@ -1,13 +1,13 @@
 import { type Grade, GRADES } from '@/modules/model/grade';
-import type { Measurement, SpeedResult } from '@/modules/model/speed-result';
+import type { Measurement } from '@/modules/model/speed-result';
 
 import { type Activity, ACTIVITY_THRESHOLDS, type Threshold } from './activity-thresholds';
 import {
-  getMeasurement,
-  isDeviceLimitedMetric,
-  isThroughputMetric,
-  type SpeedMetric,
-} from './speed-metrics';
+  type ConnectionMeasurements,
+  type ConnectionMetric,
+  getMetricKind,
+  readMetric,
+} from './connection-measurements';
 
 export type VerdictGrade = Exclude<Grade, 'none'>;
 
@@ -24,8 +24,8 @@ export type ActivityVerdict = {
   requirements: Requirement[];
 };
 
-function meetsLimit(metric: SpeedMetric, value: number, limit: number): boolean {
-  return isThroughputMetric(metric) ? value >= limit : value < limit;
+function meetsLimit(metric: ConnectionMetric, value: number, limit: number): boolean {
+  return getMetricKind(metric) === 'speed' ? value >= limit : value < limit;
 }
 
 /** Returns the lowest grade that is possible given `value`, which is `poor` for null. */
@@ -35,11 +35,17 @@ function getGuaranteedGrade(threshold: Threshold, value: number | null): Verdict
   return meetsLimit(metric, value, goodLimit) ? 'good' : 'fair';
 }
 
-function gradeRequirement(threshold: Threshold, result: SpeedResult): Requirement {
-  const { value, isLowerBound } = getMeasurement(result, threshold.metric);
+/** Returns null when `measurements` omits the metric of `threshold`. */
+export function gradeRequirement(
+  threshold: Threshold,
+  measurements: ConnectionMeasurements,
+): Requirement | null {
+  const measurement = readMetric(measurements, threshold.metric);
+  if (measurement === null) return null;
+  const { value, isLowerBound } = measurement;
   const grade = getGuaranteedGrade(threshold, value);
   const couldBeBetter = value === null || (isLowerBound && grade !== 'good');
-  const isDeviceLimited = isDeviceLimitedMetric(result, threshold.metric);
+  const isDeviceLimited = measurements.deviceLimitedMetrics?.includes(threshold.metric) ?? false;
   return {
     ...threshold,
     value,
@@ -52,11 +58,11 @@ function gradeRequirement(threshold: Threshold, result: SpeedResult): Requiremen
 /** 1 is exactly at the limit for good, and more is better. */
 function calculateMarginRatio({ metric, value, goodLimit }: Requirement): number {
   if (value === null) return 0;
-  return isThroughputMetric(metric) ? value / goodLimit : goodLimit / value;
+  return getMetricKind(metric) === 'speed' ? value / goodLimit : goodLimit / value;
 }
 
 /** A graded requirement takes precedence over an ungraded one that cannot be worse. */
-function selectWeakerRequirement(first: Requirement, second: Requirement): Requirement {
+export function selectWeakerRequirement(first: Requirement, second: Requirement): Requirement {
   const firstRank = GRADES.indexOf(getGuaranteedGrade(first, first.value));
   const secondRank = GRADES.indexOf(getGuaranteedGrade(second, second.value));
   if (firstRank !== secondRank) return firstRank > secondRank ? first : second;
@@ -64,9 +70,12 @@ function selectWeakerRequirement(first: Requirement, second: Requirement): Requi
   return calculateMarginRatio(first) <= calculateMarginRatio(second) ? first : second;
 }
 
-export function gradeActivity(activity: Activity, result: SpeedResult): ActivityVerdict {
-  const requirements = ACTIVITY_THRESHOLDS[activity].map((threshold) =>
-    gradeRequirement(threshold, result),
+export function gradeActivity(
+  activity: Activity,
+  measurements: ConnectionMeasurements,
+): ActivityVerdict {
+  const requirements = ACTIVITY_THRESHOLDS[activity].flatMap(
+    (threshold) => gradeRequirement(threshold, measurements) ?? [],
   );
   const decidingRequirement = requirements.reduce(selectWeakerRequirement);
   return { activity, grade: decidingRequirement.grade, decidingRequirement, requirements };

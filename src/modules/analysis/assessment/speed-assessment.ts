@@ -1,20 +1,16 @@
 import { gradeLatency } from '@/modules/grading/grade';
 import type { SpeedResult, TransferDirection } from '@/modules/model/speed-result';
 
-import { ACTIVITIES } from './activity-thresholds';
-import { type ActivityVerdict, gradeActivity } from './activity-verdicts';
+import { concludeConnection, type ConnectionConclusion } from './connection-conclusion';
 import { diagnoseDelay, type Diagnosis } from './diagnosis';
+import { getResultMeasurements } from './result-measurements';
 import { getServerScope, type ServerScope } from './server-scope';
-import { isThroughputMetric } from './speed-metrics';
 
 export type LatencyPhase = 'idle' | TransferDirection;
 
-export type SpeedAssessment = {
-  verdicts: ActivityVerdict[];
+export type SpeedAssessment = ConnectionConclusion & {
   /** With a local server, the verdicts describe the local network only. */
   serverScope: ServerScope;
-  /** Whether both speeds are good for every activity. */
-  isFast: boolean;
   /** The phase that added the most delay; null when none added enough to leave the good grade. */
   delayedPhase: LatencyPhase | null;
   /** Where the delay of `delayedPhase` arose. */
@@ -48,19 +44,13 @@ function listPhaseDelays(result: SpeedResult): PhaseDelay[] {
 }
 
 export function assessSpeedResult(result: SpeedResult): SpeedAssessment {
-  const verdicts = ACTIVITIES.map((activity) => gradeActivity(activity, result));
-  const isFast = verdicts
-    .flatMap(({ requirements }) => requirements)
-    .filter(({ metric }) => isThroughputMetric(metric))
-    .every(({ grade }) => grade === 'good');
   const [largestDelay] = listPhaseDelays(result)
     .filter(({ addedDelayMs }) => gradeLatency(addedDelayMs) !== 'good')
     .sort((first, second) => second.addedDelayMs - first.addedDelayMs);
 
   return {
-    verdicts,
+    ...concludeConnection(getResultMeasurements(result)),
     serverScope: getServerScope(result),
-    isFast,
     delayedPhase: largestDelay?.phase ?? null,
     diagnosis: largestDelay
       ? diagnoseDelay(largestDelay.routerRttMs, largestDelay.latencyMs)

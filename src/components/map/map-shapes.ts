@@ -22,9 +22,9 @@ const FAILURE_LABELS: Partial<Record<FailureReason, string>> = {
   noConnection: 'Offline',
 };
 
-/** A worse grade is on top of a better one, and no label covers an outage. */
-const GRADE_Z_INDEXES: Record<Grade, number> = { good: 1, fair: 2, poor: 5, none: 6 };
-const RESULT_Z_INDEXES = { speedSample: 3, stall: 3, degradedSegment: 4, position: 7 };
+/** A worse grade is on top of a better one, and no dot covers a label. */
+const GRADE_Z_INDEXES: Record<Grade, number> = { good: 1, fair: 2, poor: 3, none: 4 };
+const RESULT_Z_INDEXES = { position: 5, speedSample: 6, stall: 6, degradedSegment: 7 };
 
 function getGradeZIndex(grade: Grade | null): number {
   return grade === null ? 0 : GRADE_Z_INDEXES[grade];

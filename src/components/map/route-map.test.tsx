@@ -68,6 +68,23 @@ describe('route map camera', () => {
     expect(getViewProps().camera.center.lat).toBeCloseTo(getPositionNorth(40).lat, 8);
   });
 
+  it('moves to a selected position at the zoom that the user chose', () => {
+    renderMap();
+    panMap();
+    screen.rerender(<TestMap markedPosition={getPositionNorth(20)} />);
+    expect(getViewProps()).toMatchObject({
+      camera: { center: getPositionNorth(20), zoom: 12 },
+      isCameraControlled: true,
+    });
+  });
+
+  it("stays where the user panned when the phone's position changes", () => {
+    renderMap({ followZoom: 17 });
+    panMap();
+    screen.rerender(<TestMap followZoom={17} markedPosition={getPositionNorth(20)} />);
+    expect(getViewProps().camera).toEqual(USER_CAMERA);
+  });
+
   it('tilts for 3D', () => {
     renderMap();
     fireEvent.press(screen.getByRole('radio', { name: '3D' }));
@@ -87,9 +104,9 @@ describe('route map content', () => {
   });
 
   it('keeps the other shapes identical when a position is marked', () => {
-    renderMap();
+    renderMap({ followZoom: 17 });
     const previousShapes = getViewProps().shapes;
-    screen.rerender(<TestMap markedPosition={getPositionNorth(20)} />);
+    screen.rerender(<TestMap followZoom={17} markedPosition={getPositionNorth(20)} />);
     expect(getViewProps().shapes.filter((shape) => !previousShapes.includes(shape))).toMatchObject([
       { kind: 'marker', coordinates: getPositionNorth(20) },
     ]);

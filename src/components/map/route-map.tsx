@@ -101,7 +101,7 @@ export function RouteMap(props: RouteMapProps): ReactElement {
             shapes={overlays.map(getShape)}
             palette={palette}
             camera={camera}
-            isCameraControlled={!isMovedByUser}
+            isCameraControlled={viewport.isCameraControlled}
             pitchDegrees={pitchDegrees}
             padding={padding}
             onGestureStart={viewport.onGestureStart}

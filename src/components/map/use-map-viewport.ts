@@ -17,7 +17,7 @@ export type MapContent = RouteAnnotations & {
   followZoom?: number;
   /** Fits these positions instead of the whole route. */
   focusPositions?: readonly Coordinates[];
-  /** The phone's position, or that of the sample selected on a graph. */
+  /** The phone's position while following, otherwise a selected one that the camera moves to. */
   markedPosition?: Coordinates | null;
 };
 
@@ -25,22 +25,27 @@ type MapViewport = {
   overlays: readonly RouteOverlay[];
   /** Null while there is no position to show. */
   camera: MapCamera | null;
+  /** By a gesture or a selection. */
   isMovedByUser: boolean;
+  /** False after a gesture, when the native map owns the camera. */
+  isCameraControlled: boolean;
   onResize: (size: MapSize) => void;
   onGestureStart: () => void;
   onCameraIdle: (camera: MapCamera) => void;
   onRecenter: () => void;
 };
 
-/** Where the user moved the camera. A change of focus overrides it. */
-type UserView = { camera: MapCamera | null; focusPositions?: readonly Coordinates[] };
+/** Where a gesture or a selection moved the camera. A change of focus discards it. */
+type CameraOverride = { camera: MapCamera | null; isGesture: boolean };
+const NO_OVERRIDE: CameraOverride = { camera: null, isGesture: false };
 
 /** Computes the camera and the overlays for a `RouteMap`. */
 export function useMapViewport(content: MapContent): MapViewport {
   const { route, cells, degradedPositions, followZoom, focusPositions, markedPosition } = content;
   const [size, setSize] = useState(SIZE_BEFORE_LAYOUT);
-  const [userView, setUserView] = useState<UserView>({ camera: null, focusPositions });
-  if (userView.focusPositions !== focusPositions) setUserView({ camera: null, focusPositions });
+  const [override, setOverride] = useState(NO_OVERRIDE);
+  const selectedPosition = followZoom === undefined ? markedPosition : null;
+  const [previousTargets, setPreviousTargets] = useState({ focusPositions, selectedPosition });
 
   const { box, overlaySources } = useMemo(
     () => annotateRoute(route, { cells, degradedPositions }),
@@ -58,7 +63,14 @@ export function useMapViewport(content: MapContent): MapViewport {
       .reduce(extendWrappingBox, EMPTY_BOX);
     return fitCamera(focusBox, size) ?? fitCamera(box, size);
   }, [box, focusPositions, size]);
-  const camera = userView.camera ?? followingCamera ?? fittedCamera;
+  const camera = override.camera ?? followingCamera ?? fittedCamera;
+
+  const hasNewFocus = previousTargets.focusPositions !== focusPositions;
+  if (hasNewFocus || previousTargets.selectedPosition !== selectedPosition) {
+    setPreviousTargets({ focusPositions, selectedPosition });
+    const center = hasNewFocus ? null : selectedPosition;
+    setOverride({ camera: center && camera ? { ...camera, center } : null, isGesture: false });
+  }
 
   const routeOverlays = useMemo(
     () => (camera === null ? [] : selectVisibleOverlays(overlaySources, camera, size)),
@@ -72,11 +84,12 @@ export function useMapViewport(content: MapContent): MapViewport {
   return {
     overlays,
     camera,
-    isMovedByUser: userView.camera !== null,
+    isMovedByUser: override.camera !== null,
+    isCameraControlled: !override.isGesture,
     onResize: setSize,
-    onGestureStart: () => setUserView({ camera, focusPositions }),
+    onGestureStart: () => setOverride({ camera, isGesture: true }),
     onCameraIdle: (idleCamera) =>
-      setUserView((view) => (view.camera === null ? view : { ...view, camera: idleCamera })),
-    onRecenter: () => setUserView({ camera: null, focusPositions }),
+      setOverride((current) => (current.isGesture ? { ...current, camera: idleCamera } : current)),
+    onRecenter: () => setOverride(NO_OVERRIDE),
   };
 }

@@ -14,11 +14,7 @@ const PAUSE = { kind: 'pause', timestamp: 0, elapsedMs: 0, reason: 'user' } as c
 
 function renderChart(events: TestEvent[], onSelectSample = jest.fn()) {
   renderComponent(
-    <LatencyChart
-      series={createLatencySeries(events)}
-      timeAxis="elapsed"
-      onSelectSample={onSelectSample}
-    />,
+    <LatencyChart series={createLatencySeries(events)} onSelectSample={onSelectSample} />,
   );
   fireEvent(screen.getByRole('img'), 'layout', { nativeEvent: { layout: { width: 256 } } });
 }
@@ -45,7 +41,7 @@ describe('LatencyChart', () => {
 
   it('selects the sample at the tapped position', () => {
     const onSelectSample = jest.fn();
-    renderChart([REPLY, LOST_PROBE, REPLY], onSelectSample);
+    renderChart([REPLY, LOST_PROBE, buildSample({ elapsedMs: 4000 })], onSelectSample);
     fireGestureHandler(getByGestureTestId('latency-plot-tap'), [{ x: 100 }]);
     expect(onSelectSample).toHaveBeenCalledWith(LOST_PROBE);
   });

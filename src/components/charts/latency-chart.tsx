@@ -1,82 +1,100 @@
-import Gauge from 'lucide-react-native/icons/gauge';
 import OctagonX from 'lucide-react-native/icons/octagon-x';
-import Pause from 'lucide-react-native/icons/pause';
-import type { ReactElement } from 'react';
+import { type ReactElement, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { IconLabel } from '@/components/ui/icon-label';
 import { Text } from '@/components/ui/text';
-import { spacing } from '@/components/ui/theme';
+import { spacing, useTheme } from '@/components/ui/theme';
 import { useFormatters } from '@/hooks/app-context';
-import type { Formatters } from '@/modules/format/formatters';
 import type { LatencySeries } from '@/modules/grading/latency-series';
-import type { Sample } from '@/modules/model/survey-events';
 
 import { ChartFrame } from './chart-frame';
-import { AXIS_LABEL_WIDTH, LatencyPlot, type LatencyPlotProps } from './latency-plot';
+import { LatencyPlot, type LatencyPlotProps } from './latency-plot';
 import { findPeakLatency } from './latency-scale';
+import { createLatencyTimeline, getWorstSample } from './latency-timeline';
+import { createClockTicks, createElapsedTicks } from './time-axis';
+import { TIME_AXIS_HEIGHT, TimeAxisLabels, useAxisFontScale } from './time-axis-labels';
 
 const DEFAULT_HEIGHT = 104;
 
-/** The time of day, or the time since the start. */
-export type TimeAxis = 'clock' | 'elapsed';
+/** Fits "1,900 ms" beside the cursor's dot at the plot's right edge. */
+const AXIS_LABEL_WIDTH = 58;
 
-type LatencyChartProps = Omit<LatencyPlotProps, 'buckets' | 'width' | 'height'> & {
+type LatencyChartProps = Pick<LatencyPlotProps, 'selectedSample' | 'onSelectSample'> & {
   series: LatencySeries;
-  timeAxis: TimeAxis;
   height?: number;
-  /** Explains lost probes, pauses and gaps, when there are any. */
+  /** Explains lost probes and unmeasured time, when there are any. */
   hasLegend?: boolean;
 };
 
-export function formatSampleTime(
-  { timestamp, elapsedMs }: Sample,
-  timeAxis: TimeAxis,
-  { formatTime, formatElapsedTime }: Formatters,
-): string {
-  return timeAxis === 'clock' ? formatTime(timestamp) : formatElapsedTime(elapsedMs);
+function UnmeasuredLegend({ series }: { series: LatencySeries }): ReactElement {
+  const { colors } = useTheme();
+  const hasTransfer = series.buckets.some((bucket) => getWorstSample(bucket).isTransferActive);
+  const causes = [series.pauses.length > 0 && 'paused', hasTransfer && 'speed tests'].filter(
+    Boolean,
+  );
+  const swatchStyle = { backgroundColor: colors.border, borderColor: colors.textSecondary };
+  return (
+    <View style={styles.legendEntry}>
+      <View style={[styles.swatch, swatchStyle]} />
+      <Text variant="caption" color="secondary" style={styles.legendText}>
+        {causes.length > 0 ? `Not measured: ${causes.join(', ')}` : 'Not measured'}
+      </Text>
+    </View>
+  );
 }
 
-/** Latency over a survey's active time, with the grade thresholds, lost probes and pauses. */
+/** A survey's latency over time, with the grade thresholds, lost probes and unmeasured time. */
 export function LatencyChart({
-  series: { buckets, lastSample },
-  timeAxis,
+  series,
   height = DEFAULT_HEIGHT,
   hasLegend = false,
-  ...plotProps
+  ...selection
 }: LatencyChartProps): ReactElement {
   const formatters = useFormatters();
-  const { formatElapsedTime, formatLatency, formatInteger } = formatters;
-  const peakMs = findPeakLatency(buckets);
+  const { formatLatency, formatInteger } = formatters;
+  const axisLabelWidth = AXIS_LABEL_WIDTH * useAxisFontScale();
+  const timeline = useMemo(() => createLatencyTimeline(series), [series]);
+  const { buckets, pauses } = series;
+  const peakMs = findPeakLatency(timeline);
   const lostCount = buckets.reduce((total, bucket) => total + bucket.lostCount, 0);
-  const hasPause = buckets.slice(0, -1).some((bucket) => bucket.hasPause);
-  const hasTransferGap = buckets.some(
-    ({ peakSample, firstSample }) => peakSample === null && firstSample.isTransferActive,
-  );
+  const hasUnmeasuredTime = timeline.unmeasuredRanges.length > 0;
   const peakText = peakMs === null ? 'no replies' : `slowest reply ${formatLatency(peakMs).text}`;
   const lossText = `${formatInteger(lostCount)} with no reply`;
+  const createTicks = timeline.usesClockTime ? createClockTicks : createElapsedTicks;
+
+  function renderChart(frameWidth: number): ReactElement {
+    const width = frameWidth - axisLabelWidth;
+    return (
+      <>
+        <View style={{ height }}>
+          <LatencyPlot
+            {...selection}
+            buckets={buckets}
+            timeline={timeline}
+            width={width}
+            height={height}
+          />
+        </View>
+        <TimeAxisLabels
+          width={width}
+          createTicks={(maxTickCount) => createTicks(timeline.range, maxTickCount, formatters)}
+        />
+      </>
+    );
+  }
 
   return (
     <View style={styles.chart}>
       <ChartFrame
-        height={height}
-        summary={`Latency graph: ${peakText}, ${lossText}${hasPause ? ', with pauses' : ''}`}
-        renderChart={(width) => (
-          <LatencyPlot {...plotProps} buckets={buckets} width={width} height={height} />
-        )}
+        height={height + TIME_AXIS_HEIGHT}
+        summary={`Latency graph: ${peakText}, ${lossText}${pauses.length > 0 ? ', with pauses' : ''}`}
+        renderChart={renderChart}
       />
-      <View style={styles.timeAxis}>
-        {[buckets[0]?.firstSample, lastSample].map((sample, index) => (
-          <Text key={index} variant="axis" color="secondary">
-            {sample ? formatSampleTime(sample, timeAxis, formatters) : formatElapsedTime(0)}
-          </Text>
-        ))}
-      </View>
-      {hasLegend && (lostCount > 0 || hasPause || hasTransferGap) && (
+      {hasLegend && (lostCount > 0 || hasUnmeasuredTime) && (
         <View style={styles.legend}>
           {lostCount > 0 && <IconLabel icon={OctagonX} iconColor="poor" label={lossText} />}
-          {hasPause && <IconLabel icon={Pause} label="Grey line: pause" />}
-          {hasTransferGap && <IconLabel icon={Gauge} label="Gaps: speed tests" />}
+          {hasUnmeasuredTime && <UnmeasuredLegend series={series} />}
         </View>
       )}
     </View>
@@ -84,11 +102,9 @@ export function LatencyChart({
 }
 
 const styles = StyleSheet.create({
-  chart: { gap: 6 },
-  timeAxis: {
-    flexDirection: 'row',
-    justifyContent: 'space-between',
-    marginRight: AXIS_LABEL_WIDTH,
-  },
+  chart: { gap: spacing.tiny },
   legend: { columnGap: spacing.medium, flexDirection: 'row', flexWrap: 'wrap' },
+  legendEntry: { alignItems: 'center', flexDirection: 'row', gap: 6, maxWidth: '100%' },
+  legendText: { flexShrink: 1 },
+  swatch: { borderRadius: 3, borderWidth: StyleSheet.hairlineWidth, height: 12, width: 12 },
 });

@@ -10,12 +10,12 @@ import { GRADE_THRESHOLDS } from '@/modules/model/grade';
 import type { Sample } from '@/modules/model/survey-events';
 
 import { LatencyMarks } from './latency-marks';
-import { createLatencyScale, type LatencyScale, listPeakLatencies } from './latency-scale';
+import { createLatencyScale, type LatencyScale } from './latency-scale';
+import { getWorstSample, type LatencyTimeline } from './latency-timeline';
 import { LinePlot } from './line-plot';
 
 const { fairMinLatencyMs, fairMaxLatencyMs } = GRADE_THRESHOLDS;
 
-export const AXIS_LABEL_WIDTH = 56;
 const AXIS_LABEL_HEIGHT = 20;
 const CURSOR_SIZE = 12;
 
@@ -24,6 +24,8 @@ const DRAG_THRESHOLD = 8;
 
 export type LatencyPlotProps = {
   buckets: readonly LatencyBucket[];
+  timeline: LatencyTimeline;
+  /** Without the latency labels, which are at the parent's right edge. */
   width: number;
   height: number;
   selectedSample?: Sample | null;
@@ -31,18 +33,14 @@ export type LatencyPlotProps = {
   onSelectSample?: (sample: Sample) => void;
 };
 
-type ScaledPlotProps = { buckets: readonly LatencyBucket[]; scale: LatencyScale };
-
-function getWorstSample(bucket: LatencyBucket): Sample {
-  return bucket.lostSample ?? bucket.peakSample ?? bucket.firstSample;
-}
+type ScaledPlotProps = { timeline: LatencyTimeline; scale: LatencyScale };
 
 /** Memoized, so that moving the cursor does not redraw it. */
 const LatencyLine = memo(function LatencyLine(props: ScaledPlotProps): ReactElement {
-  const { buckets, scale } = props;
+  const { timeline, scale } = props;
   const { tones } = useTheme();
   const { formatLatency } = useFormatters();
-  const heights = listPeakLatencies(buckets).map((latencyMs) =>
+  const heights = timeline.points.map(({ latencyMs }) =>
     latencyMs === null ? null : scale.height - scale.getY(latencyMs),
   );
   const ticksMs = [fairMinLatencyMs, fairMaxLatencyMs, scale.topLatencyMs];
@@ -53,6 +51,7 @@ const LatencyLine = memo(function LatencyLine(props: ScaledPlotProps): ReactElem
       {heights.filter((height) => height !== null).length >= 2 && (
         <LinePlot
           values={heights}
+          xPositions={timeline.points.map(({ timeMs }) => scale.getX(timeMs))}
           maxValue={scale.height}
           width={scale.width}
           height={scale.height}
@@ -85,21 +84,28 @@ function Cursor({ x, y }: { x: number; y: number | null }): ReactElement {
 
 export function LatencyPlot({
   buckets,
+  timeline,
   width,
   height,
   selectedSample,
   onSelectSample,
 }: LatencyPlotProps): ReactElement {
-  const scale = useMemo(() => {
-    const size = { width: width - AXIS_LABEL_WIDTH, height };
-    return createLatencyScale(buckets, fairMaxLatencyMs, size);
-  }, [buckets, width, height]);
-  const line = <LatencyLine buckets={buckets} scale={scale} />;
+  const scale = useMemo(
+    () => createLatencyScale(timeline, fairMaxLatencyMs, { width, height }),
+    [timeline, width, height],
+  );
+  const line = <LatencyLine timeline={timeline} scale={scale} />;
   if (onSelectSample === undefined) return line;
 
+  function getSampleX(sample: Sample): number {
+    return scale.getX(timeline.getTimeMs(sample));
+  }
+
   function selectSample({ x }: { x: number }): void {
-    const bucket = buckets[scale.getBucketIndex(x)];
-    if (bucket !== undefined) onSelectSample?.(getWorstSample(bucket));
+    const samples = buckets.map(getWorstSample);
+    const distances = samples.map((sample) => Math.abs(getSampleX(sample) - x));
+    const nearestSample = samples[distances.indexOf(Math.min(...distances))];
+    if (nearestSample !== undefined) onSelectSample?.(nearestSample);
   }
 
   const gesture = Gesture.Race(
@@ -110,16 +116,15 @@ export function LatencyPlot({
       .onUpdate(selectSample),
     Gesture.Tap().withTestId('latency-plot-tap').runOnJS(true).onEnd(selectSample),
   );
-  const selectedIndex = buckets.findIndex((bucket) => getWorstSample(bucket) === selectedSample);
   const selectedLatencyMs = selectedSample?.latencyMs ?? null;
 
   return (
     <GestureDetector gesture={gesture}>
       <View collapsable={false} style={{ height }}>
         {line}
-        {selectedIndex >= 0 && (
+        {selectedSample && (
           <Cursor
-            x={scale.getX(selectedIndex)}
+            x={getSampleX(selectedSample)}
             y={selectedLatencyMs === null ? null : scale.getY(selectedLatencyMs)}
           />
         )}

@@ -2,12 +2,13 @@ import { createLatencySeries } from '@/modules/grading/latency-series';
 import { buildSample } from '@dev/sample-data/record-builders';
 
 import { createLatencyScale } from './latency-scale';
+import { createLatencyTimeline } from './latency-timeline';
 
 function createScale(latenciesMs: number[]) {
-  const { buckets } = createLatencySeries(
-    latenciesMs.map((latencyMs) => buildSample({ latencyMs })),
+  const series = createLatencySeries(
+    latenciesMs.map((latencyMs, index) => buildSample({ latencyMs, elapsedMs: index * 2000 })),
   );
-  return createLatencyScale(buckets, 150, { width: 200, height: 100 });
+  return createLatencyScale(createLatencyTimeline(series), 150, { width: 200, height: 100 });
 }
 
 describe('createLatencyScale', () => {
@@ -23,12 +24,12 @@ describe('createLatencyScale', () => {
     expect(createScale([30, 1900]).getY(150)).toBe(40);
   });
 
-  it.each([
-    [-20, 0],
-    [49, 0],
-    [51, 1],
-    [260, 2],
-  ])('maps x=%d to bucket %d', (x, expectedIndex) => {
-    expect(createScale([30, 30, 30]).getBucketIndex(x)).toBe(expectedIndex);
+  it('positions a time in proportion to the duration', () => {
+    expect(createScale([30, 30, 30]).getX(1000)).toBe(50);
+  });
+
+  it('keeps a short range at the end visible', () => {
+    const column = createScale([30, 30, 30]).getColumn({ startMs: 3999, endMs: 5000 });
+    expect(column).toEqual({ x: 198, width: 2 });
   });
 });

@@ -1,29 +1,27 @@
-import type { LatencyBucket } from '@/modules/grading/latency-series';
+import type { LatencyTimeline } from './latency-timeline';
+import { getTimeRatio, type TimeRange } from './time-axis';
 
 /** The share of the plot's height below the poor threshold. */
 const LINEAR_HEIGHT_RATIO = 0.6;
+
+/** Keeps one lost probe visible in a survey of hours. */
+const MIN_COLUMN_WIDTH = 2;
 
 /** Converts between a series and positions in its plot, measured from the top left. */
 export type LatencyScale = {
   width: number;
   height: number;
-  /** The distance between two buckets. */
-  bucketWidth: number;
   /** The slowest reply when it sets the top of the plot, otherwise null. */
   topLatencyMs: number | null;
-  getX: (bucketIndex: number) => number;
+  getX: (timeMs: number) => number;
   getY: (latencyMs: number) => number;
-  getBucketIndex: (x: number) => number;
+  getColumn: (range: TimeRange) => { x: number; width: number };
 };
 
 type PlotSize = { width: number; height: number };
 
-export function listPeakLatencies(buckets: readonly LatencyBucket[]): (number | null)[] {
-  return buckets.map((bucket) => bucket.peakSample?.latencyMs ?? null);
-}
-
-export function findPeakLatency(buckets: readonly LatencyBucket[]): number | null {
-  const latenciesMs = listPeakLatencies(buckets).filter((latencyMs) => latencyMs !== null);
+export function findPeakLatency({ points }: LatencyTimeline): number | null {
+  const latenciesMs = points.flatMap(({ latencyMs }) => latencyMs ?? []);
   return latenciesMs.length === 0 ? null : Math.max(...latenciesMs);
 }
 
@@ -32,14 +30,16 @@ export function findPeakLatency(buckets: readonly LatencyBucket[]): number | nul
  * reply of 2 s would flatten the good and fair ranges into a few points.
  */
 export function createLatencyScale(
-  buckets: readonly LatencyBucket[],
+  timeline: LatencyTimeline,
   poorThresholdMs: number,
   { width, height }: PlotSize,
 ): LatencyScale {
-  const peakMs = findPeakLatency(buckets) ?? 0;
+  const peakMs = findPeakLatency(timeline) ?? 0;
   const maxMs = Math.max(peakMs, poorThresholdMs / LINEAR_HEIGHT_RATIO);
-  const lastIndex = buckets.length - 1;
-  const bucketWidth = width / Math.max(lastIndex, 1);
+
+  function getX(timeMs: number): number {
+    return getTimeRatio(timeline.range, timeMs) * width;
+  }
 
   function getHeightRatio(latencyMs: number): number {
     if (latencyMs <= poorThresholdMs) return (latencyMs / poorThresholdMs) * LINEAR_HEIGHT_RATIO;
@@ -50,10 +50,12 @@ export function createLatencyScale(
   return {
     width,
     height,
-    bucketWidth,
     topLatencyMs: peakMs === maxMs ? peakMs : null,
-    getX: (bucketIndex) => bucketIndex * bucketWidth,
+    getX,
     getY: (latencyMs) => height * (1 - getHeightRatio(latencyMs)),
-    getBucketIndex: (x) => Math.max(0, Math.min(lastIndex, Math.round(x / bucketWidth))),
+    getColumn: ({ startMs, endMs }) => {
+      const columnWidth = Math.max(getX(endMs) - getX(startMs), MIN_COLUMN_WIDTH);
+      return { x: Math.min(getX(startMs), width - columnWidth), width: columnWidth };
+    },
   };
 }

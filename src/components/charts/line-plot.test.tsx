@@ -4,8 +4,17 @@ import { Path } from 'react-native-svg';
 import { LinePlot } from './line-plot';
 
 /** Returns the first and last x coordinate of each visible segment of the line. */
-function renderLineSpans(values: (number | null)[]) {
-  render(<LinePlot values={values} maxValue={10} width={400} height={100} color="blue" />);
+function renderLineSpans(values: (number | null)[], xPositions?: number[]) {
+  render(
+    <LinePlot
+      values={values}
+      xPositions={xPositions}
+      maxValue={10}
+      width={400}
+      height={100}
+      color="blue"
+    />,
+  );
   return screen
     .UNSAFE_getAllByType(Path)
     .filter(({ props }) => props.stroke === 'blue')
@@ -18,6 +27,13 @@ function renderLineSpans(values: (number | null)[]) {
 describe('LinePlot', () => {
   it('spans the whole width', () => {
     expect(renderLineSpans([1, 2, 3, 4, 5])).toEqual([[0, 400]]);
+  });
+
+  it('draws each value at its x position', () => {
+    expect(renderLineSpans([1, 2, null, 4, 5], [10, 30, 200, 370, 400])).toEqual([
+      [10, 30],
+      [370, 400],
+    ]);
   });
 
   it('leaves a gap at a null value', () => {

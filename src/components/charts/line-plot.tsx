@@ -13,8 +13,10 @@ const TOP_PADDING = 10;
 const BASELINE_POINTS = [{ value: 0 }, { value: 0 }];
 
 type LinePlotProps = {
-  /** At least two, evenly spaced from the left edge to `width`. Null leaves a gap. */
+  /** At least two. Null leaves a gap. */
   values: readonly (number | null)[];
+  /** One for each value, ascending. By default, evenly spaced from the left edge to `width`. */
+  xPositions?: readonly number[];
   maxValue: number;
   width: number;
   height: number;
@@ -27,11 +29,16 @@ export function LinePlot({
   values,
   maxValue,
   width,
+  xPositions = values.map((_, index) => (index * width) / (values.length - 1)),
   height,
   color,
   hasFill = false,
 }: LinePlotProps): ReactElement {
   const gradientId = useId();
+  const points = xPositions.map((x, index) => ({
+    value: values[index] ?? undefined,
+    spacing: (xPositions[index + 1] ?? x) - x,
+  }));
   return (
     <View style={styles.plot}>
       <LineChart
@@ -44,14 +51,13 @@ export function LinePlot({
         animationDuration={0}
         data={BASELINE_POINTS}
         color1="transparent"
-        data2={values.map((value) => ({ value: value ?? undefined }))}
+        data2={points}
         color2={color}
-        spacing2={width / (values.length - 1)}
         interpolateMissingValues={false}
         maxValue={maxValue}
         width={width}
         height={height}
-        initialSpacing={0}
+        initialSpacing={xPositions[0]}
         xAxisThickness={0}
         yAxisThickness={0}
         yAxisLabelWidth={0}

@@ -10,6 +10,8 @@ import type { ThroughputPoint, TransferDirection } from '@/modules/model/speed-r
 import { ChartFrame } from './chart-frame';
 import { LinePlot } from './line-plot';
 import { calculateAxisTicks, downsampleThroughput } from './throughput-scale';
+import { createElapsedTicks, getTimeRatio } from './time-axis';
+import { TIME_AXIS_HEIGHT, TimeAxisLabels, useAxisFontScale } from './time-axis-labels';
 
 const AXIS_LABEL_WIDTH = 40;
 const MARKER_SIZE = 10;
@@ -47,8 +49,13 @@ export function ThroughputChart({
 }: ThroughputChartProps): ReactElement {
   const { label, tone } = DIRECTION_PRESENTATIONS[direction];
   const color = useTheme().tones[tone].fill;
-  const { formatSpeed } = useFormatters();
-  const valuesMbps = downsampleThroughput(points);
+  const formatters = useFormatters();
+  const { formatSpeed } = formatters;
+  const axisLabelWidth = AXIS_LABEL_WIDTH * useAxisFontScale();
+  const hasTimeAxis = progressRatio === undefined;
+  const timeRange = { startMs: 0, endMs: points.at(-1)?.elapsedMs ?? 0 };
+  const linePoints = downsampleThroughput(points);
+  const valuesMbps = linePoints.map(({ mbps }) => mbps);
   const peakMbps = Math.max(...valuesMbps);
   const lastMbps = valuesMbps.at(-1) ?? 0;
   const ticksMbps = calculateAxisTicks(peakMbps);
@@ -59,7 +66,7 @@ export function ThroughputChart({
       : `peak ${formatSpeed(peakMbps).text}, last ${formatSpeed(lastMbps).text}`;
 
   function renderChart(frameWidth: number): ReactElement {
-    const width = (frameWidth - AXIS_LABEL_WIDTH) * (progressRatio ?? 1);
+    const width = (frameWidth - axisLabelWidth) * (progressRatio ?? 1);
     const markerStyle = {
       backgroundColor: color,
       bottom: (lastMbps / maxMbps) * height - MARKER_SIZE / 2,
@@ -68,25 +75,36 @@ export function ThroughputChart({
     const hasLine = points.length > 0 && width > 0;
     return (
       <>
-        <GridLines ticksMbps={ticksMbps} />
-        {hasLine && (
-          <LinePlot
-            hasFill
-            values={valuesMbps}
-            maxValue={maxMbps}
+        <View style={{ height }}>
+          <GridLines ticksMbps={ticksMbps} />
+          {hasLine && (
+            <LinePlot
+              hasFill
+              values={valuesMbps}
+              xPositions={linePoints.map(
+                ({ elapsedMs }) => getTimeRatio(timeRange, elapsedMs) * width,
+              )}
+              maxValue={maxMbps}
+              width={width}
+              height={height}
+              color={color}
+            />
+          )}
+          {hasLine && progressRatio !== undefined && <View style={[styles.marker, markerStyle]} />}
+        </View>
+        {hasTimeAxis && (
+          <TimeAxisLabels
             width={width}
-            height={height}
-            color={color}
+            createTicks={(maxTickCount) => createElapsedTicks(timeRange, maxTickCount, formatters)}
           />
         )}
-        {hasLine && progressRatio !== undefined && <View style={[styles.marker, markerStyle]} />}
       </>
     );
   }
 
   return (
     <ChartFrame
-      height={height}
+      height={hasTimeAxis ? height + TIME_AXIS_HEIGHT : height}
       summary={`${label} graph: ${description}`}
       renderChart={renderChart}
     />
@@ -97,7 +115,7 @@ type SparklineProps = { points: readonly ThroughputPoint[]; color: string };
 
 /** A small chart of throughput over time, without axes. */
 export function Sparkline({ points, color }: SparklineProps): ReactElement {
-  const valuesMbps = downsampleThroughput(points);
+  const valuesMbps = downsampleThroughput(points).map(({ mbps }) => mbps);
   return (
     <ChartFrame
       height={SPARKLINE_HEIGHT}

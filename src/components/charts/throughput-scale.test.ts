@@ -6,12 +6,14 @@ function buildPoints(valuesMbps: number[]) {
 
 describe('downsampleThroughput', () => {
   it('keeps every point of a short series, after the origin', () => {
-    expect(downsampleThroughput(buildPoints([10, 30, 20]))).toEqual([0, 10, 30, 20]);
+    const points = buildPoints([10, 30, 20]);
+    expect(downsampleThroughput(points)).toEqual([{ elapsedMs: 0, mbps: 0 }, ...points]);
   });
 
   it('averages a long series into 60 points', () => {
     const points = buildPoints(Array.from({ length: 600 }, (_, index) => (index % 2) * 100));
-    expect(downsampleThroughput(points)).toEqual([0, ...Array(60).fill(50)]);
+    const valuesMbps = downsampleThroughput(points).map(({ mbps }) => mbps);
+    expect(valuesMbps).toEqual([0, ...Array(60).fill(50)]);
   });
 });
 

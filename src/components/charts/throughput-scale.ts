@@ -1,4 +1,4 @@
-import { mean } from 'simple-statistics';
+import { max, mean } from 'simple-statistics';
 
 import type { ThroughputPoint } from '@/modules/model/speed-result';
 
@@ -8,14 +8,18 @@ const SECTION_COUNT = 3;
 const ROUND_FACTORS = [1, 1.2, 1.6, 2, 3, 4, 6, 8];
 const MIN_TICK_INTERVAL_MBPS = 0.04;
 
-/** Returns 0 for the start of the transfer, then the means of equal groups of `points`. */
-export function downsampleThroughput(points: readonly ThroughputPoint[]): number[] {
+/** Returns 0 at the start of the transfer, then the mean of each group of `points` at its end. */
+export function downsampleThroughput(points: readonly ThroughputPoint[]): ThroughputPoint[] {
   const groupSize = Math.ceil(points.length / MAX_POINT_COUNT);
-  const valuesMbps = [0];
+  const meanPoints = [{ elapsedMs: 0, mbps: 0 }];
   for (let index = 0; index < points.length; index += groupSize) {
-    valuesMbps.push(mean(points.slice(index, index + groupSize).map((point) => point.mbps)));
+    const group = points.slice(index, index + groupSize);
+    meanPoints.push({
+      elapsedMs: max(group.map((point) => point.elapsedMs)),
+      mbps: mean(group.map((point) => point.mbps)),
+    });
   }
-  return valuesMbps;
+  return meanPoints;
 }
 
 /** Returns evenly spaced round values in ascending order. The last is at least `peakMbps`. */

@@ -7,6 +7,8 @@ export type TimeFormatters = {
   formatTime: (timestamp: number) => string;
   /** "Today", "Yesterday" or the date. */
   formatDay: (timestamp: number, nowMs: number) => string;
+  /** "8 Jan". */
+  formatShortDate: (timestamp: number) => string;
   /** "8 Jan 2027, 18:42". */
   formatDateTime: (timestamp: number) => string;
   /** "12:48" or "1:02:03". */
@@ -38,10 +40,13 @@ export function createTimeFormatters({ languageTag, uses24HourClock }: Locale): 
     month: 'short',
     year: 'numeric',
   });
+  const shortDateFormat = new Intl.DateTimeFormat(languageTag, { day: 'numeric', month: 'short' });
   const secondsFormat = new Intl.NumberFormat(languageTag, { maximumFractionDigits: 1 });
 
   return {
     formatTime: (timestamp) => timeFormat.format(timestamp),
+
+    formatShortDate: (timestamp) => shortDateFormat.format(timestamp),
 
     formatDay: (timestamp, nowMs) => {
       if (dayjs(nowMs).isSame(timestamp, 'day')) return 'Today';

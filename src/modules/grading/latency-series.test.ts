@@ -57,12 +57,12 @@ describe('latency series', () => {
   });
 
   it('keeps a pause when buckets merge', () => {
-    const { buckets } = createLatencySeries([...buildSamples(10), PAUSE, ...buildSamples(400)]);
-    expect(buckets.findIndex((bucket) => bucket.hasPause)).toBe(2);
+    const { pauses } = createLatencySeries([...buildSamples(10), PAUSE, ...buildSamples(400)]);
+    expect(pauses).toMatchObject([{ previousSample: { elapsedMs: 18_000 } }]);
   });
 
   it('ignores a pause before the first sample', () => {
-    expect(createLatencySeries([PAUSE]).buckets).toEqual([]);
+    expect(createLatencySeries([PAUSE, ...buildSamples(1)]).pauses).toEqual([]);
   });
 
   it('returns the same series for an event that is not drawn', () => {

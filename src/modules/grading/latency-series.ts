@@ -13,8 +13,6 @@ export type LatencyBucket = {
   /** The first gradable probe without a reply. */
   lostSample: Sample | null;
   lostCount: number;
-  /** Whether the survey was paused after one of these samples. */
-  hasPause: boolean;
 };
 
 /** A survey's latency over its active time, downsampled without losing a peak or an outage. */
@@ -22,12 +20,18 @@ export type LatencySeries = {
   buckets: readonly LatencyBucket[];
   /** The sample count of every bucket but the last. Doubles whenever the series is full. */
   bucketCapacity: number;
+  /** The samples on either side of each pause that has ended. */
+  pauses: readonly { previousSample: Sample; nextSample: Sample }[];
+  /** Whether a pause followed `lastSample`. */
+  isPaused: boolean;
   lastSample: Sample | null;
 };
 
 export const EMPTY_LATENCY_SERIES: LatencySeries = {
   buckets: [],
   bucketCapacity: 1,
+  pauses: [],
+  isPaused: false,
   lastSample: null,
 };
 
@@ -37,34 +41,38 @@ export function createLatencySeries(events: readonly TestEvent[]): LatencySeries
 
 /** Costs the same for every sample. Returns `series` itself for an event that is not drawn. */
 export function appendToLatencySeries(series: LatencySeries, event: TestEvent): LatencySeries {
-  if (event.kind === 'sample') return appendSample(series, event);
-  if (event.kind === 'pause') return appendPause(series);
-  return series;
+  const { lastSample, isPaused, pauses } = series;
+  if (event.kind === 'pause') return { ...series, isPaused: true };
+  if (event.kind !== 'sample') return series;
+  return {
+    ...appendToBuckets(series, event),
+    pauses:
+      isPaused && lastSample !== null
+        ? pauses.concat({ previousSample: lastSample, nextSample: event })
+        : pauses,
+    isPaused: false,
+    lastSample: event,
+  };
 }
 
-function appendSample({ buckets, bucketCapacity }: LatencySeries, sample: Sample): LatencySeries {
+function appendToBuckets(
+  { buckets, bucketCapacity }: LatencySeries,
+  sample: Sample,
+): Pick<LatencySeries, 'buckets' | 'bucketCapacity'> {
   const lastBucket = buckets.at(-1);
   const newBucket = createBucket(sample);
 
   if (lastBucket !== undefined && lastBucket.sampleCount < bucketCapacity) {
     const mergedBuckets = replaceLastBucket(buckets, mergeBuckets(lastBucket, newBucket));
-    return { buckets: mergedBuckets, bucketCapacity, lastSample: sample };
+    return { buckets: mergedBuckets, bucketCapacity };
   }
   if (buckets.length < MAX_BUCKET_COUNT) {
-    return { buckets: buckets.concat(newBucket), bucketCapacity, lastSample: sample };
+    return { buckets: buckets.concat(newBucket), bucketCapacity };
   }
   return {
     buckets: mergeBucketPairs(buckets).concat(newBucket),
     bucketCapacity: 2 * bucketCapacity,
-    lastSample: sample,
   };
-}
-
-function appendPause(series: LatencySeries): LatencySeries {
-  const { buckets } = series;
-  const lastBucket = buckets.at(-1);
-  if (lastBucket === undefined) return series;
-  return { ...series, buckets: replaceLastBucket(buckets, { ...lastBucket, hasPause: true }) };
 }
 
 function createBucket(sample: Sample): LatencyBucket {
@@ -76,7 +84,6 @@ function createBucket(sample: Sample): LatencyBucket {
     peakSample: isGradable && sample.latencyMs !== null ? sample : null,
     lostSample: isLost ? sample : null,
     lostCount: isLost ? 1 : 0,
-    hasPause: false,
   };
 }
 
@@ -88,7 +95,6 @@ function mergeBuckets(first: LatencyBucket, second: LatencyBucket): LatencyBucke
     peakSample: isSecondSlower ? second.peakSample : first.peakSample,
     lostSample: first.lostSample ?? second.lostSample,
     lostCount: first.lostCount + second.lostCount,
-    hasPause: first.hasPause || second.hasPause,
   };
 }
 

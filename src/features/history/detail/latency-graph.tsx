@@ -1,7 +1,8 @@
 import { type ReactElement, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { formatSampleTime, LatencyChart, type TimeAxis } from '@/components/charts/latency-chart';
+import { LatencyChart } from '@/components/charts/latency-chart';
+import { usesClockTime } from '@/components/charts/latency-timeline';
 import type { LoadedTest } from '@/components/domain/test-loader';
 import { Text } from '@/components/ui/text';
 import { spacing } from '@/components/ui/theme';
@@ -12,21 +13,17 @@ import { convertToGradedEvent } from '@/modules/grading/grade-window';
 import { createLatencySeries, type LatencySeries } from '@/modules/grading/latency-series';
 import { SAMPLE_INTERVAL_MS } from '@/modules/measurement/survey/survey-timing';
 import { isGradableSample, type Sample } from '@/modules/model/survey-events';
-import type { SurveyTest, SurveyType } from '@/modules/model/test-record';
+import type { SurveyTest } from '@/modules/model/test-record';
 
 import type { SampleSelection } from './test-map';
 
-const TIME_AXES: Record<SurveyType, TimeAxis> = {
-  coverage: 'clock',
-  drive: 'clock',
-  room: 'elapsed',
-};
-
 type LatencyGraphProps = LoadedTest<SurveyTest> & { selection: SampleSelection; height?: number };
 
-function describeSample(sample: Sample, timeAxis: TimeAxis, formatters: Formatters): string {
+function describeSample(sample: Sample, series: LatencySeries, formatters: Formatters): string {
   const latency = formatReplyLatency(formatters, sample.latencyMs).text;
-  const time = formatSampleTime(sample, timeAxis, formatters);
+  const time = usesClockTime(series)
+    ? formatters.formatTime(sample.timestamp)
+    : formatters.formatElapsedTime(sample.elapsedMs);
   return `${time} · ${isGradableSample(sample) ? latency : 'Not graded'}`;
 }
 
@@ -43,7 +40,6 @@ export function LatencyGraph({
 }: LatencyGraphProps): ReactElement {
   const formatters = useFormatters();
   const { selectedSample } = selection;
-  const timeAxis = TIME_AXES[type];
   const series = useMemo(
     () =>
       createLatencySeries(
@@ -63,10 +59,10 @@ export function LatencyGraph({
             {describeResolution(series, formatters)}
           </Text>
         ) : (
-          <Text variant="label">{describeSample(selectedSample, timeAxis, formatters)}</Text>
+          <Text variant="label">{describeSample(selectedSample, series, formatters)}</Text>
         )}
       </View>
-      <LatencyChart {...selection} hasLegend series={series} timeAxis={timeAxis} height={height} />
+      <LatencyChart {...selection} hasLegend series={series} height={height} />
     </View>
   );
 }

@@ -60,7 +60,7 @@ function LostProbeLabel(): ReactElement {
 
 function LiveLatencyChart(): ReactElement {
   const series = useRun((run) => run.latencySeries);
-  return <LatencyChart series={series} timeAxis="elapsed" height={88} />;
+  return <LatencyChart series={series} height={88} />;
 }
 
 export function RoomRun({ spotName }: { spotName: string }): ReactElement {

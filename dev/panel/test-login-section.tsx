@@ -1,7 +1,8 @@
 import { type ReactElement, useState } from 'react';
 import { useStore } from 'zustand';
 
-import type { AccountFailure, AccountStore } from '@/modules/account/account-store';
+import type { AccountFailure } from '@/modules/account/account-request';
+import type { AccountStore } from '@/modules/account/account-store';
 import { TEST_LOGIN } from '@dev/emulators/test-login';
 
 import { PanelSection } from './panel-controls';

@@ -30,7 +30,7 @@ export const deleteAccountData = onCall(
         );
       }
       // Other phones' ID tokens stay valid for up to an hour. The rules refuse their writes from here.
-      await userReference.set({ deletedAt: FieldValue.serverTimestamp() });
+      await userReference.set({ deletedAt: FieldValue.serverTimestamp(), isDeletionPending: true });
     }
 
     for (const collection of await userReference.listCollections()) {
@@ -41,5 +41,6 @@ export const deleteAccountData = onCall(
       .catch((error: { code?: string }) => {
         if (error.code !== 'auth/user-not-found') throw error;
       });
+    await userReference.update({ isDeletionPending: FieldValue.delete() });
   },
 );

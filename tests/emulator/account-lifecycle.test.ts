@@ -42,10 +42,10 @@ async function launchPairWithDeletedAccount() {
     EMPTY_CHUNK,
   );
 
-  const failure = await phoneA.accountStore
+  const outcome = await phoneA.accountDeletionStore
     .getState()
     .deleteAccount({ password, shouldKeepTests: true });
-  expect(failure).toBeNull();
+  expect(outcome).toEqual({ kind: 'deleted' });
   // Phone B's ID token outlives the login, so it can still read what is left.
   return { phoneB, backend: phoneB.services.syncBackend, userId };
 }
@@ -96,10 +96,11 @@ describe('deleteAccountData', () => {
     expect(await phoneB.readEvents('walk')).toHaveLength(3);
   });
 
-  it('is reported on another phone by its next pass', async () => {
+  it('lets another phone upload its copies to a new account', async () => {
     const { phoneB } = await launchPairWithDeletedAccount();
-    await syncPhones(phoneB);
-    expect(phoneB.syncStore.getState().status).toBe('accountDeleted');
+    await phoneB.signOut();
+    const { userId } = await phoneB.createAccount();
+    expect(phoneB.getTest('walk')).toMatchObject({ userId, syncState: 'synced' });
   });
 
   it('refuses a signed-out caller', async () => {

@@ -82,6 +82,17 @@ describe.each([
     expect(await service.isAccountDeleted(login.userId)).toBe(true);
   });
 
+  it('reports a finished deletion without a sign-in', async () => {
+    await service.deleteAccountData();
+    await service.signOut();
+    expect(await service.isDeletionFinished(login.userId)).toBe(true);
+  });
+
+  it('reports no deletion of an existing account without a sign-in', async () => {
+    await service.signOut();
+    expect(await service.isDeletionFinished(login.userId)).toBe(false);
+  });
+
   it('refuses a sign-in to a deleted account', async () => {
     await service.deleteAccountData();
     await expect(service.signIn(login, signal)).rejects.toMatchObject(INVALID_CREDENTIALS);

@@ -130,3 +130,18 @@ describe('the owner of a deleted account', () => {
     assertFails(operation(ownerDatabase)),
   );
 });
+
+describe('a signed-out phone', () => {
+  async function readUserDocument(data: object) {
+    await environment.withSecurityRulesDisabled((context) =>
+      getUser(context.firestore()).set(data),
+    );
+    return getUser(environment.unauthenticatedContext().firestore()).get();
+  }
+
+  it('can read that the deletion of an account has finished', () =>
+    assertSucceeds(readUserDocument({ deletedAt: new Date() })));
+
+  it('cannot read a user document that has any other field', () =>
+    assertFails(readUserDocument({ deletedAt: new Date(), isDeletionPending: true })));
+});

@@ -36,7 +36,6 @@ const SYNC_STATES: Record<string, Partial<SyncProgress>> = {
   'server-error': { status: 'serverError' },
   'storage-error': { status: 'storageError' },
   'internal-error': { status: 'internalError' },
-  'deleted-elsewhere': { status: 'accountDeleted' },
   'unreadable-tests': { status: 'synced', unreadableTestCount: 3 },
 };
 
@@ -48,7 +47,7 @@ async function captureWithText(page: Page, text: string, stateName: string) {
 async function openDeletionForm(page: Page) {
   const credentials = createUniqueCredentials();
   await openAuthenticatedPhone(page, 'Create account', credentials);
-  await page.getByText('Account created').waitFor({ state: 'detached' });
+  await page.getByText('You’re signed in').waitFor({ state: 'detached' });
   await pressButton(page, 'Delete account data');
   return credentials;
 }
@@ -131,6 +130,39 @@ test('restoring the sign-in', async ({ page }) => {
   await captureWithText(page, 'Checking your account', 'account-restoring');
 });
 
+test('expired sign-in', async ({ page }) => {
+  await openAuthenticatedPhone(page, 'Sign in', TEST_LOGIN);
+  await page.getByText('You’re signed in').waitFor({ state: 'detached' });
+  await page.evaluate(() => window.previewPhone.services.accountService.signOut());
+  await captureWithText(page, 'Sign in again to keep syncing', 'account-expired');
+  await pressButton(page, 'Sign in');
+  await captureState(page, 'sign-in-again');
+});
+
+test('delete account with missing tests', async ({ page }) => {
+  const { password } = await openDeletionForm(page);
+  await loadSampleHistory(page, ['speed-wifi']);
+  await page.evaluate(async () => {
+    const { historyStore, syncStore } = window.previewPhone.stores;
+    await syncStore.getState().requestSync();
+    historyStore.getState().removeTests([...historyStore.getState().testsById.keys()]);
+    window.previewPhone.services.syncBackend.readChunk = () =>
+      new Promise((_, reject) => setTimeout(() => reject(new Error('No response')), 6000));
+  });
+  await fillField(page, 'Password', password);
+  await pressButton(page, 'Delete account data');
+  await captureWithText(page, 'Downloading your tests first', 'delete-account-downloading');
+  await captureWithText(page, 'Lose 1 test?', 'delete-account-missing-tests');
+
+  await page.route(/deleteAccountData/, () => {});
+  await pressButton(page, 'Delete anyway');
+  await page.waitForFunction(
+    () => window.previewPhone.stores.accountDeletionStore.getState().phase === 'deleting',
+  );
+  await pressButton(page, 'Back');
+  await captureWithText(page, 'Deleting your account', 'account-deleting');
+});
+
 test('delete account', async ({ page }) => {
   const credentials = await openDeletionForm(page);
   await captureState(page, 'delete-account-confirmation');
@@ -151,7 +183,17 @@ test('delete account failures', async ({ page }) => {
 
   await page.route(/deleteAccountData/, (route) => route.fulfill({ status: 401 }), { times: 1 });
   await pressButton(page, 'Delete account data');
-  await captureWithText(page, 'sign-in has expired', 'delete-account-sign-in-expired');
+  await captureWithText(page, 'Sign in again from Settings', 'delete-account-sign-in-expired');
+  await pressButton(page, 'Back');
+  await captureWithText(page, 'Nothing has been deleted', 'account-deletion-not-started');
+  await page.evaluate(() =>
+    window.previewPhone.stores.syncStore.setState({ status: 'accountDeleted' }),
+  );
+  await captureWithText(page, 'may still be on', 'account-deletion-unfinished');
+
+  await loadSampleHistory(page, ['speed-wifi']);
+  await pressButton(page, 'Try again');
+  await fillField(page, 'Password', password);
 
   await page.evaluate(() => window.previewPhone.services.fileStore.setDiskFull(true));
   await pressButton(page, 'Delete account data');

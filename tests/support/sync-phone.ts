@@ -1,4 +1,5 @@
 import type { Clock } from '@/lib/utils/clock';
+import { createAccountDeletionStore } from '@/modules/account/account-deletion-store';
 import type { Credentials } from '@/modules/account/account-service';
 import { createAccountStore } from '@/modules/account/account-store';
 import { readEvents } from '@/modules/history/event-files';
@@ -47,10 +48,12 @@ function createSyncStores(services: FakeServices, extraCollections: SyncCollecti
     activeRunStore: createActiveRunStore(services),
     historyStore: createHistoryStore(services),
   };
-  const accountStore = createAccountStore({ ...services, ...baseStores });
   const collections = [createTestCollection({ ...services, ...baseStores }), ...extraCollections];
-  const syncStore = createSyncStore({ ...services, ...baseStores, accountStore, collections });
-  return { ...baseStores, accountStore, syncStore };
+  const accountStore = createAccountStore({ ...services, collections });
+  const dependencies = { ...services, ...baseStores, accountStore, collections };
+  const syncStore = createSyncStore(dependencies);
+  const accountDeletionStore = createAccountDeletionStore({ ...dependencies, syncStore });
+  return { ...baseStores, accountStore, accountDeletionStore, syncStore };
 }
 
 /**

@@ -60,5 +60,9 @@ export function createFakeAccountService(session: FakeSession): AccountService {
     },
 
     isAccountDeleted: async (userId) => getOwnData(session, userId).isDeleted,
+
+    isDeletionFinished: async (userId) =>
+      cloud.dataByUserId.get(userId)?.isDeleted === true &&
+      ![...cloud.loginsByEmail.values()].some((login) => login.userId === userId),
   };
 }

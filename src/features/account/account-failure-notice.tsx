@@ -7,7 +7,7 @@ import type { ReactElement } from 'react';
 
 import { Notice } from '@/components/ui/notice';
 import { useAnnouncement } from '@/components/ui/use-announcement';
-import type { AccountFailure } from '@/modules/account/account-store';
+import type { AccountFailure } from '@/modules/account/account-request';
 
 type FailurePresentation = { icon: LucideIcon; title: string; message: string };
 
@@ -65,7 +65,7 @@ const FAILURE_PRESENTATIONS: Record<AccountFailure, FailurePresentation> = {
   storageError: {
     icon: CircleAlert,
     title: 'Account deleted, but this phone’s storage is full',
-    message: 'Its tests are still on this phone. You can delete them in History.',
+    message: 'Its tests are still on this phone. Free some space, then open Wayping again.',
   },
   unknown: {
     icon: CircleAlert,
@@ -74,8 +74,12 @@ const FAILURE_PRESENTATIONS: Record<AccountFailure, FailurePresentation> = {
   },
 };
 
-export function AccountFailureNotice({ failure }: { failure: AccountFailure }): ReactElement {
-  const presentation = FAILURE_PRESENTATIONS[failure];
-  useAnnouncement(presentation.title);
-  return <Notice tone="poor" {...presentation} />;
+type AccountFailureNoticeProps = { failure: AccountFailure; title?: string };
+
+export function AccountFailureNotice({
+  failure,
+  title = FAILURE_PRESENTATIONS[failure].title,
+}: AccountFailureNoticeProps): ReactElement {
+  useAnnouncement(title);
+  return <Notice tone="poor" {...FAILURE_PRESENTATIONS[failure]} title={title} />;
 }

@@ -2,6 +2,7 @@ import { act, fireEvent, fireEventAsync, screen } from '@testing-library/react-n
 import { RefreshControl } from 'react-native';
 
 import { BackendError } from '@/lib/utils/backend-error';
+import { waitForDelay } from '@/lib/utils/timeouts';
 import { TEST_LOGIN } from '@dev/emulators/test-login';
 import { buildTest } from '@dev/sample-data/record-builders';
 import { createFakeCloud } from '@dev/stand-ins/cloud/fake-cloud';
@@ -67,6 +68,26 @@ describe('sign-in', () => {
     await enterText('Email', 'name');
     await pressButton('Back');
     expect(screen.getByRole('button', { name: 'Keep editing' })).toBeOnTheScreen();
+  });
+
+  it('uploads nothing when it is discarded before the response', async () => {
+    const { accountService, clock, getTest } = await openForm('Sign in');
+    const { signIn } = accountService;
+    accountService.signIn = (...parameters) =>
+      waitForDelay(clock, 5000).then(() => signIn(...parameters));
+    await submitCredentials('Sign in');
+    await pressButton('Back');
+    await pressButton('Discard');
+    await advanceTime(5000);
+    expect(getTest()?.userId).toBeNull();
+  });
+
+  it('has the address filled in after the sign-in expired', async () => {
+    const { accountService } = await openSettings({ isSignedIn: true });
+    await act(() => accountService.signOut());
+    await screen.findByText('Sign in again to keep syncing');
+    await pressButton('Sign in');
+    expect(screen.getByLabelText('Email')).toHaveDisplayValue(TEST_LOGIN.email);
   });
 
   it('sends a password reset to the typed address', async () => {
@@ -168,6 +189,36 @@ describe('account deletion', () => {
     await enterText('Password', TEST_LOGIN.password);
     await pressButton('Delete account data');
     await screen.findByRole('button', { name: 'Sign in' });
-    expect(getTest()?.deleted).toBe(true);
+    expect(getTest()).toBeUndefined();
+  });
+
+  describe('that fails on the server after the user went back', () => {
+    async function failDeletion({ hasStarted }: { hasStarted: boolean }) {
+      const { accountService, cloud, clock } = await openForm('Delete account data');
+      jest.spyOn(accountService, 'deleteAccountData').mockImplementationOnce(async () => {
+        cloud.dataByUserId.get('user-1')!.isDeleted = hasStarted;
+        await waitForDelay(clock, 5000);
+        throw new BackendError('unknown');
+      });
+      await enterText('Password', TEST_LOGIN.password);
+      await pressButton('Delete account data');
+      await pressButton('Back');
+      await advanceTime(5000);
+      await screen.findByText('Deletion didn’t finish');
+    }
+
+    it('can be retried', async () => {
+      await failDeletion({ hasStarted: true });
+      await pressButton('Try again');
+      await enterText('Password', TEST_LOGIN.password);
+      await pressButton('Delete account data');
+      expect(await screen.findByText('Your account was deleted')).toBeOnTheScreen();
+    });
+
+    it('can be abandoned while the account is intact', async () => {
+      await failDeletion({ hasStarted: false });
+      await pressButton('Keep account');
+      expect(await screen.findByText('Synced')).toBeOnTheScreen();
+    });
   });
 });

@@ -1,65 +1,48 @@
-import CloudSync from 'lucide-react-native/icons/cloud-sync';
 import UserRound from 'lucide-react-native/icons/user-round';
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 
-import { Button, ButtonRow } from '@/components/ui/button';
-import { Card, ListCard } from '@/components/ui/card';
+import { ListCard } from '@/components/ui/card';
 import { IconTile } from '@/components/ui/icon-tile';
 import { ListRow } from '@/components/ui/list-row';
 import { Section } from '@/components/ui/section';
-import { spacing } from '@/components/ui/theme';
 import { useStores } from '@/hooks/app-context';
-import { useAppNavigation } from '@/hooks/use-app-navigation';
 
 import { SignedInCards } from './signed-in-cards';
+import { SignedOutCard } from './signed-out-card';
+import { UnfinishedDeletionCard } from './unfinished-deletion-card';
 
-function RestoringCard(): ReactElement {
+function PendingCard({ title }: { title: string }): ReactElement {
   return (
     <ListCard>
       <ListRow
         leading={<IconTile icon={UserRound} tone="none" />}
-        title="Checking your account…"
+        title={title}
         subtitle="You can run tests in the meantime."
       />
     </ListCard>
   );
 }
 
-function SignedOutCard(): ReactElement {
-  const navigation = useAppNavigation();
-  return (
-    <Card style={styles.signedOutCard}>
-      <ListRow
-        leading={<IconTile icon={CloudSync} />}
-        title="Sync across your phones"
-        subtitle="Without an account, your tests and routes are never sent to Wayping."
-      />
-      <ButtonRow>
-        <Button label="Sign in" onPress={() => navigation.navigate('SignIn')} />
-        <Button
-          label="Create account"
-          variant="secondary"
-          onPress={() => navigation.navigate('CreateAccount')}
-        />
-      </ButtonRow>
-    </Card>
-  );
+function AccountCards(): ReactElement {
+  const { accountStore, accountDeletionStore, syncStore } = useStores();
+  const { isRestoring, account, session } = useStore(accountStore);
+  const isDeleting = useStore(accountDeletionStore, (state) => state.phase === 'deleting');
+  const hasDeletionStarted = useStore(syncStore, (state) => state.status === 'accountDeleted');
+
+  if (isRestoring) return <PendingCard title="Checking your account…" />;
+  if (isDeleting) return <PendingCard title="Deleting your account…" />;
+  if (account === null) return <SignedOutCard session={session} />;
+  if (hasDeletionStarted || session?.pendingDeletion)
+    return <UnfinishedDeletionCard account={account} />;
+  return <SignedInCards account={account} />;
 }
 
 /** The account and sync rows of Settings. */
 export function AccountSection(): ReactElement {
-  const { isRestoring, account } = useStore(useStores().accountStore);
   return (
     <Section title="Account">
-      {isRestoring && <RestoringCard />}
-      {!isRestoring && account === null && <SignedOutCard />}
-      {account !== null && <SignedInCards account={account} />}
+      <AccountCards />
     </Section>
   );
 }
-
-const styles = StyleSheet.create({
-  signedOutCard: { gap: spacing.tiny, paddingTop: spacing.tiny },
-});

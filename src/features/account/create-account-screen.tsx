@@ -24,7 +24,6 @@ export function CreateAccountScreen({ navigation }: ScreenProps<'CreateAccount'>
       <CredentialsForm
         schema={createAccountFormSchema}
         action={createAccount}
-        successMessage="Account created"
         submitLabel="Create account"
         passwordFieldProps={{
           autoComplete: 'new-password',

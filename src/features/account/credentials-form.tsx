@@ -9,17 +9,19 @@ import type { TextFieldProps } from '@/components/ui/text-field';
 import { useStores } from '@/hooks/app-context';
 import type { CredentialsSchema } from '@/modules/account/account-forms';
 import type { Credentials } from '@/modules/account/account-service';
+import type { AccountAction } from '@/modules/account/account-store';
 
 import { AccountFailureNotice } from './account-failure-notice';
 import { EmailField, PasswordField } from './credential-fields';
-import { type AccountAction, useAccountSubmission } from './use-account-submission';
+import { useCancellableSubmission } from './use-cancellable-submission';
+import { useReturnToSettings } from './use-return-to-settings';
 
 export const UPLOAD_DISCLOSURE = 'This phone’s tests and routes will be uploaded to your account.';
 
 type CredentialsFormProps = {
   schema: CredentialsSchema;
   action: AccountAction<Credentials>;
-  successMessage: string;
+  initialEmail?: string;
   submitLabel: string;
   passwordFieldProps?: Pick<TextFieldProps, 'autoComplete' | 'hint' | 'passwordRules'>;
   /** Adds a "Forgot password?" link, and receives the current value of the email field. */
@@ -29,16 +31,17 @@ type CredentialsFormProps = {
 export function CredentialsForm({
   schema,
   action,
-  successMessage,
+  initialEmail = '',
   submitLabel,
   passwordFieldProps,
   onForgotPassword,
 }: CredentialsFormProps): ReactElement {
-  const submission = useAccountSubmission(action, successMessage);
+  const submission = useCancellableSubmission(action);
+  useReturnToSettings(submission.result === null, 'You’re signed in');
   const isSignedIn = useStore(useStores().accountStore, (state) => state.account !== null);
   const { control, formState, getValues, handleSubmit, setFocus } = useForm({
     resolver: zodResolver(schema),
-    defaultValues: { email: '', password: '' },
+    defaultValues: { email: initialEmail, password: '' },
   });
   const submitForm = handleSubmit(submission.submitInput);
 
@@ -58,7 +61,7 @@ export function CredentialsForm({
         onSubmitEditing={() => void submitForm()}
         {...passwordFieldProps}
       />
-      {submission.failure !== null && <AccountFailureNotice failure={submission.failure} />}
+      {submission.result && <AccountFailureNotice failure={submission.result} />}
       <Button
         label={submitLabel}
         isLoading={submission.isSubmitting}

@@ -1,38 +1,47 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import CloudDownload from 'lucide-react-native/icons/cloud-download';
 import Trash from 'lucide-react-native/icons/trash';
-import type { ReactElement } from 'react';
+import { type ReactElement, useEffect } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { useStore } from 'zustand';
 
 import { Button } from '@/components/ui/button';
 import { ListCard } from '@/components/ui/card';
+import { Notice } from '@/components/ui/notice';
 import { Screen } from '@/components/ui/screen';
 import { StackHeader } from '@/components/ui/screen-header';
 import { SwitchRow } from '@/components/ui/switch-row';
 import { useStores } from '@/hooks/app-context';
 import type { ScreenProps } from '@/hooks/use-app-navigation';
-import { type AccountDeletion, deleteAccountFormSchema } from '@/modules/account/account-forms';
+import { deleteAccountFormSchema } from '@/modules/account/account-forms';
 
 import { AccountFailureNotice } from './account-failure-notice';
 import { PasswordField } from './credential-fields';
 import { FormIntroduction } from './form-introduction';
-import { useAccountSubmission } from './use-account-submission';
+import { IncompleteDownloadDialog } from './incomplete-download-dialog';
+import { useCancellableSubmission } from './use-cancellable-submission';
+import { useReturnToSettings } from './use-return-to-settings';
 
 export function DeleteAccountScreen({ navigation }: ScreenProps<'DeleteAccount'>): ReactElement {
-  const { account, deleteAccount } = useStore(useStores().accountStore);
-  const { control, handleSubmit, setError } = useForm({
+  const { accountStore, accountDeletionStore } = useStores();
+  const { account, session } = useStore(accountStore);
+  const { phase, deleteAccount } = useStore(accountDeletionStore);
+  const { control, getValues, handleSubmit, setError } = useForm({
     resolver: zodResolver(deleteAccountFormSchema),
-    defaultValues: { password: '', shouldKeepTests: true },
+    defaultValues: {
+      password: '',
+      shouldKeepTests: session?.pendingDeletion?.shouldKeepTests ?? true,
+    },
   });
   const { field: keepTestsField } = useController({ control, name: 'shouldKeepTests' });
-  const { submitInput, isSubmitting, failure } = useAccountSubmission(
-    async (deletion: AccountDeletion) => {
-      const result = await deleteAccount(deletion);
-      if (result === 'invalidCredentials') setError('password', { message: 'Wrong password.' });
-      return result;
-    },
-    'Account data deleted',
-  );
+  const { submitInput, clearResult, isSubmitting, result } =
+    useCancellableSubmission(deleteAccount);
+  const failure = result?.kind === 'failed' ? result.failure : null;
+  useReturnToSettings(session?.status === 'deleted', 'Account data deleted');
+
+  useEffect(() => {
+    if (failure === 'invalidCredentials') setError('password', { message: 'Wrong password.' });
+  }, [result, failure, setError]);
 
   return (
     <Screen header={<StackHeader title="Delete account" onBack={navigation.goBack} />}>
@@ -60,8 +69,19 @@ export function DeleteAccountScreen({ navigation }: ScreenProps<'DeleteAccount'>
         enterKeyHint="done"
         hint={account === null ? undefined : `For ${account.email}`}
       />
+      {phase === 'downloading' && (
+        <Notice
+          icon={CloudDownload}
+          tone="accent"
+          title="Downloading your tests first"
+          message="Nothing is deleted until they are all on this phone. Go back to cancel."
+        />
+      )}
       {failure !== null && failure !== 'invalidCredentials' && (
-        <AccountFailureNotice failure={failure} />
+        <AccountFailureNotice
+          failure={failure}
+          title={account && session?.pendingDeletion ? 'Deletion didn’t finish' : undefined}
+        />
       )}
       {account === null && failure !== null ? (
         <Button label="Back to Settings" variant="secondary" onPress={navigation.goBack} />
@@ -71,6 +91,13 @@ export function DeleteAccountScreen({ navigation }: ScreenProps<'DeleteAccount'>
           variant="destructive"
           isLoading={isSubmitting}
           onPress={() => void handleSubmit(submitInput)()}
+        />
+      )}
+      {result?.kind === 'downloadIncomplete' && (
+        <IncompleteDownloadDialog
+          missingTestCount={result.missingTestCount}
+          onConfirm={() => submitInput({ ...getValues(), isLossConfirmed: true })}
+          onCancel={clearResult}
         />
       )}
     </Screen>

@@ -17,22 +17,25 @@ import { resetPasswordFormSchema } from '@/modules/account/account-forms';
 import { AccountFailureNotice } from './account-failure-notice';
 import { EmailField } from './credential-fields';
 import { FormIntroduction } from './form-introduction';
-import { useAccountSubmission } from './use-account-submission';
+import { useCancellableSubmission } from './use-cancellable-submission';
 
 export function ResetPasswordScreen({
   navigation,
   route,
 }: ScreenProps<'ResetPassword'>): ReactElement {
-  const submission = useAccountSubmission(useStores().accountStore.getState().sendPasswordReset);
+  const submission = useCancellableSubmission(
+    useStores().accountStore.getState().sendPasswordReset,
+  );
+  const hasSucceeded = submission.result === null;
   const { control, formState, getValues, handleSubmit } = useForm({
     resolver: zodResolver(resetPasswordFormSchema),
     defaultValues: route.params,
   });
   const submitForm = handleSubmit(submission.submitInput);
   const header = <StackHeader title="Reset password" onBack={navigation.goBack} />;
-  useAnnouncement(submission.hasSucceeded ? 'Check your inbox' : null);
+  useAnnouncement(hasSucceeded ? 'Check your inbox' : null);
 
-  if (submission.hasSucceeded) {
+  if (hasSucceeded) {
     return (
       <Screen header={header}>
         <StateView
@@ -60,7 +63,7 @@ export function ResetPasswordScreen({
         readOnly={submission.isSubmitting}
         onSubmitEditing={() => void submitForm()}
       />
-      {submission.failure !== null && <AccountFailureNotice failure={submission.failure} />}
+      {submission.result && <AccountFailureNotice failure={submission.result} />}
       <Button
         label="Send link"
         isLoading={submission.isSubmitting}

@@ -12,7 +12,7 @@ import { CredentialsForm, UPLOAD_DISCLOSURE } from './credentials-form';
 import { FormIntroduction } from './form-introduction';
 
 export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactElement {
-  const { signIn } = useStores().accountStore.getState();
+  const { signIn, session } = useStores().accountStore.getState();
 
   return (
     <Screen header={<StackHeader title="Sign in" onBack={navigation.goBack} />}>
@@ -24,7 +24,7 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactElemen
       <CredentialsForm
         schema={signInFormSchema}
         action={signIn}
-        successMessage="You’re signed in"
+        initialEmail={session?.email}
         submitLabel="Sign in"
         onForgotPassword={(email) => navigation.navigate('ResetPassword', { email })}
       />

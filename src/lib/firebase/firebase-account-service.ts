@@ -68,5 +68,16 @@ export function createFirebaseAccountService(clients: FirebaseClients): AccountS
       const snapshot = await getDoc(doc(firestore, 'users', userId)).catch(throwBackendError);
       return snapshot.get('deletedAt') !== undefined;
     },
+
+    isDeletionFinished: async (userId) => {
+      try {
+        const snapshot = await getDoc(doc(firestore, 'users', userId));
+        return snapshot.get('deletedAt') !== undefined && !snapshot.get('isDeletionPending');
+      } catch (error) {
+        // The rules show the document to others only after the deletion has finished.
+        if ((error as FirebaseError).code === 'permission-denied') return false;
+        return throwBackendError(error);
+      }
+    },
   };
 }

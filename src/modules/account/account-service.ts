@@ -19,4 +19,6 @@ export type AccountService = {
   deleteAccountData: () => Promise<void>;
   /** True from the moment that a deletion starts, on any phone. */
   isAccountDeleted: (userId: string) => Promise<boolean>;
+  /** True once the account's data and login are both gone. Needs no sign-in. */
+  isDeletionFinished: (userId: string) => Promise<boolean>;
 };

@@ -1,104 +1,139 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import { BackendError, type BackendErrorReason } from '@/lib/utils/backend-error';
-import type { Clock } from '@/lib/utils/clock';
-import { applyTimeout, TimeoutError } from '@/lib/utils/timeouts';
-import type { NetworkMonitor } from '@/modules/device/device-state';
 import type { Logger } from '@/modules/device/logger';
-import type { HistoryStore } from '@/modules/history/history-store';
+import type { FileStore } from '@/modules/storage/file-store';
+import { deleteSyncCheckpoint } from '@/modules/sync/sync-checkpoint';
+import { type SyncCollection, waitUntilLoaded } from '@/modules/sync/sync-collection';
 
-import type { AccountDeletion } from './account-forms';
+import {
+  type AccountFailure,
+  type RequestDependencies,
+  sendAccountRequest,
+} from './account-request';
 import type { Account, AccountService, Credentials } from './account-service';
-import { deleteAccountTests, releaseAccountTests } from './test-ownership';
+import { clearOwner, removeAccountRecords } from './record-ownership';
+import { readSession, type Session, writeSession } from './session-file';
 
-const REQUEST_TIMEOUT_MS = 10_000;
-/** Covers a cold start of the function and the deletion of a long history. */
-const DELETION_TIMEOUT_MS = 60_000;
-
-/** `storageError` means that the account is deleted but this phone's tests are unchanged. */
-export type AccountFailure = BackendErrorReason | 'offline' | 'timeout' | 'storageError';
-
-/** Resolves to null on success. Never rejects. */
-type AccountAction<Input> = (input: Input) => Promise<AccountFailure | null>;
+/** Resolves to null on success, and never rejects. Aborting `signal` cancels a sign-in. */
+export type AccountAction<Input> = (
+  input: Input,
+  signal?: AbortSignal,
+) => Promise<AccountFailure | null>;
 
 export type AccountState = {
   /** True until the previous launch's sign-in is known. */
   isRestoring: boolean;
   account: Account | null;
+  /** Null until the first sign-in. An `active` session without an `account` has expired. */
+  session: Session | null;
   signIn: AccountAction<Credentials>;
   createAccount: AccountAction<Credentials>;
   sendPasswordReset: AccountAction<{ email: string }>;
-  deleteAccount: AccountAction<AccountDeletion>;
+  /** Also ends an expired session. */
   signOut: () => Promise<void>;
+  setPendingDeletion: (pendingDeletion: Session['pendingDeletion']) => void;
+  /**
+   * Signs out of the deleted account of `session`, and makes its records local or removes them, as
+   * `session.pendingDeletion` says. Rejects when storage fails.
+   */
+  closeDeletedAccount: (session: Session) => Promise<void>;
 };
 export type AccountStore = StoreApi<AccountState>;
 
-type AccountDependencies = {
+type AccountDependencies = RequestDependencies & {
   accountService: AccountService;
-  clock: Clock;
+  collections: readonly SyncCollection[];
+  fileStore: FileStore;
   logger: Logger;
-  networkMonitor: NetworkMonitor;
-  historyStore: HistoryStore;
 };
 
+/** The account that uses this phone, also while its sign-in is being restored or has expired. */
+export function getActiveUserId({ session }: Pick<AccountState, 'session'>): string | null {
+  return session?.status === 'active' ? session.userId : null;
+}
+
 export function createAccountStore(dependencies: AccountDependencies): AccountStore {
-  const { accountService, clock, logger, networkMonitor, historyStore } = dependencies;
-
-  async function sendRequest(
-    request: (signal: AbortSignal) => Promise<void>,
-    timeoutMs = REQUEST_TIMEOUT_MS,
-  ): Promise<AccountFailure | null> {
-    if (networkMonitor.getState().type === 'none') return 'offline';
-
-    const controller = new AbortController();
-    try {
-      await applyTimeout(clock, request(controller.signal), timeoutMs);
-      return null;
-    } catch (error) {
-      controller.abort();
-      if (error instanceof TimeoutError) return 'timeout';
-      return error instanceof BackendError ? error.reason : 'unknown';
-    }
-  }
-
-  async function authorizeDeletion({ userId, email }: Account, password: string): Promise<void> {
-    // After a deletion whose response was lost, no login is left to check the password against.
-    if (await accountService.isAccountDeleted(userId)) return;
-    await accountService.reauthenticate({ email, password });
-  }
-
-  async function deleteAccount(deletion: AccountDeletion): Promise<AccountFailure | null> {
-    const { account } = store.getState();
-    if (account === null) return 'permissionDenied';
-
-    const failure =
-      (await sendRequest(() => authorizeDeletion(account, deletion.password))) ??
-      (await sendRequest(() => accountService.deleteAccountData(), DELETION_TIMEOUT_MS));
-    if (failure !== null) return failure;
-
-    try {
-      // Signing out comes first, or sync would adopt the released tests again.
-      await accountService.signOut();
-      if (deletion.shouldKeepTests) releaseAccountTests(historyStore, account.userId);
-      else deleteAccountTests(historyStore, account.userId, clock.getWallTimeMs());
-      return null;
-    } catch (error) {
-      logger.logError(`Releasing the tests of userId=${account.userId} failed`, error);
-      return 'storageError';
-    }
-  }
+  const { accountService, collections } = dependencies;
 
   const store: AccountStore = createStore<AccountState>(() => ({
     isRestoring: true,
     account: null,
-    signIn: (credentials) => sendRequest((signal) => accountService.signIn(credentials, signal)),
-    createAccount: (credentials) =>
-      sendRequest((signal) => accountService.createAccount(credentials, signal)),
-    sendPasswordReset: ({ email }) => sendRequest(() => accountService.sendPasswordReset(email)),
-    deleteAccount,
-    signOut: () => accountService.signOut(),
+    session: null,
+    signIn: (credentials, signal) => authenticate('signIn', credentials, signal),
+    createAccount,
+    sendPasswordReset: ({ email }) =>
+      sendAccountRequest(dependencies, () => accountService.sendPasswordReset(email)),
+    signOut: async () => {
+      await accountService.signOut();
+      updateSession({ status: 'signedOut', email: '' });
+    },
+    setPendingDeletion: (pendingDeletion) => updateSession({ pendingDeletion }),
+    closeDeletedAccount,
   }));
 
-  accountService.subscribe((account) => store.setState({ isRestoring: false, account }));
+  function saveSession(session: Session): void {
+    writeSession(dependencies, session);
+    store.setState({ session });
+  }
+
+  function updateSession(changes: Partial<Session>): void {
+    const { session } = store.getState();
+    if (session !== null) saveSession({ ...session, ...changes });
+  }
+
+  async function closeDeletedAccount({ userId, pendingDeletion }: Session): Promise<void> {
+    await Promise.all(collections.map(waitUntilLoaded));
+    // Signing out comes first, or sync would assign the local records to the account again.
+    if (store.getState().account?.userId === userId) await accountService.signOut();
+    if (pendingDeletion?.shouldKeepTests === false) removeAccountRecords(collections, userId);
+    clearOwner(collections, userId);
+    if (store.getState().session?.userId === userId) {
+      updateSession({ status: 'deleted', email: '', pendingDeletion: null });
+    }
+  }
+
+  function authenticate(
+    method: 'signIn' | 'createAccount',
+    credentials: Credentials,
+    signal?: AbortSignal,
+  ): Promise<AccountFailure | null> {
+    async function sendCredentials(requestSignal: AbortSignal): Promise<void> {
+      // The new session replaces the only reference to the previous account.
+      const { session } = store.getState();
+      if (session !== null && (await accountService.isDeletionFinished(session.userId))) {
+        await closeDeletedAccount(session);
+      }
+      await accountService[method](credentials, requestSignal);
+    }
+    return sendAccountRequest(dependencies, sendCredentials, { signal });
+  }
+
+  async function createAccount(
+    credentials: Credentials,
+    signal?: AbortSignal,
+  ): Promise<AccountFailure | null> {
+    const failure = await authenticate('createAccount', credentials, signal);
+    if (failure !== 'emailInUse' || signal?.aborted) return failure;
+
+    // An earlier attempt whose response was lost may have created this account.
+    const signInFailure = await authenticate('signIn', credentials, signal);
+    return signInFailure === 'invalidCredentials' ? failure : signInFailure;
+  }
+
+  function setAccount(account: Account | null): void {
+    const { isRestoring, session } = store.getState();
+    if (account !== null && account.userId !== getActiveUserId({ session })) {
+      // A full listing restores the records that were removed from this phone while signed out.
+      if (!isRestoring) deleteSyncCheckpoint(dependencies.fileStore, account.userId);
+      const pendingDeletion = session?.userId === account.userId ? session.pendingDeletion : null;
+      saveSession({ ...account, status: 'active', pendingDeletion });
+    }
+    store.setState({ isRestoring: false, account });
+  }
+
+  void readSession(dependencies).then((session) => {
+    store.setState({ session });
+    accountService.subscribe(setAccount);
+  });
   return store;
 }

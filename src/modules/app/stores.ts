@@ -1,3 +1,7 @@
+import {
+  type AccountDeletionStore,
+  createAccountDeletionStore,
+} from '@/modules/account/account-deletion-store';
 import { type AccountStore, createAccountStore } from '@/modules/account/account-store';
 import { createHistoryStore, type HistoryStore } from '@/modules/history/history-store';
 import { type ActiveRunStore, createActiveRunStore } from '@/modules/measurement/active-run-store';
@@ -22,6 +26,7 @@ export type Stores = {
   surveyStore: SurveyStore;
   serverProber: ServerProber;
   accountStore: AccountStore;
+  accountDeletionStore: AccountDeletionStore;
   syncStore: SyncStore;
 };
 
@@ -36,9 +41,11 @@ export function createStores(services: Services): Stores {
     settingsStore: createSettingsStore(services),
   };
   const dependencies = { ...services, ...baseStores };
-  const surveyStore = createSurveyStore(dependencies);
-  const accountStore = createAccountStore(dependencies);
   const collections = [createTestCollection(dependencies)];
+  const accountStore = createAccountStore({ ...dependencies, collections });
+  const surveyStore = createSurveyStore({ ...dependencies, accountStore });
+  const syncDependencies = { ...dependencies, accountStore, collections };
+  const syncStore = createSyncStore(syncDependencies);
 
   return {
     ...baseStores,
@@ -46,7 +53,8 @@ export function createStores(services: Services): Stores {
     accountStore,
     speedTestStore: createSpeedTestStore(dependencies),
     serverProber: createServerProber(dependencies),
-    syncStore: createSyncStore({ ...dependencies, accountStore, collections }),
+    syncStore,
+    accountDeletionStore: createAccountDeletionStore({ ...syncDependencies, syncStore }),
   };
 }
 

@@ -42,6 +42,7 @@ export function parseStoredTest(value: unknown): TestRecord | null {
 export const unsupportedTestSchema = z.object({
   schemaVersion: z.number(),
   id: z.string(),
+  userId: z.string().nullable().catch(null),
   updatedAt: z.number().catch(Infinity),
   deleted: z.boolean().catch(false),
 });

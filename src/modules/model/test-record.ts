@@ -82,7 +82,7 @@ export type TestRecord = Test | Tombstone;
 
 type NewTestFields = Pick<Test, 'id' | 'startedAt'> & { network: NetworkState };
 
-/** A new test has no owner. Sync assigns one once the test has finished. */
+/** Unless the caller sets an owner, sync assigns one once the test has finished. */
 export function createRunningTest({ id, startedAt, network }: NewTestFields): BaseTest {
   return {
     schemaVersion: TEST_SCHEMA_VERSION,
@@ -134,7 +134,7 @@ export function reviseTest<Variant extends BaseTest | Tombstone>(
   return {
     ...revisedTest,
     updatedAt: Math.max(nowMs, test.updatedAt + 1),
-    syncState: revisedTest.userId === null ? 'local' : 'pending',
+    syncState: revisedTest.userId === null || !isFinishedTest(revisedTest) ? 'local' : 'pending',
   };
 }
 

@@ -45,8 +45,8 @@ export function describeSync({ status, queuedTestCount }: SyncProgress): SyncDes
       return { title: 'Couldn’t sync', explanation: 'Your tests are safe on this phone.' };
     case 'accountDeleted':
       return {
-        title: 'This account was deleted',
-        explanation: 'Your tests stay on this phone and no longer sync.',
+        title: 'This account is being deleted',
+        explanation: 'Your tests no longer sync. See Account in Settings.',
       };
   }
 }

@@ -13,7 +13,7 @@ function getFirstPageStart({ cursor, isCursorSettled }: CollectionCheckpoint): P
   return { serverUpdatedAtUs: cursor.serverUpdatedAtUs - OVERLAP_MS * 1000 };
 }
 
-async function listAllPages(
+export async function listAllPages(
   context: CollectionContext,
   start: PageStart,
 ): Promise<CloudDocument[]> {

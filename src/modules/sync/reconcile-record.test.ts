@@ -43,8 +43,11 @@ it('deletes the chunks of an interrupted restore that then loses to a tombstone'
 describe('when phone A has moved a test from a deleted account to a new one', () => {
   async function moveTestToNewAccount() {
     const { phoneA, phoneB, login } = await launchPairWithSyncedTest();
+    // Phone B follows the deletion of only the account that it used last.
     await phoneB.signOut();
-    await phoneA.accountStore.getState().deleteAccount({ ...login, shouldKeepTests: true });
+    await phoneB.createAccount();
+    await phoneB.signOut();
+    await phoneA.accountDeletionStore.getState().deleteAccount({ ...login, shouldKeepTests: true });
     return { phoneA, phoneB, newLogin: await phoneA.createAccount() };
   }
 

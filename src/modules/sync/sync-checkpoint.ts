@@ -100,3 +100,8 @@ export function saveCheckpoint(
   const text = serializeJson(checkpointSchema.encode(checkpoint));
   replaceFile(fileStore, getCheckpointPath(userId), text);
 }
+
+/** The account's next pass then lists every record. */
+export function deleteSyncCheckpoint(fileStore: FileStore, userId: string): void {
+  fileStore.deleteFile(getCheckpointPath(userId));
+}

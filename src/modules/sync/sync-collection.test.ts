@@ -20,6 +20,8 @@ function createNoteCollection(): SyncCollection<Note> {
     getRecordsById: () => notesById,
     hasUnsupportedRecord: () => false,
     saveRecords: (notes) => notes.forEach((note) => notesById.set(note.id, note)),
+    listUnsupportedRecords: () => [],
+    removeRecords: (ids) => ids.forEach((id) => notesById.delete(id)),
     readChunks: async (id) => chunksById.get(id) ?? [],
     saveChunks: (note, chunks) => {
       chunksById.set(note.id, [...chunks]);

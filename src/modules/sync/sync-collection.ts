@@ -1,3 +1,4 @@
+import type { Unsubscribe } from '@/lib/utils/subscription';
 import type { SyncState } from '@/modules/model/test-record';
 
 /** The fields that sync reads. It carries all others unchanged. */
@@ -23,12 +24,17 @@ export type SyncCollection<Item extends SyncRecord = SyncRecord> = {
   /** Whether the stored records have been read. */
   getStatus(): 'loading' | 'ready' | 'error';
   /** Calls `listener` whenever the status or the records may have changed. */
-  subscribe(listener: () => void): void;
+  subscribe(listener: () => void): Unsubscribe;
   /** Includes tombstones. Takes constant time, and an unchanged record keeps its identity. */
   getRecordsById(): ReadonlyMap<string, Item>;
   /** Whether a newer app stored a record under `id` on this phone. */
   hasUnsupportedRecord(id: string): boolean;
+  listUnsupportedRecords(): Pick<SyncRecord, 'id' | 'userId'>[];
+  /** Whether `record` is still being recorded. Its `syncState` is then `local`. */
+  isInProgress?(record: Item): boolean;
   saveRecords(records: readonly Item[]): void;
+  /** Removes records, unsupported ones too, from this phone only. No tombstone remains. */
+  removeRecords(ids: readonly string[]): void;
   readChunks(id: string): Promise<string[]>;
   /** Replaces the chunks, completely or not at all. The record is saved afterwards. */
   saveChunks(record: Item, chunks: readonly string[]): 'saved' | 'unreadable';
@@ -40,6 +46,19 @@ export function listUnsyncedRecords<Item extends SyncRecord>(
   userId: string,
 ): Item[] {
   return [...recordsById.values()].filter(
-    (record) => record.userId === userId && record.syncState !== 'synced',
+    (record) =>
+      record.userId === userId && (record.syncState === 'pending' || record.syncState === 'error'),
   );
+}
+
+/** Resolves when the status of `collection` is `ready`. */
+export function waitUntilLoaded(collection: SyncCollection): Promise<void> {
+  if (collection.getStatus() === 'ready') return Promise.resolve();
+  return new Promise((resolve) => {
+    const unsubscribe = collection.subscribe(() => {
+      if (collection.getStatus() !== 'ready') return;
+      unsubscribe();
+      resolve();
+    });
+  });
 }

@@ -1,7 +1,7 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { BackendError } from '@/lib/utils/backend-error';
-import { adoptLocalTests } from '@/modules/account/test-ownership';
+import { assignOwner } from '@/modules/account/record-ownership';
 import { StorageError } from '@/modules/storage/file-store';
 
 import { isConnectionError, type PassDependencies } from './pass-context';
@@ -69,8 +69,7 @@ function createProgress(status: SyncStatus, checkpoint: SyncCheckpoint): SyncPro
 
 /** Syncs by itself from the moment that the collections have loaded and an account is signed in. */
 export function createSyncStore(dependencies: SyncDependencies): SyncStore {
-  const { accountStore, activeRunStore, clock, collections, historyStore, networkMonitor } =
-    dependencies;
+  const { accountStore, activeRunStore, clock, collections, networkMonitor } = dependencies;
   const checkpointsByUserId = new Map<string, SyncCheckpoint>();
 
   /** Returns the status that explains why no pass can run now, or null. */
@@ -88,7 +87,7 @@ export function createSyncStore(dependencies: SyncDependencies): SyncStore {
     }
 
     try {
-      adoptLocalTests(historyStore, userId);
+      assignOwner(collections, userId);
       const checkpoint =
         checkpointsByUserId.get(userId) ?? (await loadCheckpoint(dependencies, userId));
       checkpointsByUserId.set(userId, checkpoint);

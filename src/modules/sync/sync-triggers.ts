@@ -1,7 +1,6 @@
 import type { AccountStore } from '@/modules/account/account-store';
-import { adoptLocalTests } from '@/modules/account/test-ownership';
+import { assignOwner } from '@/modules/account/record-ownership';
 import type { NetworkMonitor, VisibilityMonitor } from '@/modules/device/device-state';
-import type { HistoryStore } from '@/modules/history/history-store';
 import type { ActiveRunStore } from '@/modules/measurement/active-run-store';
 
 import { listUnsyncedRecords, type SyncCollection, type SyncRecord } from './sync-collection';
@@ -11,7 +10,6 @@ export type TriggerSources = {
   accountStore: AccountStore;
   activeRunStore: ActiveRunStore;
   collections: readonly SyncCollection[];
-  historyStore: HistoryStore;
   networkMonitor: NetworkMonitor;
   visibilityMonitor: VisibilityMonitor;
 };
@@ -29,7 +27,7 @@ function hasNewEdit(
 
 function subscribeToCollection(
   collection: SyncCollection,
-  { accountStore, historyStore }: TriggerSources,
+  { accountStore }: TriggerSources,
   { requestSync, restartSync }: SyncScheduler,
 ): void {
   let state = { status: collection.getStatus(), recordsById: collection.getRecordsById() };
@@ -45,8 +43,8 @@ function subscribeToCollection(
     }
 
     try {
-      // Adopting at once keeps a record from going to whichever account signs in next.
-      adoptLocalTests(historyStore, account.userId);
+      // Assigning at once keeps a record from going to whichever account signs in next.
+      assignOwner([collection], account.userId);
     } catch {
       // The save that notified this listener has succeeded. A pass retries and reports the error.
       void requestSync();

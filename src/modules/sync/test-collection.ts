@@ -4,7 +4,12 @@ import { readStoredEvents, replaceEventFile } from '@/modules/history/event-file
 import type { HistoryStore } from '@/modules/history/history-store';
 import { parseStoredTest } from '@/modules/model/migrations';
 import { type StoredEvent, storedEventSchema } from '@/modules/model/test-event';
-import type { SyncState, Test, TestRecord } from '@/modules/model/test-record';
+import {
+  isFinishedTest,
+  type SyncState,
+  type Test,
+  type TestRecord,
+} from '@/modules/model/test-record';
 import type { FileStore } from '@/modules/storage/file-store';
 import { parseJson } from '@/modules/storage/json-codec';
 
@@ -51,6 +56,9 @@ export function createTestCollection({
     getRecordsById: () => historyStore.getState().testsById,
     hasUnsupportedRecord: (id) => historyStore.getState().unsupportedTestsById.has(id),
     saveRecords: (tests) => historyStore.getState().saveTests(tests),
+    listUnsupportedRecords: () => [...historyStore.getState().unsupportedTestsById.values()],
+    isInProgress: (test) => !isFinishedTest(test),
+    removeRecords: (ids) => historyStore.getState().removeTests(ids),
     readChunks: async (id) => serializeChunks(await readStoredEvents(fileStore, id)),
     saveChunks: (test, chunks) => {
       const eventLists = chunks.map((chunk) => parseJson(chunk, chunkSchema));

@@ -4,10 +4,12 @@ import { type ReactElement, useState } from 'react';
 import { Dialog } from '@/components/ui/dialog';
 import { IconButton } from '@/components/ui/icon-button';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
+import { useCanEditRecord } from '@/hooks/use-can-edit-record';
 import { getTestTitle } from '@/modules/format/test-title';
 import type { Test } from '@/modules/model/test-record';
 
 import { useDeleteTests } from '../use-delete-tests';
+import { RemoveDialog } from './remove-dialog';
 import { RenameDialog } from './rename-dialog';
 import { type MenuAction, TestMenuSheet } from './test-menu-sheet';
 
@@ -36,6 +38,7 @@ function DeleteDialog({ test, onClose }: { test: Test; onClose: () => void }): R
 /** The detail's menu button, with the sheet and dialogs that it opens. */
 export function TestActions({ test }: { test: Test }): ReactElement {
   const navigation = useAppNavigation();
+  const DeletionDialog = useCanEditRecord(test) ? DeleteDialog : RemoveDialog;
   const [isMenuOpen, setIsMenuOpen] = useState(false);
   const [dialog, setDialog] = useState<'rename' | 'delete' | null>(null);
 
@@ -53,7 +56,7 @@ export function TestActions({ test }: { test: Test }): ReactElement {
         <TestMenuSheet test={test} onAction={runAction} onClose={() => setIsMenuOpen(false)} />
       )}
       {dialog === 'rename' && <RenameDialog test={test} onClose={() => setDialog(null)} />}
-      {dialog === 'delete' && <DeleteDialog test={test} onClose={() => setDialog(null)} />}
+      {dialog === 'delete' && <DeletionDialog test={test} onClose={() => setDialog(null)} />}
     </>
   );
 }

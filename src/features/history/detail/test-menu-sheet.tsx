@@ -11,6 +11,7 @@ import { ListRow } from '@/components/ui/list-row';
 import { Sheet } from '@/components/ui/sheet';
 import { Text } from '@/components/ui/text';
 import { useServices } from '@/hooks/app-context';
+import { useCanEditRecord } from '@/hooks/use-can-edit-record';
 import { hasResult } from '@/modules/analysis/comparison/comparable-tests';
 import { exportTest, listExportFormats } from '@/modules/export/export-file';
 import type { Test } from '@/modules/model/test-record';
@@ -54,6 +55,7 @@ function MenuOptions({
   onAction,
   onShare,
 }: MenuProps & { onShare: () => void }): ReactElement {
+  const canEdit = useCanEditRecord(test);
   return (
     <ListCard>
       <ListRow leading={<IconTile icon={Share} />} title="Share" onPress={onShare} />
@@ -67,12 +69,14 @@ function MenuOptions({
       <ListRow
         leading={<IconTile icon={Pencil} />}
         title="Rename"
+        subtitle={canEdit ? undefined : 'Sign in to this test’s account to change it'}
+        isDisabled={!canEdit}
         trailing={null}
         onPress={() => onAction('rename')}
       />
       <ListRow
         leading={<IconTile icon={Trash2} tone="poor" />}
-        title="Delete"
+        title={canEdit ? 'Delete' : 'Remove from this phone'}
         titleColor="poor"
         trailing={null}
         onPress={() => onAction('delete')}

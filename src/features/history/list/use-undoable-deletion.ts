@@ -7,10 +7,20 @@ import { Button } from '@/components/ui/button';
 import { spacing, useTheme } from '@/components/ui/theme';
 import { useServices, useStores } from '@/hooks/app-context';
 import { showToast } from '@/hooks/toasts';
+import { getActiveUserId } from '@/modules/account/account-store';
+import { canEditRecord } from '@/modules/account/record-ownership';
+import type { HistoryState } from '@/modules/history/history-store';
 
 import { useDeletionAttempt } from '../use-delete-tests';
 
 const UNDO_TIMEOUT_MS = 8000;
+
+function describePendingDeletions({ pendingDeletionsById }: HistoryState): string {
+  const markers = [...pendingDeletionsById.values()];
+  const subject = markers.length === 1 ? 'Test' : `${markers.length} tests`;
+  const isPhoneOnly = markers.every(({ scope }) => scope === 'thisPhone');
+  return `${subject} ${isPhoneOnly ? 'removed from this phone' : 'deleted'}`;
+}
 
 /**
  * Returns a function that deletes a test and offers Undo, which expires after a timeout or on
@@ -18,11 +28,11 @@ const UNDO_TIMEOUT_MS = 8000;
  */
 export function useUndoableDeletion(): (testId: string) => void {
   const { clock, visibilityMonitor } = useServices();
-  const { historyStore } = useStores();
+  const { accountStore, historyStore } = useStores();
   const iconColor = useTheme().colors.textSecondary;
   const attemptDeletion = useDeletionAttempt();
   const pendingCount = useStore(historyStore, (state) => state.pendingDeletionsById.size);
-  const message = pendingCount === 1 ? 'Test deleted' : `${pendingCount} tests deleted`;
+  const message = useStore(historyStore, describePendingDeletions);
 
   useEffect(() => {
     if (pendingCount === 0) return;
@@ -58,9 +68,13 @@ export function useUndoableDeletion(): (testId: string) => void {
 
   return useCallback(
     (testId) => {
-      attemptDeletion(() => historyStore.getState().requestDeletion(testId, 'everywhere'));
+      const { testsById, requestDeletion } = historyStore.getState();
+      const test = testsById.get(testId);
+      if (test === undefined) return;
+      const canEdit = canEditRecord(test, getActiveUserId(accountStore.getState()));
+      attemptDeletion(() => requestDeletion(testId, canEdit ? 'everywhere' : 'thisPhone'));
     },
-    [historyStore, attemptDeletion],
+    [accountStore, historyStore, attemptDeletion],
   );
 }
 

@@ -9,6 +9,7 @@ import { useStores } from '@/hooks/app-context';
 import type { SurveyType } from '@/modules/model/test-record';
 
 import { useRun } from '../use-run';
+import { DiscardSurveyButton } from './discard-survey-button';
 
 type ControlOptions = {
   /** Without the button, leaving the app still pauses the survey. */
@@ -28,18 +29,28 @@ export function RunControls(): ReactElement {
   const isPaused = useRun((run) => run.status === 'paused');
 
   return (
-    <ButtonRow>
-      {isPaused && <Button label="Resume" icon={Play} isIconFilled onPress={resumeSurvey} />}
-      {!isPaused && hasPauseButton && (
-        <Button label="Pause" icon={Pause} isIconFilled variant="secondary" onPress={pauseSurvey} />
-      )}
-      <Button
-        {...stopButton}
-        isIconFilled
-        isLarge={stopButton.isLarge && !isPaused}
-        variant={isPaused ? 'secondary' : 'primary'}
-        onPress={stopSurvey}
-      />
-    </ButtonRow>
+    <>
+      {' '}
+      <ButtonRow>
+        {isPaused && <Button label="Resume" icon={Play} isIconFilled onPress={resumeSurvey} />}
+        {!isPaused && hasPauseButton && (
+          <Button
+            label="Pause"
+            icon={Pause}
+            isIconFilled
+            variant="secondary"
+            onPress={pauseSurvey}
+          />
+        )}
+        <Button
+          {...stopButton}
+          isIconFilled
+          isLarge={stopButton.isLarge && !isPaused}
+          variant={isPaused ? 'secondary' : 'primary'}
+          onPress={stopSurvey}
+        />
+      </ButtonRow>
+      {isPaused && <DiscardSurveyButton />}
+    </>
   );
 }

@@ -1,4 +1,5 @@
 import type { Clock } from '@/lib/utils/clock';
+import { type AccountStore, getActiveUserId } from '@/modules/account/account-store';
 import type { NetworkMonitor } from '@/modules/device/device-state';
 import { readEvents } from '@/modules/history/event-files';
 import type { SurveyEvent } from '@/modules/model/survey-events';
@@ -17,7 +18,12 @@ export type RunSnapshot = {
   events: readonly SurveyEvent[];
 };
 
-type NewRunDependencies = { createId: () => string; networkMonitor: NetworkMonitor; clock: Clock };
+type NewRunDependencies = {
+  accountStore: AccountStore;
+  createId: () => string;
+  networkMonitor: NetworkMonitor;
+  clock: Clock;
+};
 
 function inferCheckpoint(test: SurveyTest): Checkpoint {
   return {
@@ -30,7 +36,7 @@ function inferCheckpoint(test: SurveyTest): Checkpoint {
 }
 
 export function createNewSnapshot(
-  { createId, networkMonitor, clock }: NewRunDependencies,
+  { accountStore, createId, networkMonitor, clock }: NewRunDependencies,
   request: SurveyRequest,
 ): RunSnapshot {
   const test = createRunningTest({
@@ -39,7 +45,8 @@ export function createNewSnapshot(
     network: networkMonitor.getState(),
   });
   return {
-    test,
+    // Another account can sign in while the survey is paused.
+    test: { ...test, userId: getActiveUserId(accountStore.getState()) },
     checkpoint: { testId: test.id, request, probeRegion: null, bytesUsed: 0, cellularBytesUsed: 0 },
     events: [],
   };

@@ -60,7 +60,9 @@ export function createRunWriter(
     writeTest: (run, results) =>
       attemptWrite(() => {
         writeNewEvents(run);
-        const survey = { ...reviseTest(test, {}, clock.getWallTimeMs()), ...results };
+        // Deleting the owner's account clears the owner of the stored record.
+        const { userId } = historyStore.getState().testsById.get(test.id) ?? test;
+        const survey = reviseTest({ ...test, ...results, userId }, {}, clock.getWallTimeMs());
         test = survey;
         if (!isFinishedTest(test)) writeCheckpoint(fileStore, run);
         historyStore.getState().saveTest(survey);

@@ -64,5 +64,7 @@ export type SurveyState = {
   resumeSurvey: () => void;
   /** Saves the run. When the write fails, the run is paused with `storageError` instead. */
   stopSurvey: () => void;
+  /** Deletes a paused run. Returns false, and keeps the run, when it is measuring or storage fails. */
+  discardSurvey: () => boolean;
 };
 export type SurveyStore = StoreApi<SurveyState>;

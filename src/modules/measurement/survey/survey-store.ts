@@ -1,11 +1,13 @@
 import { createStore } from 'zustand/vanilla';
 
+import type { AccountStore } from '@/modules/account/account-store';
 import type { Haptics } from '@/modules/device/device-actions';
 import type { VisibilityMonitor } from '@/modules/device/device-state';
 import { canReceiveFixes } from '@/modules/device/location-provider';
 import { isFinishedTest, type SurveyTest } from '@/modules/model/test-record';
 
 import type { ActiveRunStore } from '../active-run-store';
+import { deleteCheckpoint } from './checkpoint';
 import { createRecorder, type Recorder, type RecorderDependencies } from './recorder';
 import {
   createNewSnapshot,
@@ -17,6 +19,7 @@ import { SURVEY_DEFINITIONS, type SurveyRequest } from './survey-definitions';
 import type { FinishedRun, StartOutcome, SurveyState, SurveyStore } from './survey-state';
 
 type SurveyDependencies = RecorderDependencies & {
+  accountStore: AccountStore;
   activeRunStore: ActiveRunStore;
   visibilityMonitor: VisibilityMonitor;
   haptics: Haptics;
@@ -35,6 +38,7 @@ export function createSurveyStore(dependencies: SurveyDependencies): SurveyStore
     pauseSurvey: () => activeRecorder?.pauseRun('user'),
     resumeSurvey: () => activeRecorder?.resumeRun(),
     stopSurvey: () => finishRun('user'),
+    discardSurvey,
   }));
 
   // The current visibility is not checked: on Android it is `background` after a permission dialog.
@@ -72,6 +76,22 @@ export function createSurveyStore(dependencies: SurveyDependencies): SurveyStore
     releaseLock();
     haptics.playHaptic('success');
     store.setState({ run: null, finishedRun: { testId, reason } });
+  }
+
+  function discardSurvey(): boolean {
+    const run = activeRecorder?.getRun();
+    if (run?.status !== 'paused') return false;
+    try {
+      deleteCheckpoint(fileStore);
+      historyStore.getState().deleteTest(run.testId);
+    } catch (error) {
+      logger.logError(`Discarding the survey failed: testId=${run.testId}`, error);
+      return false;
+    }
+    activeRecorder = null;
+    releaseLock();
+    store.setState({ run: null });
+    return true;
   }
 
   async function startSurvey(request: SurveyRequest): Promise<StartOutcome> {

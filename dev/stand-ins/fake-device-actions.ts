@@ -1,4 +1,5 @@
 import type {
+  Clipboard,
   HapticPattern,
   Haptics,
   KeepAwake,
@@ -25,6 +26,16 @@ export function createFakeKeepAwake(): FakeKeepAwake {
 export function createFakeHaptics(): FakeHaptics {
   const playedPatterns: HapticPattern[] = [];
   return { playedPatterns, playHaptic: (pattern) => playedPatterns.push(pattern) };
+}
+
+export function createFakeClipboard(): Clipboard {
+  let storedText = '';
+  return {
+    writeText: async (text) => {
+      storedText = text;
+    },
+    readText: async () => storedText,
+  };
 }
 
 export function createFakeLinkOpener(): FakeLinkOpener {

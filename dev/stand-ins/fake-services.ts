@@ -7,6 +7,7 @@ import type { AppVisibility } from '@/modules/device/device-state';
 import { createFakeCloudServices } from './cloud/fake-cloud-services';
 import { DEFAULT_LOCALE } from './default-locale';
 import {
+  createFakeClipboard,
   createFakeHaptics,
   createFakeKeepAwake,
   createFakeLinkOpener,
@@ -64,6 +65,7 @@ export function createFakeServices(): FakeServices {
     visibilityMonitor: createStore<AppVisibility>(() => 'foreground'),
     keepAwake: createFakeKeepAwake(),
     haptics: createFakeHaptics(),
+    clipboard: createFakeClipboard(),
     linkOpener: createFakeLinkOpener(),
     splashScreen: { hideSplashScreen: () => {} },
     locationProvider: createFakeLocationProvider(systemClock),

@@ -28,6 +28,11 @@ describe('the self-test checks', () => {
     await expect(runCheck(name)).resolves.toMatch(/\w/);
   });
 
+  it('Clipboard fails when a write has no effect', async () => {
+    services.clipboard.writeText = async () => {};
+    await expect(runCheck('Clipboard')).rejects.toThrow('does not hold the copied text');
+  });
+
   it.each([1, 500])(
     'Probe time fails for a %d ms probe beside a 10 ms connect',
     async (delayMs) => {

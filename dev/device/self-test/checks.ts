@@ -138,6 +138,16 @@ async function checkFileStore({ services: { fileStore } }: CheckContext): Promis
   }
 }
 
+async function checkClipboard({
+  services: { clipboard, createId },
+}: CheckContext): Promise<string> {
+  const expectedText = `Küche 寝室 ${createId()}`;
+  await clipboard.writeText(expectedText);
+  const text = await clipboard.readText();
+  assertCondition(text === expectedText, 'The clipboard does not hold the copied text');
+  return 'Copied text reads back';
+}
+
 async function checkLocation({ services, signal }: CheckContext): Promise<string> {
   const access = await services.locationProvider.requestAccess();
   assertCondition(access === 'granted', `Location access is ${access}; expected granted`);
@@ -162,5 +172,6 @@ export const CHECKS: Check[] = [
   { name: 'UDP download', runCheck: (context) => checkUdp(context, 'download') },
   { name: 'UDP upload', runCheck: (context) => checkUdp(context, 'upload') },
   { name: 'File append and move', runCheck: checkFileStore },
+  { name: 'Clipboard', runCheck: checkClipboard },
   { name: 'Location fix', runCheck: checkLocation },
 ];

@@ -1,3 +1,4 @@
+import { getStringAsync, setStringAsync } from 'expo-clipboard';
 import {
   impactAsync,
   ImpactFeedbackStyle,
@@ -9,6 +10,7 @@ import { openBrowserAsync } from 'expo-web-browser';
 import { Linking, Platform } from 'react-native';
 
 import type {
+  Clipboard,
   HapticPattern,
   Haptics,
   KeepAwake,
@@ -29,6 +31,14 @@ export const deviceHaptics: Haptics = {
       deviceLogger.logError(`playHaptic(${pattern}) failed`, error),
     );
   },
+};
+
+export const deviceClipboard: Clipboard = {
+  // On both platforms the result is always true, and a failure rejects.
+  writeText: async (text) => {
+    await setStringAsync(text);
+  },
+  readText: () => getStringAsync(),
 };
 
 const KEEP_AWAKE_TAG = 'wayping-test';

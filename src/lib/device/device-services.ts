@@ -6,7 +6,12 @@ import * as SplashScreen from 'expo-splash-screen';
 import { systemClock } from '@/lib/utils/clock';
 import type { Services } from '@/modules/app/services';
 
-import { deviceHaptics, deviceKeepAwake, deviceLinkOpener } from './device-actions';
+import {
+  deviceClipboard,
+  deviceHaptics,
+  deviceKeepAwake,
+  deviceLinkOpener,
+} from './device-actions';
 import { createDeviceVisibilityMonitor, getDeviceLocale } from './device-state';
 import { createDeviceFileSharer } from './file-sharer';
 import { deviceFileStore } from './file-store';
@@ -42,6 +47,7 @@ export function createDeviceServices(): DeviceServices {
     visibilityMonitor: createDeviceVisibilityMonitor(),
     keepAwake: deviceKeepAwake,
     haptics: deviceHaptics,
+    clipboard: deviceClipboard,
     linkOpener: deviceLinkOpener,
     splashScreen: { hideSplashScreen: SplashScreen.hide },
     locationProvider: deviceLocationProvider,

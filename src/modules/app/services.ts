@@ -1,6 +1,7 @@
 import type { Clock } from '@/lib/utils/clock';
 import type { AccountService } from '@/modules/account/account-service';
 import type {
+  Clipboard,
   Haptics,
   KeepAwake,
   LinkOpener,
@@ -41,6 +42,7 @@ export type Services = {
   visibilityMonitor: VisibilityMonitor;
   keepAwake: KeepAwake;
   haptics: Haptics;
+  clipboard: Clipboard;
   linkOpener: LinkOpener;
   splashScreen: SplashScreen;
   locationProvider: LocationProvider;

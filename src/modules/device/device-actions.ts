@@ -1,6 +1,12 @@
 export type HapticPattern = 'start' | 'success' | 'failure';
 export type Haptics = { playHaptic: (pattern: HapticPattern) => void };
 
+export type Clipboard = {
+  writeText: (text: string) => Promise<void>;
+  /** Resolves to '' when it holds no text. iOS asks the user before it returns another app's text. */
+  readText: () => Promise<string>;
+};
+
 export type LinkOpener = {
   openWebPage: (url: string) => Promise<void>;
   /** Opens Wayping's page in the system settings. */

@@ -8,8 +8,8 @@ import type { TcpSocket } from '@/modules/network/sockets/sockets';
 import { estimateTcpRate } from './tcp-rate';
 import {
   NO_UDP_DETAILS,
+  type TcpTransferRequest,
   type TransferDependencies,
-  type TransferRequest,
   type TransferResult,
 } from './transfer';
 import { createTransferMonitor } from './transfer-monitor';
@@ -44,9 +44,9 @@ function createBackpressure(clock: Clock, streams: readonly TcpSocket[]): Backpr
 
 export function measureTcpDownload(
   { client, clock }: TransferDependencies,
-  request: TransferRequest,
+  request: TcpTransferRequest,
 ): Promise<TransferResult> {
-  const { streamCount, durationMs } = request;
+  const { streamCount, durationMs, onReceiverSamples } = request;
   const parameters: TestParameters = {
     tcp: true,
     reverse: true,
@@ -57,7 +57,11 @@ export function measureTcpDownload(
 
   return client.runSession(parameters, async (session) => {
     const rttMs = session.getRttMs();
-    const monitor = createTransferMonitor(clock, session, request);
+    const monitor = createTransferMonitor(clock, session, {
+      ...request,
+      onSample: (): void => onReceiverSamples?.(transfer, monitor.endTransfer),
+    });
+    const transfer = { samples: monitor.samples, durationMs, rttMs, streamCount };
     let backpressure: Backpressure | null = null;
     let chunkCount = 0;
     const streams = await session.openTcpStreams((base64) => {
@@ -70,7 +74,7 @@ export function measureTcpDownload(
     await monitor.runTransfer();
     const isDeviceLimited =
       monitor.isThreadSaturated() ||
-      backpressure.getPausedMs() >= durationMs * DEVICE_LIMITED_PAUSE_RATIO;
+      backpressure.getPausedMs() >= monitor.getDurationMs() * DEVICE_LIMITED_PAUSE_RATIO;
     const chunkCountAtEnd = chunkCount;
     const results = await session.exchangeResults().catch((error: unknown) => {
       // The server's answer only confirms that the link held, and it can time out behind a backlog
@@ -81,10 +85,8 @@ export function measureTcpDownload(
     });
 
     const { mbps, limitedBy } = estimateTcpRate({
-      samples: monitor.samples,
-      durationMs,
-      rttMs,
-      streamCount,
+      ...transfer,
+      durationMs: monitor.getDurationMs(),
     });
     return {
       ...NO_UDP_DETAILS,

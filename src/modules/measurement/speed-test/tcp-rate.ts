@@ -1,7 +1,7 @@
 import { type ByteSample, calculateByteCount, calculateMbpsBetween } from './throughput';
 
 /** Ten segments (RFC 6928). */
-const INITIAL_WINDOW_BYTES = 14_480;
+export const INITIAL_WINDOW_BYTES = 14_480;
 
 /** A slow start below this share of the transfer stays in the mean. */
 const NEGLIGIBLE_SLOW_START_RATIO = 0.02;
@@ -21,7 +21,7 @@ const RISING_RATE_RATIO = 1.1;
 /** How long a retransmission can take through a full queue. */
 const RETRANSMISSION_RTT_COUNT = 3;
 
-type TcpTransfer = {
+export type TcpTransfer = {
   /** The receiver's counts in order of time, from the first moment at which data could arrive. */
   samples: readonly ByteSample[];
   durationMs: number;
@@ -76,7 +76,7 @@ function findWindowEnd({ samples, durationMs }: TcpTransfer, start: ByteSample):
 }
 
 /** How long the streams take to reach `mbps` by doubling their windows every round trip. */
-function calculateSlowStartMs({ rttMs, streamCount }: TcpTransfer, mbps: number): number {
+export function calculateSlowStartMs({ rttMs, streamCount }: TcpTransfer, mbps: number): number {
   const windowRatio = calculateByteCount(mbps, rttMs) / (streamCount * INITIAL_WINDOW_BYTES);
   return rttMs * Math.log2(Math.max(1, windowRatio));
 }

@@ -10,8 +10,8 @@ import { estimateTcpRate } from './tcp-rate';
 import { convertIntervalsToPoints, convertResultsToSamples } from './throughput';
 import {
   NO_UDP_DETAILS,
+  type TcpTransferRequest,
   type TransferDependencies,
-  type TransferRequest,
   type TransferResult,
 } from './transfer';
 import { createTransferMonitor, type TransferMonitor } from './transfer-monitor';
@@ -64,9 +64,9 @@ function startWriting(
 
 export function measureTcpUpload(
   { client, clock }: TransferDependencies,
-  request: TransferRequest,
+  request: TcpTransferRequest,
 ): Promise<TransferResult> {
-  const { streamCount, durationMs } = request;
+  const { streamCount, durationMs, onReceiverSamples } = request;
   const parameters: TestParameters = {
     tcp: true,
     time: Math.ceil(durationMs / 1000),
@@ -79,14 +79,16 @@ export function measureTcpUpload(
     const rttMs = session.getRttMs();
     const monitor = createTransferMonitor(clock, session, request, BUFFER_FILL_MS);
     const streams = await session.openTcpStreams();
-    const transfer = monitor.runTransfer();
+    const transferEnd = monitor.runTransfer();
     const getWritingMs = startWriting(clock, monitor, streams);
-    await transfer;
+    await transferEnd;
     const sendingMs = monitor.getElapsedMs();
     const results = await session.exchangeResults();
 
     const samples = convertResultsToSamples(results, { sendingMs, rttMs });
-    const { mbps, limitedBy } = estimateTcpRate({ samples, durationMs, rttMs, streamCount });
+    const transfer = { samples, durationMs, rttMs, streamCount };
+    onReceiverSamples?.(transfer, monitor.endTransfer);
+    const { mbps, limitedBy } = estimateTcpRate(transfer);
     const isDeviceLimited =
       monitor.isThreadSaturated() || getWritingMs() >= durationMs * DEVICE_LIMITED_WRITE_RATIO;
     return {

@@ -29,6 +29,8 @@ export type TransferMonitor = {
   endTransfer: () => void;
   isRunning: () => boolean;
   getElapsedMs: () => number;
+  /** The requested duration, or less after an early end. */
+  getDurationMs: () => number;
   /**
    * Returns by how much the sample timer is overdue. Timers queue behind data events, so a data
    * handler calls this to end the transfer on time.
@@ -37,11 +39,14 @@ export type TransferMonitor = {
   isThreadSaturated: () => boolean;
 };
 
+/** `onSample` is called after each sample of the running transfer. */
+type MonitorRequest = TransferRequest & { onSample?: () => void };
+
 /** `warmUpMs` is left out of the live speed. */
 export function createTransferMonitor(
   clock: Clock,
   { endpoint, scope, closed }: Session,
-  { durationMs, onStart, onPoint }: TransferRequest,
+  { durationMs, onStart, onPoint, onSample }: MonitorRequest,
   warmUpMs = 0,
 ): TransferMonitor {
   const samples: ByteSample[] = [];
@@ -53,6 +58,7 @@ export function createTransferMonitor(
   let isSampling = false;
   let byteCount = 0;
   let startMs = 0;
+  let endMs = durationMs;
   let nextSampleMs = 0;
   let nextPointMs = warmUpMs;
   let lastActivityMs = 0;
@@ -64,6 +70,7 @@ export function createTransferMonitor(
   }
 
   function endTransfer(): void {
+    if (isRunning) endMs = Math.min(durationMs, getElapsedMs());
     isRunning = false;
     controller.abort();
     end.resolve();
@@ -95,6 +102,7 @@ export function createTransferMonitor(
     totalLagMs += lagMs;
     if (elapsedMs >= nextPointMs) addPoint({ elapsedMs, byteCount });
     if (elapsedMs - lastActivityMs >= IDLE_TIMEOUT_MS) scope.reportFailure('connectionLost');
+    onSample?.();
     if (elapsedMs >= durationMs) endTransfer();
   }
 
@@ -110,7 +118,8 @@ export function createTransferMonitor(
     endTransfer,
     getElapsedMs,
     isRunning: () => isRunning,
-    isThreadSaturated: () => totalLagMs >= durationMs * SATURATED_LAG_RATIO,
+    getDurationMs: () => endMs,
+    isThreadSaturated: () => totalLagMs >= endMs * SATURATED_LAG_RATIO,
 
     addBytes: (addedByteCount) => {
       byteCount += addedByteCount;

@@ -3,6 +3,8 @@ import type { ThroughputPoint, TransferDetails } from '@/modules/model/speed-res
 import type { Iperf3Client } from '@/modules/network/iperf3/client';
 import type { Endpoint } from '@/modules/network/sockets/sockets';
 
+import type { TcpTransfer } from './tcp-rate';
+
 export type TransferDependencies = { client: Iperf3Client; clock: Clock };
 
 export type ActiveTransfer = {
@@ -19,6 +21,14 @@ export type TransferRequest = {
   onStart?: (transfer: ActiveTransfer) => void;
   /** Receives the live speed four times a second. */
   onPoint?: (point: ThroughputPoint) => void;
+};
+
+export type TcpTransferRequest = TransferRequest & {
+  /**
+   * Receives the receiver's counts so far: after each sample of a download, which `endTransfer`
+   * ends early, and once after an upload.
+   */
+  onReceiverSamples?: (transfer: TcpTransfer, endTransfer: () => void) => void;
 };
 
 export type TransferResult = Omit<TransferDetails, 'loadedLatencyMs' | 'loadedRouterRttMs'> & {

@@ -1,27 +1,37 @@
+import CircleDashed from 'lucide-react-native/icons/circle-dashed';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { IconLabel } from '@/components/ui/icon-label';
 import { spacing, useTheme } from '@/components/ui/theme';
 import { useFormatters } from '@/hooks/app-context';
-import { GRADES, type GradeShares } from '@/modules/model/grade';
+import { TIME_SHARE_KEYS, type TimeShares } from '@/modules/analysis/outages/time-shares';
+import { formatTimeShares } from '@/modules/format/time-share-texts';
 
 import { GRADE_PRESENTATIONS } from './grade-presentation';
 
-type GradeShareBarProps = { shares: GradeShares | null; hasLegend?: boolean };
+const SHARE_PRESENTATIONS = {
+  ...GRADE_PRESENTATIONS,
+  unmeasured: { label: 'Not measured', icon: CircleDashed },
+};
+
+type GradeShareBarProps = { shares: Partial<TimeShares> | null; hasLegend?: boolean };
 
 /** The share of time in each grade, as one horizontal bar. */
 export function GradeShareBar({ shares, hasLegend = false }: GradeShareBarProps): ReactElement {
   const { colors, tones } = useTheme();
-  const { formatPercent } = useFormatters();
+  const formatters = useFormatters();
   if (shares === null) {
     return <View style={[styles.segment, { backgroundColor: colors.surfaceRaised }]} />;
   }
 
-  const segments = GRADES.filter((grade) => shares[grade] > 0).map((grade) => ({
-    grade,
-    label: `${formatPercent(shares[grade])} ${GRADE_PRESENTATIONS[grade].label.toLowerCase()}`,
-  }));
+  const texts = formatTimeShares(formatters, shares);
+  const segments = TIME_SHARE_KEYS.map((key) => ({
+    key,
+    share: shares[key] ?? 0,
+    label: `${texts[key]} ${SHARE_PRESENTATIONS[key].label.toLowerCase()}`,
+    backgroundColor: key === 'unmeasured' ? colors.border : tones[key].fill,
+  })).filter(({ share }) => share > 0);
 
   return (
     <View
@@ -31,23 +41,17 @@ export function GradeShareBar({ shares, hasLegend = false }: GradeShareBarProps)
       style={styles.container}
     >
       <View style={styles.bar}>
-        {segments.map(({ grade }) => (
-          <View
-            key={grade}
-            style={[
-              styles.segment,
-              { flexGrow: shares[grade] * 100, backgroundColor: tones[grade].fill },
-            ]}
-          />
+        {segments.map(({ key, share, backgroundColor }) => (
+          <View key={key} style={[styles.segment, { flexGrow: share * 100, backgroundColor }]} />
         ))}
       </View>
       {hasLegend && (
         <View style={styles.legend}>
-          {segments.map(({ grade, label }) => (
+          {segments.map(({ key, label }) => (
             <IconLabel
-              key={grade}
-              icon={GRADE_PRESENTATIONS[grade].icon}
-              iconColor={grade}
+              key={key}
+              icon={SHARE_PRESENTATIONS[key].icon}
+              iconColor={key === 'unmeasured' ? 'secondary' : key}
               label={label}
             />
           ))}

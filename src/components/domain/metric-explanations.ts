@@ -19,6 +19,7 @@ export const METRIC_EXPLANATIONS = {
   medianLatency: 'Half of the answered checks came back faster than this, and half slower.',
   p95Latency: 'Nineteen of every twenty answered checks came back within this time.',
   bestLatency: 'The latency during the best few seconds of the survey.',
+  lastLatency: 'The latency during the last few seconds of the survey.',
   worstLatency: 'The latency during the worst few seconds of the survey.',
   probeLoss: 'The share of checks that got no answer in time.',
   probeCount: 'How many small messages Wayping sent to see whether the connection answered.',

@@ -1,7 +1,7 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import type { ReactElement } from 'react';
+import { type ReactElement, useMemo } from 'react';
 
 import { Screen } from '@/components/ui/screen';
 import { StackHeader } from '@/components/ui/screen-header';
@@ -10,6 +10,7 @@ import { useServices } from '@/hooks/app-context';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
 import { useTest } from '@/hooks/use-test';
 import { getTestTitle } from '@/modules/format/test-title';
+import { completeSummary } from '@/modules/history/complete-summary';
 import { readEvents } from '@/modules/history/event-files';
 import type { TestEvent } from '@/modules/model/test-event';
 import type { Test } from '@/modules/model/test-record';
@@ -70,7 +71,12 @@ export function TestLoader({ testId, title, renderScreen }: TestLoaderProps): Re
     staleTime: Infinity,
     gcTime: 0,
   });
-  if (test !== null && query.data !== undefined) return renderScreen({ test, events: query.data });
+  const events = query.data;
+  const loadedTest = useMemo(
+    () => test && events && { test: completeSummary(test, events), events },
+    [test, events],
+  );
+  if (loadedTest) return renderScreen(loadedTest);
 
   const defaultTitle = test === null ? 'Test' : getTestTitle(test);
   return (

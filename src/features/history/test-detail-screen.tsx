@@ -13,6 +13,7 @@ import { getTestTitle } from '@/modules/format/test-title';
 import { RoomDetail } from './detail/room-detail';
 import { RouteDetail } from './detail/route-detail';
 import { SpeedDetail } from './detail/speed-detail';
+import { SurveyConclusionBanner } from './detail/survey-conclusion-banner';
 import { TestActions } from './detail/test-actions';
 import { TestMetadata } from './detail/test-metadata';
 
@@ -39,6 +40,7 @@ export function TestDetailScreen({ route, navigation }: ScreenProps<'TestDetail'
         }
       >
         {failureCause !== null && <Notice {...FAILURE_PRESENTATIONS[failureCause]} />}
+        {test.type !== 'speed' && <SurveyConclusionBanner test={test} />}
         <TestResults test={test} events={events} />
         <TestMetadata test={test} />
         <MeasurementNote />

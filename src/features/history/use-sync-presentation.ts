@@ -1,8 +1,8 @@
 import type { LucideIcon } from 'lucide-react-native';
 import CloudAlert from 'lucide-react-native/icons/cloud-alert';
 import CloudCheck from 'lucide-react-native/icons/cloud-check';
-import CloudOff from 'lucide-react-native/icons/cloud-off';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
+import Smartphone from 'lucide-react-native/icons/smartphone';
 import { useStore } from 'zustand';
 
 import type { TextColor } from '@/components/ui/text';
@@ -13,12 +13,12 @@ import { getTestSyncStatus, type TestSyncStatus } from '@/modules/sync/test-coll
 type SyncPresentation = { label: string; icon: LucideIcon; color: TextColor };
 
 const SYNC_PRESENTATIONS: Record<TestSyncStatus, SyncPresentation> = {
-  local: { label: 'On this phone only', icon: CloudOff, color: 'secondary' },
+  local: { label: 'On this phone only', icon: Smartphone, color: 'secondary' },
   pending: { label: 'Waiting to sync', icon: CloudUpload, color: 'accent' },
   synced: { label: 'Synced', icon: CloudCheck, color: 'secondary' },
   error: { label: 'Sync failed', icon: CloudAlert, color: 'poor' },
-  signedOut: { label: 'Not syncing: signed out', icon: CloudOff, color: 'secondary' },
-  otherAccount: { label: 'Not syncing: another account', icon: CloudOff, color: 'secondary' },
+  signedOut: { label: 'Not syncing: signed out', icon: Smartphone, color: 'secondary' },
+  otherAccount: { label: 'Not syncing: another account', icon: Smartphone, color: 'secondary' },
 };
 
 /** Unlike `test.syncState`, this considers whether the test's account syncs on this phone now. */

@@ -39,6 +39,15 @@ export const SURVEY_FIELDS = [
   'drive_mode',
   'probe_region',
   'position_estimated',
+  'conclusion',
+  'overall_grade',
+  'unmeasured_percent',
+  'outage_count',
+  'outage_duration_s',
+  'stall_duration_s',
+  'speed_sample_count',
+  'failed_speed_sample_count',
+  'refused_speed_sample_count',
 ] as const;
 
 export const SPEED_FIELDS = [

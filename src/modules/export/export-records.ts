@@ -1,4 +1,7 @@
-import { findDegradedSegments } from '@/modules/analysis/outages/degraded-segments';
+import { assessSurvey } from '@/modules/analysis/assessment/survey-assessment';
+import { listReportedSegments } from '@/modules/analysis/outages/outages';
+import { convertToGradedEvent } from '@/modules/grading/grade-window';
+import { completeSummary } from '@/modules/history/complete-summary';
 import { locateEvents } from '@/modules/location/located-events';
 import { filterEvents, type TestEvent } from '@/modules/model/test-event';
 import { isRouteSurvey, type Test } from '@/modules/model/test-record';
@@ -15,7 +18,12 @@ import {
 
 function createResultFields(test: Test, events: readonly TestEvent[]): ExportRecord {
   if (test.type === 'speed') return createSpeedResultFields(test.speedResult);
-  const fields = createSurveySummaryFields(test.surveySummary, filterEvents(events, 'speedSample'));
+  const { finding, grade } = assessSurvey(test);
+  const fields = {
+    conclusion: finding,
+    overall_grade: grade,
+    ...createSurveySummaryFields(test.surveySummary, filterEvents(events, 'speedSample')),
+  };
   switch (test.type) {
     case 'coverage':
       return fields;
@@ -41,12 +49,13 @@ function createSummaryRecord(test: Test, events: readonly TestEvent[]): ExportRe
   };
 }
 
-/** Returns the test's summary, then its weak spots, then its events in stored order. */
+/** Returns the test's summary, its degraded segments, then its events in stored order. */
 export function listExportRecords(test: Test, events: readonly TestEvent[]): ExportRecord[] {
-  const degradedSegments = isRouteSurvey(test) ? findDegradedSegments(test, events) : [];
-  const locatedEvents = isRouteSurvey(test) ? locateEvents(events) : events;
+  const degradedSegments = listReportedSegments(test, events);
+  const gradedEvents = events.map((event) => convertToGradedEvent(test, event));
+  const locatedEvents = isRouteSurvey(test) ? locateEvents(gradedEvents) : gradedEvents;
   return [
-    createSummaryRecord(test, events),
+    createSummaryRecord(completeSummary(test, events), events),
     ...degradedSegments.map(createDegradedSegmentRecord),
     ...filterEvents(events, 'throughput').flatMap(createThroughputRecords),
     ...locatedEvents.filter((event) => 'elapsedMs' in event).map(createEventRecord),

@@ -1,4 +1,5 @@
 import type { DegradedSegment } from '@/modules/analysis/outages/degraded-segments';
+import { getTimeShares } from '@/modules/analysis/outages/time-shares';
 import type { Located } from '@/modules/location/located-events';
 import { UNKNOWN_POSITION } from '@/modules/model/position';
 import type { TransferDirection } from '@/modules/model/speed-result';
@@ -87,21 +88,29 @@ export function createSurveySummaryFields(
   summary: SurveySummary,
   speedSamples: readonly SpeedSample[],
 ): ExportRecord {
-  const { probeCount, lostProbeCount, gradeShares } = summary;
+  const { probeCount, lostProbeCount, outageDurationMs, stallDurationMs } = summary;
+  const shares = getTimeShares(summary);
   return {
     duration_s: convertToSeconds(summary.activeDurationMs),
     distance_m: roundMeasurement(summary.distanceM),
     latency_ms: roundMeasurement(summary.medianLatencyMs),
     p95_latency_ms: roundMeasurement(summary.p95LatencyMs),
     loss_percent: probeCount === 0 ? null : convertToPercent(lostProbeCount / probeCount),
-    good_percent: convertToPercent(gradeShares?.good),
-    fair_percent: convertToPercent(gradeShares?.fair),
-    poor_percent: convertToPercent(gradeShares?.poor),
-    offline_percent: convertToPercent(gradeShares?.none),
+    good_percent: convertToPercent(shares?.good),
+    fair_percent: convertToPercent(shares?.fair),
+    poor_percent: convertToPercent(shares?.poor),
+    offline_percent: convertToPercent(shares?.none),
+    unmeasured_percent: convertToPercent(shares?.unmeasured),
+    outage_count: summary.outageCount,
+    outage_duration_s: outageDurationMs && convertToSeconds(outageDurationMs),
     download_mbit_s: roundMeasurement(summary.medianDownMbps),
     upload_mbit_s: roundMeasurement(summary.medianUpMbps),
     ...createLimitFields(summary, speedSamples),
+    speed_sample_count: summary.speedSampleCount,
+    failed_speed_sample_count: summary.failedSpeedSampleCount,
+    refused_speed_sample_count: summary.refusedSpeedSampleCount,
     stall_count: summary.stallCount,
+    stall_duration_s: stallDurationMs && convertToSeconds(stallDurationMs),
     probe_region: summary.probeRegion,
     server_name: summary.serverName,
   };

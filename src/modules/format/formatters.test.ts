@@ -102,6 +102,16 @@ describe('formatBytes', () => {
   });
 });
 
+describe('formatShares', () => {
+  it('sums to 100%', () => {
+    expect(british.formatShares([1 / 3, 1 / 3, 1 / 3])).toEqual(['33%', '34%', '33%']);
+  });
+
+  it('adds the decimals that the smallest share needs', () => {
+    expect(british.formatShares([0.997, 0.003])).toEqual(['99.7%', '0.3%']);
+  });
+});
+
 describe('formatPercent', () => {
   it('rounds to a whole percentage', () => {
     expect(british.formatPercent(0.824)).toBe('82%');

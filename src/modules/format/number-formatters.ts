@@ -1,3 +1,5 @@
+import { sum } from 'simple-statistics';
+
 import type { Locale } from '@/modules/device/device-state';
 import type { SpeedUnits } from '@/modules/model/settings';
 
@@ -17,6 +19,8 @@ export type NumberFormatters = {
   formatDistance: (distanceM: number | null) => Quantity;
   formatBytes: (byteCount: number) => Quantity;
   formatPercent: (ratio: number | null) => string;
+  /** For `ratios` that sum to 1. The percentages sum to 100%, and only an exact 0 reads as zero. */
+  formatShares: (ratios: readonly number[]) => string[];
 };
 
 const NOT_MEASURED: Quantity = { value: '–', unit: '', text: '–' };
@@ -104,6 +108,19 @@ export function createNumberFormatters(locale: Locale, units: SpeedUnits): Numbe
       if (byteCount < 999.5e3) return createQuantity(formatFixed(byteCount / 1e3, 0), 'kB');
       if (byteCount < 999.5e6) return createQuantity(formatShortNumber(byteCount / 1e6), 'MB');
       return createQuantity(formatShortNumber(byteCount / 1e9), 'GB');
+    },
+
+    formatShares: (ratios) => {
+      const smallestRatio = Math.min(1, ...ratios.filter((ratio) => ratio > 0));
+      const fractionDigitCount = Math.max(0, Math.ceil(-Math.log10(smallestRatio * 100)));
+      const stepsPerPercent = 10 ** fractionDigitCount;
+      // Rounding the running total, not each share, keeps the sum exact.
+      const countSteps = (endIndex: number): number =>
+        Math.round(sum(ratios.slice(0, endIndex)) * 100 * stepsPerPercent);
+      return ratios.map((_, index) => {
+        const percent = (countSteps(index + 1) - countSteps(index)) / stepsPerPercent;
+        return `${formatFixed(percent, fractionDigitCount)}%`;
+      });
     },
 
     // Rounding must not hide a short outage, so only an exact 0 or 1 reads "0%" or "100%".

@@ -9,6 +9,21 @@ export function calculateReplyMedianMs(latenciesMs: ProbeLatenciesMs): number | 
   return calculateMedian(latenciesMs.filter((latencyMs) => latencyMs !== null));
 }
 
+/**
+ * Counts a lost probe as the slowest reply, so that losing a slow probe does not lower the median.
+ * Returns null when every probe was lost.
+ */
+export function calculateWindowMedianMs(latenciesMs: ProbeLatenciesMs): number | null {
+  const repliesMs = latenciesMs.filter((latencyMs) => latencyMs !== null);
+  if (repliesMs.length === 0) return null;
+  const slowestReplyMs = Math.max(...repliesMs);
+  return calculateMedian(latenciesMs.map((latencyMs) => latencyMs ?? slowestReplyMs));
+}
+
+export function countLostProbes(latenciesMs: ProbeLatenciesMs): number {
+  return latenciesMs.filter((latencyMs) => latencyMs === null).length;
+}
+
 export function gradeLatency(latencyMs: number): Exclude<Grade, 'none'> {
   if (latencyMs < GRADE_THRESHOLDS.fairMinLatencyMs) return 'good';
   return latencyMs <= GRADE_THRESHOLDS.fairMaxLatencyMs ? 'fair' : 'poor';
@@ -17,9 +32,8 @@ export function gradeLatency(latencyMs: number): Exclude<Grade, 'none'> {
 /** Grades the last five probes. Returns null for no probe, or for a single lost one. */
 export function calculateGrade(latenciesMs: ProbeLatenciesMs): Grade | null {
   const windowLatenciesMs = latenciesMs.slice(-GRADE_THRESHOLDS.windowProbeCount);
-  const lostCount = windowLatenciesMs.filter((latencyMs) => latencyMs === null).length;
-  if (lostCount >= GRADE_THRESHOLDS.poorMinLostCount) return 'poor';
+  if (countLostProbes(windowLatenciesMs) >= GRADE_THRESHOLDS.poorMinLostCount) return 'poor';
 
-  const medianMs = calculateReplyMedianMs(windowLatenciesMs);
+  const medianMs = calculateWindowMedianMs(windowLatenciesMs);
   return medianMs === null ? null : gradeLatency(medianMs);
 }

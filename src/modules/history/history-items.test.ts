@@ -6,7 +6,7 @@ describe('filterTests', () => {
   const tests = [
     buildTest({ id: 'speed' }),
     buildTest({ id: 'room', type: 'room', name: 'Sala São João' }),
-    buildTest({ id: 'walk', type: 'coverage', name: 'São Paulo' }),
+    buildTest({ id: 'walk', type: 'coverage', name: 'São Paulo', carrierOrSsid: 'Café Guest' }),
   ];
 
   it.each<[string, HistoryFilter, string[]]>([
@@ -16,6 +16,7 @@ describe('filterTests', () => {
       { type: null, query: ' SAO  joao ' },
       ['room'],
     ],
+    ['a network name', { type: null, query: 'cafe' }, ['walk']],
     ['a default title', { type: null, query: 'speed' }, ['speed']],
     ['a type and a name together', { type: 'coverage', query: 'sao' }, ['walk']],
     ['every test for a blank query', { type: null, query: ' ' }, ['speed', 'room', 'walk']],

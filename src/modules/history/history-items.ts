@@ -11,14 +11,18 @@ export type HistoryItem =
   | { kind: 'day'; key: string; dayStartMs: number }
   | { kind: 'test'; key: string; test: Test; isFirstOfDay: boolean; isLastOfDay: boolean };
 
+function getSearchText(test: Test): string {
+  return `${getTestTitle(test)} ${test.carrierOrSsid ?? ''}`;
+}
+
 export function filterTests(tests: readonly Test[], { type, query }: HistoryFilter): Test[] {
   const testsOfType = tests.filter((test) => type === null || test.type === type);
   if (query === '') return testsOfType;
 
-  // Matching is slow and most titles repeat, so each is matched once.
-  const titles = [...new Set(testsOfType.map(getTestTitle))];
-  const matchingTitles = new Set(titles.filter(createSearchMatcher(query)));
-  return testsOfType.filter((test) => matchingTitles.has(getTestTitle(test)));
+  // Matching is slow and most texts repeat, so each is matched once.
+  const texts = [...new Set(testsOfType.map(getSearchText))];
+  const matchingTexts = new Set(texts.filter(createSearchMatcher(query)));
+  return testsOfType.filter((test) => matchingTexts.has(getSearchText(test)));
 }
 
 /** Puts a heading before the tests of each local day. `tests` is ordered newest first. */

@@ -29,7 +29,9 @@ function buildSegments(length: number) {
 
 function renderList(segments: DegradedSegment[]) {
   const onSelect = jest.fn();
-  renderComponent(<DegradedSegmentList segments={segments} onSelect={onSelect} />);
+  renderComponent(
+    <DegradedSegmentList segments={segments} itemName="weak spot" onSelect={onSelect} />,
+  );
   return onSelect;
 }
 
@@ -73,9 +75,22 @@ describe('DegradedSegmentList', () => {
     expect(screen.getAllByText(/^Slow/)).toHaveLength(8);
   });
 
-  it('sorts the longest segment first on request', () => {
+  it('lists an outage before a longer slow segment', () => {
+    renderList([
+      buildSegment(),
+      buildSegment({ kind: 'outage', startElapsedMs: 1, durationMs: 4000 }),
+    ]);
+    expect(screen.getAllByRole('button')[0]).toHaveTextContent(/^No connection/);
+  });
+
+  it('sorts by time on request', () => {
     renderList(buildSegments(400));
-    fireEvent.press(screen.getByText('Longest first'));
+    fireEvent.press(screen.getByText('In order'));
+    expect(screen.getAllByText(/^\d+ m$/)[0]).toHaveTextContent('1 m');
+  });
+
+  it('lists the longest segment first', () => {
+    renderList(buildSegments(400));
     expect(screen.getAllByText(/^\d+ m$/)[0]).toHaveTextContent('400 m');
   });
 });

@@ -8,22 +8,24 @@ import { PagedListCard } from '@/components/ui/paged-list-card';
 import { Section } from '@/components/ui/section';
 import { SegmentedControl } from '@/components/ui/segmented-control';
 import { useFormatters } from '@/hooks/app-context';
-import type { DegradedSegment } from '@/modules/analysis/outages/degraded-segments';
+import { type DegradedSegment, sortBySeverity } from '@/modules/analysis/outages/degraded-segments';
 import type { Formatters } from '@/modules/format/formatters';
 import type { Grade } from '@/modules/model/grade';
 
 const MIN_SORTABLE_COUNT = 6;
 
 const SORT_OPTIONS = [
+  { value: 'severity', label: 'Worst first' },
   { value: 'time', label: 'In order' },
-  { value: 'duration', label: 'Longest first' },
 ] as const;
 type SortKey = (typeof SORT_OPTIONS)[number]['value'];
 
 type DegradedSegmentListProps = {
   segments: readonly DegradedSegment[];
+  /** What the heading calls one segment. */
+  itemName: 'weak spot' | 'outage';
   /** Called only for a segment that has a position. */
-  onSelect: (segment: DegradedSegment) => void;
+  onSelect?: (segment: DegradedSegment) => void;
 };
 
 function getSegmentName({ kind, lostProbeCount }: DegradedSegment): string {
@@ -48,10 +50,11 @@ function GradeTile({ grade }: { grade: Grade }): ReactElement {
 
 export function DegradedSegmentList({
   segments,
+  itemName,
   onSelect,
 }: DegradedSegmentListProps): ReactElement {
   const formatters = useFormatters();
-  const [sortKey, setSortKey] = useState<SortKey>('time');
+  const [sortKey, setSortKey] = useState<SortKey>('severity');
 
   if (segments.length === 0) {
     return (
@@ -65,22 +68,19 @@ export function DegradedSegmentList({
     );
   }
 
-  const sortedSegments =
-    sortKey === 'time'
-      ? segments
-      : [...segments].sort((first, second) => second.durationMs - first.durationMs);
+  const sortedSegments = sortKey === 'time' ? segments : sortBySeverity(segments);
 
   return (
     <Section
       title={
         segments.length === 1
-          ? '1 weak spot'
-          : `${formatters.formatInteger(segments.length)} weak spots`
+          ? `1 ${itemName}`
+          : `${formatters.formatInteger(segments.length)} ${itemName}s`
       }
     >
       {segments.length >= MIN_SORTABLE_COUNT && (
         <SegmentedControl
-          label="Sort weak spots"
+          label={`Sort ${itemName}s`}
           options={SORT_OPTIONS}
           selectedValue={sortKey}
           onChange={setSortKey}
@@ -95,7 +95,7 @@ export function DegradedSegmentList({
             title={getSegmentName(segment)}
             value={segment.lengthM ? formatters.formatDistance(segment.lengthM).text : undefined}
             subtitle={describeSegment(formatters, segment)}
-            onPress={segment.path.length > 0 ? () => onSelect(segment) : undefined}
+            onPress={onSelect && segment.path.length > 0 ? () => onSelect(segment) : undefined}
           />
         )}
       />

@@ -4,6 +4,8 @@ import Gauge from 'lucide-react-native/icons/gauge';
 import VideoOff from 'lucide-react-native/icons/video-off';
 import type { ReactElement } from 'react';
 
+import { describeIncompleteSpeedSamples } from '@/components/domain/analysis/speed-sample-presentation';
+import { METRIC_EXPLANATIONS } from '@/components/domain/metric-explanations';
 import { FAILURE_PRESENTATIONS } from '@/components/domain/speed-result/failure-presentation';
 import { Card } from '@/components/ui/card';
 import { IconTile } from '@/components/ui/icon-tile';
@@ -74,10 +76,11 @@ function SpeedSampleRow({
 }
 
 export function SpeedSampleSection({ test, events, onShowOnMap }: RouteSectionProps): ReactElement {
-  const { formatSpeed, formatInteger } = useFormatters();
+  const formatters = useFormatters();
+  const { formatSpeed, formatInteger } = formatters;
   const { medianDownMbps, medianUpMbps, isDownLowerBound, isUpLowerBound } = test.surveySummary;
   const samples = filterEvents(events, 'speedSample');
-  const failedCount = samples.filter((sample) => sample.speedDownMbps === null).length;
+  const sampleNote = describeIncompleteSpeedSamples(formatters, test.surveySummary);
   return (
     <Section
       title={
@@ -88,15 +91,19 @@ export function SpeedSampleSection({ test, events, onShowOnMap }: RouteSectionPr
         <MetricRow>
           <Metric
             label="Typical download"
+            explanation={METRIC_EXPLANATIONS.medianDownload}
             quantity={formatSpeed(medianDownMbps, isDownLowerBound)}
           />
-          <Metric label="Typical upload" quantity={formatSpeed(medianUpMbps, isUpLowerBound)} />
+          <Metric
+            label="Typical upload"
+            explanation={METRIC_EXPLANATIONS.medianUpload}
+            quantity={formatSpeed(medianUpMbps, isUpLowerBound)}
+          />
         </MetricRow>
-        {failedCount > 0 && (
-          <Text
-            variant="caption"
-            color="secondary"
-          >{`Not counting ${formatInteger(failedCount)} that didn’t get through.`}</Text>
+        {sampleNote !== null && (
+          <Text variant="caption" color="secondary">
+            {sampleNote}
+          </Text>
         )}
       </Card>
       {samples.length > 0 && (
@@ -134,8 +141,16 @@ export function StallSection({ test, events, onShowOnMap }: RouteSectionProps): 
     <Section title="Streaming">
       <Card>
         <MetricRow>
-          <Metric label="Stalls" quantity={{ value: formatInteger(stalls.length) }} />
-          <Metric label="Time stalled" quantity={{ value: formatDuration(totalDurationMs) }} />
+          <Metric
+            label={test.surveySummary.wasDataLimitReached ? 'Stalls until the limit' : 'Stalls'}
+            explanation={METRIC_EXPLANATIONS.stallCount}
+            quantity={{ value: formatInteger(stalls.length) }}
+          />
+          <Metric
+            label="Time stalled"
+            explanation={METRIC_EXPLANATIONS.stallDuration}
+            quantity={{ value: formatDuration(totalDurationMs) }}
+          />
         </MetricRow>
       </Card>
       {stalls.length > 0 && (

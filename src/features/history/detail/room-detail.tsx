@@ -1,8 +1,6 @@
 import type { LucideIcon } from 'lucide-react-native';
 import Globe from 'lucide-react-native/icons/globe';
 import Router from 'lucide-react-native/icons/router';
-import Timer from 'lucide-react-native/icons/timer';
-import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -10,8 +8,10 @@ import { describeDiagnosis } from '@/components/domain/analysis/diagnosis-presen
 import { SpotLinks } from '@/components/domain/analysis/spot-links';
 import { GradeBadge } from '@/components/domain/badge';
 import { GRADE_PRESENTATIONS } from '@/components/domain/grade-presentation';
+import { METRIC_EXPLANATIONS } from '@/components/domain/metric-explanations';
 import type { LoadedTest } from '@/components/domain/test-loader';
 import { Card } from '@/components/ui/card';
+import { ExplainedFigure } from '@/components/ui/explained-figure';
 import { MetricRow, MetricValue } from '@/components/ui/metric';
 import { Notice } from '@/components/ui/notice';
 import { Text } from '@/components/ui/text';
@@ -24,6 +24,7 @@ import type { Grade } from '@/modules/model/grade';
 import type { RoomSummary } from '@/modules/model/survey-summary';
 import type { RoomSurvey } from '@/modules/model/test-record';
 
+import { DegradedSegmentList } from './degraded-segment-list';
 import { SurveyLatencyCard, SurveySummaryCard } from './survey-cards';
 import { EmbeddedMap, useTestMap } from './test-map';
 
@@ -46,10 +47,16 @@ function RoomDiagnosisNotice({ test }: { test: RoomSurvey }): ReactElement | nul
   );
 }
 
-type GradeWindowMetricProps = { label: string; grade: Grade | null; latencyMs: number | null };
+type GradeWindowMetricProps = {
+  label: string;
+  explanation: string;
+  grade: Grade | null;
+  latencyMs: number | null;
+};
 
 function GradeWindowMetric({
   label,
+  explanation,
   grade,
   latencyMs,
 }: GradeWindowMetricProps): ReactElement | null {
@@ -58,9 +65,10 @@ function GradeWindowMetric({
   if (grade === null) return null;
 
   return (
-    <View
-      accessible
-      aria-label={`${label}: ${GRADE_PRESENTATIONS[grade].label}, ${latency.text}`}
+    <ExplainedFigure
+      label={label}
+      valueText={`${GRADE_PRESENTATIONS[grade].label}, ${latency.text}`}
+      explanation={explanation}
       style={styles.metric}
     >
       <Text variant="caption" color="secondary">
@@ -70,47 +78,48 @@ function GradeWindowMetric({
         <MetricValue quantity={latency} variant={latencyMs === null ? 'button' : numberVariant} />
       </View>
       <GradeBadge grade={grade} />
-    </View>
+    </ExplainedFigure>
   );
 }
 
-function GradeWindowsCard({ room }: { room: RoomSummary }): ReactElement {
-  if (room.bestGrade === null) {
-    return (
-      <Notice
-        icon={Timer}
-        tone="fair"
-        title="Too short to grade"
-        message="A room survey needs at least 10 seconds to find its best and worst moments."
-      />
-    );
-  }
+function GradeWindowsCard({ room }: { room: RoomSummary }): ReactElement | null {
+  if (room.bestGrade === null) return null;
   return (
     <Card>
       <MetricRow>
-        <GradeWindowMetric label="Best" grade={room.bestGrade} latencyMs={room.bestLatencyMs} />
-        <GradeWindowMetric label="Last" grade={room.lastGrade} latencyMs={room.lastLatencyMs} />
-        <GradeWindowMetric label="Worst" grade={room.worstGrade} latencyMs={room.worstLatencyMs} />
+        <GradeWindowMetric
+          label="Best"
+          explanation={METRIC_EXPLANATIONS.bestLatency}
+          grade={room.bestGrade}
+          latencyMs={room.bestLatencyMs}
+        />
+        <GradeWindowMetric
+          label="Last"
+          explanation={METRIC_EXPLANATIONS.lastLatency}
+          grade={room.lastGrade}
+          latencyMs={room.lastLatencyMs}
+        />
+        <GradeWindowMetric
+          label="Worst"
+          explanation={METRIC_EXPLANATIONS.worstLatency}
+          grade={room.worstGrade}
+          latencyMs={room.worstLatencyMs}
+        />
       </MetricRow>
     </Card>
   );
 }
 
 export function RoomDetail({ test, events }: LoadedTest<RoomSurvey>): ReactElement {
-  const { mapProps, selection } = useTestMap({ test, events });
+  const { mapProps, degradedSegments, selection } = useTestMap({ test, events });
   return (
     <>
       <GradeWindowsCard room={test.roomSummary} />
-      {test.roomSummary.wasWifiLost && (
-        <Notice
-          icon={WifiOff}
-          tone="poor"
-          title="Wi-Fi lost here"
-          message="The phone dropped off Wi-Fi during this survey. That time counts as no reply."
-        />
-      )}
       <RoomDiagnosisNotice test={test} />
       <SurveySummaryCard test={test} />
+      {degradedSegments.length > 0 && (
+        <DegradedSegmentList segments={degradedSegments} itemName="outage" />
+      )}
       <SpotLinks test={test} />
       <SurveyLatencyCard test={test} events={events} selection={selection} />
       <EmbeddedMap testId={test.id} mapProps={mapProps} />

@@ -5,8 +5,8 @@ import type { ReactElement } from 'react';
 import type { LoadedTest } from '@/components/domain/test-loader';
 import { Notice } from '@/components/ui/notice';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
+import { findProbeGap } from '@/modules/analysis/assessment/survey-assessment';
 import type { Coordinates } from '@/modules/model/position';
-import { isGradableSample } from '@/modules/model/survey-events';
 import { getDriveMode, type RouteSurvey } from '@/modules/model/test-record';
 
 import { DegradedSegmentList } from './degraded-segment-list';
@@ -21,7 +21,7 @@ export type RouteSectionProps = LoadedTest<RouteSurvey> & {
 /** Holds the graph's selection, so that dragging over the graph re-renders nothing below. */
 function RouteOverview({ test, events, onShowOnMap }: RouteSectionProps): ReactElement {
   const { mapProps, degradedSegments, selection } = useTestMap({ test, events });
-  const hasProbes = events.some((event) => event.kind === 'sample' && isGradableSample(event));
+  const hasEnoughProbes = findProbeGap(test.surveySummary) === null;
   return (
     <>
       <EmbeddedMap testId={test.id} mapProps={mapProps} />
@@ -35,9 +35,10 @@ function RouteOverview({ test, events, onShowOnMap }: RouteSectionProps): ReactE
       )}
       <SurveySummaryCard test={test} />
       <SurveyLatencyCard test={test} events={events} selection={selection} />
-      {hasProbes && (
+      {(hasEnoughProbes || degradedSegments.length > 0) && (
         <DegradedSegmentList
           segments={degradedSegments}
+          itemName="weak spot"
           onSelect={({ path }) => onShowOnMap(path)}
         />
       )}

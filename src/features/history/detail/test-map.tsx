@@ -4,11 +4,11 @@ import type { LoadedTest } from '@/components/domain/test-loader';
 import { RouteMap, type RouteMapProps } from '@/components/map/route-map';
 import { useFormatters } from '@/hooks/app-context';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
-import {
-  type DegradedSegment,
-  findDegradedSegments,
-} from '@/modules/analysis/outages/degraded-segments';
+import type { DegradedSegment } from '@/modules/analysis/outages/degraded-segments';
+import { listReportedSegments } from '@/modules/analysis/outages/outages';
+import { getTimeShares } from '@/modules/analysis/outages/time-shares';
 import type { Formatters } from '@/modules/format/formatters';
+import { formatTimeShares } from '@/modules/format/time-share-texts';
 import { locateEvent } from '@/modules/location/located-events';
 import { buildRoute, type Route } from '@/modules/map/route';
 import { type Coordinates, hasCoordinates } from '@/modules/model/position';
@@ -36,7 +36,7 @@ const analysesByEvents = new WeakMap<LoadedTest['events'], RouteAnalysis>();
 function getRouteAnalysis({ test, events }: LoadedTest): RouteAnalysis {
   const analysis = analysesByEvents.get(events) ?? {
     route: buildRoute(events),
-    degradedSegments: isRouteSurvey(test) ? findDegradedSegments(test, events) : [],
+    degradedSegments: listReportedSegments(test, events),
   };
   analysesByEvents.set(events, analysis);
   return analysis;
@@ -44,9 +44,8 @@ function getRouteAnalysis({ test, events }: LoadedTest): RouteAnalysis {
 
 function describeMap(test: Test, segmentCount: number, formatters: Formatters): string {
   if (!isRouteSurvey(test)) return 'Map of where this test ran';
-  const { distanceM, gradeShares } = test.surveySummary;
-  const distance = formatters.formatDistance(distanceM).text;
-  const goodShare = formatters.formatPercent(gradeShares?.good ?? null);
+  const distance = formatters.formatDistance(test.surveySummary.distanceM).text;
+  const goodShare = formatTimeShares(formatters, getTimeShares(test.surveySummary)).good;
   return `Map of a ${distance} route: ${goodShare} good, ${segmentCount} weak ${segmentCount === 1 ? 'spot' : 'spots'}`;
 }
 

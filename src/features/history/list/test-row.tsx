@@ -4,15 +4,19 @@ import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Badge } from '@/components/domain/badge';
+import { GRADE_PRESENTATIONS } from '@/components/domain/grade-presentation';
 import { NETWORK_PRESENTATIONS } from '@/components/domain/network-pill';
 import { TEST_TYPE_PRESENTATIONS } from '@/components/domain/test-presentation';
+import { IconLabel } from '@/components/ui/icon-label';
 import { IconTile } from '@/components/ui/icon-tile';
+import { MetricValue } from '@/components/ui/metric';
 import { getTextColor, Text } from '@/components/ui/text';
 import { sizes, spacing, type Tone, useTheme } from '@/components/ui/theme';
 import { Touchable } from '@/components/ui/touchable';
 import { useFormatters } from '@/hooks/app-context';
 import type { Formatters } from '@/modules/format/formatters';
 import { getTestTitle } from '@/modules/format/test-title';
+import { getTestGrade } from '@/modules/history/test-grade';
 import { getTestHeadline } from '@/modules/history/test-headline';
 import { isRouteSurvey, type Test } from '@/modules/model/test-record';
 
@@ -40,11 +44,10 @@ function getStatusBadge({ status }: Test): { label: string; tone: Tone } {
 
 function getSubtitle(test: Test, { formatTime, formatDistance }: Formatters): string {
   const distanceM = isRouteSurvey(test) ? test.surveySummary.distanceM : null;
-  const detail =
-    distanceM === null
-      ? NETWORK_PRESENTATIONS[test.networkType].label
-      : formatDistance(distanceM).text;
-  return `${formatTime(test.startedAt)} · ${detail}`;
+  const networkName = test.carrierOrSsid ?? NETWORK_PRESENTATIONS[test.networkType].label;
+  const parts = [formatTime(test.startedAt), networkName];
+  if (distanceM !== null) parts.push(formatDistance(distanceM).text);
+  return parts.join(' · ');
 }
 
 function SelectionMark({ isSelected }: { isSelected: boolean }): ReactElement {
@@ -61,13 +64,17 @@ export function TestRow({ test, selection, onPress, onDelete }: TestRowProps): R
   const title = getTestTitle(test);
   const subtitle = getSubtitle(test, formatters);
   const headline = getTestHeadline(test, formatters);
+  const grade = getTestGrade(test);
+  const gradeLabels = grade === null ? [] : [GRADE_PRESENTATIONS[grade].label];
   const badge = getStatusBadge(test);
   const isSelecting = selection !== null;
 
   return (
     <Touchable
       role={isSelecting ? 'checkbox' : 'button'}
-      aria-label={[title, headline?.text ?? badge.label, subtitle, sync.label].join(', ')}
+      aria-label={[title, headline?.text ?? badge.label, ...gradeLabels, subtitle, sync.label].join(
+        ', ',
+      )}
       aria-checked={isSelecting ? selection === 'selected' : undefined}
       accessibilityActions={isSelecting ? undefined : ACCESSIBILITY_ACTIONS}
       onAccessibilityAction={onDelete}
@@ -86,27 +93,25 @@ export function TestRow({ test, selection, onPress, onDelete }: TestRowProps): R
         />
       )}
       <View style={styles.content}>
-        <View style={isStacked ? styles.stackedText : styles.text}>
-          <Text variant="bodyStrong" numberOfLines={2}>
+        <View style={isStacked ? styles.stackedLine : styles.line}>
+          <Text variant="bodyStrong" numberOfLines={2} style={!isStacked && styles.leadingText}>
             {title}
           </Text>
-          <View style={styles.subtitleLine}>
-            <Text variant="caption" color="secondary" style={styles.subtitle}>
+          {headline === null ? (
+            <Badge {...badge} />
+          ) : (
+            <MetricValue quantity={headline} variant="bodyStrong" />
+          )}
+        </View>
+        <View style={isStacked ? styles.stackedLine : styles.line}>
+          <View style={[styles.subtitleLine, !isStacked && styles.leadingText]}>
+            <Text variant="caption" color="secondary" numberOfLines={2} style={styles.subtitle}>
               {subtitle}
             </Text>
-            <sync.icon size={14} color={getTextColor(theme, sync.color)} />
+            <sync.icon size={14} color={getTextColor(theme, sync.color)} style={styles.syncIcon} />
           </View>
+          {grade !== null && <IconLabel {...GRADE_PRESENTATIONS[grade]} iconColor={grade} />}
         </View>
-        {headline === null ? (
-          <Badge {...badge} />
-        ) : (
-          <View style={isStacked ? styles.stackedHeadline : styles.headline}>
-            <Text variant="metricSmall">{headline.value}</Text>
-            <Text variant="caption" color="secondary">
-              {headline.unit}
-            </Text>
-          </View>
-        )}
       </View>
     </Touchable>
   );
@@ -121,18 +126,12 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.large,
     paddingVertical: 11,
   },
-  content: {
-    alignItems: 'center',
-    columnGap: spacing.small,
-    flex: 1,
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-  },
+  content: { flex: 1, gap: 2 },
+  line: { alignItems: 'center', columnGap: spacing.small, flexDirection: 'row', flexWrap: 'wrap' },
+  stackedLine: { alignItems: 'flex-start' },
+  leadingText: { flexBasis: 72, flexGrow: 1 },
   selectionMark: { alignItems: 'center', width: sizes.touchTarget },
-  text: { flexBasis: 88, flexGrow: 1 },
-  subtitleLine: { alignItems: 'center', flexDirection: 'row', gap: 6 },
+  subtitleLine: { alignItems: 'center', flexDirection: 'row', gap: spacing.tiny, maxWidth: '100%' },
   subtitle: { flexShrink: 1 },
-  headline: { alignItems: 'flex-end' },
-  stackedText: { width: '100%' },
-  stackedHeadline: { alignItems: 'baseline', flexDirection: 'row', gap: spacing.small },
+  syncIcon: { flexShrink: 0 },
 });

@@ -1,4 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { type ReactElement, useMemo } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
@@ -6,10 +7,12 @@ import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/ui/button';
 import { DiscardChangesGuard } from '@/components/ui/discard-changes-guard';
 import { FormField } from '@/components/ui/form-field';
+import { Notice } from '@/components/ui/notice';
 import { Chip } from '@/components/ui/pill';
 import { Section } from '@/components/ui/section';
 import { spacing } from '@/components/ui/theme';
 import { useFinishedTests } from '@/hooks/use-finished-tests';
+import { useNetworkType } from '@/hooks/use-network-type';
 import { estimateBytesPerHour } from '@/modules/measurement/survey/drive/data-estimate';
 import { listRecentSpotNames, spotFormSchema } from '@/modules/measurement/survey/room/spot-name';
 
@@ -17,6 +20,19 @@ import { useActiveRequest } from '../use-run';
 import { SetupFrame } from './setup-frame';
 import { SurveyInstructions } from './survey-instructions';
 import { useSurveyStart } from './use-survey-start';
+
+function OffWifiNotice(): ReactElement | null {
+  const networkType = useNetworkType();
+  if (networkType === 'wifi' || networkType === 'none') return null;
+  return (
+    <Notice
+      icon={WifiOff}
+      tone="fair"
+      title={networkType === 'cellular' ? 'You’re not on Wi-Fi' : 'You may not be on Wi-Fi'}
+      message="To test your Wi-Fi here, join it first. Spots on other networks are ranked apart."
+    />
+  );
+}
 
 export function RoomSetup(): ReactElement {
   const { canStart, isStarting, startSurvey } = useSurveyStart('room');
@@ -34,6 +50,7 @@ export function RoomSetup(): ReactElement {
 
   return (
     <SetupFrame surveyType="room" bytesPerHour={bytesPerHour}>
+      <OffWifiNotice />
       <FormField
         control={control}
         name="spotName"

@@ -22,8 +22,12 @@ function calculateRatio(part: number, total: number): number {
 export function getConnectionTotals(summary: SurveySummary): ConnectionTotals {
   const { activeDurationMs, probeCount, lostProbeCount } = summary;
   const outageDurationMs = summary.outageDurationMs ?? lostProbeCount * SAMPLE_INTERVAL_MS;
+  const missingProbeCount = Math.max(
+    0,
+    Math.floor(activeDurationMs / SAMPLE_INTERVAL_MS) - probeCount,
+  );
   const unmeasuredDurationMs =
-    summary.unmeasuredDurationMs ?? Math.max(0, activeDurationMs - probeCount * SAMPLE_INTERVAL_MS);
+    summary.unmeasuredDurationMs ?? missingProbeCount * SAMPLE_INTERVAL_MS;
 
   return {
     outageCount: summary.outageCount ?? (lostProbeCount === 0 ? 0 : null),

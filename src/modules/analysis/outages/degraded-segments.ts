@@ -144,3 +144,12 @@ export function findDegradedSegments(
   const points = buildTrack(events.map((event) => convertToGradedEvent(survey, event)));
   return detector.ranges.map((range) => createSegment(points, range));
 }
+
+/** Returns the outages and then the slow segments, each longest first. */
+export function sortBySeverity(segments: readonly DegradedSegment[]): DegradedSegment[] {
+  const getKindRank = ({ kind }: DegradedSegment): number => (kind === 'outage' ? 0 : 1);
+  return [...segments].sort(
+    (first, second) =>
+      getKindRank(first) - getKindRank(second) || second.durationMs - first.durationMs,
+  );
+}

@@ -1,5 +1,6 @@
 import type { GradedSurvey } from '@/modules/grading/grade-window';
 import type { TestEvent } from '@/modules/model/test-event';
+import { isRouteSurvey, type Test } from '@/modules/model/test-record';
 
 import { type DegradedSegment, findDegradedSegments } from './degraded-segments';
 
@@ -20,4 +21,15 @@ export function listOutages(survey: GradedSurvey, events: readonly TestEvent[]):
   return findDegradedSegments(survey, events)
     .filter(({ kind }) => kind === 'outage')
     .map((segment) => ({ ...segment, cause: findCause(segment) }));
+}
+
+/** The segments that screens and exports list. Without a route, only outages, with no geometry. */
+export function listReportedSegments(test: Test, events: readonly TestEvent[]): DegradedSegment[] {
+  if (isRouteSurvey(test)) return findDegradedSegments(test, events);
+  return listOutages(test, events).map((outage) => ({
+    ...outage,
+    lengthM: null,
+    path: [],
+    isPositionEstimated: false,
+  }));
 }

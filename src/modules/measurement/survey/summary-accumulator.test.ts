@@ -109,10 +109,12 @@ describe('a room summary', () => {
   });
 
   it('ranks by grade before median', () => {
-    expect(summarizeSurvey('room', [LOST, LOST, 10, 10, ...repeatEntry(5, 100)])).toMatchObject({
-      worstGrade: 'poor',
-      worstLatencyMs: 10,
-    });
+    expect(summarizeSurvey('room', [LOST, LOST, 10, 10, 10, ...repeatEntry(5, 100)])).toMatchObject(
+      {
+        worstGrade: 'poor',
+        worstLatencyMs: 10,
+      },
+    );
   });
 
   it('has a poor worst without a latency after five replies and five lost probes', () => {

@@ -1,6 +1,6 @@
 import { calculateMedian } from '@/lib/utils/statistics';
 import { collapseWhitespace } from '@/lib/utils/text';
-import { calculateReplyMedianMs } from '@/modules/grading/grade';
+import { calculateWindowMedianMs } from '@/modules/grading/grade';
 import {
   createGradeWindow,
   type GradedSurvey,
@@ -74,7 +74,7 @@ function createGradeTracker(survey: GradedSurvey): GradeTracker {
       totalProbeCount += 1;
       if (grade === 'none' || (grade === 'poor' && latenciesMs.includes(null))) hasFailed = true;
 
-      const latencyMs = grade === 'none' ? null : calculateReplyMedianMs(latenciesMs);
+      const latencyMs = grade === 'none' ? null : calculateWindowMedianMs(latenciesMs);
       last = { grade, latencyMs, probeCount: latenciesMs.length };
       if (best === null || !isWifiLost) best = selectWindow('best', best, last);
       worst = selectWindow('worst', worst, last);

@@ -1,0 +1,76 @@
+import { assessSurvey } from '@/modules/analysis/assessment/survey-assessment';
+import { getConnectionTotals } from '@/modules/analysis/outages/connection-totals';
+import { getTimeShares } from '@/modules/analysis/outages/time-shares';
+import type { Formatters } from '@/modules/format/formatters';
+import { createQuantity, type Quantity } from '@/modules/format/number-formatters';
+import { formatTimeShares } from '@/modules/format/time-share-texts';
+import type { SurveySummary } from '@/modules/model/survey-summary';
+import type { SurveyTest } from '@/modules/model/test-record';
+
+function formatStalls(summary: SurveySummary, { formatInteger }: Formatters): Quantity {
+  const count = formatInteger(summary.stallCount ?? 0);
+  if (summary.wasDataLimitReached) return createQuantity(`${count}+`, 'stalls');
+  return createQuantity(count, summary.stallCount === 1 ? 'stall' : 'stalls');
+}
+
+function formatResponsiveness(test: SurveyTest, formatters: Formatters): Quantity | null {
+  const summary = test.surveySummary;
+  // The median covers only the replies, so it would fall when a slow probe is lost.
+  if (test.type === 'room' && summary.lostProbeCount === 0) {
+    return formatters.formatLatency(summary.medianLatencyMs);
+  }
+  const shares = getTimeShares(summary);
+  return shares && createQuantity(formatTimeShares(formatters, shares).good, 'good');
+}
+
+/** Returns the figure behind the survey's conclusion, or null when it has none. */
+export function getSurveyHeadline(test: SurveyTest, formatters: Formatters): Quantity | null {
+  const { formatDuration, formatInteger, formatPercent, formatSpeed } = formatters;
+  const summary = test.surveySummary;
+  const totals = getConnectionTotals(summary);
+  const formatLoss = (): Quantity => createQuantity(formatPercent(totals.lossRatio), 'no reply');
+  const formatDownload = (): Quantity =>
+    formatSpeed(summary.medianDownMbps, summary.isDownLowerBound);
+  const formatSamples = (count: number | null, unit: string): Quantity =>
+    createQuantity(
+      `${formatInteger(count ?? 0)} of ${formatInteger(summary.speedSampleCount ?? 0)}`,
+      unit,
+    );
+
+  switch (assessSurvey(test).finding) {
+    case 'outage':
+      return totals.outageCount === null
+        ? formatLoss()
+        : createQuantity(formatDuration(totals.outageDurationMs), 'offline');
+    case 'loss':
+      return formatLoss();
+    case 'failedSpeedSamples':
+      return formatSamples(summary.failedSpeedSampleCount, 'failed');
+    case 'stalls':
+      return formatStalls(summary, formatters);
+    case 'lowDownload':
+      return formatDownload();
+    case 'lowUpload': {
+      const { value, unit } = formatSpeed(summary.medianUpMbps, summary.isUpLowerBound);
+      return createQuantity(value, `${unit} up`);
+    }
+    case 'delay':
+      return formatResponsiveness(test, formatters);
+    case 'dataLimit':
+      return createQuantity('Data limit', 'reached');
+    case 'speedUnmeasured':
+      return summary.speedSampleCount
+        ? formatSamples(summary.refusedSpeedSampleCount, 'refused')
+        : createQuantity(formatDuration(summary.activeDurationMs), 'recorded');
+    case 'streamUnmeasured':
+      return createQuantity('No video', 'played');
+    case 'probesUnmeasured':
+      return createQuantity(formatPercent(totals.unmeasuredRatio), 'not measured');
+    case 'tooShort':
+      return null;
+    case 'noProblem':
+      if (summary.medianDownMbps !== null) return formatDownload();
+      if (summary.stallCount !== null) return formatStalls(summary, formatters);
+      return formatResponsiveness(test, formatters);
+  }
+}

@@ -9,6 +9,8 @@ export type LinkConditions = {
   upMbps: number;
   /** Caps both directions, like weak Wi-Fi between the phone and the router. */
   wifiMbps: number;
+  /** Datagrams dropped at random, whatever the rate. */
+  udpLossPercent: number;
   /** To the nearest server. */
   rttMs: number;
   routerRttMs: number;
@@ -23,6 +25,7 @@ export const DEFAULT_LINK_CONDITIONS: LinkConditions = {
   downMbps: 60,
   upMbps: 15,
   wifiMbps: 1000,
+  udpLossPercent: 0,
   rttMs: 12,
   routerRttMs: 2,
   hasGateway: true,

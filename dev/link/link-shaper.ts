@@ -69,7 +69,8 @@ function createLinkShaper(
     sendDatagram: (port, byteCount, deliver) => {
       const { dropsUdp, oneWayDelayMs } = getRoute(getConditions(), port);
       const isQueueFull = busyUntilMs - performance.now() > UDP_QUEUE_MS;
-      if (dropsUdp || isQueueFull || getRateMbps() === 0) return;
+      const isLost = Math.random() * 100 < getConditions().udpLossPercent;
+      if (dropsUdp || isLost || isQueueFull || getRateMbps() === 0) return;
       setTimeout(deliver, reserveCapacityMs(byteCount) + oneWayDelayMs);
     },
   };

@@ -10,6 +10,7 @@ const NUMBER_FIELDS = [
   { key: 'downMbps', label: 'Download (Mbit/s)' },
   { key: 'upMbps', label: 'Upload (Mbit/s)' },
   { key: 'wifiMbps', label: 'Wi-Fi rate (Mbit/s)' },
+  { key: 'udpLossPercent', label: 'UDP loss (%)' },
   { key: 'rttMs', label: 'Server round trip (ms)' },
   { key: 'routerRttMs', label: 'Router round trip (ms)' },
 ] as const;

@@ -19,6 +19,7 @@ export function buildTransferDetails(overrides: Partial<TransferDetails> = {}): 
     loadedRouterRttMs: 5,
     udpTargetMbps: null,
     udpLossRatio: null,
+    udpHalfRateLossRatio: null,
     udpJitterMs: null,
     udpEarlyEndMs: null,
     serverCounts: NO_SERVER_COUNTS,

@@ -67,7 +67,12 @@ export const SPEED_SCENARIOS = {
         udpLossRatio: 0.002,
         udpJitterMs: 0.4,
       }),
-      upload: buildTransferDetails({ udpTargetMbps: 100, udpLossRatio: 0.504, udpJitterMs: 1.9 }),
+      upload: buildTransferDetails({
+        udpTargetMbps: 100,
+        udpLossRatio: 0.504,
+        udpHalfRateLossRatio: 0,
+        udpJitterMs: 1.9,
+      }),
     },
   },
   'speed-lan': {

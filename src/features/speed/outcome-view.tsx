@@ -7,6 +7,7 @@ import { Notice } from '@/components/ui/notice';
 import { Screen } from '@/components/ui/screen';
 import { useServices, useStores } from '@/hooks/app-context';
 import { showErrorToast } from '@/hooks/toasts';
+import { useAppNavigation } from '@/hooks/use-app-navigation';
 import { useNetworkType } from '@/hooks/use-network-type';
 import type { SpeedTestOutcome } from '@/modules/measurement/speed-test/speed-test-store';
 import { mayUseCellularData } from '@/modules/model/network';
@@ -48,13 +49,25 @@ function SaveFailureNotice(): ReactElement {
 export function OutcomeView({ outcome }: { outcome: SpeedTestOutcome }): ReactElement {
   const { speedTestStore } = useStores();
   const { linkOpener } = useServices();
+  const navigation = useAppNavigation();
   const setup = useTestSetup();
+  const { downMbps, upMbps } = outcome.test.speedResult;
+  const canShare = outcome.isSaved && (downMbps !== null || upMbps !== null);
   const hasMovedToCellular =
     mayUseCellularData(useNetworkType()) && !mayUseCellularData(outcome.test.networkType);
 
+  function openImage(): void {
+    navigation.navigate('ResultImage', { testId: outcome.test.id });
+  }
+
   return (
     <Screen
-      header={<SpeedHeader onClose={() => speedTestStore.getState().dismissOutcome()} />}
+      header={
+        <SpeedHeader
+          onShare={canShare ? openImage : undefined}
+          onClose={() => speedTestStore.getState().dismissOutcome()}
+        />
+      }
       footer={<OutcomeActions outcome={outcome} setup={setup} />}
     >
       {!outcome.isSaved && <SaveFailureNotice />}

@@ -2,6 +2,7 @@ import Router from 'lucide-react-native/icons/router';
 import Timer from 'lucide-react-native/icons/timer';
 import { Fragment, type ReactElement } from 'react';
 
+import { METRIC_EXPLANATIONS } from '@/components/domain/metric-explanations';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { Metric, MetricRow } from '@/components/ui/metric';
@@ -28,15 +29,25 @@ const ROUND_TRIP_PHASES = {
   },
 };
 
-type LiveLatencyProps = { label: string; field: 'latencyMs' | 'loadedLatencyMs' };
+type LiveLatencyProps = {
+  label: string;
+  explanation: string;
+  field: 'latencyMs' | 'loadedLatencyMs';
+};
 
-function LiveLatency({ label, field }: LiveLatencyProps): ReactElement {
-  return <Metric label={label} quantity={useFormatters().formatLatency(useProgress(field))} />;
+function LiveLatency({ field, ...metricProps }: LiveLatencyProps): ReactElement {
+  return <Metric {...metricProps} quantity={useFormatters().formatLatency(useProgress(field))} />;
 }
 
 function LiveDataUse(): ReactElement {
   const bytesUsed = useProgress('bytesUsed') ?? 0;
-  return <Metric label="Data used" quantity={useFormatters().formatBytes(bytesUsed)} />;
+  return (
+    <Metric
+      label="Data used"
+      explanation={METRIC_EXPLANATIONS.dataUsed}
+      quantity={useFormatters().formatBytes(bytesUsed)}
+    />
+  );
 }
 
 /** Renders once per phase. Each live metric subscribes to its own part of the progress. */
@@ -66,8 +77,16 @@ export function RunningView(): ReactElement {
       )}
       <Card>
         <MetricRow>
-          <LiveLatency label="Latency" field="latencyMs" />
-          <LiveLatency label="While busy" field="loadedLatencyMs" />
+          <LiveLatency
+            label="Latency"
+            explanation={METRIC_EXPLANATIONS.latency}
+            field="latencyMs"
+          />
+          <LiveLatency
+            label="While busy"
+            explanation={METRIC_EXPLANATIONS.loadedLatency}
+            field="loadedLatencyMs"
+          />
           <LiveDataUse />
         </MetricRow>
       </Card>

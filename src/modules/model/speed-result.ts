@@ -58,6 +58,9 @@ export const NO_SERVER_COUNTS: ServerCounts = {
   lostDatagramCount: null,
 };
 
+/** From this `udpLossRatio`, which is shown as 1%, a transfer also measures `udpHalfRateLossRatio`. */
+export const MIN_VERIFIED_LOSS_RATIO = 0.0095;
+
 export const transferDetailsSchema = createStoredObjectSchema({
   /** Set when something other than the network limited the speed, which makes it a lower bound. */
   limitedBy: z.enum(['device', 'udpTarget', 'rampUp']).nullable(),
@@ -65,6 +68,8 @@ export const transferDetailsSchema = createStoredObjectSchema({
   loadedRouterRttMs: z.number().nullable(),
   udpTargetMbps: z.number().nullable(),
   udpLossRatio: z.number().nullable(),
+  /** The loss at half the delivered rate, where the test cannot have filled the link. */
+  udpHalfRateLossRatio: z.number().nullable().default(null),
   udpJitterMs: z.number().nullable(),
   /** How long a UDP transfer ran when it had to end before its duration was over. */
   udpEarlyEndMs: z.number().nullable().default(null),

@@ -2,7 +2,7 @@ import CircleQuestionMark from 'lucide-react-native/icons/circle-question-mark';
 
 import type { ConclusionPresentation } from '@/components/ui/conclusion-banner';
 import type { Activity } from '@/modules/analysis/assessment/activity-thresholds';
-import type { ActivityVerdict, Requirement } from '@/modules/analysis/assessment/activity-verdicts';
+import type { ActivityVerdict } from '@/modules/analysis/assessment/activity-verdicts';
 import type { Bottleneck } from '@/modules/analysis/assessment/bottleneck';
 import type {
   ConnectionConclusion,
@@ -13,7 +13,7 @@ import type { Formatters } from '@/modules/format/formatters';
 
 import { GRADE_PRESENTATIONS } from '../grade-presentation';
 import { ACTIVITY_PRESENTATIONS } from './activity-presentation';
-import { describeGoodLimit, formatMeasurement, METRIC_PRESENTATIONS } from './metric-presentation';
+import { describeGoodLimit, describeValue, formatMeasurement } from './metric-presentation';
 
 const PROBLEM_TITLES: Record<
   MetricKind,
@@ -46,13 +46,6 @@ const INCONCLUSIVE_STYLE = { icon: CircleQuestionMark, tone: 'none' } as const;
 function joinActivities(activities: readonly Activity[]): string {
   const nouns = activities.map((activity) => ACTIVITY_PRESENTATIONS[activity].noun);
   return [...nouns.slice(0, -2), nouns.slice(-2).join(' and ')].join(', ');
-}
-
-function describeValue(formatters: Formatters, requirement: Requirement): string {
-  const { subject } = METRIC_PRESENTATIONS[requirement.metric];
-  return requirement.value === null
-    ? `${subject} wasn’t measured`
-    : `${subject} was ${formatMeasurement(formatters, requirement.metric, requirement)}`;
 }
 
 function describeProblem(

@@ -1,4 +1,5 @@
 import type { Threshold } from '@/modules/analysis/assessment/activity-thresholds';
+import type { Requirement } from '@/modules/analysis/assessment/activity-verdicts';
 import {
   type ConnectionMetric,
   getMetricKind,
@@ -43,4 +44,15 @@ export function describeGoodLimit(
   return getMetricKind(metric) === 'speed'
     ? `${formatters.formatNominalSpeed(goodLimit).text} or more`
     : `under ${formatMeasurement(formatters, metric, { value: goodLimit, isLowerBound: false })}`;
+}
+
+/** A clause such as "Latency was 12 ms", or one that says what was not measured. */
+export function describeValue(formatters: Formatters, requirement: Requirement): string {
+  const { metric, value, grade } = requirement;
+  const { subject } = METRIC_PRESENTATIONS[metric];
+  if (grade === null && metric === 'loss') return 'The connection’s own loss wasn’t fully measured';
+  if (value === null) return `${subject} wasn’t measured`;
+  if (grade === null && getMetricKind(metric) === 'delay')
+    return `${subject} was measured in only one direction`;
+  return `${subject} was ${formatMeasurement(formatters, metric, requirement)}`;
 }

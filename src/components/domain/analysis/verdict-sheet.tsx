@@ -6,22 +6,31 @@ import { ListRow } from '@/components/ui/list-row';
 import { Notice } from '@/components/ui/notice';
 import { Sheet } from '@/components/ui/sheet';
 import { useFormatters } from '@/hooks/app-context';
+import { ACTIVITY_THRESHOLDS } from '@/modules/analysis/assessment/activity-thresholds';
 import type { ActivityVerdict, Requirement } from '@/modules/analysis/assessment/activity-verdicts';
+import { getMetricKind } from '@/modules/analysis/assessment/connection-measurements';
 import type { Formatters } from '@/modules/format/formatters';
 
 import { GradeBadge } from '../badge';
 import { GRADE_PRESENTATIONS } from '../grade-presentation';
 import { ACTIVITY_PRESENTATIONS } from './activity-presentation';
-import { describeGoodLimit, formatMeasurement, METRIC_PRESENTATIONS } from './metric-presentation';
+import {
+  describeGoodLimit,
+  describeValue,
+  formatMeasurement,
+  METRIC_PRESENTATIONS,
+} from './metric-presentation';
 import { getVerdictLabel } from './verdict-row';
 
 function describeDecidingRequirement(formatters: Formatters, requirement: Requirement): string {
   const { metric, value, grade, isDeviceLimited } = requirement;
   const { subject } = METRIC_PRESENTATIONS[metric];
-  if (value === null && isDeviceLimited) {
+  const isMeasuredSpeed = value !== null && getMetricKind(metric) === 'speed';
+  const isMissing = grade === null && !isMeasuredSpeed;
+  if (isMissing && isDeviceLimited) {
     return `This phone couldn’t move data fast enough to keep the connection busy, so ${subject.toLowerCase()} couldn’t be measured. That isn’t a fault of the connection.`;
   }
-  if (value === null) return `${subject} wasn’t measured in this test.`;
+  if (isMissing) return `${describeValue(formatters, requirement)} in this test.`;
 
   const measurement = formatMeasurement(formatters, metric, requirement);
   if (grade === null) {
@@ -49,6 +58,11 @@ function RequirementRow({ requirement }: { requirement: Requirement }): ReactEle
   );
 }
 
+function isLossOmitted({ activity, requirements }: ActivityVerdict): boolean {
+  const isLossRequired = ACTIVITY_THRESHOLDS[activity].some(({ metric }) => metric === 'loss');
+  return isLossRequired && !requirements.some(({ metric }) => metric === 'loss');
+}
+
 type VerdictSheetProps = { verdict: ActivityVerdict; onClose: () => void };
 
 /** Names the requirement that decided `verdict`, and lists the others. */
@@ -73,6 +87,9 @@ export function VerdictSheet({ verdict, onClose }: VerdictSheetProps): ReactElem
         {requirements.map((requirement) => (
           <RequirementRow key={requirement.metric} requirement={requirement} />
         ))}
+        {isLossOmitted(verdict) && (
+          <ListRow title="Loss" value="Not measured" subtitle="A UDP test measures it" />
+        )}
       </ListCard>
     </Sheet>
   );

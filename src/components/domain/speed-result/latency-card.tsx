@@ -6,6 +6,8 @@ import { useFormatters } from '@/hooks/app-context';
 import { getMeasurement } from '@/modules/analysis/assessment/speed-metrics';
 import type { SpeedTest } from '@/modules/model/test-record';
 
+import { METRIC_EXPLANATIONS } from '../metric-explanations';
+
 /** Loaded latency is the maximum of both directions. The router is measured only on Wi-Fi. */
 export function LatencyCard({ test }: { test: SpeedTest }): ReactElement {
   const { speedResult: result, networkType } = test;
@@ -17,11 +19,25 @@ export function LatencyCard({ test }: { test: SpeedTest }): ReactElement {
   return (
     <Card>
       <MetricRow>
-        <Metric label="Latency" quantity={formatLatency(result.latencyMs)} />
-        <Metric label="Jitter" quantity={formatLatency(result.jitterMs)} />
-        {networkType === 'wifi' && <Metric label="Router" quantity={routerRtt} />}
+        <Metric
+          label="Latency"
+          explanation={METRIC_EXPLANATIONS.latency}
+          quantity={formatLatency(result.latencyMs)}
+        />
+        <Metric
+          label="Jitter"
+          explanation={METRIC_EXPLANATIONS.jitter}
+          quantity={formatLatency(result.jitterMs)}
+        />
+        {networkType === 'wifi' && (
+          <Metric label="Router" explanation={METRIC_EXPLANATIONS.routerRtt} quantity={routerRtt} />
+        )}
         {loadedLatencyMs !== null && (
-          <Metric label="While busy" quantity={formatLatency(loadedLatencyMs)} />
+          <Metric
+            label="While busy"
+            explanation={METRIC_EXPLANATIONS.loadedLatency}
+            quantity={formatLatency(loadedLatencyMs)}
+          />
         )}
       </MetricRow>
     </Card>

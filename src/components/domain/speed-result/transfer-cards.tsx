@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Sparkline } from '@/components/charts/throughput-chart';
 import { Card } from '@/components/ui/card';
+import { ExplainedFigure } from '@/components/ui/explained-figure';
 import { MetricValue } from '@/components/ui/metric';
 import { Text } from '@/components/ui/text';
 import { spacing, useTheme } from '@/components/ui/theme';
@@ -15,6 +16,7 @@ import {
   type TransferDirection,
 } from '@/modules/model/speed-result';
 
+import { METRIC_EXPLANATIONS } from '../metric-explanations';
 import { DirectionLabel } from './direction-label';
 import { describeSpeed, DIRECTION_PRESENTATIONS } from './direction-presentation';
 
@@ -37,9 +39,10 @@ function TransferCard({
 
   return (
     <Card style={styles.card}>
-      <View
-        accessible
-        aria-label={`${label}: ${describeSpeed(formatters, speed)}`}
+      <ExplainedFigure
+        label={label}
+        valueText={describeSpeed(formatters, speed)}
+        explanation={METRIC_EXPLANATIONS[direction]}
         style={styles.figures}
       >
         <DirectionLabel direction={direction} variant="label" />
@@ -61,7 +64,7 @@ function TransferCard({
             </Text>
           )}
         </View>
-      </View>
+      </ExplainedFigure>
       {speed.value !== null && points.length > 0 && <Sparkline points={points} color={color} />}
     </Card>
   );

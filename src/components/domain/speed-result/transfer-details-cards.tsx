@@ -13,6 +13,7 @@ import {
 } from '@/modules/model/speed-result';
 import type { SpeedTest } from '@/modules/model/test-record';
 
+import { METRIC_EXPLANATIONS } from '../metric-explanations';
 import { DirectionLabel } from './direction-label';
 
 type TransferDetailsCardProps = {
@@ -56,13 +57,32 @@ export function UdpCard({ result }: { result: SpeedResult }): ReactElement {
   return (
     <TransferDetailsCard
       title="UDP"
-      footnote="A target above the connection’s speed causes loss by itself."
+      footnote="A target above the connection’s speed causes loss by itself, which the verdicts don’t count."
       result={result}
       renderMetrics={(details) => (
         <MetricRow>
-          <Metric label="Loss" quantity={{ value: formatPercent(details.udpLossRatio) }} />
-          <Metric label="UDP jitter" quantity={formatLatency(details.udpJitterMs)} />
-          <Metric label="Target" quantity={formatSpeed(details.udpTargetMbps)} />
+          <Metric
+            label="Loss"
+            explanation={METRIC_EXPLANATIONS.loss}
+            quantity={{ value: formatPercent(details.udpLossRatio) }}
+          />
+          {details.udpHalfRateLossRatio !== null && (
+            <Metric
+              label="At half speed"
+              explanation="The loss that remained at half the speed, which is the connection’s own and counts against calls and games."
+              quantity={{ value: formatPercent(details.udpHalfRateLossRatio) }}
+            />
+          )}
+          <Metric
+            label="UDP jitter"
+            explanation={METRIC_EXPLANATIONS.udpJitter}
+            quantity={formatLatency(details.udpJitterMs)}
+          />
+          <Metric
+            label="Target"
+            explanation={METRIC_EXPLANATIONS.udpTarget}
+            quantity={formatSpeed(details.udpTargetMbps)}
+          />
         </MetricRow>
       )}
     />
@@ -78,9 +98,17 @@ export function LoadedLatencyCard({ test }: { test: SpeedTest }): ReactElement {
       result={test.speedResult}
       renderMetrics={(details) => (
         <MetricRow>
-          <Metric label="To the server" quantity={formatLatency(details.loadedLatencyMs)} />
+          <Metric
+            label="To the server"
+            explanation={METRIC_EXPLANATIONS.loadedLatency}
+            quantity={formatLatency(details.loadedLatencyMs)}
+          />
           {test.networkType === 'wifi' && (
-            <Metric label="To the router" quantity={formatLatency(details.loadedRouterRttMs)} />
+            <Metric
+              label="To the router"
+              explanation={METRIC_EXPLANATIONS.loadedRouterRtt}
+              quantity={formatLatency(details.loadedRouterRttMs)}
+            />
           )}
         </MetricRow>
       )}

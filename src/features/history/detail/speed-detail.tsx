@@ -2,6 +2,7 @@ import { Fragment, type ReactElement } from 'react';
 
 import { ThroughputChart } from '@/components/charts/throughput-chart';
 import { SpeedAssessmentCard } from '@/components/domain/analysis/speed-assessment-card';
+import { SpeedConclusionBanner } from '@/components/domain/analysis/speed-conclusion-banner';
 import { DirectionLabel } from '@/components/domain/speed-result/direction-label';
 import { LatencyCard } from '@/components/domain/speed-result/latency-card';
 import { SpeedResultCards } from '@/components/domain/speed-result/speed-result-cards';
@@ -39,6 +40,7 @@ export function SpeedDetail({ test, events }: LoadedTest<SpeedTest>): ReactEleme
   const hasSpeed = result.downMbps !== null || result.upMbps !== null;
   return (
     <>
+      {test.failureReason === null && <SpeedConclusionBanner test={test} />}
       {hasSpeed && <SpeedResultCards test={test} />}
       {!hasSpeed && result.latencyMs !== null && <LatencyCard test={test} />}
       {test.status === 'completed' && <SpeedAssessmentCard result={result} />}

@@ -11,7 +11,7 @@ import {
 
 export type VerdictGrade = Exclude<Grade, 'none'>;
 
-/** `grade` is null when the value was not measured, or is a lower bound short of good. */
+/** `grade` is null when the value was not measured, or is a lower bound that leaves the grade open. */
 export type Requirement = Threshold &
   Measurement & { grade: VerdictGrade | null; isDeviceLimited: boolean };
 
@@ -28,30 +28,39 @@ function meetsLimit(metric: ConnectionMetric, value: number, limit: number): boo
   return getMetricKind(metric) === 'speed' ? value >= limit : value < limit;
 }
 
-/** Returns the lowest grade that is possible given `value`, which is `poor` for null. */
-function getGuaranteedGrade(threshold: Threshold, value: number | null): VerdictGrade {
-  const { metric, goodLimit, fairLimit } = threshold;
-  if (value === null || !meetsLimit(metric, value, fairLimit)) return 'poor';
+function gradeValue({ metric, goodLimit, fairLimit }: Threshold, value: number): VerdictGrade {
+  if (!meetsLimit(metric, value, fairLimit)) return 'poor';
   return meetsLimit(metric, value, goodLimit) ? 'good' : 'fair';
 }
 
+function gradeMeasurement(
+  threshold: Threshold,
+  { value, isLowerBound }: Measurement,
+): VerdictGrade | null {
+  if (value === null) return null;
+  const grade = gradeValue(threshold, value);
+  return isLowerBound && grade !== gradeValue(threshold, Infinity) ? null : grade;
+}
+
+/** Returns the lowest grade that `requirement` could have. */
+export function getGuaranteedGrade(requirement: Requirement): VerdictGrade {
+  const { metric, value, grade } = requirement;
+  if (value !== null && getMetricKind(metric) === 'speed') return gradeValue(requirement, value);
+  return grade ?? 'poor';
+}
+
 /** Returns null when `measurements` omits the metric of `threshold`. */
-export function gradeRequirement(
+function gradeRequirement(
   threshold: Threshold,
   measurements: ConnectionMeasurements,
 ): Requirement | null {
   const measurement = readMetric(measurements, threshold.metric);
   if (measurement === null) return null;
-  const { value, isLowerBound } = measurement;
-  const grade = getGuaranteedGrade(threshold, value);
-  const couldBeBetter = value === null || (isLowerBound && grade !== 'good');
-  const isDeviceLimited = measurements.deviceLimitedMetrics?.includes(threshold.metric) ?? false;
   return {
     ...threshold,
-    value,
-    isLowerBound,
-    isDeviceLimited,
-    grade: couldBeBetter ? null : grade,
+    ...measurement,
+    isDeviceLimited: measurements.deviceLimitedMetrics?.includes(threshold.metric) ?? false,
+    grade: gradeMeasurement(threshold, measurement),
   };
 }
 
@@ -63,8 +72,8 @@ function calculateMarginRatio({ metric, value, goodLimit }: Requirement): number
 
 /** A graded requirement takes precedence over an ungraded one that cannot be worse. */
 export function selectWeakerRequirement(first: Requirement, second: Requirement): Requirement {
-  const firstRank = GRADES.indexOf(getGuaranteedGrade(first, first.value));
-  const secondRank = GRADES.indexOf(getGuaranteedGrade(second, second.value));
+  const firstRank = GRADES.indexOf(getGuaranteedGrade(first));
+  const secondRank = GRADES.indexOf(getGuaranteedGrade(second));
   if (firstRank !== secondRank) return firstRank > secondRank ? first : second;
   if (first.grade !== second.grade) return first.grade === null ? second : first;
   return calculateMarginRatio(first) <= calculateMarginRatio(second) ? first : second;

@@ -1,4 +1,5 @@
-import { gradeRequirement, type Requirement } from './activity-verdicts';
+import { type Requirement, selectWeakerRequirement } from './activity-verdicts';
+import { concludeConnection } from './connection-conclusion';
 import { type ConnectionMeasurements, getMetricKind } from './connection-measurements';
 
 /** Two tests from one position rarely differ by this factor. */
@@ -7,16 +8,17 @@ const MIN_IMPROVEMENT_FACTOR = 1.5;
 export type Bottleneck = {
   location: 'wifi' | 'connection' | 'both' | 'unknown';
   original: Requirement;
-  /** The same requirement beside the router; null when its metric was omitted there. */
+  /** The weakest requirement on the same metric beside the router; null when omitted there. */
   reference: Requirement | null;
 };
 
 function getLocation(original: Requirement, reference: Requirement): Bottleneck['location'] {
   if (original.value === null || reference.value === null) return 'unknown';
-  const improvementFactor =
-    getMetricKind(original.metric) === 'speed'
-      ? reference.value / original.value
-      : original.value / reference.value;
+  const isSpeed = getMetricKind(original.metric) === 'speed';
+  if (reference.isLowerBound && !isSpeed) return 'unknown';
+  const improvementFactor = isSpeed
+    ? reference.value / original.value
+    : original.value / reference.value;
   if (improvementFactor >= MIN_IMPROVEMENT_FACTOR)
     return reference.grade === 'poor' ? 'both' : 'wifi';
   return reference.grade === null || reference.grade === 'good' ? 'unknown' : 'connection';
@@ -27,10 +29,10 @@ export function locateBottleneck(
   original: Requirement,
   referenceMeasurements: ConnectionMeasurements,
 ): Bottleneck {
-  const reference = gradeRequirement(original, referenceMeasurements);
-  return {
-    location: reference === null ? 'unknown' : getLocation(original, reference),
-    original,
-    reference,
-  };
+  const requirements = concludeConnection(referenceMeasurements)
+    .verdicts.flatMap((verdict) => verdict.requirements)
+    .filter(({ metric }) => metric === original.metric);
+  if (requirements.length === 0) return { location: 'unknown', original, reference: null };
+  const reference = requirements.reduce(selectWeakerRequirement);
+  return { location: getLocation(original, reference), original, reference };
 }

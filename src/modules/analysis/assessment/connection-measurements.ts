@@ -20,7 +20,7 @@ export type ConnectionMeasurements = {
   lossRatio?: number | null;
   loadedLatencyMs?: number | null;
   jitterMs?: number | null;
-  /** The speeds that may be higher than measured. */
+  /** The values that may be higher than measured. */
   lowerBoundMetrics?: readonly ConnectionMetric[];
   /** The values that the phone's own limit capped or prevented. */
   deviceLimitedMetrics?: readonly ConnectionMetric[];

@@ -1,13 +1,11 @@
 import {
   type Measurement,
   type SpeedResult,
-  type TransferDetails,
   type TransferDirection,
   getTransferSpeed,
+  listDirections,
+  MIN_VERIFIED_LOSS_RATIO,
 } from '@/modules/model/speed-result';
-
-/** A transfer that adds this much latency has filled the link's queue. */
-const FULL_QUEUE_MIN_DELAY_MS = 20;
 
 export const SPEED_METRICS = ['download', 'upload', 'latency', 'loadedLatency', 'jitter'] as const;
 export type SpeedMetric = (typeof SPEED_METRICS)[number];
@@ -38,18 +36,25 @@ export function isDeviceLimitedMetric(result: SpeedResult, metric: SpeedMetric):
   return metric === 'loadedLatency' && limits.includes('device');
 }
 
-function isLossCausedByTest(result: SpeedResult, details: TransferDetails): boolean {
-  const { limitedBy, loadedLatencyMs } = details;
-  if (limitedBy === 'device') return true;
-  if (loadedLatencyMs === null || result.latencyMs === null) return false;
-  const isQueueFull = loadedLatencyMs - result.latencyMs >= FULL_QUEUE_MIN_DELAY_MS;
-  return isQueueFull && result.udpTargetMbps !== null;
+/** UDP loss without what the test's own rate caused; null when the two cannot be separated. */
+export function getDirectionLossRatio(
+  result: SpeedResult,
+  direction: TransferDirection,
+): number | null {
+  const details = result[direction];
+  if (details === null || details.udpLossRatio === null) return null;
+  const { udpLossRatio, udpHalfRateLossRatio, limitedBy } = details;
+  if (udpHalfRateLossRatio !== null) return Math.min(udpLossRatio, udpHalfRateLossRatio);
+
+  const isFixedTargetMissed = result.udpTargetMbps !== null && limitedBy === null;
+  const mayExceedCapacity = isFixedTargetMissed || limitedBy === 'device';
+  return mayExceedCapacity && udpLossRatio >= MIN_VERIFIED_LOSS_RATIO ? null : udpLossRatio;
 }
 
-/** The higher UDP loss of the two directions, without loss that the test's own rate caused. */
+/** The higher `getDirectionLossRatio` of the two directions. */
 export function getLinkLossRatio(result: SpeedResult): number | null {
-  const lossRatios = [result.download, result.upload].flatMap((details) =>
-    details === null || isLossCausedByTest(result, details) ? [] : (details.udpLossRatio ?? []),
+  const lossRatios = listDirections(result).flatMap(
+    (direction) => getDirectionLossRatio(result, direction) ?? [],
   );
   return lossRatios.length === 0 ? null : Math.max(...lossRatios);
 }

@@ -40,6 +40,7 @@ export type TransferResult = Omit<TransferDetails, 'loadedLatencyMs' | 'loadedRo
 export const NO_UDP_DETAILS = {
   udpTargetMbps: null,
   udpLossRatio: null,
+  udpHalfRateLossRatio: null,
   udpJitterMs: null,
   udpEarlyEndMs: null,
 };

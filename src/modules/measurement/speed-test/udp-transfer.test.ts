@@ -51,6 +51,10 @@ describe.each([
     });
   });
 
+  it('has no loss at half the delivered rate when the target caused the loss', async () => {
+    expect((await runOnLink(1, 5)).udpHalfRateLossRatio).toBe(0);
+  });
+
   it('has no loaded latency when most of the handshakes would be lost', async () => {
     expect((await runOnLink(1, 5)).loadedLatencyMs).toBeNull();
   });
@@ -77,6 +81,13 @@ describe.each([
 });
 
 describe('a UDP test', () => {
+  it('still has random loss at half the delivered rate', async () => {
+    const { runTest, sockets } = createSpeedTestHarness();
+    addRandomDownloadLoss(sockets, 0.15, 1);
+    const { result } = await runTest({ mode: 'udp', direction: 'download', udpTargetMbps: 5 });
+    expect(result.download?.udpHalfRateLossRatio).toBeCloseTo(0.15, 1);
+  });
+
   it('divides the target among the streams', async () => {
     const { runTest, server } = createSpeedTestHarness();
     await runTest({ mode: 'udp', direction: 'download', udpTargetMbps: 2, streamCount: 4 });

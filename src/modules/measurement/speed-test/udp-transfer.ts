@@ -1,6 +1,7 @@
 import { sum } from 'simple-statistics';
 
 import {
+  MIN_VERIFIED_LOSS_RATIO,
   NO_SERVER_COUNTS,
   type ServerCounts,
   type TransferDirection,
@@ -23,6 +24,7 @@ import { runUdpUpload } from './udp-upload';
 const FULL_DELIVERY_RATIO = 0.95;
 
 const MIN_MEASUREMENT_MS = 2000;
+const HALF_RATE_STEP_DURATION_MS = 1000;
 
 /** At 24% loss each way, only one in nine attempts to open four streams loses no handshake. */
 const MAX_HANDSHAKE_ATTEMPT_COUNT = 30;
@@ -90,14 +92,29 @@ export async function measureUdpTransfer(
     return new Iperf3Error('udpBlocked', client.getEndpoint(), `no ${direction} datagram arrived`);
   }
 
-  async function runSearchStep(targetMbps: number, durationMs: number): Promise<UdpTestResult> {
+  function runStep(targetMbps: number, durationMs: number): Promise<UdpTestResult> {
     const step = { targetMbps, durationMs, idleRttMs };
     // A retry opens one stream, which carries the same bitrate with fewer handshakes to lose.
-    const result = await retryHandshake(dependencies, (attempt) =>
+    return retryHandshake(dependencies, (attempt) =>
       runDirection(dependencies, { ...step, streamCount: attempt === 1 ? streamCount : 1 }),
     );
+  }
+
+  async function runSearchStep(targetMbps: number, durationMs: number): Promise<UdpTestResult> {
+    const result = await runStep(targetMbps, durationMs);
     request.onSearchStep(result.mbps);
     return result;
+  }
+
+  /** Returns null when the step fails, because the transfer's own result is still valid. */
+  async function measureHalfRateLossRatio(deliveredMbps: number): Promise<number | null> {
+    try {
+      const { streams } = await runStep(deliveredMbps / 2, HALF_RATE_STEP_DURATION_MS);
+      return calculateLossRatio(streams, 0);
+    } catch (error) {
+      if (!(error instanceof Iperf3Error) || error.failure === 'aborted') throw error;
+      return null;
+    }
   }
 
   async function runMeasurement({
@@ -113,13 +130,16 @@ export async function measureUdpTransfer(
     );
     if (result.mbps === 0) throw createNoDataError();
 
+    const udpLossRatio = calculateLossRatio(result.streams, result.sentCount);
+    const shouldVerifyLoss = udpLossRatio !== null && udpLossRatio >= MIN_VERIFIED_LOSS_RATIO;
     const targetLimit = result.mbps >= expectedMbps * FULL_DELIVERY_RATIO ? limitedBy : null;
     return {
       mbps: result.mbps,
       points: result.points,
       limitedBy: result.isDeviceLimited ? 'device' : targetLimit,
       udpTargetMbps: targetMbps,
-      udpLossRatio: calculateLossRatio(result.streams, result.sentCount),
+      udpLossRatio,
+      udpHalfRateLossRatio: shouldVerifyLoss ? await measureHalfRateLossRatio(result.mbps) : null,
       udpJitterMs: calculateUdpJitterMs(result.streams),
       udpEarlyEndMs: result.endedEarlyAtMs,
       serverCounts: getServerCounts(direction, result),

@@ -51,3 +51,23 @@ test('servers: form', async ({ page }) => {
   await pressButton(page, 'Remove server');
   await captureState(page, 'server-form-remove');
 });
+
+test('servers: pasted command', async ({ page }) => {
+  await openPicker(page);
+  await pressButton(page, 'Add server');
+  await page
+    .getByLabel('Host')
+    .fill('$ iperf3 -uRc 127.0.0.1 -p 15202 -b 5M -P 12 -t 7 -O 2 --json');
+  await page.getByRole('button', { name: 'Save' }).scrollIntoViewIfNeeded();
+  await captureState(page, 'server-form-command');
+  await pressButton(page, 'Apply options');
+  await captureState(page, 'server-form-command-applied');
+  await pressButton(page, 'Save');
+
+  await pressButton(page, 'Add server');
+  await page.getByLabel('Host').fill('127.0.0.1:15202');
+  await pressButton(page, 'Save');
+  await captureState(page, 'server-form-duplicate');
+  await page.getByLabel('Host').fill('fe80::1');
+  await captureState(page, 'server-form-link-local');
+});

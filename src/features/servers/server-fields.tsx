@@ -1,8 +1,9 @@
-import type { ReactElement } from 'react';
-import type { UseFormReturn } from 'react-hook-form';
+import { type ReactElement, useState } from 'react';
+import { type UseFormReturn, useWatch } from 'react-hook-form';
 import { Platform } from 'react-native';
 
 import { FormField } from '@/components/ui/form-field';
+import { type CommandOptions, parseCommandOptions } from '@/modules/servers/command-options';
 import { formatPortRange, parseServerAddress } from '@/modules/servers/server-address';
 import {
   DEFAULT_PORT_TEXT,
@@ -10,16 +11,26 @@ import {
   type ServerFormOutput,
 } from '@/modules/servers/server-form';
 
+import { CommandOffer } from './command-offer';
+
 type ServerFieldsProps = {
   form: UseFormReturn<ServerFormInput, unknown, ServerFormOutput>;
   onSubmit: () => void;
 };
 
 export function ServerFields({ form, onSubmit }: ServerFieldsProps): ReactElement {
+  const addressText = useWatch({ control: form.control, name: 'address' });
+  // Keeps the offer after the field's command has been replaced by its host.
+  const [replacedCommand, setReplacedCommand] = useState<CommandOptions | null>(null);
+  const command = parseServerAddress(addressText).isValid
+    ? (parseCommandOptions(addressText) ?? replacedCommand)
+    : null;
+
   /** Parses the address field, and writes its host and port range to their own fields. */
   function splitAddressIntoFields(): void {
     const address = parseServerAddress(form.getValues('address'));
     if (!address.isValid) return;
+    setReplacedCommand(command);
     const { host, portRange } = address.value;
     const updateOptions = { shouldDirty: true, shouldValidate: true };
     form.setValue('address', host, updateOptions);
@@ -64,6 +75,7 @@ export function ServerFields({ form, onSubmit }: ServerFieldsProps): ReactElemen
         enterKeyHint="done"
         onSubmitEditing={onSubmit}
       />
+      {command !== null && <CommandOffer {...command} />}
     </>
   );
 }

@@ -47,6 +47,53 @@ describe('server form', () => {
     expect(screen.getByRole('alert')).toHaveTextContent(message);
   });
 
+  it('applies the options of a pasted command after its host has replaced it', async () => {
+    await renderForm('Add server');
+    await enterText('Host', 'iperf3 -Rc office.test -P 2 -t 7');
+    await fireEventAsync(screen.getByLabelText('Host'), 'endEditing');
+    await pressButton('Apply options');
+    await pressButton('Save');
+    await pressButton('Back');
+    expect(screen.getByText('TCP · 2 streams · 7 s · Download only')).toBeOnTheScreen();
+  });
+
+  it('names the flags that it cannot apply', async () => {
+    await renderForm('Add server');
+    await enterText('Host', 'iperf3 -c office.test -w 2M --bidir');
+    expect(screen.getByText('-w, --bidir: Wayping has no such option.')).toBeOnTheScreen();
+  });
+
+  it('refuses a server that is already in the list', async () => {
+    await renderForm('Add server');
+    await enterText('Host', 'NAS.test:5201');
+    await pressButton('Save');
+    expect(screen.getByRole('alert')).toHaveTextContent('You already have this server, as “NAS”.');
+  });
+
+  it('clears the search when a server is added', async () => {
+    await renderForm('Add server');
+    await pressButton('Back');
+    await enterText('Search servers', 'Atlantis');
+    await pressButton('Add server');
+    await enterText('Host', 'office.test');
+    await pressButton('Save');
+    expect(screen.getByLabelText('Search servers')).toHaveDisplayValue('');
+  });
+
+  it('clears the failure of a server that is corrected', async () => {
+    const { services } = createSpeedPhone();
+    storeSettings(services, { customServers: [NAS], selectedServerId: NAS.id });
+    await renderApp(services);
+    await pressButton(/^Start/);
+    await advanceTime(20_000);
+    await pressButton('All servers');
+    await pressButton('Edit NAS');
+    await enterText('Port', '5300');
+    await pressButton('Save');
+    await pressButton('Back');
+    expect(screen.getByRole('button', { name: /^Start/ })).toBeOnTheScreen();
+  });
+
   it('replaces an edited server', async () => {
     await renderForm('Edit NAS');
     await enterText('Port', '5300');

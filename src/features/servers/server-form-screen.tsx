@@ -12,16 +12,19 @@ import { useServices, useStores } from '@/hooks/app-context';
 import type { ScreenProps } from '@/hooks/use-app-navigation';
 import {
   createCustomServer,
+  findDuplicateServer,
   removeCustomServer,
   saveCustomServer,
 } from '@/modules/servers/custom-servers';
 import { createServerFormInput, serverFormSchema } from '@/modules/servers/server-form';
 
 import { ServerFields } from './server-fields';
+import { useUpdateServers } from './use-update-servers';
 
 export function ServerFormScreen({ navigation, route }: ScreenProps<'ServerForm'>): ReactElement {
   const { createId } = useServices();
   const { settingsStore } = useStores();
+  const updateServers = useUpdateServers();
   const [server] = useState(() =>
     settingsStore.getState().settings.customServers.find(({ id }) => id === route.params.serverId),
   );
@@ -38,16 +41,23 @@ export function ServerFormScreen({ navigation, route }: ScreenProps<'ServerForm'
   }, [isFinished, navigation]);
 
   const saveServer = form.handleSubmit((fields) => {
-    const { settings, updateSettings } = settingsStore.getState();
-    updateSettings(
-      saveCustomServer(settings, createCustomServer(server?.id ?? createId(), fields)),
-    );
+    const { settings } = settingsStore.getState();
+    const newServer = createCustomServer(server?.id ?? createId(), fields);
+    const duplicate = findDuplicateServer(settings.customServers, newServer);
+    if (duplicate !== null) {
+      form.setError(
+        'address',
+        { message: `You already have this server, as “${duplicate.name}”.` },
+        { shouldFocus: true },
+      );
+      return;
+    }
+    updateServers(saveCustomServer(settings, newServer));
     setIsFinished(true);
   });
 
   function removeServer(serverId: string): void {
-    const { settings, updateSettings } = settingsStore.getState();
-    updateSettings(removeCustomServer(settings, serverId));
+    updateServers(removeCustomServer(settingsStore.getState().settings, serverId));
     setIsConfirmingRemoval(false);
     setIsFinished(true);
   }

@@ -11,7 +11,6 @@ import { StackHeader } from '@/components/ui/screen-header';
 import { SearchField } from '@/components/ui/search-field';
 import { Section } from '@/components/ui/section';
 import { StateView } from '@/components/ui/state-view';
-import { useStores } from '@/hooks/app-context';
 import type { ScreenProps } from '@/hooks/use-app-navigation';
 import { useNetworkType } from '@/hooks/use-network-type';
 import { useSelectedServer } from '@/hooks/use-selected-server';
@@ -21,6 +20,7 @@ import type { Server } from '@/modules/model/server';
 import { createServerMatcher } from '@/modules/servers/server-search';
 
 import { ServerRow } from './server-row';
+import { useUpdateServers } from './use-update-servers';
 
 function getSectionTitle({ builtIn, continent }: Server): string {
   return builtIn ? (continent ?? 'Elsewhere') : 'Your servers';
@@ -28,10 +28,16 @@ function getSectionTitle({ builtIn, continent }: Server): string {
 
 /** Rows are not sorted by latency, because a probe result could reorder them during a tap. */
 export function ServerPickerScreen({ navigation }: ScreenProps<'ServerPicker'>): ReactElement {
-  const { settingsStore, speedTestStore } = useStores();
+  const updateServers = useUpdateServers();
   const [query, setQuery] = useState('');
   const isOffline = useNetworkType() === 'none';
   const { builtInServers, customServers } = useServers();
+  // The search could hide a server that was just added or edited.
+  const [searchedServers, setSearchedServers] = useState(customServers);
+  if (searchedServers !== customServers) {
+    setSearchedServers(customServers);
+    setQuery('');
+  }
   const selectedServerId = useSelectedServer().server.id;
   const matchesQuery = createServerMatcher(query);
   const rows = useServerProbes([...customServers, ...builtInServers]).filter(({ server }) =>
@@ -42,13 +48,10 @@ export function ServerPickerScreen({ navigation }: ScreenProps<'ServerPicker'>):
 
   const selectServer = useCallback(
     (server: Server) => {
-      settingsStore.getState().updateSettings({ selectedServerId: server.id });
-      // The previous server's failure no longer applies, so Speed returns to its Start button.
-      const { outcome, dismissOutcome } = speedTestStore.getState();
-      if (outcome?.isSaved) dismissOutcome();
+      updateServers({ selectedServerId: server.id });
       navigation.goBack();
     },
-    [navigation, settingsStore, speedTestStore],
+    [navigation, updateServers],
   );
 
   return (

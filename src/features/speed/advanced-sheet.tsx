@@ -24,13 +24,19 @@ function listSteps({ min, max }: { min: number; max: number }, step: number): nu
   return Array.from({ length: (max - min) / step + 1 }, (_, index) => min + index * step);
 }
 
+/** A pasted iperf3 command can set a value between two steps. */
+function includeStep(steps: readonly number[], value: number | null): readonly number[] {
+  if (value === null || steps.includes(value)) return steps;
+  return [...steps, value].sort((first, second) => first - second);
+}
+
 const MODE_HINTS = {
   tcp: 'How web pages and downloads travel.',
   udp: 'How calls and games travel. Also shows loss.',
 };
 const STREAM_COUNTS = listSteps(STREAM_COUNT_RANGE, 1);
 const DURATIONS_S = listSteps(DURATION_RANGE_S, 5);
-const UDP_TARGETS_MBPS = [null, 1, 2, 5, 10, 20, 50, 100, 200, 500, 1000];
+const UDP_TARGETS_MBPS = [1, 2, 5, 10, 20, 50, 100, 200, 500, 1000];
 
 type AdvancedSheetProps = { server: Server; onClose: () => void };
 
@@ -66,7 +72,7 @@ export function AdvancedSheet({ server, onClose }: AdvancedSheetProps): ReactEle
         <Stepper
           title="UDP target"
           hint="The rate to send at. Auto finds what the link carries."
-          values={UDP_TARGETS_MBPS}
+          values={[null, ...includeStep(UDP_TARGETS_MBPS, options.udpTargetMbps)]}
           selectedValue={options.udpTargetMbps}
           formatValue={(mbps) => (mbps === null ? 'Auto' : formatNominalSpeed(mbps).text)}
           onChange={(udpTargetMbps) => updateOptions({ udpTargetMbps })}
@@ -92,7 +98,7 @@ export function AdvancedSheet({ server, onClose }: AdvancedSheetProps): ReactEle
       <Stepper
         title="Duration"
         hint="In total. Longer is steadier, and uses more data."
-        values={DURATIONS_S}
+        values={includeStep(DURATIONS_S, options.durationS)}
         selectedValue={options.durationS}
         formatValue={(durationS) => `${durationS} s`}
         onChange={(durationS) => updateOptions({ durationS })}

@@ -15,6 +15,8 @@ export type TimeFormatters = {
   formatElapsedTime: (elapsedMs: number) => string;
   /** "0.8 s", "3 min 38 s" or "2 h 5 min". */
   formatDuration: (durationMs: number) => string;
+  /** "2–2.5 s". */
+  formatSecondsRange: (startMs: number, endMs: number) => string;
 };
 
 function splitSeconds(totalSeconds: number): { hours: number; minutes: number; seconds: number } {
@@ -63,6 +65,9 @@ export function createTimeFormatters({ languageTag, uses24HourClock }: Locale): 
         ? `${minutes}:${padTwoDigits(seconds)}`
         : `${hours}:${padTwoDigits(minutes)}:${padTwoDigits(seconds)}`;
     },
+
+    formatSecondsRange: (startMs, endMs) =>
+      `${secondsFormat.format(startMs / 1000)}–${secondsFormat.format(endMs / 1000)} s`,
 
     formatDuration: (durationMs) => {
       if (durationMs < 10_000) return `${secondsFormat.format(durationMs / 1000)} s`;

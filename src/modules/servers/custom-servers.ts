@@ -1,9 +1,10 @@
 import type { Server } from '@/modules/model/server';
 import type { Settings } from '@/modules/model/settings';
 
+import { createAddressKey } from './server-address';
 import type { ServerFormOutput } from './server-form';
 
-type ServerSettings = Pick<Settings, 'customServers' | 'selectedServerId'>;
+export type ServerSettings = Pick<Settings, 'customServers' | 'selectedServerId'>;
 
 export function createCustomServer(id: string, fields: ServerFormOutput): Server {
   return {
@@ -15,6 +16,17 @@ export function createCustomServer(id: string, fields: ServerFormOutput): Server
     supportsUdp: true,
     builtIn: false,
   };
+}
+
+/** Returns another server with the address that `server` is about to get, or null. */
+export function findDuplicateServer(
+  customServers: readonly Server[],
+  server: Server,
+): Server | null {
+  const addressKey = createAddressKey(server);
+  const matches = customServers.filter((other) => createAddressKey(other) === addressKey);
+  // Stored duplicates can still be renamed.
+  return matches.some(({ id }) => id === server.id) ? null : (matches[0] ?? null);
 }
 
 /** Replaces the server with the same id, or adds `server` and selects it. */

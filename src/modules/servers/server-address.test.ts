@@ -18,6 +18,8 @@ describe('parseServerAddress', () => {
     ['2001:DB8::1', '2001:db8::1'],
     ['2001:db8::1:5202', '2001:db8::1:5202'],
     ['[2001:db8::1]', '2001:db8::1'],
+    ['fe80::1%en0', 'fe80::1%en0'],
+    ['iperf3 -Rc iperf.example', 'iperf.example'],
     ['iperf3 -c iperf.example -P 4', 'iperf.example'],
   ])('reads %j as a host without a port', (text, host) => {
     expect(parseServerAddress(text)).toEqual({ isValid: true, value: { host, portRange: null } });
@@ -32,6 +34,8 @@ describe('parseServerAddress', () => {
     ['HTTPS://host:5202/path?query#fragment', 'host', 5202, 5202],
     ['[2001:db8::1]:5202', '2001:db8::1', 5202, 5202],
     ['iperf3 -c host -p 5201-5210', 'host', 5201, 5210],
+    ['iperf3 -c host -Rp 5202', 'host', 5202, 5202],
+    ['iperf3 -R4c host -up5202', 'host', 5202, 5202],
     ['IPERF3 -C HOST -P 5202', 'host', 5202, 5202],
     ['$ iperf3 -P 8 -p5202 -R -c host', 'host', 5202, 5202],
     ['iperf3.exe --client=host --port 5202', 'host', 5202, 5202],
@@ -55,6 +59,9 @@ describe('parseServerAddress', () => {
     ['192.168.1', 'invalidIpAddress'],
     ['192.168.1.256', 'invalidIpAddress'],
     ['2001:db8:::1', 'invalidIpAddress'],
+    ['fe80::1', 'missingZone'],
+    ['[FE80::1]:5201', 'missingZone'],
+    ['-computer', 'invalidHostName'],
     ['host:0', 'invalidPort'],
     ['host:65536', 'invalidPort'],
     ['host:http', 'invalidPort'],

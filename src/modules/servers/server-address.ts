@@ -1,16 +1,14 @@
 import { IPv4, IPv6 } from 'ipaddr.js';
 
-import { normalizeCharacters } from '@/lib/utils/text';
 import { type PortRange, portRangeSchema, type Server } from '@/modules/model/server';
 import { MAX_PORT_COUNT } from '@/modules/network/iperf3/ports';
+
+import { parseIperf3Commands } from './iperf3-command';
+import { normalizePastedText } from './pasted-text';
 
 const MAX_INPUT_LENGTH = 1000;
 const MAX_HOST_LENGTH = 253;
 
-const TYPOGRAPHIC_DASH_PATTERN = /[\u2010-\u2015\u2212]/g;
-const QUOTE_PATTERN = /["'`\u2018\u2019\u201c\u201d]/g;
-const CLIENT_OPTION_PATTERN = /\s(?:--?client[\s=]+|-c\s*)(\S+)/;
-const PORT_OPTION_PATTERN = /\s(?:--?port[\s=]+|-p\s*)(\S+)/;
 const URL_PATTERN = /^[a-z][a-z\d+.-]*:\/\/([^/?#]*)/;
 const BRACKETED_HOST_PATTERN = /^\[(.*)\](?::(.*))?$/;
 const HOST_LABEL_PATTERN = /^(?!-)[\w-]{0,62}\w$/;
@@ -23,6 +21,7 @@ export type AddressError =
   | 'hostTooLong'
   | 'invalidHostName'
   | 'invalidIpAddress'
+  | 'missingZone'
   | 'invalidPort'
   | 'descendingPortRange'
   | 'tooManyPorts';
@@ -43,14 +42,6 @@ function rejectValue(error: AddressError): ParseResult<never> {
   return { isValid: false, error };
 }
 
-/** Undoes what keyboards, chat apps and web pages do to an address. */
-function normalizeInput(text: string): string {
-  return normalizeCharacters(text)
-    .replace(QUOTE_PATTERN, '')
-    .replace(TYPOGRAPHIC_DASH_PATTERN, '-')
-    .trim();
-}
-
 function splitHostAndPort(text: string): AddressParts {
   const lowerCaseText = text.toLowerCase();
   const authority = URL_PATTERN.exec(lowerCaseText)?.[1] ?? lowerCaseText.replace(/\/$/, '');
@@ -62,13 +53,18 @@ function splitHostAndPort(text: string): AddressParts {
 }
 
 function splitAddress(text: string): AddressParts {
-  // iperf3's options are case-sensitive (-P is the stream count), unless all text is in capitals.
-  const command = text === text.toUpperCase() ? text.toLowerCase() : text;
-  const clientArgument = CLIENT_OPTION_PATTERN.exec(command)?.[1];
-  if (clientArgument === undefined) return splitHostAndPort(text);
+  const [command] = parseIperf3Commands(text);
+  if (command === undefined) return splitHostAndPort(text);
 
-  const { hostText, portText } = splitHostAndPort(clientArgument);
-  return { hostText, portText: PORT_OPTION_PATTERN.exec(command)?.[1] ?? portText };
+  const { hostText, portText } = splitHostAndPort(command.client);
+  return { hostText, portText: command.port ?? portText };
+}
+
+function parseIpv6Address(host: string): ParseResult<string> {
+  if (!IPv6.isValid(host)) return rejectValue('invalidIpAddress');
+  const address = IPv6.parse(host);
+  const lacksZone = address.range() === 'linkLocal' && !address.zoneId;
+  return lacksZone ? rejectValue('missingZone') : acceptValue(host);
 }
 
 function parseHost(text: string): ParseResult<string> {
@@ -76,9 +72,7 @@ function parseHost(text: string): ParseResult<string> {
   if (host === '') return rejectValue('emptyHost');
   if (/\s/.test(host)) return rejectValue('hostContainsSpace');
   if (host.length > MAX_HOST_LENGTH) return rejectValue('hostTooLong');
-  if (host.includes(':')) {
-    return IPv6.isValid(host) ? acceptValue(host) : rejectValue('invalidIpAddress');
-  }
+  if (host.includes(':')) return parseIpv6Address(host);
   if (NUMERIC_HOST_PATTERN.test(host)) {
     // Devices display 192.168.001.010, which a resolver would read as octal.
     const address = host.split('.').map(Number).join('.');
@@ -92,7 +86,8 @@ function parseHost(text: string): ParseResult<string> {
 
 /** Parses `5201` or `5201-5210`. */
 export function parsePortRange(text: string): ParseResult<PortRange> {
-  const [, firstText, lastText = firstText] = PORT_RANGE_PATTERN.exec(normalizeInput(text)) ?? [];
+  const [, firstText, lastText = firstText] =
+    PORT_RANGE_PATTERN.exec(normalizePastedText(text)) ?? [];
   const portRange = { first: Number(firstText), last: Number(lastText) };
   if (!portRangeSchema.safeParse(portRange).success) return rejectValue('invalidPort');
   if (portRange.last < portRange.first) return rejectValue('descendingPortRange');
@@ -104,7 +99,7 @@ export function parsePortRange(text: string): ParseResult<PortRange> {
 export function parseServerAddress(text: string): ParseResult<ParsedAddress> {
   if (text.length > MAX_INPUT_LENGTH) return rejectValue('hostTooLong');
 
-  const { hostText, portText } = splitAddress(normalizeInput(text));
+  const { hostText, portText } = splitAddress(normalizePastedText(text));
   const host = parseHost(hostText);
   if (!host.isValid) return host;
   if (portText === undefined) return acceptValue({ host: host.value, portRange: null });
@@ -117,6 +112,12 @@ export function parseServerAddress(text: string): ParseResult<ParsedAddress> {
 
 export function formatPortRange({ first, last }: PortRange): string {
   return first === last ? String(first) : `${first}-${last}`;
+}
+
+/** Returns a key that is equal for every notation of the same host and ports. */
+export function createAddressKey({ host, portRange }: Pick<Server, 'host' | 'portRange'>): string {
+  const canonicalHost = IPv6.isValid(host) ? IPv6.parse(host).toNormalizedString() : host;
+  return formatServerAddress({ host: canonicalHost, portRange });
 }
 
 export function formatServerAddress({

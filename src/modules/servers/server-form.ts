@@ -21,6 +21,8 @@ const ERROR_MESSAGES: Record<AddressError, string> = {
   hostTooLong: 'That is too long for a host name.',
   invalidHostName: 'Use letters a–z, digits and hyphens, with single dots between them.',
   invalidIpAddress: 'That isn’t a valid IP address.',
+  missingZone:
+    'An fe80 address works only with this phone’s network interface after it: %en0 on an iPhone, %wlan0 on Android. Or use the server’s other address.',
   invalidPort: 'The port must be a number from 1 to 65535.',
   descendingPortRange: 'Put the lower port first.',
   tooManyPorts: `A range can have up to ${MAX_PORT_COUNT} ports.`,

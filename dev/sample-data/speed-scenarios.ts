@@ -1,4 +1,4 @@
-import type { SpeedResult } from '@/modules/model/speed-result';
+import { NO_SERVER_COUNTS, type SpeedResult } from '@/modules/model/speed-result';
 import type { Test } from '@/modules/model/test-record';
 
 import { buildTransferDetails } from './record-builders';
@@ -22,7 +22,10 @@ export const SPEED_SCENARIOS = {
       downMbps: 492,
       upMbps: 51.3,
       jitterMs: 1.8,
-      download: buildTransferDetails({ loadedLatencyMs: 38 }),
+      download: buildTransferDetails({
+        loadedLatencyMs: 38,
+        serverCounts: { ...NO_SERVER_COUNTS, retransmitCount: 214 },
+      }),
       upload: buildTransferDetails({ loadedLatencyMs: 118 }),
     },
   },
@@ -66,6 +69,7 @@ export const SPEED_SCENARIOS = {
         udpTargetMbps: 100,
         udpLossRatio: 0.002,
         udpJitterMs: 0.4,
+        serverCounts: { ...NO_SERVER_COUNTS, sentDatagramCount: 104_168 },
       }),
       upload: buildTransferDetails({
         udpTargetMbps: 100,

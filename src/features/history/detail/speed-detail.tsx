@@ -14,6 +14,9 @@ import type { ThroughputSeries } from '@/modules/model/speed-result';
 import { filterEvents } from '@/modules/model/test-event';
 import type { SpeedTest } from '@/modules/model/test-record';
 
+import { CommandSection } from './command-section';
+import { IntervalSection } from './interval-section';
+import { ServerCountSection } from './server-count-section';
 import { EmbeddedMap, useTestMap } from './test-map';
 
 const CHART_HEIGHT = 96;
@@ -47,6 +50,9 @@ export function SpeedDetail({ test, events }: LoadedTest<SpeedTest>): ReactEleme
       {series.length > 0 && <ThroughputCard series={series} />}
       <LoadedLatencyCard test={test} />
       <EmbeddedMap testId={test.id} mapProps={mapProps} />
+      <IntervalSection series={series} />
+      <ServerCountSection result={result} />
+      <CommandSection result={result} />
     </>
   );
 }

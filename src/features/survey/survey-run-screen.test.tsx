@@ -21,6 +21,14 @@ describe('coverage run', () => {
     expect(screen.getByLabelText('Distance: 11 m')).toBeOnTheScreen();
   });
 
+  it('shows the loss in place of the latency when loss decides the grade', async () => {
+    const { probeClient } = await startCoverageSurvey();
+    await advanceTime(9000);
+    probeClient.setState({ lossPercent: 100 });
+    await advanceTime(6000);
+    expect(screen.getByLabelText('Latency: 2 of 5 lost')).toBeOnTheScreen();
+  });
+
   it('does not render the map for a tick of the clock', async () => {
     await startCoverageSurvey();
     await advanceTime(4500);

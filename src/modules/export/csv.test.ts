@@ -46,6 +46,14 @@ describe('CSV records', () => {
     });
   });
 
+  it.each([
+    ['sample', { lost: 'true', latency_ms: '' }],
+    ['weak_spot', { weak_spot_kind: 'outage', duration_s: '2' }],
+  ])('counts a cellular reply in a Wi-Fi room as lost in its %s', (recordType, expectedCells) => {
+    const csv = createCsv(buildTest({ type: 'room' }), [buildSample({ networkType: 'cellular' })]);
+    expect(findRow(csv, recordType)).toMatchObject(expectedCells);
+  });
+
   it('leaves a value that was not measured empty', () => {
     const sample = buildSample({ ...UNKNOWN_POSITION, latencyMs: null, lost: true });
     expect(findRow(createCsv(DRIVE, [sample]), 'sample')).toMatchObject({

@@ -7,7 +7,7 @@ import type { FileStore } from '@/modules/storage/file-store';
 import { createCsvSerializer, type CsvDialect } from './csv';
 import { createFileName } from './file-name';
 import { serializeGeoJson } from './geojson';
-import { serializeKml } from './kml';
+import { type KmlFormatters, serializeKml } from './kml';
 
 const ROUTE_FORMATS = {
   geojson: { mimeType: 'application/geo+json', serialize: serializeGeoJson },
@@ -42,7 +42,7 @@ function createCsvFile(
 }
 
 export async function exportTest(
-  fileStore: FileStore,
+  { fileStore, formatters }: { fileStore: FileStore; formatters: KmlFormatters },
   test: Test,
   format: ExportFormat,
 ): Promise<SharedFile> {
@@ -56,7 +56,7 @@ export async function exportTest(
     fileName: createFileName(title, test.startedAt, format),
     mimeType,
     encoding: 'utf8',
-    content: serialize(test, await readEvents(fileStore, test.id)),
+    content: serialize(test, await readEvents(fileStore, test.id), formatters),
   };
 }
 

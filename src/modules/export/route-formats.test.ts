@@ -1,8 +1,11 @@
+import { createFormatters } from '@/modules/format/formatters';
 import { UNKNOWN_POSITION } from '@/modules/model/position';
 import type { Sample } from '@/modules/model/survey-events';
 import type { TestEvent } from '@/modules/model/test-event';
+import type { Test } from '@/modules/model/test-record';
 import { buildProbeSeries } from '@dev/sample-data/probe-series';
-import { buildSample, buildTest } from '@dev/sample-data/record-builders';
+import { buildSample, buildSpeedSample, buildTest } from '@dev/sample-data/record-builders';
+import { DEFAULT_LOCALE } from '@dev/stand-ins/default-locale';
 import { buildTunnelDrive } from '@tests/support/route-overlays';
 
 import { serializeGeoJson } from './geojson';
@@ -11,6 +14,10 @@ import { serializeKml } from './kml';
 const DRIVE = buildTest({ type: 'drive' });
 const PAUSE = { kind: 'pause', timestamp: 0, elapsedMs: 3000, reason: 'user' } as const;
 const OUTAGE_LATENCIES_MS = [20, null, null, null, 20];
+
+function createKml(test: Test, events: TestEvent[]) {
+  return serializeKml(test, events, createFormatters(DEFAULT_LOCALE, 'mbit'));
+}
 
 /** The sample at `index` of a drive that goes south. */
 function buildDriveSample(index: number, overrides: Partial<Sample> = {}) {
@@ -92,32 +99,49 @@ describe('KML', () => {
   const poorSamples = [0, 1].map((index) => buildDriveSample(index, { grade: 'poor' }));
 
   it('writes a line, longitude first', () => {
-    expect(serializeKml(DRIVE, poorSamples)).toContain(
+    expect(createKml(DRIVE, poorSamples)).toContain(
       '<coordinates>-46.6,-23.55 -46.6,-23.5503</coordinates>',
     );
   });
 
   it('draws a poor segment in red', () => {
-    expect(serializeKml(DRIVE, poorSamples)).toMatch(
+    expect(createKml(DRIVE, poorSamples)).toMatch(
       /<Style id="poor">\s*<LineStyle>\s*<color>ff4328d9<.*<styleUrl>#poor</s,
     );
   });
 
   it('names a weak spot by its kind and duration', () => {
-    expect(serializeKml(DRIVE, buildProbeSeries(OUTAGE_LATENCIES_MS))).toContain(
+    expect(createKml(DRIVE, buildProbeSeries(OUTAGE_LATENCIES_MS))).toContain(
       '<name>No connection, 6 s</name>',
     );
   });
 
   it('says that the position of a weak spot in a tunnel is estimated', () => {
-    expect(serializeKml(DRIVE, buildTunnelDrive())).toContain(
+    expect(createKml(DRIVE, buildTunnelDrive())).toContain(
       '<name>No connection, 8 s (position estimated)</name>',
+    );
+  });
+
+  it('formats a long duration as the screen does', () => {
+    expect(createKml(DRIVE, buildProbeSeries(Array(109).fill(null)))).toContain(
+      '<name>No connection, 3 min 38 s</name>',
+    );
+  });
+
+  it.each([
+    ['89.4 Mbit/s', { speedDownMbps: 89.437 }],
+    ['at least 100 Mbit/s', { isDownLowerBound: true }],
+    ['No connection', { speedDownMbps: null, failureReason: 'noConnection' }],
+    ['Not measured', { speedDownMbps: null, failureReason: 'busy' }],
+  ] as const)('names a speed sample "%s"', (expectedName, fields) => {
+    expect(createKml(DRIVE, [buildSample(), buildSpeedSample(fields)])).toContain(
+      `<name>${expectedName}</name>`,
     );
   });
 
   it('names a stall by its duration', () => {
     const stall = { ...buildSample(), kind: 'stall', durationMs: 1500 } as const;
-    expect(serializeKml(DRIVE, [stall])).toContain('<name>Stall, 1.5 s</name>');
+    expect(createKml(DRIVE, [stall])).toContain('<name>Stall, 1.5 s</name>');
   });
 
   it.each([
@@ -125,13 +149,13 @@ describe('KML', () => {
     ['Sala, "São João" 客厅 🏠', 'Sala, &quot;São João&quot; 客厅 🏠'],
     ['a\u0007b', 'ab'],
   ])('writes the name %j as text', (name, expectedXml) => {
-    expect(serializeKml({ ...DRIVE, name }, [])).toContain(`<name>${expectedXml}</name>`);
+    expect(createKml({ ...DRIVE, name }, [])).toContain(`<name>${expectedXml}</name>`);
   });
 });
 
 describe.each([
   ['GeoJSON', serializeGeoJson],
-  ['KML', serializeKml],
+  ['KML', createKml],
 ])('the %s description', (_, serializeRoute) => {
   it('names the carrier', () => {
     const test = { ...DRIVE, networkType: 'cellular', carrierOrSsid: 'Example Mobile' } as const;

@@ -24,6 +24,15 @@ export function countLostProbes(latenciesMs: ProbeLatenciesMs): number {
   return latenciesMs.filter((latencyMs) => latencyMs === null).length;
 }
 
+function hasPoorLoss(windowLatenciesMs: ProbeLatenciesMs): boolean {
+  return countLostProbes(windowLatenciesMs) >= GRADE_THRESHOLDS.poorMinLostCount;
+}
+
+/** Returns the median that decides a window's grade, or null when its loss does. */
+export function getDecidingLatencyMs(windowLatenciesMs: ProbeLatenciesMs): number | null {
+  return hasPoorLoss(windowLatenciesMs) ? null : calculateWindowMedianMs(windowLatenciesMs);
+}
+
 export function gradeLatency(latencyMs: number): Exclude<Grade, 'none'> {
   if (latencyMs < GRADE_THRESHOLDS.fairMinLatencyMs) return 'good';
   return latencyMs <= GRADE_THRESHOLDS.fairMaxLatencyMs ? 'fair' : 'poor';
@@ -32,7 +41,7 @@ export function gradeLatency(latencyMs: number): Exclude<Grade, 'none'> {
 /** Grades the last five probes. Returns null for no probe, or for a single lost one. */
 export function calculateGrade(latenciesMs: ProbeLatenciesMs): Grade | null {
   const windowLatenciesMs = latenciesMs.slice(-GRADE_THRESHOLDS.windowProbeCount);
-  if (countLostProbes(windowLatenciesMs) >= GRADE_THRESHOLDS.poorMinLostCount) return 'poor';
+  if (hasPoorLoss(windowLatenciesMs)) return 'poor';
 
   const medianMs = calculateWindowMedianMs(windowLatenciesMs);
   return medianMs === null ? null : gradeLatency(medianMs);

@@ -1,5 +1,7 @@
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import Share from 'lucide-react-native/icons/share';
 import { type ReactElement, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { Dialog } from '@/components/ui/dialog';
 import { IconButton } from '@/components/ui/icon-button';
@@ -11,7 +13,7 @@ import type { Test } from '@/modules/model/test-record';
 import { useDeleteTests } from '../use-delete-tests';
 import { RemoveDialog } from './remove-dialog';
 import { RenameDialog } from './rename-dialog';
-import { type MenuAction, TestMenuSheet } from './test-menu-sheet';
+import { type MenuAction, type MenuPage, TestMenuSheet } from './test-menu-sheet';
 
 function DeleteDialog({ test, onClose }: { test: Test; onClose: () => void }): ReactElement {
   const navigation = useAppNavigation();
@@ -35,15 +37,15 @@ function DeleteDialog({ test, onClose }: { test: Test; onClose: () => void }): R
   );
 }
 
-/** The detail's menu button, with the sheet and dialogs that it opens. */
+/** The detail's share and menu buttons, with the sheet and dialogs that they open. */
 export function TestActions({ test }: { test: Test }): ReactElement {
   const navigation = useAppNavigation();
   const DeletionDialog = useCanEditRecord(test) ? DeleteDialog : RemoveDialog;
-  const [isMenuOpen, setIsMenuOpen] = useState(false);
+  const [menuPage, setMenuPage] = useState<MenuPage | null>(null);
   const [dialog, setDialog] = useState<'rename' | 'delete' | null>(null);
 
   function runAction(action: MenuAction): void {
-    setIsMenuOpen(false);
+    setMenuPage(null);
     if (action === 'shareImage') navigation.navigate('ResultImage', { testId: test.id });
     else if (action === 'compare') navigation.navigate('ComparisonPicker', { testId: test.id });
     else setDialog(action);
@@ -51,12 +53,24 @@ export function TestActions({ test }: { test: Test }): ReactElement {
 
   return (
     <>
-      <IconButton icon={Ellipsis} label="More actions" onPress={() => setIsMenuOpen(true)} />
-      {isMenuOpen && (
-        <TestMenuSheet test={test} onAction={runAction} onClose={() => setIsMenuOpen(false)} />
+      <View style={styles.buttons}>
+        <IconButton icon={Share} label="Share result" onPress={() => setMenuPage('share')} />
+        <IconButton icon={Ellipsis} label="More actions" onPress={() => setMenuPage('actions')} />
+      </View>
+      {menuPage !== null && (
+        <TestMenuSheet
+          test={test}
+          initialPage={menuPage}
+          onAction={runAction}
+          onClose={() => setMenuPage(null)}
+        />
       )}
       {dialog === 'rename' && <RenameDialog test={test} onClose={() => setDialog(null)} />}
       {dialog === 'delete' && <DeletionDialog test={test} onClose={() => setDialog(null)} />}
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  buttons: { flexDirection: 'row' },
+});

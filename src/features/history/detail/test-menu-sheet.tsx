@@ -10,7 +10,7 @@ import { IconTile } from '@/components/ui/icon-tile';
 import { ListRow } from '@/components/ui/list-row';
 import { Sheet } from '@/components/ui/sheet';
 import { Text } from '@/components/ui/text';
-import { useServices } from '@/hooks/app-context';
+import { useFormatters, useServices } from '@/hooks/app-context';
 import { useCanEditRecord } from '@/hooks/use-can-edit-record';
 import { hasResult } from '@/modules/analysis/comparison/comparable-tests';
 import { exportTest, listExportFormats } from '@/modules/export/export-file';
@@ -24,6 +24,7 @@ type MenuProps = { test: Test; onAction: (action: MenuAction) => void };
 
 function ShareOptions({ test, onAction }: MenuProps): ReactElement {
   const { fileStore } = useServices();
+  const formatters = useFormatters();
   return (
     <>
       <ListCard>
@@ -39,7 +40,7 @@ function ShareOptions({ test, onAction }: MenuProps): ReactElement {
           <ExportFormatRow
             key={format}
             format={format}
-            createFile={() => exportTest(fileStore, test, format)}
+            createFile={() => exportTest({ fileStore, formatters }, test, format)}
           />
         ))}
       </ListCard>
@@ -85,17 +86,20 @@ function MenuOptions({
   );
 }
 
+export type MenuPage = 'actions' | 'share';
+
 export function TestMenuSheet({
+  initialPage,
   onClose,
   ...menuProps
-}: MenuProps & { onClose: () => void }): ReactElement {
-  const [isSharing, setIsSharing] = useState(false);
+}: MenuProps & { initialPage: MenuPage; onClose: () => void }): ReactElement {
+  const [page, setPage] = useState(initialPage);
   return (
-    <Sheet title={isSharing ? 'Share as' : 'This test'} onClose={onClose}>
-      {isSharing ? (
+    <Sheet title={page === 'share' ? 'Share as' : 'This test'} onClose={onClose}>
+      {page === 'share' ? (
         <ShareOptions {...menuProps} />
       ) : (
-        <MenuOptions {...menuProps} onShare={() => setIsSharing(true)} />
+        <MenuOptions {...menuProps} onShare={() => setPage('share')} />
       )}
     </Sheet>
   );

@@ -13,7 +13,7 @@ import { LiveReading, useLiveLatency } from './live-reading';
 import { MapRunLayout } from './map-run-layout';
 import { RunNotices } from './run-notices';
 
-function LastLatency(): ReactElement | null {
+function LiveLatency(): ReactElement | null {
   const latency = useLiveLatency();
   if (latency === null) return null;
   return (
@@ -55,7 +55,7 @@ export function CoverageRun(): ReactElement {
     <MapRunLayout followZoom={FOLLOW_ZOOMS.coverage} headerPill={<NetworkPill />}>
       <View style={styles.readingRow}>
         <LiveReading variant="metricMedium" />
-        <LastLatency />
+        <LiveLatency />
       </View>
       <RunNotices />
       <LiveGradeShares />

@@ -9,18 +9,30 @@ import { useAnnouncement } from '@/components/ui/use-announcement';
 import { useFormatters } from '@/hooks/app-context';
 import type { Quantity } from '@/modules/format/number-formatters';
 import { formatReplyLatency } from '@/modules/format/reply-latency';
+import { countLostProbes } from '@/modules/grading/grade';
 
 import { getReading, hasCurrentGrade } from '../reading-presentation';
 import { useRun } from '../use-run';
 
 const STACKED_ICON_SIZE = 36;
 
-/** The last probe's latency, or "No reply" without a unit. Null while the run has no grade. */
+/**
+ * The figure that decided the current grade: the window's latency, or its loss as text without a
+ * unit. Null while the run has no grade.
+ */
 export function useLiveLatency(): Quantity | null {
   const formatters = useFormatters();
   const hasGrade = useRun(hasCurrentGrade);
+  const isOffline = useRun((run) => run.grade === 'none');
   const latencyMs = useRun((run) => run.latencyMs);
-  return hasGrade ? formatReplyLatency(formatters, latencyMs) : null;
+  const lostCount = useRun((run) => countLostProbes(run.windowLatenciesMs));
+  const probeCount = useRun((run) => run.windowLatenciesMs.length);
+  if (!hasGrade) return null;
+
+  const hasPartialLoss = latencyMs === null && !isOffline && lostCount < probeCount;
+  if (!hasPartialLoss) return formatReplyLatency(formatters, latencyMs);
+  const text = `${formatters.formatInteger(lostCount)} of ${formatters.formatInteger(probeCount)} lost`;
+  return { value: text, unit: '', text };
 }
 
 type LiveReadingProps = { variant: TextVariant; isStacked?: boolean };

@@ -14,6 +14,7 @@ import type { BaseRun, SurveyStore } from './survey-state';
 /** The live values of a run that is not measuring. */
 const IDLE_READINGS = {
   grade: null,
+  windowLatenciesMs: [],
   latencyMs: null,
   isWaitingForGps: false,
   hasProbeServiceError: false,

@@ -99,6 +99,15 @@ describe('sampling', () => {
     expect(phone.getRun().isWaitingForGps).toBe(true);
   });
 
+  it('reports the latency of the graded window, not that of one slow probe', async () => {
+    const phone = await recordSurvey(9000);
+    phone.probeClient.setState({ delayMs: 220 });
+    await jest.advanceTimersByTimeAsync(2000);
+
+    expect(phone.getLastSample()).toMatchObject({ latencyMs: 220 });
+    expect(phone.getRun()).toMatchObject({ grade: 'good', latencyMs: 30 });
+  });
+
   it('reports lost Wi-Fi in a room, whatever cellular replies', async () => {
     const phone = await recordSurvey(9000, { type: 'room', spotName: 'Attic' });
     phone.networkMonitor.setNetworkType('cellular');

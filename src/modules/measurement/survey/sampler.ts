@@ -1,5 +1,6 @@
 import { startInterval } from '@/lib/utils/interval';
-import { createGradeWindow, getGradedLatencyMs } from '@/modules/grading/grade-window';
+import { getDecidingLatencyMs } from '@/modules/grading/grade';
+import { createGradeWindow } from '@/modules/grading/grade-window';
 import type { Sample } from '@/modules/model/survey-events';
 import { createCaptivePortalDetector } from '@/modules/network/probe/captive-portal';
 
@@ -47,9 +48,12 @@ export function startSampling(
   function recordSample(ungradedSample: Sample): void {
     const sample = { ...ungradedSample, grade: gradeWindow.addSample(ungradedSample) };
     if (!sample.isTransferActive) {
+      const windowLatenciesMs = gradeWindow.getLatenciesMs();
+      const hasLatency = sample.grade !== null && sample.grade !== 'none';
       updateRun({
         grade: sample.grade,
-        latencyMs: getGradedLatencyMs(survey, sample),
+        windowLatenciesMs,
+        latencyMs: hasLatency ? getDecidingLatencyMs(windowLatenciesMs) : null,
         hasProbeServiceError: sample.probeFailure === 'serviceError',
         isCaptivePortalLikely: detectCaptivePortal(sample),
       });

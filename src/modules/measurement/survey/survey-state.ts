@@ -1,5 +1,6 @@
 import type { StoreApi } from 'zustand/vanilla';
 
+import type { ProbeLatenciesMs } from '@/modules/grading/grade';
 import type { LatencySeries } from '@/modules/grading/latency-series';
 import type { Route } from '@/modules/map/route';
 import type { Grade } from '@/modules/model/grade';
@@ -32,7 +33,9 @@ export type BaseRun = RunLogState & {
   elapsedMs: number;
   /** The grade of the last gradable sample since the start or resume. */
   grade: Grade | null;
-  /** The latency of that sample; null when its probe was lost. */
+  /** The probes behind `grade`. */
+  windowLatenciesMs: ProbeLatenciesMs;
+  /** Their median. Null when loss or a missing network decided the grade instead. */
   latencyMs: number | null;
   /** Null until a region has replied. */
   probeRegion: string | null;

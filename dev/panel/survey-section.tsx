@@ -82,7 +82,7 @@ function DriveControls({ player, speech }: DriveControlsProps): ReactElement {
     <PanelSection title="Drive">
       <ChoiceControl
         label="Stream"
-        options={['normal', 'throttled', 'outage', 'serviceError']}
+        options={['normal', 'throttled', 'outage', 'serviceError', 'refused']}
         value={state.condition}
         onChange={(condition) => player.setState({ condition })}
       />

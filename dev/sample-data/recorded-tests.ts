@@ -65,6 +65,7 @@ function recordSurvey(scenario: SurveyScenario, recording: Recording): RecordedT
     probeRegion: 'europe-west1',
     cellularBytesUsed: 0,
     hasStreamPlayed: driveMode === 'stream',
+    hadVideoServiceError: false,
   };
   const events = generateSurveyEvents(scenario, recording.startedAt, recording.seed);
   const accumulator = SURVEY_DEFINITIONS[type].createAccumulator(scenario, run.request);

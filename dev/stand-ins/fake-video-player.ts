@@ -10,13 +10,16 @@ import type { PlayerListener, PlayerStatus, VideoPlayer } from '@/modules/device
 const INITIAL_LOADING_MS = 800;
 const FORWARD_BUFFER_S = 2;
 
-export type StreamCondition = 'normal' | 'throttled' | 'outage' | 'serviceError';
+export type StreamCondition = 'normal' | 'throttled' | 'outage' | 'serviceError' | 'refused';
 
 const BEHAVIORS: Record<StreamCondition, { status: PlayerStatus; httpStatus: number | null }> = {
   normal: { status: 'playing', httpStatus: 200 },
   throttled: { status: 'buffering', httpStatus: 200 },
   outage: { status: 'error', httpStatus: null },
   serviceError: { status: 'error', httpStatus: 503 },
+  // VideoPlayerObserver.swift reports `error` only once the item has failed, and VideoPlayer.kt only
+  // once ExoPlayer has given up. Until then, refused segments are an empty buffer.
+  refused: { status: 'buffering', httpStatus: 429 },
 };
 
 type FakeVideoState = { condition: StreamCondition; isStreamOpen: boolean };

@@ -106,6 +106,7 @@ export function createBaseAccumulator(survey: GradedSurvey): BaseAccumulator {
       stallCount: null,
       stallDurationMs: null,
       wasDataLimitReached: false,
+      hadVideoServiceError: false,
     }),
   };
 }

@@ -28,6 +28,7 @@ export const DRIVE_DEFINITION: SurveyDefinition<DriveRun, DriveCheckpoint> = {
     isDataLimitReached: false,
     streamStatus: null,
     hasStreamPlayed: false,
+    hadVideoServiceError: false,
     stallStart: null,
   },
   checkpointSchema: driveCheckpointSchema,
@@ -40,6 +41,7 @@ export const DRIVE_DEFINITION: SurveyDefinition<DriveRun, DriveCheckpoint> = {
       shouldSpeakAlerts: false,
     },
     hasStreamPlayed: surveySummary.stallCount !== null,
+    hadVideoServiceError: surveySummary.hadVideoServiceError ?? false,
     stallStart: null,
   }),
   getMaxDurationMs: () => MAX_SURVEY_DURATION_MS,
@@ -96,6 +98,7 @@ function createDriveAccumulator(
         ...((run.hasStreamPlayed || stallCount > 0) && { stallCount, stallDurationMs }),
         serverName: server?.name ?? null,
         wasDataLimitReached: hasUsedCellularLimit(run),
+        hadVideoServiceError: run.hadVideoServiceError,
       },
     }),
   };

@@ -19,6 +19,7 @@ export const driveCheckpointSchema = z.object({
     shouldSpeakAlerts: z.boolean(),
   }),
   hasStreamPlayed: z.boolean(),
+  hadVideoServiceError: z.boolean().default(false),
   /** The start of the stall in progress, which becomes an event when it ends. */
   stallStart: stallEventSchema.omit({ kind: true, durationMs: true }).nullable().default(null),
 });

@@ -83,7 +83,7 @@ export function createStallTracker(clock: Clock, context: DriveContext): StallTr
     },
 
     reportServiceError: () => {
-      updateRun({ streamStatus: 'serviceError' });
+      updateRun({ streamStatus: 'serviceError', hadVideoServiceError: true });
       endInterruption(interruption?.confirmedElapsedMs);
     },
 

@@ -186,6 +186,56 @@ describe('a player error', () => {
   });
 });
 
+describe('a refusal', () => {
+  it('shows as a service error while the player only buffers', async () => {
+    const phone = await recordSurvey(4000, STREAM_REQUEST);
+    await applyCondition(phone, 'refused', 600);
+    expect(phone.getRun().streamStatus).toBe('serviceError');
+  });
+
+  it.each([3000, 200_000])('is no stall when the drive stops after %d ms', async (durationMs) => {
+    const phone = await recordSurvey(4000, STREAM_REQUEST);
+    await applyCondition(phone, 'refused', durationMs);
+    phone.stopSurvey();
+    expect(phone.getTest().surveySummary.stallCount).toBe(0);
+  });
+
+  it('is no stall when the player reports an error', async () => {
+    const phone = await recordSurvey(4000, STREAM_REQUEST);
+    jest.spyOn(phone.videoPlayer, 'requestPlaylistStatus').mockResolvedValue(429);
+    await applyCondition(phone, 'serviceError', 20_000);
+    expect(phone.getRun()).toMatchObject({
+      streamStatus: 'serviceError',
+      summary: { stallCount: 0 },
+    });
+  });
+
+  it('marks the stall count as partial, also after a crash', async () => {
+    const crashedPhone = await recordSurvey(4000, STREAM_REQUEST);
+    await applyCondition(crashedPhone, 'refused', 5000);
+    const phone = await launchSurveyPhone(crashedPhone.fileStore);
+    phone.stopSurvey();
+    expect(phone.getTest().surveySummary).toMatchObject({
+      stallCount: 0,
+      hadVideoServiceError: true,
+    });
+  });
+
+  it('is retried once a minute', async () => {
+    const phone = await recordSurvey(4000, STREAM_REQUEST);
+    const playStream = jest.spyOn(phone.videoPlayer, 'playStream');
+    await applyCondition(phone, 'refused', 150_000);
+    expect(playStream).toHaveBeenCalledTimes(2);
+  });
+
+  it('ends once the service serves again', async () => {
+    const phone = await recordSurvey(4000, STREAM_REQUEST);
+    await applyCondition(phone, 'refused', 5000);
+    await applyCondition(phone, 'normal', 60_000);
+    expect(phone.getRun()).toMatchObject({ streamStatus: 'playing', summary: { stallCount: 0 } });
+  });
+});
+
 describe('the stream', () => {
   it('counts 3 Mbit/s and the probes as data used', async () => {
     const phone = await recordSurvey(5000, STREAM_REQUEST);

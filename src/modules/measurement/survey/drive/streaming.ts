@@ -12,6 +12,9 @@ import { createStallTracker, type StallTracker } from './stall-tracker';
 const BUFFERING_TIMEOUT_MS = 15_000;
 const PLAYLIST_TIMEOUT_MS = 3000;
 const RELOAD_DELAY_MS = 1000;
+/** The service refuses with this status until its daily budget renews. */
+const REFUSAL_STATUS = 429;
+const REFUSAL_RELOAD_DELAY_MS = 60_000;
 
 export type StreamingDependencies = {
   videoPlayer: VideoPlayer;
@@ -19,7 +22,8 @@ export type StreamingDependencies = {
   clock: Clock;
 };
 
-type StreamOutcome = 'ended' | 'error' | 'aborted';
+type ServiceFailure = 'refused' | 'serviceError';
+type StreamOutcome = 'ended' | 'error' | 'aborted' | ServiceFailure;
 
 /** The players expose no byte count, so it is derived from the buffered media time. */
 function createByteCounter({ countBytes }: DriveContext): (bufferedPositionS: number) => void {
@@ -32,12 +36,30 @@ function createByteCounter({ countBytes }: DriveContext): (bufferedPositionS: nu
   };
 }
 
+/**
+ * expo-video reports no HTTP status: Android's error follows its retries, and iOS can keep
+ * `loading` without one. Resolves to null when the service works or cannot be reached.
+ */
+async function findServiceFailure({
+  videoPlayer,
+  createId,
+  clock,
+}: StreamingDependencies): Promise<ServiceFailure | null> {
+  const httpStatus = await runWithTimeoutSignal(clock, PLAYLIST_TIMEOUT_MS, (timeoutSignal) =>
+    videoPlayer.requestPlaylistStatus(createId(), timeoutSignal),
+  );
+  if (httpStatus === REFUSAL_STATUS) return 'refused';
+  return httpStatus !== null && isServiceErrorStatus(httpStatus) ? 'serviceError' : null;
+}
+
 function playOneStream(
-  { videoPlayer, createId, clock }: StreamingDependencies,
+  dependencies: StreamingDependencies,
   context: DriveContext,
   stallTracker: StallTracker,
 ): Promise<StreamOutcome> {
+  const { videoPlayer, createId, clock } = dependencies;
   return new Promise((resolve) => {
+    let hasEnded = false;
     let cancelBufferingTimeout: CancelTimeout | null = startBufferingTimeout();
     const stopPlayback = videoPlayer.playStream(createId(), {
       onStatusChange: handleStatus,
@@ -57,6 +79,7 @@ function playOneStream(
       } else if (status === 'buffering') {
         cancelBufferingTimeout ??= startBufferingTimeout();
         stallTracker.reportInterruption();
+        void findServiceFailure(dependencies).then((failure) => failure && endStream(failure));
       } else {
         endStream(status);
       }
@@ -67,23 +90,14 @@ function playOneStream(
     }
 
     function endStream(outcome: StreamOutcome): void {
+      if (hasEnded) return;
+      hasEnded = true;
       context.signal.removeEventListener('abort', abortStream);
       cancelBufferingTimeout?.();
       stopPlayback();
       resolve(outcome);
     }
   });
-}
-
-async function isServiceFailing({
-  videoPlayer,
-  createId,
-  clock,
-}: StreamingDependencies): Promise<boolean> {
-  const httpStatus = await runWithTimeoutSignal(clock, PLAYLIST_TIMEOUT_MS, (timeoutSignal) =>
-    videoPlayer.requestPlaylistStatus(createId(), timeoutSignal),
-  );
-  return httpStatus !== null && isServiceErrorStatus(httpStatus);
 }
 
 /** Plays the test stream and records its stalls, reloading it whenever it ends or fails. */
@@ -94,19 +108,19 @@ export async function streamUntilAborted(
   const { signal } = context;
   const stallTracker = createStallTracker(dependencies.clock, context);
 
-  async function reportPlayerError(): Promise<void> {
-    stallTracker.reportInterruption();
-    const isServiceError = await isServiceFailing(dependencies);
-    if (signal.aborted) return;
-    if (isServiceError) stallTracker.reportServiceError();
-    else stallTracker.reportNetworkError();
-  }
-
   while (!signal.aborted) {
-    const outcome = await playOneStream(dependencies, context, stallTracker);
+    let outcome = await playOneStream(dependencies, context, stallTracker);
     if (signal.aborted) return;
+    if (outcome === 'error') {
+      stallTracker.reportInterruption();
+      outcome = (await findServiceFailure(dependencies)) ?? 'error';
+      if (signal.aborted) return;
+    }
+
     if (outcome === 'ended') stallTracker.reportEnded();
-    else await reportPlayerError();
-    await waitForDelay(dependencies.clock, RELOAD_DELAY_MS, signal);
+    else if (outcome === 'error') stallTracker.reportNetworkError();
+    else stallTracker.reportServiceError();
+    const delayMs = outcome === 'refused' ? REFUSAL_RELOAD_DELAY_MS : RELOAD_DELAY_MS;
+    await waitForDelay(dependencies.clock, delayMs, signal);
   }
 }

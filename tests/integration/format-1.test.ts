@@ -1,8 +1,12 @@
 import { readEvents } from '@/modules/history/event-files';
 import { listFinishedTests } from '@/modules/history/finished-tests';
+import { hasMissingEvents } from '@/modules/history/missing-events';
+import { readCheckpoint } from '@/modules/measurement/survey/checkpoint';
 import { TEST_SCHEMA_VERSION } from '@/modules/model/test-record';
+import { createSettingsStore } from '@/modules/settings/settings-store';
 import { splitLines } from '@/modules/storage/json-codec';
 import { loadDirectoryFileStore } from '@dev/stand-ins/directory-file-store';
+import { createFakeServices } from '@dev/stand-ins/fake-services';
 import { launchHistory } from '@tests/support/launch-history';
 import { launchSurveyPhone } from '@tests/support/survey-phone';
 
@@ -119,5 +123,57 @@ describe('format 1 interrupted survey', () => {
       cellularBytesUsed: 53_000,
       surveySummary: { probeRegion: 'europe-west1' },
     });
+  });
+});
+
+describe('format 1 files that end in zero bytes', () => {
+  function loadZeroPaddedFiles() {
+    const fileStore = loadPhoneFiles();
+    for (const path of TEXTS_BY_PATH.keys()) fileStore.appendText(path, '\0'.repeat(4096));
+    return fileStore;
+  }
+
+  async function readSettings(fileStore) {
+    const store = createSettingsStore({ ...createFakeServices(), fileStore });
+    await store.getState().loadSettings();
+    return store.getState().settings;
+  }
+
+  it.each([
+    ['tests', async (fileStore) => (await launchHistory(fileStore)).testsById],
+    ['events', (fileStore) => Promise.all(TESTS.map(({ id }) => readEvents(fileStore, id)))],
+    ['settings', readSettings],
+    ['survey checkpoint', readCheckpoint],
+  ])('keep their %s', async (_name, readValue) => {
+    expect(await readValue(loadZeroPaddedFiles())).toEqual(await readValue(loadPhoneFiles()));
+  });
+
+  it('keep a tombstone that is the last record', async () => {
+    const fileStore = loadPhoneFiles();
+    const tombstone = { ...RECORDS_BY_ID.get('park-walk'), id: 'kitchen' };
+    fileStore.appendText('index.jsonl', `\n${JSON.stringify(tombstone)}\0\0\0`);
+    await launchHistory(fileStore);
+    expect((await launchHistory(fileStore)).testsById.get('kitchen')?.deleted).toBe(true);
+  });
+});
+
+describe('format 1 event files', () => {
+  async function listIncompleteTestIds(fileStore) {
+    const testIds = [];
+    for (const test of listFinishedTests((await launchHistory(fileStore)).testsById)) {
+      if (hasMissingEvents(test, await readEvents(fileStore, test.id))) testIds.push(test.id);
+    }
+    return testIds;
+  }
+
+  it('are complete as written', async () => {
+    expect(await listIncompleteTestIds(loadPhoneFiles())).toEqual([]);
+  });
+
+  it('are incomplete when cut in half', async () => {
+    const fileStore = loadPhoneFiles();
+    const text = TEXTS_BY_PATH.get('events/kitchen.jsonl')!;
+    fileStore.writeText('events/kitchen.jsonl', text.slice(0, text.length / 2));
+    expect(await listIncompleteTestIds(fileStore)).toEqual(['kitchen']);
   });
 });

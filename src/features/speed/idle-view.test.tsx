@@ -64,7 +64,10 @@ describe('idle Speed screen', () => {
       const { services } = createSpeedPhone();
       storeTest(
         services.fileStore,
-        buildTest({ speedResult: buildSpeedResult({ downMbps: 300, upMbps: 20 }) }),
+        buildTest({
+          networkType: 'cellular',
+          speedResult: buildSpeedResult({ downMbps: 300, upMbps: 20 }),
+        }),
       );
       services.networkMonitor.setNetworkType(type);
       await renderApp(services);

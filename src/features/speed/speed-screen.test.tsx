@@ -85,6 +85,24 @@ describe('a result', () => {
     expect(screen.getByText('A test uses about 38 MB')).toBeOnTheScreen();
   });
 
+  it('is hidden while its deletion can be undone', async () => {
+    const { stores } = await renderSpeedScreen();
+    await runTest();
+    const { id } = stores.speedTestStore.getState().outcome!.test;
+    act(() => stores.historyStore.getState().requestDeletion(id, 'everywhere'));
+    expect(screen.queryByText('Mbit/s')).not.toBeOnTheScreen();
+  });
+
+  it('asks before it closes unsaved', async () => {
+    jest.spyOn(console, 'warn').mockImplementation(() => {});
+    const { services } = await renderSpeedScreen();
+    services.fileStore.setDiskFull(true);
+    await runTest();
+    await pressButton(/^Close/);
+    await pressButton('Discard');
+    expect(screen.getByRole('button', { name: 'Start' })).toBeOnTheScreen();
+  });
+
   it('can be saved again after a failed write', async () => {
     jest.spyOn(console, 'warn').mockImplementationOnce(() => {});
     const { services, stores } = await renderSpeedScreen();

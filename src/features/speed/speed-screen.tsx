@@ -5,13 +5,20 @@ import { useStores } from '@/hooks/app-context';
 import { useTest } from '@/hooks/use-test';
 import type { SpeedTestOutcome } from '@/modules/measurement/speed-test/speed-test-store';
 
+import { DiscardResultDialog } from './discard-result-dialog';
 import { IdleView } from './idle-view';
 import { OutcomeView } from './outcome-view';
 import { RunningView } from './running-view';
 
 function OutcomeUnlessDeleted({ outcome }: { outcome: SpeedTestOutcome }): ReactElement {
   const isDeleted = useTest(outcome.test.id) === null && outcome.isSaved;
-  return isDeleted ? <IdleView /> : <OutcomeView outcome={outcome} />;
+  if (isDeleted) return <IdleView />;
+  return (
+    <>
+      <OutcomeView outcome={outcome} />
+      <DiscardResultDialog />
+    </>
+  );
 }
 
 export function SpeedScreen(): ReactElement {

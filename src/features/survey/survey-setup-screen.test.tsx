@@ -148,11 +148,14 @@ describe('drive setup', () => {
     expect(screen.getByRole('button', { name: 'Stop' })).toBeOnTheScreen();
   });
 
-  it('estimates speed mode from the last measured speed', async () => {
+  it('estimates speed mode from the last cellular speed', async () => {
     const services = createFakeServices();
     storeTest(
       services.fileStore,
-      buildTest({ speedResult: buildSpeedResult({ downMbps: 30, upMbps: 10 }) }),
+      buildTest({
+        networkType: 'cellular',
+        speedResult: buildSpeedResult({ downMbps: 30, upMbps: 10 }),
+      }),
     );
     await openSurveySetup('Drive', services);
     await pressRadio('Speed every 30 s');

@@ -26,6 +26,14 @@ describe('sumMonthlyCellularBytes', () => {
     expect(sumMonthlyCellularBytes(tests, NOW_MS)).toBe(0);
   });
 
+  it('divides a drive across midnight between the months', () => {
+    const drive = {
+      ...buildCellularTest('2026-05-31T23:00', 400),
+      endedAt: Date.parse('2026-06-01T03:00'),
+    };
+    expect(sumMonthlyCellularBytes([drive], NOW_MS)).toBe(300);
+  });
+
   it('counts a deleted test', () => {
     const tombstone = createTombstone(buildCellularTest('2026-06-10T12:00', 100), NOW_MS);
     expect(sumMonthlyCellularBytes([tombstone], NOW_MS)).toBe(100);

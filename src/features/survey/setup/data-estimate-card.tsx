@@ -28,7 +28,8 @@ export function DataEstimateCard({
   const { value, unit } = formatBytes(bytesPerHour);
   const { downMbps, upMbps } = measuredSpeeds ?? ASSUMED_SPEEDS;
   const speeds = `${formatNominalSpeed(downMbps).text} down and ${formatNominalSpeed(upMbps).value} up`;
-  const speedBasis = measuredSpeeds === null ? `At ${speeds}` : `At your last result, ${speeds}`;
+  const speedBasis =
+    measuredSpeeds === null ? `At ${speeds}` : `At your last cellular result, ${speeds}`;
   const basisByMode: Record<DriveMode, string> = {
     quality: 'One tiny request every 2 seconds.',
     speed30: `${speedBasis}. A faster connection uses more.`,

@@ -15,7 +15,7 @@ import { useSetting } from '@/hooks/use-setting';
 import {
   ASSUMED_SPEEDS,
   estimateBytesPerHour,
-  findLastMeasuredSpeeds,
+  findLastCellularSpeeds,
 } from '@/modules/measurement/survey/drive/data-estimate';
 import { describeServer } from '@/modules/servers/server-address';
 
@@ -61,7 +61,7 @@ export function DriveSetup(): ReactElement {
   const [shouldSpeakAlerts, setShouldSpeakAlerts] = useSetting('shouldSpeakAlerts');
   const [isConfirming, setIsConfirming] = useState(false);
 
-  const measuredSpeeds = findLastMeasuredSpeeds(useFinishedTests());
+  const measuredSpeeds = findLastCellularSpeeds(useFinishedTests());
   const bytesPerHour = estimateBytesPerHour(driveMode, measuredSpeeds ?? ASSUMED_SPEEDS);
   const hasTransfers = driveMode !== 'quality';
   const limitText =

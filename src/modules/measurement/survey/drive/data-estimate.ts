@@ -1,6 +1,5 @@
 import { SHORT_SPEED_TEST_DURATION_MS } from '@/modules/measurement/speed-test/short-speed-test';
 import { calculateByteCount } from '@/modules/measurement/speed-test/throughput';
-import { mayUseCellularData } from '@/modules/model/network';
 import type { DriveMode } from '@/modules/model/survey-summary';
 import type { Test } from '@/modules/model/test-record';
 
@@ -19,7 +18,7 @@ const HOUR_MS = 3_600_000;
 
 export type LinkSpeeds = { downMbps: number; upMbps: number };
 
-/** What the estimate assumes until a speed has been measured. */
+/** What the estimate assumes until a cellular speed has been measured. */
 export const ASSUMED_SPEEDS: LinkSpeeds = { downMbps: 100, upMbps: 20 };
 
 function getMeasuredSpeeds(test: Test): LinkSpeeds | null {
@@ -32,13 +31,13 @@ function getMeasuredSpeeds(test: Test): LinkSpeeds | null {
 }
 
 /**
- * Returns the last TCP speeds measured in both directions; `tests` is ordered newest first. A drive
- * runs on cellular, so a cellular result takes precedence over a newer one from Wi-Fi.
+ * Returns the last TCP speeds measured in both directions on cellular; `tests` is ordered newest
+ * first. A result from Wi-Fi, or from a VPN that may have run over it, predicts no cellular speed.
  */
-export function findLastMeasuredSpeeds(tests: readonly Test[]): LinkSpeeds | null {
-  const measuredTests = tests.filter((test) => getMeasuredSpeeds(test) !== null);
-  const lastTest =
-    measuredTests.find((test) => mayUseCellularData(test.networkType)) ?? measuredTests[0];
+export function findLastCellularSpeeds(tests: readonly Test[]): LinkSpeeds | null {
+  const lastTest = tests.find(
+    (test) => test.networkType === 'cellular' && getMeasuredSpeeds(test) !== null,
+  );
   return lastTest === undefined ? null : getMeasuredSpeeds(lastTest);
 }
 

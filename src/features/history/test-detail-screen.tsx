@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 
+import { IncompleteTestNotice } from '@/components/domain/incomplete-test-notice';
 import { MeasurementNote } from '@/components/domain/measurement-note';
 import { FAILURE_PRESENTATIONS } from '@/components/domain/speed-result/failure-presentation';
 import { type LoadedTest, TestLoader } from '@/components/domain/test-loader';
@@ -39,10 +40,11 @@ export function TestDetailScreen({ route, navigation }: ScreenProps<'TestDetail'
           <StackHeader title={getTestTitle(test)} onBack={navigation.goBack} trailing={actions} />
         }
       >
+        <IncompleteTestNotice test={test} events={events} />
         {failureCause !== null && <Notice {...FAILURE_PRESENTATIONS[failureCause]} />}
         {test.type !== 'speed' && <SurveyConclusionBanner test={test} />}
         <TestResults test={test} events={events} />
-        <TestMetadata test={test} />
+        <TestMetadata test={test} events={events} />
         <MeasurementNote />
       </Screen>
     );

@@ -3,6 +3,7 @@ import { type ReactElement, useMemo } from 'react';
 import { describeIncompleteSpeedSamples } from '@/components/domain/analysis/speed-sample-presentation';
 import { describeSurveyConclusion } from '@/components/domain/analysis/survey-conclusion';
 import { GradeShareBar } from '@/components/domain/grade-share-bar';
+import { getStallCountLabel } from '@/components/domain/stall-count-label';
 import type { LoadedTest } from '@/components/domain/test-loader';
 import { Card } from '@/components/ui/card';
 import { ConclusionBanner } from '@/components/ui/conclusion-banner';
@@ -52,7 +53,7 @@ export function RouteMetrics({ test, events }: LoadedTest<RouteSurvey>): ReactEl
         <Metric label="Weak spots" quantity={{ value: formatInteger(segmentCount) }} />
         {stallCount !== null && (
           <Metric
-            label={summary.wasDataLimitReached ? 'Stalls until the limit' : 'Stalls'}
+            label={getStallCountLabel(summary)}
             quantity={{ value: formatInteger(stallCount) }}
           />
         )}

@@ -70,7 +70,13 @@ export const SPEED_FIELDS = [
   'upload_ended_early_after_s',
 ] as const;
 
-export const SUMMARY_FIELDS = ['server_name', 'network_name', 'data_used_bytes', 'status'] as const;
+export const SUMMARY_FIELDS = [
+  'server_name',
+  'network_name',
+  'data_used_bytes',
+  'status',
+  'incomplete',
+] as const;
 
 export type ExportField = (
   typeof COMMON_FIELDS | typeof SURVEY_FIELDS | typeof SPEED_FIELDS | typeof SUMMARY_FIELDS

@@ -2,6 +2,7 @@ import { assessSurvey } from '@/modules/analysis/assessment/survey-assessment';
 import { listReportedSegments } from '@/modules/analysis/outages/outages';
 import { convertToGradedEvent } from '@/modules/grading/grade-window';
 import { completeSummary } from '@/modules/history/complete-summary';
+import { hasMissingEvents } from '@/modules/history/missing-events';
 import { locateEvents } from '@/modules/location/located-events';
 import { filterEvents, type TestEvent } from '@/modules/model/test-event';
 import { isRouteSurvey, type Test } from '@/modules/model/test-record';
@@ -40,6 +41,7 @@ function createSummaryRecord(test: Test, events: readonly TestEvent[]): ExportRe
     record_type: test.type === 'speed' ? 'speed_result' : 'survey_summary',
     time: formatIsoTime(test.startedAt),
     status: test.status,
+    incomplete: hasMissingEvents(test, events),
     failure_reason: test.failureReason,
     network: test.networkType,
     network_name: test.carrierOrSsid,

@@ -9,7 +9,8 @@ import type { SurveyTest } from '@/modules/model/test-record';
 
 function formatStalls(summary: SurveySummary, { formatInteger }: Formatters): Quantity {
   const count = formatInteger(summary.stallCount ?? 0);
-  if (summary.wasDataLimitReached) return createQuantity(`${count}+`, 'stalls');
+  if (summary.wasDataLimitReached || summary.hadVideoServiceError)
+    return createQuantity(`${count}+`, 'stalls');
   return createQuantity(count, summary.stallCount === 1 ? 'stall' : 'stalls');
 }
 
@@ -64,6 +65,8 @@ export function getSurveyHeadline(test: SurveyTest, formatters: Formatters): Qua
         : createQuantity(formatDuration(summary.activeDurationMs), 'recorded');
     case 'streamUnmeasured':
       return createQuantity('No video', 'played');
+    case 'streamInterrupted':
+      return createQuantity('Partly', 'measured');
     case 'probesUnmeasured':
       return createQuantity(formatPercent(totals.unmeasuredRatio), 'not measured');
     case 'tooShort':

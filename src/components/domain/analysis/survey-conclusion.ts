@@ -30,6 +30,7 @@ const SECONDARY_SENTENCES: Record<SurveyProblem | MeasurementGap, string> = {
   dataLimit: 'The data limit stopped the transfers part-way.',
   speedUnmeasured: 'Speed wasn’t measured all the way.',
   streamUnmeasured: 'The video never started.',
+  streamInterrupted: 'Wayping’s video service was unavailable for part of the drive.',
 };
 
 function formatOccurrences({ formatInteger }: Formatters, count: number): string {
@@ -123,6 +124,12 @@ function describeFinding(
       return {
         title: 'Streaming wasn’t measured',
         evidence: 'The connection answered, but Wayping’s test video didn’t play.',
+      };
+    case 'streamInterrupted':
+      return {
+        title: 'Streaming was only partly measured',
+        evidence:
+          'Wayping’s video service was unavailable for part of the drive, which says nothing about your connection.',
       };
     case 'probesUnmeasured':
       return {

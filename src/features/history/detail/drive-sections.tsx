@@ -7,6 +7,7 @@ import type { ReactElement } from 'react';
 import { describeIncompleteSpeedSamples } from '@/components/domain/analysis/speed-sample-presentation';
 import { METRIC_EXPLANATIONS } from '@/components/domain/metric-explanations';
 import { FAILURE_PRESENTATIONS } from '@/components/domain/speed-result/failure-presentation';
+import { getStallCountLabel } from '@/components/domain/stall-count-label';
 import { Card } from '@/components/ui/card';
 import { IconTile } from '@/components/ui/icon-tile';
 import { ListRow } from '@/components/ui/list-row';
@@ -125,7 +126,9 @@ export function SpeedSampleSection({ test, events, onShowOnMap }: RouteSectionPr
 export function StallSection({ test, events, onShowOnMap }: RouteSectionProps): ReactElement {
   const { formatDuration, formatInteger, formatTime } = useFormatters();
   const stalls = filterEvents(events, 'stall');
-  const totalDurationMs = stalls.reduce((total, stall) => total + stall.durationMs, 0);
+  const totalDurationMs =
+    test.surveySummary.stallDurationMs ??
+    stalls.reduce((total, stall) => total + stall.durationMs, 0);
 
   if (test.surveySummary.stallCount === null) {
     return (
@@ -142,9 +145,9 @@ export function StallSection({ test, events, onShowOnMap }: RouteSectionProps): 
       <Card>
         <MetricRow>
           <Metric
-            label={test.surveySummary.wasDataLimitReached ? 'Stalls until the limit' : 'Stalls'}
+            label={getStallCountLabel(test.surveySummary)}
             explanation={METRIC_EXPLANATIONS.stallCount}
-            quantity={{ value: formatInteger(stalls.length) }}
+            quantity={{ value: formatInteger(test.surveySummary.stallCount) }}
           />
           <Metric
             label="Time stalled"

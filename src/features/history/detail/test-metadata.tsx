@@ -2,12 +2,14 @@ import type { ReactElement } from 'react';
 
 import { NETWORK_PRESENTATIONS } from '@/components/domain/network-pill';
 import { describeResultOptions } from '@/components/domain/speed-result/options-presentation';
+import type { LoadedTest } from '@/components/domain/test-loader';
 import { DRIVE_MODE_LABELS } from '@/components/domain/test-presentation';
 import { ListCard } from '@/components/ui/card';
 import { ListRow } from '@/components/ui/list-row';
 import { Section } from '@/components/ui/section';
 import { useFormatters } from '@/hooks/app-context';
 import { getProbeRegionName } from '@/modules/format/probe-region-name';
+import { hasMissingEvents } from '@/modules/history/missing-events';
 import type { SpeedResult } from '@/modules/model/speed-result';
 import type { Test } from '@/modules/model/test-record';
 import { formatServerAddress } from '@/modules/servers/server-address';
@@ -43,7 +45,7 @@ function describeMethod(test: Test): Record<string, string | null> {
 }
 
 /** When and how a test ran. A row that does not apply to it is left out. */
-export function TestMetadata({ test }: { test: Test }): ReactElement {
+export function TestMetadata({ test, events }: LoadedTest): ReactElement {
   const { formatDateTime, formatBytes } = useFormatters();
   const sync = useSyncPresentation(test);
   const dataUsed = formatBytes(test.bytesUsed).text;
@@ -53,7 +55,7 @@ export function TestMetadata({ test }: { test: Test }): ReactElement {
     ...describeMethod(test),
     // The platforms report no byte count for a survey's probes and video.
     'Data used': test.type === 'speed' ? dataUsed : `About ${dataUsed}`,
-    Sync: sync.label,
+    Sync: hasMissingEvents(test, events) ? `${sync.label}, incomplete` : sync.label,
   };
 
   return (

@@ -28,7 +28,12 @@ export type SurveyProblem = (typeof SURVEY_PROBLEMS)[number];
 
 /** Why a survey cannot be graded good, even if it found no problem. */
 export type MeasurementGap =
-  'tooShort' | 'probesUnmeasured' | 'dataLimit' | 'speedUnmeasured' | 'streamUnmeasured';
+  | 'tooShort'
+  | 'probesUnmeasured'
+  | 'dataLimit'
+  | 'speedUnmeasured'
+  | 'streamUnmeasured'
+  | 'streamInterrupted';
 
 export type SurveyFinding = SurveyProblem | MeasurementGap | 'noProblem';
 
@@ -123,6 +128,7 @@ function findMeasurementGap(test: SurveyTest): MeasurementGap | null {
   if (summary.wasDataLimitReached) return 'dataLimit';
   if (driveMode === 'speed30' && !hasEnoughSpeedSamples(summary)) return 'speedUnmeasured';
   if (driveMode === 'stream' && summary.stallCount === null) return 'streamUnmeasured';
+  if (summary.hadVideoServiceError) return 'streamInterrupted';
   return findProbeGap(summary);
 }
 

@@ -1,3 +1,4 @@
+import { assessSurvey } from '@/modules/analysis/assessment/survey-assessment';
 import { readEvents } from '@/modules/history/event-files';
 import { filterEvents } from '@/modules/model/test-event';
 import type { StreamCondition } from '@dev/stand-ins/fake-video-player';
@@ -218,6 +219,16 @@ describe('a refusal', () => {
     expect(phone.getTest().surveySummary).toMatchObject({
       stallCount: 0,
       hadVideoServiceError: true,
+    });
+  });
+
+  it('keeps the drive from being graded good', async () => {
+    const phone = await recordSurvey(20_000, STREAM_REQUEST);
+    await applyCondition(phone, 'refused', 20_000);
+    phone.stopSurvey();
+    expect(assessSurvey(phone.getTest())).toMatchObject({
+      finding: 'streamInterrupted',
+      grade: null,
     });
   });
 

@@ -84,7 +84,11 @@ test('speed conclusion: one direction', async ({ page }) => {
 });
 
 test('speed conclusion: partial test in its detail', async ({ page }) => {
-  await showResult(page, NO_UPLOAD, { status: 'failed', failureReason: 'connectionLost' });
+  await showResult(
+    page,
+    { ...NO_UPLOAD, downMbps: 0.048 },
+    { status: 'failed', failureReason: 'connectionLost' },
+  );
   await openTab(page, 'History');
   await pressButton(page, /^Speed test, /);
   await captureState(page, 'speed-conclusion-partial-detail');

@@ -90,7 +90,7 @@ export function describeConnection(
     ...INCONCLUSIVE_STYLE,
     title:
       goodActivities.length > 0
-        ? `Good for ${joinActivities(goodActivities)}, at least`
+        ? `Good for ${joinActivities(goodActivities)}`
         : 'Too little measured to tell',
     evidence: `${describeValue(formatters, missingVerdict.decidingRequirement)}, so there’s no verdict on ${joinActivities(listActivities(verdicts, null))}.`,
   };

@@ -30,6 +30,11 @@ describe('diagnosis', () => {
     expect(screen.getByText(/beyond your Wi-Fi.*a distant server/)).toBeOnTheScreen();
   });
 
+  it('is absent when speed is the main problem', () => {
+    renderCard({ downMbps: 2.5, latencyMs: 180 });
+    expect(screen.queryByText(/Wi-Fi/)).toBeNull();
+  });
+
   it('is absent on a healthy connection', () => {
     renderCard({});
     expect(screen.queryByText(/Wi-Fi/)).toBeNull();

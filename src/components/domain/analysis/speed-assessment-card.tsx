@@ -48,13 +48,12 @@ export function LocalNetworkNote(): ReactElement {
 export function SpeedAssessmentCard({ result }: { result: SpeedResult }): ReactElement {
   const formatters = useFormatters();
   const [selectedVerdict, setSelectedVerdict] = useState<ActivityVerdict | null>(null);
-  const { delayedPhase, diagnosis, serverScope, verdicts } = assessSpeedResult(result);
+  const { delayedPhase, diagnosis, problem, serverScope, verdicts } = assessSpeedResult(result);
+  // Round trips locate a delay only, and would read as the cause of low speed or loss.
+  const isDelayMainIssue = problem === null || problem.kind === 'delay';
 
   return (
     <Card title={CARD_TITLES[serverScope]} style={styles.card}>
-      {delayedPhase && diagnosis && (
-        <Text color="secondary">{`${DELAY_SENTENCES[delayedPhase]} ${describeDiagnosis(formatters, diagnosis, serverScope)}`}</Text>
-      )}
       {serverScope === 'local' && <LocalNetworkNote />}
       {verdicts.some(isPreventedByDevice) && (
         <Text color="secondary">
@@ -75,6 +74,9 @@ export function SpeedAssessmentCard({ result }: { result: SpeedResult }): ReactE
           </Touchable>
         ))}
       </View>
+      {isDelayMainIssue && delayedPhase && diagnosis && (
+        <Text color="secondary">{`${DELAY_SENTENCES[delayedPhase]} ${describeDiagnosis(formatters, diagnosis, serverScope)}`}</Text>
+      )}
       {selectedVerdict && (
         <VerdictSheet verdict={selectedVerdict} onClose={() => setSelectedVerdict(null)} />
       )}

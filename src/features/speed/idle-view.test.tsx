@@ -75,6 +75,17 @@ describe('idle Speed screen', () => {
     },
   );
 
+  it('estimates the longer test to a distant server', async () => {
+    const { services, farServer } = createSpeedPhone();
+    farServer.behavior.rttMs = 600;
+    storeSettings(services, { selectedServerId: 'Far' });
+    services.networkMonitor.setNetworkType('cellular');
+    await renderApp(services);
+    await advanceTime(10_000);
+    expect(screen.getByText('A test uses about 525 MB')).toBeOnTheScreen();
+    expect(screen.getByText(/so the test runs for 1 min 10 s\./)).toBeOnTheScreen();
+  });
+
   it('shows no data estimate on Wi-Fi', async () => {
     await renderApp(createSpeedPhone().services);
     expect(screen.queryByText(/A test uses/)).not.toBeOnTheScreen();

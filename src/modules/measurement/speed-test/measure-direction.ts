@@ -7,9 +7,8 @@ import type {
 import type { Endpoint, SocketDependencies } from '@/modules/network/sockets/sockets';
 
 import { createLoadedLatencySampler } from './loaded-latency';
-import { getDirectionDurationMs, type SpeedTestProgress } from './progress';
+import { getTransferDurationMs, type SpeedTestProgress } from './progress';
 import { measureTcpDownload } from './tcp-download';
-import { extendDurationMs } from './tcp-rate';
 import { measureTcpUpload } from './tcp-upload';
 import type {
   ActiveTransfer,
@@ -44,9 +43,7 @@ export async function measureDirection(
 ): Promise<DirectionResult> {
   const { clock } = dependencies;
   const startMs = clock.getMonotonicTimeMs();
-  const requestedMs = getDirectionDurationMs(options);
-  const durationMs =
-    options.mode === 'tcp' ? extendDurationMs(requestedMs, idleRttMs) : requestedMs;
+  const durationMs = getTransferDurationMs(options, idleRttMs);
   const serverSampler = createLoadedLatencySampler(dependencies);
   const routerSampler = createLoadedLatencySampler(dependencies);
   let livePoints: ThroughputPoint[] = [];

@@ -6,6 +6,8 @@ import {
   listDirections,
 } from '@/modules/model/speed-result';
 
+import { extendDurationMs } from './tcp-rate';
+
 export type SpeedTestPhase = 'latency' | TransferDirection | 'router';
 
 export type SpeedTestProgress = {
@@ -27,6 +29,12 @@ export type SpeedTestProgress = {
 
 export function getDirectionDurationMs(options: SpeedTestOptions): number {
   return (options.durationS * 1000) / listDirections(options).length;
+}
+
+/** How long each direction transfers data at `rttMs`, which can be longer than `options` ask. */
+export function getTransferDurationMs(options: SpeedTestOptions, rttMs: number): number {
+  const requestedMs = getDirectionDurationMs(options);
+  return options.mode === 'tcp' ? extendDurationMs(requestedMs, rttMs) : requestedMs;
 }
 
 export function createInitialProgress(

@@ -3,10 +3,11 @@ import type { SpeedTestOptions } from '@/modules/model/speed-result';
 
 import { estimateSpeedTestBytes } from './speed-test-estimate';
 
-function estimateBytes(overrides: Partial<SpeedTestOptions>) {
+function estimateBytes(overrides: Partial<SpeedTestOptions>, rttMs = 20) {
   return estimateSpeedTestBytes(
     { ...DEFAULT_SETTINGS.speedTestOptions, ...overrides },
     { downMbps: 100, upMbps: 20 },
+    rttMs,
   );
 }
 
@@ -17,6 +18,14 @@ describe('estimateSpeedTestBytes', () => {
 
   it('gives a single direction the whole duration', () => {
     expect(estimateBytes({ durationS: 20, direction: 'upload' })).toBe(50_000_000);
+  });
+
+  it('includes the time that a 600 ms round trip adds to a TCP test', () => {
+    expect(estimateBytes({ durationS: 10 }, 600)).toBe(525_000_000);
+  });
+
+  it('keeps the duration of a UDP test at a 600 ms round trip', () => {
+    expect(estimateBytes({ mode: 'udp', durationS: 10 }, 600)).toBe(75_000_000);
   });
 
   it('uses a fixed UDP target instead of the link speed', () => {

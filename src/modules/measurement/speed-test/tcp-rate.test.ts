@@ -128,6 +128,12 @@ describe('an upload', () => {
     expect(estimateUpload([0.11, 0.05, 0.3, 0.03, 0.12]).mbps).toBeCloseTo(0.122, 3);
   });
 
+  it("leaves out CUBIC's 20 s below the link's rate at 600 ms", () => {
+    const length = extendDurationMs(5000, 600) / 1000;
+    const ratesMbps = Array.from({ length }, (_, index) => (index < 20 ? 30 : 48));
+    expect(estimateUpload(ratesMbps, { rttMs: 600 })).toEqual({ mbps: 48, limitedBy: null });
+  });
+
   it('counts an outage in full', () => {
     expect(estimateUpload([60, 90, 90, 0, 90], { rttMs: 100 }).mbps).toBe(60);
   });
@@ -158,8 +164,10 @@ describe('extendDurationMs', () => {
   it.each([
     [5000, 100, 5000],
     [5000, 300, 12_000],
-    [5000, 2000, 24_000],
-    [30_000, 2000, 30_000],
+    [5000, 440, 18_000],
+    [5000, 450, 35_000],
+    [5000, 2000, 35_000],
+    [60_000, 2000, 60_000],
   ])('makes %d ms at a round trip of %d ms last %d ms', (durationMs, rttMs, expectedMs) => {
     expect(extendDurationMs(durationMs, rttMs)).toBe(expectedMs);
   });

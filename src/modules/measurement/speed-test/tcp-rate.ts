@@ -13,7 +13,14 @@ const FAST_LINK_MBPS = 40;
 const RAMP_UP_RTT_COUNT = 24;
 const MIN_RAMP_UP_MS = 1000;
 const MAX_RAMP_UP_RATIO = 0.6;
-const MAX_EXTENDED_DURATION_MS = 24_000;
+const MAX_EXTENDED_DURATION_MS = 35_000;
+
+/**
+ * From this round trip on, slow start's bursts overflow a typical queue long before the link is
+ * full. CUBIC then stays near that window for a time that is set in seconds, not in round trips.
+ */
+const HIGH_RTT_MS = 450;
+const MIN_HIGH_RTT_RAMP_UP_MS = 21_000;
 
 /** A rate is still rising when the window's second half exceeds the earlier rates by this factor. */
 const RISING_RATE_RATIO = 1.1;
@@ -32,9 +39,14 @@ export type TcpTransfer = {
 /** `rampUp` means that the rate was still rising, which makes `mbps` a lower bound. */
 type TcpRate = { mbps: number; limitedBy: 'rampUp' | null };
 
+function calculateRampUpMs(rttMs: number): number {
+  const minRampUpMs = rttMs < HIGH_RTT_MS ? MIN_RAMP_UP_MS : MIN_HIGH_RTT_RAMP_UP_MS;
+  return Math.max(minRampUpMs, RAMP_UP_RTT_COUNT * rttMs);
+}
+
 /** Lengthens `durationMs`, in whole seconds, until the ramp-up at `rttMs` fits into it. */
 export function extendDurationMs(durationMs: number, rttMs: number): number {
-  const requiredMs = Math.round((RAMP_UP_RTT_COUNT * rttMs) / MAX_RAMP_UP_RATIO / 1000) * 1000;
+  const requiredMs = Math.round(calculateRampUpMs(rttMs) / MAX_RAMP_UP_RATIO / 1000) * 1000;
   return Math.max(durationMs, Math.min(requiredMs, MAX_EXTENDED_DURATION_MS));
 }
 
@@ -110,7 +122,7 @@ export function estimateTcpRate(transfer: TcpTransfer): TcpRate {
     return { mbps: overallMbps, limitedBy: null };
   }
 
-  const rampUpMs = Math.max(MIN_RAMP_UP_MS, RAMP_UP_RTT_COUNT * rttMs);
+  const rampUpMs = calculateRampUpMs(rttMs);
   const start = findWindowEdge(transfer, Math.min(rampUpMs, durationMs * MAX_RAMP_UP_RATIO));
   const end = findWindowEnd(transfer, start);
   const isSlowStartCounted = slowStartMs > start.elapsedMs - origin.elapsedMs;

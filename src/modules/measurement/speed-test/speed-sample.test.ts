@@ -43,6 +43,13 @@ describe('measureSpeedSample', () => {
     expect((await runSample(harness)).elapsedMs).toBeCloseTo(8000, -3);
   });
 
+  it('repeats an unstable upload for the remaining time', async () => {
+    const harness = createSpeedTestHarness();
+    harness.behavior.upMbps = 0;
+    await runSample(harness);
+    expect(harness.server.tests.map(({ parameters }) => parameters.time)).toEqual([4, 2, 3]);
+  });
+
   it('is a lower bound when slow start outlasts it', async () => {
     const harness = createSpeedTestHarness();
     harness.behavior.rttMs = 600;

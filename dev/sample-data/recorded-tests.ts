@@ -17,7 +17,8 @@ import { GRID_ORIGIN } from './street-grid';
 import { generateSurveyEvents } from './survey-generator';
 import type { SurveyScenario } from './survey-scenarios';
 
-const THROUGHPUT_INTERVAL_MS = 250;
+/** An upload's points are the server's intervals. */
+const POINT_INTERVALS_MS = { download: 250, upload: 1000 };
 const RAMP_UP_TIME_CONSTANT_MS = 350;
 
 export type RecordedTest = { test: Test; events: TestEvent[] };
@@ -92,11 +93,14 @@ function recordSpeedTest(scenario: SpeedScenario, recording: Recording): Recorde
   const getRandom = createSeededRandom(recording.seed);
 
   function generateThroughput(direction: TransferDirection, mbps: number): ThroughputSeries {
-    const points = Array.from({ length: transferMs / THROUGHPUT_INTERVAL_MS }, (_, index) => {
-      const elapsedMs = (index + 1) * THROUGHPUT_INTERVAL_MS;
-      const rampUpRatio = 1 - Math.exp(-elapsedMs / RAMP_UP_TIME_CONSTANT_MS);
-      return { elapsedMs, mbps: mbps * rampUpRatio * (0.94 + 0.12 * getRandom()) };
-    });
+    const points = Array.from(
+      { length: transferMs / POINT_INTERVALS_MS[direction] },
+      (_, index) => {
+        const elapsedMs = (index + 1) * POINT_INTERVALS_MS[direction];
+        const rampUpRatio = 1 - Math.exp(-elapsedMs / RAMP_UP_TIME_CONSTANT_MS);
+        return { elapsedMs, mbps: mbps * rampUpRatio * (0.94 + 0.12 * getRandom()) };
+      },
+    );
     return { kind: 'throughput', direction, points };
   }
 

@@ -76,6 +76,11 @@ export const SPEED_SCENARIOS = {
         udpLossRatio: 0.504,
         udpHalfRateLossRatio: 0,
         udpJitterMs: 1.9,
+        serverCounts: {
+          ...NO_SERVER_COUNTS,
+          receivedDatagramCount: 51_667,
+          lostDatagramCount: 52_501,
+        },
       }),
     },
   },

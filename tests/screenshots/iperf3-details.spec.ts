@@ -1,0 +1,25 @@
+import { expect, test } from '@playwright/test';
+
+import { captureState } from '@tests/support/capture-state';
+import { openSampleHistory } from '@tests/support/history-page';
+import { pressButton } from '@tests/support/phone-page';
+
+for (const testId of ['speed-wifi', 'speed-udp'] as const) {
+  test(`iperf3 details of ${testId}`, async ({ page }) => {
+    await openSampleHistory(page, [testId]);
+    await pressButton(page, /On this phone only$/);
+    await page
+      .getByRole('heading', { name: 'Intervals' })
+      .evaluate((heading) => heading.scrollIntoView());
+    await captureState(page, `detail-${testId}-intervals`);
+
+    await page
+      .getByRole('heading', { name: 'Counted by the server' })
+      .evaluate((heading) => heading.scrollIntoView());
+    await pressButton(page, 'Copy command');
+    await page.getByText('Command copied').waitFor();
+    const text = await page.evaluate(() => window.previewPhone.services.clipboard.readText());
+    expect(text).toMatch(/^iperf3 -c /);
+    await captureState(page, `detail-${testId}-command`);
+  });
+}

@@ -4,6 +4,7 @@ import { getTimeShares } from '@/modules/analysis/outages/time-shares';
 import type { Formatters } from '@/modules/format/formatters';
 import { createQuantity, type Quantity } from '@/modules/format/number-formatters';
 import { formatTimeShares } from '@/modules/format/time-share-texts';
+import { gradeLatency } from '@/modules/grading/grade';
 import type { SurveySummary } from '@/modules/model/survey-summary';
 import type { SurveyTest } from '@/modules/model/test-record';
 
@@ -14,10 +15,16 @@ function formatStalls(summary: SurveySummary, { formatInteger }: Formatters): Qu
   return createQuantity(count, summary.stallCount === 1 ? 'stall' : 'stalls');
 }
 
+/** A median hides lost probes and slow periods, so it stands only for a room without either. */
+function isMedianRepresentative(test: SurveyTest): boolean {
+  const { lostProbeCount, medianLatencyMs } = test.surveySummary;
+  if (test.type !== 'room' || lostProbeCount > 0 || medianLatencyMs === null) return false;
+  return gradeLatency(medianLatencyMs) === assessSurvey(test).grade;
+}
+
 function formatResponsiveness(test: SurveyTest, formatters: Formatters): Quantity | null {
   const summary = test.surveySummary;
-  // The median covers only the replies, so it would fall when a slow probe is lost.
-  if (test.type === 'room' && summary.lostProbeCount === 0) {
+  if (isMedianRepresentative(test)) {
     return formatters.formatLatency(summary.medianLatencyMs);
   }
   const shares = getTimeShares(summary);

@@ -18,7 +18,7 @@ import type { Formatters } from '@/modules/format/formatters';
 import { getTestTitle } from '@/modules/format/test-title';
 import { getTestGrade } from '@/modules/history/test-grade';
 import { getTestHeadline } from '@/modules/history/test-headline';
-import { isRouteSurvey, type Test } from '@/modules/model/test-record';
+import type { Test } from '@/modules/model/test-record';
 
 import { useSyncPresentation } from '../use-sync-presentation';
 import type { RowSelection } from './use-comparison-selection';
@@ -42,12 +42,9 @@ function getStatusBadge({ status }: Test): { label: string; tone: Tone } {
   return { label: status === 'cancelled' ? 'Cancelled' : 'No result', tone: 'none' };
 }
 
-function getSubtitle(test: Test, { formatTime, formatDistance }: Formatters): string {
-  const distanceM = isRouteSurvey(test) ? test.surveySummary.distanceM : null;
+function getSubtitle(test: Test, { formatTime }: Formatters): string {
   const networkName = test.carrierOrSsid ?? NETWORK_PRESENTATIONS[test.networkType].label;
-  const parts = [formatTime(test.startedAt), networkName];
-  if (distanceM !== null) parts.push(formatDistance(distanceM).text);
-  return parts.join(' · ');
+  return `${formatTime(test.startedAt)} · ${networkName}`;
 }
 
 function SelectionMark({ isSelected }: { isSelected: boolean }): ReactElement {

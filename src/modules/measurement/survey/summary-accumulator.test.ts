@@ -70,9 +70,17 @@ describe('a survey summary', () => {
     expect(summarizeSurvey('drive', [20, sample])).toEqual(summarizeSurvey('drive', [20]));
   });
 
+  it('counts a lost first probe as poor', () => {
+    expect(summarizeSurvey('coverage', [{ ...LOST, grade: null }])).toMatchObject({
+      gradeShares: { poor: 1 },
+    });
+  });
+
   it('has null for everything that was not measured', () => {
     expect(
-      summarizeSurvey('coverage', [{ ...LOST, ...UNKNOWN_POSITION, grade: null }]),
+      summarizeSurvey('coverage', [
+        { ...UNKNOWN_POSITION, latencyMs: null, probeFailure: 'serviceError', grade: null },
+      ]),
     ).toMatchObject({
       distanceM: null,
       gradeShares: null,

@@ -1,5 +1,6 @@
 import { calculateMedian, calculateQuantile } from '@/lib/utils/statistics';
 import { createDegradedSegmentDetector } from '@/modules/analysis/outages/degraded-segments';
+import type { ProbeLatenciesMs } from '@/modules/grading/grade';
 import { getGradedLatencyMs, type GradedSurvey } from '@/modules/grading/grade-window';
 import { createMovementFilter } from '@/modules/location/movement-filter';
 import type { Grade, GradeShares } from '@/modules/model/grade';
@@ -9,6 +10,8 @@ import type { TestEvent } from '@/modules/model/test-event';
 import type { BaseTest, SurveyTest } from '@/modules/model/test-record';
 
 import { SAMPLE_INTERVAL_MS } from './survey-timing';
+
+const MIN_MEDIAN_PROBE_COUNT = 3;
 
 export type LiveSummary = Pick<
   SurveySummary,
@@ -49,11 +52,22 @@ function calculateGradeShares(counts: Record<Grade, number>): GradeShares | null
   };
 }
 
+/**
+ * `recentLatenciesMs` holds up to three probes since Start or Resume. Fewer have no median that a lost
+ * probe cannot improve, so a loss among them counts as poor.
+ */
+function getCountedGrade({ grade }: Sample, recentLatenciesMs: ProbeLatenciesMs): Grade | null {
+  const hasEarlyLoss =
+    recentLatenciesMs.length < MIN_MEDIAN_PROBE_COUNT && recentLatenciesMs.includes(null);
+  return hasEarlyLoss && grade !== 'none' ? 'poor' : grade;
+}
+
 export function createBaseAccumulator(survey: GradedSurvey): BaseAccumulator {
   const movementFilter = createMovementFilter();
   const segmentDetector = createDegradedSegmentDetector(survey);
   const gradeCounts = { good: 0, fair: 0, poor: 0, none: 0 };
   const latenciesMs: number[] = [];
+  let recentLatenciesMs: ProbeLatenciesMs = [];
   let probeCount = 0;
   let serviceErrorCount = 0;
 
@@ -65,7 +79,10 @@ export function createBaseAccumulator(survey: GradedSurvey): BaseAccumulator {
     const latencyMs = getGradedLatencyMs(survey, sample);
     probeCount += 1;
     if (latencyMs !== null) latenciesMs.push(latencyMs);
-    if (sample.grade !== null) gradeCounts[sample.grade] += 1;
+
+    recentLatenciesMs = [...recentLatenciesMs, latencyMs].slice(-MIN_MEDIAN_PROBE_COUNT);
+    const grade = getCountedGrade(sample, recentLatenciesMs);
+    if (grade !== null) gradeCounts[grade] += 1;
   }
 
   function getLiveSummary(): LiveSummary {
@@ -83,7 +100,10 @@ export function createBaseAccumulator(survey: GradedSurvey): BaseAccumulator {
     addEvent: (event) => {
       segmentDetector.addEvent(event);
       if (event.kind === 'sample') addSample(event);
-      if (event.kind === 'pause') movementFilter.breakRoute();
+      if (event.kind === 'pause') {
+        movementFilter.breakRoute();
+        recentLatenciesMs = [];
+      }
     },
 
     createSummary: ({ elapsedMs, probeRegion }) => ({

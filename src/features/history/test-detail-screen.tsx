@@ -2,13 +2,10 @@ import type { ReactElement } from 'react';
 
 import { IncompleteTestNotice } from '@/components/domain/incomplete-test-notice';
 import { MeasurementNote } from '@/components/domain/measurement-note';
-import { FAILURE_PRESENTATIONS } from '@/components/domain/speed-result/failure-presentation';
 import { type LoadedTest, TestLoader } from '@/components/domain/test-loader';
-import { Notice } from '@/components/ui/notice';
 import { Screen } from '@/components/ui/screen';
 import { StackHeader } from '@/components/ui/screen-header';
 import type { ScreenProps } from '@/hooks/use-app-navigation';
-import { getFailureCause } from '@/modules/analysis/assessment/failure-cause';
 import { getTestTitle } from '@/modules/format/test-title';
 
 import { RoomDetail } from './detail/room-detail';
@@ -32,7 +29,6 @@ function TestResults({ test, events }: LoadedTest): ReactElement {
 
 export function TestDetailScreen({ route, navigation }: ScreenProps<'TestDetail'>): ReactElement {
   function renderScreen({ test, events }: LoadedTest): ReactElement {
-    const failureCause = getFailureCause(test);
     const actions = <TestActions test={test} />;
     return (
       <Screen
@@ -41,7 +37,6 @@ export function TestDetailScreen({ route, navigation }: ScreenProps<'TestDetail'
         }
       >
         <IncompleteTestNotice test={test} events={events} />
-        {failureCause !== null && <Notice {...FAILURE_PRESENTATIONS[failureCause]} />}
         {test.type !== 'speed' && <SurveyConclusionBanner test={test} />}
         <TestResults test={test} events={events} />
         <TestMetadata test={test} events={events} />

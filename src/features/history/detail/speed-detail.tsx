@@ -43,7 +43,7 @@ export function SpeedDetail({ test, events }: LoadedTest<SpeedTest>): ReactEleme
   const hasSpeed = result.downMbps !== null || result.upMbps !== null;
   return (
     <>
-      {test.failureReason === null && <SpeedConclusionBanner test={test} />}
+      <SpeedConclusionBanner test={test} />
       {hasSpeed && <SpeedResultCards test={test} />}
       {!hasSpeed && result.latencyMs !== null && <LatencyCard test={test} />}
       {test.status === 'completed' && <SpeedAssessmentCard result={result} />}

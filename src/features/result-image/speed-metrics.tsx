@@ -1,0 +1,34 @@
+import type { ReactElement } from 'react';
+
+import { LocalNetworkNote } from '@/components/domain/analysis/speed-assessment-card';
+import { SpeedConclusionBanner } from '@/components/domain/analysis/speed-conclusion-banner';
+import { VerdictRow } from '@/components/domain/analysis/verdict-row';
+import { LatencyCard } from '@/components/domain/speed-result/latency-card';
+import { TransferCards } from '@/components/domain/speed-result/transfer-cards';
+import { UdpCard } from '@/components/domain/speed-result/transfer-details-cards';
+import type { LoadedTest } from '@/components/domain/test-loader';
+import { Card } from '@/components/ui/card';
+import { assessSpeedResult } from '@/modules/analysis/assessment/speed-assessment';
+import { filterEvents } from '@/modules/model/test-event';
+import type { SpeedTest } from '@/modules/model/test-record';
+
+export function SpeedMetrics({ test, events }: LoadedTest<SpeedTest>): ReactElement {
+  const result = test.speedResult;
+  const { serverScope, verdicts } = assessSpeedResult(result);
+  return (
+    <>
+      <SpeedConclusionBanner test={test} hasButton={false} />
+      <TransferCards result={result} series={filterEvents(events, 'throughput')} />
+      <LatencyCard test={test} />
+      {result.mode === 'udp' && <UdpCard result={result} />}
+      {test.status === 'completed' && (
+        <Card>
+          {serverScope === 'local' && <LocalNetworkNote />}
+          {verdicts.map((verdict) => (
+            <VerdictRow key={verdict.activity} verdict={verdict} />
+          ))}
+        </Card>
+      )}
+    </>
+  );
+}

@@ -22,6 +22,17 @@ describe('replayTraces', () => {
     };
     expect(await replayTraces('drive', [createTunnelTrace(), createTunnelTrace()])).toEqual({
       tests: [expectedReport, expectedReport],
+      comparison: 'same',
+    });
+  });
+
+  it('puts a room that loses Wi-Fi after a slower one that keeps it', async () => {
+    const traces = ['0,,,,wifi,20,\n20,,,,cellular,20,\n45,,,,wifi,20,', '0,,,,wifi,90,'].map(
+      (rows) => parseTrace(`${HEADER}\n${rows}\n60,,,,wifi,20,`),
+    );
+    expect(await replayTraces('room', traces)).toMatchObject({
+      comparison: 'better',
+      ranking: [1, 0],
     });
   });
 

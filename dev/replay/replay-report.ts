@@ -1,3 +1,5 @@
+import { rankSpots } from '@/modules/analysis/assessment/spots';
+import { compareRuns, type ComparisonOutcome } from '@/modules/analysis/comparison/comparison';
 import { listOutages, type Outage, type OutageCause } from '@/modules/analysis/outages/outages';
 import { convertToSeconds, roundDegrees, roundMeasurement } from '@/modules/export/export-fields';
 import type { SurveyRequest } from '@/modules/measurement/survey/survey-definitions';
@@ -15,7 +17,13 @@ type OutageReport = {
   cause: OutageCause;
 };
 type TestReport = { distanceM: number | null; outages: OutageReport[] };
-type ReplayReport = { tests: TestReport[] };
+type ReplayReport = {
+  tests: TestReport[];
+  /** The second of two traces against the first. */
+  comparison?: ComparisonOutcome;
+  /** The indices of room traces, best first. */
+  ranking?: number[];
+};
 
 /** Each type's request, without transfers. */
 export const REQUEST_FACTORIES: Record<SurveyType, (traceIndex: number) => SurveyRequest> = {
@@ -62,5 +70,14 @@ export async function replayTraces(
   for (const [index, trace] of traces.entries()) {
     surveys.push(await phone.recordTrace(REQUEST_FACTORIES[type](index), trace));
   }
-  return { tests: surveys.map(createTestReport) };
+
+  const report: ReplayReport = { tests: surveys.map(createTestReport) };
+  const [first, second] = surveys;
+  if (first && second && surveys.length === 2)
+    report.comparison = compareRuns(first, second).outcome;
+  if (type === 'room') {
+    const tests = surveys.map(({ test }) => test);
+    report.ranking = rankSpots(tests).map(({ test }) => tests.indexOf(test));
+  }
+  return report;
 }

@@ -86,6 +86,7 @@ export function buildRoomSummary(overrides: Partial<RoomSummary> = {}): RoomSumm
     lastLatencyMs: 30,
     worstGrade: 'good',
     worstLatencyMs: 40,
+    typicalLatencyMs: null,
     medianRouterRttMs: 3,
     wasWifiLost: false,
     ...overrides,

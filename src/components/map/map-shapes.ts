@@ -1,21 +1,13 @@
-import type { Theme, Tone } from '@/components/ui/theme';
+import type { Theme } from '@/components/ui/theme';
 import { fontFamilies } from '@/components/ui/typography';
 import type { Formatters } from '@/modules/format/formatters';
 import type { MapShape, MarkerAppearance } from '@/modules/map/map-view-props';
-import type { ComparisonCell, MarkerContent, RouteOverlay } from '@/modules/map/route-overlay';
+import type { MarkerContent, RouteOverlay } from '@/modules/map/route-overlay';
 import type { Grade } from '@/modules/model/grade';
 import type { FailureReason } from '@/modules/model/speed-result';
 
 const LINE_WIDTH = 6;
 const GAP_WIDTH = 3;
-
-/** 70% opacity. */
-const CELL_ALPHA_HEX = 'B3';
-const CELL_TONES: Record<ComparisonCell['change'], Tone> = {
-  better: 'good',
-  same: 'none',
-  worse: 'poor',
-};
 
 const FAILURE_LABELS: Partial<Record<FailureReason, string>> = {
   busy: 'Busy',
@@ -93,20 +85,6 @@ function createShape(overlay: RouteOverlay, theme: Theme, formatters: Formatters
         color: theme.tones[overlay.grade ?? ungradedTone].fill,
         width: isDashed ? GAP_WIDTH : LINE_WIDTH,
         isDashed,
-      };
-    }
-    case 'cell': {
-      const { southWest, northEast } = overlay;
-      const northWest = { lat: northEast.lat, lon: southWest.lon };
-      const southEast = { lat: southWest.lat, lon: northEast.lon };
-      const color = theme.tones[CELL_TONES[overlay.change]].fill;
-      return {
-        kind: 'polygon',
-        id,
-        zIndex: 0,
-        path: [southWest, northWest, northEast, southEast],
-        fillColor: color + CELL_ALPHA_HEX,
-        borderColor: color,
       };
     }
     case 'sample':

@@ -41,15 +41,15 @@ const NO_OVERRIDE: CameraOverride = { camera: null, isGesture: false };
 
 /** Computes the camera and the overlays for a `RouteMap`. */
 export function useMapViewport(content: MapContent): MapViewport {
-  const { route, cells, degradedPositions, followZoom, focusPositions, markedPosition } = content;
+  const { route, degradedPositions, followZoom, focusPositions, markedPosition } = content;
   const [size, setSize] = useState(SIZE_BEFORE_LAYOUT);
   const [override, setOverride] = useState(NO_OVERRIDE);
   const selectedPosition = followZoom === undefined ? markedPosition : null;
   const [previousTargets, setPreviousTargets] = useState({ focusPositions, selectedPosition });
 
   const { box, overlaySources } = useMemo(
-    () => annotateRoute(route, { cells, degradedPositions }),
-    [route, cells, degradedPositions],
+    () => annotateRoute(route, { degradedPositions }),
+    [route, degradedPositions],
   );
 
   const routeEnd = route.lastPoint?.vertex.coordinates;

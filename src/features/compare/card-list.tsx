@@ -10,7 +10,9 @@ type CardListProps<Item> = {
   introduction: string;
   items: readonly Item[];
   getKey: (item: Item) => string;
-  renderContent: (item: Item, index: number) => ReactNode;
+  /** Returns a heading for the first item of each group. */
+  getHeading?: (item: Item) => string | null;
+  renderContent: (item: Item) => ReactNode;
   onSelect: (item: Item) => void;
 };
 
@@ -19,6 +21,7 @@ export function CardList<Item>({
   introduction,
   items,
   getKey,
+  getHeading,
   renderContent,
   onSelect,
 }: CardListProps<Item>): ReactElement {
@@ -28,16 +31,27 @@ export function CardList<Item>({
       keyExtractor={getKey}
       contentContainerStyle={styles.list}
       ListHeaderComponent={<Text color="secondary">{introduction}</Text>}
-      renderItem={({ item, index }) => (
-        <Card onPress={() => onSelect(item)} style={styles.card}>
-          {renderContent(item, index)}
-        </Card>
-      )}
+      renderItem={({ item }) => {
+        const heading = getHeading?.(item);
+        return (
+          <>
+            {heading && (
+              <Text variant="heading" role="heading" style={styles.heading}>
+                {heading}
+              </Text>
+            )}
+            <Card onPress={() => onSelect(item)} style={styles.card}>
+              {renderContent(item)}
+            </Card>
+          </>
+        );
+      }}
     />
   );
 }
 
 const styles = StyleSheet.create({
   list: { paddingBottom: spacing.medium, paddingHorizontal: spacing.screen },
+  heading: { marginTop: spacing.large },
   card: { marginTop: spacing.medium },
 });

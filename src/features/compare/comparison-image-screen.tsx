@@ -5,11 +5,10 @@ import { useFormatters } from '@/hooks/app-context';
 import type { ScreenProps } from '@/hooks/use-app-navigation';
 import type { Comparison } from '@/modules/analysis/comparison/comparison';
 
+import { ComparisonConclusion } from './comparison-conclusion';
+import { ComparisonFigures } from './comparison-figures';
 import { ComparisonLoader } from './comparison-loader';
-import { ComparisonTable } from './comparison-table';
 import { ConditionsNotice } from './conditions-notice';
-import { OutcomeBanner } from './outcome-banner';
-import { RunsCard } from './runs-card';
 
 const TITLE = 'Comparison';
 
@@ -22,10 +21,13 @@ export function ComparisonImageScreen({ route }: ScreenProps<'ComparisonImage'>)
   function renderScreen(comparison: Comparison): ReactElement {
     return (
       <ImagePreviewScreen title={TITLE} timestamp={comparison.after.startedAt} caption={TITLE}>
-        <OutcomeBanner comparison={comparison} />
+        <ComparisonConclusion comparison={comparison} />
         <ConditionsNotice comparison={comparison} />
-        <RunsCard comparison={comparison} formatStart={formatDateTime} />
-        <ComparisonTable comparison={comparison} maxRowCount={MAX_TABLE_ROW_COUNT} />
+        <ComparisonFigures
+          comparison={comparison}
+          formatStart={formatDateTime}
+          maxRowCount={MAX_TABLE_ROW_COUNT}
+        />
       </ImagePreviewScreen>
     );
   }

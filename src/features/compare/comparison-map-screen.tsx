@@ -5,7 +5,7 @@ import { StackHeader } from '@/components/ui/screen-header';
 import type { ScreenProps } from '@/hooks/use-app-navigation';
 import type { Comparison } from '@/modules/analysis/comparison/comparison';
 
-import { CellLegend, CellMap } from './cell-map';
+import { ChangeLegend, ChangeMap } from './change-map';
 import { ComparisonLoader } from './comparison-loader';
 
 /** The screen's header and footer already keep the map inside the safe area. */
@@ -16,15 +16,17 @@ export function ComparisonMapScreen({
   navigation,
 }: ScreenProps<'ComparisonMap'>): ReactElement {
   function renderScreen(comparison: Comparison): ReactElement {
-    if (comparison.kind !== 'route')
-      throw new Error(`Comparison kind=${comparison.kind} has no map`);
+    if (comparison.kind !== 'route' || comparison.overlap === null)
+      throw new Error(
+        `Comparison kind=${comparison.kind} with outcome=${comparison.outcome} has no map`,
+      );
     return (
       <Screen
         isScrollable={false}
         header={<StackHeader title="What changed" onBack={navigation.goBack} />}
-        footer={<CellLegend comparison={comparison} />}
+        footer={<ChangeLegend overlap={comparison.overlap} />}
       >
-        <CellMap comparison={comparison} layout="fullScreen" insets={MAP_INSETS} />
+        <ChangeMap overlap={comparison.overlap} layout="fullScreen" insets={MAP_INSETS} />
       </Screen>
     );
   }

@@ -1,50 +1,27 @@
 import {
-  formatMeasurement,
-  METRIC_PRESENTATIONS,
-} from '@/components/domain/analysis/metric-presentation';
-import { isThroughputMetric } from '@/modules/analysis/assessment/speed-metrics';
-import type { MetricChange } from '@/modules/analysis/comparison/change';
+  COMPARED_METRIC_PRESENTATIONS,
+  formatEstimate,
+} from '@/components/domain/analysis/compared-metric-presentation';
 import type { Comparison } from '@/modules/analysis/comparison/comparison';
-import type { SpeedComparison } from '@/modules/analysis/comparison/speed-comparison';
+import type { MetricChange } from '@/modules/analysis/comparison/comparison-rule';
 import type { Formatters } from '@/modules/format/formatters';
-import { formatReplyLatency, formatWindowLatency } from '@/modules/format/reply-latency';
-import type { RoomSummary, SurveySummary } from '@/modules/model/survey-summary';
-import { isRouteSurvey, type Test } from '@/modules/model/test-record';
+import { formatWindowLatency } from '@/modules/format/reply-latency';
+import type { RoomSurvey, RouteSurvey } from '@/modules/model/test-record';
 
 /** A text is null when the run did not measure the metric. */
 export type ComparisonRow = {
   label: string;
   before: string | null;
   after: string | null;
-  change?: MetricChange | null;
+  change?: MetricChange;
 };
 
 type TextsByLabel = Record<string, string | null>;
 
-/** Events that affect the interpretation of a survey's metrics. */
-const INCIDENTS = [
-  {
-    label: 'Wi-Fi lost',
-    hasOccurred: (test: Test) => test.type === 'room' && test.roomSummary.wasWifiLost,
-  },
-  {
-    label: 'Hit data limit',
-    hasOccurred: (test: Test) => test.type !== 'speed' && test.surveySummary.wasDataLimitReached,
-  },
-];
-
-/** The speeds have their own card. */
-function listDelayRows(formatters: Formatters, { metrics }: SpeedComparison): ComparisonRow[] {
-  const delays = metrics.filter(({ metric }) => !isThroughputMetric(metric));
-  return delays.map(({ metric, before, after, change }) => ({
-    label: METRIC_PRESENTATIONS[metric].label,
-    before: before.value === null ? null : formatMeasurement(formatters, metric, before),
-    after: after.value === null ? null : formatMeasurement(formatters, metric, after),
-    change,
-  }));
-}
-
-function formatRoomMetrics(formatters: Formatters, room: RoomSummary): TextsByLabel {
+function formatRoomDetails(
+  formatters: Formatters,
+  { roomSummary: room }: RoomSurvey,
+): TextsByLabel {
   const { medianRouterRttMs } = room;
   return {
     Best: formatWindowLatency(formatters, room.bestGrade, room.bestLatencyMs).text,
@@ -53,63 +30,48 @@ function formatRoomMetrics(formatters: Formatters, room: RoomSummary): TextsByLa
   };
 }
 
-function formatRouteMetrics(
-  { formatDistance, formatInteger, formatSpeed }: Formatters,
-  summary: SurveySummary,
-): TextsByLabel {
-  const { distanceM, medianDownMbps, medianUpMbps, isDownLowerBound, isUpLowerBound, stallCount } =
-    summary;
-  return {
-    Download: medianDownMbps === null ? null : formatSpeed(medianDownMbps, isDownLowerBound).text,
-    Upload: medianUpMbps === null ? null : formatSpeed(medianUpMbps, isUpLowerBound).text,
-    Stalls: stallCount === null ? null : formatInteger(stallCount),
-    Distance: distanceM === null ? null : formatDistance(distanceM).text,
-  };
+function formatRouteDetails(formatters: Formatters, { surveySummary }: RouteSurvey): TextsByLabel {
+  return { 'Whole distance': formatters.formatDistance(surveySummary.distanceM).text };
 }
 
-function formatSurveyMetrics(formatters: Formatters, test: Test): TextsByLabel {
-  if (test.type === 'speed') return {};
-  const { medianLatencyMs, lostProbeCount, probeCount, gradeShares } = test.surveySummary;
-  return {
-    'Typical latency': formatReplyLatency(formatters, medianLatencyMs).text,
-    'No reply': formatters.formatPercent(lostProbeCount / probeCount),
-    'Rated good': gradeShares && formatters.formatPercent(gradeShares.good),
-    ...(test.type === 'room' && formatRoomMetrics(formatters, test.roomSummary)),
-    ...(isRouteSurvey(test) && formatRouteMetrics(formatters, test.surveySummary)),
-  };
+function pairTexts(beforeTexts: TextsByLabel, afterTexts: TextsByLabel): ComparisonRow[] {
+  return Object.entries(beforeTexts).map(([label, before]) => ({
+    label,
+    before,
+    after: afterTexts[label] ?? null,
+  }));
 }
 
-function listIncidentRows({ before, after }: Comparison): ComparisonRow[] {
-  return INCIDENTS.filter(({ hasOccurred }) => hasOccurred(before) || hasOccurred(after)).map(
-    ({ label, hasOccurred }) => ({
-      label,
-      before: hasOccurred(before) ? 'Yes' : 'No',
-      after: hasOccurred(after) ? 'Yes' : 'No',
-    }),
-  );
+function listDetailRows(
+  formatters: Formatters,
+  { kind, before, after }: Comparison,
+): ComparisonRow[] {
+  switch (kind) {
+    case 'speed':
+      return [];
+    case 'room':
+      return pairTexts(formatRoomDetails(formatters, before), formatRoomDetails(formatters, after));
+    case 'route':
+      return pairTexts(
+        formatRouteDetails(formatters, before),
+        formatRouteDetails(formatters, after),
+      );
+  }
 }
 
-function listSurveyRows(formatters: Formatters, comparison: Comparison): ComparisonRow[] {
-  const { before, after } = comparison;
-  const afterTexts = formatSurveyMetrics(formatters, after);
-  const rows = Object.entries(formatSurveyMetrics(formatters, before)).map(
-    ([label, beforeText]) => ({
-      label,
-      before: beforeText,
-      after: afterTexts[label] ?? null,
-    }),
-  );
-  return [...rows, ...listIncidentRows(comparison)];
-}
-
-/** Returns a row for each metric that at least one run measured. */
+/** Returns the compared metrics, connection first, and then details. Speed tests' speeds have a card. */
 export function listComparisonRows(
   formatters: Formatters,
   comparison: Comparison,
 ): ComparisonRow[] {
-  const rows =
-    comparison.kind === 'speed'
-      ? listDelayRows(formatters, comparison)
-      : listSurveyRows(formatters, comparison);
-  return rows.filter(({ before, after }) => before !== null || after !== null);
+  const metricRows = comparison.metrics
+    .filter(({ metric }) => comparison.kind !== 'speed' || !['download', 'upload'].includes(metric))
+    .map(({ metric, before, after, change }) => ({
+      label: COMPARED_METRIC_PRESENTATIONS[metric].label,
+      before: formatEstimate(formatters, metric, before),
+      after: formatEstimate(formatters, metric, after),
+      change,
+    }));
+  const detailRows = listDetailRows(formatters, comparison);
+  return [...metricRows, ...detailRows.filter(({ before, after }) => before || after)];
 }

@@ -8,12 +8,12 @@ import { StackHeader } from '@/components/ui/screen-header';
 import type { ScreenProps } from '@/hooks/use-app-navigation';
 import type { Comparison } from '@/modules/analysis/comparison/comparison';
 
-import { CellLegend, CellMap } from './cell-map';
+import { ChangeLegend, ChangeMap } from './change-map';
+import { ComparisonConclusion } from './comparison-conclusion';
+import { ComparisonFigures } from './comparison-figures';
 import { ComparisonLoader } from './comparison-loader';
-import { ComparisonTable } from './comparison-table';
 import { ConditionsNotice } from './conditions-notice';
-import { OutcomeBanner } from './outcome-banner';
-import { RunsCard } from './runs-card';
+import { NextStepButton } from './next-step-button';
 import { useDayTimeFormatter } from './use-day-time-formatter';
 
 export function ComparisonScreen({ route, navigation }: ScreenProps<'Comparison'>): ReactElement {
@@ -32,20 +32,21 @@ export function ComparisonScreen({ route, navigation }: ScreenProps<'Comparison'
       <Screen
         header={<StackHeader title="Compare" onBack={navigation.goBack} trailing={shareButton} />}
       >
-        <OutcomeBanner comparison={comparison} />
+        <ComparisonConclusion comparison={comparison}>
+          <NextStepButton comparison={comparison} />
+        </ComparisonConclusion>
         <ConditionsNotice comparison={comparison} shouldShowValues />
-        {comparison.kind === 'route' && comparison.outcome !== 'noOverlap' && (
+        {comparison.kind === 'route' && comparison.overlap && (
           <>
-            <CellMap
-              comparison={comparison}
+            <ChangeMap
+              overlap={comparison.overlap}
               layout="embedded"
               onExpand={() => navigation.navigate('ComparisonMap', { testIds })}
             />
-            <CellLegend comparison={comparison} />
+            <ChangeLegend overlap={comparison.overlap} />
           </>
         )}
-        <RunsCard comparison={comparison} formatStart={formatDayTime} />
-        <ComparisonTable comparison={comparison} />
+        <ComparisonFigures comparison={comparison} formatStart={formatDayTime} />
         <MeasurementNote />
       </Screen>
     );

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { OUTCOME_PRESENTATIONS } from '@/components/domain/analysis/comparison-presentation';
 import { ListCard } from '@/components/ui/card';
 import { IconLabel } from '@/components/ui/icon-label';
 import { Text } from '@/components/ui/text';
@@ -9,15 +10,15 @@ import { useFormatters } from '@/hooks/app-context';
 import type { Comparison } from '@/modules/analysis/comparison/comparison';
 
 import { type ComparisonRow, listComparisonRows } from './comparison-rows';
-import { CHANGE_LABELS, OUTCOME_PRESENTATIONS } from './outcome-presentation';
 import { getRunLabels, RUN_SIDES, type RunSide } from './run-labels';
 
 type TableRowProps = { row: ComparisonRow; runLabels: Record<RunSide, string> };
 
 function TableRow({ row, runLabels }: TableRowProps): ReactElement {
-  const clearChange = row.change === 'same' ? null : row.change;
+  const clearChange =
+    (row.change === 'better' || row.change === 'worse') && OUTCOME_PRESENTATIONS[row.change];
   const spokenValues = RUN_SIDES.map((side) => `${runLabels[side]} ${row[side] ?? 'not measured'}`);
-  if (clearChange) spokenValues.push(CHANGE_LABELS[clearChange]);
+  if (clearChange) spokenValues.push(clearChange.label);
 
   return (
     <View accessible aria-label={`${row.label}: ${spokenValues.join(', ')}`} style={styles.row}>
@@ -25,9 +26,9 @@ function TableRow({ row, runLabels }: TableRowProps): ReactElement {
         <Text>{row.label}</Text>
         {clearChange && (
           <IconLabel
-            icon={OUTCOME_PRESENTATIONS[clearChange].icon}
-            iconColor={OUTCOME_PRESENTATIONS[clearChange].tone}
-            label={CHANGE_LABELS[clearChange]}
+            icon={clearChange.icon}
+            iconColor={clearChange.tone}
+            label={clearChange.label}
           />
         )}
       </View>
@@ -52,7 +53,7 @@ export function ComparisonTable({ comparison, maxRowCount }: ComparisonTableProp
     <ListCard>
       <View style={styles.row}>
         <Text variant="caption" color="secondary" style={styles.label}>
-          {comparison.kind === 'route' && 'Whole route'}
+          {comparison.kind === 'route' && comparison.overlap && 'Shared route'}
         </Text>
         <View aria-hidden style={styles.values}>
           {RUN_SIDES.map((side) => (

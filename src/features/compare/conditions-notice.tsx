@@ -7,15 +7,17 @@ import { DRIVE_MODE_LABELS } from '@/components/domain/test-presentation';
 import { Notice } from '@/components/ui/notice';
 import { useFormatters } from '@/hooks/app-context';
 import type { Comparison } from '@/modules/analysis/comparison/comparison';
-import type { TestCondition } from '@/modules/analysis/comparison/test-conditions';
+import {
+  listDifferingConditions,
+  type TestCondition,
+} from '@/modules/analysis/comparison/test-conditions';
 import type { Formatters } from '@/modules/format/formatters';
 import { getProbeRegionName } from '@/modules/format/probe-region-name';
 import type { Test } from '@/modules/model/test-record';
 
-import { capitalizeText, joinPhrases } from './sentences';
-
 type ConditionPresentation = {
-  name: string;
+  /** A sentence without its full stop, to which the values can be added. */
+  clause: string;
   describeValue: (test: Test, formatters: Formatters) => string | null;
 };
 
@@ -30,23 +32,23 @@ function describeSettings(test: Test, { formatNominalSpeed }: Formatters): strin
 
 const CONDITION_PRESENTATIONS: Record<TestCondition, ConditionPresentation> = {
   server: {
-    name: 'server',
+    clause: 'The server changed',
     describeValue: (test) =>
       (test.type === 'speed' ? test.speedResult : test.surveySummary).serverName,
   },
   probeRegion: {
-    name: 'latency server',
+    clause: 'The latency server changed',
     describeValue: (test) =>
       test.type !== 'speed' && test.surveySummary.probeRegion
         ? getProbeRegionName(test.surveySummary.probeRegion)
         : null,
   },
   networkType: {
-    name: 'network',
+    clause: 'The network changed',
     describeValue: (test) => NETWORK_PRESENTATIONS[test.networkType].label,
   },
-  networkName: { name: 'network', describeValue: (test) => test.carrierOrSsid },
-  settings: { name: 'settings', describeValue: describeSettings },
+  networkName: { clause: 'The network changed', describeValue: (test) => test.carrierOrSsid },
+  settings: { clause: 'The settings changed', describeValue: describeSettings },
 };
 
 type ConditionsNoticeProps = {
@@ -60,22 +62,23 @@ export function ConditionsNotice({
   shouldShowValues = false,
 }: ConditionsNoticeProps): ReactElement | null {
   const formatters = useFormatters();
-  const { before, after, differingConditions } = comparison;
+  const { before, after } = comparison;
+  const differingConditions = listDifferingConditions(before, after);
   if (differingConditions.length === 0) return null;
 
-  const conditions = differingConditions.map((condition) => CONDITION_PRESENTATIONS[condition]);
-  const warning = `The ${joinPhrases(conditions.map(({ name }) => name))} changed, which can affect the result.`;
-  const valueLines = conditions.map(
-    ({ name, describeValue }) =>
-      `${capitalizeText(name)}: ${describeValue(before, formatters)} → ${describeValue(after, formatters)}`,
-  );
+  const sentences = differingConditions.map((condition) => {
+    const { clause, describeValue } = CONDITION_PRESENTATIONS[condition];
+    return shouldShowValues
+      ? `${clause} from ${describeValue(before, formatters)} to ${describeValue(after, formatters)}.`
+      : `${clause}.`;
+  });
 
   return (
     <Notice
       icon={TriangleAlert}
       tone="fair"
-      title="Different conditions"
-      message={shouldShowValues ? [warning, ...valueLines].join('\n') : warning}
+      title="Conditions can affect the result"
+      message={sentences.join('\n')}
     />
   );
 }

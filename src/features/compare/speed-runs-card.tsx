@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { OUTCOME_PRESENTATIONS } from '@/components/domain/analysis/comparison-presentation';
 import { Badge } from '@/components/domain/badge';
 import { DirectionLabel } from '@/components/domain/speed-result/direction-label';
 import {
@@ -12,15 +13,10 @@ import { MetricValue } from '@/components/ui/metric';
 import { Text } from '@/components/ui/text';
 import { radii, spacing, useTheme } from '@/components/ui/theme';
 import { useFormatters } from '@/hooks/app-context';
-import { isThroughputMetric } from '@/modules/analysis/assessment/speed-metrics';
 import type { Comparison } from '@/modules/analysis/comparison/comparison';
-import type {
-  MetricComparison,
-  SpeedComparison,
-} from '@/modules/analysis/comparison/speed-comparison';
+import type { MetricComparison } from '@/modules/analysis/comparison/comparison-rule';
 import type { TransferDirection } from '@/modules/model/speed-result';
 
-import { CHANGE_LABELS, OUTCOME_PRESENTATIONS } from './outcome-presentation';
 import { RUN_SIDE_LABELS, RUN_SIDES, type RunSide } from './run-labels';
 
 type SpeedPairProps = { direction: TransferDirection; speeds: MetricComparison };
@@ -34,14 +30,14 @@ function SpeedColumn({
   const formatters = useFormatters();
   const { colors, tones } = useTheme();
   const { label, tone } = DIRECTION_PRESENTATIONS[direction];
-  const { value: mbps, isLowerBound } = speeds[side];
-  const maxMbps = Math.max(speeds.before.value ?? 0, speeds.after.value ?? 0);
+  const { value: mbps = null, isLowerBound = false } = speeds[side] ?? {};
+  const maxMbps = Math.max(speeds.before?.value ?? 0, speeds.after?.value ?? 0);
   const barPercent = mbps ? (100 * mbps) / maxMbps : 0;
 
   return (
     <View
       accessible
-      aria-label={`${label} ${RUN_SIDE_LABELS[side].toLowerCase()}: ${describeSpeed(formatters, speeds[side])}`}
+      aria-label={`${label} ${RUN_SIDE_LABELS[side].toLowerCase()}: ${describeSpeed(formatters, { value: mbps, isLowerBound })}`}
       style={[styles.column, styles.speed]}
     >
       {isLowerBound && (
@@ -69,7 +65,7 @@ function SpeedPair({ direction, speeds }: SpeedPairProps): ReactElement {
     <View style={styles.section}>
       <View style={styles.heading}>
         <DirectionLabel direction={direction} />
-        {change && <Badge label={CHANGE_LABELS[change]} {...OUTCOME_PRESENTATIONS[change]} />}
+        {change !== 'inconclusive' && <Badge {...OUTCOME_PRESENTATIONS[change]} />}
       </View>
       <View style={styles.columns}>
         {RUN_SIDES.map((side) => (
@@ -81,14 +77,11 @@ function SpeedPair({ direction, speeds }: SpeedPairProps): ReactElement {
 }
 
 type SpeedRunsCardProps = {
-  comparison: Comparison & SpeedComparison;
+  comparison: Comparison;
   formatStart: (timestamp: number) => string;
 };
 
 export function SpeedRunsCard({ comparison, formatStart }: SpeedRunsCardProps): ReactElement {
-  const measuredMetrics = comparison.metrics.filter(
-    ({ before, after }) => before.value !== null || after.value !== null,
-  );
   return (
     <ListCard>
       <View style={[styles.section, styles.columns]}>
@@ -103,9 +96,9 @@ export function SpeedRunsCard({ comparison, formatStart }: SpeedRunsCardProps): 
           </View>
         ))}
       </View>
-      {measuredMetrics.map(
+      {comparison.metrics.map(
         (speeds) =>
-          isThroughputMetric(speeds.metric) && (
+          (speeds.metric === 'download' || speeds.metric === 'upload') && (
             <SpeedPair key={speeds.metric} direction={speeds.metric} speeds={speeds} />
           ),
       )}

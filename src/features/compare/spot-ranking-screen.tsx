@@ -1,9 +1,12 @@
 import House from 'lucide-react-native/icons/house';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { type ReactElement, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { formatTypicalLatency } from '@/components/domain/analysis/compared-metric-presentation';
 import { GradeShareBar } from '@/components/domain/grade-share-bar';
+import { NETWORK_PRESENTATIONS } from '@/components/domain/network-pill';
 import { Button } from '@/components/ui/button';
 import { IconLabel } from '@/components/ui/icon-label';
 import { Screen } from '@/components/ui/screen';
@@ -14,14 +17,19 @@ import { radii, sizes, useTheme } from '@/components/ui/theme';
 import { useFormatters } from '@/hooks/app-context';
 import type { ScreenProps } from '@/hooks/use-app-navigation';
 import { useFinishedTests } from '@/hooks/use-finished-tests';
-import { type RankedSpot, rankSpots } from '@/modules/analysis/assessment/spots';
-import { formatReplyLatency } from '@/modules/format/reply-latency';
+import {
+  getTypicalLatencyMs,
+  type RankedSpot,
+  rankSpots,
+} from '@/modules/analysis/assessment/spots';
+import { getConnectionTotals } from '@/modules/analysis/outages/connection-totals';
 
 import { CardList } from './card-list';
 import { TestSummary } from './test-summary';
 
-function SpotSummary({ spot, rank }: { spot: RankedSpot; rank: number }): ReactElement {
-  const { test, gradeShares, medianLatencyMs } = spot;
+function SpotSummary({ test, rank }: RankedSpot): ReactElement {
+  const formatters = useFormatters();
+  const { lossRatio } = getConnectionTotals(test.surveySummary);
   const rankTile = (
     <View style={[styles.rankTile, { backgroundColor: useTheme().tones.accent.tint }]}>
       <Text variant="heading" color="accent" isCentered>
@@ -35,9 +43,16 @@ function SpotSummary({ spot, rank }: { spot: RankedSpot; rank: number }): ReactE
       <TestSummary
         test={test}
         leading={rankTile}
-        headline={formatReplyLatency(useFormatters(), medianLatencyMs)}
+        headline={formatTypicalLatency(formatters, getTypicalLatencyMs(test))}
       />
-      <GradeShareBar shares={gradeShares} hasLegend />
+      <GradeShareBar shares={test.surveySummary.gradeShares} hasLegend />
+      {lossRatio > 0 && (
+        <IconLabel
+          icon={TriangleAlert}
+          iconColor="fair"
+          label={`${formatters.formatPercent(lossRatio)} of replies lost`}
+        />
+      )}
       {test.roomSummary.wasWifiLost && (
         <IconLabel icon={WifiOff} iconColor="poor" label="Wi-Fi lost here" />
       )}
@@ -70,11 +85,14 @@ export function SpotRankingScreen({ navigation }: ScreenProps<'SpotRanking'>): R
   return (
     <Screen header={header} isScrollable={false} footer={<Button {...surveyAction} />}>
       <CardList
-        introduction="Each spot’s latest survey, best first. A mesh node belongs in a good spot on the way to a poor one, not in the poor one."
+        introduction="Spots that keep their connection come first, then the quickest. A mesh node belongs in a good spot on the way to a poor one, not in the poor one."
         items={spots}
         getKey={({ test }) => test.id}
         onSelect={({ test }) => navigation.push('TestDetail', { testId: test.id })}
-        renderContent={(spot, index) => <SpotSummary spot={spot} rank={index + 1} />}
+        getHeading={({ test, rank }) =>
+          rank === 1 ? NETWORK_PRESENTATIONS[test.networkType].label : null
+        }
+        renderContent={(spot) => <SpotSummary {...spot} />}
       />
     </Screen>
   );

@@ -2,12 +2,6 @@ import type { Grade } from '@/modules/model/grade';
 import type { Coordinates } from '@/modules/model/position';
 import type { FailureReason } from '@/modules/model/speed-result';
 
-export type ComparisonCell = {
-  southWest: Coordinates;
-  northEast: Coordinates;
-  change: 'better' | 'same' | 'worse';
-};
-
 /** An `estimatedLine` crosses a segment without fixes, and a `gap` crosses a pause. */
 export type LineKind = 'line' | 'estimatedLine' | 'gap';
 
@@ -27,7 +21,5 @@ export type MarkerContent = { coordinates: Coordinates } & (
 
 /** One thing on the map, without colors or text. A null grade is a segment that was not graded. */
 export type RouteOverlay = { id: string } & (
-  | MarkerContent
-  | { kind: LineKind; grade: Grade | null; path: readonly Coordinates[] }
-  | ({ kind: 'cell' } & ComparisonCell)
+  MarkerContent | { kind: LineKind; grade: Grade | null; path: readonly Coordinates[] }
 );

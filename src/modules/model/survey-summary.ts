@@ -60,6 +60,8 @@ export const roomSummarySchema = createStoredObjectSchema({
   lastLatencyMs: z.number().nullable(),
   worstGrade: gradeSchema.nullable(),
   worstLatencyMs: z.number().nullable(),
+  /** The median of all probes, with a lost probe as its timeout. */
+  typicalLatencyMs: z.number().nullable().default(null),
   medianRouterRttMs: z.number().nullable(),
   wasWifiLost: z.boolean(),
 });

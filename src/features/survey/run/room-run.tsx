@@ -13,7 +13,7 @@ import { radii, spacing } from '@/components/ui/theme';
 import { useIsCompactHeight } from '@/components/ui/use-is-compact-height';
 import { useFormatters } from '@/hooks/app-context';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
-import { MIN_COMPARABLE_PROBE_COUNT } from '@/modules/analysis/comparison/room-comparison';
+import { MIN_COMPARABLE_PROBE_COUNT } from '@/modules/analysis/comparison/estimates';
 
 import { useRun } from '../use-run';
 import { GpsPill } from './gps-pill';

@@ -1,4 +1,5 @@
 import type { SurveySummary } from '@/modules/model/survey-summary';
+import type { Test } from '@/modules/model/test-record';
 import { buildRoomSummary, buildSurveySummary, buildTest } from '@dev/sample-data/record-builders';
 
 import { findPreviousSurvey, rankSpots } from './spots';
@@ -29,6 +30,11 @@ describe('findPreviousSurvey', () => {
     ).toBe(1);
   });
 
+  it('skips a survey on another network type', () => {
+    const cellularSurvey = { ...buildRoom('Hall', 1), networkType: 'cellular' as const };
+    expect(findPreviousSurvey(buildRoom('Hall', 2), [cellularSurvey])).toBeNull();
+  });
+
   it('skips a survey without a result', () => {
     expect(
       findPreviousSurvey(buildRoom('Hall', 2), [buildRoom('Hall', 1, { probeCount: 0 })]),
@@ -43,26 +49,55 @@ describe('findPreviousSurvey', () => {
 });
 
 describe('rankSpots', () => {
-  it('ranks by time in each grade before latency', () => {
-    const gradeShares = { good: 0.6, fair: 0, poor: 0.4, none: 0 };
-    const tests = [
-      buildRoom('Shed', 2, { gradeShares, medianLatencyMs: 10 }),
-      buildRoom('Hall', 1),
-    ];
-    expect(rankSpots(tests)).toMatchObject([{ spotName: 'Hall' }, { spotName: 'Shed' }]);
+  function listRankedNames(tests: Test[]) {
+    return rankSpots(tests).map(({ test }) => test.roomSummary.spotName);
+  }
+
+  it('ranks a steady slow spot above a quick one with 65% loss', () => {
+    const garage = buildRoom('Garage', 2, {
+      probeCount: 40,
+      lostProbeCount: 26,
+      medianLatencyMs: 20,
+    });
+    expect(listRankedNames([garage, buildRoom('Hall', 1, { medianLatencyMs: 172 })])).toEqual([
+      'Hall',
+      'Garage',
+    ]);
   });
 
-  it('ranks spots with equal grades by latency', () => {
-    const tests = [
-      buildRoom('Loft', 2, { medianLatencyMs: 40 }),
-      buildRoom('Hall', 1, { medianLatencyMs: 20 }),
-    ];
-    expect(rankSpots(tests)).toMatchObject([{ spotName: 'Hall' }, { spotName: 'Loft' }]);
+  it('ranks by latency when one probe is the only loss', () => {
+    const hall = buildRoom('Hall', 1, { probeCount: 15, lostProbeCount: 1, medianLatencyMs: 20 });
+    expect(listRankedNames([buildRoom('Loft', 2, { medianLatencyMs: 40 }), hall])).toEqual([
+      'Hall',
+      'Loft',
+    ]);
+  });
+
+  it('ranks a spot that lost Wi-Fi without a counted loss below one that kept it', () => {
+    const shed = buildTest({
+      type: 'room',
+      roomSummary: buildRoomSummary({ spotName: 'Shed', wasWifiLost: true }),
+    });
+    expect(listRankedNames([shed, buildRoom('Hall', 1, { medianLatencyMs: 172 })])).toEqual([
+      'Hall',
+      'Shed',
+    ]);
+  });
+
+  it('ranks cellular spots apart, after Wi-Fi spots', () => {
+    const shed = {
+      ...buildRoom('Shed', 2, { medianLatencyMs: 10 }),
+      networkType: 'cellular' as const,
+    };
+    const hall = buildRoom('Hall', 1, { medianLatencyMs: 172 });
+    expect(rankSpots([shed, hall])).toEqual([
+      { test: hall, rank: 1 },
+      { test: shed, rank: 1 },
+    ]);
   });
 
   it('uses only the latest survey of a spot', () => {
-    const tests = [buildRoom('Hall', 2, { medianLatencyMs: 50 }), buildRoom('hall', 1)];
-    expect(rankSpots(tests)).toMatchObject([{ medianLatencyMs: 50 }]);
+    expect(listRankedNames([buildRoom('Hall', 2), buildRoom('hall', 1)])).toEqual(['Hall']);
   });
 
   it('skips a survey that was too short to grade', () => {

@@ -1,16 +1,15 @@
 import { createComparisonKey } from '@/lib/utils/text';
 import { hasResult } from '@/modules/analysis/comparison/comparable-tests';
-import { GRADES, type GradeShares } from '@/modules/model/grade';
+import { LOST_PROBE_LATENCY_MS } from '@/modules/grading/typical-latency';
+import type { NetworkType } from '@/modules/model/network';
 import type { RoomSurvey, Test } from '@/modules/model/test-record';
 
-/** A named spot, described by its latest survey that was long enough to grade. */
-export type RankedSpot = {
-  test: RoomSurvey;
-  spotName: string;
-  gradeShares: GradeShares;
-  /** Null when no probe had a reply. */
-  medianLatencyMs: number | null;
-};
+/** Spots whose loss ratios lie in the same interval of this width have an equal connection. */
+const LOSS_LEVEL_WIDTH = 0.05;
+const NETWORK_TYPE_ORDER: NetworkType[] = ['wifi', 'cellular', 'other', 'none'];
+
+/** A spot's latest survey that was long enough to grade. `rank` starts at 1 for each network type. */
+export type RankedSpot = { test: RoomSurvey; rank: number };
 
 function getSpotKey({ roomSummary }: RoomSurvey): string {
   return createComparisonKey(roomSummary.spotName);
@@ -23,39 +22,52 @@ export function isSameSpot(first: Test, second: Test): boolean {
   );
 }
 
-/** Returns the latest survey of the same spot before `test`. `tests` is ordered newest first. */
+/** Returns the latest survey of the same spot and network type before `test`, given `tests` newest first. */
 export function findPreviousSurvey(test: Test, tests: readonly Test[]): Test | null {
   const previousSurvey = tests.find(
-    (other) => other.startedAt < test.startedAt && hasResult(other) && isSameSpot(other, test),
+    (other) =>
+      other.startedAt < test.startedAt &&
+      other.networkType === test.networkType &&
+      hasResult(other) &&
+      isSameSpot(other, test),
   );
   return previousSurvey ?? null;
 }
 
-function createSpot(test: Test): RankedSpot | null {
-  if (test.type !== 'room' || !hasResult(test)) return null;
-  const { spotName, worstGrade } = test.roomSummary;
-  const { gradeShares, medianLatencyMs } = test.surveySummary;
-  return worstGrade && gradeShares && { test, spotName, gradeShares, medianLatencyMs };
+function isGradedRoom(test: Test): test is RoomSurvey {
+  return test.type === 'room' && hasResult(test) && test.roomSummary.worstGrade !== null;
 }
 
-/** From 0, always good, to 3, always offline. */
-function calculateMeanGradeRank({ gradeShares }: RankedSpot): number {
-  return GRADES.reduce((sum, grade, rank) => sum + rank * gradeShares[grade], 0);
+/** Lost probes include outages. One lost probe does not count, and leaving Wi-Fi always does. */
+function calculateLossLevel({ surveySummary, roomSummary }: RoomSurvey): number {
+  const lossRatio = (surveySummary.lostProbeCount - 1) / surveySummary.probeCount;
+  return Math.max(Math.floor(lossRatio / LOSS_LEVEL_WIDTH), roomSummary.wasWifiLost ? 1 : 0);
 }
 
-function compareSpots(first: RankedSpot, second: RankedSpot): number {
+/** A room that was stored without `typicalLatencyMs` has only the median of its replies. */
+export function getTypicalLatencyMs({ roomSummary, surveySummary }: RoomSurvey): number {
+  return roomSummary.typicalLatencyMs ?? surveySummary.medianLatencyMs ?? LOST_PROBE_LATENCY_MS;
+}
+
+/** The order of a comparison, connection before delay, as a total order on summaries. */
+function compareRooms(first: RoomSurvey, second: RoomSurvey): number {
   return (
-    calculateMeanGradeRank(first) - calculateMeanGradeRank(second) ||
-    (first.medianLatencyMs ?? Number.MAX_VALUE) - (second.medianLatencyMs ?? Number.MAX_VALUE)
+    calculateLossLevel(first) - calculateLossLevel(second) ||
+    getTypicalLatencyMs(first) - getTypicalLatencyMs(second)
   );
 }
 
-/** Returns every named spot, best first. `tests` is ordered newest first. */
+/** Returns the spots of each network type, Wi-Fi first and best first, given `tests` newest first. */
 export function rankSpots(tests: readonly Test[]): RankedSpot[] {
-  const spotsByKey = new Map<string, RankedSpot>();
-  for (const spot of tests.flatMap((test) => createSpot(test) ?? [])) {
-    const key = getSpotKey(spot.test);
-    if (!spotsByKey.has(key)) spotsByKey.set(key, spot);
-  }
-  return [...spotsByKey.values()].sort(compareSpots);
+  const rooms = tests.filter(isGradedRoom);
+  return NETWORK_TYPE_ORDER.flatMap((networkType) => {
+    const roomsByKey = new Map<string, RoomSurvey>();
+    for (const room of rooms.filter((test) => test.networkType === networkType)) {
+      const key = getSpotKey(room);
+      if (!roomsByKey.has(key)) roomsByKey.set(key, room);
+    }
+    return [...roomsByKey.values()]
+      .sort(compareRooms)
+      .map((test, index) => ({ test, rank: index + 1 }));
+  });
 }

@@ -1,35 +1,50 @@
-import type { Test } from '@/modules/model/test-record';
+import {
+  isRouteSurvey,
+  type RoomSurvey,
+  type RouteSurvey,
+  type SpeedTest,
+} from '@/modules/model/test-record';
 
-import type { ComparedRun } from './compared-run';
-import { compareRooms, type RoomComparison } from './room-comparison';
-import { compareRoutes, type RouteComparison } from './route-comparison';
-import { compareSpeedTests, type SpeedComparison } from './speed-comparison';
-import { listDifferingConditions, type TestCondition } from './test-conditions';
+import { compareEstimates, type EstimateComparison } from './comparison-rule';
+import { compareRoutes, type RouteOverlap } from './route-comparison';
+import { type ComparedRun, estimateRoom, estimateSpeedTest } from './run-estimates';
 
-type ComparisonResult = SpeedComparison | RoomComparison | RouteComparison;
+export type ComparisonOutcome = EstimateComparison['outcome'] | 'noOverlap';
 
-export type Comparison = ComparisonResult & {
-  before: Test;
-  after: Test;
-  differingConditions: TestCondition[];
-};
-
-function compareResults(before: ComparedRun, after: ComparedRun): ComparisonResult {
-  const { type } = before.test;
-  if (type !== after.test.type)
-    throw new Error(`Cannot compare type=${type} with type=${after.test.type}`);
-  if (type === 'speed') return compareSpeedTests(before, after);
-  return type === 'room' ? compareRooms(before, after) : compareRoutes(before, after, type);
-}
+export type Comparison = Omit<EstimateComparison, 'outcome'> & { outcome: ComparisonOutcome } & (
+    | { kind: 'speed'; before: SpeedTest; after: SpeedTest }
+    | { kind: 'room'; before: RoomSurvey; after: RoomSurvey }
+    | { kind: 'route'; before: RouteSurvey; after: RouteSurvey; overlap: RouteOverlap | null }
+  );
 
 /** Compares the later of two runs of one type with the earlier. */
 export function compareRuns(first: ComparedRun, second: ComparedRun): Comparison {
-  const [before, after] =
-    first.test.startedAt <= second.test.startedAt ? [first, second] : [second, first];
-  return {
-    ...compareResults(before, after),
-    before: before.test,
-    after: after.test,
-    differingConditions: listDifferingConditions(before.test, after.test),
-  };
+  if (first.test.startedAt > second.test.startedAt) return compareRuns(second, first);
+
+  const before = first.test;
+  const after = second.test;
+  if (before.type === 'speed' && after.type === 'speed') {
+    const result = compareEstimates(
+      estimateSpeedTest({ ...first, test: before }),
+      estimateSpeedTest({ ...second, test: after }),
+    );
+    return { kind: 'speed', before, after, ...result };
+  }
+  if (before.type === 'room' && after.type === 'room') {
+    const result = compareEstimates(
+      estimateRoom({ ...first, test: before }),
+      estimateRoom({ ...second, test: after }),
+    );
+    return { kind: 'room', before, after, ...result };
+  }
+  if (isRouteSurvey(before) && isRouteSurvey(after)) {
+    const result = compareRoutes({ ...first, test: before }, { ...second, test: after }) ?? {
+      outcome: 'noOverlap' as const,
+      metrics: [],
+      evidence: [],
+      overlap: null,
+    };
+    return { kind: 'route', before, after, ...result };
+  }
+  throw new Error(`Cannot compare type=${before.type} with type=${after.type}`);
 }

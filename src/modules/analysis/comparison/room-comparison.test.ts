@@ -4,7 +4,7 @@ import { buildProbeSeries } from '@dev/sample-data/probe-series';
 import { buildTest } from '@dev/sample-data/record-builders';
 import { createSeededRandom } from '@dev/sample-data/seeded-random';
 
-import { compareRooms } from './room-comparison';
+import { compareRuns } from './comparison';
 
 const ONE_MINUTE_PROBE_COUNT = 30;
 
@@ -24,10 +24,10 @@ function buildRoomWithBurst(probeCount: number, latencyMs: number | null) {
 
 /** Compares 200 seeded pairs of one-minute surveys. */
 function countOutcomes(before: LatencyDistribution, after: LatencyDistribution) {
-  const counts = { better: 0, same: 0, worse: 0, mixed: 0, tooShort: 0 };
+  const counts = { better: 0, same: 0, worse: 0, mixed: 0, inconclusive: 0, noOverlap: 0 };
   for (let seed = 0; seed < 200; seed++) {
     const getRandom = createSeededRandom(seed);
-    const { outcome } = compareRooms(
+    const { outcome } = compareRuns(
       buildRoom(drawLatenciesMs(getRandom, ONE_MINUTE_PROBE_COUNT, before)),
       buildRoom(drawLatenciesMs(getRandom, ONE_MINUTE_PROBE_COUNT, after)),
     );
@@ -61,43 +61,66 @@ describe('200 seeded pairs of one-minute surveys', () => {
   });
 });
 
-describe('compareRooms', () => {
+describe('two rooms', () => {
   it('reports no change for a steady difference too small to notice', () => {
-    expect(compareRooms(buildConstantLatencyRun(20), buildConstantLatencyRun(24)).outcome).toBe(
+    expect(compareRuns(buildConstantLatencyRun(20), buildConstantLatencyRun(24)).outcome).toBe(
       'same',
     );
   });
 
   it('reports a room without any reply as worse', () => {
-    expect(compareRooms(buildConstantLatencyRun(200), buildConstantLatencyRun(null)).outcome).toBe(
+    expect(compareRuns(buildConstantLatencyRun(200), buildConstantLatencyRun(null)).outcome).toBe(
       'worse',
     );
   });
 
   it('reports no change between two rooms without any reply', () => {
-    expect(compareRooms(buildConstantLatencyRun(null), buildConstantLatencyRun(null)).outcome).toBe(
+    expect(compareRuns(buildConstantLatencyRun(null), buildConstantLatencyRun(null)).outcome).toBe(
       'same',
     );
   });
 
-  it('reports quicker replies with more lost probes as mixed', () => {
+  it('reports quicker replies with more lost probes as worse', () => {
     const lossyRoom = buildRoom(Array(10).fill([20, 20, null]).flat());
-    expect(compareRooms(buildConstantLatencyRun(100), lossyRoom).outcome).toBe('mixed');
+    expect(compareRuns(buildConstantLatencyRun(100), lossyRoom).outcome).toBe('worse');
+  });
+
+  it('reports quicker replies with an outage that could be chance as mixed', () => {
+    expect(compareRuns(buildConstantLatencyRun(100), buildRoomWithBurst(9, null)).outcome).toBe(
+      'mixed',
+    );
+  });
+
+  it('reports leaving Wi-Fi for 40% of a minute as worse than one lost probe', () => {
+    const room = buildConstantLatencyRun(20);
+    for (const sample of room.events.slice(18)) sample.networkType = 'cellular';
+    expect(compareRuns(buildRoom([null, ...Array(29).fill(90)]), room).outcome).toBe('worse');
+  });
+
+  it('does not lower the typical latency when the slowest replies are lost', () => {
+    const before = buildRoom(Array(30).fill(20).fill(140, 14));
+    const after = buildRoom(Array(30).fill(20).fill(140, 14).fill(null, 26));
+    expect(compareRuns(before, after).metrics).toContainEqual(
+      expect.objectContaining({
+        metric: 'typicalLatency',
+        after: expect.objectContaining({ value: 140 }),
+      }),
+    );
   });
 
   it('counts cellular replies in a Wi-Fi room as lost', () => {
     const cellularRoom = buildConstantLatencyRun(20, { networkType: 'cellular' });
-    expect(compareRooms(buildConstantLatencyRun(100), cellularRoom).outcome).toBe('worse');
+    expect(compareRuns(buildConstantLatencyRun(100), cellularRoom).outcome).toBe('worse');
   });
 
   it('does not count service errors as probes', () => {
     const failedRoom = buildConstantLatencyRun(null, { lost: false, probeFailure: 'serviceError' });
-    expect(compareRooms(buildConstantLatencyRun(20), failedRoom).outcome).toBe('tooShort');
+    expect(compareRuns(buildConstantLatencyRun(20), failedRoom).outcome).toBe('inconclusive');
   });
 
   it('gives no verdict for a survey of under 30 seconds', () => {
-    expect(compareRooms(buildConstantLatencyRun(20), buildRoom(Array(14).fill(200))).outcome).toBe(
-      'tooShort',
+    expect(compareRuns(buildConstantLatencyRun(20), buildRoom(Array(14).fill(200))).outcome).toBe(
+      'inconclusive',
     );
   });
 });
@@ -107,40 +130,40 @@ describe('bursts', () => {
     'reports the end of an outage of %d in 30 probes as better',
     (lostCount) => {
       expect(
-        compareRooms(buildRoomWithBurst(lostCount, null), buildConstantLatencyRun(30)).outcome,
+        compareRuns(buildRoomWithBurst(lostCount, null), buildConstantLatencyRun(30)).outcome,
       ).toBe('better');
     },
   );
 
   it('adds up separate outages', () => {
     const room = buildRoom(Array(30).fill(null).fill(30, 12, 18));
-    expect(compareRooms(buildConstantLatencyRun(30), room).outcome).toBe('worse');
+    expect(compareRuns(buildConstantLatencyRun(30), room).outcome).toBe('worse');
   });
 
   it('reports a one-minute outage in ten minutes as worse', () => {
     const room = buildRoom(Array(300).fill(30).fill(null, 100, 130));
-    expect(compareRooms(buildRoom(Array(300).fill(30)), room).outcome).toBe('worse');
+    expect(compareRuns(buildRoom(Array(300).fill(30)), room).outcome).toBe('worse');
   });
 
   it('reports no change for an outage that the shorter survey could have missed', () => {
     const room = buildRoom(Array(300).fill(30).fill(null, 100, 130));
-    expect(compareRooms(buildConstantLatencyRun(30), room).outcome).toBe('same');
+    expect(compareRuns(buildConstantLatencyRun(30), room).outcome).toBe('same');
   });
 
   it('reports a long latency spike as worse', () => {
-    expect(compareRooms(buildConstantLatencyRun(30), buildRoomWithBurst(24, 800)).outcome).toBe(
+    expect(compareRuns(buildConstantLatencyRun(30), buildRoomWithBurst(24, 800)).outcome).toBe(
       'worse',
     );
   });
 
   it('reports a latency spike that became an outage as worse', () => {
-    expect(compareRooms(buildRoomWithBurst(20, 800), buildRoomWithBurst(20, null)).outcome).toBe(
+    expect(compareRuns(buildRoomWithBurst(20, 800), buildRoomWithBurst(20, null)).outcome).toBe(
       'worse',
     );
   });
 
   it('reports no change for a ten-second outage', () => {
-    expect(compareRooms(buildConstantLatencyRun(30), buildRoomWithBurst(5, null)).outcome).toBe(
+    expect(compareRuns(buildConstantLatencyRun(30), buildRoomWithBurst(5, null)).outcome).toBe(
       'same',
     );
   });

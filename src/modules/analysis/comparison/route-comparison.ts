@@ -1,130 +1,161 @@
-import { calculateMedian } from '@/lib/utils/statistics';
-import { calculateReplyMedianMs, type ProbeLatenciesMs } from '@/modules/grading/grade';
-import type { ComparisonCell } from '@/modules/map/route-overlay';
-
-import { type Change, combineMetricChanges, compareDelays, type OverallChange } from './change';
-import type { ComparedRun } from './compared-run';
-import { compareDrives, type DriveChanges } from './drive-comparison';
+import { calculateReplyMedianMs, gradeLatency } from '@/modules/grading/grade';
+import { isDriveResult, locateEvent } from '@/modules/location/located-events';
 import {
-  compareProbes,
-  getLogLatency,
-  LOST_PROBE_LATENCY_MS,
-  type ProbeComparison,
-} from './probe-comparison';
+  createRouteIndex,
+  getMatchToleranceM,
+  type RouteIndex,
+  WAYPOINTS_PER_TOLERANCE,
+} from '@/modules/location/route-matching';
+import { buildTrack, type TrackPoint } from '@/modules/location/track';
+import { hasCoordinates } from '@/modules/model/position';
+import type { Sample } from '@/modules/model/survey-events';
+import { filterEvents } from '@/modules/model/test-event';
+import type { RouteSurvey } from '@/modules/model/test-record';
+
 import {
-  createGrid,
-  type Grid,
-  type GridCell,
-  groupByCell,
-  listPositionedSamples,
-  type PositionedSample,
-  type RouteType,
-} from './route-grid';
-import { listSignificantChanges } from './cell-sequences';
+  type Change,
+  compareEstimates,
+  type EstimateComparison,
+  type Estimates,
+} from './comparison-rule';
+import { type ComparedProbe, estimateProbes } from './estimates';
+import { type ComparedRun, createProbeSelector, estimateSurveyTransfers } from './run-estimates';
 
-/** Routes that only cross share one or two cells. */
-const MIN_SHARED_CELL_COUNT = 3;
+/** Routes that only cross share up to three sections. Short routes overlap by ratio instead. */
+const MIN_SHARED_SECTION_COUNT = 4;
+const MIN_SHARED_RATIO = 0.5;
 
-/** A cell holds few probes, so even on the steadiest route it must change by this factor. */
-const MIN_CELL_CHANGE_FACTOR = 1.5;
+/** A section holds few probes, so its latency must change grade, and by this factor. */
+const MIN_SECTION_LATENCY_FACTOR = 1.5;
 
-/** Cells this far apart have similar coverage but mostly independent noise. */
-const NOISE_CELL_OFFSET = 3;
+/** `change` is null where only one run measured. */
+export type ComparedTrackPoint = TrackPoint & { change: Change | null };
 
-/** 99% of normally distributed differences are smaller than this multiple of their median size. */
-const NOISE_MEDIAN_MULTIPLE = 3.82;
-
-export type RouteComparison = {
-  kind: 'route';
-  outcome: OverallChange | 'inconclusive' | 'noOverlap';
-  cells: ComparisonCell[];
-  cellCounts: Record<Change, number>;
-  /** Of the shared cells, each counted once however long a run stayed in it. */
-  probes: ProbeComparison;
-  driveChanges: DriveChanges;
+export type RouteOverlap = {
+  /** The later run's track. */
+  track: ComparedTrackPoint[];
+  distancesM: Record<Change, number>;
+  /** The share of each run's samples that lie on the other's route. */
+  sharedRatios: { before: number; after: number };
 };
 
-/** A null latency means that the run had no connection in the cell. */
-type SharedCell = Pick<GridCell, 'bounds'> & { beforeMs: number | null; afterMs: number | null };
+type IndexedRun = ComparedRun<RouteSurvey> & {
+  track: readonly TrackPoint[];
+  routeIndex: RouteIndex;
+  /** Excludes the ground after the data limit stopped the speed samples. */
+  transferIndex: RouteIndex;
+  selectProbes: ReturnType<typeof createProbeSelector>;
+};
 
-/** One lost probe between replies is no outage, but it could be the only probe of its cell. */
-function dropIsolatedLosses(samples: readonly PositionedSample[]): PositionedSample[] {
-  return samples.filter(
-    ({ lost }, index) => !lost || samples[index - 1]?.lost || samples[index + 1]?.lost,
+function indexRun(run: ComparedRun<RouteSurvey>, toleranceM: number): IndexedRun {
+  const track = buildTrack(run.events);
+  const routeIndex = createRouteIndex([track], toleranceM);
+  const endMs = filterEvents(run.events, 'speedSample').at(-1)?.elapsedMs ?? Infinity;
+  const transferIndex = run.test.surveySummary.wasDataLimitReached
+    ? createRouteIndex([track.filter(({ sample }) => sample.elapsedMs <= endMs)], toleranceM)
+    : routeIndex;
+  return { ...run, track, routeIndex, transferIndex, selectProbes: createProbeSelector(run) };
+}
+
+/** Returns the samples that lie on `routeIndex`, each with the index of its section there. */
+function matchSamples({ track }: IndexedRun, routeIndex: RouteIndex): Map<Sample, number> {
+  const sectionIndices = new Map<Sample, number>();
+  for (const { sample, position } of track) {
+    const waypoint = position && routeIndex.findWaypoint(position.coordinates);
+    if (waypoint) sectionIndices.set(sample, Math.floor(waypoint.index / WAYPOINTS_PER_TOLERANCE));
+  }
+  return sectionIndices;
+}
+
+function groupBySection(sectionIndices: Map<Sample, number>): Map<number, Sample[]> {
+  const sections = new Map<number, Sample[]>();
+  sectionIndices.forEach((sectionIndex, sample) => {
+    const samples = sections.get(sectionIndex) ?? [];
+    samples.push(sample);
+    sections.set(sectionIndex, samples);
+  });
+  return sections;
+}
+
+/** Colors the map in the rule's order, connection and then delay. It has no part in the outcome. */
+function compareSection(before: ComparedProbe[], after: ComparedProbe[]): Change {
+  const [hadOutage, hasOutage] = [before, after].map((probes) =>
+    probes.some(({ isInOutage }) => isInOutage),
   );
+  if (hadOutage !== hasOutage) return hasOutage ? 'worse' : 'better';
+
+  const beforeMs = calculateReplyMedianMs(before.map(({ latencyMs }) => latencyMs));
+  const afterMs = calculateReplyMedianMs(after.map(({ latencyMs }) => latencyMs));
+  if (beforeMs === null || afterMs === null || gradeLatency(beforeMs) === gradeLatency(afterMs))
+    return 'same';
+  if (afterMs >= beforeMs * MIN_SECTION_LATENCY_FACTOR) return 'worse';
+  return beforeMs >= afterMs * MIN_SECTION_LATENCY_FACTOR ? 'better' : 'same';
 }
 
-function getCellLatencyMs({ latenciesMs }: GridCell): number | null {
-  const lostCount = latenciesMs.filter((latencyMs) => latencyMs === null).length;
-  return lostCount >= latenciesMs.length / 2 ? null : calculateReplyMedianMs(latenciesMs);
+function sumDistancesM(track: readonly ComparedTrackPoint[]): Record<Change, number> {
+  const distancesM = { better: 0, same: 0, worse: 0 };
+  let previousDistanceM = 0;
+  for (const { position, change } of track) {
+    if (position === null) continue;
+    if (change !== null) distancesM[change] += position.distanceM - previousDistanceM;
+    previousDistanceM = position.distanceM;
+  }
+  return distancesM;
 }
 
-function findSharedCells(
-  beforeSamples: readonly PositionedSample[],
-  afterSamples: readonly PositionedSample[],
-  grid: Grid,
-): SharedCell[] {
-  const afterCellsByKey = groupByCell(afterSamples, grid);
-
-  const sharedCells: SharedCell[] = [];
-  groupByCell(beforeSamples, grid).forEach((beforeCell, key) => {
-    const afterCell = afterCellsByKey.get(key);
-    if (afterCell === undefined) return;
-    sharedCells.push({
-      bounds: beforeCell.bounds,
-      beforeMs: getCellLatencyMs(beforeCell),
-      afterMs: getCellLatencyMs(afterCell),
-    });
-  });
-  return sharedCells;
+function estimateOverlap(run: IndexedRun, samples: Sample[], otherRun: IndexedRun): Estimates {
+  const results = run.events
+    .filter(isDriveResult)
+    .map((event) => locateEvent(run.track, event))
+    .filter((event) => hasCoordinates(event) && otherRun.transferIndex.findWaypoint(event));
+  return {
+    ...estimateProbes(run.selectProbes(samples)),
+    ...estimateSurveyTransfers({ test: run.test, events: [...samples, ...results] }),
+  };
 }
 
-/** Returns the median difference in log latency between nearby cells of one run. */
-function estimateCellNoise(cellLatenciesMs: ProbeLatenciesMs): number {
-  const logLatencies = cellLatenciesMs.filter((latencyMs) => latencyMs !== null).map(getLogLatency);
-  const differences = logLatencies.flatMap((logLatency, index) => {
-    const nearbyLogLatency = logLatencies[index + NOISE_CELL_OFFSET];
-    return nearbyLogLatency === undefined ? [] : Math.abs(nearbyLogLatency - logLatency);
-  });
-  return calculateMedian(differences) ?? 0;
-}
-
-function compareCell({ bounds, beforeMs, afterMs }: SharedCell, minFactor: number): ComparisonCell {
-  const beforeDelayMs = beforeMs ?? LOST_PROBE_LATENCY_MS;
-  const afterDelayMs = afterMs ?? LOST_PROBE_LATENCY_MS;
-  const hasReplies = beforeMs !== null && afterMs !== null;
-  const toleranceMs = hasReplies ? (minFactor - 1) * Math.min(beforeMs, afterMs) : 0;
-  return { ...bounds, change: compareDelays(beforeDelayMs, afterDelayMs, toleranceMs) };
-}
-
+/** Compares the ground that both runs cover. Returns null when they share too little. */
 export function compareRoutes(
-  before: ComparedRun,
-  after: ComparedRun,
-  routeType: RouteType,
-): RouteComparison {
-  const grid = createGrid(routeType, before.events);
-  const sharedCells = findSharedCells(
-    dropIsolatedLosses(listPositionedSamples(before.events)),
-    dropIsolatedLosses(listPositionedSamples(after.events)),
-    grid,
+  beforeRun: ComparedRun<RouteSurvey>,
+  afterRun: ComparedRun<RouteSurvey>,
+): (EstimateComparison & { overlap: RouteOverlap }) | null {
+  const toleranceM = Math.max(
+    getMatchToleranceM(beforeRun.test),
+    getMatchToleranceM(afterRun.test),
   );
-  const beforeLatenciesMs = sharedCells.map(({ beforeMs }) => beforeMs);
-  const afterLatenciesMs = sharedCells.map(({ afterMs }) => afterMs);
-  const noise = Math.max(estimateCellNoise(beforeLatenciesMs), estimateCellNoise(afterLatenciesMs));
-  const minFactor = Math.max(MIN_CELL_CHANGE_FACTOR, Math.exp(NOISE_MEDIAN_MULTIPLE * noise));
-  const cells = sharedCells.map((cell) => compareCell(cell, minFactor));
+  const before = indexRun(beforeRun, toleranceM);
+  const after = indexRun(afterRun, toleranceM);
+  const beforeMatches = matchSamples(before, after.routeIndex);
+  const afterMatches = matchSamples(after, before.routeIndex);
+  const sharedRatios = {
+    before: beforeMatches.size / before.track.length,
+    after: afterMatches.size / after.track.length,
+  };
+  const beforeSections = groupBySection(beforeMatches);
+  const hasOverlap =
+    beforeSections.size >= MIN_SHARED_SECTION_COUNT ||
+    Math.min(sharedRatios.before, sharedRatios.after) >= MIN_SHARED_RATIO;
+  if (!hasOverlap) return null;
 
-  const cellCounts = { better: 0, same: 0, worse: 0 };
-  for (const { change } of cells) cellCounts[change] += 1;
+  const changes = new Map<Sample, Change>();
+  groupBySection(matchSamples(after, after.routeIndex)).forEach((samples, sectionIndex) => {
+    const sharedSamples = samples.filter((sample) => afterMatches.has(sample));
+    const beforeProbes = before.selectProbes(beforeSections.get(sectionIndex) ?? []);
+    const afterProbes = after.selectProbes(sharedSamples);
+    if (beforeProbes.length === 0 || afterProbes.length === 0) return;
+    const change = compareSection(beforeProbes, afterProbes);
+    for (const sample of sharedSamples) changes.set(sample, change);
+  });
 
-  const probes = compareProbes(beforeLatenciesMs, afterLatenciesMs);
-  const driveChanges = compareDrives(before, after, grid);
-  const change = combineMetricChanges([
-    probes.latencyChange,
-    probes.lossChange,
-    ...listSignificantChanges(cells, routeType),
-    ...Object.values(driveChanges),
-  ]);
-  const outcome = cells.length < MIN_SHARED_CELL_COUNT ? 'noOverlap' : change;
-  return { kind: 'route', outcome, cells, cellCounts, probes, driveChanges };
+  const track = after.track.map((point) => ({
+    ...point,
+    change: changes.get(point.sample) ?? null,
+  }));
+  return {
+    ...compareEstimates(
+      estimateOverlap(before, [...beforeMatches.keys()], after),
+      estimateOverlap(after, [...afterMatches.keys()], before),
+    ),
+    overlap: { track, distancesM: sumDistancesM(track), sharedRatios },
+  };
 }

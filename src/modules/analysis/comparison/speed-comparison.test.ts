@@ -6,7 +6,7 @@ import {
   buildTransferDetails,
 } from '@dev/sample-data/record-builders';
 
-import { compareSpeedTests } from './speed-comparison';
+import { compareRuns } from './comparison';
 
 const LIMITED_BY_DEVICE = buildTransferDetails({ limitedBy: 'device' });
 
@@ -22,7 +22,7 @@ function buildRun(overrides: Partial<SpeedResult>, swingRatio = 0.02, pointCount
 }
 
 function getChange(metric: SpeedMetric, before: Partial<SpeedResult>, after: Partial<SpeedResult>) {
-  const { metrics } = compareSpeedTests(buildRun(before), buildRun(after));
+  const { metrics } = compareRuns(buildRun(before), buildRun(after));
   return metrics.find((entry) => entry.metric === metric)?.change;
 }
 
@@ -32,7 +32,7 @@ describe('speeds', () => {
   });
 
   it('reports no change for a rise within the swings of the transfers', () => {
-    const { outcome } = compareSpeedTests(
+    const { outcome } = compareRuns(
       buildRun({ downMbps: 100 }, 0.6),
       buildRun({ downMbps: 125 }, 0.6),
     );
@@ -40,7 +40,7 @@ describe('speeds', () => {
   });
 
   it('reports a large rise as better however widely the transfers swing', () => {
-    const { outcome } = compareSpeedTests(
+    const { outcome } = compareRuns(
       buildRun({ downMbps: 10 }, 0.9, 10),
       buildRun({ downMbps: 50 }, 0.9, 10),
     );
@@ -52,13 +52,13 @@ describe('speeds', () => {
   });
 
   it('does not compare a speed that one test did not measure', () => {
-    expect(getChange('upload', {}, { upMbps: null, upload: null })).toBeNull();
+    expect(getChange('upload', {}, { upMbps: null, upload: null })).toBe('inconclusive');
   });
 
   it('does not compare a lower bound with a higher speed', () => {
     expect(
       getChange('download', { downMbps: 500 }, { downMbps: 100, download: LIMITED_BY_DEVICE }),
-    ).toBeNull();
+    ).toBe('inconclusive');
   });
 
   it('compares a lower bound with a lower speed', () => {
@@ -68,9 +68,9 @@ describe('speeds', () => {
   });
 });
 
-describe.each([0, 3, 4])('speeds with a series of %d points', (pointCount) => {
+describe.each([0, 2])('speeds with a series of %d points', (pointCount) => {
   function getOutcome(beforeMbps: number, afterMbps: number) {
-    return compareSpeedTests(
+    return compareRuns(
       buildRun({ downMbps: beforeMbps }, 0.02, pointCount),
       buildRun({ downMbps: afterMbps }, 0.02, pointCount),
     ).outcome;
@@ -84,8 +84,8 @@ describe.each([0, 3, 4])('speeds with a series of %d points', (pointCount) => {
     expect(getOutcome(100, 50)).toBe('worse');
   });
 
-  it('reports a rise of 40% as inconclusive', () => {
-    expect(getOutcome(100, 140)).toBe('inconclusive');
+  it('reports no clear change for a rise of 40%', () => {
+    expect(getOutcome(100, 140)).toBe('same');
   });
 
   it('reports no change for a difference of under 10%', () => {
@@ -114,9 +114,26 @@ describe('delays', () => {
 });
 
 describe('outcome', () => {
+  it('is inconclusive for a download against an upload', () => {
+    const downloadRun = buildRun({ upMbps: null, upload: null });
+    const uploadRun = buildRun({ downMbps: null, download: null });
+    expect(compareRuns(downloadRun, uploadRun).outcome).toBe('inconclusive');
+  });
+
+  it('is inconclusive for at least 100 against 500 Mbit/s', () => {
+    const limitedRun = buildRun({ downMbps: 100, download: LIMITED_BY_DEVICE });
+    expect(compareRuns(limitedRun, buildRun({ downMbps: 500 })).outcome).toBe('inconclusive');
+  });
+
+  it('is worse for a higher speed with a UDP loss that rose from 0 to 8.5%', () => {
+    const buildUdpRun = (downMbps: number, udpLossRatio: number) =>
+      buildRun({ mode: 'udp', downMbps, download: buildTransferDetails({ udpLossRatio }) });
+    expect(compareRuns(buildUdpRun(50, 0), buildUdpRun(100, 0.085)).outcome).toBe('worse');
+  });
+
   it('is mixed for a higher speed with a higher latency', () => {
-    expect(
-      compareSpeedTests(buildRun({}), buildRun({ downMbps: 300, latencyMs: 80 })).outcome,
-    ).toBe('mixed');
+    expect(compareRuns(buildRun({}), buildRun({ downMbps: 300, latencyMs: 80 })).outcome).toBe(
+      'mixed',
+    );
   });
 });

@@ -3,9 +3,11 @@ import { collapseWhitespace } from '@/lib/utils/text';
 import { calculateWindowMedianMs } from '@/modules/grading/grade';
 import {
   createGradeWindow,
+  getGradedLatencyMs,
   type GradedSurvey,
   isWifiLostSample,
 } from '@/modules/grading/grade-window';
+import { calculateTypicalLatencyMs } from '@/modules/grading/typical-latency';
 import { type Grade, GRADE_THRESHOLDS, GRADES } from '@/modules/model/grade';
 import { isGradableSample, type Sample } from '@/modules/model/survey-events';
 import type { RoomSummary } from '@/modules/model/survey-summary';
@@ -16,7 +18,7 @@ import {
   type SummaryAccumulator,
 } from '../summary-accumulator';
 
-type RoomGrades = Omit<RoomSummary, 'spotName' | 'medianRouterRttMs'>;
+type RoomGrades = Omit<RoomSummary, 'spotName' | 'typicalLatencyMs' | 'medianRouterRttMs'>;
 
 export type RoomLiveSummary = LiveSummary & { roomGrades: RoomGrades };
 
@@ -105,13 +107,14 @@ export function createRoomAccumulator(
   const spotName = collapseWhitespace(enteredSpotName);
   const baseAccumulator = createBaseAccumulator(survey);
   const gradeTracker = createGradeTracker(survey);
+  const latenciesMs: (number | null)[] = [];
   const routerRttsMs: number[] = [];
 
   function addSample(sample: Sample): void {
     gradeTracker.addSample(sample);
-    if (isGradableSample(sample) && sample.routerRttMs !== null) {
-      routerRttsMs.push(sample.routerRttMs);
-    }
+    if (!isGradableSample(sample)) return;
+    latenciesMs.push(getGradedLatencyMs(survey, sample));
+    if (sample.routerRttMs !== null) routerRttsMs.push(sample.routerRttMs);
   }
 
   return {
@@ -133,6 +136,7 @@ export function createRoomAccumulator(
       roomSummary: {
         ...gradeTracker.getGrades(),
         spotName,
+        typicalLatencyMs: latenciesMs.length === 0 ? null : calculateTypicalLatencyMs(latenciesMs),
         medianRouterRttMs: calculateMedian(routerRttsMs),
       },
     }),

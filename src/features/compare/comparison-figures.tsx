@@ -7,23 +7,20 @@ import { Text } from '@/components/ui/text';
 import { spacing } from '@/components/ui/theme';
 import type { Comparison } from '@/modules/analysis/comparison/comparison';
 
+import { ComparisonTable } from './comparison-table';
 import { getRunLabels, RUN_SIDES } from './run-labels';
 import { SpeedRunsCard } from './speed-runs-card';
 
 type RunsCardProps = { comparison: Comparison; formatStart: (timestamp: number) => string };
+type SurveyRunsCardProps = RunsCardProps & { comparison: { kind: 'room' | 'route' } };
 
-/** When each run took place, with its speeds or its time in each grade. */
-export function RunsCard({ comparison, formatStart }: RunsCardProps): ReactElement {
-  if (comparison.kind === 'speed') {
-    return <SpeedRunsCard comparison={comparison} formatStart={formatStart} />;
-  }
-
+/** When each survey took place, with its time in each grade. */
+function SurveyRunsCard({ comparison, formatStart }: SurveyRunsCardProps): ReactElement {
   const labels = getRunLabels(comparison);
   return (
     <Card style={styles.card}>
       {RUN_SIDES.map((side) => {
-        const test = comparison[side];
-        const { name, startedAt } = test;
+        const { name, startedAt, surveySummary } = comparison[side];
         return (
           <View key={side} style={styles.run}>
             <View style={styles.heading}>
@@ -34,13 +31,29 @@ export function RunsCard({ comparison, formatStart }: RunsCardProps): ReactEleme
                 {formatStart(startedAt)}
               </Text>
             </View>
-            {test.type !== 'speed' && (
-              <GradeShareBar shares={test.surveySummary.gradeShares} hasLegend />
-            )}
+            <GradeShareBar shares={surveySummary.gradeShares} hasLegend />
           </View>
         );
       })}
     </Card>
+  );
+}
+
+export function ComparisonFigures({
+  comparison,
+  formatStart,
+  maxRowCount,
+}: RunsCardProps & { maxRowCount?: number }): ReactElement {
+  return (
+    <>
+      {comparison.kind === 'speed' && (
+        <SpeedRunsCard comparison={comparison} formatStart={formatStart} />
+      )}
+      <ComparisonTable comparison={comparison} maxRowCount={maxRowCount} />
+      {comparison.kind !== 'speed' && (
+        <SurveyRunsCard comparison={comparison} formatStart={formatStart} />
+      )}
+    </>
   );
 }
 

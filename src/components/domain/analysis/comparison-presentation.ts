@@ -1,0 +1,98 @@
+import type { LucideIcon } from 'lucide-react-native';
+import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import CircleEqual from 'lucide-react-native/icons/circle-equal';
+import CircleQuestionMark from 'lucide-react-native/icons/circle-question-mark';
+import OctagonX from 'lucide-react-native/icons/octagon-x';
+import RouteOff from 'lucide-react-native/icons/route-off';
+
+import type { ConclusionPresentation } from '@/components/ui/conclusion-banner';
+import type { Tone } from '@/components/ui/theme';
+import { isSameSpot } from '@/modules/analysis/assessment/spots';
+import type { Comparison, ComparisonOutcome } from '@/modules/analysis/comparison/comparison';
+import type { MetricComparison } from '@/modules/analysis/comparison/comparison-rule';
+import type { Formatters } from '@/modules/format/formatters';
+import { getTestTitle } from '@/modules/format/test-title';
+
+import { NETWORK_PRESENTATIONS } from '../network-pill';
+import { COMPARED_METRIC_PRESENTATIONS, formatEstimate } from './compared-metric-presentation';
+
+export const OUTCOME_PRESENTATIONS: Record<
+  ComparisonOutcome,
+  { icon: LucideIcon; tone: Tone; label: string }
+> = {
+  better: { icon: CircleCheck, tone: 'good', label: 'Better' },
+  same: { icon: CircleEqual, tone: 'none', label: 'No clear change' },
+  worse: { icon: OctagonX, tone: 'poor', label: 'Worse' },
+  mixed: { icon: ArrowUpDown, tone: 'accent', label: 'Partly better, partly worse' },
+  inconclusive: { icon: CircleQuestionMark, tone: 'none', label: 'Not enough to compare' },
+  noOverlap: { icon: RouteOff, tone: 'none', label: 'These routes don’t overlap' },
+};
+
+type SideNames = { before: string; after: string };
+
+/** Returns names for two different spots or network types, and null for a before and an after. */
+export function getSideNames({ kind, before, after }: Comparison): SideNames | null {
+  if (kind !== 'room') return null;
+  if (!isSameSpot(before, after))
+    return { before: getTestTitle(before), after: getTestTitle(after) };
+  if (before.networkType === after.networkType) return null;
+  return {
+    before: NETWORK_PRESENTATIONS[before.networkType].label,
+    after: NETWORK_PRESENTATIONS[after.networkType].label,
+  };
+}
+
+function getTitle(comparison: Comparison, names: SideNames | null): string {
+  const { kind, outcome, after } = comparison;
+  const subject = { speed: 'The connection', route: 'The route', room: getTestTitle(after) }[kind];
+  if (outcome === 'better')
+    return names ? `${names.after} is better than ${names.before}` : `${subject} got better`;
+  if (outcome === 'worse')
+    return names ? `${names.after} is worse than ${names.before}` : `${subject} got worse`;
+  return outcome === 'same' && names ? 'No clear difference' : OUTCOME_PRESENTATIONS[outcome].label;
+}
+
+function describeMetric(
+  formatters: Formatters,
+  { metric, before, after }: MetricComparison,
+  names: SideNames | null,
+): string {
+  const { subject } = COMPARED_METRIC_PRESENTATIONS[metric];
+  const beforeText = formatEstimate(formatters, metric, before);
+  const afterText = formatEstimate(formatters, metric, after);
+  return names
+    ? `${subject} is ${afterText} for ${names.after} and ${beforeText} for ${names.before}.`
+    : `${subject} went from ${beforeText} to ${afterText}.`;
+}
+
+function describeEvidence(formatters: Formatters, comparison: Comparison): string {
+  const sentences = comparison.evidence
+    .map((metric) => describeMetric(formatters, metric, getSideNames(comparison)))
+    .join(' ');
+  const uncertainDifference = sentences && `${sentences} Only longer surveys can rule out chance.`;
+
+  switch (comparison.outcome) {
+    case 'better':
+    case 'worse':
+    case 'mixed':
+      return sentences;
+    case 'same':
+      return uncertainDifference || 'Any difference is too small to notice, or could be chance.';
+    case 'inconclusive':
+      return (
+        uncertainDifference || 'Some figures can’t be compared, and the others are about the same.'
+      );
+    case 'noOverlap':
+      return 'Follow the same route with location on to see what changed.';
+  }
+}
+
+export function describeComparison(
+  formatters: Formatters,
+  comparison: Comparison,
+): ConclusionPresentation {
+  const { icon, tone } = OUTCOME_PRESENTATIONS[comparison.outcome];
+  const title = getTitle(comparison, getSideNames(comparison));
+  return { icon, tone, title, evidence: describeEvidence(formatters, comparison) };
+}

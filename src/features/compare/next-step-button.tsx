@@ -1,0 +1,40 @@
+import RotateCw from 'lucide-react-native/icons/rotate-cw';
+import Search from 'lucide-react-native/icons/search';
+import type { ReactElement } from 'react';
+
+import { getSideNames } from '@/components/domain/analysis/comparison-presentation';
+import { Button } from '@/components/ui/button';
+import { useAppNavigation } from '@/hooks/use-app-navigation';
+import type { Comparison } from '@/modules/analysis/comparison/comparison';
+
+/** Opens the result that has a problem, for its cause and remedies, or else offers another run. */
+export function NextStepButton({ comparison }: { comparison: Comparison }): ReactElement {
+  const navigation = useAppNavigation();
+  const { outcome, before, after } = comparison;
+  const isOtherSideWorse = outcome === 'better' && getSideNames(comparison) !== null;
+
+  if (outcome === 'worse' || outcome === 'mixed' || isOtherSideWorse) {
+    const testId = isOtherSideWorse ? before.id : after.id;
+    return (
+      <Button
+        variant="surface"
+        icon={Search}
+        label="See what’s wrong"
+        onPress={() => navigation.push('TestDetail', { testId })}
+      />
+    );
+  }
+
+  return (
+    <Button
+      variant="surface"
+      icon={RotateCw}
+      label={after.type === 'speed' ? 'Run another test' : 'Run another survey'}
+      onPress={() =>
+        after.type === 'speed'
+          ? navigation.popTo('Tabs', { screen: 'Speed' })
+          : navigation.navigate('SurveySetup', { surveyType: after.type })
+      }
+    />
+  );
+}

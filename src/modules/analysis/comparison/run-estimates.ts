@@ -1,0 +1,92 @@
+import { getLinkLossRatio, getMeasurement } from '@/modules/analysis/assessment/speed-metrics';
+import { listOutages } from '@/modules/analysis/outages/outages';
+import { getGradedLatencyMs, isWifiLostSample } from '@/modules/grading/grade-window';
+import { calculateMedianSpeed } from '@/modules/measurement/survey/drive/median-speed';
+import { SAMPLE_INTERVAL_MS } from '@/modules/measurement/survey/survey-timing';
+import type { TransferDirection } from '@/modules/model/speed-result';
+import { isGradableSample } from '@/modules/model/survey-events';
+import { filterEvents, type TestEvent } from '@/modules/model/test-event';
+import type { SpeedTest, SurveyTest, Test } from '@/modules/model/test-record';
+
+import type { Estimate, Estimates } from './comparison-rule';
+import {
+  type ComparedProbe,
+  estimateIdleLatency,
+  estimateProbes,
+  estimateSingleValue,
+  estimateSpeedSamples,
+  estimateStalls,
+  estimateTransfer,
+} from './estimates';
+
+export type ComparedRun<Variant extends Test = Test> = {
+  test: Variant;
+  events: readonly TestEvent[];
+};
+
+export function estimateSpeedTest({ test, events }: ComparedRun<SpeedTest>): Estimates {
+  const { speedResult } = test;
+  const { latencyMs, jitterMs } = speedResult;
+
+  function estimateDirection(direction: TransferDirection): Estimate | null {
+    const series = filterEvents(events, 'throughput').find(
+      (entry) => entry.direction === direction,
+    );
+    const intervalSpeedsMbps = series?.points.map(({ mbps }) => mbps) ?? [];
+    return estimateTransfer(getMeasurement(speedResult, direction), intervalSpeedsMbps);
+  }
+
+  return {
+    lossRatio: estimateSingleValue(getLinkLossRatio(speedResult)),
+    download: estimateDirection('download'),
+    upload: estimateDirection('upload'),
+    latency: latencyMs === null ? null : estimateIdleLatency(latencyMs, jitterMs ?? 0),
+    loadedLatency: estimateSingleValue(getMeasurement(speedResult, 'loadedLatency').value),
+    jitter: estimateSingleValue(jitterMs),
+  };
+}
+
+/** Returns a function that lists the gradable probes among any subset of the run's events. */
+export function createProbeSelector({
+  test,
+  events,
+}: ComparedRun<SurveyTest>): (selectedEvents: readonly TestEvent[]) => ComparedProbe[] {
+  const outageTimesMs = new Set(
+    listOutages(test, events).flatMap(({ samples }) => samples.map(({ elapsedMs }) => elapsedMs)),
+  );
+  return (selectedEvents) =>
+    filterEvents(selectedEvents, 'sample')
+      .filter(isGradableSample)
+      .map((sample) => ({
+        latencyMs: getGradedLatencyMs(test, sample),
+        isInOutage: outageTimesMs.has(sample.elapsedMs),
+        isOffline: sample.networkType === 'none' || isWifiLostSample(test, sample),
+      }));
+}
+
+export function estimateRoom(run: ComparedRun<SurveyTest>): Estimates {
+  return estimateProbes(createProbeSelector(run)(run.events));
+}
+
+/** Estimates the speed samples and stalls among `events`. */
+export function estimateSurveyTransfers({ test, events }: ComparedRun<SurveyTest>): Estimates {
+  function estimateDirection(direction: TransferDirection): Estimate | null {
+    const median = calculateMedianSpeed(filterEvents(events, 'speedSample'), direction);
+    return median && estimateSpeedSamples({ ...median, value: median.mbps }, median.seriesMbps);
+  }
+
+  const speeds = { download: estimateDirection('download'), upload: estimateDirection('upload') };
+
+  const { stallCount, wasDataLimitReached, hadVideoServiceError } = test.surveySummary;
+  const durationMs = filterEvents(events, 'sample').length * SAMPLE_INTERVAL_MS;
+  if (stallCount === null || durationMs === 0) return speeds;
+
+  const stallDurationsMs = filterEvents(events, 'stall').map((stall) => stall.durationMs);
+  const stalls = estimateStalls(stallDurationsMs, durationMs);
+  // A stream that stopped early could have stalled on the rest of the route.
+  const lowerBound = (wasDataLimitReached || hadVideoServiceError) && {
+    isLowerBound: true,
+    high: Infinity,
+  };
+  return { ...speeds, stallRatio: { ...stalls, ...lowerBound } };
+}

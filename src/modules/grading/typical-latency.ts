@@ -1,0 +1,15 @@
+import type { ProbeLatenciesMs } from './grade';
+
+/** A probe's timeout, which sorts a lost probe after every reply. */
+export const LOST_PROBE_LATENCY_MS = 2000;
+
+/**
+ * Returns the upper median of all probes, with a lost probe as LOST_PROBE_LATENCY_MS. Unlike the median
+ * of the replies, it never falls when a slow reply is lost.
+ */
+export function calculateTypicalLatencyMs(latenciesMs: ProbeLatenciesMs): number {
+  const sortedLatenciesMs = latenciesMs
+    .map((latencyMs) => latencyMs ?? LOST_PROBE_LATENCY_MS)
+    .sort((first, second) => first - second);
+  return sortedLatenciesMs[Math.floor(latenciesMs.length / 2)] ?? LOST_PROBE_LATENCY_MS;
+}

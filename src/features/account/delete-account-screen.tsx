@@ -37,7 +37,9 @@ export function DeleteAccountScreen({ navigation }: ScreenProps<'DeleteAccount'>
   const { submitInput, clearResult, isSubmitting, result } =
     useCancellableSubmission(deleteAccount);
   const failure = result?.kind === 'failed' ? result.failure : null;
-  useReturnToSettings(session?.status === 'deleted', 'Account data deleted');
+  // The session also shows a deletion that finished although its request timed out.
+  const hasSucceeded = session?.status === 'deleted' && !isSubmitting && failure !== 'storageError';
+  useReturnToSettings(hasSucceeded, 'Account data deleted');
 
   useEffect(() => {
     if (failure === 'invalidCredentials') setError('password', { message: 'Wrong password.' });
@@ -69,7 +71,7 @@ export function DeleteAccountScreen({ navigation }: ScreenProps<'DeleteAccount'>
         enterKeyHint="done"
         hint={account === null ? undefined : `For ${account.email}`}
       />
-      {phase === 'downloading' && (
+      {isSubmitting && phase === 'downloading' && (
         <Notice
           icon={CloudDownload}
           tone="accent"

@@ -74,6 +74,16 @@ describe('deleteAccount', () => {
     expect(await deleteAccount()).toEqual({ kind: 'failed', failure: 'storageError' });
   });
 
+  it('makes the tests local at the next launch after a full disk', async () => {
+    const { phone, deleteAccount } = await launchWithSyncedTest();
+    phone.services.fileStore.setDiskFull(true);
+    await deleteAccount();
+    phone.services.fileStore.setDiskFull(false);
+    const relaunchedPhone = await launchSyncPhone(phone.services);
+    await jest.advanceTimersByTimeAsync(0);
+    expect(relaunchedPhone.getTest('walk')?.userId).toBeNull();
+  });
+
   it('removes a test of a newer release when tests are not kept', async () => {
     const { phone, login } = await launchWithSyncedTest();
     const { fileStore } = phone.services;

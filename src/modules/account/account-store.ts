@@ -81,15 +81,17 @@ export function createAccountStore(dependencies: AccountDependencies): AccountSt
     if (session !== null) saveSession({ ...session, ...changes });
   }
 
-  async function closeDeletedAccount({ userId, pendingDeletion }: Session): Promise<void> {
+  async function closeDeletedAccount(session: Session): Promise<void> {
+    const { userId, pendingDeletion } = session;
     await Promise.all(collections.map(waitUntilLoaded));
     // Signing out comes first, or sync would assign the local records to the account again.
     if (store.getState().account?.userId === userId) await accountService.signOut();
+    const isCurrentSession = store.getState().session?.userId === userId;
+    // The session file is written last, so that the next launch repeats a step that failed.
+    if (isCurrentSession) store.setState({ session: { ...session, status: 'deleted', email: '' } });
     if (pendingDeletion?.shouldKeepTests === false) removeAccountRecords(collections, userId);
     clearOwner(collections, userId);
-    if (store.getState().session?.userId === userId) {
-      updateSession({ status: 'deleted', email: '', pendingDeletion: null });
-    }
+    if (isCurrentSession) updateSession({ pendingDeletion: null });
   }
 
   function authenticate(

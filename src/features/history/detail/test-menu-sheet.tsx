@@ -67,17 +67,18 @@ function MenuOptions({
           onPress={() => onAction('compare')}
         />
       )}
-      <ListRow
-        leading={<IconTile icon={Pencil} />}
-        title="Rename"
-        subtitle={canEdit ? undefined : 'Sign in to this test’s account to change it'}
-        isDisabled={!canEdit}
-        trailing={null}
-        onPress={() => onAction('rename')}
-      />
+      {canEdit && (
+        <ListRow
+          leading={<IconTile icon={Pencil} />}
+          title="Rename"
+          trailing={null}
+          onPress={() => onAction('rename')}
+        />
+      )}
       <ListRow
         leading={<IconTile icon={Trash2} tone="poor" />}
         title={canEdit ? 'Delete' : 'Remove from this phone'}
+        subtitle={canEdit ? undefined : 'Sign in to its account to rename or delete it'}
         titleColor="poor"
         trailing={null}
         onPress={() => onAction('delete')}

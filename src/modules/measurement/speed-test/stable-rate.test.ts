@@ -80,6 +80,10 @@ describe('findStableUploadMbps', () => {
     expect(findUploadMbps(0, [1000, 50], [350, 30])).toBe(49);
   });
 
+  it("uses the first count when the server's rounded last interval repeats the total", () => {
+    expect(findUploadMbps(0, [1000, 50], [350, 30], [2, 0])).toBe(49);
+  });
+
   it('returns null when the link stops after the first second', () => {
     expect(findUploadMbps(0, [1000, 50], [250, 0])).toBeNull();
   });

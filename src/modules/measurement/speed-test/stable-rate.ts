@@ -88,7 +88,7 @@ function calculateSlowStartIdleMs(transfer: TcpTransfer, mbps: number): number {
  * The rate of a finished short upload, or null when the server's counts show that it varied.
  *
  * The server counts only once a second, so no window can start after slow start. Its idle time is
- * subtracted instead. Of the last two counts, the one with fewer bytes withheld gives the rate.
+ * subtracted instead. The count with the fewest bytes withheld gives the rate.
  */
 export function findStableUploadMbps(transfer: TcpTransfer): number | null {
   const [origin, ...samples] = transfer.samples;
@@ -101,6 +101,6 @@ export function findStableUploadMbps(transfer: TcpTransfer): number | null {
   const isStable = ratesMbps.every((mbps) =>
     isWithinRatio(mbps, finalMbps, MAX_UPLOAD_DEVIATION_RATIO),
   );
-  const intermediateMbps = (ratesMbps.at(-2) ?? 0) * (1 - INTERMEDIATE_ERROR_RATIO);
+  const intermediateMbps = Math.max(...ratesMbps) * (1 - INTERMEDIATE_ERROR_RATIO);
   return isStable ? Math.max(finalMbps, intermediateMbps) : null;
 }

@@ -40,7 +40,7 @@ function SpeedSamplePill(): ReactElement | null {
     'drive',
     (run) => run.summary.lastSpeedSample?.failureReason ?? null,
   );
-  const hasProbeReply = useRun((run) => run.latencyMs !== null);
+  const hasProbeReply = useRun((run) => typeof run.windowLatenciesMs.at(-1) === 'number');
   if (!isSampling) return null;
   if (isTransferActive) return <Pill icon={Gauge} label="Testing speed" />;
   if (failureReason === null || (failureReason === 'noConnection' && hasProbeReply)) return null;

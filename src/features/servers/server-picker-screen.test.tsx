@@ -18,6 +18,8 @@ async function openPicker() {
 
 async function renderPicker(services: Services = createSpeedPhone().services) {
   await renderApp(services);
+  // findBy advances the fake clock in synchronous steps of 50 ms, which a probe counts as latency.
+  await advanceTime(1000);
   await openPicker();
 }
 

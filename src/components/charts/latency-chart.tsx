@@ -29,10 +29,12 @@ type LatencyChartProps = Pick<LatencyPlotProps, 'selectedSample' | 'onSelectSamp
 
 function UnmeasuredLegend({ series }: { series: LatencySeries }): ReactElement {
   const { colors } = useTheme();
-  const hasTransfer = series.buckets.some((bucket) => getWorstSample(bucket).isTransferActive);
-  const causes = [series.pauses.length > 0 && 'paused', hasTransfer && 'speed tests'].filter(
-    Boolean,
-  );
+  const samples = series.buckets.map(getWorstSample);
+  const causes = [
+    series.pauses.length > 0 && 'paused',
+    samples.some(({ isTransferActive }) => isTransferActive) && 'speed tests',
+    samples.some(({ probeFailure }) => probeFailure === 'serviceError') && 'latency server down',
+  ].filter(Boolean);
   const swatchStyle = { backgroundColor: colors.border, borderColor: colors.textSecondary };
   return (
     <View style={styles.legendEntry}>

@@ -81,7 +81,7 @@ function RestorationNotice({ test, events }: LoadedTest): ReactElement {
   const loss =
     test.type === 'speed'
       ? 'Its results are intact, but a graph is missing.'
-      : `${formatInteger(countGradableSamples(events))} of its ${formatInteger(test.surveySummary.probeCount)} checks remain, so its details cover only part of it.`;
+      : `${formatInteger(countGradableSamples(events))} of its ${formatInteger(test.surveySummary.probeCount)} checks remain, so some details are missing.`;
   return (
     <Notice
       icon={TriangleAlert}

@@ -35,6 +35,14 @@ describe('CSV records', () => {
     expect(createCsv(DRIVE, buildProbeSeries([20, null, 30])).match(/,sample,/g)).toHaveLength(3);
   });
 
+  it.each([
+    [29, 'true'],
+    [30, 'false'],
+  ])('writes %d of 30 samples as incomplete=%s', (sampleCount, expectedValue) => {
+    const csv = createCsv(DRIVE, buildProbeSeries(Array(sampleCount).fill(20)));
+    expect(findRow(csv, 'survey_summary').incomplete).toBe(expectedValue);
+  });
+
   it('writes a sample with its position, latency and grade', () => {
     expect(
       findRow(createCsv(DRIVE, [buildSample({ latencyMs: 31.23456 })]), 'sample'),

@@ -50,7 +50,7 @@ const VIDEO_SERVICE_NOTICE: RunNotice = {
   icon: CloudOff,
   tone: 'none',
   title: 'Our video service has a problem',
-  message: 'It isn’t your connection, so this isn’t counted as a stall. Quality is still recorded.',
+  message: 'It isn’t your connection, so this isn’t counted as a stall.',
 };
 
 const DATA_LIMIT_NOTICE: RunNotice = {

@@ -202,6 +202,30 @@ describe('a speed test on a full disk', () => {
     });
   });
 
+  it('is kept when the user declines to discard it', async () => {
+    const { runTest, store, fileStore } = createPhone();
+    await runTest(() => fileStore.setDiskFull(true));
+    store.getState().dismissOutcome();
+    store.getState().discardRequest!.cancel();
+    expect(store.getState()).toMatchObject({ outcome: { isSaved: false }, discardRequest: null });
+  });
+
+  it('holds back the next test until the user discards it', async () => {
+    const { runTest, startTest, store, fileStore } = createPhone();
+    await runTest(() => fileStore.setDiskFull(true));
+    expect(startTest()).toBe('unsavedOutcome');
+    store.getState().discardRequest!.confirm();
+    expect(store.getState().progress).not.toBeNull();
+  });
+
+  it('is saved on closing once there is space', async () => {
+    const { runTest, store, fileStore, historyStore } = createPhone();
+    const { id } = await runTest(() => fileStore.setDiskFull(true));
+    fileStore.setDiskFull(false);
+    store.getState().dismissOutcome();
+    expect(historyStore.getState().testsById.has(id)).toBe(true);
+  });
+
   it('is saved by a retry once there is space', async () => {
     const { runTest, store, fileStore, historyStore } = createPhone();
     const { id } = await runTest(() => fileStore.setDiskFull(true));

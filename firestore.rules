@@ -18,7 +18,7 @@ service cloud.firestore {
       // A record is never deleted here, because other phones need its tombstone.
       match /{collectionName}/{recordId} {
         function canRead() {
-          return isOwner() && collectionName in ['tests'];
+          return isOwner() && collectionName in ['tests', 'sites'];
         }
 
         // An ID token stays valid for up to an hour after its login is deleted.
@@ -35,7 +35,8 @@ service cloud.firestore {
           return record.id == recordId
             && record.userId == userId
             && isValidEnvelope(record)
-            && (collectionName == 'tests' && isValidTest(record));
+            && ((collectionName == 'tests' && isValidTest(record))
+              || (collectionName == 'sites' && hasOnlyEnvelopeAnd(record, [])));
         }
 
         allow read: if canRead();

@@ -6,6 +6,9 @@ import { readEvents } from '@/modules/history/event-files';
 import { createHistoryStore } from '@/modules/history/history-store';
 import { createActiveRunStore } from '@/modules/measurement/active-run-store';
 import type { TestEvent } from '@/modules/model/test-event';
+import { createSiteRecordStore } from '@/modules/sites/site-records';
+import { createSiteStore } from '@/modules/sites/site-store';
+import { createSiteCollection } from '@/modules/sync/site-collection';
 import type { SyncBackend } from '@/modules/sync/sync-backend';
 import type { SyncCollection } from '@/modules/sync/sync-collection';
 import { createSyncStore } from '@/modules/sync/sync-store';
@@ -47,13 +50,24 @@ function createSyncStores(services: FakeServices, extraCollections: SyncCollecti
   const baseStores = {
     activeRunStore: createActiveRunStore(services),
     historyStore: createHistoryStore(services),
+    siteRecordStore: createSiteRecordStore(services),
   };
-  const collections = [createTestCollection({ ...services, ...baseStores }), ...extraCollections];
+  const collections = [
+    createSiteCollection({ ...services, ...baseStores }),
+    createTestCollection({ ...services, ...baseStores }),
+    ...extraCollections,
+  ];
   const accountStore = createAccountStore({ ...services, collections });
   const dependencies = { ...services, ...baseStores, accountStore, collections };
   const syncStore = createSyncStore(dependencies);
   const accountDeletionStore = createAccountDeletionStore({ ...dependencies, syncStore });
-  return { ...baseStores, accountStore, accountDeletionStore, syncStore };
+  return {
+    ...baseStores,
+    accountStore,
+    accountDeletionStore,
+    syncStore,
+    siteStore: createSiteStore(dependencies),
+  };
 }
 
 /**
@@ -80,7 +94,7 @@ export async function launchSyncPhone(
   const { accountStore, historyStore, syncStore } = stores;
   const { requestSync } = syncStore.getState();
   const { loadHistory, saveTest, renameTest, deleteTest } = historyStore.getState();
-  await loadHistory();
+  await Promise.all([loadHistory(), stores.siteStore.getState().loadSites()]);
 
   async function submitCredentials(action: 'signIn' | 'createAccount', credentials: Credentials) {
     const failure = await accountStore.getState()[action](credentials);

@@ -25,6 +25,7 @@ export const envelopeRuleSchema = z.strictObject({
 });
 
 export const COLLECTION_RULES: CollectionRules = {
+  sites: envelopeRuleSchema,
   tests: envelopeRuleSchema
     .extend({
       type: z.string().regex(/^[a-z][A-Za-z0-9]{0,31}$/),

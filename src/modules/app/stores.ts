@@ -13,6 +13,9 @@ import type { SurveyStore } from '@/modules/measurement/survey/survey-state';
 import { createSurveyStore } from '@/modules/measurement/survey/survey-store';
 import { createServerProber, type ServerProber } from '@/modules/servers/server-prober';
 import { createSettingsStore, type SettingsStore } from '@/modules/settings/settings-store';
+import { createSiteRecordStore } from '@/modules/sites/site-records';
+import { createSiteStore, type SiteStore } from '@/modules/sites/site-store';
+import { createSiteCollection } from '@/modules/sync/site-collection';
 import { createSyncStore, type SyncStore } from '@/modules/sync/sync-store';
 import { createTestCollection } from '@/modules/sync/test-collection';
 
@@ -22,6 +25,7 @@ export type Stores = {
   activeRunStore: ActiveRunStore;
   historyStore: HistoryStore;
   settingsStore: SettingsStore;
+  siteStore: SiteStore;
   speedTestStore: SpeedTestStore;
   surveyStore: SurveyStore;
   serverProber: ServerProber;
@@ -40,8 +44,12 @@ export function createStores(services: Services): Stores {
     }),
     settingsStore: createSettingsStore(services),
   };
-  const dependencies = { ...services, ...baseStores };
-  const collections = [createTestCollection(dependencies)];
+  const dependencies = {
+    ...services,
+    ...baseStores,
+    siteRecordStore: createSiteRecordStore(services),
+  };
+  const collections = [createSiteCollection(dependencies), createTestCollection(dependencies)];
   const accountStore = createAccountStore({ ...dependencies, collections });
   const surveyStore = createSurveyStore({ ...dependencies, accountStore });
   const syncDependencies = { ...dependencies, accountStore, collections };
@@ -51,6 +59,7 @@ export function createStores(services: Services): Stores {
     ...baseStores,
     surveyStore,
     accountStore,
+    siteStore: createSiteStore({ ...dependencies, accountStore }),
     speedTestStore: createSpeedTestStore(dependencies),
     serverProber: createServerProber(dependencies),
     syncStore,
@@ -58,11 +67,12 @@ export function createStores(services: Services): Stores {
   };
 }
 
-/** Resolves when the first screen can render. History continues to load after that. */
+/** Resolves when the first screen can render. History and sites continue to load after that. */
 export async function launchApp(services: Services, stores: Stores): Promise<void> {
   await Promise.all([
     stores.settingsStore.getState().loadSettings(),
     services.networkMonitor.refreshState(),
   ]);
   void stores.historyStore.getState().loadHistory();
+  void stores.siteStore.getState().loadSites();
 }

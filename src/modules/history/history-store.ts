@@ -2,13 +2,9 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { Clock } from '@/lib/utils/clock';
 import type { UnsupportedTest } from '@/modules/model/migrations';
+import { reviseRecord } from '@/modules/model/synced-record';
 import type { StoredEvent } from '@/modules/model/test-event';
-import {
-  createTombstone,
-  reviseTest,
-  type Test,
-  type TestRecord,
-} from '@/modules/model/test-record';
+import { createTombstone, type Test, type TestRecord } from '@/modules/model/test-record';
 import type { FileStore } from '@/modules/storage/file-store';
 
 import {
@@ -190,7 +186,7 @@ export function createHistoryStore({
         const test = getTest(testId);
         // A revision that changes nothing would still win against an edit on another phone.
         if (test.deleted || name === test.name) return;
-        get().saveTest(reviseTest(applyName(test, name), {}, clock.getWallTimeMs()));
+        get().saveTest(reviseRecord(applyName(test, name), {}, clock.getWallTimeMs()));
       },
 
       deleteTest: (testId) => {

@@ -1,11 +1,11 @@
 import { buildSpeedResult, buildTest } from '@dev/sample-data/record-builders';
 import { NETWORK_STATES } from '@dev/stand-ins/fake-network-monitor';
 
+import { reviseRecord } from './synced-record';
 import {
   createRunningTest,
   createTombstone,
   isFinishedTest,
-  reviseTest,
   testRecordSchema,
   testSchema,
 } from './test-record';
@@ -58,22 +58,22 @@ describe('isFinishedTest', () => {
   });
 });
 
-describe('reviseTest', () => {
+describe('reviseRecord', () => {
   it('sets updatedAt to the current time', () => {
-    expect(reviseTest(buildTest({ updatedAt: 100 }), {}, 500).updatedAt).toBe(500);
+    expect(reviseRecord(buildTest({ updatedAt: 100 }), {}, 500).updatedAt).toBe(500);
   });
 
   it('increases updatedAt when the clock is behind', () => {
-    expect(reviseTest(buildTest({ updatedAt: 100 }), {}, 20).updatedAt).toBe(101);
+    expect(reviseRecord(buildTest({ updatedAt: 100 }), {}, 20).updatedAt).toBe(101);
   });
 
   it('marks a test with an owner as pending', () => {
     const test = buildTest({ userId: 'user-1', syncState: 'synced' });
-    expect(reviseTest(test, {}, 0).syncState).toBe('pending');
+    expect(reviseRecord(test, {}, 0).syncState).toBe('pending');
   });
 
   it('keeps a test without an owner local', () => {
-    expect(reviseTest(buildTest(), {}, 0).syncState).toBe('local');
+    expect(reviseRecord(buildTest(), {}, 0).syncState).toBe('local');
   });
 });
 

@@ -9,6 +9,7 @@ import {
   roomSummarySchema,
   surveySummarySchema,
 } from './survey-summary';
+import { reviseRecord, SYNCED_RECORD_SHAPE } from './synced-record';
 
 export const TEST_SCHEMA_VERSION = 2;
 
@@ -18,17 +19,13 @@ export const MAX_NAME_LENGTH = 80;
 /** The fields that outlive a test's deletion. Times are Unix milliseconds. */
 const baseRecordSchema = createStoredObjectSchema({
   schemaVersion: z.literal(TEST_SCHEMA_VERSION),
-  /** Also the name of the test's event file, so it cannot hold a path separator. */
-  id: z.string().regex(/^[\w-]{1,64}$/),
+  ...SYNCED_RECORD_SHAPE,
   startedAt: z.number(),
   endedAt: z.number().nullable(),
   status: z.enum(['running', 'paused', 'completed', 'cancelled', 'failed']),
   networkType: networkTypeSchema,
   bytesUsed: z.number(),
   cellularBytesUsed: z.number(),
-  userId: z.string().nullable(),
-  syncState: z.enum(['local', 'pending', 'synced', 'error']),
-  updatedAt: z.number(),
 });
 
 /** The fields of every test type. */
@@ -37,6 +34,8 @@ const baseTestSchema = baseRecordSchema.extend({
   failureReason: failureReasonSchema.nullable(),
   carrierOrSsid: z.string().nullable(),
   serverId: z.string().nullable(),
+  /** The site chosen for the test. `createSiteResolver` also finds the site of a test without one. */
+  siteId: z.string().nullable().default(null),
   deleted: z.literal(false),
 });
 export type BaseTest = z.infer<typeof baseTestSchema>;
@@ -95,6 +94,7 @@ export function createRunningTest({ id, startedAt, network }: NewTestFields): Ba
     networkType: network.type,
     carrierOrSsid: network.carrierOrSsid,
     serverId: null,
+    siteId: null,
     bytesUsed: 0,
     cellularBytesUsed: 0,
     userId: null,
@@ -124,22 +124,8 @@ export function getDriveMode(test: Test): DriveMode | null {
   return test.type === 'drive' ? test.driveMode : null;
 }
 
-/** Returns the next version of `test`, which is newer even when the phone's clock is behind. */
-export function reviseTest<Variant extends BaseTest | Tombstone>(
-  test: Variant,
-  changes: Partial<NoInfer<Variant>>,
-  nowMs: number,
-): Variant {
-  const revisedTest = { ...test, ...changes };
-  return {
-    ...revisedTest,
-    updatedAt: Math.max(nowMs, test.updatedAt + 1),
-    syncState: revisedTest.userId === null || !isFinishedTest(revisedTest) ? 'local' : 'pending',
-  };
-}
-
 export function createTombstone(record: TestRecord, nowMs: number): Tombstone {
   // `z.object` strips every other field, including those of a later release.
   const tombstone = z.object(tombstoneSchema.shape).parse({ ...record, deleted: true });
-  return reviseTest(tombstone, {}, nowMs);
+  return reviseRecord(tombstone, {}, nowMs);
 }

@@ -35,6 +35,8 @@ export type SyncCollection<Item extends SyncRecord = SyncRecord> = {
   saveRecords(records: readonly Item[]): void;
   /** Removes records, unsupported ones too, from this phone only. No tombstone remains. */
   removeRecords(ids: readonly string[]): void;
+  /** Called when a pass has saved every change of the account `userId`. */
+  onReconciled?(userId: string): void;
   readChunks(id: string): Promise<string[]>;
   /** Replaces the chunks, completely or not at all. The record is saved afterwards. */
   saveChunks(record: Item, chunks: readonly string[]): 'saved' | 'unreadable';

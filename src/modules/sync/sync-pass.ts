@@ -87,6 +87,7 @@ async function syncCollection(
   } finally {
     saveReconciledRecords();
   }
+  if (queuedIds.size === 0 && unreadableIds.size === 0) collection.onReconciled?.(userId);
 }
 
 /**

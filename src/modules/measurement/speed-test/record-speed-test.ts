@@ -2,8 +2,9 @@ import type { LocationProvider } from '@/modules/device/location-provider';
 import { getCurrentFix } from '@/modules/location/current-fix';
 import { mayUseCellularData } from '@/modules/model/network';
 import type { FailureReason } from '@/modules/model/speed-result';
+import { reviseRecord } from '@/modules/model/synced-record';
 import type { TestEvent } from '@/modules/model/test-event';
-import { createRunningTest, reviseTest, type SpeedTest } from '@/modules/model/test-record';
+import { createRunningTest, type SpeedTest } from '@/modules/model/test-record';
 import type { RouterDependencies } from '@/modules/network/router/router';
 
 import {
@@ -73,5 +74,5 @@ export async function recordSpeedTest(
     bytesUsed,
     cellularBytesUsed: mayUseCellularData(network.type) ? bytesUsed : 0,
   };
-  return { test: reviseTest(test, {}, endedAt), events: [...series, ...positionEvents] };
+  return { test: reviseRecord(test, {}, endedAt), events: [...series, ...positionEvents] };
 }

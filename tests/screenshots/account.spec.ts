@@ -28,7 +28,8 @@ const SIGN_IN_FAILURES: [name: string, text: string, handleRoute: (route: Route)
 ];
 
 const SYNC_STATES: Record<string, Partial<SyncProgress>> = {
-  syncing: { status: 'syncing' },
+  'first-sync': { status: 'syncing', testProgress: { syncedCount: 120, totalCount: 2000 } },
+  syncing: { status: 'syncing', testProgress: null },
   offline: { status: 'offline' },
   'waiting-for-test': { status: 'waitingForTest' },
   incomplete: { status: 'incomplete', queuedTestCount: 2 },

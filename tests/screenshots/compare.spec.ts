@@ -18,9 +18,9 @@ const COMPARISONS: [stateName: string, testIds: SampleTestId[], title: string][]
   ['room-better', ['kitchen', 'kitchen-earlier'], 'Kitchen got better'],
   ['room-same', ['living-room', 'living-room-earlier'], 'No clear change'],
   ['room-two-spots', ['living-room', 'garden-shed'], 'Living room is better than Garden shed'],
-  ['room-too-short', ['living-room', 'too-short'], 'Too short to tell'],
+  ['room-too-short', ['living-room', 'too-short'], 'Not enough to compare'],
   ['route-better', ['canal-walk', 'canal-walk-earlier'], 'The route got better'],
-  ['route-mixed', ['drive-quality', 'drive-stream'], 'Partly better, partly worse'],
+  ['route-inconclusive', ['drive-quality', 'drive-stream'], 'Not enough to compare'],
   ['route-no-overlap', ['canal-walk', 'no-positions'], 'These routes don’t overlap'],
 ];
 
@@ -63,11 +63,11 @@ test('compare speed-same', async ({ page }) => {
 });
 
 test('compare speed-inconclusive', async ({ page }) => {
-  const runs = [20, 28].map((upMbps, index) => ({
+  const runs = [20, null].map((upMbps, index) => ({
     test: buildTest({ ...buildRecordingOptions(index), speedResult: buildSpeedResult({ upMbps }) }),
     events: [],
   }));
-  await compareRecordedTests(page, runs, 'Not enough data');
+  await compareRecordedTests(page, runs, 'Not enough to compare');
   await captureState(page, 'compare-speed-inconclusive');
 });
 
@@ -100,6 +100,15 @@ test('compare room-worse and its image', async ({ page }) => {
   await captureState(page, 'compare-room-worse');
   await pressButton(page, 'Share as image');
   await captureState(page, 'compare-image');
+});
+
+test('compare incomplete-survey', async ({ page }) => {
+  const runs = [0, 1].map((seed) =>
+    recordTest(SURVEY_SCENARIOS.kitchen, { ...buildRecordingOptions(seed), seed }),
+  );
+  runs[1].events = runs[1].events.slice(0, 10);
+  await compareRecordedTests(page, runs, 'Not enough to compare');
+  await captureState(page, 'compare-incomplete-survey');
 });
 
 test('compare map', async ({ page }) => {

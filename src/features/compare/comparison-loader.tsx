@@ -1,11 +1,18 @@
 import { skipToken, useQuery } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 
-import { TestLoadingScreen } from '@/components/domain/test-loader';
+import { OUTCOME_PRESENTATIONS } from '@/components/domain/analysis/comparison-presentation';
+import { IncompleteTestNotice } from '@/components/domain/incomplete-test-notice';
+import { type LoadedTest, TestLoadingScreen } from '@/components/domain/test-loader';
+import { ConclusionBanner } from '@/components/ui/conclusion-banner';
+import { Screen } from '@/components/ui/screen';
+import { StackHeader } from '@/components/ui/screen-header';
 import { useServices } from '@/hooks/app-context';
+import { useAppNavigation } from '@/hooks/use-app-navigation';
 import { useTest } from '@/hooks/use-test';
 import { compareRuns, type Comparison } from '@/modules/analysis/comparison/comparison';
 import { readEvents } from '@/modules/history/event-files';
+import { hasMissingEvents } from '@/modules/history/missing-events';
 import type { Test } from '@/modules/model/test-record';
 import type { FileStore } from '@/modules/storage/file-store';
 
@@ -14,14 +21,37 @@ type ComparisonLoaderProps = {
   renderScreen: (comparison: Comparison) => ReactElement;
 };
 
+type LoadedComparison = { comparison: Comparison } | { incompleteRuns: LoadedTest[] };
+
 async function loadComparison(
   fileStore: FileStore,
   first: Test,
   second: Test,
-): Promise<Comparison> {
-  return compareRuns(
-    { test: first, events: await readEvents(fileStore, first.id) },
-    { test: second, events: await readEvents(fileStore, second.id) },
+): Promise<LoadedComparison> {
+  const firstRun = { test: first, events: await readEvents(fileStore, first.id) };
+  const secondRun = { test: second, events: await readEvents(fileStore, second.id) };
+  // A speed test's figures are in its summary, but a survey's missing events could hold an outage.
+  const incompleteRuns = [firstRun, secondRun].filter(
+    ({ test, events }) => test.type !== 'speed' && hasMissingEvents(test, events),
+  );
+  return incompleteRuns.length > 0
+    ? { incompleteRuns }
+    : { comparison: compareRuns(firstRun, secondRun) };
+}
+
+function IncompleteRunsScreen({ runs }: { runs: LoadedTest[] }): ReactElement {
+  return (
+    <Screen header={<StackHeader title="Compare" onBack={useAppNavigation().goBack} />}>
+      <ConclusionBanner
+        icon={OUTCOME_PRESENTATIONS.inconclusive.icon}
+        tone="none"
+        title={OUTCOME_PRESENTATIONS.inconclusive.label}
+        evidence="Part of a survey is missing, and it could change the answer."
+      />
+      {runs.map((run) => (
+        <IncompleteTestNotice key={run.test.id} {...run} />
+      ))}
+    </Screen>
   );
 }
 
@@ -38,6 +68,7 @@ export function ComparisonLoader({ testIds, renderScreen }: ComparisonLoaderProp
     gcTime: 0,
   });
 
-  if (query.data) return renderScreen(query.data);
-  return <TestLoadingScreen title="Compare" isDeleted={isDeleted} query={query} />;
+  if (!query.data) return <TestLoadingScreen title="Compare" isDeleted={isDeleted} query={query} />;
+  if ('comparison' in query.data) return renderScreen(query.data.comparison);
+  return <IncompleteRunsScreen runs={query.data.incompleteRuns} />;
 }

@@ -71,6 +71,13 @@ describe('comparison', () => {
     expect(await screen.findByText('This test was deleted')).toBeOnTheScreen();
   });
 
+  it('gives no verdict when the events of a survey are missing', async () => {
+    const { fileStore } = await renderHistory(['kitchen', 'kitchen-earlier']);
+    jest.spyOn(fileStore, 'readText').mockResolvedValueOnce(null);
+    await compareListedTests();
+    expect(await screen.findByText(/^Part of a survey is missing/)).toBeOnTheScreen();
+  });
+
   it('loads on a retry after a failed read', async () => {
     const { fileStore } = await renderHistory(['kitchen', 'kitchen-earlier']);
     jest.spyOn(fileStore, 'readText').mockRejectedValueOnce(new Error('EIO'));

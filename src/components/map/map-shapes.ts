@@ -59,7 +59,9 @@ function createMarkerAppearance(
     }
     case 'degradedSegment':
       return {
-        ...createLabelAppearance('!', colors.onAccent, tones.poor.text),
+        ...(marker.isOutage
+          ? createLabelAppearance('Ø', colors.onAccent, tones.none.text)
+          : createLabelAppearance('!', colors.onAccent, tones.poor.text)),
         tip: 'bottomRight',
       };
     case 'position': {

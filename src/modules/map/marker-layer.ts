@@ -25,6 +25,7 @@ export function getMarkerSeverity(content: MarkerContent): number {
     case 'stall':
       return content.durationMs;
     case 'degradedSegment':
+      return content.isOutage ? 1 : 0;
     case 'position':
       return 0;
   }

@@ -6,7 +6,7 @@ import type { Route } from './route';
 
 export type RouteAnnotations = {
   /** One position for each degraded segment. */
-  degradedPositions?: readonly Coordinates[];
+  degradedPositions?: readonly { coordinates: Coordinates; isOutage: boolean }[];
 };
 
 /** Returns the box and the overlay sources of `route` with the results of its analysis added. */
@@ -14,8 +14,8 @@ export function annotateRoute(
   route: Route,
   { degradedPositions = [] }: RouteAnnotations,
 ): Pick<Route, 'box' | 'overlaySources'> {
-  const markers = degradedPositions.map((coordinates): RouteMarker => ({
-    content: { kind: 'degradedSegment', coordinates },
+  const markers = degradedPositions.map((position): RouteMarker => ({
+    content: { kind: 'degradedSegment', ...position },
     minZoom: 0,
   }));
   return {

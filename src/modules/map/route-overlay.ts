@@ -15,7 +15,7 @@ export type MarkerContent = { coordinates: Coordinates } & (
       isEstimated: boolean;
     }
   | { kind: 'stall'; durationMs: number; isEstimated: boolean }
-  | { kind: 'degradedSegment' }
+  | { kind: 'degradedSegment'; isOutage: boolean }
   | { kind: 'position' }
 );
 

@@ -58,7 +58,11 @@ export function useTestMap(
   const [selectedSample, onSelectSample] = useState<Sample | null>(null);
   const { route, degradedSegments } = getRouteAnalysis({ test, events });
   const degradedPositions = useMemo(
-    () => degradedSegments.flatMap(({ path }) => path[Math.floor(path.length / 2)] ?? []),
+    () =>
+      degradedSegments.flatMap(({ kind, path }) => {
+        const coordinates = path[Math.floor(path.length / 2)];
+        return coordinates ? { coordinates, isOutage: kind === 'outage' } : [];
+      }),
     [degradedSegments],
   );
   const markedPosition = useMemo(() => {

@@ -14,6 +14,10 @@ describe('concludeConnection', () => {
     expect(concludeWith({ upMbps: null }).grade).toBeNull();
   });
 
+  it('does not name a fair problem for an activity that could be poor', () => {
+    expect(concludeWith({ upMbps: null, jitterMs: 19 }).problem).toBeNull();
+  });
+
   it('counts loss against calls and games only', () => {
     expect(concludeWith({ lossRatio: 0.15 }).problem).toMatchObject({
       grade: 'poor',

@@ -28,7 +28,7 @@ export type ConnectionConclusion = {
   verdicts: ActivityVerdict[];
   /** The worst verdict; null when a missing verdict could be worse. */
   grade: VerdictGrade | null;
-  /** Null when every graded requirement is good. */
+  /** Null when every verdict is good or missing. */
   problem: ConnectionProblem | null;
 };
 
@@ -41,8 +41,8 @@ function findProblem(
     return requirement.grade === grade && getMetricKind(requirement.metric) === kind;
   }
 
-  const [firstVerdict, ...otherVerdicts] = verdicts.filter(({ requirements }) =>
-    requirements.some(isMatch),
+  const [firstVerdict, ...otherVerdicts] = verdicts.filter(
+    (verdict) => verdict.grade === grade && verdict.requirements.some(isMatch),
   );
   if (firstVerdict === undefined) return null;
   return {

@@ -25,8 +25,11 @@ type ReplayReport = {
   ranking?: number[];
 };
 
+/** A floor plan has points instead of a trace of probes. */
+export type TraceSurveyType = Exclude<SurveyType, 'floorPlan'>;
+
 /** Each type's request, without transfers. */
-export const REQUEST_FACTORIES: Record<SurveyType, (traceIndex: number) => SurveyRequest> = {
+export const REQUEST_FACTORIES: Record<TraceSurveyType, (traceIndex: number) => SurveyRequest> = {
   coverage: () => ({ type: 'coverage' }),
   drive: () => ({
     type: 'drive',
@@ -62,7 +65,7 @@ function createTestReport({ test, events }: RecordedSurvey): TestReport {
 
 /** Records each trace in turn on one phone, and reports the app's own analysis of what it stored. */
 export async function replayTraces(
-  type: SurveyType,
+  type: TraceSurveyType,
   traces: readonly Trace[],
 ): Promise<ReplayReport> {
   const phone = await createReplayPhone();

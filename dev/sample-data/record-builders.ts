@@ -10,6 +10,8 @@ import type { RoomSummary, SurveySummary } from '@/modules/model/survey-summary'
 import { createRunningTest, type Test, type TestType } from '@/modules/model/test-record';
 import { NETWORK_STATES } from '@dev/stand-ins/fake-network-monitor';
 
+import { buildFloorPlanSummary } from './point-builders';
+
 export const START_TIMESTAMP = Date.UTC(2026, 5, 15, 12);
 
 export function buildTransferDetails(overrides: Partial<TransferDetails> = {}): TransferDetails {
@@ -102,6 +104,11 @@ const RESULT_BUILDERS = {
   coverage: () => ({ surveySummary: buildSurveySummary() }),
   drive: () => ({ driveMode: 'quality', surveySummary: buildSurveySummary() }),
   room: () => ({ surveySummary: buildSurveySummary(), roomSummary: buildRoomSummary() }),
+  floorPlan: () => ({
+    surveySummary: buildSurveySummary({ probeCount: 0, gradeShares: null }),
+    floorId: 'floor-1',
+    floorPlanSummary: buildFloorPlanSummary(),
+  }),
 } satisfies Record<TestType, () => Partial<Test>>;
 
 /** A completed test on Wi-Fi, with the results that its `type` has. The default type is `speed`. */

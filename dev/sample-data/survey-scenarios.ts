@@ -14,7 +14,7 @@ export type SurveyZone = {
 };
 
 export type SurveyScenario = {
-  type: SurveyType;
+  type: Exclude<SurveyType, 'floorPlan'>;
   name: string | null;
   driveMode?: DriveMode;
   networkType: NetworkType;

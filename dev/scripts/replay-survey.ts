@@ -2,12 +2,10 @@
 import { readFileSync } from 'node:fs';
 import { parseArgs } from 'node:util';
 
-import type { SurveyType } from '@/modules/model/test-record';
-
-import { replayTraces, REQUEST_FACTORIES } from '../replay/replay-report';
+import { replayTraces, REQUEST_FACTORIES, type TraceSurveyType } from '../replay/replay-report';
 import { parseTrace, type Trace } from '../replay/trace';
 
-const SURVEY_TYPES = Object.keys(REQUEST_FACTORIES) as SurveyType[];
+const SURVEY_TYPES = Object.keys(REQUEST_FACTORIES) as TraceSurveyType[];
 const USAGE = `Usage: npm run --silent replay:survey -- --type ${SURVEY_TYPES.join('|')} TRACE.csv [TRACE.csv ...]`;
 
 function readTrace(path: string): Trace {

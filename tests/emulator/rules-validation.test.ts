@@ -47,7 +47,7 @@ const FIELD_CASES = [
   },
   {
     name: 'type',
-    allowed: [...TEST_TYPES, 'floorPlan', 'x'.repeat(32)],
+    allowed: [...TEST_TYPES, 'futureType', 'x'.repeat(32)],
     refused: [undefined, 1, '', 'a b', 'x'.repeat(33)],
   },
   { name: 'name', allowed: [undefined, null, 'x'.repeat(160)], refused: [1, [], 'x'.repeat(161)] },

@@ -3,6 +3,7 @@ import Car from 'lucide-react-native/icons/car';
 import Footprints from 'lucide-react-native/icons/footprints';
 import Gauge from 'lucide-react-native/icons/gauge';
 import House from 'lucide-react-native/icons/house';
+import LayoutDashboard from 'lucide-react-native/icons/layout-dashboard';
 
 import type { DriveMode } from '@/modules/model/survey-summary';
 import type { TestType } from '@/modules/model/test-record';
@@ -12,6 +13,7 @@ export const TEST_TYPE_PRESENTATIONS: Record<TestType, { label: string; icon: Lu
   coverage: { label: 'Coverage', icon: Footprints },
   drive: { label: 'Drive', icon: Car },
   room: { label: 'Room', icon: House },
+  floorPlan: { label: 'Floor plan', icon: LayoutDashboard },
 };
 
 export const DRIVE_MODE_LABELS: Record<DriveMode, string> = {

@@ -15,7 +15,7 @@ import { SurveyConclusionBanner } from './detail/survey-conclusion-banner';
 import { TestActions } from './detail/test-actions';
 import { TestMetadata } from './detail/test-metadata';
 
-function TestResults({ test, events }: LoadedTest): ReactElement {
+function TestResults({ test, events }: LoadedTest): ReactElement | null {
   switch (test.type) {
     case 'speed':
       return <SpeedDetail test={test} events={events} />;
@@ -24,6 +24,8 @@ function TestResults({ test, events }: LoadedTest): ReactElement {
       return <RouteDetail test={test} events={events} />;
     case 'room':
       return <RoomDetail test={test} events={events} />;
+    case 'floorPlan':
+      return null;
   }
 }
 

@@ -5,7 +5,7 @@ import type { LoadedTest } from '@/components/domain/test-loader';
 import { SpeedMetrics } from './speed-metrics';
 import { RoomMetrics, RouteMetrics, SurveyMetrics } from './survey-metrics';
 
-function TypeSpecificMetrics({ test, events }: LoadedTest): ReactElement {
+function TypeSpecificMetrics({ test, events }: LoadedTest): ReactElement | null {
   switch (test.type) {
     case 'speed':
       return <SpeedMetrics test={test} events={events} />;
@@ -14,6 +14,8 @@ function TypeSpecificMetrics({ test, events }: LoadedTest): ReactElement {
       return <RouteMetrics test={test} events={events} />;
     case 'room':
       return <RoomMetrics room={test.roomSummary} />;
+    case 'floorPlan':
+      return null;
   }
 }
 

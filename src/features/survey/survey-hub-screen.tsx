@@ -10,13 +10,10 @@ import { TabHeader } from '@/components/ui/screen-header';
 import { useFinishedTests } from '@/hooks/use-finished-tests';
 import { useNetworkType } from '@/hooks/use-network-type';
 import { rankSpots } from '@/modules/analysis/assessment/spots';
-import { TEST_TYPES } from '@/modules/model/test-record';
 
 import { ActiveRunCard } from './hub/active-run-card';
-import { SurveyCard } from './hub/survey-card';
+import { SurveySections } from './hub/survey-sections';
 import { useActiveRequest } from './use-run';
-
-const SURVEY_TYPES = TEST_TYPES.filter((type) => type !== 'speed');
 
 function SpotRankingLink(): ReactElement | null {
   const tests = useFinishedTests();
@@ -39,9 +36,7 @@ export function SurveyHubScreen(): ReactElement {
     <Screen header={<TabHeader title="Survey" trailing={<NetworkPill />} />}>
       {hasActiveRun && isFocused && <ActiveRunCard />}
       {!hasActiveRun && networkType === 'none' && <OfflineNotice />}
-      {SURVEY_TYPES.map((surveyType) => (
-        <SurveyCard key={surveyType} surveyType={surveyType} isAvailable={!hasActiveRun} />
-      ))}
+      <SurveySections isAvailable={!hasActiveRun} />
       <SpotRankingLink />
     </Screen>
   );

@@ -8,6 +8,7 @@ import type { ScreenProps } from '@/hooks/use-app-navigation';
 
 import { CoverageRun } from './run/coverage-run';
 import { DriveRun } from './run/drive-run';
+import { FloorPlanRun } from './run/floor-plan/floor-plan-run';
 import { RoomRun } from './run/room-run';
 import { useActiveRequest } from './use-run';
 
@@ -40,6 +41,8 @@ export function SurveyRunScreen({ navigation }: ScreenProps<'SurveyRun'>): React
       return <DriveRun driveMode={request.driveMode} />;
     case 'room':
       return <RoomRun spotName={request.spotName} />;
+    case 'floorPlan':
+      return <FloorPlanRun request={request} />;
     case undefined:
       return null;
   }

@@ -5,6 +5,7 @@ import type { SurveyType } from '@/modules/model/test-record';
 
 import { CoverageSetup } from './setup/coverage-setup';
 import { DriveSetup } from './setup/drive-setup';
+import { FloorPlanSetup } from './setup/floor-plan-setup';
 import { RoomSetup } from './setup/room-setup';
 import { useActiveRequest } from './use-run';
 
@@ -12,6 +13,7 @@ const SETUP_VIEWS: Record<SurveyType, ComponentType> = {
   coverage: CoverageSetup,
   drive: DriveSetup,
   room: RoomSetup,
+  floorPlan: FloorPlanSetup,
 };
 
 export function SurveySetupScreen({ navigation, route }: ScreenProps<'SurveySetup'>): ReactElement {

@@ -8,6 +8,7 @@ import {
   COMMON_FIELDS,
   type ExportField,
   type ExportValue,
+  POINT_FIELDS,
   SPEED_FIELDS,
   SUMMARY_FIELDS,
   SURVEY_FIELDS,
@@ -30,7 +31,12 @@ const PLAIN_INTEGER_PATTERN = /^[1-9]\d{0,10}$/;
 /** Text that a spreadsheet would evaluate. A negative number with a decimal comma is not. */
 const FORMULA_PATTERN = /^(?!-\d+,\d+$)[=+\-@\t\r]/;
 
-const NAME_FIELDS = new Set<ExportField>(['server_name', 'network_name']);
+const NAME_FIELDS = new Set<ExportField>([
+  'server_name',
+  'network_name',
+  'floor_name',
+  'point_label',
+]);
 
 type CsvSerializer = {
   /** Starts with the byte order mark, without which Excel does not read UTF-8. */
@@ -42,6 +48,7 @@ function listFields(tests: readonly Test[]): ExportField[] {
   return [
     ...COMMON_FIELDS,
     ...(tests.some((test) => test.type !== 'speed') ? SURVEY_FIELDS : []),
+    ...(tests.some((test) => test.type === 'floorPlan') ? POINT_FIELDS : []),
     ...(tests.some((test) => test.type === 'speed') ? SPEED_FIELDS : []),
     ...SUMMARY_FIELDS,
   ];

@@ -50,6 +50,19 @@ export const SURVEY_FIELDS = [
   'refused_speed_sample_count',
 ] as const;
 
+export const POINT_FIELDS = [
+  'floor_name',
+  'point_number',
+  'point_label',
+  'plan_x_percent',
+  'plan_y_percent',
+  'beside_router',
+  'download_is_lower_bound',
+  'upload_is_lower_bound',
+  'access_point',
+  'band_ghz',
+] as const;
+
 export const SPEED_FIELDS = [
   'jitter_ms',
   'protocol',
@@ -79,7 +92,11 @@ export const SUMMARY_FIELDS = [
 ] as const;
 
 export type ExportField = (
-  typeof COMMON_FIELDS | typeof SURVEY_FIELDS | typeof SPEED_FIELDS | typeof SUMMARY_FIELDS
+  | typeof COMMON_FIELDS
+  | typeof SURVEY_FIELDS
+  | typeof POINT_FIELDS
+  | typeof SPEED_FIELDS
+  | typeof SUMMARY_FIELDS
 )[number];
 
 export type ExportValue = string | number | boolean | null | undefined;

@@ -4,11 +4,13 @@ import { convertToGradedEvent } from '@/modules/grading/grade-window';
 import { completeSummary } from '@/modules/history/complete-summary';
 import { hasMissingEvents } from '@/modules/history/missing-events';
 import { locateEvents } from '@/modules/location/located-events';
+import { getCurrentPoints, isPointEvent } from '@/modules/model/current-points';
 import { filterEvents, type TestEvent } from '@/modules/model/test-event';
 import { isRouteSurvey, type Test } from '@/modules/model/test-record';
 
 import { createPositionFields, type ExportRecord } from './export-fields';
 import { formatIsoTime } from './iso-time';
+import { createPointRecord } from './point-records';
 import { createSpeedResultFields, createThroughputRecords } from './speed-records';
 import {
   createDegradedSegmentRecord,
@@ -32,6 +34,14 @@ function createResultFields(test: Test, events: readonly TestEvent[]): ExportRec
       return { drive_mode: test.driveMode, ...fields };
     case 'room':
       return { ...fields, ...createRoomSummaryFields(test.roomSummary) };
+    case 'floorPlan':
+      // Both the assessment and the distance come from probes, and a floor plan sends none.
+      return {
+        ...fields,
+        conclusion: null,
+        distance_m: null,
+        floor_name: test.floorPlanSummary.floorName,
+      };
   }
 }
 
@@ -51,7 +61,7 @@ function createSummaryRecord(test: Test, events: readonly TestEvent[]): ExportRe
   };
 }
 
-/** Returns the test's summary, its degraded segments, then its events in stored order. */
+/** Returns the test's summary, its degraded segments or points, then its events in stored order. */
 export function listExportRecords(test: Test, events: readonly TestEvent[]): ExportRecord[] {
   const degradedSegments = listReportedSegments(test, events);
   const gradedEvents = events.map((event) => convertToGradedEvent(test, event));
@@ -60,6 +70,9 @@ export function listExportRecords(test: Test, events: readonly TestEvent[]): Exp
     createSummaryRecord(completeSummary(test, events), events),
     ...degradedSegments.map(createDegradedSegmentRecord),
     ...filterEvents(events, 'throughput').flatMap(createThroughputRecords),
-    ...locatedEvents.filter((event) => 'elapsedMs' in event).map(createEventRecord),
+    ...getCurrentPoints(events).map(createPointRecord),
+    ...locatedEvents.flatMap((event) =>
+      'elapsedMs' in event && !isPointEvent(event) ? createEventRecord(event) : [],
+    ),
   ];
 }

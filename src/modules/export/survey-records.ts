@@ -1,6 +1,7 @@
 import type { DegradedSegment } from '@/modules/analysis/outages/degraded-segments';
 import { getTimeShares } from '@/modules/analysis/outages/time-shares';
 import type { Located } from '@/modules/location/located-events';
+import type { PointEvent } from '@/modules/model/measurement-point';
 import { UNKNOWN_POSITION } from '@/modules/model/position';
 import type { TransferDirection } from '@/modules/model/speed-result';
 import type { SpeedSample, SurveyEvent } from '@/modules/model/survey-events';
@@ -15,6 +16,9 @@ import {
 } from './export-fields';
 import { formatIsoTime } from './iso-time';
 
+/** A floor plan exports its current points instead of their edits. */
+type ExportedEvent = Exclude<SurveyEvent, PointEvent>;
+
 /** `samples` are those from which `speeds` were calculated. */
 function createLimitFields(
   speeds: SpeedSample | SurveySummary,
@@ -28,7 +32,7 @@ function createLimitFields(
   };
 }
 
-function createEventFields(event: SurveyEvent): ExportRecord {
+function createEventFields(event: ExportedEvent): ExportRecord {
   switch (event.kind) {
     case 'sample':
       return {
@@ -59,7 +63,7 @@ function createEventFields(event: SurveyEvent): ExportRecord {
   }
 }
 
-export function createEventRecord(event: SurveyEvent | Located<SurveyEvent>): ExportRecord {
+export function createEventRecord(event: ExportedEvent | Located<ExportedEvent>): ExportRecord {
   return {
     ...createEventFields(event),
     time: formatIsoTime(event.timestamp),

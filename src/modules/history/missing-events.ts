@@ -1,3 +1,4 @@
+import { getCurrentPoints } from '@/modules/model/current-points';
 import { isGradableSample } from '@/modules/model/survey-events';
 import { filterEvents, type TestEvent } from '@/modules/model/test-event';
 import type { SpeedTest, SurveyTest, Test } from '@/modules/model/test-record';
@@ -24,6 +25,9 @@ function lacksSurveyEvents({ surveySummary }: SurveyTest, events: readonly TestE
  * also holds for format 1, and on every phone that downloads the test.
  */
 export function hasMissingEvents(test: Test, events: readonly TestEvent[]): boolean {
+  if (test.type === 'floorPlan') {
+    return getCurrentPoints(events).length < test.floorPlanSummary.pointCount;
+  }
   return test.type === 'speed'
     ? lacksThroughputSeries(test, events)
     : lacksSurveyEvents(test, events);

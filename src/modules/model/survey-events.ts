@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { gradeSchema } from './grade';
+import type { PointEvent } from './measurement-point';
 import { networkTypeSchema } from './network';
 import { positionSchema } from './position';
 import { failureReasonSchema, transferDirectionSchema } from './speed-result';
@@ -76,6 +77,7 @@ export type SurveyEvent =
   | Sample
   | SpeedSample
   | StallEvent
+  | PointEvent
   | z.infer<typeof pauseEventSchema>
   | z.infer<typeof resumeEventSchema>;
 

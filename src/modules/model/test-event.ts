@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { pointEventSchema } from './measurement-point';
 import { speedTestPositionSchema, throughputSeriesSchema } from './speed-result';
 import { createStoredObjectSchema } from './stored-object';
 import {
@@ -18,6 +19,7 @@ export const testEventSchema = z.discriminatedUnion('kind', [
   resumeEventSchema,
   throughputSeriesSchema,
   speedTestPositionSchema,
+  ...pointEventSchema.options,
 ]);
 export type TestEvent = z.infer<typeof testEventSchema>;
 

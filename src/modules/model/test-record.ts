@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { floorPlanSummarySchema } from './measurement-point';
 import { type NetworkState, networkTypeSchema } from './network';
 import { failureReasonSchema, speedResultSchema } from './speed-result';
 import { createStoredObjectSchema } from './stored-object';
@@ -55,6 +56,11 @@ export const testSchema = z.discriminatedUnion('type', [
   baseSurveySchema.extend({ type: z.literal('coverage') }),
   baseSurveySchema.extend({ type: z.literal('drive'), driveMode: driveModeSchema }),
   baseSurveySchema.extend({ type: z.literal('room'), roomSummary: roomSummarySchema }),
+  baseSurveySchema.extend({
+    type: z.literal('floorPlan'),
+    floorId: z.string(),
+    floorPlanSummary: floorPlanSummarySchema,
+  }),
 ]);
 export type Test = z.infer<typeof testSchema>;
 export type TestType = Test['type'];
@@ -62,6 +68,7 @@ export type SyncState = Test['syncState'];
 
 export type SpeedTest = Extract<Test, { type: 'speed' }>;
 export type RoomSurvey = Extract<Test, { type: 'room' }>;
+export type FloorPlanSurvey = Extract<Test, { type: 'floorPlan' }>;
 export type RouteSurvey = Extract<Test, { type: 'coverage' | 'drive' }>;
 export type SurveyTest = Exclude<Test, SpeedTest>;
 export type SurveyType = SurveyTest['type'];
@@ -116,6 +123,7 @@ export function isRouteSurvey(test: Test): test is RouteSurvey {
       return true;
     case 'speed':
     case 'room':
+    case 'floorPlan':
       return false;
   }
 }

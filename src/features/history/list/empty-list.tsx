@@ -17,6 +17,7 @@ const EMPTY_FILTER_TITLES: Record<TestType, string> = {
   coverage: 'No coverage surveys yet',
   drive: 'No drive tests yet',
   room: 'No room surveys yet',
+  floorPlan: 'No floor plans yet',
 };
 
 type EmptyListProps = { filter: HistoryFilter; onClearFilter: () => void };

@@ -21,6 +21,7 @@ const CONTROL_OPTIONS: Record<SurveyType, ControlOptions> = {
   coverage: { hasPauseButton: true, stopButton: { label: 'Stop', icon: Square, isLarge: false } },
   drive: { hasPauseButton: false, stopButton: { label: 'Stop', icon: Square, isLarge: true } },
   room: { hasPauseButton: false, stopButton: { label: 'Finish', isLarge: false } },
+  floorPlan: { hasPauseButton: true, stopButton: { label: 'Finish', isLarge: false } },
 };
 
 export function RunControls(): ReactElement {
@@ -30,7 +31,6 @@ export function RunControls(): ReactElement {
 
   return (
     <>
-      {' '}
       <ButtonRow>
         {isPaused && <Button label="Resume" icon={Play} isIconFilled onPress={resumeSurvey} />}
         {!isPaused && hasPauseButton && (

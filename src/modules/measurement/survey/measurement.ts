@@ -21,7 +21,7 @@ export async function startMeasurement(
   const maxDurationMs = definition.getMaxDurationMs(getRun().request);
   const getPosition = needsLocation ? trackPosition(dependencies, signal) : () => UNKNOWN_POSITION;
   const prober = createRunProber(dependencies, context);
-  await prober.warmUp();
+  if (!definition.shouldSkipProbeWarmUp) await prober.warmUp();
   if (signal.aborted) return;
 
   const originTimeMs = clock.getMonotonicTimeMs() - getRun().elapsedMs;

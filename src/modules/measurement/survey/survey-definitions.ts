@@ -7,19 +7,22 @@ import type { SurveyTest, SurveyType } from '@/modules/model/test-record';
 import { COVERAGE_DEFINITION, type CoverageRun } from './coverage/coverage-definition';
 import { DRIVE_DEFINITION } from './drive/drive-definition';
 import type { DriveRun } from './drive/drive-run';
+import { FLOOR_PLAN_DEFINITION } from './floor-plan/floor-plan-definition';
+import type { FloorPlanRun } from './floor-plan/floor-plan-run';
 import { ROOM_DEFINITION, type RoomRun } from './room/room-definition';
 import type { EventTime, RecordingContext, RunAccess, RunDependencies } from './run-context';
 import type { SummaryAccumulator } from './summary-accumulator';
 import type { BaseRun } from './survey-state';
 
 /** A running or paused survey. */
-export type SurveyRun = CoverageRun | DriveRun | RoomRun;
+export type SurveyRun = CoverageRun | DriveRun | RoomRun | FloorPlanRun;
 export type SurveyRequest = SurveyRun['request'];
 
 export const SURVEY_DEFINITIONS: Record<SurveyType, SurveyDefinition> = {
   coverage: COVERAGE_DEFINITION,
   drive: DRIVE_DEFINITION,
   room: ROOM_DEFINITION,
+  floorPlan: FLOOR_PLAN_DEFINITION,
 };
 
 /**
@@ -32,6 +35,8 @@ export type SurveyDefinition<
 > = {
   /** Whether a run requires location access and gives its events positions. */
   needsLocation: boolean;
+  /** Set by a type that sends no probes. */
+  shouldSkipProbeWarmUp?: boolean;
   /** Which network the saved test names: the one at the start, or the one with most samples. */
   savedNetwork: 'initial' | 'mostSampled';
   /** The initial values of the fields that `Run` adds to `BaseRun`. */

@@ -1,0 +1,87 @@
+import { calculateMedian } from '@/lib/utils/statistics';
+import type { GradedSurvey } from '@/modules/grading/grade-window';
+import {
+  getCurrentPoints,
+  getPointSpeed,
+  isPointEvent,
+  listEffectiveEdits,
+  type PointEdit,
+} from '@/modules/model/current-points';
+import type { MeasurementPoint, PointEvent } from '@/modules/model/measurement-point';
+import type { TransferDirection } from '@/modules/model/speed-result';
+
+import { createBaseAccumulator, type SummaryAccumulator } from '../summary-accumulator';
+import type { FloorPlanRequest } from './floor-plan-request';
+import type { FloorPlanLiveSummary } from './floor-plan-run';
+
+function listSpeedsMbps(
+  points: readonly MeasurementPoint[],
+  direction: TransferDirection,
+): number[] {
+  return points.flatMap((point) => getPointSpeed(point, direction).value ?? []);
+}
+
+/** Whether the median would be higher if the speeds that are lower bounds were. */
+function isMedianLowerBound(
+  points: readonly MeasurementPoint[],
+  direction: TransferDirection,
+): boolean {
+  const upperBoundsMbps = points
+    .map((point) => getPointSpeed(point, direction))
+    .flatMap(({ value, isLowerBound }) => (isLowerBound ? Number.MAX_SAFE_INTEGER : (value ?? [])));
+  return calculateMedian(upperBoundsMbps) !== calculateMedian(listSpeedsMbps(points, direction));
+}
+
+/** A point event replays the earlier ones. Each is a user's action, so they stay few. */
+export function createFloorPlanAccumulator(
+  survey: GradedSurvey,
+): SummaryAccumulator<FloorPlanLiveSummary, { request: FloorPlanRequest }> {
+  const baseAccumulator = createBaseAccumulator(survey);
+  const pointEvents: PointEvent[] = [];
+  let points: MeasurementPoint[] = [];
+  let lastEdit: PointEdit | null = null;
+
+  return {
+    addEvent: (event) => {
+      if (!isPointEvent(event)) return;
+      pointEvents.push(event);
+      points = getCurrentPoints(pointEvents);
+      lastEdit = listEffectiveEdits(pointEvents).at(-1) ?? null;
+    },
+
+    getLiveSummary: () => ({ ...baseAccumulator.getLiveSummary(), points, lastEdit }),
+
+    createResults: (run) => {
+      const { siteId, floorId, server, floorName, aspectRatio, routerPosition, previousTestId } =
+        run.request;
+      const downSpeedsMbps = listSpeedsMbps(points, 'download');
+      const hasDownSpeed = downSpeedsMbps.length > 0;
+      return {
+        type: 'floorPlan',
+        siteId,
+        floorId,
+        ...(server && { serverId: server.id }),
+        surveySummary: {
+          ...baseAccumulator.createSummary(run),
+          medianLatencyMs: calculateMedian(points.flatMap(({ latencyMs }) => latencyMs ?? [])),
+          medianDownMbps: calculateMedian(downSpeedsMbps),
+          medianUpMbps: calculateMedian(listSpeedsMbps(points, 'upload')),
+          isDownLowerBound: isMedianLowerBound(points, 'download'),
+          isUpLowerBound: isMedianLowerBound(points, 'upload'),
+          serverName: server?.name ?? null,
+        },
+        floorPlanSummary: {
+          floorName,
+          aspectRatio,
+          routerPosition,
+          previousTestId,
+          pointCount: points.length,
+          noConnectionCount: points.filter((point) => point.failureReason === 'noConnection')
+            .length,
+          minDownMbps: hasDownSpeed ? Math.min(...downSpeedsMbps) : null,
+          maxDownMbps: hasDownSpeed ? Math.max(...downSpeedsMbps) : null,
+        },
+      };
+    },
+  };
+}

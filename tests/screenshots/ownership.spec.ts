@@ -15,7 +15,7 @@ test('a test of another account', async ({ page }) => {
   await pressButton(page, /Not syncing/);
   await pressButton(page, 'More actions');
   await captureState(page, 'detail-menu-other-account');
-  await pressButton(page, 'Remove from this phone');
+  await pressButton(page, /^Remove from this phone/);
   await captureState(page, 'detail-remove');
 });
 

@@ -148,11 +148,12 @@ test('delete account with missing tests', async ({ page }) => {
     await syncStore.getState().requestSync();
     historyStore.getState().removeTests([...historyStore.getState().testsById.keys()]);
     window.previewPhone.services.syncBackend.readChunk = () =>
-      new Promise((_, reject) => setTimeout(() => reject(new Error('No response')), 6000));
+      new Promise((_, reject) => window.addEventListener('download-failure', reject));
   });
   await fillField(page, 'Password', password);
   await pressButton(page, 'Delete account data');
   await captureWithText(page, 'Downloading your tests first', 'delete-account-downloading');
+  await page.evaluate(() => window.dispatchEvent(new Event('download-failure')));
   await captureWithText(page, 'Lose 1 test?', 'delete-account-missing-tests');
 
   await page.route(/deleteAccountData/, () => {});

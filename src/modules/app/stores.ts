@@ -60,7 +60,7 @@ export function createStores(services: Services): Stores {
     surveyStore,
     accountStore,
     siteStore: createSiteStore({ ...dependencies, accountStore }),
-    speedTestStore: createSpeedTestStore(dependencies),
+    speedTestStore: createSpeedTestStore({ ...dependencies, accountStore }),
     serverProber: createServerProber(dependencies),
     syncStore,
     accountDeletionStore: createAccountDeletionStore({ ...syncDependencies, syncStore }),

@@ -132,8 +132,17 @@ export function getDriveMode(test: Test): DriveMode | null {
   return test.type === 'drive' ? test.driveMode : null;
 }
 
+/** Like `reviseRecord`, but an unfinished test stays `local`, because only finished tests sync. */
+export function reviseTest<Variant extends BaseTest | Tombstone>(
+  test: Variant,
+  nowMs: number,
+): Variant {
+  const revisedTest = reviseRecord(test, {}, nowMs);
+  return isFinishedTest(test) ? revisedTest : { ...revisedTest, syncState: 'local' };
+}
+
 export function createTombstone(record: TestRecord, nowMs: number): Tombstone {
   // `z.object` strips every other field, including those of a later release.
   const tombstone = z.object(tombstoneSchema.shape).parse({ ...record, deleted: true });
-  return reviseRecord(tombstone, {}, nowMs);
+  return reviseTest(tombstone, nowMs);
 }

@@ -1,3 +1,4 @@
+import { type AccountStore, getActiveUserId } from '@/modules/account/account-store';
 import type { LocationProvider } from '@/modules/device/location-provider';
 import { getCurrentFix } from '@/modules/location/current-fix';
 import { mayUseCellularData } from '@/modules/model/network';
@@ -15,7 +16,11 @@ import {
 import { runSpeedTest, type SpeedTestRequest } from './run-speed-test';
 
 export type RecordingDependencies = RouterDependencies &
-  InterruptionSources & { createId: () => string; locationProvider: LocationProvider };
+  InterruptionSources & {
+    accountStore: AccountStore;
+    createId: () => string;
+    locationProvider: LocationProvider;
+  };
 
 export type RecordingRequest = Omit<SpeedTestRequest, 'networkType'> & {
   /** Makes the test a reference measurement that repeats this test. */
@@ -38,6 +43,8 @@ export async function recordSpeedTest(
   const network = networkMonitor.getState();
   const startedAt = clock.getWallTimeMs();
   const runningTest = createRunningTest({ id: createId(), startedAt, network });
+  // The user can sign out while the test runs.
+  const userId = getActiveUserId(dependencies.accountStore.getState());
 
   // The result does not wait for a fix.
   const positionEvents: TestEvent[] = [];
@@ -63,6 +70,7 @@ export async function recordSpeedTest(
   const endedAt = clock.getWallTimeMs();
   const test: SpeedTest = {
     ...runningTest,
+    userId,
     type: 'speed',
     endedAt,
     status: getTestStatus(failureReason),

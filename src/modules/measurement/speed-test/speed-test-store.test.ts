@@ -1,9 +1,11 @@
+import { createAccountStore } from '@/modules/account/account-store';
 import { readEvents } from '@/modules/history/event-files';
 import { createHistoryStore } from '@/modules/history/history-store';
 import type { NetworkState, NetworkType } from '@/modules/model/network';
 import { DEFAULT_SETTINGS } from '@/modules/model/settings';
 import { filterEvents } from '@/modules/model/test-event';
 import { testSchema } from '@/modules/model/test-record';
+import { TEST_LOGIN } from '@dev/emulators/test-login';
 import { addFakeRouter } from '@dev/stand-ins/fake-gateway';
 import { addFakeIperf3Server } from '@dev/stand-ins/fake-iperf3-server';
 import { NETWORK_STATES } from '@dev/stand-ins/fake-network-monitor';
@@ -22,7 +24,8 @@ function createPhone(networkType: NetworkType = 'wifi') {
   addFakeRouter(services, { rttMs: 3 });
   const activeRunStore = createActiveRunStore(services);
   const historyStore = createHistoryStore(services);
-  const store = createSpeedTestStore({ ...services, activeRunStore, historyStore });
+  const accountStore = createAccountStore({ ...services, collections: [] });
+  const store = createSpeedTestStore({ ...services, accountStore, activeRunStore, historyStore });
 
   function startTest() {
     return store.getState().startTest(TEST_SERVER, DEFAULT_SETTINGS.speedTestOptions);
@@ -46,6 +49,7 @@ function createPhone(networkType: NetworkType = 'wifi') {
   return {
     ...services,
     server,
+    accountStore,
     activeRunStore,
     historyStore,
     store,
@@ -64,6 +68,13 @@ describe('starting a speed test', () => {
     const { activeRunStore, startTest } = createPhone();
     activeRunStore.getState().acquireLock('coverage');
     expect(startTest()).toBe('anotherTestActive');
+  });
+
+  it('gives it to the account that is signed in, even if that then signs out', async () => {
+    const { accountStore, runTest } = createPhone();
+    await accountStore.getState().createAccount(TEST_LOGIN);
+    const test = await runTest(() => void accountStore.getState().signOut());
+    expect(test.userId).toBe('user-1');
   });
 
   it('keeps the screen awake only until the test ends', async () => {

@@ -2,8 +2,7 @@ import type { Clock } from '@/lib/utils/clock';
 import type { Logger } from '@/modules/device/logger';
 import { appendEvent } from '@/modules/history/event-files';
 import type { HistoryStore } from '@/modules/history/history-store';
-import { reviseRecord } from '@/modules/model/synced-record';
-import { type BaseTest, isFinishedTest } from '@/modules/model/test-record';
+import { type BaseTest, isFinishedTest, reviseTest } from '@/modules/model/test-record';
 import type { FileStore } from '@/modules/storage/file-store';
 
 import { deleteCheckpoint, writeCheckpoint } from './checkpoint';
@@ -63,7 +62,7 @@ export function createRunWriter(
         writeNewEvents(run);
         // Deleting the owner's account clears the owner of the stored record.
         const { userId } = historyStore.getState().testsById.get(test.id) ?? test;
-        const survey = reviseRecord({ ...test, ...results, userId }, {}, clock.getWallTimeMs());
+        const survey = reviseTest({ ...test, ...results, userId }, clock.getWallTimeMs());
         test = survey;
         if (!isFinishedTest(test)) writeCheckpoint(fileStore, run);
         historyStore.getState().saveTest(survey);

@@ -1,9 +1,12 @@
+import { launchApp } from '@/modules/app/stores';
 import { createUniqueCredentials } from '@dev/emulators/test-login';
 import { launchSurveyPhone } from '@tests/support/survey-phone';
 
 /** The survey was started by `user-1`, who is still signed in. */
 async function launchWithPausedSurvey() {
   const phone = await launchSurveyPhone();
+  // Sync waits until every collection has loaded.
+  await launchApp(phone, phone);
   const login = createUniqueCredentials();
   await phone.accountStore.getState().createAccount(login);
   await phone.startRecording();

@@ -29,6 +29,8 @@ import { ServerFormScreen } from '@/features/servers/server-form-screen';
 import { ServerPickerScreen } from '@/features/servers/server-picker-screen';
 import { AboutScreen } from '@/features/settings/about-screen';
 import { SettingsScreen } from '@/features/settings/settings-screen';
+import { SiteScreen } from '@/features/sites/site-screen';
+import { SitesSection } from '@/features/sites/sites-section';
 import { SpeedScreen } from '@/features/speed/speed-screen';
 import { SurveyHubScreen } from '@/features/survey/survey-hub-screen';
 import { SurveyRunScreen } from '@/features/survey/survey-run-screen';
@@ -48,6 +50,15 @@ const TAB_PRESENTATIONS: Record<keyof TabRoutes, { title: string; icon: LucideIc
   Settings: { title: 'Settings', icon: Settings },
 };
 
+/** The sections of History's Insights. Each has its own empty state, an `InsightPrompt`. */
+function InsightSections(): ReactElement {
+  return (
+    <>
+      <SitesSection />
+    </>
+  );
+}
+
 function TabNavigator(): ReactElement {
   useOpenInterruptedSurvey();
   return (
@@ -62,7 +73,9 @@ function TabNavigator(): ReactElement {
     >
       <Tab.Screen name="Speed" component={SpeedScreen} />
       <Tab.Screen name="Survey" component={SurveyHubScreen} />
-      <Tab.Screen name="History" component={HistoryScreen} />
+      <Tab.Screen name="History">
+        {({ route }) => <HistoryScreen view={route.params?.view} insights={<InsightSections />} />}
+      </Tab.Screen>
       <Tab.Screen name="Settings">
         {() => <SettingsScreen accountSection={<AccountSection />} />}
       </Tab.Screen>
@@ -115,6 +128,7 @@ export function RootNavigator(): ReactElement {
         <Stack.Screen name="ComparisonMap" component={ComparisonMapScreen} />
         <Stack.Screen name="ComparisonImage" component={ComparisonImageScreen} />
         <Stack.Screen name="SpotRanking" component={SpotRankingScreen} />
+        <Stack.Screen name="Site" component={SiteScreen} />
         <Stack.Screen name="ResultImage" component={ResultImageScreen} />
         <Stack.Screen name="About" component={AboutScreen} />
         <Stack.Screen name="SignIn" component={SignInScreen} />

@@ -7,10 +7,12 @@ import type {
 import type { Coordinates } from '@/modules/model/position';
 import type { SurveyType } from '@/modules/model/test-record';
 
+export type HistoryView = 'tests' | 'insights';
+
 export type TabRoutes = {
   Speed: undefined;
   Survey: undefined;
-  History: undefined;
+  History: { view: HistoryView } | undefined;
   Settings: undefined;
 };
 
@@ -19,7 +21,8 @@ export type StackRoutes = {
   ServerPicker: undefined;
   /** Edits the custom server `serverId`, or adds one. */
   ServerForm: { serverId?: string };
-  SurveySetup: { surveyType: SurveyType };
+  /** `siteId` preselects an editable site. */
+  SurveySetup: { surveyType: SurveyType; siteId?: string };
   SurveyRun: undefined;
   TestDetail: { testId: string };
   /** Opens on `focusPositions`, or on the whole route. */
@@ -30,6 +33,8 @@ export type StackRoutes = {
   ComparisonMap: { testIds: [string, string] };
   ComparisonImage: { testIds: [string, string] };
   SpotRanking: undefined;
+  /** A site, or a network whose tests have none. `groupKey` is the `key` of its `SiteGroup`. */
+  Site: { groupKey: string };
   /** Previews and shares a test's result as an image. */
   ResultImage: { testId: string };
   About: undefined;

@@ -1,5 +1,5 @@
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import { type ReactElement, useCallback, useMemo, useState } from 'react';
+import { type ReactElement, type ReactNode, useCallback, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
@@ -9,7 +9,7 @@ import { TabHeader } from '@/components/ui/screen-header';
 import { LoadingView, StateView } from '@/components/ui/state-view';
 import { spacing } from '@/components/ui/theme';
 import { useStores } from '@/hooks/app-context';
-import { useAppNavigation } from '@/hooks/use-app-navigation';
+import { type HistoryView, useAppNavigation } from '@/hooks/use-app-navigation';
 import { useFinishedTests } from '@/hooks/use-finished-tests';
 import { filterTests, type HistoryFilter } from '@/modules/history/history-items';
 
@@ -20,6 +20,7 @@ import { HistoryHeader } from './list/history-header';
 import { TestList } from './list/test-list';
 import { useComparisonSelection } from './list/use-comparison-selection';
 import { useUndoableDeletion } from './list/use-undoable-deletion';
+import { ViewSwitch } from './view-switch';
 
 const NO_FILTER: HistoryFilter = { type: null, query: '' };
 
@@ -39,7 +40,16 @@ function UnsupportedTestsNotice(): ReactElement | null {
   );
 }
 
-/** The History screen once its tests have loaded. */
+function ViewHeader({ view }: { view: HistoryView }): ReactElement {
+  return (
+    <>
+      <TabHeader title="History" />
+      <ViewSwitch selectedView={view} />
+    </>
+  );
+}
+
+/** The list of tests, once they have loaded. */
 function HistoryBrowser(): ReactElement {
   const navigation = useAppNavigation();
   const tests = useFinishedTests();
@@ -58,7 +68,7 @@ function HistoryBrowser(): ReactElement {
     // The filter controls are hidden here, so an active filter would hide the next saved test.
     if (filter !== NO_FILTER) setFilter(NO_FILTER);
     return (
-      <Screen isScrollable={false} header={<TabHeader title="History" />}>
+      <Screen isScrollable={false} header={<ViewHeader view="tests" />}>
         <UnsupportedTestsNotice />
         <EmptyList filter={NO_FILTER} onClearFilter={() => setFilter(NO_FILTER)} />
       </Screen>
@@ -99,11 +109,16 @@ function HistoryBrowser(): ReactElement {
   );
 }
 
-export function HistoryScreen(): ReactElement {
+type HistoryScreenProps = { view?: HistoryView; insights: ReactNode };
+
+export function HistoryScreen({ view = 'tests', insights }: HistoryScreenProps): ReactElement {
   const { historyStore } = useStores();
   const status = useStore(historyStore, (state) => state.status);
   const loadHistory = useStore(historyStore, (state) => state.loadHistory);
-  if (status === 'ready') return <HistoryBrowser />;
+  if (status === 'ready') {
+    if (view === 'tests') return <HistoryBrowser />;
+    return <Screen header={<ViewHeader view={view} />}>{insights}</Screen>;
+  }
 
   return (
     <Screen header={<TabHeader title="History" />}>

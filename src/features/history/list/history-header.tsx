@@ -13,6 +13,7 @@ import { spacing } from '@/components/ui/theme';
 import type { HistoryFilter } from '@/modules/history/history-items';
 import { TEST_TYPES } from '@/modules/model/test-record';
 
+import { ViewSwitch } from '../view-switch';
 import type { ComparisonSelection } from './use-comparison-selection';
 
 /** On a narrower window, the title leaves no space for the Compare button's label. */
@@ -92,6 +93,7 @@ export function HistoryHeader({
   return (
     <>
       {isSearching ? searchBar : <TabHeader title="History" trailing={actions} />}
+      {!isSearching && selection.selectedTests === null && <ViewSwitch selectedView="tests" />}
       <TypeFilter filter={filter} onFilterChange={onFilterChange} />
     </>
   );

@@ -1,0 +1,72 @@
+import Check from 'lucide-react-native/icons/check';
+import MapPinHouse from 'lucide-react-native/icons/map-pin-house';
+import Plus from 'lucide-react-native/icons/plus';
+import { type ReactElement, useState } from 'react';
+import { View } from 'react-native';
+
+import { IconTile } from '@/components/ui/icon-tile';
+import { ListRow } from '@/components/ui/list-row';
+import { Sheet } from '@/components/ui/sheet';
+import { useEditableSites } from '@/hooks/use-sites';
+import { createComparisonKey } from '@/lib/utils/text';
+import type { SiteChoice } from '@/modules/sites/site-choice';
+
+import { Badge } from '../badge';
+import { SiteNameDialog } from './site-name-dialog';
+
+type SiteChooserProps = {
+  title: string;
+  selectedSiteId: string | null;
+  onSelect: (choice: SiteChoice) => void;
+  onClose: () => void;
+};
+
+/** A sheet of the editable sites, and a dialog that names a new one. It opens on mount. */
+export function SiteChooser({
+  title,
+  selectedSiteId,
+  onSelect,
+  onClose,
+}: SiteChooserProps): ReactElement {
+  const sites = useEditableSites();
+  const [isNaming, setIsNaming] = useState(false);
+
+  function selectSite(choice: SiteChoice): void {
+    onSelect(choice);
+    onClose();
+  }
+
+  function selectByName(name: string): void {
+    const key = createComparisonKey(name);
+    selectSite(sites.find((site) => createComparisonKey(site.name) === key) ?? { id: null, name });
+  }
+
+  return (
+    <>
+      <Sheet title={title} onClose={onClose}>
+        <View>
+          <ListRow
+            leading={<IconTile icon={Plus} />}
+            title="New place"
+            titleColor="accent"
+            trailing={null}
+            onPress={() => setIsNaming(true)}
+          />
+          {sites.map((site) => (
+            <ListRow
+              key={site.id}
+              leading={<IconTile icon={MapPinHouse} />}
+              title={site.name}
+              subtitle={site.wifiNames.join(', ') || undefined}
+              trailing={
+                site.id === selectedSiteId && <Badge label="Chosen" tone="accent" icon={Check} />
+              }
+              onPress={() => selectSite(site)}
+            />
+          ))}
+        </View>
+      </Sheet>
+      {isNaming && <SiteNameDialog onSubmit={selectByName} onCancel={() => setIsNaming(false)} />}
+    </>
+  );
+}

@@ -37,7 +37,7 @@ export function TabBar({
             aria-selected={isSelected}
             onPress={() => {
               navigation.emit({ type: 'tabPress', target: route.key, canPreventDefault: true });
-              navigation.navigate(route.name);
+              navigation.navigate(route.name, route.params);
             }}
             style={styles.tab}
           >

@@ -1,0 +1,95 @@
+import { skipToken, useQuery } from '@tanstack/react-query';
+import type { ReactElement, ReactNode } from 'react';
+import { Image, StyleSheet, View } from 'react-native';
+import Svg, { Path } from 'react-native-svg';
+
+import { lightTheme } from '@/components/ui/theme';
+import { useServices } from '@/hooks/app-context';
+import type { MeasurementPoint } from '@/modules/model/measurement-point';
+import type { FloorImage, PlanPosition } from '@/modules/model/site';
+import { readFloorImageUri } from '@/modules/sites/floor-image-files';
+
+import type { PlanSize } from './plan-geometry';
+import { PointMarkers, RouterMarker } from './plan-markers';
+import type { PointMetric } from './point-presentation';
+
+/** Along the plan's longer side. */
+const GRID_CELL_COUNT = 12;
+
+export type PlanContent = {
+  /** Null, or an image whose file is missing, draws the blank grid. */
+  image: FloorImage | null;
+  routerPosition: PlanPosition | null;
+  points: readonly MeasurementPoint[];
+  metric?: PointMetric;
+  /** Replaces the value of `metric` on the markers. Returns null for a point without a value. */
+  getPointText?: (point: MeasurementPoint) => string | null;
+  /** SVG elements, drawn between the plan and its markers. */
+  renderOverlay?: (size: PlanSize) => ReactNode;
+  /** Further `PlanMarker`s. */
+  children?: ReactNode;
+};
+
+function createGridPath({ width, height }: PlanSize): string {
+  const cellSize = Math.max(width, height) / GRID_CELL_COUNT;
+
+  function listOffsets(length: number): number[] {
+    const cellCount = Math.max(1, Math.round(length / cellSize));
+    return Array.from({ length: cellCount + 1 }, (_, index) => (index * length) / cellCount);
+  }
+
+  return [
+    ...listOffsets(width).map((x) => `M${x} 0V${height}`),
+    ...listOffsets(height).map((y) => `M0 ${y}H${width}`),
+  ].join('');
+}
+
+/** A floor's plan with its markers, at a fixed size. `PlanView` adds pan, zoom and taps. */
+export function PlanCanvas({
+  size,
+  image,
+  routerPosition,
+  points,
+  metric = 'download',
+  getPointText,
+  renderOverlay,
+  children,
+}: PlanContent & { size: PlanSize }): ReactElement {
+  const { fileStore } = useServices();
+  const { data: imageUri, isLoading } = useQuery({
+    queryKey: ['floorImageUri', image?.id],
+    queryFn: image === null ? skipToken : () => readFloorImageUri(fileStore, image),
+    networkMode: 'always',
+    staleTime: Infinity,
+  });
+
+  return (
+    <View aria-hidden style={[styles.canvas, size]}>
+      {imageUri ? (
+        <Image
+          source={{ uri: imageUri }}
+          accessibilityIgnoresInvertColors
+          resizeMethod="scale"
+          style={size}
+        />
+      ) : null}
+      <Svg {...size} style={StyleSheet.absoluteFill}>
+        {!imageUri && !isLoading && (
+          <Path d={createGridPath(size)} stroke={lightTheme.colors.border} />
+        )}
+        {renderOverlay?.(size)}
+      </Svg>
+      {routerPosition && <RouterMarker position={routerPosition} />}
+      <PointMarkers
+        points={points}
+        metric={metric}
+        size={size}
+        routerPosition={routerPosition}
+        getPointText={getPointText}
+      />
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ canvas: { pointerEvents: 'none' } });

@@ -1,6 +1,6 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import type { NetworkMonitor } from '@/modules/device/device-state';
+import type { AccessPoint, NetworkMonitor } from '@/modules/device/device-state';
 import type { NetworkState, NetworkType } from '@/modules/model/network';
 
 /**
@@ -15,13 +15,22 @@ export const NETWORK_STATES: Record<NetworkType, NetworkState> = {
 };
 
 export type FakeNetworkMonitor = NetworkMonitor &
-  StoreApi<NetworkState> & { setNetworkType: (networkType: NetworkType) => void };
+  StoreApi<NetworkState> & {
+    setNetworkType: (networkType: NetworkType) => void;
+    setAccessPoint: (accessPoint: AccessPoint) => void;
+  };
 
 export function createFakeNetworkMonitor(): FakeNetworkMonitor {
   const store = createStore<NetworkState>(() => NETWORK_STATES.wifi);
+  // As on iOS without location access.
+  let accessPoint: AccessPoint = { accessPointId: null, band: null };
   return {
     ...store,
     refreshState: () => Promise.resolve(),
+    readAccessPoint: async () => accessPoint,
+    setAccessPoint: (nextAccessPoint) => {
+      accessPoint = nextAccessPoint;
+    },
     setNetworkType: (networkType) => store.setState(NETWORK_STATES[networkType]),
   };
 }

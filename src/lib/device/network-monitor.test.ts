@@ -74,3 +74,30 @@ describe('device network monitor', () => {
     expect(configuration.reachabilityShouldRun!()).toBe(false);
   });
 });
+
+describe('readAccessPoint', () => {
+  function readAccessPoint(details: object) {
+    jest.mocked(NetInfo.refresh).mockResolvedValue({ type: 'wifi', details } as never);
+    return createDeviceNetworkMonitor().readAccessPoint();
+  }
+
+  it('returns the BSSID without a band on iOS', async () => {
+    expect(await readAccessPoint({ bssid: '0:0:5e:0:53:1' })).toEqual({
+      accessPointId: '0:0:5e:0:53:1',
+      band: null,
+    });
+  });
+
+  it('converts the BSSID that Android reports without location access to null', async () => {
+    expect((await readAccessPoint({ bssid: '02:00:00:00:00:00' })).accessPointId).toBeNull();
+  });
+
+  it.each([
+    [-1, null],
+    [2437, '2.4'],
+    [5885, '5'],
+    [5955, '6'],
+  ])('converts %d MHz to band %s', async (frequency, band) => {
+    expect((await readAccessPoint({ frequency })).band).toBe(band);
+  });
+});

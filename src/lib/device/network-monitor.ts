@@ -2,11 +2,18 @@ import NetInfo, { type NetInfoState } from '@react-native-community/netinfo';
 import { AppState } from 'react-native';
 import { createStore } from 'zustand/vanilla';
 
-import type { NetworkMonitor } from '@/modules/device/device-state';
+import type { AccessPoint, NetworkMonitor } from '@/modules/device/device-state';
 import type { NetworkState } from '@/modules/model/network';
 
 /** What the platforms report instead of a carrier, SSID or address that they withhold. */
-const PLACEHOLDER_VALUES = ['', '--', '<unknown ssid>', '0.0.0.0'];
+const PLACEHOLDER_VALUES = [
+  '',
+  '--',
+  '<unknown ssid>',
+  '0.0.0.0',
+  '02:00:00:00:00:00',
+  '00:00:00:00:00:00',
+];
 
 const OFFLINE_STATE: NetworkState = { type: 'none', carrierOrSsid: null, ipAddress: null };
 
@@ -33,6 +40,22 @@ function convertNetInfoState(state: NetInfoState): NetworkState {
   return { type: 'other', carrierOrSsid: null, ipAddress: null };
 }
 
+/** Android reports -1 for an unknown frequency, and iOS reports none. */
+function getWifiBand(frequencyMhz: number | null = null): AccessPoint['band'] {
+  if (frequencyMhz === null || frequencyMhz < 2400 || frequencyMhz > 7125) return null;
+  if (frequencyMhz < 2500) return '2.4';
+  return frequencyMhz < 5925 ? '5' : '6';
+}
+
+async function readAccessPoint(): Promise<AccessPoint> {
+  const state = await NetInfo.refresh();
+  if (state.type !== 'wifi') return { accessPointId: null, band: null };
+  return {
+    accessPointId: omitPlaceholder(state.details.bssid),
+    band: getWifiBand(state.details.frequency),
+  };
+}
+
 export function createDeviceNetworkMonitor(): NetworkMonitor {
   // `configure` removes listeners, so it comes first. The reachability check would poll a Google
   // host, and a LAN test must work without internet access.
@@ -50,5 +73,5 @@ export function createDeviceNetworkMonitor(): NetworkMonitor {
     if (status === 'active') void refreshState();
   });
 
-  return { getState, subscribe, refreshState };
+  return { getState, subscribe, refreshState, readAccessPoint };
 }

@@ -54,7 +54,7 @@ function calculateProxiedLatency(repliesMs: readonly number[], controlRttMs: num
 export function measureIdleLatency(
   dependencies: SocketDependencies & { client: Iperf3Client },
   onProgress: (completedRatio: number) => void,
-): Promise<IdleLatency> {
+): Promise<IdleLatency & { lossRatio: number }> {
   return dependencies.client.runSession(EMPTY_UPLOAD_PARAMETERS, async (session) => {
     const { endpoint, scope } = session;
 
@@ -65,16 +65,21 @@ export function measureIdleLatency(
     }
 
     await session.openTcpStreams();
+    let attemptCount = 0;
     const handshakesMs = await scope.waitFor(
-      measureRoundTripSeries(dependencies, endpoint, scope.signal, onProgress),
+      measureRoundTripSeries(dependencies, endpoint, scope.signal, (completedRatio) => {
+        attemptCount += 1;
+        onProgress(completedRatio);
+      }),
     );
     const repliesMs = isProxied(handshakesMs, session.getRttMs()) ? await measureRepliesMs() : [];
     await session.exchangeResults();
 
     // Loss or a busy server can delay a few exchanges, so every timing has to confirm the proxy.
     const replyRttsMs = repliesMs.map((replyMs) => replyMs / TYPICAL_ROUND_TRIPS_PER_REPLY);
-    return isProxied(handshakesMs, Math.min(session.getRttMs(), ...replyRttsMs))
+    const latency = isProxied(handshakesMs, Math.min(session.getRttMs(), ...replyRttsMs))
       ? calculateProxiedLatency(repliesMs, session.getRttMs())
       : { latencyMs: calculateMedian(handshakesMs), jitterMs: calculateJitterMs(handshakesMs) };
+    return { ...latency, lossRatio: 1 - handshakesMs.length / attemptCount };
   });
 }

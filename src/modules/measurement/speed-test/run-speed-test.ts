@@ -73,11 +73,11 @@ export async function runSpeedTest(
   }
 
   async function runPhases(getRouter: () => Endpoint | null): Promise<void> {
-    const { roundTripsPerReply, ...latency } = await measureIdleLatency(
+    const { roundTripsPerReply, latencyMs, jitterMs } = await measureIdleLatency(
       dependencies,
       reportPhaseRatio,
     );
-    Object.assign(result, latency);
+    Object.assign(result, { latencyMs, jitterMs });
     reportProgress({ latencyMs: result.latencyMs });
 
     for (const direction of listDirections(options)) {

@@ -1,15 +1,15 @@
-import { waitForDelay } from '@/lib/utils/timeouts';
 import type { FailureReason, TransferDirection } from '@/modules/model/speed-result';
 import { createIperf3Client, type ServerAddress } from '@/modules/network/iperf3/client';
-import { getFailureReason, hasFailure } from '@/modules/network/iperf3/iperf3-error';
+import { getFailureReason } from '@/modules/network/iperf3/iperf3-error';
 import { createMeteredSockets } from '@/modules/network/sockets/metered-sockets';
 import type { SocketDependencies } from '@/modules/network/sockets/sockets';
 
+import { retryWhileBusy } from './busy-retry';
 import { findStableDownloadMbps, findStableUploadMbps } from './stable-rate';
 import { measureTcpDownload } from './tcp-download';
 import type { TcpTransfer } from './tcp-rate';
 import { measureTcpUpload } from './tcp-upload';
-import type { TransferDependencies, TransferResult } from './transfer';
+import type { TransferDependencies } from './transfer';
 
 /** The most that each direction transfers for. */
 export const MAX_SAMPLE_DIRECTION_MS = 4000;
@@ -19,10 +19,6 @@ const STREAM_COUNT = 4;
 /** Ends long enough after the server's count at 1 s that one retransmission cannot span both. */
 const MIN_SHORT_UPLOAD_MS = 1250;
 const SHORT_UPLOAD_RTT_COUNT = 20;
-
-/** The client tries every port for 1.5 s in each attempt. */
-const MAX_BUSY_ATTEMPT_COUNT = 4;
-const BUSY_RETRY_DELAY_MS = 2000;
 
 const SERVER_FAILURE_REASONS: readonly FailureReason[] = [
   'busy',
@@ -82,21 +78,6 @@ export function isServerFailure(reason: FailureReason): boolean {
   return SERVER_FAILURE_REASONS.includes(reason);
 }
 
-async function retryWhileBusy(
-  { clock, signal, reportProgress }: SampleContext,
-  runTransfer: () => Promise<TransferResult>,
-): Promise<TransferResult> {
-  for (let attemptCount = 1; ; attemptCount += 1) {
-    try {
-      return await runTransfer();
-    } catch (error) {
-      if (!hasFailure(error, 'busy') || attemptCount === MAX_BUSY_ATTEMPT_COUNT) throw error;
-    }
-    reportProgress({ liveMbps: null, isServerBusy: true });
-    await waitForDelay(clock, BUSY_RETRY_DELAY_MS, signal);
-  }
-}
-
 async function measureRate(
   context: SampleContext,
   { direction, offsetMs = 0, durationMs, findStableMbps }: SampleTransfer,
@@ -110,7 +91,8 @@ async function measureRate(
     context.reportProgress({ direction, liveMbps, completedRatio, isServerBusy: false });
   }
 
-  const { mbps, limitedBy } = await retryWhileBusy(context, () =>
+  const onBusy = (): void => context.reportProgress({ liveMbps: null, isServerBusy: true });
+  const { mbps, limitedBy } = await retryWhileBusy({ ...context, onBusy }, () =>
     measureTcp(context, {
       streamCount: STREAM_COUNT,
       durationMs,

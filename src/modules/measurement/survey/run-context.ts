@@ -6,12 +6,14 @@ import type { SurveyEvent } from '@/modules/model/survey-events';
 import type { RouterTimerDependencies } from '@/modules/network/router/router-timer';
 
 import type { DriveTransferDependencies } from './drive/drive-transfers';
+import type { PointControlDependencies } from './floor-plan/point-controls';
 import type { RunProber, RunProberDependencies } from './run-prober';
 import type { BaseRun } from './survey-state';
 
 export type RunDependencies = LocationDependencies &
   RunProberDependencies &
   RouterTimerDependencies &
+  PointControlDependencies &
   DriveTransferDependencies & { speech: Speech };
 
 /** Reads and updates one run. Updates after the run has finished do not reach the survey store. */

@@ -1,5 +1,3 @@
-import RBush from 'rbush';
-
 import type { Coordinates } from '@/modules/model/position';
 import type { RouteSurvey } from '@/modules/model/test-record';
 
@@ -15,7 +13,10 @@ const MAX_WALKING_SPEED_MPS = 3;
 /** Waypoints are about this many times closer to each other than the tolerance. */
 export const WAYPOINTS_PER_TOLERANCE = 4;
 
-const METRES_PER_DEGREE_LAT = 111_320;
+const METRES_PER_DEGREE_LAT = 111_319.49;
+
+/** Exceeds the number of buckets around the equator at any tolerance from 10 m. */
+const BUCKETS_PER_ROW = 2 ** 22;
 
 /** `index` counts waypoints in the order in which their ground was first covered. */
 export type Waypoint = Coordinates & { index: number };
@@ -26,13 +27,15 @@ export type RouteIndex = {
   findWaypoint: (position: Coordinates) => Waypoint | null;
 };
 
-type Entry = { minX: number; minY: number; maxX: number; maxY: number; waypoint: Waypoint };
-
 /** Returns the largest distance between two positions that are the same ground for `survey`. */
 export function getMatchToleranceM({ type, surveySummary }: RouteSurvey): number {
   const speedMps = (surveySummary.distanceM ?? 0) / (surveySummary.activeDurationMs / 1000);
   const isInVehicle = type === 'drive' || speedMps > MAX_WALKING_SPEED_MPS;
   return isInVehicle ? VEHICLE_TOLERANCE_M : WALK_TOLERANCE_M;
+}
+
+function getLonScale(lat: number): number {
+  return Math.cos((lat * Math.PI) / 180);
 }
 
 /** Returns positions along `track`, estimates included, at most `stepM` apart except at a pause. */
@@ -59,28 +62,38 @@ export function createRouteIndex(
   tracks: readonly (readonly TrackPoint[])[],
   toleranceM: number,
 ): RouteIndex {
-  const tree = new RBush<Entry>();
+  // Buckets as wide as the tolerance only limit the search. The distance decides each match.
+  const buckets = new Map<number, Waypoint[]>();
+  const bucketDegrees = toleranceM / METRES_PER_DEGREE_LAT;
   const waypoints: Waypoint[] = [];
   const spacingM = toleranceM / WAYPOINTS_PER_TOLERANCE;
 
-  function findNearestWaypoint(position: Coordinates, radiusM: number): Waypoint | null {
-    const { lat, lon } = position;
-    const latRadius = radiusM / METRES_PER_DEGREE_LAT;
-    const lonRadius = latRadius / Math.cos((lat * Math.PI) / 180);
-    const entries = tree.search({
-      minX: lon - lonRadius,
-      minY: lat - latRadius,
-      maxX: lon + lonRadius,
-      maxY: lat + latRadius,
-    });
+  function getBucketKey({ lat, lon }: Coordinates, rowOffset: number): number {
+    const row = Math.floor(lat / bucketDegrees) + rowOffset;
+    return (
+      row * BUCKETS_PER_ROW + Math.floor((lon * getLonScale(row * bucketDegrees)) / bucketDegrees)
+    );
+  }
 
+  function findNearestWaypoint(position: Coordinates, radiusM: number): Waypoint | null {
+    const lonScale = getLonScale(position.lat);
     let nearestWaypoint: Waypoint | null = null;
-    let minDistanceM = radiusM;
-    for (const { waypoint } of entries) {
-      const distanceM = calculateDistanceM(position, waypoint);
-      if (distanceM > minDistanceM) continue;
+    let minDegrees = radiusM / METRES_PER_DEGREE_LAT;
+
+    function checkWaypoint(waypoint: Waypoint): void {
+      const degrees = Math.hypot(
+        waypoint.lat - position.lat,
+        (waypoint.lon - position.lon) * lonScale,
+      );
+      if (degrees > minDegrees) return;
       nearestWaypoint = waypoint;
-      minDistanceM = distanceM;
+      minDegrees = degrees;
+    }
+
+    for (let rowOffset = -1; rowOffset <= 1; rowOffset++) {
+      const centerKey = getBucketKey(position, rowOffset);
+      for (let key = centerKey - 1; key <= centerKey + 1; key++)
+        buckets.get(key)?.forEach(checkWaypoint);
     }
     return nearestWaypoint;
   }
@@ -90,7 +103,8 @@ export function createRouteIndex(
     const { lat, lon } = position;
     const waypoint = { lat, lon, index: waypoints.length };
     waypoints.push(waypoint);
-    tree.insert({ minX: lon, minY: lat, maxX: lon, maxY: lat, waypoint });
+    const key = getBucketKey(waypoint, 0);
+    buckets.set(key, (buckets.get(key) ?? []).concat(waypoint));
   }
 
   return { waypoints, findWaypoint: (position) => findNearestWaypoint(position, toleranceM) };

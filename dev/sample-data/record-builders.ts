@@ -91,6 +91,8 @@ export function buildRoomSummary(overrides: Partial<RoomSummary> = {}): RoomSumm
     typicalLatencyMs: null,
     medianRouterRttMs: 3,
     wasWifiLost: false,
+    speedFailureReason: null,
+    isLocalServer: false,
     ...overrides,
   };
 }
@@ -103,7 +105,11 @@ const RESULT_BUILDERS = {
   }),
   coverage: () => ({ surveySummary: buildSurveySummary() }),
   drive: () => ({ driveMode: 'quality', surveySummary: buildSurveySummary() }),
-  room: () => ({ surveySummary: buildSurveySummary(), roomSummary: buildRoomSummary() }),
+  room: () => ({
+    surveySummary: buildSurveySummary(),
+    roomSummary: buildRoomSummary(),
+    isReferenceMeasurement: false,
+  }),
   floorPlan: () => ({
     surveySummary: buildSurveySummary({ probeCount: 0, gradeShares: null }),
     floorId: 'floor-1',

@@ -9,6 +9,10 @@ import {
   createSpeedTestStore,
   type SpeedTestStore,
 } from '@/modules/measurement/speed-test/speed-test-store';
+import {
+  createRoomResultStore,
+  type RoomResultStore,
+} from '@/modules/measurement/survey/room/room-result-store';
 import type { SurveyStore } from '@/modules/measurement/survey/survey-state';
 import { createSurveyStore } from '@/modules/measurement/survey/survey-store';
 import { createServerProber, type ServerProber } from '@/modules/servers/server-prober';
@@ -28,6 +32,7 @@ export type Stores = {
   siteStore: SiteStore;
   speedTestStore: SpeedTestStore;
   surveyStore: SurveyStore;
+  roomResultStore: RoomResultStore;
   serverProber: ServerProber;
   accountStore: AccountStore;
   accountDeletionStore: AccountDeletionStore;
@@ -61,6 +66,7 @@ export function createStores(services: Services): Stores {
     accountStore,
     siteStore: createSiteStore({ ...dependencies, accountStore }),
     speedTestStore: createSpeedTestStore({ ...dependencies, accountStore }),
+    roomResultStore: createRoomResultStore({ ...dependencies, surveyStore }),
     serverProber: createServerProber(dependencies),
     syncStore,
     accountDeletionStore: createAccountDeletionStore({ ...syncDependencies, syncStore }),

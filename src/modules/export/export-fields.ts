@@ -48,6 +48,8 @@ export const SURVEY_FIELDS = [
   'speed_sample_count',
   'failed_speed_sample_count',
   'refused_speed_sample_count',
+  'speed_failure_reason',
+  'beside_router',
 ] as const;
 
 export const POINT_FIELDS = [
@@ -56,7 +58,6 @@ export const POINT_FIELDS = [
   'point_label',
   'plan_x_percent',
   'plan_y_percent',
-  'beside_router',
   'download_is_lower_bound',
   'upload_is_lower_bound',
   'access_point',

@@ -33,7 +33,7 @@ function createResultFields(test: Test, events: readonly TestEvent[]): ExportRec
     case 'drive':
       return { drive_mode: test.driveMode, ...fields };
     case 'room':
-      return { ...fields, ...createRoomSummaryFields(test.roomSummary) };
+      return { ...fields, ...createRoomSummaryFields(test) };
     case 'floorPlan':
       // Both the assessment and the distance come from probes, and a floor plan sends none.
       return {

@@ -5,7 +5,8 @@ import type { PointEvent } from '@/modules/model/measurement-point';
 import { UNKNOWN_POSITION } from '@/modules/model/position';
 import type { TransferDirection } from '@/modules/model/speed-result';
 import type { SpeedSample, SurveyEvent } from '@/modules/model/survey-events';
-import type { RoomSummary, SurveySummary } from '@/modules/model/survey-summary';
+import type { SurveySummary } from '@/modules/model/survey-summary';
+import type { RoomSurvey } from '@/modules/model/test-record';
 
 import {
   convertToPercent,
@@ -120,10 +121,15 @@ export function createSurveySummaryFields(
   };
 }
 
-export function createRoomSummaryFields(summary: RoomSummary): ExportRecord {
+export function createRoomSummaryFields({
+  roomSummary: summary,
+  isReferenceMeasurement,
+}: RoomSurvey): ExportRecord {
   return {
     best_latency_ms: roundMeasurement(summary.bestLatencyMs),
     worst_latency_ms: roundMeasurement(summary.worstLatencyMs),
     router_ms: roundMeasurement(summary.medianRouterRttMs),
+    beside_router: isReferenceMeasurement,
+    speed_failure_reason: summary.speedFailureReason,
   };
 }

@@ -53,6 +53,7 @@ export function getSurveyHeadline(test: SurveyTest, formatters: Formatters): Qua
     case 'loss':
       return formatLoss();
     case 'failedSpeedSamples':
+      if (test.type === 'room') return createQuantity('Connection', 'lost');
       return formatSamples(summary.failedSpeedSampleCount, 'failed');
     case 'stalls':
       return formatStalls(summary, formatters);
@@ -67,6 +68,10 @@ export function getSurveyHeadline(test: SurveyTest, formatters: Formatters): Qua
     case 'dataLimit':
       return createQuantity('Data limit', 'reached');
     case 'speedUnmeasured':
+      if (test.type === 'room')
+        return summary.medianDownMbps === null
+          ? createQuantity('Speed', 'unknown')
+          : formatDownload();
       return summary.speedSampleCount
         ? formatSamples(summary.refusedSpeedSampleCount, 'refused')
         : createQuantity(formatDuration(summary.activeDurationMs), 'recorded');

@@ -17,6 +17,7 @@ export const settingsSchema = createStoredObjectSchema({
   /** The cellular data that one drive may use; null turns the limit off. */
   cellularLimitBytes: z.number().positive().nullable(),
   shouldSpeakAlerts: z.boolean(),
+  shouldMeasureRoomSpeed: z.boolean(),
 });
 export type Settings = z.infer<typeof settingsSchema>;
 export type SpeedUnits = Settings['units'];
@@ -36,4 +37,5 @@ export const DEFAULT_SETTINGS: Settings = {
   driveMode: 'quality',
   cellularLimitBytes: 2_000_000_000,
   shouldSpeakAlerts: true,
+  shouldMeasureRoomSpeed: true,
 };

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { gradeSchema, gradeSharesSchema } from './grade';
+import { failureReasonSchema, type Measurement, type TransferDirection } from './speed-result';
 import { createStoredObjectSchema } from './stored-object';
 
 export const driveModeSchema = z.enum(['quality', 'speed30', 'stream']);
@@ -24,7 +25,7 @@ export const surveySummarySchema = createStoredObjectSchema({
   medianLatencyMs: z.number().nullable(),
   p95LatencyMs: z.number().nullable(),
   probeRegion: z.string().nullable(),
-  /** Measured only in drive mode `speed30`. */
+  /** Measured in drive mode `speed30`, and by a room's single speed sample. */
   medianDownMbps: z.number().nullable(),
   medianUpMbps: z.number().nullable(),
   /** Whether speed samples that are lower bounds hold that median down. */
@@ -36,7 +37,7 @@ export const surveySummarySchema = createStoredObjectSchema({
   failedSpeedSampleCount: totalSchema,
   /** Samples that lack a direction because of the server. The medians exclude that direction. */
   refusedSpeedSampleCount: totalSchema,
-  /** The speed server of drive mode `speed30`. */
+  /** The server of the speed samples. */
   serverName: z.string().nullable(),
   /** Measured only in drive mode `stream`. */
   stallCount: z.number().nullable(),
@@ -47,6 +48,12 @@ export const surveySummarySchema = createStoredObjectSchema({
   hadVideoServiceError: z.boolean().optional(),
 });
 export type SurveySummary = z.infer<typeof surveySummarySchema>;
+
+export function getMedianSpeed(summary: SurveySummary, direction: TransferDirection): Measurement {
+  return direction === 'download'
+    ? { value: summary.medianDownMbps, isLowerBound: summary.isDownLowerBound }
+    : { value: summary.medianUpMbps, isLowerBound: summary.isUpLowerBound };
+}
 
 /**
  * Grades are null when the survey was too short to grade. A grade with a null latency is a window
@@ -64,5 +71,9 @@ export const roomSummarySchema = createStoredObjectSchema({
   typicalLatencyMs: z.number().nullable().default(null),
   medianRouterRttMs: z.number().nullable(),
   wasWifiLost: z.boolean(),
+  /** Why the speed sample lacks a direction. */
+  speedFailureReason: failureReasonSchema.nullable().default(null),
+  /** Whether the speed sample measured the local network only. */
+  isLocalServer: z.boolean().default(false),
 });
 export type RoomSummary = z.infer<typeof roomSummarySchema>;

@@ -55,7 +55,12 @@ export const testSchema = z.discriminatedUnion('type', [
   }),
   baseSurveySchema.extend({ type: z.literal('coverage') }),
   baseSurveySchema.extend({ type: z.literal('drive'), driveMode: driveModeSchema }),
-  baseSurveySchema.extend({ type: z.literal('room'), roomSummary: roomSummarySchema }),
+  baseSurveySchema.extend({
+    type: z.literal('room'),
+    roomSummary: roomSummarySchema,
+    /** Whether the spot is beside the router. */
+    isReferenceMeasurement: z.boolean().default(false),
+  }),
   baseSurveySchema.extend({
     type: z.literal('floorPlan'),
     floorId: z.string(),

@@ -3,7 +3,7 @@ import { concludeConnection } from './connection-conclusion';
 import { type ConnectionMeasurements, getMetricKind } from './connection-measurements';
 
 /** Two tests from one position rarely differ by this factor. */
-const MIN_IMPROVEMENT_FACTOR = 1.5;
+export const MIN_IMPROVEMENT_FACTOR = 1.5;
 
 export type Bottleneck = {
   location: 'wifi' | 'connection' | 'both' | 'unknown';

@@ -14,6 +14,9 @@ function isLocalHost(host: string): boolean {
 }
 
 /** Only a custom server can be on the local network. */
-export function getServerScope({ isBuiltInServer, serverHost }: SpeedResult): ServerScope {
+export function getServerScope({
+  isBuiltInServer,
+  serverHost,
+}: Pick<SpeedResult, 'isBuiltInServer' | 'serverHost'>): ServerScope {
   return !isBuiltInServer && isLocalHost(serverHost) ? 'local' : 'internet';
 }

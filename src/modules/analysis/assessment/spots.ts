@@ -41,7 +41,8 @@ function isGradedRoom(test: Test): test is RoomSurvey {
 /** Lost probes include outages. One lost probe does not count, and leaving Wi-Fi always does. */
 function calculateLossLevel({ surveySummary, roomSummary }: RoomSurvey): number {
   const lossRatio = (surveySummary.lostProbeCount - 1) / surveySummary.probeCount;
-  return Math.max(Math.floor(lossRatio / LOSS_LEVEL_WIDTH), roomSummary.wasWifiLost ? 1 : 0);
+  const wasWifiLost = roomSummary.wasWifiLost || roomSummary.speedFailureReason === 'noConnection';
+  return Math.max(Math.floor(lossRatio / LOSS_LEVEL_WIDTH), wasWifiLost ? 1 : 0);
 }
 
 /** A room that was stored without `typicalLatencyMs` has only the median of its replies. */
@@ -49,10 +50,11 @@ export function getTypicalLatencyMs({ roomSummary, surveySummary }: RoomSurvey):
   return roomSummary.typicalLatencyMs ?? surveySummary.medianLatencyMs ?? LOST_PROBE_LATENCY_MS;
 }
 
-/** The order of a comparison, connection before delay, as a total order on summaries. */
+/** Connection, then speed, then delay. A missing speed counts as 0, so it never improves a rank. */
 function compareRooms(first: RoomSurvey, second: RoomSurvey): number {
   return (
     calculateLossLevel(first) - calculateLossLevel(second) ||
+    (second.surveySummary.medianDownMbps ?? 0) - (first.surveySummary.medianDownMbps ?? 0) ||
     getTypicalLatencyMs(first) - getTypicalLatencyMs(second)
   );
 }

@@ -1,6 +1,6 @@
 import { GRADE_THRESHOLDS } from '@/modules/model/grade';
 import type { TransferDirection } from '@/modules/model/speed-result';
-import type { SurveySummary } from '@/modules/model/survey-summary';
+import { getMedianSpeed, type SurveySummary } from '@/modules/model/survey-summary';
 import { getDriveMode, type SurveyTest } from '@/modules/model/test-record';
 
 import { getConnectionTotals } from '../outages/connection-totals';
@@ -83,8 +83,7 @@ function gradeStalls(summary: SurveySummary): ProblemGrade | null {
 }
 
 function gradeSpeed(summary: SurveySummary, direction: TransferDirection): ProblemGrade | null {
-  const mbps = direction === 'download' ? summary.medianDownMbps : summary.medianUpMbps;
-  const isLowerBound = direction === 'download' ? summary.isDownLowerBound : summary.isUpLowerBound;
+  const { value: mbps, isLowerBound } = getMedianSpeed(summary, direction);
   // A lower bound proves no low speed, unless failed samples have pulled the median down to it.
   if (mbps === null || (isLowerBound && !summary.failedSpeedSampleCount)) return null;
   if (mbps < MAX_SPEEDS_MBPS[direction].poor) return 'poor';
@@ -115,6 +114,15 @@ function hasEnoughSpeedSamples(summary: SurveySummary): boolean {
   return refusedSpeedSampleCount / speedSampleCount <= MAX_UNMEASURED_RATIO;
 }
 
+/** Whether a room's speed sample lacks a direction, or has a lower bound that could be too slow. */
+function hasIncompleteSpeedSample(summary: SurveySummary): boolean {
+  if (summary.speedSampleCount === null) return false;
+  return (['download', 'upload'] as const).some((direction) => {
+    const { value, isLowerBound } = getMedianSpeed(summary, direction);
+    return value === null || (isLowerBound && value < MAX_SPEEDS_MBPS[direction].fair);
+  });
+}
+
 /** Returns null when the probes cover enough of the survey to rule out a problem. */
 export function findProbeGap(summary: SurveySummary): MeasurementGap | null {
   const { unmeasuredDurationMs, unmeasuredRatio } = getConnectionTotals(summary);
@@ -127,6 +135,8 @@ function findMeasurementGap(test: SurveyTest): MeasurementGap | null {
   const driveMode = getDriveMode(test);
   if (summary.wasDataLimitReached) return 'dataLimit';
   if (driveMode === 'speed30' && !hasEnoughSpeedSamples(summary)) return 'speedUnmeasured';
+  if (test.type === 'room' && hasIncompleteSpeedSample(summary))
+    return findProbeGap(summary) ?? 'speedUnmeasured';
   if (driveMode === 'stream' && summary.stallCount === null) return 'streamUnmeasured';
   if (summary.hadVideoServiceError) return 'streamInterrupted';
   return findProbeGap(summary);

@@ -47,7 +47,10 @@ const lossSequenceArbitrary = valuesArbitrary.chain((values) => {
 
 function buildRoom(latenciesMs: Values, spotName = 'Hall') {
   const events = buildProbeSeries(latenciesMs);
-  const accumulator = createRoomAccumulator({ type: 'room', networkType: 'wifi' }, spotName);
+  const accumulator = createRoomAccumulator(
+    { type: 'room', networkType: 'wifi' },
+    { spotName: spotName },
+  );
   events.forEach(accumulator.addEvent);
   const totals = { elapsedMs: 60_000, probeRegion: null, cellularBytesUsed: 0 };
   return { test: buildTest(accumulator.createResults(totals)), events };

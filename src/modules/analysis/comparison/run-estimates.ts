@@ -1,3 +1,4 @@
+import { MIN_IMPROVEMENT_FACTOR } from '@/modules/analysis/assessment/bottleneck';
 import { getLinkLossRatio, getMeasurement } from '@/modules/analysis/assessment/speed-metrics';
 import { listOutages } from '@/modules/analysis/outages/outages';
 import { getGradedLatencyMs, isWifiLostSample } from '@/modules/grading/grade-window';
@@ -5,6 +6,7 @@ import { calculateMedianSpeed } from '@/modules/measurement/survey/drive/median-
 import { SAMPLE_INTERVAL_MS } from '@/modules/measurement/survey/survey-timing';
 import type { TransferDirection } from '@/modules/model/speed-result';
 import { isGradableSample } from '@/modules/model/survey-events';
+import { getMedianSpeed } from '@/modules/model/survey-summary';
 import { filterEvents, type TestEvent } from '@/modules/model/test-event';
 import type { SpeedTest, SurveyTest, Test } from '@/modules/model/test-record';
 
@@ -65,7 +67,16 @@ export function createProbeSelector({
 }
 
 export function estimateRoom(run: ComparedRun<SurveyTest>): Estimates {
-  return estimateProbes(createProbeSelector(run)(run.events));
+  function estimateDirection(direction: TransferDirection): Estimate | null {
+    const estimate = estimateTransfer(getMedianSpeed(run.test.surveySummary, direction), []);
+    return estimate && { ...estimate, minChangeFactor: MIN_IMPROVEMENT_FACTOR };
+  }
+
+  return {
+    ...estimateProbes(createProbeSelector(run)(run.events)),
+    download: estimateDirection('download'),
+    upload: estimateDirection('upload'),
+  };
 }
 
 /** Estimates the speed samples and stalls among `events`. */

@@ -4,7 +4,7 @@ import type { SpeedTestOptions } from '@/modules/model/speed-result';
 import type { SpeedTest } from '@/modules/model/test-record';
 
 /** After this long, a difference between two tests may come from the time of day. */
-const MAX_ORIGINAL_AGE_MS = 60 * 60_000;
+export const MAX_REFERENCE_INTERVAL_MS = 60 * 60_000;
 
 export type ReferenceTestBlocker =
   'expired' | 'serverMissing' | 'notOnWifi' | 'differentWifi' | 'anotherTestActive';
@@ -29,7 +29,7 @@ export function planReferenceTest(
   const server = servers.find(({ id, host }) => id === serverId && host === serverHost);
   const areSsidsKnown = ssid !== null && network.carrierOrSsid !== null;
 
-  if (nowMs - startedAt > MAX_ORIGINAL_AGE_MS) return { blocker: 'expired' };
+  if (nowMs - startedAt > MAX_REFERENCE_INTERVAL_MS) return { blocker: 'expired' };
   if (server === undefined) return { blocker: 'serverMissing' };
   if (network.type !== 'wifi') return { blocker: 'notOnWifi' };
   if (areSsidsKnown && ssid !== network.carrierOrSsid) return { blocker: 'differentWifi' };

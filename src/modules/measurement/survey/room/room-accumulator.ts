@@ -18,7 +18,10 @@ import {
   type SummaryAccumulator,
 } from '../summary-accumulator';
 
-type RoomGrades = Omit<RoomSummary, 'spotName' | 'typicalLatencyMs' | 'medianRouterRttMs'>;
+type RoomGrades = Omit<
+  RoomSummary,
+  'spotName' | 'typicalLatencyMs' | 'medianRouterRttMs' | 'speedFailureReason' | 'isLocalServer'
+>;
 
 export type RoomLiveSummary = LiveSummary & { roomGrades: RoomGrades };
 
@@ -100,9 +103,11 @@ function createGradeTracker(survey: GradedSurvey): GradeTracker {
   };
 }
 
+type Spot = { spotName: string; siteId?: string | null; isReferenceMeasurement?: boolean };
+
 export function createRoomAccumulator(
   survey: GradedSurvey,
-  enteredSpotName: string,
+  { spotName: enteredSpotName, siteId = null, isReferenceMeasurement = false }: Spot,
 ): SummaryAccumulator<RoomLiveSummary> {
   const spotName = collapseWhitespace(enteredSpotName);
   const baseAccumulator = createBaseAccumulator(survey);
@@ -132,12 +137,16 @@ export function createRoomAccumulator(
     createResults: (run) => ({
       type: 'room',
       name: spotName,
+      siteId,
+      isReferenceMeasurement,
       surveySummary: baseAccumulator.createSummary(run),
       roomSummary: {
         ...gradeTracker.getGrades(),
         spotName,
         typicalLatencyMs: latenciesMs.length === 0 ? null : calculateTypicalLatencyMs(latenciesMs),
         medianRouterRttMs: calculateMedian(routerRttsMs),
+        speedFailureReason: null,
+        isLocalServer: false,
       },
     }),
   };

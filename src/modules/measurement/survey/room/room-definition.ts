@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import { runOnAbort } from '@/lib/utils/abort';
 import { isWifiLostSample } from '@/modules/grading/grade-window';
+import { serverSchema } from '@/modules/model/server';
 import { createRouterTimer } from '@/modules/network/router/router-timer';
 
 import { startSampling } from '../sampler';
@@ -10,7 +11,14 @@ import type { BaseRun } from '../survey-state';
 import { MAX_SURVEY_DURATION_MS } from '../survey-timing';
 import { createRoomAccumulator, type RoomLiveSummary } from './room-accumulator';
 
-const requestSchema = z.object({ type: z.literal('room'), spotName: z.string() });
+const requestSchema = z.object({
+  type: z.literal('room'),
+  spotName: z.string(),
+  siteId: z.string().nullish(),
+  isReferenceMeasurement: z.boolean().optional(),
+  /** The server of the speed sample at Finish. Without one, no sample is taken. */
+  speedServer: serverSchema.optional(),
+});
 
 export type RoomRun = BaseRun & {
   type: 'room';
@@ -26,9 +34,11 @@ export const ROOM_DEFINITION: SurveyDefinition<RoomRun> = {
   savedNetwork: 'initial',
   initialState: { type: 'room', isWifiLost: false },
   checkpointSchema: z.object({ request: requestSchema }),
-  inferCheckpoint: ({ name }) => ({ request: { type: 'room', spotName: name ?? '' } }),
+  inferCheckpoint: ({ name, siteId, isReferenceMeasurement }) => ({
+    request: { type: 'room', spotName: name ?? '', siteId, isReferenceMeasurement },
+  }),
   getMaxDurationMs: () => MAX_SURVEY_DURATION_MS,
-  createAccumulator: (survey, { spotName }) => createRoomAccumulator(survey, spotName),
+  createAccumulator: createRoomAccumulator,
 
   startMeasuring: (dependencies, context) => {
     const { survey, signal, updateRun } = context;

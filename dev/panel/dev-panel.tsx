@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import type { PreviewPhone } from '@dev/preview/preview-phone';
 
 import { HistorySection } from './history-section';
+import { HomeWifiSection } from './home-wifi-section';
 import { LinkSection } from './link-section';
 import { PanelSection } from './panel-controls';
 import { PhoneSection } from './phone-section';
@@ -17,6 +18,7 @@ export function DevPanel({ phone, onRelaunch }: DevPanelProps): ReactElement {
       <PhoneSection services={phone.services} onRelaunch={onRelaunch} />
       <LinkSection linkStore={phone.linkStore} networkMonitor={phone.services.networkMonitor} />
       <SurveySection services={phone.services} />
+      <HomeWifiSection store={phone.homeWifiStore} />
       <TestLoginSection accountStore={phone.stores.accountStore} />
       <HistorySection phone={phone} />
       <PanelSection title="Adapters">

@@ -13,6 +13,7 @@ import { LOOPBACK_HOST } from '@dev/endpoints';
 import { createPreviewLink, type LinkServices, type LinkStore } from '@dev/link/preview-link';
 import { downloadFile } from '@dev/stand-ins/download-file';
 import { createFakeFileSharer } from '@dev/stand-ins/fake-file-sharer';
+import { createFakeHomeWifi, type HomeWifiStore } from '@dev/stand-ins/fake-home-wifi';
 import { createFakeProbeClient } from '@dev/stand-ins/fake-probe-client';
 import { buildServer } from '@dev/stand-ins/fake-server-directory';
 import { createFakeServices, type FakeServices } from '@dev/stand-ins/fake-services';
@@ -24,6 +25,7 @@ export type PreviewPhone = {
   services: Omit<FakeServices, keyof LinkServices | 'logger'> & LinkServices & { logger: Logger };
   stores: Stores;
   linkStore: LinkStore;
+  homeWifiStore: HomeWifiStore;
   selfTestStore: SelfTestStore;
 };
 
@@ -59,5 +61,6 @@ export async function createPreviewPhone(): Promise<PreviewPhone> {
     server: buildServer('Your computer'),
     activeRunStore: stores.activeRunStore,
   });
-  return { services, stores, linkStore, selfTestStore };
+  const homeWifiStore = createFakeHomeWifi(stores.surveyStore, linkStore, services.networkMonitor);
+  return { services, stores, linkStore, homeWifiStore, selfTestStore };
 }

@@ -2,6 +2,9 @@ import type { PlanPosition } from '@/modules/model/site';
 
 export type PlanSize = { width: number; height: number };
 
+export const MARKER_SIZE = { width: 40, height: 22 };
+const ROUTER_CLEARANCE = 27;
+
 /** The plan's ninths in reading order, as a screen reader names them. */
 const REGION_NAMES = [
   'top left',
@@ -50,4 +53,28 @@ export function getRegionName(position: PlanPosition): string {
   return (
     findNearestItem(PLAN_REGIONS, position, { width: 1, height: 1, maxDistance: 1 })?.name ?? ''
   );
+}
+
+/** Whether markers at the two positions overlap on a plan of `size`. */
+export function areMarkersOverlapping(
+  first: PlanPosition,
+  second: PlanPosition,
+  size: PlanSize,
+): boolean {
+  return (
+    Math.abs(first.x - second.x) * size.width < MARKER_SIZE.width &&
+    Math.abs(first.y - second.y) * size.height < MARKER_SIZE.height
+  );
+}
+
+/** Returns where a point's marker is drawn: at `position`, unless that would cover the router. */
+export function getMarkerPosition(
+  position: PlanPosition,
+  routerPosition: PlanPosition | null,
+  size: PlanSize,
+): PlanPosition {
+  if (routerPosition === null || !areMarkersOverlapping(position, routerPosition, size))
+    return position;
+  const direction = routerPosition.y < 0.5 ? 1 : -1;
+  return { x: position.x, y: routerPosition.y + (direction * ROUTER_CLEARANCE) / size.height };
 }

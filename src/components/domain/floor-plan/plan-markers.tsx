@@ -8,7 +8,12 @@ import { useFormatters } from '@/hooks/app-context';
 import type { MeasurementPoint } from '@/modules/model/measurement-point';
 import type { PlanPosition } from '@/modules/model/site';
 
-import type { PlanSize } from './plan-geometry';
+import {
+  areMarkersOverlapping,
+  getMarkerPosition,
+  MARKER_SIZE,
+  type PlanSize,
+} from './plan-geometry';
 import { formatPointMetric, type PointMetric } from './point-presentation';
 import { FAILURE_PRESENTATIONS } from '../speed-result/failure-presentation';
 
@@ -16,7 +21,6 @@ import { FAILURE_PRESENTATIONS } from '../speed-result/failure-presentation';
 const { colors, tones } = lightTheme;
 
 const ANCHOR_SIZE = 80;
-const PILL_SIZE = { width: 40, height: 22 };
 const METRIC_FIELDS = { download: 'downMbps', upload: 'upMbps', latency: 'latencyMs' } as const;
 const NoConnectionIcon = FAILURE_PRESENTATIONS.noConnection.icon;
 
@@ -52,24 +56,21 @@ export function RouterMarker({ position }: { position: PlanPosition }): ReactEle
 type PointMarkerProps = {
   position: PlanPosition;
   appearance: 'value' | 'dot' | 'noConnection' | 'unmeasured';
-  valueText: string;
-  /** Moves the marker off the router's. */
-  offsetY: number;
+  valueText: string | null;
 };
 
 const PointMarker = memo(function PointMarker({
   position,
   appearance,
   valueText,
-  offsetY,
 }: PointMarkerProps) {
   return (
     <PlanMarker position={position}>
-      <View style={[styles.point, appearanceStyles[appearance], { top: offsetY }]}>
+      <View style={[styles.point, appearanceStyles[appearance]]}>
         {appearance === 'noConnection' && <NoConnectionIcon size={14} color={colors.surface} />}
         {(appearance === 'value' || appearance === 'unmeasured') && (
           <Text variant="label" allowFontScaling={false} style={styles.pointText}>
-            {appearance === 'value' ? valueText : '?'}
+            {valueText ?? '?'}
           </Text>
         )}
       </View>
@@ -96,13 +97,7 @@ export function PointMarkers({
 }: PointMarkersProps): ReactElement[] {
   const formatters = useFormatters();
   const zoom = useContext(PlanZoomContext);
-
-  function isOverlapping(first: PlanPosition, second: PlanPosition): boolean {
-    return (
-      Math.abs(first.x - second.x) * size.width * zoom < PILL_SIZE.width &&
-      Math.abs(first.y - second.y) * size.height * zoom < PILL_SIZE.height
-    );
-  }
+  const zoomedSize = { width: size.width * zoom, height: size.height * zoom };
 
   function getValueText(point: MeasurementPoint): string | null {
     if (getPointText) return getPointText(point);
@@ -110,42 +105,37 @@ export function PointMarkers({
     return isMeasured ? formatPointMetric(formatters, point, metric).value : null;
   }
 
-  function getOffsetY(position: PlanPosition): number {
-    if (routerPosition === null || !isOverlapping(position, routerPosition)) return 0;
-    const distanceY = (position.y - routerPosition.y) * size.height * zoom;
-    return (routerPosition.y < 0.5 ? 1 : -1) * (PILL_SIZE.height + spacing.tiny) - distanceY;
-  }
-
-  const labelledPoints: MeasurementPoint[] = [];
-  for (const point of [...points].reverse()) {
-    const isCovered = labelledPoints.some(({ position }) =>
-      isOverlapping(position, point.position),
-    );
-    if (!isCovered) labelledPoints.push(point);
-  }
-
-  function getAppearance(point: MeasurementPoint): PointMarkerProps['appearance'] {
-    if (!labelledPoints.includes(point)) return 'dot';
-    if (getValueText(point) !== null) return 'value';
+  function getAppearance(
+    point: MeasurementPoint,
+    valueText: string | null,
+  ): PointMarkerProps['appearance'] {
+    if (valueText !== null) return 'value';
     return point.failureReason === 'noConnection' ? 'noConnection' : 'unmeasured';
   }
 
-  return points.map((point) => {
-    const appearance = getAppearance(point);
+  const labelPositions: PlanPosition[] = [];
+  const markers = [...points].reverse().map((point) => {
+    const key = point.pointNumber;
+    const position = getMarkerPosition(point.position, routerPosition, zoomedSize);
+    if (labelPositions.some((other) => areMarkersOverlapping(position, other, zoomedSize))) {
+      return <PointMarker key={key} position={point.position} appearance="dot" valueText={null} />;
+    }
+    labelPositions.push(position);
+    const valueText = getValueText(point);
     return (
       <PointMarker
-        key={point.pointNumber}
-        position={point.position}
-        appearance={appearance}
-        valueText={(appearance === 'value' && getValueText(point)) || ''}
-        offsetY={appearance === 'dot' ? 0 : getOffsetY(point.position)}
+        key={key}
+        position={position}
+        appearance={getAppearance(point, valueText)}
+        valueText={valueText}
       />
     );
   });
+  return markers.reverse();
 }
 
 const appearanceStyles = StyleSheet.create({
-  value: { height: PILL_SIZE.height, paddingHorizontal: spacing.small },
+  value: { height: MARKER_SIZE.height, paddingHorizontal: spacing.small },
   dot: { height: 6, width: 6 },
   noConnection: { backgroundColor: tones.poor.text, height: 24, width: 24 },
   unmeasured: { backgroundColor: tones.none.fill, height: 24, width: 24 },

@@ -27,7 +27,7 @@ export function ActiveRunCard(): ReactElement {
         <Text variant="heading">{TEST_TYPE_PRESENTATIONS[run.request.type].label} survey</Text>
         <Badge {...getReading(run)} />
       </View>
-      <GradeShareBar shares={run.summary.gradeShares} />
+      {run.summary.gradeShares && <GradeShareBar shares={run.summary.gradeShares} />}
       <Text color="secondary" style={styles.description}>
         {formatElapsedTime(run.elapsedMs)} recorded. Finish this survey before you start another
         test.

@@ -1,21 +1,90 @@
+import Undo2 from 'lucide-react-native/icons/undo-2';
 import type { ReactElement } from 'react';
+import { useStore } from 'zustand';
 
+import { PointList } from '@/components/domain/floor-plan/point-list';
+import { Button } from '@/components/ui/button';
+import { IconButton } from '@/components/ui/icon-button';
 import { Screen } from '@/components/ui/screen';
 import { StackHeader } from '@/components/ui/screen-header';
+import { useStores } from '@/hooks/app-context';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
 import type { FloorPlanRequest } from '@/modules/measurement/survey/floor-plan/floor-plan-request';
+import type { PointEdit } from '@/modules/model/current-points';
 
+import { useRunOfType } from '../../use-run';
 import { RunControls } from '../run-controls';
 import { RunNotices } from '../run-notices';
+import { InstructionCard } from './instruction-card';
+import { LabelDialog } from './label-dialog';
+import { LivePlan } from './live-plan';
+import { PointSheet } from './point-sheet';
+import { ReadingCard } from './reading-card';
+import { usePlanEditor } from './use-plan-editor';
+
+const UNDO_LABELS: Record<PointEdit['kind'], string> = {
+  pointAdd: 'Undo last point',
+  pointMove: 'Undo move',
+  pointLabel: 'Undo label',
+  pointRepeat: 'Undo repeat',
+  pointDelete: 'Undo delete',
+};
+
+function UndoButton(): ReactElement {
+  const controls = useRunOfType('floorPlan', (run) => run.controls);
+  const label = useRunOfType('floorPlan', ({ activeMeasurement, summary: { lastEdit } }) =>
+    activeMeasurement ? 'Cancel measuring' : lastEdit && UNDO_LABELS[lastEdit.kind],
+  );
+  return (
+    <IconButton
+      icon={Undo2}
+      label={label ?? 'Undo'}
+      isDisabled={controls === null || label === null}
+      onPress={() => controls?.undoEdit()}
+    />
+  );
+}
+
+/** Replaces Finish until there is something to save. */
+function CancelSurveyButton(): ReactElement {
+  const navigation = useAppNavigation();
+  const { pauseSurvey, discardSurvey } = useStores().surveyStore.getState();
+
+  function cancelSurvey(): void {
+    pauseSurvey();
+    if (discardSurvey()) navigation.popToTop();
+  }
+
+  return <Button variant="secondary" label="Cancel survey" onPress={cancelSurvey} />;
+}
 
 export function FloorPlanRun({ request }: { request: FloorPlanRequest }): ReactElement {
   const navigation = useAppNavigation();
+  const site = useStore(useStores().siteStore, ({ sites }) =>
+    sites.find(({ id }) => id === request.siteId),
+  );
+  const isPaused = useRunOfType('floorPlan', (run) => run.status === 'paused');
+  const editor = usePlanEditor(request);
+  const { points, mode, controls } = editor;
+  const title = site ? `${site.name} · ${request.floorName}` : request.floorName;
+
   return (
     <Screen
-      header={<StackHeader title={request.floorName} onBack={navigation.goBack} />}
-      footer={<RunControls />}
+      header={<StackHeader title={title} onBack={navigation.goBack} trailing={<UndoButton />} />}
+      footer={points.length > 0 || isPaused ? <RunControls /> : <CancelSurveyButton />}
     >
       <RunNotices />
+      <LivePlan editor={editor} />
+      <InstructionCard editor={editor} />
+      <ReadingCard />
+      <PointList
+        points={[...points].reverse()}
+        onPointPress={controls ? (point) => editor.setMode({ kind: 'inspect', point }) : undefined}
+      />
+      {mode.kind === 'inspect' && !isPaused && <PointSheet editor={editor} point={mode.point} />}
+      {mode.kind === 'label' && (
+        <LabelDialog point={mode.point} onClose={() => editor.leaveMode('label')} />
+      )}
     </Screen>
   );
 }

@@ -1,0 +1,109 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { getRegionName } from '@/components/domain/floor-plan/plan-geometry';
+import { getPointTitle } from '@/components/domain/floor-plan/point-presentation';
+import { Button, ButtonRow } from '@/components/ui/button';
+import { Card } from '@/components/ui/card';
+import type { Action } from '@/components/ui/notice';
+import { Text } from '@/components/ui/text';
+import { spacing } from '@/components/ui/theme';
+import { useFormatters } from '@/hooks/app-context';
+import type { Formatters } from '@/modules/format/formatters';
+import { estimatePointBytes } from '@/modules/measurement/survey/floor-plan/point-data-estimate';
+import { MAX_POINT_COUNT } from '@/modules/model/measurement-point';
+
+import type { PlanEditor } from './use-plan-editor';
+
+type Instruction = {
+  title: string;
+  message: string;
+  primaryAction?: Action;
+  secondaryAction?: Action;
+};
+
+/** Returns null when the last point's card says what to do. */
+function getInstruction(
+  { formatBytes, formatSpeed }: Formatters,
+  editor: PlanEditor,
+): Instruction | null {
+  const { request, points, remainingPoints, mode, controls } = editor;
+  if (controls === null) return null;
+  if (mode.kind === 'move') {
+    return {
+      title: `Move ${getPointTitle(mode.point)}`,
+      message: 'Tap where you stood. The point keeps its results.',
+      secondaryAction: { label: 'Cancel', onPress: () => editor.leaveMode('move') },
+    };
+  }
+  if (request.server === null) {
+    return {
+      title: 'This survey can’t add points',
+      message: 'Its server was forgotten when Wayping closed. Finish it, then survey again.',
+    };
+  }
+  if (points.length >= MAX_POINT_COUNT) {
+    return {
+      title: `A survey holds ${MAX_POINT_COUNT} points`,
+      message: 'Finish it, or delete a point to add another.',
+    };
+  }
+  if (mode.kind === 'markRouter') {
+    return {
+      title: 'Where’s the router?',
+      message: 'Tap its position on the plan.',
+      secondaryAction: { label: 'Not on this floor', onPress: () => editor.markRouter(null) },
+    };
+  }
+
+  const [nextPoint] = remainingPoints;
+  if (nextPoint !== undefined) {
+    const { label, position, downMbps } = nextPoint;
+    const totalCount = request.previousPoints.length;
+    const previousResult = downMbps === 0 ? 'no connection' : formatSpeed(downMbps).text;
+    return {
+      title: `${totalCount - remainingPoints.length + 1} of ${totalCount}: ${label ?? getRegionName(position)}`,
+      message: `Go to the blue dot.${downMbps === null ? '' : ` Last time it had ${previousResult}.`}`,
+      primaryAction: { label: 'Measure', onPress: () => controls.addPoint(position, nextPoint) },
+      secondaryAction: { label: 'Skip', onPress: () => editor.skipPoint(nextPoint) },
+    };
+  }
+  if (points.length > 0) return null;
+
+  const dataUse = `A point uses about ${formatBytes(estimatePointBytes()).text}, and more on fast Wi-Fi.`;
+  return request.routerPosition === null
+    ? { title: 'Tap where you stand', message: `Stay there until the phone vibrates. ${dataUse}` }
+    : { title: 'Start beside the router', message: `Stand next to it, then tap it. ${dataUse}` };
+}
+
+export function InstructionCard({ editor }: { editor: PlanEditor }): ReactElement | null {
+  const instruction = getInstruction(useFormatters(), editor);
+  if (instruction === null) return null;
+  const { title, message, primaryAction, secondaryAction } = instruction;
+  // Whether a point is beside the router is decided when it is measured.
+  const canMarkRouter = editor.points.length === 0 && editor.mode.kind === 'measure';
+
+  return (
+    <Card>
+      <View aria-live="polite" style={styles.text}>
+        <Text variant="heading">{title}</Text>
+        <Text color="secondary">{message}</Text>
+      </View>
+      {secondaryAction && (
+        <ButtonRow>
+          <Button variant="secondary" {...secondaryAction} />
+          {primaryAction && <Button {...primaryAction} />}
+        </ButtonRow>
+      )}
+      {canMarkRouter && (
+        <Button
+          variant="link"
+          label={editor.request.routerPosition === null ? 'Mark the router' : 'Move the router'}
+          onPress={() => editor.setMode({ kind: 'markRouter' })}
+        />
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({ text: { gap: spacing.tiny } });

@@ -1,0 +1,117 @@
+import { useState } from 'react';
+import { useStore } from 'zustand';
+
+import {
+  findNearestItem,
+  getMarkerPosition,
+  type PlanSize,
+} from '@/components/domain/floor-plan/plan-geometry';
+import { sizes } from '@/components/ui/theme';
+import { useServices, useStores } from '@/hooks/app-context';
+import type {
+  FloorPlanRequest,
+  PreviousPoint,
+} from '@/modules/measurement/survey/floor-plan/floor-plan-request';
+import {
+  listRemainingPoints,
+  type PointControls,
+} from '@/modules/measurement/survey/floor-plan/floor-plan-run';
+import type { MeasurementPoint } from '@/modules/model/measurement-point';
+import type { Floor, PlanPosition } from '@/modules/model/site';
+
+import { useRunOfType } from '../../use-run';
+
+/** What the next tap on the plan does, or which overlay is open for a point. */
+type EditorMode =
+  | { kind: 'measure' | 'markRouter' }
+  | { kind: 'inspect' | 'label' | 'move'; point: MeasurementPoint };
+
+export type PlanEditor = {
+  request: FloorPlanRequest;
+  /** Undefined once the floor has been deleted. */
+  floor: Floor | undefined;
+  points: readonly MeasurementPoint[];
+  /** The previous survey's points that are neither repeated nor skipped, in order. */
+  remainingPoints: PreviousPoint[];
+  /** Null while the run is paused or measuring a point. */
+  controls: PointControls | null;
+  mode: EditorMode;
+  setMode: (mode: EditorMode) => void;
+  /** Returns to `measure`, unless another mode has already replaced `kind`. */
+  leaveMode: (kind: EditorMode['kind']) => void;
+  markRouter: (position: PlanPosition | null) => void;
+  skipPoint: (point: PreviousPoint) => void;
+  pressPlan: (position: PlanPosition, zoomedSize: PlanSize) => void;
+};
+
+export function usePlanEditor(request: FloorPlanRequest): PlanEditor {
+  const { logger } = useServices();
+  const { siteStore } = useStores();
+  const { floorId, routerPosition, previousTestId } = request;
+  const floor = useStore(siteStore, ({ floors }) => floors.find(({ id }) => id === floorId));
+  const points = useRunOfType('floorPlan', (run) => run.summary.points);
+  const controls = useRunOfType('floorPlan', (run) =>
+    run.activeMeasurement ? null : run.controls,
+  );
+  const isFirstStep = routerPosition === null && previousTestId === null && points.length === 0;
+  const [mode, setMode] = useState<EditorMode>({ kind: isFirstStep ? 'markRouter' : 'measure' });
+  const [skippedPoints, setSkippedPoints] = useState<PreviousPoint[]>([]);
+  const remainingPoints = listRemainingPoints(request, points).filter(
+    (point) => !skippedPoints.includes(point),
+  );
+
+  function leaveMode(kind: EditorMode['kind']): void {
+    setMode((currentMode) => (currentMode.kind === kind ? { kind: 'measure' } : currentMode));
+  }
+
+  function markRouter(position: PlanPosition | null): void {
+    controls?.setRouterPosition(position);
+    leaveMode('markRouter');
+    try {
+      siteStore.getState().updateFloor(floorId, { routerPosition: position });
+    } catch (error) {
+      // The survey has its own copy. The floor's only saves the next survey a step.
+      logger.logError(`Saving the router position failed: floorId=${floorId}`, error);
+    }
+  }
+
+  function pressPlan(position: PlanPosition, zoomedSize: PlanSize): void {
+    if (controls === null) return;
+    if (mode.kind === 'markRouter') return markRouter(position);
+    if (mode.kind === 'move') {
+      controls.movePoint(mode.point.pointNumber, position);
+      return leaveMode('move');
+    }
+
+    const targets = [
+      ...remainingPoints.map((point) => ({
+        position: point.position,
+        onPress: () => controls.addPoint(point.position, point),
+      })),
+      ...points.map((point) => ({
+        position: getMarkerPosition(point.position, routerPosition, zoomedSize),
+        onPress: () => setMode({ kind: 'inspect', point }),
+      })),
+    ];
+    const target = findNearestItem(targets, position, {
+      ...zoomedSize,
+      maxDistance: sizes.touchTarget / 2,
+    });
+    if (target === null) controls.addPoint(position);
+    else target.onPress();
+  }
+
+  return {
+    request,
+    floor,
+    points,
+    remainingPoints,
+    controls,
+    mode,
+    setMode,
+    leaveMode,
+    markRouter,
+    pressPlan,
+    skipPoint: (point) => setSkippedPoints([...skippedPoints, point]),
+  };
+}

@@ -4,6 +4,8 @@ import type {
   PointEvent,
   PointReading,
 } from '@/modules/model/measurement-point';
+import { summarizePoints } from '@/modules/model/point-totals';
+import type { FailureReason } from '@/modules/model/speed-result';
 
 export function buildPointReading(overrides: Partial<PointReading> = {}): PointReading {
   return {
@@ -19,6 +21,17 @@ export function buildPointReading(overrides: Partial<PointReading> = {}): PointR
     band: null,
     ...overrides,
   };
+}
+
+export function buildFailedReading(failureReason: FailureReason): PointReading {
+  const values = {
+    latencyMs: null,
+    lossRatio: null,
+    routerRttMs: null,
+    downMbps: null,
+    upMbps: null,
+  };
+  return buildPointReading({ ...values, failureReason });
 }
 
 export function buildPoint(overrides: Partial<MeasurementPoint> = {}): MeasurementPoint {
@@ -64,10 +77,7 @@ export function buildFloorPlanSummary(overrides: Partial<FloorPlanSummary> = {})
     aspectRatio: 1,
     routerPosition: null,
     previousTestId: null,
-    pointCount: 0,
-    noConnectionCount: 0,
-    minDownMbps: null,
-    maxDownMbps: null,
+    ...summarizePoints([]),
     ...overrides,
   };
 }

@@ -21,8 +21,13 @@ export type StackRoutes = {
   ServerPicker: undefined;
   /** Edits the custom server `serverId`, or adds one. */
   ServerForm: { serverId?: string };
-  /** `siteId` preselects an editable site. */
-  SurveySetup: { surveyType: SurveyType; siteId?: string };
+  /** `siteId` and `floorId` preselect editable records. `previousTestId` is a floor survey to repeat. */
+  SurveySetup: {
+    surveyType: SurveyType;
+    siteId?: string;
+    floorId?: string;
+    previousTestId?: string;
+  };
   SurveyRun: undefined;
   TestDetail: { testId: string };
   /** Opens on `focusPositions`, or on the whole route. */

@@ -3,6 +3,7 @@ import type { Quantity } from '@/modules/format/number-formatters';
 import { getTransferSpeed, type SpeedResult } from '@/modules/model/speed-result';
 import type { Test } from '@/modules/model/test-record';
 
+import { getFloorHeadline } from './floor-headline';
 import { getSurveyHeadline } from './survey-headline';
 
 function getSpeedHeadline(result: SpeedResult, { formatSpeed }: Formatters): Quantity {
@@ -15,6 +16,7 @@ function getSpeedHeadline(result: SpeedResult, { formatSpeed }: Formatters): Qua
 /** The one number that stands for `test` in a list. Null unless it completed with a result. */
 export function getTestHeadline(test: Test, formatters: Formatters): Quantity | null {
   if (test.status !== 'completed') return null;
+  if (test.type === 'floorPlan') return getFloorHeadline(test.floorPlanSummary, formatters);
   return test.type === 'speed'
     ? getSpeedHeadline(test.speedResult, formatters)
     : getSurveyHeadline(test, formatters);

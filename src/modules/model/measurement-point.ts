@@ -85,5 +85,11 @@ export const floorPlanSummarySchema = createStoredObjectSchema({
   /** A point without a connection counts as 0 Mbit/s. */
   minDownMbps: z.number().nullable(),
   maxDownMbps: z.number().nullable(),
+  isMinDownLowerBound: z.boolean().default(false),
+  minUpMbps: z.number().nullable().default(null),
+  maxLatencyMs: z.number().nullable().default(null),
+  maxLossRatio: z.number().nullable().default(null),
+  /** The points that lack a speed because of a fault beyond the Wi-Fi. */
+  unmeasuredCount: z.number().default(0),
 });
 export type FloorPlanSummary = z.infer<typeof floorPlanSummarySchema>;

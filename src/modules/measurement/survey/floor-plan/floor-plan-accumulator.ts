@@ -8,6 +8,7 @@ import {
   type PointEdit,
 } from '@/modules/model/current-points';
 import type { MeasurementPoint, PointEvent } from '@/modules/model/measurement-point';
+import { summarizePoints } from '@/modules/model/point-totals';
 import type { TransferDirection } from '@/modules/model/speed-result';
 
 import { createBaseAccumulator, type SummaryAccumulator } from '../summary-accumulator';
@@ -54,8 +55,6 @@ export function createFloorPlanAccumulator(
     createResults: (run) => {
       const { siteId, floorId, server, floorName, aspectRatio, routerPosition, previousTestId } =
         run.request;
-      const downSpeedsMbps = listSpeedsMbps(points, 'download');
-      const hasDownSpeed = downSpeedsMbps.length > 0;
       return {
         type: 'floorPlan',
         siteId,
@@ -64,7 +63,7 @@ export function createFloorPlanAccumulator(
         surveySummary: {
           ...baseAccumulator.createSummary(run),
           medianLatencyMs: calculateMedian(points.flatMap(({ latencyMs }) => latencyMs ?? [])),
-          medianDownMbps: calculateMedian(downSpeedsMbps),
+          medianDownMbps: calculateMedian(listSpeedsMbps(points, 'download')),
           medianUpMbps: calculateMedian(listSpeedsMbps(points, 'upload')),
           isDownLowerBound: isMedianLowerBound(points, 'download'),
           isUpLowerBound: isMedianLowerBound(points, 'upload'),
@@ -75,11 +74,7 @@ export function createFloorPlanAccumulator(
           aspectRatio,
           routerPosition,
           previousTestId,
-          pointCount: points.length,
-          noConnectionCount: points.filter((point) => point.failureReason === 'noConnection')
-            .length,
-          minDownMbps: hasDownSpeed ? Math.min(...downSpeedsMbps) : null,
-          maxDownMbps: hasDownSpeed ? Math.max(...downSpeedsMbps) : null,
+          ...summarizePoints(points),
         },
       };
     },

@@ -1,0 +1,19 @@
+import type { TransferDirection } from '@/modules/model/speed-result';
+
+/** docs/analysis.md explains these limits. */
+export const MAX_SPEEDS_MBPS = { download: { fair: 15, poor: 5 }, upload: { fair: 3, poor: 1.5 } };
+
+export type ProblemGrade = 'fair' | 'poor';
+
+export function gradeRatio(
+  ratio: number,
+  minRatios: Record<ProblemGrade, number>,
+): ProblemGrade | null {
+  if (ratio >= minRatios.poor) return 'poor';
+  return ratio >= minRatios.fair ? 'fair' : null;
+}
+
+export function gradeMbps(mbps: number, direction: TransferDirection): ProblemGrade | null {
+  if (mbps < MAX_SPEEDS_MBPS[direction].poor) return 'poor';
+  return mbps < MAX_SPEEDS_MBPS[direction].fair ? 'fair' : null;
+}

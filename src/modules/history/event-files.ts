@@ -10,6 +10,8 @@ import type { Test } from '@/modules/model/test-record';
 import type { FileStore } from '@/modules/storage/file-store';
 import { parseJson, serializeJsonLines, splitLines } from '@/modules/storage/json-codec';
 
+import { getTripFilePath } from './trip-files';
+
 const EVENT_DIRECTORY = 'events';
 const EVENT_FILE_SUFFIX = '.jsonl';
 const TEMPORARY_FILE_PATH = 'events.tmp';
@@ -46,10 +48,12 @@ export function replaceEventFile(
   events: readonly StoredEvent[],
 ): void {
   fileStore.writeText(TEMPORARY_FILE_PATH, serializeTest(test, events));
+  fileStore.deleteFile(getTripFilePath(test.id));
   fileStore.moveFile(TEMPORARY_FILE_PATH, getEventFilePath(test.id));
 }
 
 export function deleteEventFile(fileStore: FileStore, testId: string): void {
+  fileStore.deleteFile(getTripFilePath(testId));
   fileStore.deleteFile(getEventFilePath(testId));
 }
 

@@ -27,6 +27,6 @@ export function interpolateCoordinates(
   };
 }
 
-function wrapLongitude(lon: number): number {
+export function wrapLongitude(lon: number): number {
   return lon - 360 * Math.round(lon / 360);
 }

@@ -1,0 +1,95 @@
+import { median, sum } from 'simple-statistics';
+
+import { calculatePathLengthM } from '@/modules/location/path-geometry';
+import type { Coordinates } from '@/modules/model/position';
+import type { Trip } from '@/modules/trips/trip-record';
+
+import {
+  clusterOutages,
+  countTrips,
+  type OutageCluster,
+  type RecordedOutage,
+} from './outage-clusters';
+import { findPasses, type ZonePass } from './zone-passes';
+
+/** Ground where at least two trips lost connection. `lat` and `lon` are its middle. */
+export type DeadZone = Coordinates & {
+  /** Evenly spaced positions from one end to the other, in no particular direction. */
+  path: Coordinates[];
+  lengthM: number;
+  outageTripCount: number;
+  /** The trips that measured this ground on cellular, with or without an outage. */
+  tripCount: number;
+  /** The median time without connection of the passes that lost it. */
+  typicalDurationMs: number;
+  /** Whether every outage here lacked GPS for part of its length, as in a tunnel. */
+  isPositionEstimated: boolean;
+  /** Newest first. */
+  passes: ZonePass[];
+};
+
+export type DeadZoneAnalysis = {
+  /** Worst first. A zone's number on screen is its index plus one. */
+  zones: DeadZone[];
+  /** The outages that are in no zone, longest first. */
+  oneOffOutages: RecordedOutage[];
+  tripCount: number;
+  /** The distance measured on cellular. */
+  distanceM: number;
+  outageDurationMs: number;
+};
+
+export function hasOutage({ outages }: ZonePass): boolean {
+  return outages.length > 0;
+}
+
+export function sumOutageDurationsMs(outages: readonly RecordedOutage[]): number {
+  return sum(outages.map(({ durationMs }) => durationMs));
+}
+
+function createZone({ middle, path, outages }: OutageCluster, passes: ZonePass[]): DeadZone {
+  const failedPasses = passes.filter(hasOutage);
+  return {
+    ...middle,
+    path,
+    lengthM: calculatePathLengthM(path),
+    outageTripCount: countTrips(failedPasses),
+    tripCount: countTrips(passes),
+    typicalDurationMs: median(failedPasses.map((pass) => sumOutageDurationsMs(pass.outages))),
+    isPositionEstimated: [...outages].every(({ isPositionEstimated }) => isPositionEstimated),
+    passes,
+  };
+}
+
+/** The count of failed trips comes first, so one more failure never lowers a zone's rank. */
+function compareSeverity(first: DeadZone, second: DeadZone): number {
+  return (
+    second.outageTripCount - first.outageTripCount ||
+    first.tripCount - second.tripCount ||
+    second.typicalDurationMs - first.typicalDurationMs
+  );
+}
+
+/** The result does not depend on the order of `trips`. */
+export function findDeadZones(trips: readonly Trip[]): DeadZoneAnalysis {
+  const sortedTrips = [...trips].sort((first, second) => (first.test.id < second.test.id ? -1 : 1));
+  const outages = sortedTrips.flatMap((trip) =>
+    trip.outages.map((outage) => ({ ...outage, test: trip.test })),
+  );
+  const clusters = clusterOutages(outages);
+  const recurringOutages = new Set(clusters.flatMap((cluster) => [...cluster.outages]));
+
+  return {
+    zones: [...findPasses(clusters, sortedTrips)]
+      .map(([cluster, passes]) => createZone(cluster, passes))
+      .sort(compareSeverity),
+    oneOffOutages: outages
+      .filter((outage) => !recurringOutages.has(outage))
+      .sort((first, second) => second.durationMs - first.durationMs),
+    tripCount: trips.length,
+    distanceM: sum(
+      sortedTrips.map(({ sections }) => sum(sections.map(({ distanceM }) => distanceM))),
+    ),
+    outageDurationMs: sumOutageDurationsMs(outages),
+  };
+}

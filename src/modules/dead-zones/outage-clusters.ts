@@ -1,0 +1,149 @@
+import RBush from 'rbush';
+
+import { interpolateCoordinates } from '@/modules/location/distance';
+import {
+  calculatePathLengthM,
+  createSearchBox,
+  projectOntoPath,
+  resamplePath,
+  type SearchBox,
+} from '@/modules/location/path-geometry';
+import { getMatchToleranceM, WAYPOINTS_PER_TOLERANCE } from '@/modules/location/route-matching';
+import type { Coordinates } from '@/modules/model/position';
+import type { RouteSurvey } from '@/modules/model/test-record';
+import type { TripOutage } from '@/modules/trips/trip-record';
+
+export type RecordedOutage = TripOutage & { test: RouteSurvey };
+
+/** Outages of at least two trips on the same ground. A long outage can be in several clusters. */
+export type OutageCluster = {
+  path: Coordinates[];
+  middle: Coordinates;
+  toleranceM: number;
+  outages: Set<RecordedOutage>;
+};
+
+/** A position on some outage, and the distance to each outage within the tolerance of it. */
+type OutageWaypoint = SearchBox & {
+  position: Coordinates;
+  distancesM: Map<RecordedOutage, number>;
+};
+
+export function countTrips(items: Iterable<{ test: RouteSurvey }>): number {
+  return new Set([...items].map(({ test }) => test.id)).size;
+}
+
+function getSpacingM({ test }: RecordedOutage): number {
+  return getMatchToleranceM(test) / WAYPOINTS_PER_TOLERANCE;
+}
+
+/** Ground that fails again adds no waypoint, so the cost is linear in the number of outages. */
+function listWaypoints(outages: readonly RecordedOutage[]): OutageWaypoint[] {
+  const tree = new RBush<OutageWaypoint>();
+  for (const outage of outages) {
+    const spacingM = getSpacingM(outage);
+    for (const position of resamplePath(outage.path, spacingM)) {
+      if (tree.collides(createSearchBox(position, position, spacingM / 2))) continue;
+      tree.insert({ ...createSearchBox(position, position, 0), position, distancesM: new Map() });
+    }
+  }
+
+  for (const outage of outages) {
+    const toleranceM = getMatchToleranceM(outage.test);
+    outage.path.forEach((to, index) => {
+      const from = outage.path[index - 1] ?? to;
+      for (const { position, distancesM } of tree.search(createSearchBox(from, to, toleranceM))) {
+        const { distanceM } = projectOntoPath(position, [from, to]);
+        if (distanceM <= (distancesM.get(outage) ?? toleranceM)) distancesM.set(outage, distanceM);
+      }
+    });
+  }
+  return tree.all();
+}
+
+/** Returns the outages near each waypoint that two trips share, nearest first; most trips first. */
+function listSharedOutages(outages: readonly RecordedOutage[]): RecordedOutage[][] {
+  return listWaypoints(outages)
+    .map(({ distancesM }) => ({
+      tripCount: countTrips(distancesM.keys()),
+      maxDistanceM: Math.max(...distancesM.values()),
+      entries: [...distancesM].sort(([, firstM], [, secondM]) => firstM - secondM),
+    }))
+    .filter(({ tripCount }) => tripCount > 1)
+    .sort(
+      (first, second) =>
+        second.tripCount - first.tripCount || first.maxDistanceM - second.maxDistanceM,
+    )
+    .map(({ entries }) => entries.map(([outage]) => outage));
+}
+
+function takeFirstOfEachTrip(outages: readonly RecordedOutage[]): RecordedOutage[] {
+  return [...new Map([...outages].reverse().map((outage) => [outage.test.id, outage])).values()];
+}
+
+/**
+ * The ground is that of the outage of median length, where another trip's outage confirms it. The
+ * union of the outages would let one long outage join two clusters.
+ */
+function createCluster(
+  newOutages: readonly RecordedOutage[],
+  nearbyOutages: readonly RecordedOutage[],
+): OutageCluster | null {
+  const medianOutage = newOutages
+    .map((outage) => ({ outage, lengthM: calculatePathLengthM(outage.path) }))
+    .sort((first, second) => first.lengthM - second.lengthM)
+    .at(Math.floor((newOutages.length - 1) / 2))?.outage;
+  if (medianOutage === undefined) return null;
+
+  const toleranceM = Math.max(...nearbyOutages.map(({ test }) => getMatchToleranceM(test)));
+  const otherOutages = nearbyOutages.filter(({ test }) => test !== medianOutage.test);
+  const positions = resamplePath(medianOutage.path, getSpacingM(medianOutage));
+  const confirmations = positions.map((position) =>
+    otherOutages.some(({ path }) => projectOntoPath(position, path).distanceM <= toleranceM),
+  );
+  const path = positions.slice(confirmations.indexOf(true), confirmations.lastIndexOf(true) + 1);
+  const beforeMiddle = path[Math.floor((path.length - 1) / 2)];
+  const afterMiddle = path[Math.floor(path.length / 2)];
+  if (beforeMiddle === undefined || afterMiddle === undefined) return null;
+
+  return {
+    path,
+    middle: interpolateCoordinates(beforeMiddle, afterMiddle, 0.5),
+    toleranceM,
+    outages: new Set(takeFirstOfEachTrip([...newOutages, ...nearbyOutages])),
+  };
+}
+
+function containsPosition({ path, toleranceM }: OutageCluster, position: Coordinates): boolean {
+  return projectOntoPath(position, path).distanceM <= toleranceM;
+}
+
+/** Starts at the ground where most trips failed, and continues with the outages that remain. */
+export function clusterOutages(outages: readonly RecordedOutage[]): OutageCluster[] {
+  const tree = new RBush<SearchBox & { cluster: OutageCluster }>();
+  const clusteredOutages = new Set<RecordedOutage>();
+
+  function addCluster(cluster: OutageCluster): void {
+    const { middle, path, toleranceM } = cluster;
+    const existingCluster = tree
+      .search(createSearchBox(middle, middle, 0))
+      .find((entry) => containsPosition(entry.cluster, middle))?.cluster;
+    for (const outage of cluster.outages) {
+      clusteredOutages.add(outage);
+      existingCluster?.outages.add(outage);
+    }
+    if (existingCluster !== undefined) return;
+    const radiusM = calculatePathLengthM(path) / 2 + toleranceM;
+    tree.insert({ ...createSearchBox(middle, middle, radiusM), cluster });
+  }
+
+  for (const nearbyOutages of listSharedOutages(outages)) {
+    let cluster: OutageCluster | null;
+    do {
+      const newOutages = nearbyOutages.filter((outage) => !clusteredOutages.has(outage));
+      cluster = createCluster(takeFirstOfEachTrip(newOutages), nearbyOutages);
+      if (cluster !== null) addCluster(cluster);
+    } while (cluster !== null);
+  }
+  return tree.all().map(({ cluster }) => cluster);
+}

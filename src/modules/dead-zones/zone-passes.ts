@@ -1,0 +1,132 @@
+import RBush from 'rbush';
+
+import { calculateDistanceM } from '@/modules/location/distance';
+import {
+  calculatePathLengthM,
+  createSearchBox,
+  projectOntoEdge,
+  projectOntoPath,
+  type SearchBox,
+} from '@/modules/location/path-geometry';
+import { getMatchToleranceM } from '@/modules/location/route-matching';
+import type { Coordinates } from '@/modules/model/position';
+import type { RouteSurvey } from '@/modules/model/test-record';
+import type { Trip, TripPoint } from '@/modules/trips/trip-record';
+
+import type { OutageCluster, RecordedOutage } from './outage-clusters';
+
+/** A trip that only crosses a zone, or turns off or pauses at it, advances less along it. */
+const MIN_TRAVERSED_RATIO = 0.5;
+
+/** One traversal of a zone by a trip that was measuring. A round trip has two. */
+export type ZonePass = {
+  test: RouteSurvey;
+  timestamp: number;
+  /** Empty when the connection held. */
+  outages: RecordedOutage[];
+};
+
+type ClusterTree = RBush<SearchBox & { cluster: OutageCluster }>;
+
+/** Consecutive points of a trip in the surroundings of one cluster. */
+type Approach = { cluster: OutageCluster; points: TripPoint[] };
+
+function listApproaches(trip: Trip, tree: ClusterTree): Approach[] {
+  const toleranceM = getMatchToleranceM(trip.test);
+  const approaches: Approach[] = [];
+  const lastApproaches = new Map<OutageCluster, Approach>();
+  for (const path of trip.paths) {
+    path.forEach((to, index) => {
+      const from = path[index - 1] ?? to;
+      for (const { cluster } of tree.search(createSearchBox(from, to, toleranceM))) {
+        let approach = lastApproaches.get(cluster);
+        if (approach === undefined || approach.points.at(-1) !== from) {
+          approach = { cluster, points: [from] };
+          approaches.push(approach);
+          lastApproaches.set(cluster, approach);
+        }
+        approach.points.push(to);
+      }
+    });
+  }
+  return approaches;
+}
+
+function isTraversal({ cluster: { path, middle }, points }: Approach): boolean {
+  const start = path[0] ?? middle;
+  const end = path.at(-1) ?? middle;
+  const project = (position: Coordinates): Coordinates =>
+    projectOntoPath(position, points).coordinates;
+  const traversedM = calculateDistanceM(project(start), project(end));
+  return traversedM >= calculateDistanceM(start, end) * MIN_TRAVERSED_RATIO;
+}
+
+/** Returns the time of each visit to within `toleranceM` of the cluster's middle. */
+function listVisitTimestamps({ cluster, points }: Approach, toleranceM: number): number[] {
+  const timestamps: number[] = [];
+  let isVisiting = false;
+  points.forEach((to, index) => {
+    const from = points[index - 1] ?? to;
+    const nearest = projectOntoEdge(cluster.middle, from, to);
+    if (!isVisiting && calculateDistanceM(cluster.middle, nearest) <= toleranceM) {
+      const fraction = calculateDistanceM(from, nearest) / (calculateDistanceM(from, to) || 1);
+      timestamps.push(Math.round(from.timestamp + (to.timestamp - from.timestamp) * fraction));
+      isVisiting = true;
+    }
+    // The hysteresis keeps GPS noise at the tolerance from counting as another visit.
+    if (calculateDistanceM(cluster.middle, to) > 2 * toleranceM) isVisiting = false;
+  });
+  return timestamps;
+}
+
+/** Adds `outage` to the pass nearest in time. An outage is a pass even if its trip ended in it. */
+function addOutage(tripPasses: ZonePass[], outage: RecordedOutage): void {
+  const { test, startTimestamp, durationMs } = outage;
+  const getGapMs = ({ timestamp }: ZonePass): number =>
+    Math.abs(timestamp - startTimestamp - durationMs / 2);
+  const [nearestPass] = [...tripPasses].sort((first, second) => getGapMs(first) - getGapMs(second));
+  if (nearestPass) nearestPass.outages.push(outage);
+  else tripPasses.push({ test, timestamp: startTimestamp, outages: [outage] });
+}
+
+/** Returns the passes of each cluster, newest first. Reads each trip's route once. */
+export function findPasses(
+  clusters: readonly OutageCluster[],
+  trips: readonly Trip[],
+): Map<OutageCluster, ZonePass[]> {
+  const passesByCluster = new Map<OutageCluster, Map<RouteSurvey, ZonePass[]>>();
+
+  function getTripPasses(cluster: OutageCluster, test: RouteSurvey): ZonePass[] {
+    const passesByTest = passesByCluster.get(cluster) ?? new Map<RouteSurvey, ZonePass[]>();
+    const passes = passesByTest.get(test) ?? [];
+    passesByCluster.set(cluster, passesByTest.set(test, passes));
+    return passes;
+  }
+
+  const tree: ClusterTree = new RBush();
+  for (const cluster of clusters) {
+    const { middle, path, toleranceM } = cluster;
+    const radiusM = Math.max(calculatePathLengthM(path) / 2, toleranceM);
+    tree.insert({ ...createSearchBox(middle, middle, radiusM), cluster });
+  }
+
+  for (const trip of trips) {
+    const { test } = trip;
+    for (const approach of listApproaches(trip, tree).filter(isTraversal)) {
+      const toleranceM = Math.max(approach.cluster.toleranceM, getMatchToleranceM(test));
+      for (const timestamp of listVisitTimestamps(approach, toleranceM)) {
+        getTripPasses(approach.cluster, test).push({ test, timestamp, outages: [] });
+      }
+    }
+  }
+  for (const cluster of clusters) {
+    for (const outage of cluster.outages) addOutage(getTripPasses(cluster, outage.test), outage);
+  }
+
+  return new Map(
+    [...passesByCluster].map(([cluster, passesByTest]) => [
+      cluster,
+      [...passesByTest.values()].flat().sort((first, second) => second.timestamp - first.timestamp),
+    ]),
+  );
+}

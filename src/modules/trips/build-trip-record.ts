@@ -1,0 +1,136 @@
+import { listOutages, type Outage } from '@/modules/analysis/outages/outages';
+import { locateEvent } from '@/modules/location/located-events';
+import { simplifyPath } from '@/modules/location/path-geometry';
+import { getMatchToleranceM } from '@/modules/location/route-matching';
+import { buildTrack, type TrackPoint } from '@/modules/location/track';
+import { SAMPLE_INTERVAL_MS } from '@/modules/measurement/survey/survey-timing';
+import { mayUseCellularData, type NetworkType } from '@/modules/model/network';
+import { type Coordinates, hasCoordinates } from '@/modules/model/position';
+import { isGradableSample, type Sample } from '@/modules/model/survey-events';
+import { filterEvents, type TestEvent } from '@/modules/model/test-event';
+import type { RouteSurvey } from '@/modules/model/test-record';
+
+import {
+  TRIP_RECORD_VERSION,
+  type TripOutage,
+  type TripPoint,
+  type TripRecord,
+  type TripSection,
+} from './trip-record';
+
+const SIMPLIFICATION_TOLERANCE_M = 5;
+
+/** Six decimals of a degree are about 0.1 m. */
+const COORDINATE_SCALE = 1e6;
+
+/** `stepM` is the distance from the previous point of the same run. */
+type MeasuredPoint = Coordinates & { sample: Sample; stepM: number; isInOutage: boolean };
+
+type NetworkFilter = (event: { networkType: NetworkType }) => boolean;
+
+function roundCoordinates({ lat, lon }: Coordinates): Coordinates {
+  return {
+    lat: Math.round(lat * COORDINATE_SCALE) / COORDINATE_SCALE,
+    lon: Math.round(lon * COORDINATE_SCALE) / COORDINATE_SCALE,
+  };
+}
+
+/** Time without a network is cellular, except in a survey that used only Wi-Fi. */
+function createCellularFilter(samples: readonly Sample[]): NetworkFilter {
+  const networkTypes = samples.map(({ networkType }) => networkType);
+  const isWifiOnly = networkTypes.includes('wifi') && !networkTypes.some(mayUseCellularData);
+  return ({ networkType }) => !isWifiOnly && networkType !== 'wifi';
+}
+
+/** Splits `track` into the runs of consecutive points that have a position and a cellular result. */
+function listMeasuredRuns(
+  track: readonly TrackPoint[],
+  outages: readonly Outage[],
+  isCellular: NetworkFilter,
+): MeasuredPoint[][] {
+  const outageTimesMs = new Set(
+    outages.flatMap(({ samples }) => samples.map(({ elapsedMs }) => elapsedMs)),
+  );
+  const outageEndTimesMs = new Set(outages.map(({ samples }) => samples.at(-1)?.elapsedMs));
+  const runs: MeasuredPoint[][] = [];
+  let previousDistanceM: number | null = null;
+  let isOutageOpen = false;
+
+  for (const { sample, position } of track) {
+    // An outage continues across the samples of a speed test, which are not among its own.
+    const isInOutage: boolean = isOutageOpen || outageTimesMs.has(sample.elapsedMs);
+    isOutageOpen = isInOutage && !outageEndTimesMs.has(sample.elapsedMs);
+    const hasResult = isGradableSample(sample) || sample.latencyMs !== null;
+    if (position === null || !(isInOutage || (hasResult && isCellular(sample)))) {
+      previousDistanceM = null;
+      continue;
+    }
+    if (previousDistanceM === null || position.isStart) runs.push([]);
+    const stepM = position.distanceM - (previousDistanceM ?? position.distanceM);
+    const { lat, lon } = position.coordinates;
+    runs.at(-1)?.push({ lat, lon, sample, stepM, isInOutage });
+    previousDistanceM = position.distanceM;
+  }
+  return runs;
+}
+
+function listSections(run: readonly MeasuredPoint[], toleranceM: number): TripSection[] {
+  const sections: TripSection[] = [];
+  for (const point of run) {
+    const { sample, stepM, isInOutage } = point;
+    const isOffline = sample.networkType === 'none';
+    let section = sections.at(-1);
+    if (
+      section?.isInOutage !== isInOutage ||
+      section.isOffline !== isOffline ||
+      section.distanceM + stepM > 2 * toleranceM
+    ) {
+      const totals = { distanceM: 0, durationMs: 0, latenciesMs: [] };
+      section = { ...roundCoordinates(point), isInOutage, isOffline, ...totals };
+      sections.push(section);
+    }
+    section.distanceM = Math.round((section.distanceM + stepM) * 10) / 10;
+    section.durationMs += SAMPLE_INTERVAL_MS;
+    if (section.distanceM <= toleranceM) Object.assign(section, roundCoordinates(point));
+    if (isGradableSample(sample)) {
+      section.latenciesMs.push(sample.latencyMs === null ? null : Math.round(sample.latencyMs));
+    }
+  }
+  return sections;
+}
+
+function createPath(run: readonly MeasuredPoint[]): TripPoint[] {
+  return simplifyPath(run, SIMPLIFICATION_TOLERANCE_M).map((point) => ({
+    ...roundCoordinates(point),
+    timestamp: point.sample.timestamp,
+  }));
+}
+
+function createTripOutage(outage: Outage): TripOutage {
+  const { startTimestamp, startElapsedMs, durationMs, isPositionEstimated } = outage;
+  const path = simplifyPath(outage.path, SIMPLIFICATION_TOLERANCE_M).map(roundCoordinates);
+  return { startTimestamp, startElapsedMs, durationMs, path, isPositionEstimated };
+}
+
+export function buildTripRecord(test: RouteSurvey, events: readonly TestEvent[]): TripRecord {
+  const track = buildTrack(events);
+  const isCellular = createCellularFilter(filterEvents(events, 'sample'));
+  // Leaving a Wi-Fi network loses probes on it, and then one or two without a network.
+  const outages = listOutages(test, events).filter(
+    ({ samples }) => samples.filter(isCellular).length >= samples.length / 2,
+  );
+  const runs = listMeasuredRuns(track, outages, isCellular);
+
+  return {
+    version: TRIP_RECORD_VERSION,
+    paths: runs.map(createPath),
+    sections: runs.flatMap((run) => listSections(run, getMatchToleranceM(test))),
+    outages: outages.map(createTripOutage),
+    speedSamples: filterEvents(events, 'speedSample')
+      .filter(isCellular)
+      .flatMap((speedSample) => {
+        const position = locateEvent(track, speedSample);
+        return hasCoordinates(position) ? { ...speedSample, ...roundCoordinates(position) } : [];
+      }),
+  };
+}

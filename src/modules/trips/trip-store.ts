@@ -1,0 +1,118 @@
+import pLimit from 'p-limit';
+import { z } from 'zod';
+import { createStore, type StoreApi } from 'zustand/vanilla';
+
+import type { Clock } from '@/lib/utils/clock';
+import { waitForDelay } from '@/lib/utils/timeouts';
+import type { Logger } from '@/modules/device/logger';
+import { readEvents } from '@/modules/history/event-files';
+import { listFinishedTests } from '@/modules/history/finished-tests';
+import type { HistoryStore } from '@/modules/history/history-store';
+import { hasMissingEvents } from '@/modules/history/missing-events';
+import { getTripFilePath, listTripFileTestIds } from '@/modules/history/trip-files';
+import { isRouteSurvey, type RouteSurvey } from '@/modules/model/test-record';
+import type { FileStore } from '@/modules/storage/file-store';
+import { parseJson, serializeJson } from '@/modules/storage/json-codec';
+
+import { buildTripRecord } from './build-trip-record';
+import { type Trip, type TripRecord, tripRecordSchema } from './trip-record';
+
+/** After this much work, a load reports its progress and lets the screen render. */
+const TIME_SLICE_MS = 50;
+
+const tripFileSchema = z.compile(tripRecordSchema);
+
+/** By test ID. Null when the test's event file could not be read. */
+type TripRecords = ReadonlyMap<string, TripRecord | null>;
+
+type TripState = {
+  recordsById: TripRecords;
+  /**
+   * Loads every finished walk and drive, and resolves to `listTrips` of them. When `signal` aborts,
+   * it resolves to those loaded so far, and the next call continues from there. Never rejects.
+   */
+  loadTrips: (signal?: AbortSignal) => Promise<Trip[]>;
+};
+export type TripStore = StoreApi<TripState>;
+
+type TripDependencies = {
+  fileStore: FileStore;
+  clock: Clock;
+  logger: Logger;
+  historyStore: HistoryStore;
+};
+
+/** Returns the trips of `tests` that measured cellular at a known position, in the same order. */
+export function listTrips(tests: readonly RouteSurvey[], recordsById: TripRecords): Trip[] {
+  return tests.flatMap((test) => {
+    const record = recordsById.get(test.id);
+    return record && record.paths.length > 0 ? { ...record, test } : [];
+  });
+}
+
+export function createTripStore(dependencies: TripDependencies): TripStore {
+  const { fileStore, clock, logger, historyStore } = dependencies;
+  const runExclusively = pLimit(1);
+  const store = createStore<TripState>(() => ({
+    recordsById: new Map(),
+    loadTrips: (signal) => runExclusively(() => loadTrips(signal)),
+  }));
+
+  const isStored = (testId: string): boolean =>
+    historyStore.getState().testsById.get(testId)?.deleted === false;
+  const listTests = (): RouteSurvey[] =>
+    listFinishedTests(historyStore.getState().testsById).filter(isRouteSurvey);
+
+  function publishRecords(recordsById: TripRecords): void {
+    const current = store.getState().recordsById;
+    const entries = [...recordsById].filter(([testId]) => isStored(testId));
+    const isUnchanged =
+      entries.length === current.size &&
+      entries.every(([testId, record]) => current.get(testId) === record);
+    if (!isUnchanged) store.setState({ recordsById: new Map(entries) });
+  }
+
+  async function readCachedRecord(testId: string): Promise<TripRecord | null> {
+    const text = await fileStore.readText(getTripFilePath(testId)).catch(() => null);
+    return parseJson(text ?? '', tripFileSchema);
+  }
+
+  async function rebuildRecord(test: RouteSurvey): Promise<TripRecord | null> {
+    let record: TripRecord | null = null;
+    try {
+      const events = await readEvents(fileStore, test.id);
+      record = buildTripRecord(test, events);
+      // During the read, the test can have been deleted, or its missing events restored.
+      if (isStored(test.id) && !hasMissingEvents(test, events)) {
+        fileStore.writeText(getTripFilePath(test.id), serializeJson(record));
+      }
+    } catch (error) {
+      logger.logError(`Caching the trip record of testId=${test.id} failed`, error);
+    }
+    return record;
+  }
+
+  async function loadTrips(signal?: AbortSignal): Promise<Trip[]> {
+    const cachedTestIds = new Set(listTripFileTestIds(fileStore));
+    const recordsById = new Map(store.getState().recordsById);
+    let sliceStartMs = clock.getMonotonicTimeMs();
+
+    for (const test of listTests()) {
+      if (signal?.aborted) break;
+      const cachedRecord = cachedTestIds.has(test.id)
+        ? (recordsById.get(test.id) ?? (await readCachedRecord(test.id)))
+        : null;
+      recordsById.set(test.id, cachedRecord ?? (await rebuildRecord(test)));
+
+      if (clock.getMonotonicTimeMs() - sliceStartMs < TIME_SLICE_MS) continue;
+      publishRecords(recordsById);
+      await waitForDelay(clock, 0, signal);
+      sliceStartMs = clock.getMonotonicTimeMs();
+    }
+    publishRecords(recordsById);
+    return listTrips(listTests(), recordsById);
+  }
+
+  historyStore.subscribe(() => publishRecords(store.getState().recordsById));
+  return store;
+}

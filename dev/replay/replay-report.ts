@@ -1,9 +1,11 @@
 import { rankSpots } from '@/modules/analysis/assessment/spots';
 import { compareRuns, type ComparisonOutcome } from '@/modules/analysis/comparison/comparison';
 import { listOutages, type Outage, type OutageCause } from '@/modules/analysis/outages/outages';
+import { type DeadZone, findDeadZones } from '@/modules/dead-zones/dead-zones';
 import { convertToSeconds, roundDegrees, roundMeasurement } from '@/modules/export/export-fields';
 import type { SurveyRequest } from '@/modules/measurement/survey/survey-definitions';
-import type { SurveyType } from '@/modules/model/test-record';
+import { isRouteSurvey, type SurveyType } from '@/modules/model/test-record';
+import { buildTripRecord } from '@/modules/trips/build-trip-record';
 
 import { createReplayPhone, type RecordedSurvey } from './replay-phone';
 import type { Trace } from './trace';
@@ -17,12 +19,15 @@ type OutageReport = {
   cause: OutageCause;
 };
 type TestReport = { distanceM: number | null; outages: OutageReport[] };
+type DeadZoneReport = Pick<DeadZone, 'lat' | 'lon' | 'lengthM' | 'outageTripCount' | 'tripCount'>;
 type ReplayReport = {
   tests: TestReport[];
   /** The second of two traces against the first. */
   comparison?: ComparisonOutcome;
   /** The indices of room traces, best first. */
   ranking?: number[];
+  /** For routes, worst first. */
+  deadZones?: DeadZoneReport[];
 };
 
 /** A floor plan has points instead of a trace of probes. */
@@ -63,6 +68,16 @@ function createTestReport({ test, events }: RecordedSurvey): TestReport {
   };
 }
 
+function createDeadZoneReport(zone: DeadZone): DeadZoneReport {
+  return {
+    lat: roundDegrees(zone.lat),
+    lon: roundDegrees(zone.lon),
+    lengthM: Math.round(zone.lengthM),
+    outageTripCount: zone.outageTripCount,
+    tripCount: zone.tripCount,
+  };
+}
+
 /** Records each trace in turn on one phone, and reports the app's own analysis of what it stored. */
 export async function replayTraces(
   type: TraceSurveyType,
@@ -82,5 +97,9 @@ export async function replayTraces(
     const tests = surveys.map(({ test }) => test);
     report.ranking = rankSpots(tests).map(({ test }) => tests.indexOf(test));
   }
+  const trips = surveys.flatMap(({ test, events }) =>
+    isRouteSurvey(test) ? { ...buildTripRecord(test, events), test } : [],
+  );
+  if (trips.length > 0) report.deadZones = findDeadZones(trips).zones.map(createDeadZoneReport);
   return report;
 }

@@ -39,7 +39,7 @@ function buildFinishedTest(
     startedAt,
     endedAt,
     updatedAt: endedAt,
-    carrierOrSsid: NETWORK_STATES[fields.networkType].carrierOrSsid,
+    carrierOrSsid: fields.carrierOrSsid ?? NETWORK_STATES[fields.networkType].carrierOrSsid,
     bytesUsed,
     cellularBytesUsed: fields.networkType === 'cellular' ? bytesUsed : 0,
   });
@@ -78,6 +78,7 @@ function recordSurvey(scenario: SurveyScenario, recording: Recording): RecordedT
     {
       name,
       networkType,
+      carrierOrSsid: scenario.carrier,
       ...accumulator.createResults(run),
       bytesUsed: (estimateBytesPerHour(driveMode ?? 'quality') * durationS) / 3600,
     },

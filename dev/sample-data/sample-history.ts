@@ -4,6 +4,7 @@ import { replaceEventFile } from '@/modules/history/event-files';
 import type { HistoryStore } from '@/modules/history/history-store';
 import type { FileStore } from '@/modules/storage/file-store';
 
+import { COMMUTE_IDS, COMMUTE_SCENARIOS } from './commute-scenarios';
 import { type RecordedTest, recordTest } from './recorded-tests';
 import { SPEED_SCENARIOS } from './speed-scenarios';
 import { createLongDriveScenario, SURVEY_SCENARIOS } from './survey-scenarios';
@@ -12,10 +13,12 @@ const HOUR_MS = 3_600_000;
 const LAST_SCHEDULED_HOUR = 19;
 const LARGE_HISTORY_INTERVAL_MS = 3.1 * HOUR_MS;
 
-const SCENARIOS = { ...SPEED_SCENARIOS, ...SURVEY_SCENARIOS };
+const SCENARIOS = { ...SPEED_SCENARIOS, ...SURVEY_SCENARIOS, ...COMMUTE_SCENARIOS };
 export type SampleTestId = keyof typeof SCENARIOS;
 
-const SCHEDULE: [id: SampleTestId, daysAgo: number, hour: number, minute: number][] = [
+type ScheduleEntry = [id: SampleTestId, daysAgo: number, hour: number, minute: number];
+
+const SCHEDULE: ScheduleEntry[] = [
   ['speed-wifi', 0, 18, 42],
   ['kitchen', 0, 18, 30],
   ['drive-quality', 0, 8, 5],
@@ -37,9 +40,10 @@ const SCHEDULE: [id: SampleTestId, daysAgo: number, hour: number, minute: number
   ['canal-walk-earlier', 8, 17, 20],
   ['living-room-earlier', 9, 21, 9],
   ['speed-wifi-earlier', 9, 21, 2],
+  ...COMMUTE_IDS.map((id, index): ScheduleEntry => [id, 10 + index, 8, 3 * index]),
 ];
 
-/** Ten days of tests of every type, drive mode and status, newest first. */
+/** Twenty days of tests of every type, drive mode and status, newest first. */
 export function createSampleHistory(nowMs: number): RecordedTest[] {
   const startOfToday = dayjs(nowMs).startOf('day');
   // Early in the day, today's schedule is compressed so that no test starts in the future.

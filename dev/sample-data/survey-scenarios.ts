@@ -18,6 +18,8 @@ export type SurveyScenario = {
   name: string | null;
   driveMode?: DriveMode;
   networkType: NetworkType;
+  /** Replaces the name of the network's stand-in. */
+  carrier?: string;
   durationS: number;
   baseLatencyMs: number;
   /** Surveys of one type with the same seed follow the same streets. Null has no positions. */

@@ -23,7 +23,9 @@ describe('replayTraces', () => {
     expect(await replayTraces('drive', [createTunnelTrace(), createTunnelTrace()])).toEqual({
       tests: [expectedReport, expectedReport],
       comparison: 'same',
-      deadZones: [{ lat: expect.closeTo(50.005, 4), lon: 8, lengthM: 223, outageTripCount: 2, tripCount: 2 }],
+      deadZones: [
+        { lat: expect.closeTo(50.005, 4), lon: 8, lengthM: 223, outageTripCount: 2, tripCount: 2 },
+      ],
     });
   });
 

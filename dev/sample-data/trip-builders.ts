@@ -42,34 +42,45 @@ export function recordTrip(
   dayIndex: number,
 ): { test: RouteSurvey; events: TestEvent[] } {
   const { speedMps = 15, carrier = 'Example Mobile' } = options;
-  const corners = options.corners ?? [[0, 0], [0, 5000]];
+  const corners = options.corners ?? [
+    [0, 0],
+    [0, 5000],
+  ];
   const startedAt = START_TIMESTAMP + dayIndex * DAY_MS;
   const events: TestEvent[] = [];
   let probeCount = 0;
 
-  listPositions(corners, (speedMps * SAMPLE_INTERVAL_MS) / 1000).forEach(([eastM, northM], index) => {
-    const isWithin = (ranges: RoadRange[] = []): boolean =>
-      ranges.some(([startM, endM]) => northM >= startM && northM < endM);
-    const time = {
-      timestamp: startedAt + index * SAMPLE_INTERVAL_MS,
-      elapsedMs: probeCount * SAMPLE_INTERVAL_MS,
-    };
-    const wasPaused = events.at(-1)?.kind === 'pause';
-    if (isWithin(options.pausedRanges)) {
-      if (!wasPaused) events.push({ kind: 'pause', ...time, reason: 'user' });
-      return;
-    }
-    if (wasPaused) events.push({ kind: 'resume', ...time });
-    probeCount += 1;
-    events.push(
-      buildSample({
-        ...time,
-        ...(isWithin(options.noFixRanges) ? UNKNOWN_POSITION : convertToCoordinates({ eastM, northM })),
-        networkType: isWithin(options.wifiRanges) ? 'wifi' : 'cellular',
-        ...(isWithin(options.outages) && { latencyMs: null, lost: true, probeFailure: 'timeout' }),
-      }),
-    );
-  });
+  listPositions(corners, (speedMps * SAMPLE_INTERVAL_MS) / 1000).forEach(
+    ([eastM, northM], index) => {
+      const isWithin = (ranges: RoadRange[] = []): boolean =>
+        ranges.some(([startM, endM]) => northM >= startM && northM < endM);
+      const time = {
+        timestamp: startedAt + index * SAMPLE_INTERVAL_MS,
+        elapsedMs: probeCount * SAMPLE_INTERVAL_MS,
+      };
+      const wasPaused = events.at(-1)?.kind === 'pause';
+      if (isWithin(options.pausedRanges)) {
+        if (!wasPaused) events.push({ kind: 'pause', ...time, reason: 'user' });
+        return;
+      }
+      if (wasPaused) events.push({ kind: 'resume', ...time });
+      probeCount += 1;
+      events.push(
+        buildSample({
+          ...time,
+          ...(isWithin(options.noFixRanges)
+            ? UNKNOWN_POSITION
+            : convertToCoordinates({ eastM, northM })),
+          networkType: isWithin(options.wifiRanges) ? 'wifi' : 'cellular',
+          ...(isWithin(options.outages) && {
+            latencyMs: null,
+            lost: true,
+            probeFailure: 'timeout',
+          }),
+        }),
+      );
+    },
+  );
 
   const test = buildTest({
     type: 'drive',

@@ -22,6 +22,7 @@ import { createSiteStore, type SiteStore } from '@/modules/sites/site-store';
 import { createSiteCollection } from '@/modules/sync/site-collection';
 import { createSyncStore, type SyncStore } from '@/modules/sync/sync-store';
 import { createTestCollection } from '@/modules/sync/test-collection';
+import { createTripStore, type TripStore } from '@/modules/trips/trip-store';
 
 import type { Services } from './services';
 
@@ -33,6 +34,7 @@ export type Stores = {
   speedTestStore: SpeedTestStore;
   surveyStore: SurveyStore;
   roomResultStore: RoomResultStore;
+  tripStore: TripStore;
   serverProber: ServerProber;
   accountStore: AccountStore;
   accountDeletionStore: AccountDeletionStore;
@@ -67,6 +69,7 @@ export function createStores(services: Services): Stores {
     siteStore: createSiteStore({ ...dependencies, accountStore }),
     speedTestStore: createSpeedTestStore({ ...dependencies, accountStore }),
     roomResultStore: createRoomResultStore({ ...dependencies, surveyStore }),
+    tripStore: createTripStore(dependencies),
     serverProber: createServerProber(dependencies),
     syncStore,
     accountDeletionStore: createAccountDeletionStore({ ...syncDependencies, syncStore }),

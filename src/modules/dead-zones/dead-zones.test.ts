@@ -88,7 +88,10 @@ describe('findDeadZones', () => {
 function plantZones(seed: number) {
   const getRandom = createSeededRandom(seed);
   const drawBetween = (min: number, max: number) => min + (max - min) * getRandom();
-  const slotsM = shuffle(Array.from({ length: 13 }, (_, index) => 600 + index * 900), getRandom);
+  const slotsM = shuffle(
+    Array.from({ length: 13 }, (_, index) => 600 + index * 900),
+    getRandom,
+  );
   const tripIndices = Array.from({ length: 10 }, (_, index) => index);
   const zones = [9, 5, 2].map((outageTripCount, index) => ({
     middleM: slotsM[index],
@@ -137,8 +140,11 @@ describe.each(SEEDS)('zones planted with seed %i', (seed) => {
     const failedTrip = buildTrip({ ...planted.trips[0], outages: [[100, 11_900]] }, 0);
     const { zones } = findDeadZones([failedTrip, ...trips.slice(1)]);
     const counts = planted.zones.map(
-      ({ middleM }) => zones.find((zone) => Math.abs(getNorthM(zone) - middleM) < 100)?.outageTripCount,
+      ({ middleM }) =>
+        zones.find((zone) => Math.abs(getNorthM(zone) - middleM) < 100)?.outageTripCount,
     );
-    expect(counts).toEqual(planted.zones.map(({ tripIndices }) => new Set([0, ...tripIndices]).size));
+    expect(counts).toEqual(
+      planted.zones.map(({ tripIndices }) => new Set([0, ...tripIndices]).size),
+    );
   });
 });

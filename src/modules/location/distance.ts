@@ -2,6 +2,7 @@ import type { Coordinates } from '@/modules/model/position';
 
 const EARTH_RADIUS_M = 6_378_137;
 const RADIANS_PER_DEGREE = Math.PI / 180;
+export const METRES_PER_DEGREE_LAT = EARTH_RADIUS_M * RADIANS_PER_DEGREE;
 
 /**
  * The haversine formula. It runs for every sample of a route, and geolib's `getDistance`, which

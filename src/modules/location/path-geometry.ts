@@ -2,9 +2,12 @@ import simplify from 'simplify-js';
 
 import type { Coordinates } from '@/modules/model/position';
 
-import { calculateDistanceM, interpolateCoordinates, wrapLongitude } from './distance';
-
-const METRES_PER_DEGREE_LAT = 111_320;
+import {
+  calculateDistanceM,
+  interpolateCoordinates,
+  wrapLongitude,
+  METRES_PER_DEGREE_LAT,
+} from './distance';
 
 /** In degrees, with the field names of RBush. */
 export type SearchBox = { minX: number; minY: number; maxX: number; maxY: number };

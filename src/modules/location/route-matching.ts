@@ -1,7 +1,7 @@
 import type { Coordinates } from '@/modules/model/position';
 import type { RouteSurvey } from '@/modules/model/test-record';
 
-import { calculateDistanceM, interpolateCoordinates } from './distance';
+import { calculateDistanceM, interpolateCoordinates, METRES_PER_DEGREE_LAT } from './distance';
 import type { TrackPoint } from './track';
 
 const WALK_TOLERANCE_M = 30;
@@ -12,8 +12,6 @@ const MAX_WALKING_SPEED_MPS = 3;
 
 /** Waypoints are about this many times closer to each other than the tolerance. */
 export const WAYPOINTS_PER_TOLERANCE = 4;
-
-const METRES_PER_DEGREE_LAT = 111_319.49;
 
 /** Exceeds the number of buckets around the equator at any tolerance from 10 m. */
 const BUCKETS_PER_ROW = 2 ** 22;

@@ -108,7 +108,10 @@ describe('a cached trip', () => {
 
   it.each([
     ['tombstone', (fileStore) => appendToIndex(fileStore, [tombstone])],
-    ['marker', (fileStore) => writeMarker(fileStore, { testId: 'trip-0', scope: 'thisPhone', deletedAt: 1 })],
+    [
+      'marker',
+      (fileStore) => writeMarker(fileStore, { testId: 'trip-0', scope: 'thisPhone', deletedAt: 1 }),
+    ],
   ])('is deleted at launch after a crash left only a %s', async (_, startDeletion) => {
     const { fileStore } = await launchWithCache();
     startDeletion(fileStore);

@@ -15,6 +15,8 @@ const REQUIRED_RELEASE_VARIABLES = [
 
 /** Declared by Expo's template or by a library, for features that Wayping does not use. */
 const UNUSED_ANDROID_PERMISSIONS = [
+  // Prebuild applies expo-brightness's plugin unasked. The app's own brightness needs no permission.
+  'android.permission.WRITE_SETTINGS',
   'android.permission.CHANGE_NETWORK_STATE',
   'android.permission.CHANGE_WIFI_MULTICAST_STATE',
   'android.permission.READ_EXTERNAL_STORAGE',

@@ -21,6 +21,12 @@ import { createFakeGatewayLocator, type FakeGatewayLocator } from './fake-gatewa
 import { createFakeLocationProvider, type FakeLocationProvider } from './fake-location-provider';
 import { createFakeLogger, type FakeLogger } from './fake-logger';
 import { createFakeNetworkMonitor, type FakeNetworkMonitor } from './fake-network-monitor';
+import {
+  createFakeBattery,
+  createFakeScreenDimmer,
+  type FakeBattery,
+  type FakeScreenDimmer,
+} from './fake-power';
 import { createFakeProbeClient, type FakeProbeClient } from './fake-probe-client';
 import { createFakeServerDirectory } from './fake-server-directory';
 import { createFakeSockets, type FakeSockets } from './fake-sockets';
@@ -38,6 +44,8 @@ export type FakeServices = Services & {
   gatewayLocator: FakeGatewayLocator;
   visibilityMonitor: StoreApi<AppVisibility>;
   keepAwake: FakeKeepAwake;
+  screenDimmer: FakeScreenDimmer;
+  battery: FakeBattery;
   haptics: FakeHaptics;
   linkOpener: FakeLinkOpener;
   locationProvider: FakeLocationProvider;
@@ -64,6 +72,8 @@ export function createFakeServices(): FakeServices {
     serverDirectory: createFakeServerDirectory(),
     visibilityMonitor: createStore<AppVisibility>(() => 'foreground'),
     keepAwake: createFakeKeepAwake(),
+    screenDimmer: createFakeScreenDimmer(),
+    battery: createFakeBattery(),
     haptics: createFakeHaptics(),
     clipboard: createFakeClipboard(),
     linkOpener: createFakeLinkOpener(),

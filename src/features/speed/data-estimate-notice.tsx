@@ -12,16 +12,13 @@ import {
   estimateTransferMs,
   getFixedRateMbps,
 } from '@/modules/measurement/speed-test/speed-test-estimate';
-import {
-  ASSUMED_SPEEDS,
-  findLastCellularSpeeds,
-} from '@/modules/measurement/survey/drive/data-estimate';
+import { ASSUMED_SPEEDS, findLastSpeeds } from '@/modules/measurement/survey/drive/data-estimate';
 import type { SpeedTestOptions } from '@/modules/model/speed-result';
 
 /** The cellular data that a test with `options` is expected to use. */
 export function DataEstimateNotice({ options }: { options: SpeedTestOptions }): ReactElement {
   const { formatBytes, formatDuration, formatNominalSpeed } = useFormatters();
-  const measuredSpeeds = findLastCellularSpeeds(useFinishedTests());
+  const measuredSpeeds = findLastSpeeds(useFinishedTests(), 'cellular');
   const { server } = useSelectedServer();
   const [probedServer] = useServerProbes(useIsFocused() ? [server] : []);
   const rttMs = probedServer?.probe?.latencyMs ?? 0;

@@ -6,6 +6,7 @@ import * as SplashScreen from 'expo-splash-screen';
 import { systemClock } from '@/lib/utils/clock';
 import type { Services } from '@/modules/app/services';
 
+import { deviceBattery } from './battery';
 import {
   deviceClipboard,
   deviceHaptics,
@@ -19,6 +20,7 @@ import { deviceGatewayLocator } from './gateway-locator';
 import { deviceLocationProvider } from './location-provider';
 import { deviceLogger } from './logger';
 import { createDeviceNetworkMonitor } from './network-monitor';
+import { createDeviceScreenDimmer } from './screen-dimmer';
 import { createDeviceSockets } from './sockets';
 import { deviceViewCapturer } from './view-capturer';
 
@@ -46,6 +48,8 @@ export function createDeviceServices(): DeviceServices {
     gatewayLocator: deviceGatewayLocator,
     visibilityMonitor: createDeviceVisibilityMonitor(),
     keepAwake: deviceKeepAwake,
+    screenDimmer: createDeviceScreenDimmer(deviceLogger),
+    battery: deviceBattery,
     haptics: deviceHaptics,
     clipboard: deviceClipboard,
     linkOpener: deviceLinkOpener,

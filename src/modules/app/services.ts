@@ -18,6 +18,7 @@ import type {
 import type { FileSharer } from '@/modules/device/file-sharer';
 import type { LocationProvider } from '@/modules/device/location-provider';
 import type { Logger } from '@/modules/device/logger';
+import type { Battery, ScreenDimmer } from '@/modules/device/power';
 import type { VideoPlayer } from '@/modules/device/video-player';
 import type { ProbeClient } from '@/modules/network/probe/probe';
 import type { Sockets } from '@/modules/network/sockets/sockets';
@@ -41,6 +42,8 @@ export type Services = {
   serverDirectory: ServerDirectory;
   visibilityMonitor: VisibilityMonitor;
   keepAwake: KeepAwake;
+  screenDimmer: ScreenDimmer;
+  battery: Battery;
   haptics: Haptics;
   clipboard: Clipboard;
   linkOpener: LinkOpener;

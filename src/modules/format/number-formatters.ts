@@ -19,6 +19,8 @@ export type NumberFormatters = {
   formatDistance: (distanceM: number | null) => Quantity;
   formatBytes: (byteCount: number) => Quantity;
   formatPercent: (ratio: number | null) => string;
+  /** "98.3%" or "99.99%". It rounds down, so only a ratio of 1 reads 100%. */
+  formatAvailability: (ratio: number | null) => Quantity;
   /** For `ratios` that sum to 1. The percentages sum to 100%, and only an exact 0 reads as zero. */
   formatShares: (ratios: readonly number[]) => string[];
 };
@@ -124,6 +126,14 @@ export function createNumberFormatters(locale: Locale, units: SpeedUnits): Numbe
     },
 
     // Rounding must not hide a short outage, so only an exact 0 or 1 reads "0%" or "100%".
+    formatAvailability: (ratio) => {
+      if (ratio === null) return NOT_MEASURED;
+      const digitCount = ratio > 0.999 ? 2 : 1;
+      const percent = Math.floor(ratio * 10 ** (digitCount + 2) + 1e-9) / 10 ** digitCount;
+      const value = formatFixed(percent, Number.isInteger(ratio) ? 0 : digitCount);
+      return { value, unit: '%', text: `${value}%` };
+    },
+
     formatPercent: (ratio) => {
       if (ratio === null) return NOT_MEASURED.text;
       if (ratio > 0 && ratio < 0.0005) return `<${formatFixed(0.1, 1)}%`;

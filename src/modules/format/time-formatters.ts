@@ -5,6 +5,8 @@ import type { Locale } from '@/modules/device/device-state';
 export type TimeFormatters = {
   /** "18:42" or "6:42 PM". */
   formatTime: (timestamp: number) => string;
+  /** "18:42:07" or "6:42:07 PM". */
+  formatTimeWithSeconds: (timestamp: number) => string;
   /** "Today", "Yesterday" or the date. */
   formatDay: (timestamp: number, nowMs: number) => string;
   /** "8 Jan". */
@@ -32,10 +34,15 @@ function padTwoDigits(value: number): string {
 }
 
 export function createTimeFormatters({ languageTag, uses24HourClock }: Locale): TimeFormatters {
-  const timeFormat = new Intl.DateTimeFormat(languageTag, {
+  const timeOptions: Intl.DateTimeFormatOptions = {
     hour: uses24HourClock ? '2-digit' : 'numeric',
     minute: '2-digit',
     hourCycle: uses24HourClock ? 'h23' : 'h12',
+  };
+  const timeFormat = new Intl.DateTimeFormat(languageTag, timeOptions);
+  const timeWithSecondsFormat = new Intl.DateTimeFormat(languageTag, {
+    ...timeOptions,
+    second: '2-digit',
   });
   const dateFormat = new Intl.DateTimeFormat(languageTag, {
     day: 'numeric',
@@ -47,6 +54,8 @@ export function createTimeFormatters({ languageTag, uses24HourClock }: Locale): 
 
   return {
     formatTime: (timestamp) => timeFormat.format(timestamp),
+
+    formatTimeWithSeconds: (timestamp) => timeWithSecondsFormat.format(timestamp),
 
     formatShortDate: (timestamp) => shortDateFormat.format(timestamp),
 

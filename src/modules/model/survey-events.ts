@@ -36,8 +36,10 @@ export const sampleSchema = positionedEventSchema.extend({
   networkType: networkTypeSchema,
   /** Whether the app's own speed test was loading the link. */
   isTransferActive: z.boolean(),
-  /** Measured only by room surveys on Wi-Fi. */
+  /** Measured only by room surveys and monitors, on Wi-Fi. */
   routerRttMs: z.number().nullable(),
+  /** Whether a monitor's second region replied during a `serviceError`, so the link was online. */
+  hasBackupReply: z.boolean().optional(),
 });
 export type Sample = z.infer<typeof sampleSchema>;
 

@@ -8,6 +8,7 @@ import { describeIncompleteSpeedSamples } from '@/components/domain/analysis/spe
 import { METRIC_EXPLANATIONS } from '@/components/domain/metric-explanations';
 import { FAILURE_PRESENTATIONS } from '@/components/domain/speed-result/failure-presentation';
 import { getStallCountLabel } from '@/components/domain/stall-count-label';
+import type { LoadedTest } from '@/components/domain/test-loader';
 import { Card } from '@/components/ui/card';
 import { IconTile } from '@/components/ui/icon-tile';
 import { ListRow } from '@/components/ui/list-row';
@@ -21,6 +22,7 @@ import { useFormatters } from '@/hooks/app-context';
 import { hasCoordinates, type Position } from '@/modules/model/position';
 import type { SpeedSample } from '@/modules/model/survey-events';
 import { filterEvents } from '@/modules/model/test-event';
+import type { SurveyTest } from '@/modules/model/test-record';
 
 import type { RouteSectionProps } from './route-detail';
 
@@ -76,7 +78,14 @@ function SpeedSampleRow({
   );
 }
 
-export function SpeedSampleSection({ test, events, onShowOnMap }: RouteSectionProps): ReactElement {
+type SpeedSampleSectionProps = LoadedTest<SurveyTest> &
+  Partial<Pick<RouteSectionProps, 'onShowOnMap'>>;
+
+export function SpeedSampleSection({
+  test,
+  events,
+  onShowOnMap,
+}: SpeedSampleSectionProps): ReactElement {
   const formatters = useFormatters();
   const { formatSpeed, formatInteger } = formatters;
   const { medianDownMbps, medianUpMbps, isDownLowerBound, isUpLowerBound } = test.surveySummary;
@@ -114,7 +123,7 @@ export function SpeedSampleSection({ test, events, onShowOnMap }: RouteSectionPr
             <SpeedSampleRow
               key={sample.elapsedMs}
               sample={sample}
-              onPress={createPressHandler(sample, onShowOnMap)}
+              onPress={onShowOnMap && createPressHandler(sample, onShowOnMap)}
             />
           )}
         />

@@ -5,7 +5,6 @@ import { Button } from '@/components/ui/button';
 import { ListCard } from '@/components/ui/card';
 import { Dialog } from '@/components/ui/dialog';
 import { Section } from '@/components/ui/section';
-import { SegmentedControl } from '@/components/ui/segmented-control';
 import { SwitchRow } from '@/components/ui/switch-row';
 import { useFormatters } from '@/hooks/app-context';
 import { useFinishedTests } from '@/hooks/use-finished-tests';
@@ -15,41 +14,15 @@ import { useSetting } from '@/hooks/use-setting';
 import {
   ASSUMED_SPEEDS,
   estimateBytesPerHour,
-  findLastCellularSpeeds,
+  findLastSpeeds,
 } from '@/modules/measurement/survey/drive/data-estimate';
 import { describeServer } from '@/modules/servers/server-address';
 
+import { CellularLimitSection } from './cellular-limit-section';
 import { DataEstimateCard } from './data-estimate-card';
 import { DriveModePicker } from './drive-mode-picker';
 import { SetupFrame } from './setup-frame';
 import { useSurveyStart } from './use-survey-start';
-
-const LIMIT_TITLE = 'Cellular data limit';
-const LIMITS_BYTES = [500_000_000, 2_000_000_000, 5_000_000_000, null];
-
-function CellularLimitSection(): ReactElement {
-  const { formatBytes } = useFormatters();
-  const [limitBytes, setLimitBytes] = useSetting('cellularLimitBytes');
-  const options = LIMITS_BYTES.map((value) => ({
-    value,
-    label: value === null ? 'Off' : formatBytes(value).text,
-  }));
-  const footnote =
-    limitBytes === null
-      ? 'The drive uses cellular data until you stop it.'
-      : 'At the limit, the drive carries on with quality only. Wi-Fi doesn’t count.';
-
-  return (
-    <Section title={LIMIT_TITLE} footnote={footnote}>
-      <SegmentedControl
-        label={LIMIT_TITLE}
-        options={options}
-        selectedValue={limitBytes}
-        onChange={setLimitBytes}
-      />
-    </Section>
-  );
-}
 
 export function DriveSetup(): ReactElement {
   const { formatBytes, formatDuration } = useFormatters();
@@ -61,7 +34,7 @@ export function DriveSetup(): ReactElement {
   const [shouldSpeakAlerts, setShouldSpeakAlerts] = useSetting('shouldSpeakAlerts');
   const [isConfirming, setIsConfirming] = useState(false);
 
-  const measuredSpeeds = findLastCellularSpeeds(useFinishedTests());
+  const measuredSpeeds = findLastSpeeds(useFinishedTests(), 'cellular');
   const bytesPerHour = estimateBytesPerHour(driveMode, measuredSpeeds ?? ASSUMED_SPEEDS);
   const hasTransfers = driveMode !== 'quality';
   const limitText =
@@ -100,7 +73,7 @@ export function DriveSetup(): ReactElement {
       {driveMode === 'speed30' && (
         <ServerCard server={server} description={describeServer(server)} />
       )}
-      {hasTransfers && <CellularLimitSection />}
+      {hasTransfers && <CellularLimitSection surveyName="drive" />}
       <Section
         title="While you drive"
         footnote="Mount your phone and start before you set off. Leaving Wayping or locking the phone pauses the survey."

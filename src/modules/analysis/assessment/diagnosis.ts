@@ -2,7 +2,7 @@ import { gradeLatency } from '@/modules/grading/grade';
 import type { RoomSurvey } from '@/modules/model/test-record';
 
 /** Half of the latency threshold for `good`. A normal router RTT is a few milliseconds. */
-const SLOW_ROUTER_MIN_RTT_MS = 30;
+export const SLOW_ROUTER_MIN_RTT_MS = 30;
 
 /** A router RTT this far above the total RTT measures the router's load, not the Wi-Fi link. */
 const MAX_PLAUSIBLE_ROUTER_RATIO = 2;

@@ -1,23 +1,28 @@
 import type { GradedSurvey } from '@/modules/grading/grade-window';
-import type { TestEvent } from '@/modules/model/test-event';
+import type { OutageCause } from '@/modules/model/monitor-summary';
+import { filterEvents, type TestEvent } from '@/modules/model/test-event';
 import { isRouteSurvey, type Test } from '@/modules/model/test-record';
 
 import { type DegradedSegment, findDegradedSegments } from './degraded-segments';
-
-/** `captivePortal`: a response came from a host other than the probe service. */
-export type OutageCause = 'captivePortal' | 'unknown';
+import { findOutageCause } from './outage-cause';
 
 export type Outage = DegradedSegment & { cause: OutageCause };
 
-function findCause({ samples }: DegradedSegment): OutageCause {
-  const hasPortalResponse = samples.some(
-    ({ probeFailure }) => probeFailure === 'unexpectedResponse',
-  );
-  return hasPortalResponse ? 'captivePortal' : 'unknown';
-}
-
-/** Returns each period of a survey without any reply, or off a room's Wi-Fi, oldest first. */
+/** Returns each period of a survey without any reply, or off the Wi-Fi that it tests, oldest first. */
 export function listOutages(survey: GradedSurvey, events: readonly TestEvent[]): Outage[] {
+  const samples = filterEvents(events, 'sample');
+  const indexesByElapsedMs = new Map(samples.map(({ elapsedMs }, index) => [elapsedMs, index]));
+
+  function findCause(segment: DegradedSegment): OutageCause {
+    const indexes = segment.samples.flatMap(
+      ({ elapsedMs }) => indexesByElapsedMs.get(elapsedMs) ?? [],
+    );
+    return findOutageCause(survey, samples, {
+      firstIndex: indexes[0] ?? 0,
+      lastIndex: indexes.at(-1) ?? 0,
+    });
+  }
+
   return findDegradedSegments(survey, events)
     .filter(({ kind }) => kind === 'outage')
     .map((segment) => ({ ...segment, cause: findCause(segment) }));

@@ -35,7 +35,8 @@ export async function startMeasurement(
   startInterval(clock, TIME_UPDATE_INTERVAL_MS, signal, () => {
     const elapsedMs = getElapsedMs();
     updateRun({ elapsedMs, isWaitingForGps: needsLocation && !hasCoordinates(getPosition()) });
-    if (elapsedMs >= maxDurationMs) context.onTimeLimit();
+    if (elapsedMs >= maxDurationMs)
+      context.requestFinish(definition.timeLimitReason ?? 'timeLimit');
   });
   definition.startMeasuring(dependencies, {
     ...context,

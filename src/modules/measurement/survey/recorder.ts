@@ -9,7 +9,7 @@ import { createRunLog } from './run-log';
 import type { RunSnapshot } from './run-snapshots';
 import { createRunWriter, type RunWriterDependencies } from './run-writer';
 import { SURVEY_DEFINITIONS, type SurveyRun } from './survey-definitions';
-import type { BaseRun, SurveyStore } from './survey-state';
+import type { BaseRun, FinishReason, SurveyStore } from './survey-state';
 
 /** The live values of a run that is not measuring. */
 const IDLE_READINGS = {
@@ -24,7 +24,7 @@ const IDLE_READINGS = {
 
 export type RecorderDependencies = RunDependencies & RunWriterDependencies;
 
-type RecorderOptions = { surveyStore: SurveyStore; onTimeLimit: () => void };
+type RecorderOptions = { surveyStore: SurveyStore; requestFinish: (reason: FinishReason) => void };
 
 /** The life cycle of one run. `startRun` and `finishRun` return false when their write fails. */
 export type Recorder = {
@@ -40,7 +40,7 @@ export type Recorder = {
 export function createRecorder(
   dependencies: RecorderDependencies,
   snapshot: RunSnapshot,
-  { surveyStore, onTimeLimit }: RecorderOptions,
+  { surveyStore, requestFinish }: RecorderOptions,
 ): Recorder {
   const { clock, networkMonitor } = dependencies;
   const { request } = snapshot.checkpoint;
@@ -133,7 +133,7 @@ export function createRecorder(
       survey,
       signal: measurementController.signal,
       recordEvent,
-      onTimeLimit,
+      requestFinish,
       countBytes,
     });
   }

@@ -7,12 +7,14 @@ import type { RouterTimerDependencies } from '@/modules/network/router/router-ti
 
 import type { DriveTransferDependencies } from './drive/drive-transfers';
 import type { PointControlDependencies } from './floor-plan/point-controls';
+import type { BatteryGuardDependencies } from './monitor/battery-guard';
 import type { RunProber, RunProberDependencies } from './run-prober';
-import type { BaseRun } from './survey-state';
+import type { BaseRun, FinishReason } from './survey-state';
 
 export type RunDependencies = LocationDependencies &
   RunProberDependencies &
   RouterTimerDependencies &
+  BatteryGuardDependencies &
   PointControlDependencies &
   DriveTransferDependencies & { speech: Speech };
 
@@ -31,7 +33,8 @@ export type RunContext<Run = BaseRun> = RunAccess<Run> & {
   signal: AbortSignal;
   recordEvent: (event: SurveyEvent) => void;
   countBytes: (byteCount: number) => void;
-  onTimeLimit: () => void;
+  /** Finishes and saves the run. */
+  requestFinish: (reason: FinishReason) => void;
 };
 
 export type EventTime = Pick<SurveyEvent, 'timestamp' | 'elapsedMs'>;

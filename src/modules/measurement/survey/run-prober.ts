@@ -1,4 +1,5 @@
 import type { NetworkMonitor } from '@/modules/device/device-state';
+import type { Sample } from '@/modules/model/survey-events';
 import {
   createFailedResult,
   type ProbeDependencies,
@@ -20,7 +21,7 @@ export type RunProberDependencies = ProbeDependencies & { networkMonitor: Networ
 export type RunProber = {
   warmUp: () => Promise<void>;
   /** Resolves to null when the probe must not become a sample. */
-  sendSampleProbe: () => Promise<ProbeResult | null>;
+  sendSampleProbe: () => Promise<(ProbeResult & Pick<Sample, 'hasBackupReply'>) | null>;
 };
 
 export function createRunProber(

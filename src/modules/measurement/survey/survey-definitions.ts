@@ -46,6 +46,8 @@ export type SurveyDefinition<
   inferCheckpoint(test: SurveyTest & { type: Run['type'] }): Stored;
   /** The recording time after which a run stops and saves itself. */
   getMaxDurationMs(request: Run['request']): number;
+  /** Set by a type whose user chooses that time. */
+  timeLimitReason?: 'plannedEnd';
   createAccumulator(
     survey: GradedSurvey,
     request: Run['request'],

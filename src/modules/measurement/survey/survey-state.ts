@@ -53,7 +53,8 @@ export type BaseRun = RunLogState & {
 export type StartOutcome =
   'started' | 'offline' | 'locationUnavailable' | 'anotherTestActive' | 'storageError';
 
-export type FinishedRun = { testId: string; reason: 'user' | 'timeLimit' };
+export type FinishReason = 'user' | 'timeLimit' | 'plannedEnd' | 'lowBattery';
+type FinishedRun = { testId: string; reason: FinishReason };
 
 export type SurveyState = {
   /** A run that a crash interrupted appears here, paused, once History has loaded. */

@@ -16,7 +16,7 @@ import {
   type RunSnapshot,
 } from './run-snapshots';
 import { SURVEY_DEFINITIONS, type SurveyRequest } from './survey-definitions';
-import type { FinishedRun, StartOutcome, SurveyState, SurveyStore } from './survey-state';
+import type { FinishReason, StartOutcome, SurveyState, SurveyStore } from './survey-state';
 
 type SurveyDependencies = RecorderDependencies & {
   accountStore: AccountStore;
@@ -60,7 +60,7 @@ export function createSurveyStore(dependencies: SurveyDependencies): SurveyStore
   function openRecorder(snapshot: RunSnapshot): Recorder {
     return createRecorder(dependencies, snapshot, {
       surveyStore: store,
-      onTimeLimit: () => finishRun('timeLimit'),
+      requestFinish: finishRun,
     });
   }
 
@@ -69,7 +69,7 @@ export function createSurveyStore(dependencies: SurveyDependencies): SurveyStore
     store.setState({ run: recorder.getRun(), finishedRun: null });
   }
 
-  function finishRun(reason: FinishedRun['reason']): void {
+  function finishRun(reason: FinishReason): void {
     if (!activeRecorder?.finishRun()) return;
     const { testId } = activeRecorder.getRun();
     activeRecorder = null;

@@ -1,6 +1,6 @@
 import { buildSpeedResult, buildSurveySummary, buildTest } from '@dev/sample-data/record-builders';
 
-import { estimateBytesPerHour, findLastCellularSpeeds } from './data-estimate';
+import { estimateBytesPerHour, findLastSpeeds } from './data-estimate';
 
 describe('estimateBytesPerHour', () => {
   it('is about 2 MB for quality only', () => {
@@ -16,7 +16,7 @@ describe('estimateBytesPerHour', () => {
   });
 });
 
-describe('findLastCellularSpeeds', () => {
+describe('findLastSpeeds', () => {
   const networkType = 'cellular';
   const speedResult = buildSpeedResult({ downMbps: 900, upMbps: 400 });
 
@@ -26,21 +26,21 @@ describe('findLastCellularSpeeds', () => {
       buildTest({ networkType, speedResult }),
       buildTest({ networkType }),
     ];
-    expect(findLastCellularSpeeds(tests)).toEqual({ downMbps: 900, upMbps: 400 });
+    expect(findLastSpeeds(tests, 'cellular')).toEqual({ downMbps: 900, upMbps: 400 });
   });
 
   it.each(['wifi', 'other'] as const)('ignores a result from network type %s', (otherType) => {
-    expect(findLastCellularSpeeds([buildTest({ networkType: otherType })])).toBeNull();
+    expect(findLastSpeeds([buildTest({ networkType: otherType })], 'cellular')).toBeNull();
   });
 
   it("takes a drive's median speeds", () => {
     const surveySummary = buildSurveySummary({ medianDownMbps: 50, medianUpMbps: 8 });
     const tests = [buildTest({ type: 'drive', networkType, surveySummary })];
-    expect(findLastCellularSpeeds(tests)).toEqual({ downMbps: 50, upMbps: 8 });
+    expect(findLastSpeeds(tests, 'cellular')).toEqual({ downMbps: 50, upMbps: 8 });
   });
 
   it('skips a result of one direction', () => {
     const tests = [buildTest({ networkType, speedResult: buildSpeedResult({ upMbps: null }) })];
-    expect(findLastCellularSpeeds(tests)).toBeNull();
+    expect(findLastSpeeds(tests, 'cellular')).toBeNull();
   });
 });

@@ -1,5 +1,6 @@
 import { SHORT_SPEED_TEST_DURATION_MS } from '@/modules/measurement/speed-test/short-speed-test';
 import { calculateByteCount } from '@/modules/measurement/speed-test/throughput';
+import type { NetworkType } from '@/modules/model/network';
 import type { DriveMode } from '@/modules/model/survey-summary';
 import type { Test } from '@/modules/model/test-record';
 
@@ -31,12 +32,15 @@ function getMeasuredSpeeds(test: Test): LinkSpeeds | null {
 }
 
 /**
- * Returns the last TCP speeds measured in both directions on cellular; `tests` is ordered newest
- * first. A result from Wi-Fi, or from a VPN that may have run over it, predicts no cellular speed.
+ * Returns the last TCP speeds measured in both directions on `networkType`, because one type of network
+ * predicts nothing about another. `tests` is ordered newest first.
  */
-export function findLastCellularSpeeds(tests: readonly Test[]): LinkSpeeds | null {
+export function findLastSpeeds(
+  tests: readonly Test[],
+  networkType: NetworkType,
+): LinkSpeeds | null {
   const lastTest = tests.find(
-    (test) => test.networkType === 'cellular' && getMeasuredSpeeds(test) !== null,
+    (test) => test.networkType === networkType && getMeasuredSpeeds(test) !== null,
   );
   return lastTest === undefined ? null : getMeasuredSpeeds(lastTest);
 }

@@ -9,6 +9,7 @@ import type { SpeedSample } from '@/modules/model/survey-events';
 import { filterEvents } from '@/modules/model/test-event';
 import type { Sockets } from '@/modules/network/sockets/sockets';
 
+import type { RunContext } from '../run-context';
 import type { DriveContext } from './drive-run';
 import { SPEED_SLOT_INTERVAL_MS } from '../survey-timing';
 
@@ -24,12 +25,12 @@ type SpeedSlotOptions = {
   getTransferSignal: () => AbortSignal;
 };
 
-type SlotResult = Pick<
+export type SlotResult = Pick<
   SpeedSample,
   'speedDownMbps' | 'speedUpMbps' | 'isDownLowerBound' | 'isUpLowerBound' | 'failureReason'
 >;
 
-const OFFLINE_RESULT: SlotResult = {
+export const OFFLINE_RESULT: SlotResult = {
   speedDownMbps: null,
   speedUpMbps: null,
   isDownLowerBound: false,
@@ -55,7 +56,7 @@ type SpeedFailure = {
  */
 export async function attributeSpeedFailure(
   clock: Clock,
-  { getRun, signal }: DriveContext,
+  { getRun, signal }: RunContext,
   { reason, firstEventIndex }: SpeedFailure,
 ): Promise<FailureReason> {
   if (SERVER_REPLY_REASONS.includes(reason)) return reason;

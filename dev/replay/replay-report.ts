@@ -1,6 +1,6 @@
 import { rankSpots } from '@/modules/analysis/assessment/spots';
 import { compareRuns, type ComparisonOutcome } from '@/modules/analysis/comparison/comparison';
-import { listOutages, type Outage, type OutageCause } from '@/modules/analysis/outages/outages';
+import { listOutages, type Outage } from '@/modules/analysis/outages/outages';
 import { type DeadZone, findDeadZones } from '@/modules/dead-zones/dead-zones';
 import { convertToSeconds, roundDegrees, roundMeasurement } from '@/modules/export/export-fields';
 import type { SurveyRequest } from '@/modules/measurement/survey/survey-definitions';

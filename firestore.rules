@@ -12,9 +12,6 @@ service cloud.firestore {
       // Only the server writes this document, which holds deletedAt and any role or plan.
       allow get: if isOwner();
 
-      // After a finished deletion, the account's other phones have no login left to read this with.
-      allow get: if resource.data.keys() == ['deletedAt'];
-
       // A record is never deleted here, because other phones need its tombstone.
       match /{collectionName}/{recordId} {
         function canRead() {

@@ -70,14 +70,9 @@ export function createFirebaseAccountService(clients: FirebaseClients): AccountS
     },
 
     isDeletionFinished: async (userId) => {
-      try {
-        const snapshot = await getDoc(doc(firestore, 'users', userId));
-        return snapshot.get('deletedAt') !== undefined && !snapshot.get('isDeletionPending');
-      } catch (error) {
-        // The rules show the document to others only after the deletion has finished.
-        if ((error as FirebaseError).code === 'permission-denied') return false;
-        return throwBackendError(error);
-      }
+      const callFunction = httpsCallable<string, boolean>(functions, 'isDeletionFinished');
+      const { data } = await callFunction(userId).catch(throwBackendError);
+      return data;
     },
   };
 }

@@ -18,6 +18,10 @@ const REASONS_BY_CODE: Record<string, BackendErrorReason> = {
   'auth/user-not-found': 'invalidCredentials',
   'auth/user-mismatch': 'invalidCredentials',
   'functions/unauthenticated': 'permissionDenied',
+  'functions/resource-exhausted': 'rateLimited',
+  'functions/unavailable': 'unreachable',
+  // The Functions SDK reports a request without an HTTP response as `internal`.
+  'functions/internal': 'unreachable',
   'permission-denied': 'permissionDenied',
   unauthenticated: 'permissionDenied',
   'resource-exhausted': 'rateLimited',

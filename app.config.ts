@@ -75,6 +75,15 @@ export default function createAppConfig(): ExpoConfig {
       // Without the scene life cycle, an app built with Xcode 27 crashes at launch.
       ['expo-build-properties', { ios: { enableSceneSupport: true } }],
       [
+        'expo-image-picker',
+        {
+          cameraPermission: 'Wayping uses the camera when you photograph a floor plan.',
+          // Never prompted for. expo-image-picker links Photos, so App Store validation needs it.
+          photosPermission: 'Wayping reads only the floor plan that you pick.',
+          microphonePermission: false,
+        },
+      ],
+      [
         'expo-location',
         {
           locationWhenInUsePermission:

@@ -4,8 +4,8 @@ import { deviceLogger } from '@/lib/device/logger';
 import { createHttpProbeClient } from '@/lib/device/probe-client';
 import { deviceViewCapturer } from '@/lib/device/view-capturer';
 import { createCloudServices } from '@/lib/firebase/cloud-services';
+import type { Services } from '@/modules/app/services';
 import { createStores, type Stores } from '@/modules/app/stores';
-import type { Logger } from '@/modules/device/logger';
 import { createSelfTestStore, type SelfTestStore } from '@dev/device/self-test/self-test-store';
 import { createEmulatorClients } from '@dev/emulators/emulator-clients';
 import { createEmulatorFunctionUrlResolver } from '@dev/emulators/emulator-settings';
@@ -19,10 +19,13 @@ import { buildServer } from '@dev/stand-ins/fake-server-directory';
 import { createFakeServices, type FakeServices } from '@dev/stand-ins/fake-services';
 
 import { loadBrowserFileStore } from './browser-file-store';
+import { browserImageService } from './browser-image-service';
 
 /** The running app, as the dev panel and browser tests control it. */
 export type PreviewPhone = {
-  services: Omit<FakeServices, keyof LinkServices | 'logger'> & LinkServices & { logger: Logger };
+  services: Omit<FakeServices, keyof LinkServices | 'logger' | 'imageService'> &
+    LinkServices &
+    Pick<Services, 'logger' | 'imageService'>;
   stores: Stores;
   linkStore: LinkStore;
   homeWifiStore: HomeWifiStore;
@@ -52,6 +55,7 @@ export async function createPreviewPhone(): Promise<PreviewPhone> {
     logger: deviceLogger,
     fileStore: await loadBrowserFileStore(),
     fileSharer: createFakeFileSharer(downloadFile),
+    imageService: browserImageService,
     viewCapturer: deviceViewCapturer,
     probeClient: createFakeProbeClient(fakeServices.clock, emulatorProbeClient),
   };

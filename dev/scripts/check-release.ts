@@ -35,6 +35,14 @@ const IOS_REQUIREMENTS = [
   { name: 'scene support', fileName: 'AppDelegate.swift', text: 'ExpoReactNativeFactoryProvider' },
   { name: 'the Google Maps key', fileName: 'AppDelegate.swift', text: 'GMSServices.provideAPIKey' },
   { name: 'the Wi-Fi name entitlement', fileName: 'Wayping.entitlements', text: 'wifi-info' },
+  { name: 'a camera description', fileName: 'Info.plist', text: 'photograph a floor plan' },
+];
+
+/** expo-image-picker and its config plugin add these by default. */
+const REMOVED_ANDROID_PERMISSIONS = [
+  'RECORD_AUDIO',
+  'READ_EXTERNAL_STORAGE',
+  'WRITE_EXTERNAL_STORAGE',
 ];
 
 const RELEASE_ENVIRONMENT = {
@@ -73,6 +81,18 @@ function checkIosProject(projectDirectory: string): void {
     assert(content.includes(text), `${fileName} lacks ${name}: expected "${text}"`);
     console.log(`ios: ${fileName} has ${name}`);
   }
+}
+
+function checkUnusedPermissions(projectDirectory: string): void {
+  const infoPlist = readFileSync(path.join(projectDirectory, 'ios/Wayping/Info.plist'), 'utf8');
+  assert(!infoPlist.includes('NSMicrophone'), 'Info.plist has a microphone description');
+  const manifestPath = path.join(projectDirectory, 'android/app/src/main/AndroidManifest.xml');
+  const manifest = readFileSync(manifestPath, 'utf8');
+  for (const name of REMOVED_ANDROID_PERMISSIONS) {
+    const removalPattern = new RegExp(`${name}"[^>]* tools:node="remove"`);
+    assert(removalPattern.test(manifest), `AndroidManifest.xml does not remove ${name}`);
+  }
+  console.log('Neither platform declares a microphone or storage permission');
 }
 
 function hasNativeCode(packageName: string, platform: Platform): boolean {
@@ -130,6 +150,7 @@ try {
   const projectDirectory = path.join(outputDirectory, 'prebuild');
   checkPrebuild(projectDirectory);
   checkIosProject(projectDirectory);
+  checkUnusedPermissions(projectDirectory);
   const exportDirectory = path.join(outputDirectory, 'export');
   runTool([
     'expo',

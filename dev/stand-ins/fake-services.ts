@@ -18,6 +18,7 @@ import {
 import { createFakeFileSharer, type FakeFileSharer } from './fake-file-sharer';
 import { createFakeFileStore, type FakeFileStore } from './fake-file-store';
 import { createFakeGatewayLocator, type FakeGatewayLocator } from './fake-gateway';
+import { createFakeImageService, type FakeImageService } from './fake-image-service';
 import { createFakeLocationProvider, type FakeLocationProvider } from './fake-location-provider';
 import { createFakeLogger, type FakeLogger } from './fake-logger';
 import { createFakeNetworkMonitor, type FakeNetworkMonitor } from './fake-network-monitor';
@@ -39,6 +40,7 @@ export type FakeServices = Services & {
   logger: FakeLogger;
   fileStore: FakeFileStore;
   fileSharer: FakeFileSharer;
+  imageService: FakeImageService;
   networkMonitor: FakeNetworkMonitor;
   sockets: FakeSockets;
   gatewayLocator: FakeGatewayLocator;
@@ -65,6 +67,7 @@ export function createFakeServices(): FakeServices {
     createId: () => crypto.randomUUID(),
     fileStore: createFakeFileStore(),
     fileSharer: createFakeFileSharer(),
+    imageService: createFakeImageService(),
     viewCapturer: fakeViewCapturer,
     networkMonitor,
     sockets: createFakeSockets(systemClock),

@@ -1,3 +1,6 @@
+// It comes first, because firebase/auth captures `fetch` when it loads.
+import './disable-keep-alive';
+
 import { inMemoryPersistence } from 'firebase/auth';
 
 import { createCloudServices } from '@/lib/firebase/cloud-services';

@@ -41,6 +41,14 @@ describe('the self-test checks', () => {
     },
   );
 
+  it.each([
+    ['ignores the rotation', { height: 2, base64: 'AAAA' }, 'expected 4 × 8'],
+    ['keeps the metadata', { height: 8, base64: btoa('private note') }, 'kept its metadata'],
+  ])('Image encoding fails when the encoder %s', async (_, image, expectedMessage) => {
+    services.imageService.encodeImage = async () => ({ uri: 'file:///a.jpg', width: 4, ...image });
+    await expect(runCheck('Image encoding')).rejects.toThrow(expectedMessage);
+  });
+
   it('Network fails on cellular', async () => {
     services.networkMonitor.setNetworkType('cellular');
     await expect(runCheck('Network')).rejects.toThrow('Network type is cellular');

@@ -12,6 +12,7 @@ import { PROBE_REGIONS } from '@/modules/network/probe/probe-service';
 import { findRouter } from '@/modules/network/router/router';
 import { measureRoundTrip } from '@/modules/network/sockets/round-trip';
 import { EMULATOR_PORTS } from '@dev/endpoints';
+import { ROTATED_PHOTO } from '@dev/sample-data/rotated-photo';
 
 const ROUND_TRIP_COUNT = 5;
 /** A connect is timed in JavaScript and a probe natively, so on a LAN the probe can be quicker. */
@@ -148,6 +149,17 @@ async function checkClipboard({
   return 'Copied text reads back';
 }
 
+async function checkImageEncoding({ services: { imageService } }: CheckContext): Promise<string> {
+  const { uri, width, height, base64 } = await imageService.encodeImage(ROTATED_PHOTO.uri, {
+    width: 4,
+    mimeType: 'image/jpeg',
+  });
+  imageService.deleteTemporaryFiles([uri]);
+  assertCondition(width === 4 && height === 8, `The image is ${width} × ${height}; expected 4 × 8`);
+  assertCondition(!atob(base64).includes(ROTATED_PHOTO.metadata), 'The image kept its metadata');
+  return 'Upright, scaled and without metadata';
+}
+
 async function checkLocation({ services, signal }: CheckContext): Promise<string> {
   const access = await services.locationProvider.requestAccess();
   assertCondition(access === 'granted', `Location access is ${access}; expected granted`);
@@ -173,5 +185,6 @@ export const CHECKS: Check[] = [
   { name: 'UDP upload', runCheck: (context) => checkUdp(context, 'upload') },
   { name: 'File append and move', runCheck: checkFileStore },
   { name: 'Clipboard', runCheck: checkClipboard },
+  { name: 'Image encoding', runCheck: checkImageEncoding },
   { name: 'Location fix', runCheck: checkLocation },
 ];

@@ -17,6 +17,7 @@ import { createDeviceVisibilityMonitor, getDeviceLocale } from './device-state';
 import { createDeviceFileSharer } from './file-sharer';
 import { deviceFileStore } from './file-store';
 import { deviceGatewayLocator } from './gateway-locator';
+import { deviceImageService } from './image-service';
 import { deviceLocationProvider } from './location-provider';
 import { deviceLogger } from './logger';
 import { createDeviceNetworkMonitor } from './network-monitor';
@@ -42,6 +43,7 @@ export function createDeviceServices(): DeviceServices {
     createId: randomUUID,
     fileStore: deviceFileStore,
     fileSharer: createDeviceFileSharer(),
+    imageService: deviceImageService,
     viewCapturer: deviceViewCapturer,
     networkMonitor: createDeviceNetworkMonitor(),
     sockets: createDeviceSockets(),

@@ -16,6 +16,7 @@ import type {
   VisibilityMonitor,
 } from '@/modules/device/device-state';
 import type { FileSharer } from '@/modules/device/file-sharer';
+import type { ImageService } from '@/modules/device/image-service';
 import type { LocationProvider } from '@/modules/device/location-provider';
 import type { Logger } from '@/modules/device/logger';
 import type { Battery, ScreenDimmer } from '@/modules/device/power';
@@ -35,6 +36,7 @@ export type Services = {
   createId: () => string;
   fileStore: FileStore;
   fileSharer: FileSharer;
+  imageService: ImageService;
   viewCapturer: ViewCapturer;
   networkMonitor: NetworkMonitor;
   sockets: Sockets;

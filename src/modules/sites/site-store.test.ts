@@ -1,3 +1,4 @@
+import { listFinishedTests } from '@/modules/history/finished-tests';
 import { StorageError } from '@/modules/storage/file-store';
 import { buildTest } from '@dev/sample-data/record-builders';
 import { buildFloorImageInput } from '@dev/sample-data/site-builders';
@@ -107,7 +108,7 @@ describe("a floor's image", () => {
 
   it.each([
     ['it is removed', () => getState().setFloorImage(floorId, null)],
-    ['its floor is deleted', () => getState().deleteFloor(floorId)],
+    ['its floor is deleted', () => getState().deleteFloor(floorId, { shouldDeleteTests: false })],
   ])('leaves no file when %s', (_, removeImage) => {
     removeImage();
     expect(countImageFiles()).toBe(0);
@@ -137,3 +138,21 @@ it('deletes at launch an image file whose record a crash lost', async () => {
   await launchSyncPhone(phone.services);
   expect(countImageFiles()).toBe(1);
 });
+
+it.each([
+  [true, ['other']],
+  [false, ['other', 'own']],
+])(
+  'deleting a floor with shouldDeleteTests=%s leaves the surveys %j',
+  (shouldDeleteTests, expectedIds) => {
+    phone.historyStore
+      .getState()
+      .saveTests([
+        buildTest({ id: 'other', type: 'floorPlan', floorId: 'other-floor' }),
+        buildTest({ id: 'own', type: 'floorPlan', floorId }),
+      ]);
+    getState().deleteFloor(floorId, { shouldDeleteTests });
+    const tests = listFinishedTests(phone.historyStore.getState().testsById);
+    expect(tests.map(({ id }) => id).sort()).toEqual(expectedIds);
+  },
+);

@@ -45,7 +45,10 @@ import {
 } from './site-records';
 import { findSuggestedSite } from './site-suggestion';
 
-type NewFloorFields = Partial<FloorFields> & { name: string; image?: FloorImageInput | null };
+export type NewFloorFields = Partial<FloorFields> & {
+  name: string;
+  image?: FloorImageInput | null;
+};
 
 /**
  * A write reaches the disk before the state. It throws a ZodError for invalid fields, a StorageError
@@ -69,7 +72,8 @@ export type SiteState = {
   updateFloor: (floorId: string, changes: Partial<FloorFields>) => void;
   /** A null `image` returns the floor to the blank grid. */
   setFloorImage: (floorId: string, image: FloorImageInput | null) => void;
-  deleteFloor: (floorId: string) => void;
+  /** Its tests are the floor's finished surveys that the user may edit. */
+  deleteFloor: (floorId: string, options: { shouldDeleteTests: boolean }) => void;
   /** Moves finished tests. A null `siteId` lets their Wi-Fi name decide again. */
   moveTests: (testIds: readonly string[], siteId: string | null) => void;
   suggestSite: (network: NetworkState) => Site | null;
@@ -222,7 +226,16 @@ export function createSiteStore(dependencies: SiteDependencies): SiteStore {
       deleteRecords(siteRecordStore, previousImages, clock.getWallTimeMs());
     },
 
-    deleteFloor: (floorId) => deleteWithDescendants(getEditableRecord('floor', floorId)),
+    deleteFloor: (floorId, { shouldDeleteTests }) => {
+      const floor = getEditableRecord('floor', floorId);
+      if (shouldDeleteTests) {
+        const tests = listTests().filter(
+          (test) => test.type === 'floorPlan' && test.floorId === floorId,
+        );
+        for (const { id } of tests.filter(isEditable)) historyStore.getState().deleteTest(id);
+      }
+      deleteWithDescendants(floor);
+    },
 
     moveTests: (testIds, siteId) => {
       if (siteId !== null) getEditableRecord('site', siteId);

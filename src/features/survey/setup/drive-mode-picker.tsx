@@ -3,13 +3,13 @@ import Gauge from 'lucide-react-native/icons/gauge';
 import Route from 'lucide-react-native/icons/route';
 import TvMinimalPlay from 'lucide-react-native/icons/tv-minimal-play';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 import { DRIVE_MODE_LABELS } from '@/components/domain/test-presentation';
 import { ListCard } from '@/components/ui/card';
 import { IconTile } from '@/components/ui/icon-tile';
 import { ListRow } from '@/components/ui/list-row';
-import { radii, useTheme } from '@/components/ui/theme';
+import { RadioIndicator } from '@/components/ui/radio-indicator';
 import { Touchable } from '@/components/ui/touchable';
 import { type DriveMode, driveModeSchema } from '@/modules/model/survey-summary';
 
@@ -22,14 +22,12 @@ const MODE_DETAILS: Record<DriveMode, { icon: LucideIcon; description: string }>
 type DriveModePickerProps = { selectedMode: DriveMode; onChange: (mode: DriveMode) => void };
 
 export function DriveModePicker({ selectedMode, onChange }: DriveModePickerProps): ReactElement {
-  const { tones } = useTheme();
   return (
     <View role="radiogroup" aria-label="Mode">
       <ListCard>
         {driveModeSchema.options.map((mode) => {
           const isSelected = mode === selectedMode;
           const tone = isSelected ? 'accent' : 'none';
-          const radioStyle = { borderColor: tones[tone].fill, borderWidth: isSelected ? 7 : 1.5 };
           return (
             <Touchable
               key={mode}
@@ -41,7 +39,7 @@ export function DriveModePicker({ selectedMode, onChange }: DriveModePickerProps
                 leading={<IconTile icon={MODE_DETAILS[mode].icon} tone={tone} />}
                 title={DRIVE_MODE_LABELS[mode]}
                 subtitle={MODE_DETAILS[mode].description}
-                trailing={<View style={[styles.radio, radioStyle]} />}
+                trailing={<RadioIndicator isSelected={isSelected} />}
               />
             </Touchable>
           );
@@ -50,7 +48,3 @@ export function DriveModePicker({ selectedMode, onChange }: DriveModePickerProps
     </View>
   );
 }
-
-const styles = StyleSheet.create({
-  radio: { borderRadius: radii.full, height: 22, width: 22 },
-});

@@ -1,43 +1,149 @@
-import type { ReactElement } from 'react';
+import { useRoute } from '@react-navigation/native';
+import { useIsMutating } from '@tanstack/react-query';
+import WifiOff from 'lucide-react-native/icons/wifi-off';
+import { type ReactElement, useState } from 'react';
+import { useStore } from 'zustand';
 
 import { ServerCard } from '@/components/domain/server-card';
+import { SitePicker } from '@/components/domain/sites/site-picker';
 import { Button } from '@/components/ui/button';
-import { Screen } from '@/components/ui/screen';
-import { StackHeader } from '@/components/ui/screen-header';
-import { useStores } from '@/hooks/app-context';
-import { useAppNavigation } from '@/hooks/use-app-navigation';
+import { ListCard } from '@/components/ui/card';
+import { Notice } from '@/components/ui/notice';
+import { Section } from '@/components/ui/section';
+import { SwitchRow } from '@/components/ui/switch-row';
+import { useServices, useStores } from '@/hooks/app-context';
+import { showErrorToast } from '@/hooks/toasts';
+import type { ScreenProps } from '@/hooks/use-app-navigation';
+import { useSurveyPoints } from '@/hooks/use-floor-survey';
+import { useNetworkType } from '@/hooks/use-network-type';
 import { useSelectedServer } from '@/hooks/use-selected-server';
+import { useSiteSelection } from '@/hooks/use-site-selection';
+import { useSurveysOfFloor } from '@/hooks/use-surveys-of-floor';
 import { createFloorPlanRequest } from '@/modules/measurement/survey/floor-plan/floor-plan-request';
+import type { Floor } from '@/modules/model/site';
 import { describeServer } from '@/modules/servers/server-address';
+import { suggestFloorName } from '@/modules/sites/floor-name';
+import type { NewFloorFields } from '@/modules/sites/site-store';
 
+import { AddFloorSection, IMAGE_IMPORT_MUTATION_KEY } from './floor-plan/add-floor-section';
+import { FloorPicker } from './floor-plan/floor-picker';
+import { FloorPlanInstructions } from './floor-plan/floor-plan-instructions';
+import { SetupFrame } from './setup-frame';
 import { useSurveyStart } from './use-survey-start';
 
+function OffWifiNotice(): ReactElement | null {
+  const networkType = useNetworkType();
+  if (networkType === 'wifi' || networkType === 'none') return null;
+  return (
+    <Notice
+      icon={WifiOff}
+      tone="fair"
+      title={networkType === 'cellular' ? 'You’re not on Wi-Fi' : 'You may not be on Wi-Fi'}
+      message="Join the Wi-Fi you want to map. A point without Wi-Fi counts as “No connection”."
+    />
+  );
+}
+
 export function FloorPlanSetup(): ReactElement {
-  const navigation = useAppNavigation();
-  const { siteStore } = useStores();
+  const { params } = useRoute<ScreenProps<'SurveySetup'>['route']>();
+  const { logger } = useServices();
+  const siteState = useStore(useStores().siteStore);
+  const siteSelection = useSiteSelection(params.siteId);
   const { server } = useSelectedServer();
   const { canStart, isStarting, startSurvey } = useSurveyStart('floorPlan');
+  const isImportingImage = useIsMutating({ mutationKey: IMAGE_IMPORT_MUTATION_KEY }) > 0;
+  const [selectedFloorId, setSelectedFloorId] = useState(params.floorId);
+  const [shouldRepeatPoints, setShouldRepeatPoints] = useState(params.previousTestId !== undefined);
 
-  function startOnFirstFloor(): void {
-    const { sites, floors, createSite, addFloor } = siteStore.getState();
-    const site = sites[0] ?? createSite({ name: 'Home' });
-    const floor = floors[0] ?? addFloor(site.id, { name: 'Ground floor' });
-    startSurvey(createFloorPlanRequest(floor, server));
+  const floors = siteState.floors.filter(({ siteId }) => siteId === siteSelection.choice.id);
+  const floor = floors.find(({ id }) => id === selectedFloorId) ?? floors[0];
+  const suggestedName = suggestFloorName(floors);
+  const surveys = useSurveysOfFloor(floor?.id);
+  const previousTest = surveys.find(({ id }) => id === params.previousTestId) ?? surveys[0] ?? null;
+  const previousPoints = useSurveyPoints(previousTest);
+  const previousSurvey =
+    previousTest && previousPoints?.length
+      ? { testId: previousTest.id, points: previousPoints }
+      : undefined;
+
+  function addFloor(fields: NewFloorFields): Floor {
+    const siteId = siteSelection.saveSite();
+    if (siteId === null) throw new Error('The site of the new floor could not be saved');
+    const addedFloor = siteState.addFloor(siteId, fields);
+    setSelectedFloorId(addedFloor.id);
+    return addedFloor;
+  }
+
+  function startOnFloor(selectedFloor: Floor): void {
+    if (siteSelection.saveSite() === null) return;
+    startSurvey(
+      createFloorPlanRequest(
+        selectedFloor,
+        server,
+        shouldRepeatPoints ? previousSurvey : undefined,
+      ),
+    );
+  }
+
+  function startOnBlankGrid(): void {
+    try {
+      startSurvey(createFloorPlanRequest(addFloor({ name: suggestedName }), server));
+    } catch (error) {
+      logger.logError('Saving a blank floor failed', error);
+      showErrorToast('Couldn’t save this floor', {
+        description: 'Free up some storage, then try again.',
+      });
+    }
   }
 
   return (
-    <Screen
-      header={<StackHeader title="Floor plan" onBack={navigation.goBack} />}
+    <SetupFrame
+      surveyType="floorPlan"
+      bytesPerHour={null}
       footer={
         <Button
           label="Start"
-          isDisabled={!canStart}
+          isDisabled={!canStart || isImportingImage}
           isLoading={isStarting}
-          onPress={startOnFirstFloor}
+          onPress={floor ? () => startOnFloor(floor) : startOnBlankGrid}
         />
       }
     >
-      <ServerCard server={server} description={describeServer(server)} />
-    </Screen>
+      <OffWifiNotice />
+      <ListCard>
+        <SitePicker selection={siteSelection} />
+      </ListCard>
+      {floor && (
+        <Section title="Floor">
+          <FloorPicker floors={floors} selectedFloorId={floor.id} onSelect={setSelectedFloorId} />
+          {previousSurvey && (
+            <ListCard>
+              <SwitchRow
+                title="Repeat the same points"
+                subtitle="Wayping guides you to each one and shows what changed."
+                isEnabled={shouldRepeatPoints}
+                onChange={setShouldRepeatPoints}
+              />
+            </ListCard>
+          )}
+        </Section>
+      )}
+      <AddFloorSection
+        title={floor ? 'Add another floor' : 'Add your floor plan'}
+        footnote={
+          floor
+            ? undefined
+            : 'A sketch or an escape plan works too. Without one, you start on a blank grid.'
+        }
+        suggestedName={suggestedName}
+        onAdd={addFloor}
+      />
+      <Section title="Server">
+        <ServerCard server={server} description={describeServer(server)} />
+      </Section>
+      <Section title="How it works">
+        <FloorPlanInstructions />
+      </Section>
+    </SetupFrame>
   );
 }

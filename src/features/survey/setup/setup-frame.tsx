@@ -17,7 +17,8 @@ import { LocationNotice } from '../location-notice';
 
 type SetupFrameProps = {
   surveyType: SurveyType;
-  bytesPerHour: number;
+  /** Null for a survey that never uses cellular data. */
+  bytesPerHour: number | null;
   children: ReactNode;
   footer?: ReactNode;
 };
@@ -50,7 +51,7 @@ export function SetupFrame({
         />
       )}
       {SURVEY_DEFINITIONS[surveyType].needsLocation && <LocationNotice phase="setup" />}
-      {mayUseCellularData(networkType) && (
+      {bytesPerHour !== null && mayUseCellularData(networkType) && (
         <Notice
           icon={NETWORK_PRESENTATIONS[networkType].icon}
           tone="fair"

@@ -1,0 +1,95 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { PlanCanvas } from '@/components/domain/floor-plan/plan-canvas';
+import { FloorMenuButton } from '@/components/domain/sites/floor-menu-button';
+import { ListCard } from '@/components/ui/card';
+import { ListRow } from '@/components/ui/list-row';
+import { RadioIndicator } from '@/components/ui/radio-indicator';
+import { lightTheme, radii, spacing } from '@/components/ui/theme';
+import { Touchable } from '@/components/ui/touchable';
+import { useSurveysOfFloor } from '@/hooks/use-surveys-of-floor';
+import type { Floor } from '@/modules/model/site';
+
+const THUMBNAIL_SIZE = 56;
+const THUMBNAIL_PLAN_SIZE = 46;
+
+function FloorThumbnail({ floor: { image, aspectRatio } }: { floor: Floor }): ReactElement {
+  const width = THUMBNAIL_PLAN_SIZE * Math.min(1, aspectRatio);
+  return (
+    <View style={styles.thumbnail}>
+      <PlanCanvas
+        size={{ width, height: width / aspectRatio }}
+        image={image}
+        routerPosition={null}
+        points={[]}
+      />
+    </View>
+  );
+}
+
+function describeSurveyCount(surveyCount: number): string {
+  if (surveyCount === 0) return 'Not surveyed yet';
+  return surveyCount === 1 ? '1 survey' : `${surveyCount} surveys`;
+}
+
+type FloorRowProps = { floor: Floor; isSelected: boolean; onPress: () => void };
+
+function FloorRow({ floor, isSelected, onPress }: FloorRowProps): ReactElement {
+  const surveyCount = useSurveysOfFloor(floor.id).length;
+  return (
+    <View style={styles.row}>
+      <Touchable role="radio" aria-checked={isSelected} onPress={onPress} style={styles.option}>
+        <ListRow
+          leading={
+            <>
+              <RadioIndicator isSelected={isSelected} />
+              <FloorThumbnail floor={floor} />
+            </>
+          }
+          title={floor.name}
+          subtitle={describeSurveyCount(surveyCount)}
+        />
+      </Touchable>
+      <FloorMenuButton floor={floor} />
+    </View>
+  );
+}
+
+type FloorPickerProps = {
+  floors: readonly Floor[];
+  selectedFloorId: string;
+  onSelect: (floorId: string) => void;
+};
+
+export function FloorPicker({ floors, selectedFloorId, onSelect }: FloorPickerProps): ReactElement {
+  return (
+    <View role="radiogroup" aria-label="Floor">
+      <ListCard>
+        {floors.map((floor) => (
+          <FloorRow
+            key={floor.id}
+            floor={floor}
+            isSelected={floor.id === selectedFloorId}
+            onPress={() => onSelect(floor.id)}
+          />
+        ))}
+      </ListCard>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  option: { flex: 1 },
+  row: { alignItems: 'center', flexDirection: 'row', marginRight: -spacing.small },
+  thumbnail: {
+    alignItems: 'center',
+    backgroundColor: lightTheme.colors.surface,
+    borderColor: lightTheme.colors.border,
+    borderRadius: radii.tile,
+    borderWidth: 1,
+    height: THUMBNAIL_SIZE,
+    justifyContent: 'center',
+    width: THUMBNAIL_SIZE,
+  },
+});

@@ -2,6 +2,7 @@ import dayjs from 'dayjs';
 
 import { createSearchMatcher } from '@/lib/utils/text';
 import { getTestTitle } from '@/modules/format/test-title';
+import { getNetworkName } from '@/modules/model/carrier';
 import type { Test, TestType } from '@/modules/model/test-record';
 
 /** A null `type` accepts every type. */
@@ -12,7 +13,7 @@ export type HistoryItem =
   | { kind: 'test'; key: string; test: Test; isFirstOfDay: boolean; isLastOfDay: boolean };
 
 function getSearchText(test: Test): string {
-  return `${getTestTitle(test)} ${test.carrierOrSsid ?? ''}`;
+  return `${getTestTitle(test)} ${getNetworkName(test) ?? ''}`;
 }
 
 export function filterTests(tests: readonly Test[], { type, query }: HistoryFilter): Test[] {

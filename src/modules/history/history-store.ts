@@ -31,6 +31,8 @@ export type HistoryState = {
   /** Stores each of `tests` exactly as given, with one state update. */
   saveTests: (tests: readonly TestRecord[]) => void;
   renameTest: (testId: string, name: string | null) => void;
+  /** Null restores the name that the phone reported. */
+  setTestCarrier: (testId: string, chosenCarrier: string | null) => void;
   /** Replaces the test with a tombstone. Like every deletion, it works on a full disk. */
   deleteTest: (testId: string) => void;
   /** Removes records, unsupported ones too, from this phone only: no tombstone remains. */
@@ -187,6 +189,12 @@ export function createHistoryStore({
         // A revision that changes nothing would still win against an edit on another phone.
         if (test.deleted || name === test.name) return;
         get().saveTest(reviseRecord(applyName(test, name), {}, clock.getWallTimeMs()));
+      },
+
+      setTestCarrier: (testId, chosenCarrier) => {
+        const test = getTest(testId);
+        if (test.deleted || chosenCarrier === test.chosenCarrier) return;
+        get().saveTest(reviseRecord(test, { chosenCarrier }, clock.getWallTimeMs()));
       },
 
       deleteTest: (testId) => {

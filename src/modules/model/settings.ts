@@ -17,6 +17,8 @@ export const settingsSchema = createStoredObjectSchema({
   /** The cellular data that one drive may use; null turns the limit off. */
   cellularLimitBytes: z.number().positive().nullable(),
   shouldSpeakAlerts: z.boolean(),
+  /** The carrier of new tests; null uses the name that the phone reports. */
+  chosenCarrier: z.string().nullable(),
   shouldMeasureRoomSpeed: z.boolean(),
 });
 export type Settings = z.infer<typeof settingsSchema>;
@@ -37,5 +39,6 @@ export const DEFAULT_SETTINGS: Settings = {
   driveMode: 'quality',
   cellularLimitBytes: 2_000_000_000,
   shouldSpeakAlerts: true,
+  chosenCarrier: null,
   shouldMeasureRoomSpeed: true,
 };

@@ -33,7 +33,10 @@ const baseRecordSchema = createStoredObjectSchema({
 const baseTestSchema = baseRecordSchema.extend({
   name: z.string().nullable(),
   failureReason: failureReasonSchema.nullable(),
+  /** As the phone reported it. Screens and files use `getNetworkName`. */
   carrierOrSsid: z.string().nullable(),
+  /** The user's name for the carrier of the test's time on cellular. */
+  chosenCarrier: z.string().nullable().default(null),
   serverId: z.string().nullable(),
   /** The site chosen for the test. `createSiteResolver` also finds the site of a test without one. */
   siteId: z.string().nullable().default(null),
@@ -105,6 +108,7 @@ export function createRunningTest({ id, startedAt, network }: NewTestFields): Ba
     failureReason: null,
     networkType: network.type,
     carrierOrSsid: network.carrierOrSsid,
+    chosenCarrier: null,
     serverId: null,
     siteId: null,
     bytesUsed: 0,

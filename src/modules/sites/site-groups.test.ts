@@ -30,7 +30,7 @@ describe('createSiteResolver', () => {
     [
       'network when its carrier is named like a Wi-Fi',
       { networkType: 'cellular', carrierOrSsid: 'Bakery' },
-      'cellular:Bakery',
+      'cellular:bakery',
     ],
     ['network type without a name', { carrierOrSsid: null }, 'wifi:'],
   ] as const)('groups a test by %s', (_, fields, expectedKey) => {

@@ -1,9 +1,10 @@
 import { createComparisonKey } from '@/lib/utils/text';
+import { getCarrierKey, getNetworkName, type TestNetwork } from '@/modules/model/carrier';
 import type { NetworkType } from '@/modules/model/network';
 import type { Site } from '@/modules/model/site';
 import type { Test } from '@/modules/model/test-record';
 
-type TestLocation = Pick<Test, 'siteId' | 'networkType' | 'carrierOrSsid'>;
+type TestLocation = Pick<Test, 'siteId'> & TestNetwork;
 
 /** `key` identifies the group across renders and launches, so it can be a route parameter. */
 export type SiteGroupIdentity =
@@ -47,12 +48,14 @@ export function createSiteResolver(
   }
 
   return (test) => {
-    const { siteId, networkType, carrierOrSsid: networkName } = test;
+    const { siteId, networkType } = test;
     const site = (siteId === null ? undefined : sitesById.get(siteId)) ?? findSiteByWifi(test);
     if (site !== undefined) return createSiteIdentity(site);
+    const networkName = getNetworkName(test);
+    const nameKey = networkType === 'cellular' ? getCarrierKey(networkName ?? '') : networkName;
     return {
       kind: 'network',
-      key: `${networkType}:${networkName ?? ''}`,
+      key: `${networkType}:${nameKey ?? ''}`,
       networkType,
       networkName,
     };

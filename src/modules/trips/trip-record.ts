@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { getTestCarrier } from '@/modules/model/carrier';
 import { speedSampleSchema } from '@/modules/model/survey-events';
 import type { RouteSurvey } from '@/modules/model/test-record';
 
@@ -48,7 +49,6 @@ export type TripRecord = z.infer<typeof tripRecordSchema>;
 /** `test` is never cached, because its name and carrier can change. */
 export type Trip = TripRecord & { test: RouteSurvey };
 
-/** Returns null when the phone did not name the carrier. */
 export function getTripCarrier({ test }: Trip): string | null {
-  return test.networkType === 'wifi' ? null : test.carrierOrSsid;
+  return getTestCarrier(test);
 }

@@ -18,6 +18,7 @@ import type { Formatters } from '@/modules/format/formatters';
 import { getTestTitle } from '@/modules/format/test-title';
 import { getTestGrade } from '@/modules/history/test-grade';
 import { getTestHeadline } from '@/modules/history/test-headline';
+import { getNetworkName } from '@/modules/model/carrier';
 import type { Test } from '@/modules/model/test-record';
 
 import { useSyncPresentation } from '../use-sync-presentation';
@@ -43,7 +44,7 @@ function getStatusBadge({ status }: Test): { label: string; tone: Tone } {
 }
 
 function getSubtitle(test: Test, { formatTime }: Formatters): string {
-  const networkName = test.carrierOrSsid ?? NETWORK_PRESENTATIONS[test.networkType].label;
+  const networkName = getNetworkName(test) ?? NETWORK_PRESENTATIONS[test.networkType].label;
   return `${formatTime(test.startedAt)} · ${networkName}`;
 }
 

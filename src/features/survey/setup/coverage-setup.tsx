@@ -4,6 +4,7 @@ import { Button } from '@/components/ui/button';
 import { useIsCompactHeight } from '@/components/ui/use-is-compact-height';
 import { estimateBytesPerHour } from '@/modules/measurement/survey/drive/data-estimate';
 
+import { CarrierPicker } from './carrier-picker';
 import { RouteIllustration } from './route-illustration';
 import { SetupFrame } from './setup-frame';
 import { SurveyInstructions } from './survey-instructions';
@@ -33,6 +34,7 @@ export function CoverageSetup(): ReactElement {
         subtitle="Your route is coloured good, fair or poor as you go."
         bytesPerHour={bytesPerHour}
       />
+      <CarrierPicker />
     </SetupFrame>
   );
 }

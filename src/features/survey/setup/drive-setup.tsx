@@ -18,6 +18,7 @@ import {
 } from '@/modules/measurement/survey/drive/data-estimate';
 import { describeServer } from '@/modules/servers/server-address';
 
+import { CarrierPicker } from './carrier-picker';
 import { CellularLimitSection } from './cellular-limit-section';
 import { DataEstimateCard } from './data-estimate-card';
 import { DriveModePicker } from './drive-mode-picker';
@@ -73,6 +74,7 @@ export function DriveSetup(): ReactElement {
       {driveMode === 'speed30' && (
         <ServerCard server={server} description={describeServer(server)} />
       )}
+      <CarrierPicker />
       {hasTransfers && <CellularLimitSection surveyName="drive" />}
       <Section
         title="While you drive"

@@ -7,6 +7,7 @@ import { reviseRecord } from '@/modules/model/synced-record';
 import type { TestEvent } from '@/modules/model/test-event';
 import { createRunningTest, type SpeedTest } from '@/modules/model/test-record';
 import type { RouterDependencies } from '@/modules/network/router/router';
+import type { SettingsStore } from '@/modules/settings/settings-store';
 
 import {
   type Interruption,
@@ -18,6 +19,7 @@ import { runSpeedTest, type SpeedTestRequest } from './run-speed-test';
 export type RecordingDependencies = RouterDependencies &
   InterruptionSources & {
     accountStore: AccountStore;
+    settingsStore: SettingsStore;
     createId: () => string;
     locationProvider: LocationProvider;
   };
@@ -42,7 +44,10 @@ export async function recordSpeedTest(
   const { clock, createId, networkMonitor } = dependencies;
   const network = networkMonitor.getState();
   const startedAt = clock.getWallTimeMs();
-  const runningTest = createRunningTest({ id: createId(), startedAt, network });
+  const runningTest = {
+    ...createRunningTest({ id: createId(), startedAt, network }),
+    chosenCarrier: dependencies.settingsStore.getState().settings.chosenCarrier,
+  };
   // The user can sign out while the test runs.
   const userId = getActiveUserId(dependencies.accountStore.getState());
 

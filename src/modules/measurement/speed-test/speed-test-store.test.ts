@@ -5,6 +5,7 @@ import type { NetworkState, NetworkType } from '@/modules/model/network';
 import { DEFAULT_SETTINGS } from '@/modules/model/settings';
 import { filterEvents } from '@/modules/model/test-event';
 import { testSchema } from '@/modules/model/test-record';
+import { createSettingsStore } from '@/modules/settings/settings-store';
 import { TEST_LOGIN } from '@dev/emulators/test-login';
 import { addFakeRouter } from '@dev/stand-ins/fake-gateway';
 import { addFakeIperf3Server } from '@dev/stand-ins/fake-iperf3-server';
@@ -25,7 +26,13 @@ function createPhone(networkType: NetworkType = 'wifi') {
   const activeRunStore = createActiveRunStore(services);
   const historyStore = createHistoryStore(services);
   const accountStore = createAccountStore({ ...services, collections: [] });
-  const store = createSpeedTestStore({ ...services, accountStore, activeRunStore, historyStore });
+  const store = createSpeedTestStore({
+    ...services,
+    accountStore,
+    activeRunStore,
+    historyStore,
+    settingsStore: createSettingsStore(services),
+  });
 
   function startTest() {
     return store.getState().startTest(TEST_SERVER, DEFAULT_SETTINGS.speedTestOptions);

@@ -4,6 +4,7 @@ import type { NetworkMonitor } from '@/modules/device/device-state';
 import { readEvents } from '@/modules/history/event-files';
 import type { SurveyEvent } from '@/modules/model/survey-events';
 import { type BaseTest, createRunningTest, type SurveyTest } from '@/modules/model/test-record';
+import type { SettingsStore } from '@/modules/settings/settings-store';
 import type { FileStore } from '@/modules/storage/file-store';
 
 import { type Checkpoint, readCheckpoint } from './checkpoint';
@@ -20,6 +21,7 @@ export type RunSnapshot = {
 
 type NewRunDependencies = {
   accountStore: AccountStore;
+  settingsStore: SettingsStore;
   createId: () => string;
   networkMonitor: NetworkMonitor;
   clock: Clock;
@@ -36,7 +38,7 @@ function inferCheckpoint(test: SurveyTest): Checkpoint {
 }
 
 export function createNewSnapshot(
-  { accountStore, createId, networkMonitor, clock }: NewRunDependencies,
+  { accountStore, settingsStore, createId, networkMonitor, clock }: NewRunDependencies,
   request: SurveyRequest,
 ): RunSnapshot {
   const test = createRunningTest({
@@ -44,9 +46,10 @@ export function createNewSnapshot(
     startedAt: clock.getWallTimeMs(),
     network: networkMonitor.getState(),
   });
+  const { chosenCarrier } = settingsStore.getState().settings;
   return {
     // Another account can sign in while the survey is paused.
-    test: { ...test, userId: getActiveUserId(accountStore.getState()) },
+    test: { ...test, chosenCarrier, userId: getActiveUserId(accountStore.getState()) },
     checkpoint: { testId: test.id, request, probeRegion: null, bytesUsed: 0, cellularBytesUsed: 0 },
     events: [],
   };

@@ -5,6 +5,7 @@ import type { Haptics } from '@/modules/device/device-actions';
 import type { VisibilityMonitor } from '@/modules/device/device-state';
 import { canReceiveFixes } from '@/modules/device/location-provider';
 import { isFinishedTest, type SurveyTest } from '@/modules/model/test-record';
+import type { SettingsStore } from '@/modules/settings/settings-store';
 
 import type { ActiveRunStore } from '../active-run-store';
 import { deleteCheckpoint } from './checkpoint';
@@ -21,6 +22,7 @@ import type { FinishReason, StartOutcome, SurveyState, SurveyStore } from './sur
 type SurveyDependencies = RecorderDependencies & {
   accountStore: AccountStore;
   activeRunStore: ActiveRunStore;
+  settingsStore: SettingsStore;
   visibilityMonitor: VisibilityMonitor;
   haptics: Haptics;
 };

@@ -1,0 +1,120 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import CardSim from 'lucide-react-native/icons/card-sim';
+import Check from 'lucide-react-native/icons/check';
+import Plus from 'lucide-react-native/icons/plus';
+import Smartphone from 'lucide-react-native/icons/smartphone';
+import { type ReactElement, useState } from 'react';
+import { useForm } from 'react-hook-form';
+import { View } from 'react-native';
+import { z } from 'zod';
+
+import { Dialog } from '@/components/ui/dialog';
+import { FormField } from '@/components/ui/form-field';
+import { IconTile } from '@/components/ui/icon-tile';
+import { ListRow } from '@/components/ui/list-row';
+import { Sheet } from '@/components/ui/sheet';
+import { useFinishedTests } from '@/hooks/use-finished-tests';
+import { getCarrierKey, isSameCarrier, listCarriers } from '@/modules/model/carrier';
+import { nameSchema } from '@/modules/model/name-schema';
+
+import { Badge } from '../badge';
+
+const formSchema = z.object({
+  name: nameSchema.refine((name) => getCarrierKey(name) !== '', 'Enter the carrier’s name.'),
+});
+
+const CHOSEN_BADGE = <Badge label="Chosen" tone="accent" icon={Check} />;
+
+type NameDialogProps = { onSubmit: (name: string) => void; onCancel: () => void };
+
+function CarrierNameDialog({ onSubmit, onCancel }: NameDialogProps): ReactElement {
+  const { control, handleSubmit } = useForm({
+    resolver: zodResolver(formSchema),
+    defaultValues: { name: '' },
+  });
+  const submitForm = handleSubmit(({ name }) => onSubmit(name));
+
+  return (
+    <Dialog
+      title="New carrier"
+      confirmLabel="Save"
+      onConfirm={() => void submitForm()}
+      onCancel={onCancel}
+    >
+      <FormField
+        control={control}
+        name="name"
+        label="Carrier name"
+        autoFocus
+        autoCapitalize="words"
+        autoCorrect={false}
+        enterKeyHint="done"
+        onSubmitEditing={() => void submitForm()}
+      />
+    </Dialog>
+  );
+}
+
+type CarrierChooserProps = {
+  /** Null stands for the name that the phone reports. */
+  chosenCarrier: string | null;
+  onSelect: (carrier: string | null) => void;
+  onClose: () => void;
+};
+
+/** A sheet of the carriers in History, and a dialog that names a new one. It opens on mount. */
+export function CarrierChooser({
+  chosenCarrier,
+  onSelect,
+  onClose,
+}: CarrierChooserProps): ReactElement {
+  const [isNaming, setIsNaming] = useState(false);
+  const carriers = listCarriers([
+    { networkType: 'cellular', carrierOrSsid: null, chosenCarrier },
+    ...useFinishedTests(),
+  ]);
+
+  function selectCarrier(carrier: string | null): void {
+    onSelect(carrier);
+    onClose();
+  }
+
+  function selectByName(name: string): void {
+    selectCarrier(carriers.find((carrier) => isSameCarrier(carrier, name)) ?? name);
+  }
+
+  return (
+    <>
+      <Sheet title="Carrier for mobile data" onClose={onClose}>
+        <View>
+          <ListRow
+            leading={<IconTile icon={Plus} />}
+            title="New carrier"
+            titleColor="accent"
+            trailing={null}
+            onPress={() => setIsNaming(true)}
+          />
+          {carriers.map((carrier) => (
+            <ListRow
+              key={carrier}
+              leading={<IconTile icon={CardSim} />}
+              title={carrier}
+              trailing={carrier === chosenCarrier && CHOSEN_BADGE}
+              onPress={() => selectCarrier(carrier)}
+            />
+          ))}
+          <ListRow
+            leading={<IconTile icon={Smartphone} />}
+            title="Automatic"
+            subtitle="The name your phone reports, if any"
+            trailing={chosenCarrier === null && CHOSEN_BADGE}
+            onPress={() => selectCarrier(null)}
+          />
+        </View>
+      </Sheet>
+      {isNaming && (
+        <CarrierNameDialog onSubmit={selectByName} onCancel={() => setIsNaming(false)} />
+      )}
+    </>
+  );
+}

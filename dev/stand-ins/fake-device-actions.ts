@@ -48,6 +48,7 @@ export function createFakeLinkOpener(): FakeLinkOpener {
   return {
     openedUrls,
     openWebPage,
+    openMapsApp: ({ lat, lon }) => openWebPage(`geo:${lat},${lon}`),
     openAppSettings: () => openWebPage(APP_SETTINGS_URL),
     openLocationSettings: () => openWebPage(LOCATION_SETTINGS_URL),
   };

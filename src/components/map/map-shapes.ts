@@ -16,7 +16,7 @@ const FAILURE_LABELS: Partial<Record<FailureReason, string>> = {
 
 /** A worse grade is on top of a better one, and no dot covers a label. */
 const GRADE_Z_INDEXES: Record<Grade, number> = { good: 1, fair: 2, poor: 3, none: 4 };
-const RESULT_Z_INDEXES = { position: 5, speedSample: 6, stall: 6, degradedSegment: 7 };
+const RESULT_Z_INDEXES = { position: 5, speedSample: 6, stall: 6, degradedSegment: 7, deadZone: 8 };
 
 function getGradeZIndex(grade: Grade | null): number {
   return grade === null ? 0 : GRADE_Z_INDEXES[grade];
@@ -64,6 +64,17 @@ function createMarkerAppearance(
           : createLabelAppearance('!', colors.onAccent, tones.poor.text)),
         tip: 'bottomRight',
       };
+    case 'deadZone': {
+      const text = String(marker.zoneNumber);
+      const label = { text, color: colors.onAccent, fontFamily: fontFamilies.bold };
+      return {
+        size: 30,
+        fillColor: tones.poor.fill,
+        borderColor: colors.surface,
+        borderWidth: 2,
+        label,
+      };
+    }
     case 'position': {
       const { fill: fillColor, tint: haloColor } = tones.accent;
       return { size: 20, fillColor, borderColor: '#FFFFFF', borderWidth: 3, haloColor };
@@ -93,6 +104,7 @@ function createShape(overlay: RouteOverlay, theme: Theme, formatters: Formatters
     case 'speedSample':
     case 'stall':
     case 'degradedSegment':
+    case 'deadZone':
     case 'position':
       return {
         kind: 'marker',

@@ -26,6 +26,16 @@ describe('device keep-awake', () => {
 });
 
 describe('device link opener', () => {
+  it.each([
+    ['android', 'geo:52.370000,-4.890000?q=52.370000,-4.890000(Dead%20zone%201)'],
+    ['ios', 'https://maps.apple.com/?ll=52.370000,-4.890000&q=Dead%20zone%201'],
+  ] as const)('opens the maps app of %s', async (platformName, expectedUrl) => {
+    const platform = jest.replaceProperty(Platform, 'OS', platformName);
+    await deviceLinkOpener.openMapsApp({ lat: 52.37, lon: -4.89 }, 'Dead zone 1');
+    platform.restore();
+    expect(Linking.openURL).toHaveBeenCalledWith(expectedUrl);
+  });
+
   it("opens Android's location switch", async () => {
     const platform = jest.replaceProperty(Platform, 'OS', 'android');
     await deviceLinkOpener.openLocationSettings();

@@ -59,6 +59,15 @@ export const deviceLinkOpener: LinkOpener = {
   openWebPage: async (url) => {
     await openBrowserAsync(url);
   },
+  openMapsApp: async ({ lat, lon }, label) => {
+    const position = `${lat.toFixed(6)},${lon.toFixed(6)}`;
+    const name = encodeURIComponent(label);
+    await Linking.openURL(
+      Platform.OS === 'android'
+        ? `geo:${position}?q=${position}(${name})`
+        : `https://maps.apple.com/?ll=${position}&q=${name}`,
+    );
+  },
   openAppSettings: () => Linking.openSettings(),
   openLocationSettings: () =>
     Platform.OS === 'android'

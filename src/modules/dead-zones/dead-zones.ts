@@ -22,6 +22,7 @@ export type DeadZone = Coordinates & {
   tripCount: number;
   /** The median time without connection of the passes that lost it. */
   typicalDurationMs: number;
+  lastOutageTimestamp: number;
   /** Whether every outage here lacked GPS for part of its length, as in a tunnel. */
   isPositionEstimated: boolean;
   /** Newest first. */
@@ -56,6 +57,7 @@ function createZone({ middle, path, outages }: OutageCluster, passes: ZonePass[]
     outageTripCount: countTrips(failedPasses),
     tripCount: countTrips(passes),
     typicalDurationMs: median(failedPasses.map((pass) => sumOutageDurationsMs(pass.outages))),
+    lastOutageTimestamp: Math.max(...[...outages].map(({ startTimestamp }) => startTimestamp)),
     isPositionEstimated: [...outages].every(({ isPositionEstimated }) => isPositionEstimated),
     passes,
   };

@@ -1,9 +1,9 @@
 import RBush from 'rbush';
 
-import { interpolateCoordinates } from '@/modules/location/distance';
 import {
   calculatePathLengthM,
   createSearchBox,
+  findPathMiddle,
   projectOntoPath,
   resamplePath,
   type SearchBox,
@@ -102,13 +102,12 @@ function createCluster(
     otherOutages.some(({ path }) => projectOntoPath(position, path).distanceM <= toleranceM),
   );
   const path = positions.slice(confirmations.indexOf(true), confirmations.lastIndexOf(true) + 1);
-  const beforeMiddle = path[Math.floor((path.length - 1) / 2)];
-  const afterMiddle = path[Math.floor(path.length / 2)];
-  if (beforeMiddle === undefined || afterMiddle === undefined) return null;
+  const middle = findPathMiddle(path);
+  if (middle === null) return null;
 
   return {
     path,
-    middle: interpolateCoordinates(beforeMiddle, afterMiddle, 0.5),
+    middle,
     toleranceM,
     outages: new Set(takeFirstOfEachTrip([...newOutages, ...nearbyOutages])),
   };

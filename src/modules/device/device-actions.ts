@@ -1,3 +1,5 @@
+import type { Coordinates } from '@/modules/model/position';
+
 export type HapticPattern = 'start' | 'success' | 'failure';
 export type Haptics = { playHaptic: (pattern: HapticPattern) => void };
 
@@ -9,6 +11,8 @@ export type Clipboard = {
 
 export type LinkOpener = {
   openWebPage: (url: string) => Promise<void>;
+  /** Shows a pin named `label` in the phone's maps app. Rejects when there is none. */
+  openMapsApp: (coordinates: Coordinates, label: string) => Promise<void>;
   /** Opens Wayping's page in the system settings. */
   openAppSettings: () => Promise<void>;
   /** Opens the phone's location switch, or Wayping's settings on iOS, which has no link to it. */

@@ -7,6 +7,7 @@ import type { Test } from '@/modules/model/test-record';
 import {
   COMMON_FIELDS,
   type ExportField,
+  type ExportRecord,
   type ExportValue,
   POINT_FIELDS,
   SPEED_FIELDS,
@@ -60,38 +61,51 @@ export function escapeNumericText(text: string): string {
   return isNumeric && !PLAIN_INTEGER_PATTERN.test(text) ? `'${text}` : text;
 }
 
-/** The table has the columns that the types of `tests` need. */
-export function createCsvSerializer(tests: readonly Test[], dialect: CsvDialect): CsvSerializer {
-  const fields = listFields(tests);
+function formatCell(field: ExportField, value: ExportValue, dialect: CsvDialect): ExportValue {
+  if (typeof value === 'string' && NAME_FIELDS.has(field)) return escapeNumericText(value);
+  const needsDecimalComma =
+    dialect === 'semicolon' && typeof value === 'number' && !Number.isInteger(value);
+  return needsDecimalComma ? String(value).replace('.', ',') : value;
+}
+
+function serializeRows(rows: ExportValue[][], dialect: CsvDialect): string {
   const config = {
     delimiter: DELIMITERS[dialect],
     newline: NEWLINE,
     escapeFormulae: FORMULA_PATTERN,
   };
+  return Papa.unparse(rows, config) + NEWLINE;
+}
 
-  function formatCell(field: ExportField, value: ExportValue): ExportValue {
-    if (typeof value === 'string' && NAME_FIELDS.has(field)) return escapeNumericText(value);
-    const needsDecimalComma =
-      dialect === 'semicolon' && typeof value === 'number' && !Number.isInteger(value);
-    return needsDecimalComma ? String(value).replace('.', ',') : value;
-  }
+/** Returns a whole file, for records that belong to no single test. */
+export function serializeCsvTable(
+  fields: readonly ExportField[],
+  records: readonly ExportRecord[],
+  dialect: CsvDialect,
+): string {
+  const rows = records.map((record) =>
+    fields.map((field) => formatCell(field, record[field], dialect)),
+  );
+  return Papa.BYTE_ORDER_MARK + serializeRows([[...fields], ...rows], dialect);
+}
 
-  function serializeRows(rows: ExportValue[][]): string {
-    return Papa.unparse(rows, config) + NEWLINE;
-  }
-
+/** The table has the columns that the types of `tests` need. */
+export function createCsvSerializer(tests: readonly Test[], dialect: CsvDialect): CsvSerializer {
+  const fields = listFields(tests);
   return {
     header:
-      Papa.BYTE_ORDER_MARK + serializeRows([['test_name', 'test_type', ...fields, 'test_id']]),
+      Papa.BYTE_ORDER_MARK +
+      serializeRows([['test_name', 'test_type', ...fields, 'test_id']], dialect),
     serializeTest: (test, events) => {
       const title = escapeNumericText(getTestTitle(test));
       return serializeRows(
         listExportRecords(test, events).map((record) => [
           title,
           test.type,
-          ...fields.map((field) => formatCell(field, record[field])),
+          ...fields.map((field) => formatCell(field, record[field], dialect)),
           test.id,
         ]),
+        dialect,
       );
     },
   };

@@ -92,12 +92,28 @@ export const SUMMARY_FIELDS = [
   'incomplete',
 ] as const;
 
+/** All columns of a file of dead zones. */
+export const DEAD_ZONE_FIELDS = [
+  'record_type',
+  'zone_number',
+  'latitude_deg',
+  'longitude_deg',
+  'distance_m',
+  'duration_s',
+  'outage_trip_count',
+  'trip_count',
+  'time',
+  'network_name',
+  'position_estimated',
+] as const;
+
 export type ExportField = (
   | typeof COMMON_FIELDS
   | typeof SURVEY_FIELDS
   | typeof POINT_FIELDS
   | typeof SPEED_FIELDS
   | typeof SUMMARY_FIELDS
+  | typeof DEAD_ZONE_FIELDS
 )[number];
 
 export type ExportValue = string | number | boolean | null | undefined;

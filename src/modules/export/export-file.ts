@@ -9,7 +9,7 @@ import { createFileName } from './file-name';
 import { serializeGeoJson } from './geojson';
 import { type KmlFormatters, serializeKml } from './kml';
 
-const ROUTE_FORMATS = {
+export const ROUTE_FORMATS = {
   geojson: { mimeType: 'application/geo+json', serialize: serializeGeoJson },
   kml: { mimeType: 'application/vnd.google-earth.kml+xml', serialize: serializeKml },
 };

@@ -8,6 +8,7 @@ import {
   listDegradedFeatures,
   listEventFeatures,
   listLineFeatures,
+  type MapFileMetadata,
   type RouteFeature,
 } from './route-features';
 
@@ -22,6 +23,17 @@ function createGeoJsonFeature({ positions, record }: RouteFeature): object {
   return { type: 'Feature', geometry: createGeometry(positions), properties: record };
 }
 
+export function serializeFeatureCollection(
+  metadata: MapFileMetadata,
+  features: readonly RouteFeature[],
+): string {
+  return JSON.stringify({
+    type: 'FeatureCollection',
+    ...metadata,
+    features: features.map(createGeoJsonFeature),
+  });
+}
+
 export function serializeGeoJson(test: Test, events: readonly TestEvent[]): string {
   const locatedEvents = locateEvents(events);
   const features = [
@@ -31,10 +43,8 @@ export function serializeGeoJson(test: Test, events: readonly TestEvent[]): stri
     ...listEventFeatures(locatedEvents, 'stall'),
     ...listEventFeatures(locatedEvents, 'sample'),
   ];
-  return JSON.stringify({
-    type: 'FeatureCollection',
-    name: getTestTitle(test),
-    description: describeRoute(test),
-    features: features.map(createGeoJsonFeature),
-  });
+  return serializeFeatureCollection(
+    { name: getTestTitle(test), description: describeRoute(test) },
+    features,
+  );
 }

@@ -13,6 +13,7 @@ import {
   listDegradedFeatures,
   listEventFeatures,
   listLineFeatures,
+  type MapFileMetadata,
   type RouteFeature,
 } from './route-features';
 
@@ -50,18 +51,26 @@ function getSpeedLabel(record: ExportRecord, { formatSpeed }: KmlFormatters): st
   return hasNoConnection ? 'No connection' : 'Not measured';
 }
 
+function isOutage(record: ExportRecord): boolean {
+  return record.weak_spot_kind === 'outage' || record.record_type === 'one_off_outage';
+}
+
 function getLabel(record: ExportRecord, formatters: KmlFormatters): string {
   if (record.record_type === 'route') return GRADE_LABELS[String(record.grade)] ?? 'Not measured';
   if (record.record_type === 'speed_sample') return getSpeedLabel(record, formatters);
 
   const duration = formatters.formatDuration(Number(record.duration_s) * 1000);
   if (record.record_type === 'stall') return `Stall, ${duration}`;
-  return `${record.weak_spot_kind === 'outage' ? 'No connection' : 'Slow'}, ${duration}`;
+  if (record.record_type === 'dead_zone') {
+    return `Dead zone ${record.zone_number}: ${record.outage_trip_count} of ${record.trip_count} trips, ${duration}`;
+  }
+  return `${isOutage(record) ? 'No connection' : 'Slow'}, ${duration}`;
 }
 
 function getStyleId(record: ExportRecord): string {
-  if (record.record_type !== 'weak_spot') return String(record.grade ?? 'ungraded');
-  return record.weak_spot_kind === 'outage' ? 'outage' : 'degraded';
+  if (isOutage(record)) return 'outage';
+  if (record.record_type === 'dead_zone') return 'poor';
+  return record.record_type === 'weak_spot' ? 'degraded' : String(record.grade ?? 'ungraded');
 }
 
 function getPositionNote({ positions, record }: RouteFeature): string {
@@ -81,6 +90,30 @@ function createPlacemark({ positions, record }: RouteFeature, formatters: KmlFor
   };
 }
 
+export function serializeKmlDocument(
+  metadata: MapFileMetadata,
+  featuresByLayerName: Record<string, RouteFeature[]>,
+  formatters: KmlFormatters,
+): string {
+  return new XmlBuilder({ ignoreAttributes: false, format: true }).build({
+    '?xml': { '@_version': '1.0', '@_encoding': 'UTF-8' },
+    kml: {
+      '@_xmlns': 'http://www.opengis.net/kml/2.2',
+      Document: {
+        name: metadata.name.replace(INVALID_XML_PATTERN, ''),
+        description: metadata.description.replace(INVALID_XML_PATTERN, ''),
+        Style: Object.entries(LINE_STYLES).map(([id, style]) => ({ '@_id': id, LineStyle: style })),
+        Folder: Object.entries(featuresByLayerName)
+          .filter(([, features]) => features.length > 0)
+          .map(([name, features]) => ({
+            name,
+            Placemark: features.map((feature) => createPlacemark(feature, formatters)),
+          })),
+      },
+    },
+  });
+}
+
 /** Leaves out single samples, because map viewers limit a file to a few thousand placemarks. */
 export function serializeKml(
   test: Test,
@@ -94,21 +127,6 @@ export function serializeKml(
     'Speed samples': listEventFeatures(locatedEvents, 'speedSample'),
     Stalls: listEventFeatures(locatedEvents, 'stall'),
   };
-  return new XmlBuilder({ ignoreAttributes: false, format: true }).build({
-    '?xml': { '@_version': '1.0', '@_encoding': 'UTF-8' },
-    kml: {
-      '@_xmlns': 'http://www.opengis.net/kml/2.2',
-      Document: {
-        name: getTestTitle(test).replace(INVALID_XML_PATTERN, ''),
-        description: describeRoute(test).replace(INVALID_XML_PATTERN, ''),
-        Style: Object.entries(LINE_STYLES).map(([id, style]) => ({ '@_id': id, LineStyle: style })),
-        Folder: Object.entries(featuresByLayerName)
-          .filter(([, features]) => features.length > 0)
-          .map(([name, features]) => ({
-            name,
-            Placemark: features.map((feature) => createPlacemark(feature, formatters)),
-          })),
-      },
-    },
-  });
+  const metadata = { name: getTestTitle(test), description: describeRoute(test) };
+  return serializeKmlDocument(metadata, featuresByLayerName, formatters);
 }

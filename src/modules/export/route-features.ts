@@ -14,7 +14,9 @@ type LonLat = [lon: number, lat: number];
 /** One position is a point, and more are a line. A feature without any has no geometry. */
 export type RouteFeature = { positions: LonLat[]; record: ExportRecord };
 
-function createFeature(path: readonly Coordinates[], record: ExportRecord): RouteFeature {
+export type MapFileMetadata = { name: string; description: string };
+
+export function createFeature(path: readonly Coordinates[], record: ExportRecord): RouteFeature {
   // A phone that stands still repeats its position, and a line without length is invalid.
   const positions = path
     .filter(({ lat, lon }, index) => lat !== path[index - 1]?.lat || lon !== path[index - 1]?.lon)

@@ -68,6 +68,12 @@ export function resamplePath(path: readonly Coordinates[], maxStepM: number): Co
   return [...positions, ...path.slice(-1)];
 }
 
+/** Returns the position halfway along `path`, or null if it is empty. */
+export function findPathMiddle(path: readonly Coordinates[]): Coordinates | null {
+  const [start = null, middle = start] = resamplePath(path, calculatePathLengthM(path) / 2 || 1);
+  return middle;
+}
+
 export function projectOntoEdge(
   position: Coordinates,
   from: Coordinates,

@@ -5,9 +5,9 @@ import type { Grade } from '@/modules/model/grade';
 import { isWorseGrade } from './grade-severity';
 import { createOverlayIndex } from './overlay-index';
 import type { OverlayLayer } from './overlay-source';
-import { createEdgeTracer, type RouteEdge } from './route-edges';
+import { createEdgeTracer, type LinePoint, type RouteEdge } from './route-edges';
 import type { RouteOverlay } from './route-overlay';
-import type { RoutePoint, Vertex } from './route-points';
+import type { Vertex } from './route-points';
 import {
   calculateBoundingBox,
   convertToWorldLength,
@@ -47,7 +47,7 @@ function createOverlapFilter(cellSize: number): (edge: RouteEdge) => boolean {
 }
 
 /** Joins points into one simplified line per run of a kind and grade. */
-export function createLineLayer(zoom: number): OverlayLayer<RoutePoint> {
+export function createLineLayer(zoom: number): OverlayLayer<LinePoint> {
   const traceEdge = createEdgeTracer(convertToWorldLength(MIN_EDGE_LENGTH, zoom));
   const isVisibleEdge = createOverlapFilter(convertToWorldLength(OVERLAP_CELL_SIZE, zoom));
   const tolerance = convertToWorldLength(SIMPLIFICATION_TOLERANCE, zoom);

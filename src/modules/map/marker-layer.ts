@@ -26,6 +26,8 @@ export function getMarkerSeverity(content: MarkerContent): number {
       return content.durationMs;
     case 'degradedSegment':
       return content.isOutage ? 1 : 0;
+    case 'deadZone':
+      return -content.zoneNumber;
     case 'position':
       return 0;
   }

@@ -4,6 +4,10 @@ import type { LineKind } from './route-overlay';
 import type { RoutePoint, Vertex } from './route-points';
 import { calculateWorldDistance } from './world-geometry';
 
+export type LinePoint = Pick<RoutePoint, 'vertex' | 'lineKind'> & {
+  sample: Pick<RoutePoint['sample'], 'grade' | 'isTransferActive'>;
+};
+
 export type RouteEdge = { kind: LineKind; from: Vertex; to: Vertex; grade: Grade | null };
 
 type GradeCounts = Record<Grade, number>;
@@ -22,7 +26,7 @@ function findMostFrequentGrade(counts: GradeCounts): Grade | null {
  * Returns a function that takes each point in order and returns the edge that it completes, if any.
  * An edge is longer than `minLength`, a world length, and has the most frequent grade of its points.
  */
-export function createEdgeTracer(minLength: number): (point: RoutePoint) => RouteEdge | null {
+export function createEdgeTracer(minLength: number): (point: LinePoint) => RouteEdge | null {
   let startVertex: Vertex | null = null;
   let gradeCounts = createGradeCounts();
   let currentGrade: Grade | null = null;

@@ -16,6 +16,7 @@ export type MarkerContent = { coordinates: Coordinates } & (
     }
   | { kind: 'stall'; durationMs: number; isEstimated: boolean }
   | { kind: 'degradedSegment'; isOutage: boolean }
+  | { kind: 'deadZone'; zoneNumber: number }
   | { kind: 'position' }
 );
 

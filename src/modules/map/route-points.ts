@@ -21,7 +21,7 @@ export type RoutePoint = {
   lineKind: LineKind;
 };
 
-function createVertex(coordinates: Coordinates): Vertex {
+export function createVertex(coordinates: Coordinates): Vertex {
   const { x, y } = projectCoordinates(coordinates);
   return { x, y, coordinates };
 }

@@ -5,6 +5,7 @@ import Share from 'lucide-react-native/icons/share';
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import { type ReactElement, useState } from 'react';
 
+import { ExportFormatRow } from '@/components/domain/export-format-row';
 import { ListCard } from '@/components/ui/card';
 import { IconTile } from '@/components/ui/icon-tile';
 import { ListRow } from '@/components/ui/list-row';
@@ -15,8 +16,6 @@ import { useCanEditRecord } from '@/hooks/use-can-edit-record';
 import { hasResult } from '@/modules/analysis/comparison/comparable-tests';
 import { exportTest, listExportFormats } from '@/modules/export/export-file';
 import type { Test } from '@/modules/model/test-record';
-
-import { ExportFormatRow } from '../export-format-row';
 
 export type MenuAction = 'shareImage' | 'compare' | 'rename' | 'delete';
 

@@ -1,13 +1,12 @@
 import type { ReactElement } from 'react';
 
+import { ExportFormatRow } from '@/components/domain/export-format-row';
 import { ListCard } from '@/components/ui/card';
 import { Sheet } from '@/components/ui/sheet';
 import { Text } from '@/components/ui/text';
 import { useFormatters, useServices } from '@/hooks/app-context';
 import { CSV_DIALECTS, exportHistory } from '@/modules/export/export-file';
 import type { Test } from '@/modules/model/test-record';
-
-import { ExportFormatRow } from '../export-format-row';
 
 type HistoryExportSheetProps = { tests: readonly Test[]; onClose: () => void };
 

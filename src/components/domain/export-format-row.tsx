@@ -21,8 +21,8 @@ const FORMAT_PRESENTATIONS: Record<
     subtitle: 'For spreadsheets that write 1,5',
     icon: FileSpreadsheet,
   },
-  geojson: { title: 'GeoJSON', subtitle: 'The route, for mapping tools', icon: MapIcon },
-  kml: { title: 'KML', subtitle: 'The coloured route, for Google Earth', icon: Earth },
+  geojson: { title: 'GeoJSON', subtitle: 'For mapping tools', icon: MapIcon },
+  kml: { title: 'KML', subtitle: 'For Google Earth', icon: Earth },
 };
 
 type ExportFormatRowProps = { format: ExportFormat; createFile: CreateFile };

@@ -7,6 +7,7 @@ import {
   createShortTests,
   storeRecordedTests,
 } from '@dev/sample-data/sample-history';
+import { addSampleHome } from '@dev/sample-data/sample-home';
 
 import { PanelSection } from './panel-controls';
 
@@ -15,10 +16,11 @@ const LONG_DRIVE_DURATION_S = 8 * 3600;
 
 export function HistorySection({ phone }: { phone: PreviewPhone }): ReactElement {
   const { clock, fileStore } = phone.services;
-  const storage = { fileStore, historyStore: phone.stores.historyStore };
+  const storage = { fileStore, ...phone.stores };
 
   function loadSampleHistory(): void {
     storeRecordedTests(storage, createSampleHistory(clock.getWallTimeMs()));
+    addSampleHome(storage, clock.getWallTimeMs());
   }
 
   function loadLargeHistory(): void {

@@ -12,7 +12,7 @@ import { getRunLabels, RUN_SIDES } from './run-labels';
 import { SpeedRunsCard } from './speed-runs-card';
 
 type RunsCardProps = { comparison: Comparison; formatStart: (timestamp: number) => string };
-type SurveyRunsCardProps = RunsCardProps & { comparison: { kind: 'room' | 'route' } };
+type SurveyRunsCardProps = RunsCardProps & { comparison: { kind: 'room' | 'floor' | 'route' } };
 
 /** When each survey took place, with its time in each grade. */
 function SurveyRunsCard({ comparison, formatStart }: SurveyRunsCardProps): ReactElement {
@@ -31,7 +31,9 @@ function SurveyRunsCard({ comparison, formatStart }: SurveyRunsCardProps): React
                 {formatStart(startedAt)}
               </Text>
             </View>
-            <GradeShareBar shares={surveySummary.gradeShares} hasLegend />
+            {comparison.kind !== 'floor' && (
+              <GradeShareBar shares={surveySummary.gradeShares} hasLegend />
+            )}
           </View>
         );
       })}

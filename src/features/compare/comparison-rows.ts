@@ -48,6 +48,7 @@ function listDetailRows(
 ): ComparisonRow[] {
   switch (kind) {
     case 'speed':
+    case 'floor':
       return [];
     case 'room':
       return pairTexts(formatRoomDetails(formatters, before), formatRoomDetails(formatters, after));

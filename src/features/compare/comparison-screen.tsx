@@ -1,6 +1,7 @@
 import Share from 'lucide-react-native/icons/share';
 import type { ReactElement } from 'react';
 
+import { ChangePlan, PointChangeList } from '@/components/domain/floor-plan/change-plan';
 import { MeasurementNote } from '@/components/domain/measurement-note';
 import { IconButton } from '@/components/ui/icon-button';
 import { Screen } from '@/components/ui/screen';
@@ -46,7 +47,11 @@ export function ComparisonScreen({ route, navigation }: ScreenProps<'Comparison'
             <ChangeLegend overlap={comparison.overlap} />
           </>
         )}
+        {comparison.kind === 'floor' && (
+          <ChangePlan laterTest={comparison.after} changes={comparison.pointChanges} />
+        )}
         <ComparisonFigures comparison={comparison} formatStart={formatDayTime} />
+        {comparison.kind === 'floor' && <PointChangeList changes={comparison.pointChanges} />}
         <MeasurementNote />
       </Screen>
     );

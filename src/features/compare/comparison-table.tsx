@@ -54,6 +54,7 @@ export function ComparisonTable({ comparison, maxRowCount }: ComparisonTableProp
       <View style={styles.row}>
         <Text variant="caption" color="secondary" style={styles.label}>
           {comparison.kind === 'route' && comparison.overlap && 'Shared route'}
+          {comparison.kind === 'floor' && (comparison.basis === 'weakest' ? 'At worst' : 'Typical')}
         </Text>
         <View aria-hidden style={styles.values}>
           {RUN_SIDES.map((side) => (

@@ -1,6 +1,7 @@
 import { COMPARED_METRIC_PRESENTATIONS } from '@/components/domain/analysis/compared-metric-presentation';
 import type { Comparison } from '@/modules/analysis/comparison/comparison';
 import type { MetricComparison } from '@/modules/analysis/comparison/comparison-rule';
+import type { FloorComparison } from '@/modules/analysis/comparison/floor-comparison';
 import { getConnectionTotals } from '@/modules/analysis/outages/connection-totals';
 import type { Formatters } from '@/modules/format/formatters';
 
@@ -48,12 +49,23 @@ function listSurveyOmissions(
   ].filter((sentence) => sentence !== false);
 }
 
+function listFloorOmissions({ unpairedCounts, unmeasuredPairCount }: FloorComparison): string[] {
+  return [
+    ...RUN_SIDES.filter((side) => unpairedCounts[side] > 0).map(
+      (side) => `Only ${SURVEY_NAMES[side]} has ${unpairedCounts[side]} of the points.`,
+    ),
+    unmeasuredPairCount > 0 &&
+      `One survey couldn’t measure ${unmeasuredPairCount} of the repeated points.`,
+  ].filter((sentence) => sentence !== false);
+}
+
 /** Returns one sentence for each metric, and each part of a survey, that was not compared. */
 export function listOmissions(formatters: Formatters, comparison: Comparison): string[] {
   const metricSentences = comparison.metrics
     .filter(({ change }) => change === 'inconclusive')
     .map(describeOmittedMetric);
   if (comparison.kind === 'speed' || comparison.outcome === 'noOverlap') return metricSentences;
+  if (comparison.kind === 'floor') return metricSentences.concat(listFloorOmissions(comparison));
   return metricSentences.concat(
     RUN_SIDES.flatMap((side) => listSurveyOmissions(formatters, comparison, side)),
   );

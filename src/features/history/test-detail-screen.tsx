@@ -8,6 +8,8 @@ import { StackHeader } from '@/components/ui/screen-header';
 import type { ScreenProps } from '@/hooks/use-app-navigation';
 import { getTestTitle } from '@/modules/format/test-title';
 
+import { FloorPlanDetail } from './detail/floor-plan-detail';
+import { RepeatSurveyButton } from './detail/repeat-survey-button';
 import { RoomDetail } from './detail/room-detail';
 import { RouteDetail } from './detail/route-detail';
 import { SpeedDetail } from './detail/speed-detail';
@@ -15,7 +17,7 @@ import { SurveyConclusionBanner } from './detail/survey-conclusion-banner';
 import { TestActions } from './detail/test-actions';
 import { TestMetadata } from './detail/test-metadata';
 
-function TestResults({ test, events }: LoadedTest): ReactElement | null {
+function TestResults({ test, events }: LoadedTest): ReactElement {
   switch (test.type) {
     case 'speed':
       return <SpeedDetail test={test} events={events} />;
@@ -25,7 +27,7 @@ function TestResults({ test, events }: LoadedTest): ReactElement | null {
     case 'room':
       return <RoomDetail test={test} events={events} />;
     case 'floorPlan':
-      return null;
+      return <FloorPlanDetail test={test} events={events} />;
   }
 }
 
@@ -37,9 +39,12 @@ export function TestDetailScreen({ route, navigation }: ScreenProps<'TestDetail'
         header={
           <StackHeader title={getTestTitle(test)} onBack={navigation.goBack} trailing={actions} />
         }
+        footer={test.type === 'floorPlan' && <RepeatSurveyButton test={test} />}
       >
         <IncompleteTestNotice test={test} events={events} />
-        {test.type !== 'speed' && <SurveyConclusionBanner test={test} />}
+        {test.type !== 'speed' && test.type !== 'floorPlan' && (
+          <SurveyConclusionBanner test={test} />
+        )}
         <TestResults test={test} events={events} />
         <TestMetadata test={test} events={events} />
         <MeasurementNote />

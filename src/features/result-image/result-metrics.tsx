@@ -2,10 +2,11 @@ import type { ReactElement } from 'react';
 
 import type { LoadedTest } from '@/components/domain/test-loader';
 
+import { FloorPlanMetrics } from './floor-plan-metrics';
 import { SpeedMetrics } from './speed-metrics';
 import { RoomMetrics, RouteMetrics, SurveyMetrics } from './survey-metrics';
 
-function TypeSpecificMetrics({ test, events }: LoadedTest): ReactElement | null {
+function TypeSpecificMetrics({ test, events }: LoadedTest): ReactElement {
   switch (test.type) {
     case 'speed':
       return <SpeedMetrics test={test} events={events} />;
@@ -15,14 +16,14 @@ function TypeSpecificMetrics({ test, events }: LoadedTest): ReactElement | null 
     case 'room':
       return <RoomMetrics room={test.roomSummary} />;
     case 'floorPlan':
-      return null;
+      return <FloorPlanMetrics test={test} events={events} />;
   }
 }
 
 export function ResultMetrics({ test, events }: LoadedTest): ReactElement {
   return (
     <>
-      {test.type !== 'speed' && <SurveyMetrics test={test} />}
+      {test.type !== 'speed' && test.type !== 'floorPlan' && <SurveyMetrics test={test} />}
       <TypeSpecificMetrics test={test} events={events} />
     </>
   );

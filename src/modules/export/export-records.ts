@@ -1,4 +1,5 @@
 import { assessSurvey } from '@/modules/analysis/assessment/survey-assessment';
+import { assessFloor } from '@/modules/analysis/floors/floor-assessment';
 import { listReportedSegments } from '@/modules/analysis/outages/outages';
 import { convertToGradedEvent } from '@/modules/grading/grade-window';
 import { completeSummary } from '@/modules/history/complete-summary';
@@ -21,7 +22,8 @@ import {
 
 function createResultFields(test: Test, events: readonly TestEvent[]): ExportRecord {
   if (test.type === 'speed') return createSpeedResultFields(test.speedResult);
-  const { finding, grade } = assessSurvey(test);
+  const { finding, grade } =
+    test.type === 'floorPlan' ? assessFloor(test.floorPlanSummary) : assessSurvey(test);
   const fields = {
     conclusion: finding,
     overall_grade: grade,
@@ -35,10 +37,9 @@ function createResultFields(test: Test, events: readonly TestEvent[]): ExportRec
     case 'room':
       return { ...fields, ...createRoomSummaryFields(test) };
     case 'floorPlan':
-      // Both the assessment and the distance come from probes, and a floor plan sends none.
+      // The distance comes from probes, and a floor plan sends none.
       return {
         ...fields,
-        conclusion: null,
         distance_m: null,
         floor_name: test.floorPlanSummary.floorName,
       };

@@ -11,9 +11,11 @@ import type { Tone } from '@/components/ui/theme';
 import { isSameSpot } from '@/modules/analysis/assessment/spots';
 import type { Comparison, ComparisonOutcome } from '@/modules/analysis/comparison/comparison';
 import type { MetricComparison } from '@/modules/analysis/comparison/comparison-rule';
+import type { FloorComparison } from '@/modules/analysis/comparison/floor-comparison';
 import type { Formatters } from '@/modules/format/formatters';
 import { getTestTitle } from '@/modules/format/test-title';
 
+import { describePointChanges } from '../floor-plan/point-change-presentation';
 import { NETWORK_PRESENTATIONS } from '../network-pill';
 import { COMPARED_METRIC_PRESENTATIONS, formatEstimate } from './compared-metric-presentation';
 
@@ -45,7 +47,12 @@ export function getSideNames({ kind, before, after }: Comparison): SideNames | n
 
 function getTitle(comparison: Comparison, names: SideNames | null): string {
   const { kind, outcome, after } = comparison;
-  const subject = { speed: 'The connection', route: 'The route', room: getTestTitle(after) }[kind];
+  const subject = {
+    speed: 'The connection',
+    route: 'The route',
+    floor: 'This floor',
+    room: getTestTitle(after),
+  }[kind];
   if (outcome === 'better')
     return names ? `${names.after} is better than ${names.before}` : `${subject} got better`;
   if (outcome === 'worse')
@@ -66,7 +73,23 @@ function describeMetric(
     : `${subject} went from ${beforeText} to ${afterText}.`;
 }
 
+function describeFloorEvidence(formatters: Formatters, comparison: FloorComparison): string {
+  const { pointChanges, basis, evidence } = comparison;
+  if (pointChanges.length === 0)
+    return 'The surveys share no point. Use Survey again to repeat the same points.';
+  const counts = describePointChanges(pointChanges);
+  if (evidence[0] === undefined) return counts;
+
+  const { metric, before, after } = evidence[0];
+  const subject =
+    metric === 'outageRatio'
+      ? 'Points without a connection'
+      : `${basis === 'weakest' ? 'The worst' : 'Typical'} ${COMPARED_METRIC_PRESENTATIONS[metric].label.toLowerCase()}`;
+  return `${subject} went from ${formatEstimate(formatters, metric, before)} to ${formatEstimate(formatters, metric, after)}. ${counts}`;
+}
+
 function describeEvidence(formatters: Formatters, comparison: Comparison): string {
+  if (comparison.kind === 'floor') return describeFloorEvidence(formatters, comparison);
   const sentences = comparison.evidence
     .map((metric) => describeMetric(formatters, metric, getSideNames(comparison)))
     .join(' ');

@@ -3,13 +3,13 @@ import type { TransferDirection } from '@/modules/model/speed-result';
 import { getMedianSpeed, type SurveySummary } from '@/modules/model/survey-summary';
 import { getDriveMode, type SurveyTest } from '@/modules/model/test-record';
 
+import { gradeMbps, gradeRatio, MAX_SPEEDS_MBPS, type ProblemGrade } from './problem-grade';
 import { getConnectionTotals } from '../outages/connection-totals';
 
 /** docs/analysis.md explains these limits. */
 const POOR_INTERRUPTION = { minDurationMs: 60_000, minRatio: 0.05 };
 const MIN_LOSS_RATIOS = { fair: 0.02, poor: 0.1 };
 const POOR_MIN_FAILED_SAMPLE_RATIO = 0.25;
-const MAX_SPEEDS_MBPS = { download: { fair: 15, poor: 5 }, upload: { fair: 3, poor: 1.5 } };
 const MIN_POOR_SHARES = { fair: 0.05, poor: 0.25 };
 const GOOD_MIN_GOOD_SHARE = 0.8;
 const MAX_UNMEASURED_RATIO = 0.25;
@@ -37,8 +37,6 @@ export type MeasurementGap =
 
 export type SurveyFinding = SurveyProblem | MeasurementGap | 'noProblem';
 
-type ProblemGrade = 'fair' | 'poor';
-
 export type SurveyAssessment = {
   /** The first of `problems`, or else `gap`. */
   finding: SurveyFinding;
@@ -48,11 +46,6 @@ export type SurveyAssessment = {
   problems: { problem: SurveyProblem; grade: ProblemGrade }[];
   gap: MeasurementGap | null;
 };
-
-function gradeRatio(ratio: number, minRatios: Record<ProblemGrade, number>): ProblemGrade | null {
-  if (ratio >= minRatios.poor) return 'poor';
-  return ratio >= minRatios.fair ? 'fair' : null;
-}
 
 function gradeInterruption(durationMs: number, ratio: number): ProblemGrade {
   const { minDurationMs, minRatio } = POOR_INTERRUPTION;
@@ -86,8 +79,7 @@ function gradeSpeed(summary: SurveySummary, direction: TransferDirection): Probl
   const { value: mbps, isLowerBound } = getMedianSpeed(summary, direction);
   // A lower bound proves no low speed, unless failed samples have pulled the median down to it.
   if (mbps === null || (isLowerBound && !summary.failedSpeedSampleCount)) return null;
-  if (mbps < MAX_SPEEDS_MBPS[direction].poor) return 'poor';
-  return mbps < MAX_SPEEDS_MBPS[direction].fair ? 'fair' : null;
+  return gradeMbps(mbps, direction);
 }
 
 /** Uses the grade shares, because the median of the replies falls when slow probes are lost. */

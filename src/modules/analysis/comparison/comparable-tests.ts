@@ -4,13 +4,22 @@ import type { Test } from '@/modules/model/test-record';
 
 /** Whether `test` measured something that can be compared or shared as an image. */
 export function hasResult(test: Test): boolean {
-  const hasMeasurements = test.type === 'speed' || test.surveySummary.probeCount > 0;
-  return test.status === 'completed' && hasMeasurements;
+  if (test.status !== 'completed') return false;
+  if (test.type === 'floorPlan') return test.floorPlanSummary.pointCount > 0;
+  return test.type === 'speed' || test.surveySummary.probeCount > 0;
+}
+
+function getFloorId(test: Test): string | null {
+  return test.type === 'floorPlan' ? test.floorId : null;
 }
 
 export function canCompareTests(first: Test, second: Test): boolean {
   return (
-    first.id !== second.id && first.type === second.type && hasResult(first) && hasResult(second)
+    first.id !== second.id &&
+    first.type === second.type &&
+    getFloorId(first) === getFloorId(second) &&
+    hasResult(first) &&
+    hasResult(second)
   );
 }
 

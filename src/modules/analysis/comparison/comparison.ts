@@ -1,4 +1,6 @@
+import { getCurrentPoints } from '@/modules/model/current-points';
 import {
+  type FloorPlanSurvey,
   isRouteSurvey,
   type RoomSurvey,
   type RouteSurvey,
@@ -6,6 +8,7 @@ import {
 } from '@/modules/model/test-record';
 
 import { compareEstimates, type EstimateComparison } from './comparison-rule';
+import { compareFloors, type FloorComparison } from './floor-comparison';
 import { compareRoutes, type RouteOverlap } from './route-comparison';
 import { type ComparedRun, estimateRoom, estimateSpeedTest } from './run-estimates';
 
@@ -14,6 +17,7 @@ export type ComparisonOutcome = EstimateComparison['outcome'] | 'noOverlap';
 export type Comparison = Omit<EstimateComparison, 'outcome'> & { outcome: ComparisonOutcome } & (
     | { kind: 'speed'; before: SpeedTest; after: SpeedTest }
     | { kind: 'room'; before: RoomSurvey; after: RoomSurvey }
+    | ({ kind: 'floor'; before: FloorPlanSurvey; after: FloorPlanSurvey } & FloorComparison)
     | { kind: 'route'; before: RouteSurvey; after: RouteSurvey; overlap: RouteOverlap | null }
   );
 
@@ -36,6 +40,14 @@ export function compareRuns(first: ComparedRun, second: ComparedRun): Comparison
       estimateRoom({ ...second, test: after }),
     );
     return { kind: 'room', before, after, ...result };
+  }
+  if (before.type === 'floorPlan' && after.type === 'floorPlan') {
+    const result = compareFloors(
+      getCurrentPoints(first.events),
+      getCurrentPoints(second.events),
+      after.floorPlanSummary.aspectRatio,
+    );
+    return { kind: 'floor', before, after, ...result };
   }
   if (isRouteSurvey(before) && isRouteSurvey(after)) {
     const result = compareRoutes({ ...first, test: before }, { ...second, test: after }) ?? {

@@ -1,0 +1,98 @@
+import { type Page, test } from '@playwright/test';
+
+import type { MeasurementPoint } from '@/modules/model/measurement-point';
+import { buildFailedReading } from '@dev/sample-data/point-builders';
+import { recordFloorSurvey } from '@dev/sample-data/sample-home';
+import samplePlanImages from '@dev/sample-data/sample-plan-images.json';
+import { SAMPLE_PLAN_SIZE, SAMPLE_PLANS } from '@dev/sample-data/sample-plans';
+import { generatePoints, SAMPLE_POINTS } from '@dev/sample-data/sample-points';
+import { captureState } from '@tests/support/capture-state';
+import { getTestRows } from '@tests/support/history-page';
+import { openPhone, openTab, pressButton, pressControl } from '@tests/support/phone-page';
+
+const DAY_MS = 86_400_000;
+const { ground, groundWithNode, upper } = SAMPLE_POINTS;
+
+/** Stores one survey a day for each of `surveys`, and opens the last. */
+async function openSurveys(
+  page: Page,
+  surveys: MeasurementPoint[][],
+  planKey: 'ground' | 'upper' = 'ground',
+) {
+  const { name, routerPosition } = SAMPLE_PLANS[planKey];
+  const aspectRatio = SAMPLE_PLAN_SIZE.width / SAMPLE_PLAN_SIZE.height;
+  const image = { base64: samplePlanImages[planKey], mimeType: 'image/png' as const, aspectRatio };
+  const floor = await page.evaluate(
+    (fields) => {
+      const { createSite, addFloor } = window.previewPhone.stores.siteStore.getState();
+      return addFloor(createSite({ name: 'Home' }).id, fields);
+    },
+    { name, routerPosition, image },
+  );
+  const recordings = surveys.map((points, index) =>
+    recordFloorSurvey(floor, points, {
+      id: `survey-${index}`,
+      startedAt: Date.now() - (surveys.length - index) * DAY_MS,
+    }),
+  );
+  await page.evaluate((json) => {
+    const { saveTest } = window.previewPhone.stores.historyStore.getState();
+    for (const recording of JSON.parse(json)) saveTest(recording.test, recording.events);
+  }, JSON.stringify(recordings));
+  await openTab(page, 'History');
+  await pressControl(getTestRows(page, name).first());
+  await page.getByRole('img', { name: 'Floor plan' }).waitFor();
+}
+
+const STATES = {
+  'many-points': generatePoints(200),
+  'too-few-points': ground.slice(0, 2),
+  'uniform-speed': ground.map((point) => ({ ...point, downMbps: 9.4, upMbps: 4, latencyMs: 20 })),
+  'server-failed': ground.map((point, index) =>
+    index < 8 ? point : { ...point, ...buildFailedReading('busy') },
+  ),
+  'distant-access-point': groundWithNode.map((point, index) =>
+    index === 10
+      ? { ...ground[index]!, accessPointId: '02:00:00:00:01:01' }
+      : {
+          ...point,
+          accessPointId: index < 5 ? '02:00:00:00:01:01' : '02:00:00:00:02:01',
+          downMbps: index === 8 ? 210 : point.downMbps,
+        },
+  ),
+};
+
+test.beforeEach(({ page }) => openPhone(page));
+
+for (const [name, points] of Object.entries(STATES)) {
+  test(`floor result ${name}`, async ({ page }) => {
+    await openSurveys(page, [points]);
+    await captureState(page, `floor-result-${name}`, ['large']);
+  });
+}
+
+test('floor result with a weak room', async ({ page }) => {
+  await openSurveys(page, [ground]);
+  await captureState(page, 'floor-result');
+  await pressControl(page.getByRole('radio', { name: 'Latency' }));
+  await captureState(page, 'floor-result-latency', ['large']);
+  await pressButton(page, 'Share result');
+  await pressButton(page, /^Image/);
+  await captureState(page, 'floor-result-image', ['large']);
+});
+
+test('floor result with a dead spot', async ({ page }) => {
+  await openSurveys(page, [upper], 'upper');
+  await captureState(page, 'floor-result-no-connection', ['large']);
+});
+
+test('floor result after adding a node', async ({ page }) => {
+  await openSurveys(page, [ground, groundWithNode]);
+  await pressControl(page.getByRole('radio', { name: 'Change' }));
+  await captureState(page, 'floor-result-change');
+  await pressButton(page, /^This floor got better/);
+  await captureState(page, 'floor-comparison');
+  await pressButton(page, 'Back');
+  await pressButton(page, 'Back');
+  await captureState(page, 'floor-history');
+});

@@ -87,6 +87,12 @@ describe('importFloorImage', () => {
     expect(await importFloorImage(services, 'library')).toEqual({ status: 'cancelled' });
   });
 
+  it('deletes the files of an interrupted import when no image is pending', async () => {
+    const deleteTemporaryFiles = jest.spyOn(services.imageService, 'deleteTemporaryFiles');
+    await importFloorImage(services, 'pending');
+    expect(deleteTemporaryFiles).toHaveBeenCalled();
+  });
+
   it('reports a failed picker', async () => {
     services.imageService.pickImage = () => Promise.reject(new Error('Failed to write a file'));
     expect(await importFile()).toEqual({ status: 'failed', reason: 'pickerFailed' });

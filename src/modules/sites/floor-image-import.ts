@@ -85,7 +85,10 @@ export async function importFloorImage(
       source === 'pending'
         ? await imageService.takePendingImage()
         : await imageService.pickImage(source);
-    return image === null ? { status: 'cancelled' } : await downscaleImage(dependencies, image);
+    if (image !== null) return await downscaleImage(dependencies, image);
+    // A process that was killed during an import leaves the original behind.
+    deleteTemporaryFiles(dependencies, []);
+    return { status: 'cancelled' };
   } catch (error) {
     logger.logError(`Picking an image failed: source=${source}`, error);
     return { status: 'failed', reason: 'pickerFailed' };

@@ -28,6 +28,7 @@ type StatusTimelineProps = {
   rows: readonly TimelineRow[];
   /** What a screen reader says in place of the picture. */
   summary: string;
+  createTicks?: typeof createClockTicks;
 };
 
 export function getTimelineColors({ colors, tones }: Theme): Record<TimelineStatus, string> {
@@ -53,7 +54,11 @@ function TimelineBar({ row, width }: { row: TimelineRow; width: number }): React
 }
 
 /** Labelled bars of online, slow, offline and unmonitored time, above an axis in clock time. */
-export function StatusTimeline({ rows, summary }: StatusTimelineProps): ReactElement | null {
+export function StatusTimeline({
+  rows,
+  summary,
+  createTicks = createClockTicks,
+}: StatusTimelineProps): ReactElement | null {
   const formatters = useFormatters();
   const { fontSize, lineHeight } = textVariants.caption;
   const fontScale = Math.min(useWindowDimensions().fontScale, getMaxFontScale(fontSize));
@@ -77,7 +82,7 @@ export function StatusTimeline({ rows, summary }: StatusTimelineProps): ReactEle
         <View style={{ marginLeft: labelWidth }}>
           <TimeAxisLabels
             width={width}
-            createTicks={(maxTickCount) => createClockTicks(axisRange, maxTickCount, formatters)}
+            createTicks={(maxTickCount) => createTicks(axisRange, maxTickCount, formatters)}
           />
         </View>
       </>

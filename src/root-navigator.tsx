@@ -20,7 +20,6 @@ import { ComparisonImageScreen } from '@/features/compare/comparison-image-scree
 import { ComparisonMapScreen } from '@/features/compare/comparison-map-screen';
 import { ComparisonPickerScreen } from '@/features/compare/comparison-picker-screen';
 import { ComparisonScreen } from '@/features/compare/comparison-screen';
-import { SpotRankingScreen } from '@/features/compare/spot-ranking-screen';
 import { FullScreenMapScreen } from '@/features/history/full-screen-map-screen';
 import { HistoryScreen } from '@/features/history/history-screen';
 import { TestDetailScreen } from '@/features/history/test-detail-screen';
@@ -127,7 +126,6 @@ export function RootNavigator(): ReactElement {
         <Stack.Screen name="Comparison" component={ComparisonScreen} />
         <Stack.Screen name="ComparisonMap" component={ComparisonMapScreen} />
         <Stack.Screen name="ComparisonImage" component={ComparisonImageScreen} />
-        <Stack.Screen name="SpotRanking" component={SpotRankingScreen} />
         <Stack.Screen name="Site" component={SiteScreen} />
         <Stack.Screen name="ResultImage" component={ResultImageScreen} />
         <Stack.Screen name="About" component={AboutScreen} />

@@ -27,6 +27,8 @@ export type StackRoutes = {
     siteId?: string;
     floorId?: string;
     previousTestId?: string;
+    /** Fills in a room's form. */
+    spot?: { spotName: string; isReferenceMeasurement: boolean };
   };
   SurveyRun: undefined;
   TestDetail: { testId: string };
@@ -37,7 +39,6 @@ export type StackRoutes = {
   Comparison: { testIds: [string, string] };
   ComparisonMap: { testIds: [string, string] };
   ComparisonImage: { testIds: [string, string] };
-  SpotRanking: undefined;
   /** A site, or a network whose tests have none. `groupKey` is the `key` of its `SiteGroup`. */
   Site: { groupKey: string };
   /** Previews and shares a test's result as an image. */

@@ -12,3 +12,10 @@ export function useCanEditRecord(record: Pick<SyncRecord, 'userId'>): boolean {
     canEditRecord(record, getActiveUserId(state)),
   );
 }
+
+export function useEditableRecords<Item extends Pick<SyncRecord, 'userId'>>(
+  records: readonly Item[],
+): Item[] {
+  const userId = useStore(useStores().accountStore, getActiveUserId);
+  return records.filter((record) => canEditRecord(record, userId));
+}

@@ -1,10 +1,15 @@
 import { useSyncExternalStore } from 'react';
 
-import type { NetworkType } from '@/modules/model/network';
+import type { NetworkState, NetworkType } from '@/modules/model/network';
 
 import { useServices } from './app-context';
 
 export function useNetworkType(): NetworkType {
   const { networkMonitor } = useServices();
   return useSyncExternalStore(networkMonitor.subscribe, () => networkMonitor.getState().type);
+}
+
+export function useNetworkState(): NetworkState {
+  const { networkMonitor } = useServices();
+  return useSyncExternalStore(networkMonitor.subscribe, networkMonitor.getState);
 }

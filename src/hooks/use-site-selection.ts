@@ -1,10 +1,12 @@
-import { useState, useSyncExternalStore } from 'react';
+import { useState } from 'react';
 import { useStore } from 'zustand';
 
 import { saveSiteChoice, type SiteChoice, suggestSiteChoice } from '@/modules/sites/site-choice';
 
 import { useServices, useStores } from './app-context';
 import { showErrorToast } from './toasts';
+import { useNetworkState } from './use-network-type';
+import { useEditableSites } from './use-sites';
 
 export type SiteSelection = {
   choice: SiteChoice;
@@ -15,12 +17,11 @@ export type SiteSelection = {
 
 /** The site of a test that is being set up. It follows the network until the user chooses one. */
 export function useSiteSelection(initialSiteId?: string): SiteSelection {
-  const { networkMonitor, logger } = useServices();
+  const { logger } = useServices();
   const siteState = useStore(useStores().siteStore);
-  const network = useSyncExternalStore(networkMonitor.subscribe, networkMonitor.getState);
-  const [selectedChoice, selectSite] = useState<SiteChoice | undefined>(() =>
-    siteState.sites.find(({ id }) => id === initialSiteId),
-  );
+  const network = useNetworkState();
+  const initialSite = useEditableSites().find(({ id }) => id === initialSiteId);
+  const [selectedChoice, selectSite] = useState<SiteChoice | undefined>(initialSite);
   const choice = selectedChoice ?? suggestSiteChoice(siteState, network);
 
   function saveSite(): string | null {

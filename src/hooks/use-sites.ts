@@ -1,13 +1,12 @@
 import { useMemo } from 'react';
 import { useStore } from 'zustand';
 
-import { getActiveUserId } from '@/modules/account/account-store';
-import { canEditRecord } from '@/modules/account/record-ownership';
 import type { Site } from '@/modules/model/site';
 import type { Test } from '@/modules/model/test-record';
 import { createSiteResolver, groupTestsBySite, type SiteGroup } from '@/modules/sites/site-groups';
 
 import { useStores } from './app-context';
+import { useEditableRecords } from './use-can-edit-record';
 import { useFinishedTests } from './use-finished-tests';
 
 export function useSites(): readonly Site[] {
@@ -16,8 +15,7 @@ export function useSites(): readonly Site[] {
 
 /** The sites to which the active account can add tests. */
 export function useEditableSites(): Site[] {
-  const userId = useStore(useStores().accountStore, getActiveUserId);
-  return useSites().filter((site) => canEditRecord(site, userId));
+  return useEditableRecords(useSites());
 }
 
 /** Every site and every network with tests. Groups and their tests are ordered newest first. */

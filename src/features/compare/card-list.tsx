@@ -10,8 +10,6 @@ type CardListProps<Item> = {
   introduction: string;
   items: readonly Item[];
   getKey: (item: Item) => string;
-  /** Returns a heading for the first item of each group. */
-  getHeading?: (item: Item) => string | null;
   renderContent: (item: Item) => ReactNode;
   onSelect: (item: Item) => void;
 };
@@ -21,7 +19,6 @@ export function CardList<Item>({
   introduction,
   items,
   getKey,
-  getHeading,
   renderContent,
   onSelect,
 }: CardListProps<Item>): ReactElement {
@@ -31,27 +28,16 @@ export function CardList<Item>({
       keyExtractor={getKey}
       contentContainerStyle={styles.list}
       ListHeaderComponent={<Text color="secondary">{introduction}</Text>}
-      renderItem={({ item }) => {
-        const heading = getHeading?.(item);
-        return (
-          <>
-            {heading && (
-              <Text variant="heading" role="heading" style={styles.heading}>
-                {heading}
-              </Text>
-            )}
-            <Card onPress={() => onSelect(item)} style={styles.card}>
-              {renderContent(item)}
-            </Card>
-          </>
-        );
-      }}
+      renderItem={({ item }) => (
+        <Card onPress={() => onSelect(item)} style={styles.card}>
+          {renderContent(item)}
+        </Card>
+      )}
     />
   );
 }
 
 const styles = StyleSheet.create({
   list: { paddingBottom: spacing.medium, paddingHorizontal: spacing.screen },
-  heading: { marginTop: spacing.large },
   card: { marginTop: spacing.medium },
 });

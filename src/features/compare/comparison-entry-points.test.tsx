@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEventAsync, screen } from '@testing-library/react-native';
 
 import type { SampleTestId } from '@dev/sample-data/sample-history';
 import { pressButton } from '@tests/support/render-app';
@@ -7,7 +7,8 @@ import { renderHistory } from '@tests/support/render-history';
 /** Opens the latest survey of the kitchen, on a phone that also holds `otherTestIds`. */
 async function renderKitchenDetail(...otherTestIds: SampleTestId[]) {
   await renderHistory(['kitchen', ...otherTestIds]);
-  await pressButton(/^Kitchen, \d\d ms/);
+  const [latestRow] = await screen.findAllByRole('button', { name: /^Kitchen, / });
+  await fireEventAsync.press(latestRow);
 }
 
 async function openPicker() {
@@ -37,9 +38,9 @@ describe('room detail', () => {
     expect(await screen.findByText('Kitchen got better')).toBeOnTheScreen();
   });
 
-  it('opens the ranking of all spots, best first', async () => {
+  it('opens the ranking of its site, best first', async () => {
     await renderKitchenDetail('kitchen-earlier', 'garden-shed', 'living-room');
-    await pressButton(/^Spot ranking/);
+    await pressButton('See Home');
     const spotNames = await screen.findAllByText(/^(Kitchen|Garden shed|Living room)$/);
     expect(spotNames.map(({ props }) => props.children)).toEqual([
       'Living room',

@@ -17,6 +17,8 @@ import { formatReplyLatency, formatWindowLatency } from '@/modules/format/reply-
 import type { RoomSummary } from '@/modules/model/survey-summary';
 import type { RouteSurvey, SurveyTest } from '@/modules/model/test-record';
 
+import { RoomVerdictMetrics } from './room-verdict-metrics';
+
 export function RoomMetrics({ room }: { room: RoomSummary }): ReactElement {
   const formatters = useFormatters();
   return (
@@ -87,7 +89,11 @@ export function SurveyMetrics({ test }: { test: SurveyTest }): ReactElement {
   const { lossRatio } = getConnectionTotals(summary);
   return (
     <>
-      <ConclusionBanner {...describeSurveyConclusion(formatters, test)} />
+      {test.type === 'room' ? (
+        <RoomVerdictMetrics test={test} />
+      ) : (
+        <ConclusionBanner {...describeSurveyConclusion(formatters, test)} />
+      )}
       <Card>
         <MetricRow>
           <Metric label="No reply" quantity={{ value: formatPercent(lossRatio) }} />

@@ -2,26 +2,11 @@ import MapPinHouse from 'lucide-react-native/icons/map-pin-house';
 import type { ReactElement } from 'react';
 
 import { InsightPrompt } from '@/components/domain/insight-prompt';
-import { describeSiteGroup } from '@/components/domain/sites/site-presentation';
-import { IconTile } from '@/components/ui/icon-tile';
-import { ListRow } from '@/components/ui/list-row';
+import { SiteRow } from '@/components/domain/sites/site-row';
 import { PagedListCard } from '@/components/ui/paged-list-card';
 import { Section } from '@/components/ui/section';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
 import { useSiteGroups } from '@/hooks/use-sites';
-import type { SiteGroup } from '@/modules/sites/site-groups';
-
-function SiteRow({ group }: { group: SiteGroup }): ReactElement {
-  const navigation = useAppNavigation();
-  const { name, icon } = describeSiteGroup(group);
-  return (
-    <ListRow
-      leading={<IconTile icon={icon} />}
-      title={name}
-      onPress={() => navigation.navigate('Site', { groupKey: group.key })}
-    />
-  );
-}
 
 /** The Insights section that lists sites, and the networks whose rooms have no site. */
 export function SitesSection(): ReactElement {

@@ -1,29 +1,32 @@
 import { useIsFocused } from '@react-navigation/native';
-import { type ReactElement, useMemo } from 'react';
+import type { ReactElement } from 'react';
 
-import { SpotRankingRow } from '@/components/domain/analysis/spot-links';
 import { NetworkPill } from '@/components/domain/network-pill';
+import { SiteRow } from '@/components/domain/sites/site-row';
 import { ListCard } from '@/components/ui/card';
 import { OfflineNotice } from '@/components/ui/notice';
 import { Screen } from '@/components/ui/screen';
 import { TabHeader } from '@/components/ui/screen-header';
-import { useFinishedTests } from '@/hooks/use-finished-tests';
+import { Section } from '@/components/ui/section';
 import { useNetworkType } from '@/hooks/use-network-type';
-import { rankSpots } from '@/modules/analysis/assessment/spots';
+import { useSiteGroups } from '@/hooks/use-sites';
 
 import { ActiveRunCard } from './hub/active-run-card';
 import { SurveySections } from './hub/survey-sections';
 import { useActiveRequest } from './use-run';
 
-function SpotRankingLink(): ReactElement | null {
-  const tests = useFinishedTests();
-  const spotCount = useMemo(() => rankSpots(tests).length, [tests]);
-  if (spotCount === 0) return null;
+function LatestSiteSection(): ReactElement | null {
+  const group = useSiteGroups().find(({ tests }) =>
+    tests.some(({ type }) => type === 'room' || type === 'floorPlan'),
+  );
+  if (group === undefined) return null;
 
   return (
-    <ListCard>
-      <SpotRankingRow spotCount={spotCount} />
-    </ListCard>
+    <Section title="Latest place">
+      <ListCard>
+        <SiteRow group={group} />
+      </ListCard>
+    </Section>
   );
 }
 
@@ -37,7 +40,7 @@ export function SurveyHubScreen(): ReactElement {
       {hasActiveRun && isFocused && <ActiveRunCard />}
       {!hasActiveRun && networkType === 'none' && <OfflineNotice />}
       <SurveySections isAvailable={!hasActiveRun} />
-      <SpotRankingLink />
+      <LatestSiteSection />
     </Screen>
   );
 }

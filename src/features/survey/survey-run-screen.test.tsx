@@ -244,11 +244,11 @@ describe('room run', () => {
     expect(screen.getByText('Wi-Fi lost here')).toBeOnTheScreen();
   });
 
-  it('leads to the spot ranking from the hub once finished', async () => {
+  it('leads to its site from the hub once finished', async () => {
     await startRoomSurvey('Kitchen');
     await advanceTime(12_000);
     await pressButton('Finish');
     await pressButton('Back');
-    expect(screen.getByRole('button', { name: /^Spot ranking/ })).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: /^Home/ })).toBeOnTheScreen();
   });
 });

@@ -1,8 +1,9 @@
 import type { NetworkState } from '@/modules/model/network';
 import type { Site } from '@/modules/model/site';
+import type { Test } from '@/modules/model/test-record';
 
 import { siteFieldsSchema } from './site-fields';
-import { hasWifiName } from './site-groups';
+import { hasWifiName, type SiteGroup } from './site-groups';
 import type { SiteState } from './site-store';
 
 const FIRST_SITE_NAME = 'Home';
@@ -22,6 +23,23 @@ function listUnassignedWifiNames(sites: readonly Site[], network: Network): stri
 export function suggestSiteChoice(state: SiteState, network: NetworkState): SiteChoice {
   const [wifiName] = state.sites.length === 0 ? [] : listUnassignedWifiNames([], network);
   return state.suggestSite(network) ?? { id: null, name: wifiName ?? FIRST_SITE_NAME };
+}
+
+/** Returns the tests that the chosen site will have once `saveSiteChoice` has assigned its Wi-Fi name. */
+export function listTestsOfChoice(
+  groups: readonly SiteGroup[],
+  choice: SiteChoice,
+  network: Network,
+): Test[] {
+  const sites = groups.flatMap((group) => (group.kind === 'site' ? group.site : []));
+  const [addedName] = listUnassignedWifiNames(sites, network);
+  return groups
+    .filter((group) =>
+      group.kind === 'site'
+        ? group.site.id === choice.id
+        : group.networkType === 'wifi' && group.networkName === addedName,
+    )
+    .flatMap(({ tests }) => tests);
 }
 
 /** Creates the site if it is new, assigns it the Wi-Fi name of `network`, and returns its ID. */

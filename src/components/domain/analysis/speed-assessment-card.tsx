@@ -1,4 +1,4 @@
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Card } from '@/components/ui/card';
@@ -44,13 +44,15 @@ export function LocalNetworkNote(): ReactElement {
   );
 }
 
-/** The diagnosis of a speed result, and a verdict for each activity that opens its explanation. */
-export function SpeedAssessmentCard({ result }: { result: SpeedResult }): ReactElement {
-  const formatters = useFormatters();
+type VerdictsCardProps = {
+  verdicts: readonly ActivityVerdict[];
+  serverScope: ServerScope;
+  children?: ReactNode;
+};
+
+/** A verdict for each activity, which opens its explanation. `children` follow the verdicts. */
+export function VerdictsCard({ verdicts, serverScope, children }: VerdictsCardProps): ReactElement {
   const [selectedVerdict, setSelectedVerdict] = useState<ActivityVerdict | null>(null);
-  const { delayedPhase, diagnosis, problem, serverScope, verdicts } = assessSpeedResult(result);
-  // Round trips locate a delay only, and would read as the cause of low speed or loss.
-  const isDelayMainIssue = problem === null || problem.kind === 'delay';
 
   return (
     <Card title={CARD_TITLES[serverScope]} style={styles.card}>
@@ -74,13 +76,27 @@ export function SpeedAssessmentCard({ result }: { result: SpeedResult }): ReactE
           </Touchable>
         ))}
       </View>
-      {isDelayMainIssue && delayedPhase && diagnosis && (
-        <Text color="secondary">{`${DELAY_SENTENCES[delayedPhase]} ${describeDiagnosis(formatters, diagnosis, serverScope)}`}</Text>
-      )}
+      {children}
       {selectedVerdict && (
         <VerdictSheet verdict={selectedVerdict} onClose={() => setSelectedVerdict(null)} />
       )}
     </Card>
+  );
+}
+
+/** The verdicts of a speed result, and its diagnosis. */
+export function SpeedAssessmentCard({ result }: { result: SpeedResult }): ReactElement {
+  const formatters = useFormatters();
+  const { delayedPhase, diagnosis, problem, serverScope, verdicts } = assessSpeedResult(result);
+  // Round trips locate a delay only, and would read as the cause of low speed or loss.
+  const isDelayMainIssue = problem === null || problem.kind === 'delay';
+
+  return (
+    <VerdictsCard verdicts={verdicts} serverScope={serverScope}>
+      {isDelayMainIssue && delayedPhase && diagnosis && (
+        <Text color="secondary">{`${DELAY_SENTENCES[delayedPhase]} ${describeDiagnosis(formatters, diagnosis, serverScope)}`}</Text>
+      )}
+    </VerdictsCard>
   );
 }
 

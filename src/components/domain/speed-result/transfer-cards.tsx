@@ -11,10 +11,12 @@ import { useFormatters } from '@/hooks/app-context';
 import {
   getTransferSpeed,
   listDirections,
+  type Measurement,
   type SpeedResult,
   type ThroughputSeries,
   type TransferDirection,
 } from '@/modules/model/speed-result';
+import { getMedianSpeed, type SurveySummary } from '@/modules/model/survey-summary';
 
 import { METRIC_EXPLANATIONS } from '../metric-explanations';
 import { DirectionLabel } from './direction-label';
@@ -25,15 +27,16 @@ const MAX_LARGE_VALUE_LENGTH = 4;
 
 type TransferCardsProps = { result: SpeedResult; series?: readonly ThroughputSeries[] };
 
-function TransferCard({
-  result,
-  series = [],
-  direction,
-}: TransferCardsProps & { direction: TransferDirection }): ReactElement {
+type TransferCardProps = {
+  direction: TransferDirection;
+  speed: Measurement;
+  series?: readonly ThroughputSeries[];
+};
+
+function TransferCard({ direction, speed, series = [] }: TransferCardProps): ReactElement {
   const { label, tone } = DIRECTION_PRESENTATIONS[direction];
   const color = useTheme().tones[tone].fill;
   const formatters = useFormatters();
-  const speed = getTransferSpeed(result, direction);
   const quantity = formatters.formatSpeed(speed.value);
   const points = series.find((entry) => entry.direction === direction)?.points ?? [];
 
@@ -75,8 +78,22 @@ export function TransferCards({ result, series }: TransferCardsProps): ReactElem
   return (
     <View style={styles.row}>
       {listDirections(result).map((direction) => (
-        <TransferCard key={direction} direction={direction} result={result} series={series} />
+        <TransferCard
+          key={direction}
+          direction={direction}
+          speed={getTransferSpeed(result, direction)}
+          series={series}
+        />
       ))}
+    </View>
+  );
+}
+
+export function MedianSpeedCards({ summary }: { summary: SurveySummary }): ReactElement {
+  return (
+    <View style={styles.row}>
+      <TransferCard direction="download" speed={getMedianSpeed(summary, 'download')} />
+      <TransferCard direction="upload" speed={getMedianSpeed(summary, 'upload')} />
     </View>
   );
 }

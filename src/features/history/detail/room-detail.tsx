@@ -5,7 +5,6 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { describeDiagnosis } from '@/components/domain/analysis/diagnosis-presentation';
-import { SpotLinks } from '@/components/domain/analysis/spot-links';
 import { GradeBadge } from '@/components/domain/badge';
 import { GRADE_PRESENTATIONS } from '@/components/domain/grade-presentation';
 import { METRIC_EXPLANATIONS } from '@/components/domain/metric-explanations';
@@ -19,12 +18,15 @@ import { spacing } from '@/components/ui/theme';
 import { useIsCompactHeight } from '@/components/ui/use-is-compact-height';
 import { useFormatters } from '@/hooks/app-context';
 import { type DelayCause, diagnoseRoom } from '@/modules/analysis/assessment/diagnosis';
+import { assessSurvey } from '@/modules/analysis/assessment/survey-assessment';
 import { formatReplyLatency } from '@/modules/format/reply-latency';
 import type { Grade } from '@/modules/model/grade';
 import type { RoomSummary } from '@/modules/model/survey-summary';
 import type { RoomSurvey } from '@/modules/model/test-record';
 
 import { DegradedSegmentList } from './degraded-segment-list';
+import { RoomVerdict } from './room-verdict';
+import { SpotCard } from './spot-card';
 import { SurveyLatencyCard, SurveySummaryCard } from './survey-cards';
 import { EmbeddedMap, useTestMap } from './test-map';
 
@@ -37,7 +39,9 @@ const CAUSE_PRESENTATIONS: Record<DelayCause, { title: string; icon: LucideIcon 
 function RoomDiagnosisNotice({ test }: { test: RoomSurvey }): ReactElement | null {
   const formatters = useFormatters();
   const diagnosis = diagnoseRoom(test);
-  if (diagnosis === null) return null;
+  // Round trips locate a delay only, and would read as the cause of low speed.
+  const { finding } = assessSurvey(test);
+  if (diagnosis === null || finding === 'lowDownload' || finding === 'lowUpload') return null;
   return (
     <Notice
       {...CAUSE_PRESENTATIONS[diagnosis.cause]}
@@ -114,13 +118,14 @@ export function RoomDetail({ test, events }: LoadedTest<RoomSurvey>): ReactEleme
   const { mapProps, degradedSegments, selection } = useTestMap({ test, events });
   return (
     <>
+      <RoomVerdict test={test} />
       <GradeWindowsCard room={test.roomSummary} />
       <RoomDiagnosisNotice test={test} />
+      <SpotCard test={test} />
       <SurveySummaryCard test={test} />
       {degradedSegments.length > 0 && (
         <DegradedSegmentList segments={degradedSegments} itemName="outage" />
       )}
-      <SpotLinks test={test} />
       <SurveyLatencyCard test={test} events={events} selection={selection} />
       <EmbeddedMap testId={test.id} mapProps={mapProps} />
     </>

@@ -3,10 +3,12 @@ import Share from 'lucide-react-native/icons/share';
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { MoveTestsSheet } from '@/components/domain/sites/move-tests-sheet';
 import { Dialog } from '@/components/ui/dialog';
 import { IconButton } from '@/components/ui/icon-button';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
 import { useCanEditRecord } from '@/hooks/use-can-edit-record';
+import { useSiteGroupOfTest } from '@/hooks/use-sites';
 import { getTestTitle } from '@/modules/format/test-title';
 import type { Test } from '@/modules/model/test-record';
 
@@ -41,8 +43,9 @@ function DeleteDialog({ test, onClose }: { test: Test; onClose: () => void }): R
 export function TestActions({ test }: { test: Test }): ReactElement {
   const navigation = useAppNavigation();
   const DeletionDialog = useCanEditRecord(test) ? DeleteDialog : RemoveDialog;
+  const group = useSiteGroupOfTest(test);
   const [menuPage, setMenuPage] = useState<MenuPage | null>(null);
-  const [dialog, setDialog] = useState<'rename' | 'delete' | null>(null);
+  const [dialog, setDialog] = useState<'rename' | 'move' | 'delete' | null>(null);
 
   function runAction(action: MenuAction): void {
     setMenuPage(null);
@@ -66,6 +69,13 @@ export function TestActions({ test }: { test: Test }): ReactElement {
         />
       )}
       {dialog === 'rename' && <RenameDialog test={test} onClose={() => setDialog(null)} />}
+      {dialog === 'move' && (
+        <MoveTestsSheet
+          testIds={[test.id]}
+          currentSiteId={group.kind === 'site' ? group.site.id : null}
+          onClose={() => setDialog(null)}
+        />
+      )}
       {dialog === 'delete' && <DeletionDialog test={test} onClose={() => setDialog(null)} />}
     </>
   );

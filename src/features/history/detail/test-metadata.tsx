@@ -8,6 +8,7 @@ import { ListCard } from '@/components/ui/card';
 import { ListRow } from '@/components/ui/list-row';
 import { Section } from '@/components/ui/section';
 import { useFormatters } from '@/hooks/app-context';
+import { useSiteGroupOfTest } from '@/hooks/use-sites';
 import { getProbeRegionName } from '@/modules/format/probe-region-name';
 import { hasMissingEvents } from '@/modules/history/missing-events';
 import type { SpeedResult } from '@/modules/model/speed-result';
@@ -48,9 +49,11 @@ function describeMethod(test: Test): Record<string, string | null> {
 export function TestMetadata({ test, events }: LoadedTest): ReactElement {
   const { formatDateTime, formatBytes } = useFormatters();
   const sync = useSyncPresentation(test);
+  const group = useSiteGroupOfTest(test);
   const dataUsed = formatBytes(test.bytesUsed).text;
   const valuesByTitle = {
     Started: formatDateTime(test.startedAt),
+    Place: group.kind === 'site' ? group.site.name : null,
     Network: describeNetwork(test),
     ...describeMethod(test),
     // The platforms report no byte count for a survey's probes and video.

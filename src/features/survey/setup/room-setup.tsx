@@ -1,21 +1,35 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import { useRoute } from '@react-navigation/native';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
-import { type ReactElement, useMemo } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 
+import { SitePicker } from '@/components/domain/sites/site-picker';
 import { Button } from '@/components/ui/button';
+import { ListCard } from '@/components/ui/card';
 import { DiscardChangesGuard } from '@/components/ui/discard-changes-guard';
 import { FormField } from '@/components/ui/form-field';
 import { Notice } from '@/components/ui/notice';
 import { Chip } from '@/components/ui/pill';
 import { Section } from '@/components/ui/section';
+import { SwitchRow } from '@/components/ui/switch-row';
 import { spacing } from '@/components/ui/theme';
-import { useFinishedTests } from '@/hooks/use-finished-tests';
-import { useNetworkType } from '@/hooks/use-network-type';
+import type { ScreenProps } from '@/hooks/use-app-navigation';
+import { useNetworkState, useNetworkType } from '@/hooks/use-network-type';
+import { useSelectedServer } from '@/hooks/use-selected-server';
+import { useSetting } from '@/hooks/use-setting';
+import { useSiteSelection } from '@/hooks/use-site-selection';
+import { useSiteGroups } from '@/hooks/use-sites';
 import { estimateBytesPerHour } from '@/modules/measurement/survey/drive/data-estimate';
-import { listRecentSpotNames, spotFormSchema } from '@/modules/measurement/survey/room/spot-name';
+import {
+  isReferenceSpot,
+  listRecentSpotNames,
+  spotFormSchema,
+} from '@/modules/measurement/survey/room/spot-name';
+import { listTestsOfChoice } from '@/modules/sites/site-choice';
 
+import { RoomSpeedOptions } from './room-speed-options';
 import { useActiveRequest } from '../use-run';
 import { SetupFrame } from './setup-frame';
 import { SurveyInstructions } from './survey-instructions';
@@ -37,16 +51,31 @@ function OffWifiNotice(): ReactElement | null {
 export function RoomSetup(): ReactElement {
   const { canStart, isStarting, startSurvey } = useSurveyStart('room');
   const hasStarted = useActiveRequest() !== null;
-  const tests = useFinishedTests();
-  const recentNames = useMemo(() => listRecentSpotNames(tests), [tests]);
+  const { siteId: initialSiteId, spot } = useRoute<ScreenProps<'SurveySetup'>['route']>().params;
+  const siteSelection = useSiteSelection(initialSiteId);
+  const network = useNetworkState();
+  const { server } = useSelectedServer();
+  const [shouldMeasureSpeed] = useSetting('shouldMeasureRoomSpeed');
+  const [referenceChoice, setReferenceChoice] = useState(spot?.isReferenceMeasurement);
+  const siteTests = listTestsOfChoice(useSiteGroups(), siteSelection.choice, network);
+  const recentNames = listRecentSpotNames(siteTests);
   const { control, handleSubmit, setValue } = useForm({
     resolver: zodResolver(spotFormSchema),
-    defaultValues: { spotName: '' },
+    defaultValues: { spotName: spot?.spotName ?? '' },
   });
   const enteredName = useWatch({ control, name: 'spotName' }).trim();
-  const hasNewName = enteredName !== '' && !recentNames.includes(enteredName);
-  const submitForm = handleSubmit(({ spotName }) => startSurvey({ type: 'room', spotName }));
+  const hasNewName = !['', spot?.spotName, ...recentNames].includes(enteredName);
+  const isOnWifi = network.type === 'wifi';
+  const isReferenceMeasurement =
+    isOnWifi && (referenceChoice ?? isReferenceSpot(enteredName, siteTests));
   const bytesPerHour = estimateBytesPerHour('quality');
+
+  const submitForm = handleSubmit(({ spotName }) => {
+    const siteId = canStart ? siteSelection.saveSite() : null;
+    if (siteId === null) return;
+    const speedServer = shouldMeasureSpeed ? server : undefined;
+    startSurvey({ type: 'room', spotName, siteId, isReferenceMeasurement, speedServer });
+  });
 
   return (
     <SetupFrame surveyType="room" bytesPerHour={bytesPerHour}>
@@ -72,12 +101,24 @@ export function RoomSetup(): ReactElement {
           ))}
         </View>
       )}
+      <ListCard>
+        <SitePicker selection={siteSelection} />
+        {isOnWifi && (
+          <SwitchRow
+            title="Beside the router"
+            subtitle="Shows whether Wi-Fi limits other rooms."
+            isEnabled={isReferenceMeasurement}
+            onChange={setReferenceChoice}
+          />
+        )}
+      </ListCard>
       <Button
         label="Start"
         isDisabled={!canStart}
         isLoading={isStarting}
         onPress={() => void submitForm()}
       />
+      {isOnWifi && <RoomSpeedOptions server={server} />}
       <Section title="How it works">
         <SurveyInstructions
           title="Walk slowly around the spot"

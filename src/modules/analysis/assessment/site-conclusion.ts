@@ -1,30 +1,40 @@
-import type { RoomSurvey, Test } from '@/modules/model/test-record';
+import { getTestGrade } from '@/modules/history/test-grade';
+import type { FloorPlanSurvey, RoomSurvey, Test } from '@/modules/model/test-record';
+import type { SurveyedFloor } from '@/modules/sites/surveyed-floors';
 
+import type { VerdictGrade } from './activity-verdicts';
 import { concludeRoom, type RoomConclusion } from './room-conclusion';
 import { rankSpots } from './spots';
-import { assessSurvey } from './survey-assessment';
 
-export type SiteConclusion =
-  | { kind: 'problem'; grade: 'fair' | 'poor'; room: RoomConclusion; spotCount: number }
-  | { kind: 'ungraded'; grade: null; room: RoomConclusion }
-  | { kind: 'good'; grade: 'good'; spots: RoomSurvey[] };
+export type SpotsConclusion =
+  | { kind: 'weakestSpot'; room: RoomConclusion; spotCount: number }
+  | { kind: 'goodSpots'; spots: RoomSurvey[] };
+
+export type SiteConclusion = { grade: VerdictGrade | null } & (
+  SpotsConclusion | { kind: 'floor'; test: FloorPlanSurvey; floorName: string }
+);
 
 /**
- * Concludes from the weakest spot on the first ranked network type, given `siteTests` newest first.
- * Returns null when no spot is ranked.
+ * Concludes from the worst floor or spot, given `siteTests` newest first. Only the first ranked
+ * network type counts. Returns null when nothing has been surveyed.
  */
-export function concludeSite(siteTests: readonly Test[]): SiteConclusion | null {
+export function concludeSite(
+  siteTests: readonly Test[],
+  floors: readonly SurveyedFloor[],
+): SiteConclusion | null {
   const rankedTests = rankSpots(siteTests).map(({ test }) => test);
   const spots = rankedTests.filter((test) => test.networkType === rankedTests[0]?.networkType);
-  if (spots.length === 0) return null;
 
-  for (const grade of ['poor', 'fair', null] as const) {
-    const weakestSpot = spots.findLast((test) => assessSurvey(test).grade === grade);
+  for (const grade of ['poor', 'fair', null, 'good'] as const) {
+    const worstFloor = floors.find(({ test }) => test !== null && getTestGrade(test) === grade);
+    if (worstFloor?.test) {
+      return { kind: 'floor', grade, test: worstFloor.test, floorName: worstFloor.floor.name };
+    }
+    const weakestSpot = spots.findLast((test) => getTestGrade(test) === grade);
     if (weakestSpot === undefined) continue;
+    if (grade === 'good') return { kind: 'goodSpots', grade, spots };
     const room = concludeRoom(weakestSpot, siteTests);
-    return grade === null
-      ? { kind: 'ungraded', grade, room }
-      : { kind: 'problem', grade, room, spotCount: spots.length };
+    return { kind: 'weakestSpot', grade, room, spotCount: spots.length };
   }
-  return { kind: 'good', grade: 'good', spots };
+  return null;
 }

@@ -21,3 +21,14 @@ export function listRecentSpotNames(tests: readonly Test[]): string[] {
   }
   return [...namesByKey.values()];
 }
+
+/** Whether `spotName` is the spot that was last marked as beside the router. */
+export function isReferenceSpot(spotName: string, tests: readonly Test[]): boolean {
+  const reference = tests
+    .filter((test) => test.type === 'room')
+    .find((room) => room.isReferenceMeasurement);
+  return (
+    reference !== undefined &&
+    createComparisonKey(reference.roomSummary.spotName) === createComparisonKey(spotName)
+  );
+}

@@ -1,0 +1,108 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { formatTypicalLatency } from '@/components/domain/analysis/compared-metric-presentation';
+import { Badge, GradeBadge } from '@/components/domain/badge';
+import { NETWORK_PRESENTATIONS } from '@/components/domain/network-pill';
+import { ListCard } from '@/components/ui/card';
+import { MetricValue } from '@/components/ui/metric';
+import { Section } from '@/components/ui/section';
+import { Text } from '@/components/ui/text';
+import { radii, spacing, useTheme } from '@/components/ui/theme';
+import { Touchable } from '@/components/ui/touchable';
+import { useFormatters, useServices } from '@/hooks/app-context';
+import { useAppNavigation } from '@/hooks/use-app-navigation';
+import { getTypicalLatencyMs, type RankedSpot } from '@/modules/analysis/assessment/spots';
+import { getConnectionTotals } from '@/modules/analysis/outages/connection-totals';
+import type { Formatters } from '@/modules/format/formatters';
+import { getTestGrade } from '@/modules/history/test-grade';
+import type { RoomSurvey } from '@/modules/model/test-record';
+
+function describeDetails(formatters: Formatters, test: RoomSurvey, nowMs: number): string {
+  const { lossRatio } = getConnectionTotals(test.surveySummary);
+  return [
+    test.isReferenceMeasurement && 'Beside the router',
+    test.roomSummary.wasWifiLost && 'Wi-Fi lost here',
+    formatTypicalLatency(formatters, getTypicalLatencyMs(test)).text,
+    lossRatio > 0 && `${formatters.formatPercent(lossRatio)} no reply`,
+    formatters.formatDay(test.startedAt, nowMs),
+  ]
+    .filter(Boolean)
+    .join(' · ');
+}
+
+function RoomRow({ test, rank }: RankedSpot): ReactElement {
+  const navigation = useAppNavigation();
+  const formatters = useFormatters();
+  const { clock } = useServices();
+  const { colors } = useTheme();
+  const { medianDownMbps, isDownLowerBound } = test.surveySummary;
+  const grade = getTestGrade(test);
+
+  return (
+    <Touchable
+      onPress={() => navigation.push('TestDetail', { testId: test.id })}
+      style={styles.row}
+    >
+      <View style={[styles.rank, { backgroundColor: colors.surfaceRaised }]}>
+        <Text variant="label" isCentered>
+          {rank}
+        </Text>
+      </View>
+      <View style={styles.content}>
+        <View style={styles.line}>
+          <Text variant="bodyStrong" numberOfLines={2} style={styles.name}>
+            {test.roomSummary.spotName}
+          </Text>
+          {grade === null ? <Badge label="No verdict" tone="none" /> : <GradeBadge grade={grade} />}
+        </View>
+        {medianDownMbps === null ? (
+          <Text color="secondary">Speed not measured</Text>
+        ) : (
+          <MetricValue quantity={formatters.formatSpeed(medianDownMbps, isDownLowerBound)} />
+        )}
+        <Text variant="caption" color="secondary">
+          {describeDetails(formatters, test, clock.getWallTimeMs())}
+        </Text>
+      </View>
+    </Touchable>
+  );
+}
+
+/** One section for each network type among `spots`. */
+export function RankedRooms({ spots }: { spots: readonly RankedSpot[] }): ReactElement[] {
+  const networkTypes = [...new Set(spots.map(({ test }) => test.networkType))];
+  return networkTypes.map((networkType) => (
+    <Section
+      key={networkType}
+      title={`Rooms, best first · ${NETWORK_PRESENTATIONS[networkType].label}`}
+    >
+      <ListCard>
+        {spots
+          .filter(({ test }) => test.networkType === networkType)
+          .map((spot) => (
+            <RoomRow key={spot.test.id} {...spot} />
+          ))}
+      </ListCard>
+    </Section>
+  ));
+}
+
+const styles = StyleSheet.create({
+  row: {
+    alignItems: 'flex-start',
+    flexDirection: 'row',
+    gap: spacing.medium,
+    paddingVertical: spacing.medium,
+  },
+  rank: { borderRadius: radii.full, justifyContent: 'center', minHeight: 28, minWidth: 28 },
+  content: { flex: 1 },
+  line: {
+    alignItems: 'center',
+    columnGap: spacing.small,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+  },
+  name: { maxWidth: '100%' },
+});

@@ -1,11 +1,11 @@
 import { type ReactElement, useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Svg, { Polygon, Polyline } from 'react-native-svg';
+import Svg, { Polyline } from 'react-native-svg';
 
 import { useNetworkType } from '@/hooks/use-network-type';
 import { getMarkerAnchor, MapMarkerIcon } from '@/lib/device/map-marker-icon';
 import type { MapCamera } from '@/modules/map/map-camera';
-import type { MapViewProps, PolygonShape, PolylineShape } from '@/modules/map/map-view-props';
+import type { MapViewProps, PolylineShape } from '@/modules/map/map-view-props';
 import { GRID_ORIGIN } from '@dev/sample-data/street-grid';
 
 import { calculatePointsPerMetre, projectToScreen, tiltOffset } from './grid-projection';
@@ -18,7 +18,7 @@ const PERSPECTIVE_FACTOR = 1.9;
 /** The size of the ground relative to the map, so that it still fills the map when tilted. */
 const TILTED_GROUND_FACTOR = 3.4;
 
-type GroundShapeProps = { shape: PolylineShape | PolygonShape; camera: MapCamera };
+type GroundShapeProps = { shape: PolylineShape; camera: MapCamera };
 
 function GroundShape({ shape, camera }: GroundShapeProps): ReactElement {
   const points = shape.path
@@ -26,9 +26,6 @@ function GroundShape({ shape, camera }: GroundShapeProps): ReactElement {
     .map(({ x, y }) => `${x.toFixed(1)},${y.toFixed(1)}`)
     .join(' ');
 
-  if (shape.kind === 'polygon') {
-    return <Polygon points={points} fill={shape.fillColor} stroke={shape.borderColor} />;
-  }
   return (
     <Polyline
       points={points}

@@ -1,7 +1,7 @@
 import getPathLength from 'geolib/es/getPathLength';
 import { memo, type ReactElement, useState } from 'react';
 import { PixelRatio, Platform } from 'react-native';
-import { type LatLng, Marker, Polygon, Polyline } from 'react-native-maps';
+import { type LatLng, Marker, Polyline } from 'react-native-maps';
 
 import type { MapShape, MarkerShape, PolylineShape } from '@/modules/map/map-view-props';
 import type { Coordinates } from '@/modules/model/position';
@@ -63,7 +63,7 @@ type GoogleMapShapeProps = { shape: MapShape; zoom: number };
 
 /**
  * Changed content gets a new native view. An untracked marker keeps its bitmap, and Android restores
- * a polyline's or polygon's first props whenever it re-adds it, as on returning to the screen.
+ * a polyline's first props whenever it re-adds it, as on returning to the screen.
  */
 export const GoogleMapShape = memo(function GoogleMapShape({ shape, zoom }: GoogleMapShapeProps) {
   switch (shape.kind) {
@@ -71,15 +71,5 @@ export const GoogleMapShape = memo(function GoogleMapShape({ shape, zoom }: Goog
       return <GooglePolyline key={JSON.stringify(shape)} shape={shape} zoom={zoom} />;
     case 'marker':
       return <GoogleMarker key={JSON.stringify(shape.appearance)} shape={shape} />;
-    case 'polygon':
-      return (
-        <Polygon
-          key={JSON.stringify(shape)}
-          coordinates={shape.path.map(convertToLatLng)}
-          fillColor={shape.fillColor}
-          strokeColor={shape.borderColor}
-          zIndex={shape.zIndex}
-        />
-      );
   }
 });

@@ -30,7 +30,7 @@ function ThemedGoogleMap({
   // Android drops camera commands until the map is ready.
   const [isReady, setIsReady] = useState(false);
   const mapStyle = useMemo(() => createGoogleMapStyle(palette), [palette]);
-  // Fabric moves a child by removing and inserting it, which erases a polygon on iOS.
+  // Fabric moves a child by removing and inserting it, so a stable order saves native work.
   const sortedShapes = [...shapes].sort((first, second) => (first.id < second.id ? -1 : 1));
 
   useEffect(() => {

@@ -14,3 +14,8 @@ export function calculateQuantile(values: readonly number[], probability: number
 export function calculateMedian(values: readonly number[]): number | null {
   return calculateQuantile(values, 0.5);
 }
+
+/** A typed array sorts without calling a comparator, which is slow on Hermes. */
+export function sortAscending(values: readonly number[]): number[] {
+  return Array.from(new Float64Array(values).sort());
+}

@@ -1,3 +1,5 @@
+import { sortAscending } from '@/lib/utils/statistics';
+
 import type { ProbeLatenciesMs } from './grade';
 
 /** A probe's timeout, which sorts a lost probe after every reply. */
@@ -8,8 +10,8 @@ export const LOST_PROBE_LATENCY_MS = 2000;
  * of the replies, it never falls when a slow reply is lost.
  */
 export function calculateTypicalLatencyMs(latenciesMs: ProbeLatenciesMs): number {
-  const sortedLatenciesMs = latenciesMs
-    .map((latencyMs) => latencyMs ?? LOST_PROBE_LATENCY_MS)
-    .sort((first, second) => first - second);
+  const sortedLatenciesMs = sortAscending(
+    latenciesMs.map((latencyMs) => latencyMs ?? LOST_PROBE_LATENCY_MS),
+  );
   return sortedLatenciesMs[Math.floor(latenciesMs.length / 2)] ?? LOST_PROBE_LATENCY_MS;
 }

@@ -3,15 +3,15 @@ import { buildSurveySummary, buildTest } from '@dev/sample-data/record-builders'
 import { convertToCoordinates } from '@dev/sample-data/street-grid';
 import { PAUSE_EVENT } from '@tests/support/route-overlays';
 
-import { createRouteIndex, getMatchToleranceM } from './route-matching';
+import { createRouteIndex, getMatchToleranceM, listTrackPaths } from './route-matching';
 import { buildTrack } from './track';
 
 /** Northbound, 160 m apart. */
 const TRAIN_SAMPLES = buildProbeSeries(Array(30).fill(30), { speedMps: 80 });
-const TRAIN_TRACK = buildTrack(TRAIN_SAMPLES);
+const TRAIN_PATHS = listTrackPaths(buildTrack(TRAIN_SAMPLES));
 
 describe('createRouteIndex', () => {
-  const { findWaypoint, waypoints } = createRouteIndex([TRAIN_TRACK], 100);
+  const { findWaypoint, waypoints } = createRouteIndex(TRAIN_PATHS, 100);
 
   it('matches a position 85 m beside the midpoint of two samples', () => {
     expect(findWaypoint(convertToCoordinates({ eastM: 85, northM: 880 }))).not.toBeNull();
@@ -22,7 +22,7 @@ describe('createRouteIndex', () => {
   });
 
   it('adds no waypoint for a repeated track', () => {
-    expect(createRouteIndex([TRAIN_TRACK, TRAIN_TRACK], 100).waypoints).toEqual(waypoints);
+    expect(createRouteIndex([...TRAIN_PATHS, ...TRAIN_PATHS], 100).waypoints).toEqual(waypoints);
   });
 
   it('does not match the ground covered during a pause', () => {
@@ -32,7 +32,7 @@ describe('createRouteIndex', () => {
       ...TRAIN_SAMPLES.slice(20),
     ]);
     const position = convertToCoordinates({ eastM: 0, northM: 2400 });
-    expect(createRouteIndex([track], 100).findWaypoint(position)).toBeNull();
+    expect(createRouteIndex(listTrackPaths(track), 100).findWaypoint(position)).toBeNull();
   });
 });
 

@@ -36,73 +36,87 @@ function getLonScale(lat: number): number {
   return Math.cos((lat * Math.PI) / 180);
 }
 
-/** Returns positions along `track`, estimates included, at most `stepM` apart except at a pause. */
-function listPathPositions(track: readonly TrackPoint[], stepM: number): Coordinates[] {
-  const path: Coordinates[] = [];
+/** Returns the positions of `track`, estimates included. A pause starts another path. */
+export function listTrackPaths(track: readonly TrackPoint[]): Coordinates[][] {
+  const paths: Coordinates[][] = [];
   for (const { position } of track) {
     if (position === null) continue;
-    const to = position.coordinates;
-    const from = position.isStart ? to : (path.at(-1) ?? to);
-    const stepCount = Math.ceil(calculateDistanceM(from, to) / stepM);
-    for (let step = 1; step < stepCount; step++) {
-      path.push(interpolateCoordinates(from, to, step / stepCount));
-    }
-    path.push(to);
+    if (position.isStart) paths.push([]);
+    paths[paths.length - 1]?.push(position.coordinates);
   }
-  return path;
+  return paths;
 }
 
 /**
- * Indexes the ground that `tracks` cover, whatever their direction and speed. Ground that is covered
+ * Indexes the ground that `paths` cover, whatever their direction and speed. Ground that is covered
  * again adds no waypoint, so the cost of a search does not grow with laps, stops or trips.
  */
 export function createRouteIndex(
-  tracks: readonly (readonly TrackPoint[])[],
+  paths: readonly (readonly Coordinates[])[],
   toleranceM: number,
 ): RouteIndex {
-  // Buckets as wide as the tolerance only limit the search. The distance decides each match.
+  // A search reads at most four buckets. They only limit it: the distance decides each match.
   const buckets = new Map<number, Waypoint[]>();
-  const bucketDegrees = toleranceM / METRES_PER_DEGREE_LAT;
+  const bucketDegrees = (2 * toleranceM) / METRES_PER_DEGREE_LAT;
   const waypoints: Waypoint[] = [];
   const spacingM = toleranceM / WAYPOINTS_PER_TOLERANCE;
 
-  function getBucketKey({ lat, lon }: Coordinates, rowOffset: number): number {
-    const row = Math.floor(lat / bucketDegrees) + rowOffset;
+  function getBucketKey(row: number, lon: number): number {
     return (
       row * BUCKETS_PER_ROW + Math.floor((lon * getLonScale(row * bucketDegrees)) / bucketDegrees)
     );
   }
 
-  function findNearestWaypoint(position: Coordinates, radiusM: number): Waypoint | null {
-    const lonScale = getLonScale(position.lat);
+  function findNearestWaypoint({ lat, lon }: Coordinates, radiusM: number): Waypoint | null {
+    const lonScale = getLonScale(lat);
+    const latRadius = radiusM / METRES_PER_DEGREE_LAT;
+    const lonRadius = latRadius / lonScale;
+    const lastRow = (lat + latRadius) / bucketDegrees;
     let nearestWaypoint: Waypoint | null = null;
-    let minDegrees = radiusM / METRES_PER_DEGREE_LAT;
+    let minSquaredDegrees = latRadius * latRadius;
 
     function checkWaypoint(waypoint: Waypoint): void {
-      const degrees = Math.hypot(
-        waypoint.lat - position.lat,
-        (waypoint.lon - position.lon) * lonScale,
-      );
-      if (degrees > minDegrees) return;
+      const northDegrees = waypoint.lat - lat;
+      const eastDegrees = (waypoint.lon - lon) * lonScale;
+      const squaredDegrees = northDegrees * northDegrees + eastDegrees * eastDegrees;
+      if (squaredDegrees > minSquaredDegrees) return;
       nearestWaypoint = waypoint;
-      minDegrees = degrees;
+      minSquaredDegrees = squaredDegrees;
     }
 
-    for (let rowOffset = -1; rowOffset <= 1; rowOffset++) {
-      const centerKey = getBucketKey(position, rowOffset);
-      for (let key = centerKey - 1; key <= centerKey + 1; key++)
+    for (let row = Math.floor((lat - latRadius) / bucketDegrees); row <= lastRow; row++) {
+      const lastKey = getBucketKey(row, lon + lonRadius);
+      for (let key = getBucketKey(row, lon - lonRadius); key <= lastKey; key++)
         buckets.get(key)?.forEach(checkWaypoint);
     }
     return nearestWaypoint;
   }
 
-  for (const position of tracks.flatMap((track) => listPathPositions(track, 2 * spacingM))) {
-    if (findNearestWaypoint(position, spacingM) !== null) continue;
-    const { lat, lon } = position;
+  function addWaypoint({ lat, lon }: Coordinates): Waypoint {
     const waypoint = { lat, lon, index: waypoints.length };
     waypoints.push(waypoint);
-    const key = getBucketKey(waypoint, 0);
+    const key = getBucketKey(Math.floor(lat / bucketDegrees), lon);
     buckets.set(key, (buckets.get(key) ?? []).concat(waypoint));
+    return waypoint;
+  }
+
+  // Consecutive positions usually share a waypoint, which saves the search.
+  let lastWaypoint: Waypoint | null = null;
+
+  function addPosition(position: Coordinates): void {
+    if (lastWaypoint !== null && calculateDistanceM(lastWaypoint, position) <= spacingM) return;
+    lastWaypoint = findNearestWaypoint(position, spacingM) ?? addWaypoint(position);
+  }
+
+  for (const path of paths) {
+    path.forEach((to, index) => {
+      const from = path[index - 1] ?? to;
+      const stepCount = Math.ceil(calculateDistanceM(from, to) / (2 * spacingM));
+      for (let step = 1; step < stepCount; step++) {
+        addPosition(interpolateCoordinates(from, to, step / stepCount));
+      }
+      addPosition(to);
+    });
   }
 
   return { waypoints, findWaypoint: (position) => findNearestWaypoint(position, toleranceM) };

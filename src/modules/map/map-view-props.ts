@@ -13,13 +13,6 @@ export type PolylineShape = ShapeBase & {
   isDashed: boolean;
 };
 
-export type PolygonShape = ShapeBase & {
-  kind: 'polygon';
-  path: readonly Coordinates[];
-  fillColor: string;
-  borderColor: string;
-};
-
 /** A circle of diameter `size`, which a label widens into a pill. */
 export type MarkerAppearance = {
   size: number;
@@ -38,7 +31,7 @@ export type MarkerShape = ShapeBase & {
   appearance: MarkerAppearance;
 };
 
-export type MapShape = PolylineShape | PolygonShape | MarkerShape;
+export type MapShape = PolylineShape | MarkerShape;
 
 export type MapPalette = {
   colorScheme: 'dark' | 'light';

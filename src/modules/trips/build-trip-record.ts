@@ -116,7 +116,7 @@ export function buildTripRecord(test: RouteSurvey, events: readonly TestEvent[])
   const track = buildTrack(events);
   const isCellular = createCellularFilter(filterEvents(events, 'sample'));
   // Leaving a Wi-Fi network loses probes on it, and then one or two without a network.
-  const outages = listOutages(test, events).filter(
+  const outages = listOutages(test, events, track).filter(
     ({ samples }) => samples.filter(isCellular).length >= samples.length / 2,
   );
   const runs = listMeasuredRuns(track, outages, isCellular);

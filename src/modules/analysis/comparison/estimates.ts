@@ -1,5 +1,6 @@
 import { mean, quantileSorted, sum } from 'simple-statistics';
 
+import { sortAscending } from '@/lib/utils/statistics';
 import {
   calculateTypicalLatencyMs,
   LOST_PROBE_LATENCY_MS,
@@ -48,10 +49,6 @@ function estimateRatio(ratio: number, durationMs: number): Estimate {
     high: Math.sin(Math.min(angle + margin, Math.PI / 2)) ** 2,
     minChangeFactor: 1.5,
   };
-}
-
-function sortAscending(values: readonly number[]): number[] {
-  return [...values].sort((first, second) => first - second);
 }
 
 /** Returns a function that gives the quantile a number of standard errors from the median. */

@@ -3,12 +3,12 @@ import { isDriveResult, locateEvent } from '@/modules/location/located-events';
 import {
   createRouteIndex,
   getMatchToleranceM,
+  listTrackPaths,
   type RouteIndex,
   WAYPOINTS_PER_TOLERANCE,
 } from '@/modules/location/route-matching';
 import { buildTrack, type TrackPoint } from '@/modules/location/track';
 import { hasCoordinates } from '@/modules/model/position';
-import type { Sample } from '@/modules/model/survey-events';
 import { filterEvents } from '@/modules/model/test-event';
 import type { RouteSurvey } from '@/modules/model/test-record';
 
@@ -19,11 +19,11 @@ import {
   type Estimates,
 } from './comparison-rule';
 import { type ComparedProbe, estimateProbes } from './estimates';
-import { type ComparedRun, createProbeSelector, estimateSurveyTransfers } from './run-estimates';
+import { type ComparedRun, estimateSurveyTransfers, listProbes } from './run-estimates';
 
 /** Routes that only cross share up to three sections. Short routes overlap by ratio instead. */
-const MIN_SHARED_SECTION_COUNT = 4;
-const MIN_SHARED_RATIO = 0.5;
+export const MIN_SHARED_SECTION_COUNT = 4;
+export const MIN_SHARED_RATIO = 0.5;
 
 /** A section holds few probes, so its latency must change grade, and by this factor. */
 const MIN_SECTION_LATENCY_FACTOR = 1.5;
@@ -44,48 +44,62 @@ type IndexedRun = ComparedRun<RouteSurvey> & {
   routeIndex: RouteIndex;
   /** Excludes the ground after the data limit stopped the speed samples. */
   transferIndex: RouteIndex;
-  selectProbes: ReturnType<typeof createProbeSelector>;
+  /** One entry for each point of `track`. */
+  probes: (ComparedProbe | null)[];
 };
+
+/** One entry for each point of a track. */
+type SectionIndices = readonly (number | null)[];
+
+export type SectionResult = { hasOutage: boolean; latenciesMs: (number | null)[] };
 
 function indexRun(run: ComparedRun<RouteSurvey>, toleranceM: number): IndexedRun {
   const track = buildTrack(run.events);
-  const routeIndex = createRouteIndex([track], toleranceM);
+  const routeIndex = createRouteIndex(listTrackPaths(track), toleranceM);
   const endMs = filterEvents(run.events, 'speedSample').at(-1)?.elapsedMs ?? Infinity;
   const transferIndex = run.test.surveySummary.wasDataLimitReached
-    ? createRouteIndex([track.filter(({ sample }) => sample.elapsedMs <= endMs)], toleranceM)
+    ? createRouteIndex(
+        listTrackPaths(track.filter(({ sample }) => sample.elapsedMs <= endMs)),
+        toleranceM,
+      )
     : routeIndex;
-  return { ...run, track, routeIndex, transferIndex, selectProbes: createProbeSelector(run) };
+  return { ...run, track, routeIndex, transferIndex, probes: listProbes(run) };
 }
 
-/** Returns the samples that lie on `routeIndex`, each with the index of its section there. */
-function matchSamples({ track }: IndexedRun, routeIndex: RouteIndex): Map<Sample, number> {
-  const sectionIndices = new Map<Sample, number>();
-  for (const { sample, position } of track) {
+/** Returns the section of `routeIndex` in which each point lies, or null for a point off it. */
+function matchTrack({ track }: IndexedRun, routeIndex: RouteIndex): SectionIndices {
+  return track.map(({ position }) => {
     const waypoint = position && routeIndex.findWaypoint(position.coordinates);
-    if (waypoint) sectionIndices.set(sample, Math.floor(waypoint.index / WAYPOINTS_PER_TOLERANCE));
-  }
-  return sectionIndices;
+    return waypoint && Math.floor(waypoint.index / WAYPOINTS_PER_TOLERANCE);
+  });
 }
 
-function groupBySection(sectionIndices: Map<Sample, number>): Map<number, Sample[]> {
-  const sections = new Map<number, Sample[]>();
-  sectionIndices.forEach((sectionIndex, sample) => {
-    const samples = sections.get(sectionIndex) ?? [];
-    samples.push(sample);
-    sections.set(sectionIndex, samples);
+function selectMatches<Item>(items: readonly Item[], sectionIndices: SectionIndices): Item[] {
+  return items.filter((_, index) => sectionIndices[index] !== null);
+}
+
+function groupBySection(
+  { probes }: IndexedRun,
+  sectionIndices: SectionIndices,
+): Map<number, SectionResult> {
+  const sections = new Map<number, SectionResult>();
+  sectionIndices.forEach((sectionIndex, index) => {
+    const probe = probes[index];
+    if (sectionIndex === null || !probe) return;
+    const section = sections.get(sectionIndex) ?? { hasOutage: false, latenciesMs: [] };
+    section.hasOutage ||= probe.isInOutage;
+    section.latenciesMs.push(probe.latencyMs);
+    sections.set(sectionIndex, section);
   });
   return sections;
 }
 
 /** Colors the map in the rule's order, connection and then delay. It has no part in the outcome. */
-function compareSection(before: ComparedProbe[], after: ComparedProbe[]): Change {
-  const [hadOutage, hasOutage] = [before, after].map((probes) =>
-    probes.some(({ isInOutage }) => isInOutage),
-  );
-  if (hadOutage !== hasOutage) return hasOutage ? 'worse' : 'better';
+export function compareSection(before: SectionResult, after: SectionResult): Change {
+  if (before.hasOutage !== after.hasOutage) return after.hasOutage ? 'worse' : 'better';
 
-  const beforeMs = calculateReplyMedianMs(before.map(({ latencyMs }) => latencyMs));
-  const afterMs = calculateReplyMedianMs(after.map(({ latencyMs }) => latencyMs));
+  const beforeMs = calculateReplyMedianMs(before.latenciesMs);
+  const afterMs = calculateReplyMedianMs(after.latenciesMs);
   if (beforeMs === null || afterMs === null || gradeLatency(beforeMs) === gradeLatency(afterMs))
     return 'same';
   if (afterMs >= beforeMs * MIN_SECTION_LATENCY_FACTOR) return 'worse';
@@ -103,13 +117,18 @@ function sumDistancesM(track: readonly ComparedTrackPoint[]): Record<Change, num
   return distancesM;
 }
 
-function estimateOverlap(run: IndexedRun, samples: Sample[], otherRun: IndexedRun): Estimates {
+function estimateOverlap(
+  run: IndexedRun,
+  matches: SectionIndices,
+  otherRun: IndexedRun,
+): Estimates {
+  const samples = selectMatches(run.track, matches).map(({ sample }) => sample);
   const results = run.events
     .filter(isDriveResult)
     .map((event) => locateEvent(run.track, event))
     .filter((event) => hasCoordinates(event) && otherRun.transferIndex.findWaypoint(event));
   return {
-    ...estimateProbes(run.selectProbes(samples)),
+    ...estimateProbes(selectMatches(run.probes, matches).filter((probe) => probe !== null)),
     ...estimateSurveyTransfers({ test: run.test, events: [...samples, ...results] }),
   };
 }
@@ -125,36 +144,37 @@ export function compareRoutes(
   );
   const before = indexRun(beforeRun, toleranceM);
   const after = indexRun(afterRun, toleranceM);
-  const beforeMatches = matchSamples(before, after.routeIndex);
-  const afterMatches = matchSamples(after, before.routeIndex);
+  const beforeMatches = matchTrack(before, after.routeIndex);
+  const afterMatches = matchTrack(after, before.routeIndex);
   const sharedRatios = {
-    before: beforeMatches.size / before.track.length,
-    after: afterMatches.size / after.track.length,
+    before: selectMatches(before.track, beforeMatches).length / before.track.length,
+    after: selectMatches(after.track, afterMatches).length / after.track.length,
   };
-  const beforeSections = groupBySection(beforeMatches);
+  const beforeSections = groupBySection(before, beforeMatches);
   const hasOverlap =
     beforeSections.size >= MIN_SHARED_SECTION_COUNT ||
     Math.min(sharedRatios.before, sharedRatios.after) >= MIN_SHARED_RATIO;
   if (!hasOverlap) return null;
 
-  const changes = new Map<Sample, Change>();
-  groupBySection(matchSamples(after, after.routeIndex)).forEach((samples, sectionIndex) => {
-    const sharedSamples = samples.filter((sample) => afterMatches.has(sample));
-    const beforeProbes = before.selectProbes(beforeSections.get(sectionIndex) ?? []);
-    const afterProbes = after.selectProbes(sharedSamples);
-    if (beforeProbes.length === 0 || afterProbes.length === 0) return;
-    const change = compareSection(beforeProbes, afterProbes);
-    for (const sample of sharedSamples) changes.set(sample, change);
+  // Both runs are grouped by the sections of the later route.
+  const ownSectionIndices = matchTrack(after, after.routeIndex).map((sectionIndex, index) =>
+    afterMatches[index] === null ? null : sectionIndex,
+  );
+  const changes = new Map<number | null, Change>();
+  groupBySection(after, ownSectionIndices).forEach((afterSection, sectionIndex) => {
+    const beforeSection = beforeSections.get(sectionIndex);
+    if (beforeSection) changes.set(sectionIndex, compareSection(beforeSection, afterSection));
   });
 
-  const track = after.track.map((point) => ({
-    ...point,
-    change: changes.get(point.sample) ?? null,
+  const track = after.track.map(({ sample, position }, index) => ({
+    sample,
+    position,
+    change: changes.get(ownSectionIndices[index] ?? null) ?? null,
   }));
   return {
     ...compareEstimates(
-      estimateOverlap(before, [...beforeMatches.keys()], after),
-      estimateOverlap(after, [...afterMatches.keys()], before),
+      estimateOverlap(before, beforeMatches, after),
+      estimateOverlap(after, afterMatches, before),
     ),
     overlap: { track, distancesM: sumDistancesM(track), sharedRatios },
   };

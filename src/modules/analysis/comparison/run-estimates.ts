@@ -1,6 +1,6 @@
 import { MIN_IMPROVEMENT_FACTOR } from '@/modules/analysis/assessment/bottleneck';
 import { getLinkLossRatio, getMeasurement } from '@/modules/analysis/assessment/speed-metrics';
-import { listOutages } from '@/modules/analysis/outages/outages';
+import { createDegradedSegmentDetector } from '@/modules/analysis/outages/degraded-segments';
 import { getGradedLatencyMs, isWifiLostSample } from '@/modules/grading/grade-window';
 import { calculateMedianSpeed } from '@/modules/measurement/survey/drive/median-speed';
 import { SAMPLE_INTERVAL_MS } from '@/modules/measurement/survey/survey-timing';
@@ -48,22 +48,25 @@ export function estimateSpeedTest({ test, events }: ComparedRun<SpeedTest>): Est
   };
 }
 
-/** Returns a function that lists the gradable probes among any subset of the run's events. */
-export function createProbeSelector({
-  test,
-  events,
-}: ComparedRun<SurveyTest>): (selectedEvents: readonly TestEvent[]) => ComparedProbe[] {
-  const outageTimesMs = new Set(
-    listOutages(test, events).flatMap(({ samples }) => samples.map(({ elapsedMs }) => elapsedMs)),
-  );
-  return (selectedEvents) =>
-    filterEvents(selectedEvents, 'sample')
-      .filter(isGradableSample)
-      .map((sample) => ({
-        latencyMs: getGradedLatencyMs(test, sample),
-        isInOutage: outageTimesMs.has(sample.elapsedMs),
-        isOffline: sample.networkType === 'none' || isWifiLostSample(test, sample),
-      }));
+/** Returns one entry for each sample of the run: its probe, or null if it is not gradable. */
+export function listProbes({ test, events }: ComparedRun<SurveyTest>): (ComparedProbe | null)[] {
+  // `listOutages` would also build the track, for geometry that no estimate uses.
+  const detector = createDegradedSegmentDetector(test);
+  events.forEach(detector.addEvent);
+  const samples = filterEvents(events, 'sample');
+  const outageFlags = samples.map(() => false);
+  for (const { kind, first, last } of detector.ranges) {
+    if (kind === 'outage') outageFlags.fill(true, first.index, last.index + 1);
+  }
+
+  return samples.map((sample, index) => {
+    if (!isGradableSample(sample)) return null;
+    return {
+      latencyMs: getGradedLatencyMs(test, sample),
+      isInOutage: outageFlags[index] === true,
+      isOffline: sample.networkType === 'none' || isWifiLostSample(test, sample),
+    };
+  });
 }
 
 export function estimateRoom(run: ComparedRun<SurveyTest>): Estimates {
@@ -73,7 +76,7 @@ export function estimateRoom(run: ComparedRun<SurveyTest>): Estimates {
   }
 
   return {
-    ...estimateProbes(createProbeSelector(run)(run.events)),
+    ...estimateProbes(listProbes(run).filter((probe) => probe !== null)),
     download: estimateDirection('download'),
     upload: estimateDirection('upload'),
   };

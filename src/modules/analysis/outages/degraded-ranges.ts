@@ -54,8 +54,10 @@ export function createDegradedRangeDetector(): DegradedRangeDetector {
   }
 
   function addToWindow(probe: Probe): void {
-    window = [...window, probe].slice(-windowProbeCount);
+    window.push(probe);
+    if (window.length > windowProbeCount) window.shift();
     if (!isDegraded(probe)) {
+      if (openRange === null) return;
       const nextWindow = window.slice(1 - windowProbeCount);
       if (!nextWindow.some(isDegraded)) openRange = null;
     } else if (openRange !== null) {

@@ -9,7 +9,7 @@ import { buildTrack, type TrackPoint } from '@/modules/location/track';
 import { SAMPLE_INTERVAL_MS } from '@/modules/measurement/survey/survey-timing';
 import type { Coordinates } from '@/modules/model/position';
 import { isGradableSample, type Sample } from '@/modules/model/survey-events';
-import type { TestEvent } from '@/modules/model/test-event';
+import { filterEvents, type TestEvent } from '@/modules/model/test-event';
 
 import {
   createDegradedRangeDetector,
@@ -68,7 +68,11 @@ function getWorstLatencyMs(samples: readonly Sample[]): number | null {
   return worstLatencyMs;
 }
 
-function createSegment(points: readonly TrackPoint[], range: DegradedRange): DegradedSegment {
+function createSegment(
+  survey: GradedSurvey,
+  points: readonly TrackPoint[],
+  range: DegradedRange,
+): DegradedSegment {
   const firstIndex = range.first.index;
   const lastIndex = range.last.index;
   const nextPosition = points[lastIndex + 1]?.position;
@@ -80,10 +84,10 @@ function createSegment(points: readonly TrackPoint[], range: DegradedRange): Deg
     .flatMap(({ position }) => position ?? []);
   const lengthM =
     start.position && end.position && end.position.distanceM - start.position.distanceM;
-  const samples = points
+  const events = points
     .slice(firstIndex, lastIndex + 1)
-    .map(({ sample }) => sample)
-    .filter(isGradableSample);
+    .map(({ sample }) => convertToGradedEvent(survey, sample));
+  const samples = filterEvents(events, 'sample').filter(isGradableSample);
 
   return {
     kind: range.kind,
@@ -138,11 +142,11 @@ export function createDegradedSegmentDetector(survey: GradedSurvey): DegradedSeg
 export function findDegradedSegments(
   survey: GradedSurvey,
   events: readonly TestEvent[],
+  track: readonly TrackPoint[] = buildTrack(events),
 ): DegradedSegment[] {
   const detector = createDegradedSegmentDetector(survey);
   events.forEach(detector.addEvent);
-  const points = buildTrack(events.map((event) => convertToGradedEvent(survey, event)));
-  return detector.ranges.map((range) => createSegment(points, range));
+  return detector.ranges.map((range) => createSegment(survey, track, range));
 }
 
 /** Returns the outages and then the slow segments, each longest first. */

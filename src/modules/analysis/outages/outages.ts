@@ -1,4 +1,5 @@
 import type { GradedSurvey } from '@/modules/grading/grade-window';
+import { buildTrack, type TrackPoint } from '@/modules/location/track';
 import type { OutageCause } from '@/modules/model/monitor-summary';
 import { filterEvents, type TestEvent } from '@/modules/model/test-event';
 import { isRouteSurvey, type Test } from '@/modules/model/test-record';
@@ -9,7 +10,11 @@ import { findOutageCause } from './outage-cause';
 export type Outage = DegradedSegment & { cause: OutageCause };
 
 /** Returns each period of a survey without any reply, or off the Wi-Fi that it tests, oldest first. */
-export function listOutages(survey: GradedSurvey, events: readonly TestEvent[]): Outage[] {
+export function listOutages(
+  survey: GradedSurvey,
+  events: readonly TestEvent[],
+  track: readonly TrackPoint[] = buildTrack(events),
+): Outage[] {
   const samples = filterEvents(events, 'sample');
   const indexesByElapsedMs = new Map(samples.map(({ elapsedMs }, index) => [elapsedMs, index]));
 
@@ -23,7 +28,7 @@ export function listOutages(survey: GradedSurvey, events: readonly TestEvent[]):
     });
   }
 
-  return findDegradedSegments(survey, events)
+  return findDegradedSegments(survey, events, track)
     .filter(({ kind }) => kind === 'outage')
     .map((segment) => ({ ...segment, cause: findCause(segment) }));
 }

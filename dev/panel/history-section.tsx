@@ -8,6 +8,7 @@ import {
   storeRecordedTests,
 } from '@dev/sample-data/sample-history';
 import { addSampleHome } from '@dev/sample-data/sample-home';
+import { addSampleOffice } from '@dev/sample-data/sample-office';
 
 import { PanelSection } from './panel-controls';
 
@@ -21,6 +22,7 @@ export function HistorySection({ phone }: { phone: PreviewPhone }): ReactElement
   function loadSampleHistory(): void {
     storeRecordedTests(storage, createSampleHistory(clock.getWallTimeMs()));
     addSampleHome(storage, clock.getWallTimeMs());
+    addSampleOffice(storage, clock.getWallTimeMs());
   }
 
   function loadLargeHistory(): void {

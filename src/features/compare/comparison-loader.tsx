@@ -9,11 +9,14 @@ import { Screen } from '@/components/ui/screen';
 import { StackHeader } from '@/components/ui/screen-header';
 import { useServices } from '@/hooks/app-context';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
+import { useSites } from '@/hooks/use-sites';
 import { useTest } from '@/hooks/use-test';
 import { compareRuns, type Comparison } from '@/modules/analysis/comparison/comparison';
 import { readEvents } from '@/modules/history/event-files';
 import { hasMissingEvents } from '@/modules/history/missing-events';
+import type { Site } from '@/modules/model/site';
 import type { Test } from '@/modules/model/test-record';
+import { createSiteResolver } from '@/modules/sites/site-groups';
 import type { FileStore } from '@/modules/storage/file-store';
 
 type ComparisonLoaderProps = {
@@ -39,6 +42,19 @@ async function loadComparison(
     : { comparison: compareRuns(firstRun, secondRun) };
 }
 
+function addSiteNames(comparison: Comparison, sites: readonly Site[]): Comparison {
+  const resolveSite = createSiteResolver(sites);
+  const before = resolveSite(comparison.before);
+  const after = resolveSite(comparison.after);
+  if (comparison.kind !== 'room' || before.key === after.key) return comparison;
+  // The shared image shows these names, and must not reveal that of a network.
+  const siteNames = {
+    before: before.kind === 'site' ? before.site.name : 'Earlier network',
+    after: after.kind === 'site' ? after.site.name : 'Later network',
+  };
+  return { ...comparison, siteNames };
+}
+
 function IncompleteRunsScreen({ runs }: { runs: LoadedTest[] }): ReactElement {
   return (
     <Screen header={<StackHeader title="Compare" onBack={useAppNavigation().goBack} />}>
@@ -58,6 +74,7 @@ function IncompleteRunsScreen({ runs }: { runs: LoadedTest[] }): ReactElement {
 /** The comparison is a query, so its map and image screens reuse it instead of computing it again. */
 export function ComparisonLoader({ testIds, renderScreen }: ComparisonLoaderProps): ReactElement {
   const { fileStore } = useServices();
+  const sites = useSites();
   const first = useTest(testIds[0]);
   const second = useTest(testIds[1]);
   const isDeleted = first === null || second === null;
@@ -69,6 +86,6 @@ export function ComparisonLoader({ testIds, renderScreen }: ComparisonLoaderProp
   });
 
   if (!query.data) return <TestLoadingScreen title="Compare" isDeleted={isDeleted} query={query} />;
-  if ('comparison' in query.data) return renderScreen(query.data.comparison);
+  if ('comparison' in query.data) return renderScreen(addSiteNames(query.data.comparison, sites));
   return <IncompleteRunsScreen runs={query.data.incompleteRuns} />;
 }

@@ -9,14 +9,30 @@ import { StateView } from '@/components/ui/state-view';
 import { useFormatters } from '@/hooks/app-context';
 import type { ScreenProps } from '@/hooks/use-app-navigation';
 import { useFinishedTests } from '@/hooks/use-finished-tests';
+import { useSites } from '@/hooks/use-sites';
 import { useTest } from '@/hooks/use-test';
 import { listComparableTests } from '@/modules/analysis/comparison/comparable-tests';
 import { getTestTitle } from '@/modules/format/test-title';
 import { getTestHeadline } from '@/modules/history/test-headline';
+import type { Site } from '@/modules/model/site';
+import { isRouteSurvey, type Test } from '@/modules/model/test-record';
+import { createSiteResolver } from '@/modules/sites/site-groups';
 
 import { CardList } from './card-list';
 import { TestSummary } from './test-summary';
 import { useDayTimeFormatter } from './use-day-time-formatter';
+
+/** Lists the tests of the same site before all others. A route belongs to no site. */
+function listCandidates(test: Test, tests: readonly Test[], sites: readonly Site[]): Test[] {
+  const resolveSite = createSiteResolver(sites);
+  const { key } = resolveSite(test);
+  const candidates = listComparableTests(test, tests);
+  if (isRouteSurvey(test)) return candidates;
+  return [
+    ...candidates.filter((other) => resolveSite(other).key === key),
+    ...candidates.filter((other) => resolveSite(other).key !== key),
+  ];
+}
 
 export function ComparisonPickerScreen({
   route,
@@ -26,7 +42,11 @@ export function ComparisonPickerScreen({
   const formatDayTime = useDayTimeFormatter();
   const test = useTest(route.params.testId);
   const tests = useFinishedTests();
-  const candidates = useMemo(() => (test ? listComparableTests(test, tests) : []), [test, tests]);
+  const sites = useSites();
+  const candidates = useMemo(
+    () => (test ? listCandidates(test, tests, sites) : []),
+    [test, tests, sites],
+  );
   const header = <StackHeader title="Compare with…" onBack={navigation.goBack} />;
 
   if (test === null || candidates.length === 0) {

@@ -7,10 +7,12 @@ import { Screen } from '@/components/ui/screen';
 import { StackHeader } from '@/components/ui/screen-header';
 import type { ScreenProps } from '@/hooks/use-app-navigation';
 import { getTestTitle } from '@/modules/format/test-title';
+import { isRouteSurvey, type Test } from '@/modules/model/test-record';
 
 import { FloorPlanDetail } from './detail/floor-plan-detail';
 import { RepeatSurveyButton } from './detail/repeat-survey-button';
 import { RoomDetail } from './detail/room-detail';
+import { RoomFooter } from './detail/room-footer';
 import { RouteDetail } from './detail/route-detail';
 import { SpeedDetail } from './detail/speed-detail';
 import { SurveyConclusionBanner } from './detail/survey-conclusion-banner';
@@ -31,6 +33,11 @@ function TestResults({ test, events }: LoadedTest): ReactElement {
   }
 }
 
+function renderFooter(test: Test): ReactElement | null {
+  if (test.type === 'room') return <RoomFooter test={test} />;
+  return test.type === 'floorPlan' ? <RepeatSurveyButton test={test} /> : null;
+}
+
 export function TestDetailScreen({ route, navigation }: ScreenProps<'TestDetail'>): ReactElement {
   function renderScreen({ test, events }: LoadedTest): ReactElement {
     const actions = <TestActions test={test} />;
@@ -39,12 +46,10 @@ export function TestDetailScreen({ route, navigation }: ScreenProps<'TestDetail'
         header={
           <StackHeader title={getTestTitle(test)} onBack={navigation.goBack} trailing={actions} />
         }
-        footer={test.type === 'floorPlan' && <RepeatSurveyButton test={test} />}
+        footer={renderFooter(test)}
       >
         <IncompleteTestNotice test={test} events={events} />
-        {test.type !== 'speed' && test.type !== 'floorPlan' && (
-          <SurveyConclusionBanner test={test} />
-        )}
+        {isRouteSurvey(test) && <SurveyConclusionBanner test={test} />}
         <TestResults test={test} events={events} />
         <TestMetadata test={test} events={events} />
         <MeasurementNote />

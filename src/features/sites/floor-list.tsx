@@ -1,11 +1,14 @@
 import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { FloorRow } from '@/components/domain/floor-plan/floor-row';
+import { FloorMenuButton } from '@/components/domain/sites/floor-menu-button';
 import { TEST_TYPE_PRESENTATIONS } from '@/components/domain/test-presentation';
 import { ListCard } from '@/components/ui/card';
 import { IconTile } from '@/components/ui/icon-tile';
 import { ListRow } from '@/components/ui/list-row';
 import { Section } from '@/components/ui/section';
+import { spacing } from '@/components/ui/theme';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
 import { useCanEditRecord } from '@/hooks/use-can-edit-record';
 import type { SurveyedFloor } from '@/modules/sites/surveyed-floors';
@@ -45,9 +48,19 @@ export function FloorList({ floors }: { floors: readonly SurveyedFloor[] }): Rea
     <Section title="Floors">
       <ListCard>
         {floors.map((entry) => (
-          <FloorLink key={entry.floor.id} {...entry} />
+          <View key={entry.floor.id} style={styles.row}>
+            <View style={styles.link}>
+              <FloorLink {...entry} />
+            </View>
+            <FloorMenuButton floor={entry.floor} />
+          </View>
         ))}
       </ListCard>
     </Section>
   );
 }
+
+const styles = StyleSheet.create({
+  row: { alignItems: 'center', flexDirection: 'row', marginRight: -spacing.medium },
+  link: { flex: 1 },
+});

@@ -33,12 +33,13 @@ export const OUTCOME_PRESENTATIONS: Record<
 
 type SideNames = { before: string; after: string };
 
-/** Returns names for two different spots or network types, and null for a before and an after. */
-export function getSideNames({ kind, before, after }: Comparison): SideNames | null {
-  if (kind !== 'room') return null;
+/** Returns names for two different spots, network types or sites, and null for a before and an after. */
+export function getSideNames(comparison: Comparison): SideNames | null {
+  if (comparison.kind !== 'room') return null;
+  const { before, after, siteNames = null } = comparison;
   if (!isSameSpot(before, after))
     return { before: getTestTitle(before), after: getTestTitle(after) };
-  if (before.networkType === after.networkType) return null;
+  if (before.networkType === after.networkType) return siteNames;
   return {
     before: NETWORK_PRESENTATIONS[before.networkType].label,
     after: NETWORK_PRESENTATIONS[after.networkType].label,

@@ -10,14 +10,14 @@ import { useFormatters } from '@/hooks/app-context';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
 import type { ProblemCause } from '@/modules/analysis/assessment/problem-cause';
 import { assessSurvey } from '@/modules/analysis/assessment/survey-assessment';
-import type { SurveyTest } from '@/modules/model/test-record';
+import type { RouteSurvey } from '@/modules/model/test-record';
 
-function getLikelyCause(test: SurveyTest): ProblemCause {
+function getLikelyCause(test: RouteSurvey): ProblemCause {
   if (test.type === 'drive' || test.networkType === 'cellular') return 'cellular';
   return test.networkType === 'wifi' ? 'wifi' : 'provider';
 }
 
-function NextStepButton({ test }: { test: SurveyTest }): ReactElement {
+function NextStepButton({ test }: { test: RouteSurvey }): ReactElement {
   const navigation = useAppNavigation();
   const { grade } = assessSurvey(test);
   const openSetup = (): void => navigation.navigate('SurveySetup', { surveyType: test.type });
@@ -36,11 +36,9 @@ function NextStepButton({ test }: { test: SurveyTest }): ReactElement {
   );
 }
 
-export function SurveyConclusionBanner({ test }: { test: SurveyTest }): ReactElement | null {
-  const formatters = useFormatters();
-  if (test.type === 'room') return null;
+export function SurveyConclusionBanner({ test }: { test: RouteSurvey }): ReactElement {
   return (
-    <ConclusionBanner {...describeSurveyConclusion(formatters, test)}>
+    <ConclusionBanner {...describeSurveyConclusion(useFormatters(), test)}>
       <NextStepButton test={test} />
     </ConclusionBanner>
   );

@@ -1,5 +1,6 @@
 import GitCompareArrows from 'lucide-react-native/icons/git-compare-arrows';
 import ImageIcon from 'lucide-react-native/icons/image';
+import MapPinHouse from 'lucide-react-native/icons/map-pin-house';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Share from 'lucide-react-native/icons/share';
 import Trash2 from 'lucide-react-native/icons/trash-2';
@@ -17,7 +18,7 @@ import { hasResult } from '@/modules/analysis/comparison/comparable-tests';
 import { exportTest, listExportFormats } from '@/modules/export/export-file';
 import type { Test } from '@/modules/model/test-record';
 
-export type MenuAction = 'shareImage' | 'compare' | 'rename' | 'delete';
+export type MenuAction = 'shareImage' | 'compare' | 'rename' | 'move' | 'delete';
 
 type MenuProps = { test: Test; onAction: (action: MenuAction) => void };
 
@@ -56,6 +57,8 @@ function MenuOptions({
   onShare,
 }: MenuProps & { onShare: () => void }): ReactElement {
   const canEdit = useCanEditRecord(test);
+  // A floor's survey stays in the site of its floor.
+  const isMovable = test.type !== 'floorPlan';
   return (
     <ListCard>
       <ListRow leading={<IconTile icon={Share} />} title="Share" onPress={onShare} />
@@ -72,6 +75,13 @@ function MenuOptions({
           title="Rename"
           trailing={null}
           onPress={() => onAction('rename')}
+        />
+      )}
+      {canEdit && isMovable && (
+        <ListRow
+          leading={<IconTile icon={MapPinHouse} />}
+          title="Move to a place"
+          onPress={() => onAction('move')}
         />
       )}
       <ListRow

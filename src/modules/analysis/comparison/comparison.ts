@@ -16,7 +16,13 @@ export type ComparisonOutcome = EstimateComparison['outcome'] | 'noOverlap';
 
 export type Comparison = Omit<EstimateComparison, 'outcome'> & { outcome: ComparisonOutcome } & (
     | { kind: 'speed'; before: SpeedTest; after: SpeedTest }
-    | { kind: 'room'; before: RoomSurvey; after: RoomSurvey }
+    | {
+        kind: 'room';
+        before: RoomSurvey;
+        after: RoomSurvey;
+        /** Set for rooms of different sites, which are no before and after. */
+        siteNames?: { before: string; after: string };
+      }
     | ({ kind: 'floor'; before: FloorPlanSurvey; after: FloorPlanSurvey } & FloorComparison)
     | { kind: 'route'; before: RouteSurvey; after: RouteSurvey; overlap: RouteOverlap | null }
   );

@@ -57,6 +57,7 @@ function createNodeProject(displayName, directories) {
     sandboxInjectedGlobals: ['Math'],
     testMatch: createTestPatterns(directories),
     moduleNameMapper: PATH_ALIASES,
+    transform: { '\\.m?[jt]sx?$': 'babel-jest' },
     // Babel turns `process.env.EXPO_PUBLIC_*` into an import of the ES module expo/virtual/env.
     transformIgnorePatterns: [`/node_modules/(?!(expo/virtual/env|${ESM_PACKAGES.join('|')}))`],
   };

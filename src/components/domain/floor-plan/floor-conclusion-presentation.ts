@@ -7,6 +7,7 @@ import type { NodeAdvice } from '@/modules/analysis/floors/node-advice';
 import type { Formatters } from '@/modules/format/formatters';
 import type { MeasurementPoint } from '@/modules/model/measurement-point';
 
+import { getRegionName } from './plan-geometry';
 import { formatPointMetric } from './point-presentation';
 import { GRADE_PRESENTATIONS } from '../grade-presentation';
 
@@ -21,7 +22,7 @@ const TOO_FEW_POINTS_TEXT = {
 };
 
 function describeLocation(point: MeasurementPoint, areaLabel = point.label): string {
-  if (areaLabel === null) return `at point ${point.pointNumber}`;
+  if (areaLabel === null) return `at the plan’s ${getRegionName(point.position)}`;
   const isRoomName = ROOM_NAME_PATTERN.test(areaLabel);
   const area = isRoomName ? `the ${areaLabel}` : `“${areaLabel}”`;
   if (point.label === null) return `near ${area}`;
@@ -58,7 +59,8 @@ function describeFinding(formatters: Formatters, conclusion: FloorConclusion): C
   if (finding === 'pointsUnmeasured') {
     return {
       title: 'Too little was measured to tell',
-      evidence: 'The speed server failed, which says nothing about your Wi-Fi.',
+      evidence:
+        'The speed server failed or the network changed, which says nothing about your Wi-Fi.',
     };
   }
   if (point === null) return TOO_FEW_POINTS_TEXT;
@@ -100,7 +102,7 @@ function describeFinding(formatters: Formatters, conclusion: FloorConclusion): C
 function describeAdvice(formatters: Formatters, advice: NodeAdvice, isGood: boolean): string {
   switch (advice.kind) {
     case 'addNode':
-      return `${isGood ? 'For more speed, try' : 'Try'} a mesh node ${describeLocation(advice.point)}, where you still get ${formatPointMetric(formatters, advice.point, 'download').text}.`;
+      return `${isGood ? 'For more speed, try' : 'Try'} a mesh node ${advice.point.label === null ? 'at the marked point' : describeLocation(advice.point)}, where you still get ${formatPointMetric(formatters, advice.point, 'download').text}.`;
     case 'uniformSpeed':
       return 'Every point is about as fast as beside the router, so a mesh node would not help.';
     case 'problemAtRouter':

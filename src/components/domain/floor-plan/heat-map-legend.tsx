@@ -53,8 +53,8 @@ export function HeatMapLegend({ points, metric }: HeatMapLegendProps): ReactElem
 }
 
 const styles = StyleSheet.create({
-  legend: { gap: spacing.tiny },
+  legend: { gap: spacing.tiny, paddingTop: spacing.small },
   entries: { flexDirection: 'row', gap: 2 },
-  entry: { flexGrow: 1, flexShrink: 1, gap: spacing.tiny },
+  entry: { flexGrow: 1, flexShrink: 1, gap: spacing.tiny, minWidth: '13%' },
   swatch: { borderRadius: radii.full, height: 8 },
 });

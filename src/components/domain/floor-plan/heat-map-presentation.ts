@@ -1,6 +1,8 @@
 import { BAND_LIMITS, type HeatMapMetric } from '@/modules/analysis/heat-map/heat-map-bands';
 import type { Formatters } from '@/modules/format/formatters';
 
+import { METRIC_PRESENTATIONS } from '../analysis/metric-presentation';
+
 export const NO_CONNECTION_COLOR = '#5D687E';
 const VALUE_COLORS = ['#D92843', '#F2702F', '#F5A800', '#8FC446', '#12A874'];
 
@@ -29,5 +31,5 @@ export function listLegendEntries(formatters: Formatters, metric: HeatMapMetric)
 
 export function describeHeatMap(formatters: Formatters, metric: HeatMapMetric): string {
   const formatValue = metric === 'latency' ? formatters.formatLatency : formatters.formatSpeed;
-  return `In ${formatValue(0).unit}. Colours between points are estimates.`;
+  return `${METRIC_PRESENTATIONS[metric].label} in ${formatValue(0).unit}. Colours are estimates.`;
 }

@@ -5,13 +5,13 @@ import Svg, { Path } from 'react-native-svg';
 
 import { lightTheme } from '@/components/ui/theme';
 import { useServices } from '@/hooks/app-context';
+import type { HeatMapMetric } from '@/modules/analysis/heat-map/heat-map-bands';
+import type { PlanSize } from '@/modules/analysis/heat-map/plan-geometry';
 import type { MeasurementPoint } from '@/modules/model/measurement-point';
 import type { FloorImage, PlanPosition } from '@/modules/model/site';
 import { readFloorImageUri } from '@/modules/sites/floor-image-files';
 
-import type { PlanSize } from './plan-geometry';
 import { PointMarkers, RouterMarker } from './plan-markers';
-import type { PointMetric } from './point-presentation';
 
 /** Along the plan's longer side. */
 const GRID_CELL_COUNT = 12;
@@ -21,7 +21,7 @@ export type PlanContent = {
   image: FloorImage | null;
   routerPosition: PlanPosition | null;
   points: readonly MeasurementPoint[];
-  metric?: PointMetric;
+  metric?: HeatMapMetric;
   /** Replaces the value of `metric` on the markers. Returns null for a point without a value. */
   getPointText?: (point: MeasurementPoint) => string | null;
   /** SVG elements, drawn between the plan and its markers. */
@@ -73,12 +73,14 @@ export function PlanCanvas({
           style={size}
         />
       ) : null}
-      <Svg {...size} style={StyleSheet.absoluteFill}>
-        {!imageUri && !isLoading && (
-          <Path d={createGridPath(size)} stroke={lightTheme.colors.border} />
-        )}
-        {renderOverlay?.(size)}
-      </Svg>
+      <View style={[StyleSheet.absoluteFill, styles.overlay]}>
+        <Svg {...size}>
+          {!imageUri && !isLoading && (
+            <Path d={createGridPath(size)} stroke={lightTheme.colors.border} />
+          )}
+          {renderOverlay?.(size)}
+        </Svg>
+      </View>
       {routerPosition && <RouterMarker position={routerPosition} />}
       <PointMarkers
         points={points}
@@ -92,4 +94,8 @@ export function PlanCanvas({
   );
 }
 
-const styles = StyleSheet.create({ canvas: { pointerEvents: 'none' } });
+const styles = StyleSheet.create({
+  canvas: { isolation: 'isolate', pointerEvents: 'none' },
+  // Keeps the plan's walls and text dark under the overlay's colours.
+  overlay: { mixBlendMode: 'multiply' },
+});

@@ -1,6 +1,5 @@
+import type { PlanSize } from '@/modules/analysis/heat-map/plan-geometry';
 import type { PlanPosition } from '@/modules/model/site';
-
-export type PlanSize = { width: number; height: number };
 
 export const MARKER_SIZE = { width: 40, height: 22 };
 const ROUTER_CLEARANCE = 27;

@@ -5,22 +5,24 @@ import { StyleSheet, View } from 'react-native';
 import { Text } from '@/components/ui/text';
 import { lightTheme, radii, spacing } from '@/components/ui/theme';
 import { useFormatters } from '@/hooks/app-context';
+import type { HeatMapMetric } from '@/modules/analysis/heat-map/heat-map-bands';
+import type { PlanSize } from '@/modules/analysis/heat-map/plan-geometry';
 import type { MeasurementPoint } from '@/modules/model/measurement-point';
 import type { PlanPosition } from '@/modules/model/site';
 
-import {
-  areMarkersOverlapping,
-  getMarkerPosition,
-  MARKER_SIZE,
-  type PlanSize,
-} from './plan-geometry';
-import { formatPointMetric, type PointMetric } from './point-presentation';
+import { areMarkersOverlapping, getMarkerPosition, MARKER_SIZE } from './plan-geometry';
+import { formatPointMetric } from './point-presentation';
 import { FAILURE_PRESENTATIONS } from '../speed-result/failure-presentation';
 
 /** A plan is drawn on white in both themes. */
 const { colors, tones } = lightTheme;
 
 const ANCHOR_SIZE = 80;
+
+/** With more points in view, values are spaced farther apart so that the heat map stays visible. */
+const MAX_SPARSE_POINT_COUNT = 30;
+const DENSE_SPACING_FACTOR = 2;
+
 const METRIC_FIELDS = { download: 'downMbps', upload: 'upMbps', latency: 'latencyMs' } as const;
 const NoConnectionIcon = FAILURE_PRESENTATIONS.noConnection.icon;
 
@@ -80,7 +82,7 @@ const PointMarker = memo(function PointMarker({
 
 type PointMarkersProps = {
   points: readonly MeasurementPoint[];
-  metric: PointMetric;
+  metric: HeatMapMetric;
   size: PlanSize;
   routerPosition: PlanPosition | null;
   /** Replaces the value of `metric`. Returns null for a point without a value. */
@@ -98,6 +100,9 @@ export function PointMarkers({
   const formatters = useFormatters();
   const zoom = useContext(PlanZoomContext);
   const zoomedSize = { width: size.width * zoom, height: size.height * zoom };
+  const isDense = points.length / zoom ** 2 > MAX_SPARSE_POINT_COUNT;
+  const overlapScale = isDense ? zoom / DENSE_SPACING_FACTOR : zoom;
+  const overlapSize = { width: size.width * overlapScale, height: size.height * overlapScale };
 
   function getValueText(point: MeasurementPoint): string | null {
     if (getPointText) return getPointText(point);
@@ -114,29 +119,34 @@ export function PointMarkers({
   }
 
   const labelPositions: PlanPosition[] = [];
-  const markers = [...points].reverse().map((point) => {
+  const dots: ReactElement[] = [];
+  const labels: ReactElement[] = [];
+  for (const point of [...points].reverse()) {
     const key = point.pointNumber;
     const position = getMarkerPosition(point.position, routerPosition, zoomedSize);
-    if (labelPositions.some((other) => areMarkersOverlapping(position, other, zoomedSize))) {
-      return <PointMarker key={key} position={point.position} appearance="dot" valueText={null} />;
+    if (labelPositions.some((other) => areMarkersOverlapping(position, other, overlapSize))) {
+      dots.push(
+        <PointMarker key={key} position={point.position} appearance="dot" valueText={null} />,
+      );
+      continue;
     }
     labelPositions.push(position);
     const valueText = getValueText(point);
-    return (
+    labels.push(
       <PointMarker
         key={key}
         position={position}
         appearance={getAppearance(point, valueText)}
         valueText={valueText}
-      />
+      />,
     );
-  });
-  return markers.reverse();
+  }
+  return [...dots, ...labels];
 }
 
 const appearanceStyles = StyleSheet.create({
   value: { height: MARKER_SIZE.height, paddingHorizontal: spacing.small },
-  dot: { height: 6, width: 6 },
+  dot: { height: 5, opacity: 0.55, width: 5 },
   noConnection: { backgroundColor: tones.poor.text, height: 24, width: 24 },
   unmeasured: { backgroundColor: tones.none.fill, height: 24, width: 24 },
 });

@@ -7,10 +7,11 @@ import Animated from 'react-native-reanimated';
 
 import { IconButton } from '@/components/ui/icon-button';
 import { lightTheme, radii, spacing, useTheme } from '@/components/ui/theme';
+import type { PlanSize } from '@/modules/analysis/heat-map/plan-geometry';
 import { type PlanPosition, planPositionSchema } from '@/modules/model/site';
 
 import { PlanCanvas, type PlanContent } from './plan-canvas';
-import { fitPlanSize, PLAN_REGIONS, type PlanSize } from './plan-geometry';
+import { fitPlanSize, PLAN_REGIONS } from './plan-geometry';
 import { PlanZoomContext } from './plan-markers';
 import { usePlanZoom } from './use-plan-zoom';
 

@@ -1,10 +1,9 @@
+import type { HeatMapMetric } from '@/modules/analysis/heat-map/heat-map-bands';
 import type { Formatters } from '@/modules/format/formatters';
 import type { Quantity } from '@/modules/format/number-formatters';
 import type { MeasurementPoint } from '@/modules/model/measurement-point';
 
 import { FAILURE_PRESENTATIONS } from '../speed-result/failure-presentation';
-
-export type PointMetric = 'download' | 'upload' | 'latency';
 
 export function getPointTitle(point: Pick<MeasurementPoint, 'label' | 'pointNumber'>): string {
   return point.label ?? `Point ${point.pointNumber}`;
@@ -13,7 +12,7 @@ export function getPointTitle(point: Pick<MeasurementPoint, 'label' | 'pointNumb
 export function formatPointMetric(
   { formatSpeed, formatLatency }: Formatters,
   point: MeasurementPoint,
-  metric: PointMetric,
+  metric: HeatMapMetric,
 ): Quantity {
   switch (metric) {
     case 'download':
@@ -27,7 +26,7 @@ export function formatPointMetric(
 
 /** Everything that was measured at `point`, and why the rest was not. */
 export function describePointReading(formatters: Formatters, point: MeasurementPoint): string {
-  const formatMetric = (metric: PointMetric): string =>
+  const formatMetric = (metric: HeatMapMetric): string =>
     formatPointMetric(formatters, point, metric).text;
   return [
     point.failureReason !== null && FAILURE_PRESENTATIONS[point.failureReason].title,

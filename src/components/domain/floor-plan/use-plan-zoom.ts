@@ -9,9 +9,8 @@ import {
 } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
+import type { PlanSize } from '@/modules/analysis/heat-map/plan-geometry';
 import type { PlanPosition } from '@/modules/model/site';
-
-import type { PlanSize } from './plan-geometry';
 
 const MAX_ZOOM = 6;
 const BUTTON_ZOOM = 2.5;

@@ -9,6 +9,7 @@ import { calculatePlanDistance } from '../heat-map/plan-geometry';
 /** Shares of the download beside the router. docs/floor-plans.md explains them. */
 const EQUAL_SPEED_MIN_RATIO = 2 / 3;
 const FAST_MIN_RATIO = 1 / 3;
+const WEAK_MAX_RATIO = 1 / 5;
 
 /** A node's distance from the weakest point, as a share of the router's. */
 const MAX_NODE_DISTANCE_RATIO = 0.8;
@@ -71,11 +72,12 @@ export function getNodeAdvice(input: AdviceInput): NodeAdvice | null {
   const { points, problem, weakestPoint, referencePoint, routerPosition } = input;
   // On a floor without the router, the fastest point is where the Wi-Fi arrives.
   const sourcePoint = referencePoint ?? findMaxBy(points, ({ downMbps }) => downMbps);
-  const fastMbps = (sourcePoint?.downMbps ?? 0) * FAST_MIN_RATIO;
-  if (problem === null && (weakestPoint.downMbps ?? 0) >= fastMbps) return null;
+  const sourceMbps = sourcePoint?.downMbps ?? 0;
+  if (problem === null && (weakestPoint.downMbps ?? 0) > sourceMbps * WEAK_MAX_RATIO) return null;
 
   const point =
-    sourcePoint && findNodePoint(input, routerPosition ?? sourcePoint.position, fastMbps);
+    sourcePoint &&
+    findNodePoint(input, routerPosition ?? sourcePoint.position, sourceMbps * FAST_MIN_RATIO);
   if (point !== null) return { kind: 'addNode', point };
   return { kind: referencePoint === null ? 'needsReference' : 'needsIntermediatePoint' };
 }

@@ -4,10 +4,10 @@ import type { PlanSize } from './plan-geometry';
 export const LONG_SIDE_CELL_COUNT = 50;
 
 /** The heat map is blank farther than this from every sample. */
-const COVERAGE_RADIUS = 11.5;
+const COVERAGE_RADIUS = 13.5;
 
 /** Exceeds COVERAGE_RADIUS by several cells, so that every covered cell has a level at each corner. */
-const INFLUENCE_RADIUS = 17;
+const INFLUENCE_RADIUS = 18;
 
 /** Keeps the weight finite for a sample that lies on a node. */
 const MIN_DISTANCE = 0.001;

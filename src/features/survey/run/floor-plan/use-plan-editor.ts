@@ -1,13 +1,10 @@
 import { useState } from 'react';
 import { useStore } from 'zustand';
 
-import {
-  findNearestItem,
-  getMarkerPosition,
-  type PlanSize,
-} from '@/components/domain/floor-plan/plan-geometry';
+import { findNearestItem, getMarkerPosition } from '@/components/domain/floor-plan/plan-geometry';
 import { sizes } from '@/components/ui/theme';
 import { useServices, useStores } from '@/hooks/app-context';
+import type { PlanSize } from '@/modules/analysis/heat-map/plan-geometry';
 import type {
   FloorPlanRequest,
   PreviousPoint,

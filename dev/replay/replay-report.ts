@@ -4,6 +4,8 @@ import { listOutages, type Outage } from '@/modules/analysis/outages/outages';
 import { type DeadZone, findDeadZones } from '@/modules/dead-zones/dead-zones';
 import { convertToSeconds, roundDegrees, roundMeasurement } from '@/modules/export/export-fields';
 import type { SurveyRequest } from '@/modules/measurement/survey/survey-definitions';
+import { MAX_SURVEY_DURATION_MS } from '@/modules/measurement/survey/survey-timing';
+import type { OutageCause } from '@/modules/model/monitor-summary';
 import { isRouteSurvey, type SurveyType } from '@/modules/model/test-record';
 import { buildTripRecord } from '@/modules/trips/build-trip-record';
 
@@ -44,6 +46,12 @@ export const REQUEST_FACTORIES: Record<TraceSurveyType, (traceIndex: number) => 
     shouldSpeakAlerts: false,
   }),
   room: (traceIndex) => ({ type: 'room', spotName: `Spot ${traceIndex}` }),
+  monitor: () => ({
+    type: 'monitor',
+    durationMs: MAX_SURVEY_DURATION_MS,
+    siteId: null,
+    speedSampling: null,
+  }),
 };
 
 function createOutageReport({

@@ -10,6 +10,7 @@ import type { RoomSummary, SurveySummary } from '@/modules/model/survey-summary'
 import { createRunningTest, type Test, type TestType } from '@/modules/model/test-record';
 import { NETWORK_STATES } from '@dev/stand-ins/fake-network-monitor';
 
+import { buildMonitorSummary } from './monitor-builders';
 import { buildFloorPlanSummary } from './point-builders';
 
 export const START_TIMESTAMP = Date.UTC(2026, 5, 15, 12);
@@ -114,6 +115,10 @@ const RESULT_BUILDERS = {
     surveySummary: buildSurveySummary({ probeCount: 0, gradeShares: null }),
     floorId: 'floor-1',
     floorPlanSummary: buildFloorPlanSummary(),
+  }),
+  monitor: () => ({
+    surveySummary: buildSurveySummary({ distanceM: null }),
+    monitorSummary: buildMonitorSummary(START_TIMESTAMP, 60_000),
   }),
 } satisfies Record<TestType, () => Partial<Test>>;
 

@@ -14,7 +14,7 @@ export type SurveyZone = {
 };
 
 export type SurveyScenario = {
-  type: Exclude<SurveyType, 'floorPlan'>;
+  type: Exclude<SurveyType, 'floorPlan' | 'monitor'>;
   name: string | null;
   driveMode?: DriveMode;
   networkType: NetworkType;

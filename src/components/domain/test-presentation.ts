@@ -1,4 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
+import Activity from 'lucide-react-native/icons/activity';
 import Car from 'lucide-react-native/icons/car';
 import Footprints from 'lucide-react-native/icons/footprints';
 import Gauge from 'lucide-react-native/icons/gauge';
@@ -14,6 +15,7 @@ export const TEST_TYPE_PRESENTATIONS: Record<TestType, { label: string; icon: Lu
   drive: { label: 'Drive', icon: Car },
   room: { label: 'Room', icon: House },
   floorPlan: { label: 'Floor plan', icon: LayoutDashboard },
+  monitor: { label: 'Monitor', icon: Activity },
 };
 
 export const DRIVE_MODE_LABELS: Record<DriveMode, string> = {

@@ -10,6 +10,7 @@ import { getTestTitle } from '@/modules/format/test-title';
 import { isRouteSurvey, type Test } from '@/modules/model/test-record';
 
 import { FloorPlanDetail } from './detail/floor-plan-detail';
+import { MonitorDetail } from './detail/monitor-detail';
 import { RepeatSurveyButton } from './detail/repeat-survey-button';
 import { RoomDetail } from './detail/room-detail';
 import { RoomFooter } from './detail/room-footer';
@@ -28,6 +29,8 @@ function TestResults({ test, events }: LoadedTest): ReactElement {
       return <RouteDetail test={test} events={events} />;
     case 'room':
       return <RoomDetail test={test} events={events} />;
+    case 'monitor':
+      return <MonitorDetail test={test} events={events} />;
     case 'floorPlan':
       return <FloorPlanDetail test={test} events={events} />;
   }

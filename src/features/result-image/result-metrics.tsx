@@ -1,8 +1,10 @@
 import type { ReactElement } from 'react';
 
 import type { LoadedTest } from '@/components/domain/test-loader';
+import { isRouteSurvey } from '@/modules/model/test-record';
 
 import { FloorPlanMetrics } from './floor-plan-metrics';
+import { MonitorMetrics } from './monitor-metrics';
 import { SpeedMetrics } from './speed-metrics';
 import { RoomMetrics, RouteMetrics, SurveyMetrics } from './survey-metrics';
 
@@ -15,6 +17,8 @@ function TypeSpecificMetrics({ test, events }: LoadedTest): ReactElement {
       return <RouteMetrics test={test} events={events} />;
     case 'room':
       return <RoomMetrics room={test.roomSummary} />;
+    case 'monitor':
+      return <MonitorMetrics test={test} events={events} />;
     case 'floorPlan':
       return <FloorPlanMetrics test={test} events={events} />;
   }
@@ -23,7 +27,7 @@ function TypeSpecificMetrics({ test, events }: LoadedTest): ReactElement {
 export function ResultMetrics({ test, events }: LoadedTest): ReactElement {
   return (
     <>
-      {test.type !== 'speed' && test.type !== 'floorPlan' && <SurveyMetrics test={test} />}
+      {(isRouteSurvey(test) || test.type === 'room') && <SurveyMetrics test={test} />}
       <TypeSpecificMetrics test={test} events={events} />
     </>
   );

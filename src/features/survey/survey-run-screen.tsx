@@ -9,6 +9,7 @@ import type { ScreenProps } from '@/hooks/use-app-navigation';
 import { CoverageRun } from './run/coverage-run';
 import { DriveRun } from './run/drive-run';
 import { FloorPlanRun } from './run/floor-plan/floor-plan-run';
+import { MonitorRun } from './run/monitor/monitor-run';
 import { RoomRun } from './run/room-run';
 import { useActiveRequest } from './use-run';
 
@@ -43,6 +44,8 @@ export function SurveyRunScreen({ navigation }: ScreenProps<'SurveyRun'>): React
       return <RoomRun spotName={request.spotName} />;
     case 'floorPlan':
       return <FloorPlanRun request={request} />;
+    case 'monitor':
+      return <MonitorRun />;
     case undefined:
       return null;
   }

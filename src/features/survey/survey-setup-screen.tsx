@@ -6,14 +6,16 @@ import type { SurveyType } from '@/modules/model/test-record';
 import { CoverageSetup } from './setup/coverage-setup';
 import { DriveSetup } from './setup/drive-setup';
 import { FloorPlanSetup } from './setup/floor-plan-setup';
+import { MonitorSetup } from './setup/monitor-setup';
 import { RoomSetup } from './setup/room-setup';
 import { useActiveRequest } from './use-run';
 
-const SETUP_VIEWS: Record<SurveyType, ComponentType> = {
+const SETUP_VIEWS: Record<SurveyType, ComponentType<{ siteId?: string }>> = {
   coverage: CoverageSetup,
   drive: DriveSetup,
   room: RoomSetup,
   floorPlan: FloorPlanSetup,
+  monitor: MonitorSetup,
 };
 
 export function SurveySetupScreen({ navigation, route }: ScreenProps<'SurveySetup'>): ReactElement {
@@ -24,5 +26,5 @@ export function SurveySetupScreen({ navigation, route }: ScreenProps<'SurveySetu
     if (hasStarted) navigation.replace('SurveyRun');
   }, [hasStarted, navigation]);
 
-  return <SetupView />;
+  return <SetupView siteId={route.params.siteId} />;
 }

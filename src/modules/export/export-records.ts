@@ -31,6 +31,7 @@ function createResultFields(test: Test, events: readonly TestEvent[]): ExportRec
   };
   switch (test.type) {
     case 'coverage':
+    case 'monitor':
       return fields;
     case 'drive':
       return { drive_mode: test.driveMode, ...fields };

@@ -4,6 +4,7 @@ const DEFAULT_TITLES: Record<Exclude<TestType, 'room' | 'floorPlan'>, string> = 
   speed: 'Speed test',
   coverage: 'Coverage survey',
   drive: 'Drive test',
+  monitor: 'Monitor',
 };
 
 export function getTestTitle(test: Test): string {

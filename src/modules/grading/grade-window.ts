@@ -17,9 +17,10 @@ type GradeWindow = {
   clear: () => void;
 };
 
-/** Whether `sample` belongs to a room survey that started on Wi-Fi, and was taken without it. */
+/** Whether `sample` belongs to a room or monitor that started on Wi-Fi, and was taken without it. */
 export function isWifiLostSample(survey: GradedSurvey, sample: Sample): boolean {
-  return survey.type === 'room' && survey.networkType === 'wifi' && sample.networkType !== 'wifi';
+  const isStationary = survey.type === 'room' || survey.type === 'monitor';
+  return isStationary && survey.networkType === 'wifi' && sample.networkType !== 'wifi';
 }
 
 /** Returns null for a lost probe. A room's Wi-Fi did not carry a cellular reply, so that is lost. */

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { floorPlanSummarySchema } from './measurement-point';
+import { monitorSummarySchema } from './monitor-summary';
 import { type NetworkState, networkTypeSchema } from './network';
 import { failureReasonSchema, speedResultSchema } from './speed-result';
 import { createStoredObjectSchema } from './stored-object';
@@ -69,6 +70,7 @@ export const testSchema = z.discriminatedUnion('type', [
     floorId: z.string(),
     floorPlanSummary: floorPlanSummarySchema,
   }),
+  baseSurveySchema.extend({ type: z.literal('monitor'), monitorSummary: monitorSummarySchema }),
 ]);
 export type Test = z.infer<typeof testSchema>;
 export type TestType = Test['type'];
@@ -77,6 +79,7 @@ export type SyncState = Test['syncState'];
 export type SpeedTest = Extract<Test, { type: 'speed' }>;
 export type RoomSurvey = Extract<Test, { type: 'room' }>;
 export type FloorPlanSurvey = Extract<Test, { type: 'floorPlan' }>;
+export type MonitorSurvey = Extract<Test, { type: 'monitor' }>;
 export type RouteSurvey = Extract<Test, { type: 'coverage' | 'drive' }>;
 export type SurveyTest = Exclude<Test, SpeedTest>;
 export type SurveyType = SurveyTest['type'];
@@ -133,6 +136,7 @@ export function isRouteSurvey(test: Test): test is RouteSurvey {
     case 'speed':
     case 'room':
     case 'floorPlan':
+    case 'monitor':
       return false;
   }
 }

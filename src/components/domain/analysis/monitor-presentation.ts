@@ -1,6 +1,8 @@
 import type { TimelineRow } from '@/components/charts/status-timeline';
 import { listInternetSpans, listWifiSpans } from '@/components/charts/status-timeline-geometry';
 import type { TimeRange } from '@/components/charts/time-axis';
+import type { ConclusionPresentation } from '@/components/ui/conclusion-banner';
+import type { SurveyFinding } from '@/modules/analysis/assessment/survey-assessment';
 import type { Formatters } from '@/modules/format/formatters';
 import {
   type MonitorPeriods,
@@ -9,6 +11,7 @@ import {
   type OutageCause,
   sumPeriods,
 } from '@/modules/model/monitor-summary';
+import type { MonitorSurvey } from '@/modules/model/test-record';
 
 export const OUTAGE_CAUSE_LABELS: Record<OutageCause, string> = {
   wifi: 'Wi-Fi or router',
@@ -59,6 +62,34 @@ export function describeOutageCauses(
     (cause) => `${formatInteger(counts[cause])} ${OUTAGE_CAUSE_PHRASES[cause]}`,
   );
   return `The causes differed: ${parts.slice(0, -1).join(', ')} and ${parts.at(-1)}.`;
+}
+
+/** A gap in the speed samples does not weaken "No drops", which only the probes decide. */
+const NO_OUTAGE_FINDINGS: readonly SurveyFinding[] = ['noProblem', 'dataLimit', 'speedUnmeasured'];
+
+/** Returns null for a finding that a monitor words like any survey. */
+export function describeMonitorFinding(
+  formatters: Formatters,
+  { monitorSummary, surveySummary }: MonitorSurvey,
+  finding: SurveyFinding,
+): Pick<ConclusionPresentation, 'title' | 'evidence'> | null {
+  if (finding === 'outage') {
+    return {
+      title: describeOutageTotals(formatters, monitorSummary),
+      evidence: describeOutageCauses(formatters, monitorSummary),
+    };
+  }
+  if (!NO_OUTAGE_FINDINGS.includes(finding)) return null;
+
+  const { formatDuration, formatLatency } = formatters;
+  const slowDurationMs = sumPeriods(monitorSummary.slowPeriods).durationMs;
+  return {
+    title: `No drops in ${formatDuration(monitorSummary.monitoredDurationMs)}`,
+    evidence:
+      slowDurationMs > 0
+        ? `The connection stayed up, but was slow for ${formatDuration(slowDurationMs)}.`
+        : `The connection stayed up, and typically answered in ${formatLatency(surveySummary.medianLatencyMs).text}.`,
+  };
 }
 
 export function createMonitorTimelineRows(

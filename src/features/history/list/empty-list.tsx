@@ -18,6 +18,7 @@ const EMPTY_FILTER_TITLES: Record<TestType, string> = {
   drive: 'No drive tests yet',
   room: 'No room surveys yet',
   floorPlan: 'No floor plans yet',
+  monitor: 'No monitors yet',
 };
 
 type EmptyListProps = { filter: HistoryFilter; onClearFilter: () => void };

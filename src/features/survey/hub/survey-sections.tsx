@@ -46,6 +46,11 @@ const HUB_ENTRIES: Record<SurveyType, HubEntry> = {
     description: 'Map a whole home or office',
     describeDataUse: (formatBytes) => `About ${formatBytes(estimatePointBytes())} a point`,
   },
+  monitor: {
+    sectionTitle: 'Over time',
+    description: 'Catch drops and find their cause',
+    describeDataUse: describeProbeDataUse,
+  },
 };
 
 const SURVEY_TYPES = TEST_TYPES.filter((type) => type !== 'speed');

@@ -14,7 +14,7 @@ import { DiscardSurveyButton } from './discard-survey-button';
 type ControlOptions = {
   /** Without the button, leaving the app still pauses the survey. */
   hasPauseButton: boolean;
-  stopButton: { label: string; icon?: LucideIcon; isLarge: boolean };
+  stopButton: { label: string; icon?: LucideIcon; isLarge: boolean; variant?: 'secondary' };
 };
 
 const CONTROL_OPTIONS: Record<SurveyType, ControlOptions> = {
@@ -22,6 +22,10 @@ const CONTROL_OPTIONS: Record<SurveyType, ControlOptions> = {
   drive: { hasPauseButton: false, stopButton: { label: 'Stop', icon: Square, isLarge: true } },
   room: { hasPauseButton: false, stopButton: { label: 'Finish', isLarge: false } },
   floorPlan: { hasPauseButton: true, stopButton: { label: 'Finish', isLarge: false } },
+  monitor: {
+    hasPauseButton: false,
+    stopButton: { label: 'Stop', icon: Square, isLarge: false, variant: 'secondary' },
+  },
 };
 
 export function RunControls(): ReactElement {
@@ -46,7 +50,7 @@ export function RunControls(): ReactElement {
           {...stopButton}
           isIconFilled
           isLarge={stopButton.isLarge && !isPaused}
-          variant={isPaused ? 'secondary' : 'primary'}
+          variant={isPaused ? 'secondary' : stopButton.variant}
           onPress={stopSurvey}
         />
       </ButtonRow>

@@ -9,13 +9,15 @@ import { DRIVE_DEFINITION } from './drive/drive-definition';
 import type { DriveRun } from './drive/drive-run';
 import { FLOOR_PLAN_DEFINITION } from './floor-plan/floor-plan-definition';
 import type { FloorPlanRun } from './floor-plan/floor-plan-run';
+import { MONITOR_DEFINITION } from './monitor/monitor-definition';
+import type { MonitorRun } from './monitor/monitor-run';
 import { ROOM_DEFINITION, type RoomRun } from './room/room-definition';
 import type { EventTime, RecordingContext, RunAccess, RunDependencies } from './run-context';
 import type { SummaryAccumulator } from './summary-accumulator';
 import type { BaseRun } from './survey-state';
 
 /** A running or paused survey. */
-export type SurveyRun = CoverageRun | DriveRun | RoomRun | FloorPlanRun;
+export type SurveyRun = CoverageRun | DriveRun | RoomRun | FloorPlanRun | MonitorRun;
 export type SurveyRequest = SurveyRun['request'];
 
 export const SURVEY_DEFINITIONS: Record<SurveyType, SurveyDefinition> = {
@@ -23,6 +25,7 @@ export const SURVEY_DEFINITIONS: Record<SurveyType, SurveyDefinition> = {
   drive: DRIVE_DEFINITION,
   room: ROOM_DEFINITION,
   floorPlan: FLOOR_PLAN_DEFINITION,
+  monitor: MONITOR_DEFINITION,
 };
 
 /**

@@ -3,12 +3,11 @@ import { type Page, test } from '@playwright/test';
 import type { MeasurementPoint } from '@/modules/model/measurement-point';
 import { buildFailedReading } from '@dev/sample-data/point-builders';
 import { recordFloorSurvey } from '@dev/sample-data/sample-home';
-import samplePlanImages from '@dev/sample-data/sample-plan-images.json';
-import { SAMPLE_PLAN_SIZE, SAMPLE_PLANS } from '@dev/sample-data/sample-plans';
 import { generatePoints, SAMPLE_POINTS } from '@dev/sample-data/sample-points';
 import { captureState } from '@tests/support/capture-state';
 import { getTestRows } from '@tests/support/history-page';
 import { openPhone, openTab, pressButton, pressControl } from '@tests/support/phone-page';
+import { loadSampleFloor } from '@tests/support/sample-floor-page';
 
 const DAY_MS = 86_400_000;
 const { ground, groundWithNode, upper } = SAMPLE_POINTS;
@@ -19,16 +18,7 @@ async function openSurveys(
   surveys: MeasurementPoint[][],
   planKey: 'ground' | 'upper' = 'ground',
 ) {
-  const { name, routerPosition } = SAMPLE_PLANS[planKey];
-  const aspectRatio = SAMPLE_PLAN_SIZE.width / SAMPLE_PLAN_SIZE.height;
-  const image = { base64: samplePlanImages[planKey], mimeType: 'image/png' as const, aspectRatio };
-  const floor = await page.evaluate(
-    (fields) => {
-      const { createSite, addFloor } = window.previewPhone.stores.siteStore.getState();
-      return addFloor(createSite({ name: 'Home' }).id, fields);
-    },
-    { name, routerPosition, image },
-  );
+  const floor = await loadSampleFloor(page, planKey);
   const recordings = surveys.map((points, index) =>
     recordFloorSurvey(floor, points, {
       id: `survey-${index}`,
@@ -40,7 +30,7 @@ async function openSurveys(
     for (const recording of JSON.parse(json)) saveTest(recording.test, recording.events);
   }, JSON.stringify(recordings));
   await openTab(page, 'History');
-  await pressControl(getTestRows(page, name).first());
+  await pressControl(getTestRows(page, floor.name).first());
   await page.getByRole('img', { name: 'Floor plan' }).waitFor();
 }
 

@@ -58,7 +58,8 @@ export function createStores(services: Services): Stores {
   };
   const collections = [createSiteCollection(dependencies), createTestCollection(dependencies)];
   const accountStore = createAccountStore({ ...dependencies, collections });
-  const surveyStore = createSurveyStore({ ...dependencies, accountStore });
+  const tripStore = createTripStore(dependencies);
+  const surveyStore = createSurveyStore({ ...dependencies, accountStore, tripStore });
   const syncDependencies = { ...dependencies, accountStore, collections };
   const syncStore = createSyncStore(syncDependencies);
 
@@ -69,7 +70,7 @@ export function createStores(services: Services): Stores {
     siteStore: createSiteStore({ ...dependencies, accountStore }),
     speedTestStore: createSpeedTestStore({ ...dependencies, accountStore }),
     roomResultStore: createRoomResultStore({ ...dependencies, surveyStore }),
-    tripStore: createTripStore(dependencies),
+    tripStore,
     serverProber: createServerProber(dependencies),
     syncStore,
     accountDeletionStore: createAccountDeletionStore({ ...syncDependencies, syncStore }),

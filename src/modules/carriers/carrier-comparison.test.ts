@@ -80,7 +80,10 @@ describe('compareCarriers', () => {
 
   it('counts a speed sample without a connection as 0', () => {
     const [alpha, beta] = buildTrips([{}], [{}]);
-    const trips = [addSpeeds(alpha, [300, ...Array(19).fill(null)]), addSpeeds(beta, Array(20).fill(10))];
+    const trips = [
+      addSpeeds(alpha, [300, ...Array(19).fill(null)]),
+      addSpeeds(beta, Array(20).fill(10)),
+    ];
     expect(getValue(compareCarriers(trips, CARRIERS), 'Alpha', 'download')).toBe(0);
   });
 
@@ -91,7 +94,10 @@ describe('compareCarriers', () => {
   });
 
   it('ignores an outage on ground that one carrier did not measure', () => {
-    const comparison = compareTrips([{ outages: [[3500, 4900]] }], [{ corners: buildRoad(0, 3000) }]);
+    const comparison = compareTrips(
+      [{ outages: [[3500, 4900]] }],
+      [{ corners: buildRoad(0, 3000) }],
+    );
     expect(getValue(comparison, 'Alpha', 'outageRatio')).toBe(0);
   });
 
@@ -143,8 +149,17 @@ describe('compareCarriers', () => {
   });
 
   it('maps where each carrier loses connection', () => {
-    const { changePaths } = compareTrips([{ outages: [[500, 3000]] }], [{ outages: [[4000, 4200]] }]);
-    expect(changePaths.map(({ change }) => change)).toEqual(['same', 'better', 'same', 'worse', 'same']);
+    const { changePaths } = compareTrips(
+      [{ outages: [[500, 3000]] }],
+      [{ outages: [[4000, 4200]] }],
+    );
+    expect(changePaths.map(({ change }) => change)).toEqual([
+      'same',
+      'better',
+      'same',
+      'worse',
+      'same',
+    ]);
   });
 
   it('gives the same result in any order of trips and carriers', () => {
@@ -169,16 +184,21 @@ describe('compareCarriers', () => {
     const lossesArbitrary = fc.array(rangeArbitrary, { minLength: 8, maxLength: 8 });
 
     fc.assert(
-      fc.property(tripsArbitrary, tripsArbitrary, lossesArbitrary, (alphaOptions, betaOptions, losses) => {
-        const scores = [...losses.keys()].map((lossCount) => {
-          const lossyOptions = alphaOptions.map((options) => ({
-            ...options,
-            outages: [...options.outages, ...losses.slice(0, lossCount)],
-          }));
-          return { Alpha: 1, Beta: -1 }[getWinner(compareTrips(lossyOptions, betaOptions))] ?? 0;
-        });
-        expect(scores).toEqual(scores.toSorted((first, second) => second - first));
-      }),
+      fc.property(
+        tripsArbitrary,
+        tripsArbitrary,
+        lossesArbitrary,
+        (alphaOptions, betaOptions, losses) => {
+          const scores = [...losses.keys()].map((lossCount) => {
+            const lossyOptions = alphaOptions.map((options) => ({
+              ...options,
+              outages: [...options.outages, ...losses.slice(0, lossCount)],
+            }));
+            return { Alpha: 1, Beta: -1 }[getWinner(compareTrips(lossyOptions, betaOptions))] ?? 0;
+          });
+          expect(scores).toEqual(scores.toSorted((first, second) => second - first));
+        },
+      ),
       { seed: 1, numRuns: 25 },
     );
   });

@@ -92,7 +92,8 @@ function matchCarrier(
   const runs = matches.flatMap((match) => match.runs);
   const sections = runs.flat();
   const sharedDistanceM = sumDistancesM(sections);
-  const unsharedDistanceM = sum(trips.map((trip) => sumDistancesM(trip.sections))) - sharedDistanceM;
+  const unsharedDistanceM =
+    sum(trips.map((trip) => sumDistancesM(trip.sections))) - sharedDistanceM;
   return {
     side: { carrier, tripCount: matches.length, sharedDistanceM, unsharedDistanceM },
     sections,
@@ -180,7 +181,9 @@ export function compareCarriers(
   const isFirstBetter = result.outcome === 'worse';
   const [before, after] = isFirstBetter ? [second, first] : [first, second];
   const hasOverlap = first.side.tripCount > 0 && second.side.tripCount > 0;
-  const durationMs = sum(first.sections.concat(second.sections).map((section) => section.durationMs));
+  const durationMs = sum(
+    first.sections.concat(second.sections).map((section) => section.durationMs),
+  );
   const sharedWaypoints = routeIndex.waypoints.filter(secondIndexed.routeIndex.findWaypoint);
 
   return {

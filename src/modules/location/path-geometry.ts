@@ -17,7 +17,10 @@ function getMetresPerDegreeLon(lat: number): number {
 }
 
 /** Returns the metres east (`x`) and north (`y`) of `origin`. */
-function getOffset(origin: Coordinates, { lat, lon }: Coordinates): { x: number; y: number } {
+export function getOffset(
+  origin: Coordinates,
+  { lat, lon }: Coordinates,
+): { x: number; y: number } {
   return {
     x: wrapLongitude(lon - origin.lon) * getMetresPerDegreeLon(origin.lat),
     y: (lat - origin.lat) * METRES_PER_DEGREE_LAT,

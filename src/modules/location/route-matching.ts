@@ -7,7 +7,7 @@ import type { TrackPoint } from './track';
 const WALK_TOLERANCE_M = 30;
 
 /** Two phones in one vehicle can lie 85 m apart while each reports an accuracy of 9 m. */
-const VEHICLE_TOLERANCE_M = 100;
+export const VEHICLE_TOLERANCE_M = 100;
 const MAX_WALKING_SPEED_MPS = 3;
 
 /** Waypoints are about this many times closer to each other than the tolerance. */

@@ -25,13 +25,17 @@ const tripFileSchema = z.compile(tripRecordSchema);
 /** By test ID. Null when the test's event file could not be read. */
 type TripRecords = ReadonlyMap<string, TripRecord | null>;
 
+/** `isCached` is false for a trip that must be built from its event file. */
+type TripFilter = (test: RouteSurvey, isCached: boolean) => boolean;
+
 type TripState = {
   recordsById: TripRecords;
   /**
    * Loads every finished walk and drive, and resolves to `listTrips` of them. When `signal` aborts,
    * it resolves to those loaded so far, and the next call continues from there. Never rejects.
+   * `shouldLoad` skips trips, which are still returned if an earlier call loaded them.
    */
-  loadTrips: (signal?: AbortSignal) => Promise<Trip[]>;
+  loadTrips: (signal?: AbortSignal, shouldLoad?: TripFilter) => Promise<Trip[]>;
 };
 export type TripStore = StoreApi<TripState>;
 
@@ -55,7 +59,7 @@ export function createTripStore(dependencies: TripDependencies): TripStore {
   const runExclusively = pLimit(1);
   const store = createStore<TripState>(() => ({
     recordsById: new Map(),
-    loadTrips: (signal) => runExclusively(() => loadTrips(signal)),
+    loadTrips: (signal, shouldLoad) => runExclusively(() => loadTrips(signal, shouldLoad)),
   }));
 
   const isStored = (testId: string): boolean =>
@@ -92,13 +96,14 @@ export function createTripStore(dependencies: TripDependencies): TripStore {
     return record;
   }
 
-  async function loadTrips(signal?: AbortSignal): Promise<Trip[]> {
+  async function loadTrips(signal?: AbortSignal, shouldLoad?: TripFilter): Promise<Trip[]> {
     const cachedTestIds = new Set(listTripFileTestIds(fileStore));
     const recordsById = new Map(store.getState().recordsById);
     let sliceStartMs = clock.getMonotonicTimeMs();
 
     for (const test of listTests()) {
       if (signal?.aborted) break;
+      if (shouldLoad?.(test, cachedTestIds.has(test.id)) === false) continue;
       const cachedRecord = cachedTestIds.has(test.id)
         ? (recordsById.get(test.id) ?? (await readCachedRecord(test.id)))
         : null;

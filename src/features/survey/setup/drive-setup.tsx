@@ -83,7 +83,7 @@ export function DriveSetup(): ReactElement {
         <ListCard>
           <SwitchRow
             title="Spoken alerts"
-            subtitle="Hear when the connection drops or returns, or the drive pauses."
+            subtitle="Hear when a dead zone is ahead, the connection drops or returns, or the drive pauses."
             isEnabled={shouldSpeakAlerts}
             onChange={setShouldSpeakAlerts}
           />

@@ -5,6 +5,7 @@ import type { Position } from '@/modules/model/position';
 import type { SurveyEvent } from '@/modules/model/survey-events';
 import type { RouterTimerDependencies } from '@/modules/network/router/router-timer';
 
+import type { DeadZoneWarningDependencies } from './drive/dead-zone-warnings';
 import type { DriveTransferDependencies } from './drive/drive-transfers';
 import type { PointControlDependencies } from './floor-plan/point-controls';
 import type { BatteryGuardDependencies } from './monitor/battery-guard';
@@ -16,6 +17,7 @@ export type RunDependencies = LocationDependencies &
   RouterTimerDependencies &
   BatteryGuardDependencies &
   PointControlDependencies &
+  DeadZoneWarningDependencies &
   DriveTransferDependencies & { speech: Speech };
 
 /** Reads and updates one run. Updates after the run has finished do not reach the survey store. */

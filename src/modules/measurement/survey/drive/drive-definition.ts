@@ -7,6 +7,7 @@ import { startSampling } from '../sampler';
 import { createBaseAccumulator, type SummaryAccumulator } from '../summary-accumulator';
 import type { SurveyDefinition } from '../survey-definitions';
 import { MAX_SURVEY_DURATION_MS } from '../survey-timing';
+import { addDeadZoneWarnings } from './dead-zone-warnings';
 import {
   type DriveCheckpoint,
   driveCheckpointSchema,
@@ -46,8 +47,10 @@ export const DRIVE_DEFINITION: SurveyDefinition<DriveRun, DriveCheckpoint> = {
   }),
   getMaxDurationMs: () => MAX_SURVEY_DURATION_MS,
   createAccumulator: createDriveAccumulator,
-  createAlerts: ({ speech }, { shouldSpeakAlerts }) =>
-    shouldSpeakAlerts ? createSpokenAlerts(speech) : null,
+  createAlerts: (dependencies, { shouldSpeakAlerts }) =>
+    shouldSpeakAlerts
+      ? addDeadZoneWarnings(dependencies, createSpokenAlerts(dependencies.speech))
+      : null,
   recoverEvents: endInterruptedStall,
 
   startMeasuring: (dependencies, context) => {

@@ -1,5 +1,6 @@
 import { type Page, test } from '@playwright/test';
 
+import { buildPointAddEvent } from '@dev/sample-data/point-builders';
 import { buildTest } from '@dev/sample-data/record-builders';
 import samplePlanImages from '@dev/sample-data/sample-plan-images.json';
 import { captureState } from '@tests/support/capture-state';
@@ -12,15 +13,14 @@ test.beforeEach(async ({ page }) => {
   await openSurveySetup(page, 'Floor plan');
 });
 
-async function addSurveyToFirstFloor(page: Page) {
+async function addSurveyToLastFloor(page: Page) {
   await page.evaluate(
-    (survey) => {
+    ({ survey, events }) => {
       const { siteStore, historyStore } = window.previewPhone.stores;
-      historyStore
-        .getState()
-        .saveTests([{ ...survey, floorId: siteStore.getState().floors[0]!.id }]);
+      const floorId = siteStore.getState().floors.at(-1)!.id;
+      historyStore.getState().saveTest({ ...survey, floorId }, events);
     },
-    buildTest({ type: 'floorPlan' }),
+    { survey: buildTest({ type: 'floorPlan' }), events: [buildPointAddEvent()] },
   );
 }
 
@@ -41,10 +41,10 @@ test('floors of a place', async ({ page }) => {
   await pickImageFile(page, samplePlanImages.upper);
   await page.getByLabel('Floor name').fill('Upper floor and the studio above the garage');
   await pressButton(page, 'Add');
-  await addSurveyToFirstFloor(page);
+  await addSurveyToLastFloor(page);
   await captureState(page, 'floor-setup-floors');
 
-  await pressButton(page, 'Options for Ground floor');
+  await pressButton(page, /^Options for Upper floor/);
   await captureState(page, 'floor-setup-menu');
   await pressButton(page, 'Delete floor');
   await captureState(page, 'floor-setup-delete');

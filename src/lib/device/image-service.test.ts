@@ -1,6 +1,7 @@
 import { File, Paths } from 'expo-file-system';
 import { ImageManipulator } from 'expo-image-manipulator';
 import { getPendingResultAsync, launchImageLibraryAsync } from 'expo-image-picker';
+import { Platform } from 'react-native';
 
 import { deviceImageService } from './image-service';
 
@@ -27,6 +28,12 @@ function mockManipulator() {
   return { image, context };
 }
 
+async function pickLibraryImage() {
+  const image = deviceImageService.pickImage('library');
+  await jest.runAllTimersAsync();
+  return image;
+}
+
 function createCacheFile(...pathSegments: string[]) {
   const file = new File(Paths.cache, ...pathSegments);
   file.create({ intermediates: true });
@@ -38,12 +45,19 @@ describe('deviceImageService', () => {
     jest
       .mocked(launchImageLibraryAsync)
       .mockResolvedValue({ canceled: false, assets: [{ ...ASSET, fileSize: 900 }] });
-    expect(await deviceImageService.pickImage('library')).toEqual({ ...ASSET, byteCount: 900 });
+    expect(await pickLibraryImage()).toEqual({ ...ASSET, byteCount: 900 });
   });
 
   it('returns null for a cancelled picker', async () => {
     jest.mocked(launchImageLibraryAsync).mockResolvedValue({ canceled: true, assets: null });
-    expect(await deviceImageService.pickImage('library')).toBeNull();
+    expect(await pickLibraryImage()).toBeNull();
+  });
+
+  it('waits for the picker to close only on iOS', async () => {
+    jest.mocked(launchImageLibraryAsync).mockResolvedValue({ canceled: false, assets: [ASSET] });
+    const startTimeMs = Date.now();
+    await pickLibraryImage();
+    expect(Date.now() - startTimeMs).toBe(Platform.OS === 'ios' ? 600 : 0);
   });
 
   it('returns the pending result of a destroyed activity', async () => {

@@ -14,11 +14,17 @@ import type { ImageService, PickedImage } from '@/modules/device/image-service';
 
 /** Before Android 10, the picker's camera also needs WRITE_EXTERNAL_STORAGE, which is blocked. */
 const MIN_CAMERA_API_LEVEL = 29;
+/** iOS resolves while its picker is still closing, and cannot present a Modal until it has closed. */
+const PICKER_DISMISSAL_MS = Platform.OS === 'ios' ? 600 : 0;
 const JPEG_QUALITY = 0.8;
 const CACHE_DIRECTORY_NAMES = ['ImagePicker', 'ImageManipulator'];
 
 /** At quality 1, both platforms copy a library file without decoding it. */
 const PICKER_OPTIONS: ImagePickerOptions = { mediaTypes: ['images'], quality: 1 };
+
+function waitForPickerDismissal(): Promise<void> {
+  return new Promise((resolve) => setTimeout(resolve, PICKER_DISMISSAL_MS));
+}
 
 function parsePickerResult({ assets }: ImagePickerResult): PickedImage | null {
   const asset = assets?.[0];
@@ -34,7 +40,7 @@ export const deviceImageService: ImageService = {
 
   pickImage: async (source) => {
     const launchPicker = source === 'camera' ? launchCameraAsync : launchImageLibraryAsync;
-    return parsePickerResult(await launchPicker(PICKER_OPTIONS));
+    return parsePickerResult(await launchPicker(PICKER_OPTIONS).finally(waitForPickerDismissal));
   },
 
   takePendingImage: async () => {

@@ -1,5 +1,7 @@
-import { screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
+import { buildPointAddEvent } from '@dev/sample-data/point-builders';
+import { buildTest } from '@dev/sample-data/record-builders';
 import { buildImageFile } from '@dev/stand-ins/fake-image-service';
 import { createFakeServices } from '@dev/stand-ins/fake-services';
 import { advanceTime, enterText, pressButton, pressRadio } from '@tests/support/render-app';
@@ -9,6 +11,18 @@ async function addFloor(sourceLabel: string) {
   await pressButton(sourceLabel);
   await advanceTime(1);
   await pressButton('Add');
+}
+
+async function openSetupWithSurvey() {
+  const phone = await openSurveySetup('Floor plan');
+  await addFloor('Blank grid');
+  const survey = buildTest({
+    type: 'floorPlan',
+    floorId: phone.siteStore.getState().floors[0]!.id,
+  });
+  await act(async () => phone.historyStore.getState().saveTest(survey, [buildPointAddEvent()]));
+  await advanceTime(1);
+  return phone;
 }
 
 describe('floor plan setup', () => {
@@ -33,6 +47,24 @@ describe('floor plan setup', () => {
       floorName: 'Ground floor',
       aspectRatio: 4 / 3,
     });
+  });
+
+  it('repeats the points of the last survey on request', async () => {
+    const { surveyStore } = await openSetupWithSurvey();
+    fireEvent(screen.getByLabelText('Repeat the same points'), 'valueChange', true);
+    await pressButton('Start');
+    expect(surveyStore.getState().run?.request).toMatchObject({
+      previousTestId: 'test-1',
+      previousPoints: [{ pointNumber: 1 }],
+    });
+  });
+
+  it('keeps the surveys of a deleted floor by default', async () => {
+    const { historyStore } = await openSetupWithSurvey();
+    await pressButton('Options for Ground floor');
+    await pressButton('Delete floor');
+    await pressButton('Delete');
+    expect(historyStore.getState().testsById.get('test-1')?.deleted).toBe(false);
   });
 
   it('offers an image that was picked after Android destroyed the activity', async () => {

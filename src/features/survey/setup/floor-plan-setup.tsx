@@ -39,7 +39,7 @@ function OffWifiNotice(): ReactElement | null {
       icon={WifiOff}
       tone="fair"
       title={networkType === 'cellular' ? 'You’re not on Wi-Fi' : 'You may not be on Wi-Fi'}
-      message="Join the Wi-Fi you want to map. A point without Wi-Fi counts as “No connection”."
+      message="Join the Wi-Fi you want to map. Points taken without it count as “No connection”."
     />
   );
 }

@@ -63,6 +63,7 @@ export function AddFloorSection({
     mutate: importImage,
     reset: clearOutcome,
     data: outcome,
+    variables: importSource,
     isPending,
   } = useMutation({
     mutationKey: IMAGE_IMPORT_MUTATION_KEY,
@@ -82,7 +83,7 @@ export function AddFloorSection({
     <Section title={title} footnote={footnote}>
       {outcome?.status === 'failed' && <ImportFailureNotice reason={outcome.reason} />}
       <View style={styles.cards}>
-        {isPending ? (
+        {isPending && importSource !== 'pending' ? (
           <ProgressCard />
         ) : (
           <>

@@ -114,18 +114,10 @@ test('analysis udp-notices', async ({ page }) => {
   await captureAtText(page, 'udp-ended-early-settings', /20 s · Ended early/);
 });
 
-test('analysis spot-ranking', async ({ page }) => {
+test('analysis spot-links', async ({ page }) => {
   await openSampleHistory(page);
   await pressButton(page, /^Kitchen.*18:30/);
   await captureAtText(page, 'spot-links', /Compare with last time/);
-  await pressButton(page, /^Spot ranking/);
-  await captureState(page, 'analysis-spot-ranking');
-
-  await page.evaluate(() => {
-    const { testsById, deleteTest } = window.previewPhone.stores.historyStore.getState();
-    for (const testId of testsById.keys()) deleteTest(testId);
-  });
-  await captureState(page, 'analysis-spot-ranking-empty');
 });
 
 for (const testId of IMAGE_TEST_IDS) {

@@ -14,7 +14,7 @@ export const SAMPLE_PLAN_IMAGE = {
   aspectRatio: SAMPLE_PLAN_SIZE.width / SAMPLE_PLAN_SIZE.height,
 };
 
-export function addFloor(page: Page, floorFields: object) {
+function addFloor(page: Page, floorFields: object) {
   return page.evaluate((fields) => {
     const { createSite, addFloor } = window.previewPhone.stores.siteStore.getState();
     return addFloor(createSite({ name: 'Home' }).id, { name: 'Ground floor', ...fields });

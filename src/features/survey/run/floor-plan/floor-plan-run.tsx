@@ -2,19 +2,20 @@ import Undo2 from 'lucide-react-native/icons/undo-2';
 import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
 
+import { HeatMapLegend } from '@/components/domain/floor-plan/heat-map-legend';
 import { PointList } from '@/components/domain/floor-plan/point-list';
-import { Button } from '@/components/ui/button';
 import { IconButton } from '@/components/ui/icon-button';
 import { Screen } from '@/components/ui/screen';
 import { StackHeader } from '@/components/ui/screen-header';
+import { useIsCompactHeight } from '@/components/ui/use-is-compact-height';
 import { useStores } from '@/hooks/app-context';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
 import type { FloorPlanRequest } from '@/modules/measurement/survey/floor-plan/floor-plan-request';
 import type { PointEdit } from '@/modules/model/current-points';
 
 import { useRunOfType } from '../../use-run';
-import { RunControls } from '../run-controls';
 import { RunNotices } from '../run-notices';
+import { EndSurveyButton, FloorPlanControls } from './floor-plan-controls';
 import { InstructionCard } from './instruction-card';
 import { LabelDialog } from './label-dialog';
 import { LivePlan } from './live-plan';
@@ -45,19 +46,6 @@ function UndoButton(): ReactElement {
   );
 }
 
-/** Replaces Finish until there is something to save. */
-function CancelSurveyButton(): ReactElement {
-  const navigation = useAppNavigation();
-  const { pauseSurvey, discardSurvey } = useStores().surveyStore.getState();
-
-  function cancelSurvey(): void {
-    pauseSurvey();
-    if (discardSurvey()) navigation.popToTop();
-  }
-
-  return <Button variant="secondary" label="Cancel survey" onPress={cancelSurvey} />;
-}
-
 export function FloorPlanRun({ request }: { request: FloorPlanRequest }): ReactElement {
   const navigation = useAppNavigation();
   const site = useStore(useStores().siteStore, ({ sites }) =>
@@ -67,16 +55,23 @@ export function FloorPlanRun({ request }: { request: FloorPlanRequest }): ReactE
   const editor = usePlanEditor(request);
   const { points, mode, controls } = editor;
   const title = site ? `${site.name} · ${request.floorName}` : request.floorName;
+  const isCompact = useIsCompactHeight();
+  const legend = <HeatMapLegend points={points} metric="download" />;
 
   return (
     <Screen
       header={<StackHeader title={title} onBack={navigation.goBack} trailing={<UndoButton />} />}
-      footer={points.length > 0 || isPaused ? <RunControls /> : <CancelSurveyButton />}
+      footer={<FloorPlanControls editor={editor} />}
     >
       <RunNotices />
       <LivePlan editor={editor} />
+      {!isCompact && legend}
       <InstructionCard editor={editor} />
-      <ReadingCard />
+      {mode.kind !== 'move' && <ReadingCard />}
+      {isCompact && legend}
+      {editor.remainingPoints.length > 0 && !isPaused && (
+        <EndSurveyButton editor={editor} variant="link" />
+      )}
       <PointList
         points={[...points].reverse()}
         onPointPress={controls ? (point) => editor.setMode({ kind: 'inspect', point }) : undefined}

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { getRegionName } from '@/components/domain/floor-plan/plan-geometry';
 import { getPointTitle } from '@/components/domain/floor-plan/point-presentation';
-import { Button, ButtonRow } from '@/components/ui/button';
+import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import type { Action } from '@/components/ui/notice';
 import { Text } from '@/components/ui/text';
@@ -18,8 +18,7 @@ import type { PlanEditor } from './use-plan-editor';
 type Instruction = {
   title: string;
   message: string;
-  primaryAction?: Action;
-  secondaryAction?: Action;
+  action?: Action;
 };
 
 /** Returns null when the last point's card says what to do. */
@@ -33,7 +32,7 @@ function getInstruction(
     return {
       title: `Move ${getPointTitle(mode.point)}`,
       message: 'Tap where you stood. The point keeps its results.',
-      secondaryAction: { label: 'Cancel', onPress: () => editor.leaveMode('move') },
+      action: { label: 'Cancel', onPress: () => editor.leaveMode('move') },
     };
   }
   if (request.server === null) {
@@ -52,7 +51,7 @@ function getInstruction(
     return {
       title: 'Where’s the router?',
       message: 'Tap its position on the plan.',
-      secondaryAction: { label: 'Not on this floor', onPress: () => editor.markRouter(null) },
+      action: { label: 'Not on this floor', onPress: () => editor.markRouter(null) },
     };
   }
 
@@ -64,8 +63,6 @@ function getInstruction(
     return {
       title: `${totalCount - remainingPoints.length + 1} of ${totalCount}: ${label ?? getRegionName(position)}`,
       message: `Go to the blue dot.${downMbps === null ? '' : ` Last time it had ${previousResult}.`}`,
-      primaryAction: { label: 'Measure', onPress: () => controls.addPoint(position, nextPoint) },
-      secondaryAction: { label: 'Skip', onPress: () => editor.skipPoint(nextPoint) },
     };
   }
   if (points.length > 0) return null;
@@ -79,7 +76,7 @@ function getInstruction(
 export function InstructionCard({ editor }: { editor: PlanEditor }): ReactElement | null {
   const instruction = getInstruction(useFormatters(), editor);
   if (instruction === null) return null;
-  const { title, message, primaryAction, secondaryAction } = instruction;
+  const { title, message, action } = instruction;
   // Whether a point is beside the router is decided when it is measured.
   const canMarkRouter = editor.points.length === 0 && editor.mode.kind === 'measure';
 
@@ -89,12 +86,7 @@ export function InstructionCard({ editor }: { editor: PlanEditor }): ReactElemen
         <Text variant="heading">{title}</Text>
         <Text color="secondary">{message}</Text>
       </View>
-      {secondaryAction && (
-        <ButtonRow>
-          <Button variant="secondary" {...secondaryAction} />
-          {primaryAction && <Button {...primaryAction} />}
-        </ButtonRow>
-      )}
+      {action && <Button variant="secondary" {...action} />}
       {canMarkRouter && (
         <Button
           variant="link"

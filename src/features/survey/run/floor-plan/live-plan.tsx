@@ -2,7 +2,6 @@ import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { HeatMapLayer } from '@/components/domain/floor-plan/heat-map-layer';
-import { HeatMapLegend } from '@/components/domain/floor-plan/heat-map-legend';
 import { PlanMarker } from '@/components/domain/floor-plan/plan-markers';
 import { PlanView } from '@/components/domain/floor-plan/plan-view';
 import { lightTheme, radii } from '@/components/ui/theme';
@@ -30,7 +29,6 @@ export function LivePlan({ editor }: { editor: PlanEditor }): ReactElement {
       renderOverlay={(size) => (
         <HeatMapLayer points={points} metric="download" aspectRatio={aspectRatio} {...size} />
       )}
-      legend={<HeatMapLegend points={points} metric="download" />}
       onPlanPress={editor.pressPlan}
     >
       {remainingPoints.map(({ pointNumber, position }) => (

@@ -110,8 +110,7 @@ function MeasuredCard({ point }: { point: MeasurementPoint }): ReactElement {
         ?.downMbps ?? null,
   );
   const accessPoint = formatAccessPoint(point, points);
-  const status =
-    isPaused || point.previousPointNumber !== null ? 'Done' : 'Move on, then tap again';
+  const status = isPaused || point.previousPointNumber !== null ? 'Done' : 'Move on and tap';
 
   return (
     <Card style={styles.card}>

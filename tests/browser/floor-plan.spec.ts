@@ -28,6 +28,7 @@ test('surveying again measures the gain from a mesh node', async ({ page }) => {
     window.previewPhone.homeWifiStore.setState({ meshNodePosition: { x: 0.5, y: 0.5 } }),
   );
   await pressButton(page, 'Survey again');
+  await pressButton(page, /^Start/);
   await pressButton(page, 'Measure');
   await waitForPointCount(page, 1);
 

@@ -7,8 +7,6 @@ import { createStoredObjectSchema } from './stored-object';
 /** The most points that one floor-plan survey holds. */
 export const MAX_POINT_COUNT = 200;
 
-export const MAX_POINT_LABEL_LENGTH = 40;
-
 /** In GHz. */
 const wifiBandSchema = z.enum(['2.4', '5', '6']);
 export type WifiBand = z.infer<typeof wifiBandSchema>;

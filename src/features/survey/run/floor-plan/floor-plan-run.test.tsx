@@ -46,7 +46,9 @@ describe('the floor-plan run screen', () => {
 
   it('lists a measured point with its region and speed', async () => {
     await startWithPoint();
-    expect(screen.getByRole('button', { name: /^Point 1/ })).toHaveTextContent(/centre.*Mbit\/s down/);
+    expect(screen.getByRole('button', { name: /^Point 1/ })).toHaveTextContent(
+      /centre.*Mbit\/s down/,
+    );
   });
 
   it('restores a deleted point at an undo', async () => {

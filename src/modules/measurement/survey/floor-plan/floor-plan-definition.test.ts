@@ -143,9 +143,27 @@ describe('a point without Wi-Fi', () => {
     phone.sockets.setLinkUp(false);
     expect((await phone.measurePoint()).failureReason).toBe('noConnection');
   });
+
+  it('has no connection when the Wi-Fi carries nothing after a resume', async () => {
+    const phone = await startFloorPlan();
+    await phone.measurePoint();
+    phone.pauseSurvey();
+    phone.sockets.setLinkUp(false);
+    await phone.resumeRecording();
+    expect((await phone.measurePoint()).failureReason).toBe('noConnection');
+  });
 });
 
 describe('a failing server', () => {
+  it('is no dead spot when it fails before the router is found', async () => {
+    const phone = await startFloorPlan();
+    await phone.measurePoint();
+    phone.pauseSurvey();
+    Object.assign(phone.server.behavior, { rttMs: 0, interceptConnect: () => 'unreachable' });
+    await phone.resumeRecording();
+    expect((await phone.measurePoint()).failureReason).toBe('unreachable');
+  });
+
   it('is retried while it is busy', async () => {
     const phone = await startFloorPlan();
     phone.server.behavior.busyPorts = [5201, 5202, 5203];

@@ -17,7 +17,11 @@ import {
   type ServerAddress,
 } from '@/modules/network/iperf3/client';
 import { getFailureReason } from '@/modules/network/iperf3/iperf3-error';
-import { type RouterDependencies, startRouterSearch } from '@/modules/network/router/router';
+import {
+  findRouter,
+  type RouterDependencies,
+  startRouterSearch,
+} from '@/modules/network/router/router';
 import { measureRoundTripSeries } from '@/modules/network/sockets/round-trip';
 import type { Endpoint } from '@/modules/network/sockets/sockets';
 
@@ -54,6 +58,8 @@ export type PointDependencies = RouterDependencies & InterruptionSources;
 
 type PointRequest = {
   server: ServerAddress;
+  /** Whether `server` answered at an earlier point. It decides when no router is known. */
+  hasServerAnswered: boolean;
   /** After an abort, the reading must be discarded. */
   signal: AbortSignal;
   onProgress: (changes: Partial<PointProgress>) => void;
@@ -106,15 +112,17 @@ export function createPointMeasurer(
   dependencies: PointDependencies,
 ): (request: PointRequest) => Promise<PointReading> {
   const { networkMonitor } = dependencies;
-  // What answered at earlier points tells a dead spot from a fault beyond the router.
+  // Whether the router still answers tells a dead spot from a fault beyond the router.
   let knownRouter: Endpoint | null = null;
-  let hasServerAnswered = false;
 
   async function measureOnWifi(request: PointRequest): Promise<PointReading> {
     const getRouter = startRouterSearch(dependencies, request.signal);
     const reading = await measureServer(dependencies, request);
-    hasServerAnswered ||= reading.latencyMs !== null;
+    const hasServerAnswered = request.hasServerAnswered || reading.latencyMs !== null;
     knownRouter = getRouter() ?? knownRouter;
+    // A connect can fail before the search has found the router.
+    if (reading.failureReason !== null)
+      knownRouter ??= await findRouter(dependencies, request.signal);
     const routerRttsMs =
       knownRouter &&
       (await measureRoundTripSeries(dependencies, knownRouter, request.signal, () => {}));

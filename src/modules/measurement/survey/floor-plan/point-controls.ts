@@ -90,7 +90,8 @@ export function createPointControls(
     }
 
     updateRun({ activeMeasurement: measurement, repeatFailureReason: null });
-    const reading = await measurePoint({ server, signal, onProgress });
+    const hasServerAnswered = getRun().summary.points.some((point) => point.latencyMs !== null);
+    const reading = await measurePoint({ server, hasServerAnswered, signal, onProgress });
     if (signal.aborted) return;
     endMeasurement();
     onReading(reading);

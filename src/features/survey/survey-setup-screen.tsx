@@ -10,7 +10,9 @@ import { MonitorSetup } from './setup/monitor-setup';
 import { RoomSetup } from './setup/room-setup';
 import { useActiveRequest } from './use-run';
 
-const SETUP_VIEWS: Record<SurveyType, ComponentType<{ siteId?: string }>> = {
+type SetupParams = ScreenProps<'SurveySetup'>['route']['params'];
+
+const SETUP_VIEWS: Record<SurveyType, ComponentType<SetupParams>> = {
   coverage: CoverageSetup,
   drive: DriveSetup,
   room: RoomSetup,
@@ -26,5 +28,5 @@ export function SurveySetupScreen({ navigation, route }: ScreenProps<'SurveySetu
     if (hasStarted) navigation.replace('SurveyRun');
   }, [hasStarted, navigation]);
 
-  return <SetupView siteId={route.params.siteId} />;
+  return <SetupView {...route.params} />;
 }

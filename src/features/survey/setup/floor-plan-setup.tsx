@@ -1,6 +1,4 @@
-import { useRoute } from '@react-navigation/native';
 import { useIsMutating } from '@tanstack/react-query';
-import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { type ReactElement, useState } from 'react';
 import { useStore } from 'zustand';
 
@@ -8,14 +6,12 @@ import { ServerCard } from '@/components/domain/server-card';
 import { SitePicker } from '@/components/domain/sites/site-picker';
 import { Button } from '@/components/ui/button';
 import { ListCard } from '@/components/ui/card';
-import { Notice } from '@/components/ui/notice';
 import { Section } from '@/components/ui/section';
 import { SwitchRow } from '@/components/ui/switch-row';
 import { useServices, useStores } from '@/hooks/app-context';
 import { showErrorToast } from '@/hooks/toasts';
 import type { ScreenProps } from '@/hooks/use-app-navigation';
 import { useSurveyPoints } from '@/hooks/use-floor-survey';
-import { useNetworkType } from '@/hooks/use-network-type';
 import { useSelectedServer } from '@/hooks/use-selected-server';
 import { useSiteSelection } from '@/hooks/use-site-selection';
 import { useSurveysOfFloor } from '@/hooks/use-surveys-of-floor';
@@ -28,24 +24,13 @@ import type { NewFloorFields } from '@/modules/sites/site-store';
 import { AddFloorSection, IMAGE_IMPORT_MUTATION_KEY } from './floor-plan/add-floor-section';
 import { FloorPicker } from './floor-plan/floor-picker';
 import { FloorPlanInstructions } from './floor-plan/floor-plan-instructions';
+import { OffWifiNotice } from './off-wifi-notice';
 import { SetupFrame } from './setup-frame';
 import { useSurveyStart } from './use-survey-start';
 
-function OffWifiNotice(): ReactElement | null {
-  const networkType = useNetworkType();
-  if (networkType === 'wifi' || networkType === 'none') return null;
-  return (
-    <Notice
-      icon={WifiOff}
-      tone="fair"
-      title={networkType === 'cellular' ? 'You’re not on Wi-Fi' : 'You may not be on Wi-Fi'}
-      message="Join the Wi-Fi you want to map. Points taken without it count as “No connection”."
-    />
-  );
-}
-
-export function FloorPlanSetup(): ReactElement {
-  const { params } = useRoute<ScreenProps<'SurveySetup'>['route']>();
+export function FloorPlanSetup(
+  params: ScreenProps<'SurveySetup'>['route']['params'],
+): ReactElement {
   const { logger } = useServices();
   const siteState = useStore(useStores().siteStore);
   const siteSelection = useSiteSelection(params.siteId);
@@ -109,7 +94,7 @@ export function FloorPlanSetup(): ReactElement {
         />
       }
     >
-      <OffWifiNotice />
+      <OffWifiNotice message="Join the Wi-Fi you want to map. Points taken without it count as “No connection”." />
       <ListCard>
         <SitePicker selection={siteSelection} />
       </ListCard>

@@ -1,6 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useRoute } from '@react-navigation/native';
-import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { type ReactElement, useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
@@ -10,13 +9,12 @@ import { Button } from '@/components/ui/button';
 import { ListCard } from '@/components/ui/card';
 import { DiscardChangesGuard } from '@/components/ui/discard-changes-guard';
 import { FormField } from '@/components/ui/form-field';
-import { Notice } from '@/components/ui/notice';
 import { Chip } from '@/components/ui/pill';
 import { Section } from '@/components/ui/section';
 import { SwitchRow } from '@/components/ui/switch-row';
 import { spacing } from '@/components/ui/theme';
 import type { ScreenProps } from '@/hooks/use-app-navigation';
-import { useNetworkState, useNetworkType } from '@/hooks/use-network-type';
+import { useNetworkState } from '@/hooks/use-network-type';
 import { useSelectedServer } from '@/hooks/use-selected-server';
 import { useSetting } from '@/hooks/use-setting';
 import { useSiteSelection } from '@/hooks/use-site-selection';
@@ -31,22 +29,10 @@ import { listTestsOfChoice } from '@/modules/sites/site-choice';
 
 import { RoomSpeedOptions } from './room-speed-options';
 import { useActiveRequest } from '../use-run';
+import { OffWifiNotice } from './off-wifi-notice';
 import { SetupFrame } from './setup-frame';
 import { SurveyInstructions } from './survey-instructions';
 import { useSurveyStart } from './use-survey-start';
-
-function OffWifiNotice(): ReactElement | null {
-  const networkType = useNetworkType();
-  if (networkType === 'wifi' || networkType === 'none') return null;
-  return (
-    <Notice
-      icon={WifiOff}
-      tone="fair"
-      title={networkType === 'cellular' ? 'You’re not on Wi-Fi' : 'You may not be on Wi-Fi'}
-      message="To test your Wi-Fi here, join it first. Spots on other networks are ranked apart."
-    />
-  );
-}
 
 export function RoomSetup(): ReactElement {
   const { canStart, isStarting, startSurvey } = useSurveyStart('room');
@@ -79,7 +65,7 @@ export function RoomSetup(): ReactElement {
 
   return (
     <SetupFrame surveyType="room" bytesPerHour={bytesPerHour}>
-      <OffWifiNotice />
+      <OffWifiNotice message="To test your Wi-Fi here, join it first. Spots on other networks are ranked apart." />
       <FormField
         control={control}
         name="spotName"

@@ -27,6 +27,8 @@ type ImagePreviewScreenProps = {
   /** The PNG's file name is derived from `title` and `timestamp`. */
   title: string;
   timestamp: number;
+  /** Says what the image leaves out or may reveal. */
+  privacyNote?: string;
 };
 
 /** Shows the branded card exactly as it will be shared. */
@@ -35,6 +37,7 @@ export function ImagePreviewScreen({
   children,
   title,
   timestamp,
+  privacyNote = 'No location, Wi-Fi name or server address',
 }: ImagePreviewScreenProps): ReactElement {
   const { colors, tones } = useTheme();
   const { goBack } = useAppNavigation();
@@ -86,7 +89,7 @@ export function ImagePreviewScreen({
           </View>
         </View>
         <View style={styles.privacyNote}>
-          <IconLabel icon={ShieldCheck} label="No location, Wi-Fi name or server address" />
+          <IconLabel icon={ShieldCheck} label={privacyNote} />
         </View>
       </View>
     </Screen>

@@ -30,7 +30,14 @@ export function ResultImageScreen({ route }: ScreenProps<'ResultImage'>): ReactE
     const title = getTestTitle(test);
     const { startedAt, networkType } = test;
     return (
-      <ImagePreviewScreen title={title} timestamp={startedAt} caption={formatDateTime(startedAt)}>
+      <ImagePreviewScreen
+        title={title}
+        timestamp={startedAt}
+        caption={formatDateTime(startedAt)}
+        privacyNote={
+          test.type === 'floorPlan' ? 'Includes your plan and any text on it' : undefined
+        }
+      >
         <View style={styles.heading}>
           <Text variant="metricSmall">{title}</Text>
           <Text variant="caption" color="secondary">

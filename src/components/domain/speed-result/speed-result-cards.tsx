@@ -6,12 +6,15 @@ import type { ReactElement } from 'react';
 
 import { Notice } from '@/components/ui/notice';
 import { useFormatters } from '@/hooks/app-context';
+import { useSites } from '@/hooks/use-sites';
+import { getApplicableContractedSpeeds } from '@/modules/analysis/trends/contracted-speeds';
 import type {
   SpeedResult,
   ThroughputSeries,
   TransferDirection,
 } from '@/modules/model/speed-result';
 import type { SpeedTest } from '@/modules/model/test-record';
+import { createSiteResolver } from '@/modules/sites/site-groups';
 
 import { DIRECTION_PRESENTATIONS } from './direction-presentation';
 import { LatencyCard } from './latency-card';
@@ -79,10 +82,12 @@ type SpeedResultCardsProps = {
 /** Every metric of a speed result, as sibling cards that the parent spaces. */
 export function SpeedResultCards({ test, series }: SpeedResultCardsProps): ReactElement {
   const result = test.speedResult;
+  const resolveSite = createSiteResolver(useSites());
+  const contractedSpeeds = getApplicableContractedSpeeds(test, resolveSite(test));
   const limits = [result.download?.limitedBy, result.upload?.limitedBy];
   return (
     <>
-      <TransferCards result={result} series={series} />
+      <TransferCards result={result} series={series} contractedSpeeds={contractedSpeeds} />
       <LatencyCard test={test} />
       <EarlyEndNotice result={result} direction="download" />
       <EarlyEndNotice result={result} direction="upload" />

@@ -8,6 +8,7 @@ import { MetricValue } from '@/components/ui/metric';
 import { Text } from '@/components/ui/text';
 import { spacing, useTheme } from '@/components/ui/theme';
 import { useFormatters } from '@/hooks/app-context';
+import type { ContractedSpeeds } from '@/modules/analysis/trends/contracted-speeds';
 import {
   getTransferSpeed,
   listDirections,
@@ -21,30 +22,43 @@ import { getMedianSpeed, type SurveySummary } from '@/modules/model/survey-summa
 import { METRIC_EXPLANATIONS } from '../metric-explanations';
 import { DirectionLabel } from './direction-label';
 import { describeSpeed, DIRECTION_PRESENTATIONS } from './direction-presentation';
+import { describeContractedShare } from '../trends/trend-presentation';
 
 /** A longer value, such as "1,020", fits half of a small phone only in smaller type. */
 const MAX_LARGE_VALUE_LENGTH = 4;
 
-type TransferCardsProps = { result: SpeedResult; series?: readonly ThroughputSeries[] };
+type TransferCardsProps = {
+  result: SpeedResult;
+  series?: readonly ThroughputSeries[];
+  /** Adds each speed's share of them. */
+  contractedSpeeds?: ContractedSpeeds;
+};
 
 type TransferCardProps = {
   direction: TransferDirection;
   speed: Measurement;
+  contractedMbps?: number | null;
   series?: readonly ThroughputSeries[];
 };
 
-function TransferCard({ direction, speed, series = [] }: TransferCardProps): ReactElement {
+function TransferCard({
+  direction,
+  speed,
+  contractedMbps = null,
+  series = [],
+}: TransferCardProps): ReactElement {
   const { label, tone } = DIRECTION_PRESENTATIONS[direction];
   const color = useTheme().tones[tone].fill;
   const formatters = useFormatters();
   const quantity = formatters.formatSpeed(speed.value);
   const points = series.find((entry) => entry.direction === direction)?.points ?? [];
+  const share = describeContractedShare(formatters, speed, contractedMbps);
 
   return (
     <Card style={styles.card}>
       <ExplainedFigure
         label={label}
-        valueText={describeSpeed(formatters, speed)}
+        valueText={[describeSpeed(formatters, speed), share].filter(Boolean).join(', ')}
         explanation={METRIC_EXPLANATIONS[direction]}
         style={styles.figures}
       >
@@ -61,6 +75,11 @@ function TransferCard({ direction, speed, series = [] }: TransferCardProps): Rea
               quantity.value.length > MAX_LARGE_VALUE_LENGTH ? 'metricMedium' : 'metricLarge'
             }
           />
+          {share !== null && (
+            <Text variant="caption" color="secondary">
+              {share}
+            </Text>
+          )}
           {speed.value === null && (
             <Text variant="caption" color="secondary">
               Not measured
@@ -74,7 +93,11 @@ function TransferCard({ direction, speed, series = [] }: TransferCardProps): Rea
 }
 
 /** One card for each direction that the test was asked to measure. */
-export function TransferCards({ result, series }: TransferCardsProps): ReactElement {
+export function TransferCards({
+  result,
+  series,
+  contractedSpeeds,
+}: TransferCardsProps): ReactElement {
   return (
     <View style={styles.row}>
       {listDirections(result).map((direction) => (
@@ -82,6 +105,7 @@ export function TransferCards({ result, series }: TransferCardsProps): ReactElem
           key={direction}
           direction={direction}
           speed={getTransferSpeed(result, direction)}
+          contractedMbps={contractedSpeeds?.[direction]}
           series={series}
         />
       ))}

@@ -1,0 +1,53 @@
+import dayjs from 'dayjs';
+
+export const HOUR_MS = 3_600_000;
+export const DAY_MS = 24 * HOUR_MS;
+
+export const TREND_PERIODS = ['week', 'month', 'year'] as const;
+export type TrendPeriod = (typeof TREND_PERIODS)[number];
+
+const PERIOD_DAY_COUNTS: Record<TrendPeriod, number> = { week: 7, month: 30, year: 365 };
+
+export const DAY_PARTS = ['morning', 'afternoon', 'evening', 'night'] as const;
+export type DayPart = (typeof DAY_PARTS)[number];
+
+export const DAY_PART_HOURS: Record<DayPart, { startHour: number; endHour: number }> = {
+  morning: { startHour: 6, endHour: 12 },
+  afternoon: { startHour: 12, endHour: 19 },
+  evening: { startHour: 19, endHour: 23 },
+  night: { startHour: 23, endHour: 6 },
+};
+
+/** Unix milliseconds. `endMs` is exclusive. */
+export type DateRange = { startMs: number; endMs: number };
+
+/** Returns whole local days, of which the last contains `nowMs`. */
+export function getPeriodRange(period: TrendPeriod, nowMs: number): DateRange {
+  const tomorrow = dayjs(nowMs).add(1, 'day');
+  return {
+    startMs: tomorrow.subtract(PERIOD_DAY_COUNTS[period], 'day').startOf('day').valueOf(),
+    endMs: tomorrow.startOf('day').valueOf(),
+  };
+}
+
+function getLocalTimeMs(timestamp: number): number {
+  return timestamp - new Date(timestamp).getTimezoneOffset() * 60_000;
+}
+
+/** The local clock's reading. On a daylight-saving day, it differs from the time since midnight. */
+export function getTimeOfDayMs(timestamp: number): number {
+  return getLocalTimeMs(timestamp) % DAY_MS;
+}
+
+export function isInDayPart(timeOfDayMs: number, dayPart: DayPart): boolean {
+  const { startHour, endHour } = DAY_PART_HOURS[dayPart];
+  const isAfterStart = timeOfDayMs >= startHour * HOUR_MS;
+  const isBeforeEnd = timeOfDayMs < endHour * HOUR_MS;
+  return startHour < endHour ? isAfterStart && isBeforeEnd : isAfterStart || isBeforeEnd;
+}
+
+/** Numbers local days that begin with the morning, so that one night is not two days. */
+export function getDayIndex(timestamp: number): number {
+  const dayStartMs = DAY_PART_HOURS.morning.startHour * HOUR_MS;
+  return Math.floor((getLocalTimeMs(timestamp) - dayStartMs) / DAY_MS);
+}

@@ -1,0 +1,56 @@
+import { median } from 'simple-statistics';
+
+import { roundRatio, roundSpeedMbps } from '@/modules/format/display-precision';
+
+import type { TrendPoint } from './trend-points';
+
+/** A statement about speed needs this many points, on this many days. */
+export const MIN_POINT_COUNT = 5;
+export const MIN_DAY_COUNT = 2;
+
+const GOOD_MIN_CONTRACTED_RATIO = 0.8;
+const FAIR_MIN_CONTRACTED_RATIO = 0.5;
+
+/** Finite, because a median interpolates. */
+const UNBOUNDED_MBPS = Number.MAX_SAFE_INTEGER;
+
+export type TrendGrade = 'good' | 'fair' | 'poor';
+
+/** In Mbit/s. Only `maxValue`, the most that lower bounds could make it, can count as slow. */
+export type TypicalSpeed = { value: number; maxValue: number; isLowerBound: boolean };
+
+export function hasEnoughPoints(points: readonly TrendPoint[]): boolean {
+  if (points.length < MIN_POINT_COUNT) return false;
+  return new Set(points.map(({ dayIndex }) => dayIndex)).size >= MIN_DAY_COUNT;
+}
+
+/** The median of at least one point. It is a lower bound when faster lower bounds would raise it. */
+export function calculateTypicalSpeed(points: readonly TrendPoint[]): TypicalSpeed {
+  const value = median(points.map((point) => point.value));
+  const maxValue = points.some(({ kind }) => kind === 'lowerBound')
+    ? median(points.map((point) => (point.kind === 'lowerBound' ? UNBOUNDED_MBPS : point.value)))
+    : value;
+  return { value, maxValue, isLowerBound: maxValue > value };
+}
+
+/** Uses the speed as it is shown, so that the two figures agree. */
+export function calculateContractedRatio(mbps: number, contractedMbps: number): number {
+  return roundSpeedMbps(mbps) / contractedMbps;
+}
+
+function gradeSpeed(mbps: number, contractedMbps: number): TrendGrade {
+  const ratio = roundRatio(calculateContractedRatio(mbps, contractedMbps));
+  if (ratio >= GOOD_MIN_CONTRACTED_RATIO) return 'good';
+  return ratio >= FAIR_MIN_CONTRACTED_RATIO ? 'fair' : 'poor';
+}
+
+/** Returns null without `contractedMbps`, and when only lower bounds keep `speed` from being good. */
+export function gradeAgainstContract(
+  speed: TypicalSpeed,
+  contractedMbps: number | null,
+): TrendGrade | null {
+  if (contractedMbps === null) return null;
+  const bestGrade = gradeSpeed(speed.maxValue, contractedMbps);
+  const isUndecided = bestGrade === 'good' && gradeSpeed(speed.value, contractedMbps) !== 'good';
+  return isUndecided ? null : bestGrade;
+}

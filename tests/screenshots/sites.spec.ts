@@ -1,9 +1,12 @@
 import { type Page, test } from '@playwright/test';
 
+import { recordFloorSurvey } from '@dev/sample-data/sample-home';
 import { createOfficeRooms, SAMPLE_OFFICE } from '@dev/sample-data/sample-office';
+import { SAMPLE_POINTS } from '@dev/sample-data/sample-points';
 import { captureState } from '@tests/support/capture-state';
 import { openSampleHistory, pressMenuItem } from '@tests/support/history-page';
 import { openPhone, openTab, pressButton, pressControl } from '@tests/support/phone-page';
+import { loadSampleFloor } from '@tests/support/sample-floor-page';
 import { openSurveySetup, setNetworkType } from '@tests/support/survey-page';
 
 async function openInsights(page: Page) {
@@ -66,6 +69,25 @@ test('sites office', async ({ page }) => {
     for (const testId of testsById.keys()) deleteTest(testId);
   });
   await captureState(page, 'site-empty');
+});
+
+test('sites floors', async ({ page }) => {
+  await openOffice(page);
+  await pressButton(page, 'Back');
+  const floor = await loadSampleFloor(page, 'ground');
+  const recording = recordFloorSurvey(floor, SAMPLE_POINTS.ground, {
+    id: 'floor-1',
+    startedAt: Date.now(),
+  });
+  await page.evaluate((json) => {
+    const { test: survey, events } = JSON.parse(json);
+    const { siteStore, historyStore } = window.previewPhone.stores;
+    historyStore.getState().saveTest(survey, events);
+    siteStore.getState().addFloor(survey.siteId, { name: 'Attic' });
+  }, JSON.stringify(recording));
+  await captureState(page, 'insights-sites');
+  await pressButton(page, /^Home/);
+  await captureState(page, 'site-floors');
 });
 
 test('sites room-result', async ({ page }) => {

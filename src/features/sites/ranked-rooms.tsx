@@ -4,6 +4,10 @@ import { StyleSheet, View } from 'react-native';
 import { formatTypicalLatency } from '@/components/domain/analysis/compared-metric-presentation';
 import { Badge, GradeBadge } from '@/components/domain/badge';
 import { NETWORK_PRESENTATIONS } from '@/components/domain/network-pill';
+import {
+  describeSpeed,
+  DIRECTION_PRESENTATIONS,
+} from '@/components/domain/speed-result/direction-presentation';
 import { ListCard } from '@/components/ui/card';
 import { MetricValue } from '@/components/ui/metric';
 import { Section } from '@/components/ui/section';
@@ -16,6 +20,8 @@ import { getTypicalLatencyMs, type RankedSpot } from '@/modules/analysis/assessm
 import { getConnectionTotals } from '@/modules/analysis/outages/connection-totals';
 import type { Formatters } from '@/modules/format/formatters';
 import { getTestGrade } from '@/modules/history/test-grade';
+import type { TransferDirection } from '@/modules/model/speed-result';
+import { getMedianSpeed } from '@/modules/model/survey-summary';
 import type { RoomSurvey } from '@/modules/model/test-record';
 
 function describeDetails(formatters: Formatters, test: RoomSurvey, nowMs: number): string {
@@ -31,12 +37,32 @@ function describeDetails(formatters: Formatters, test: RoomSurvey, nowMs: number
     .join(' · ');
 }
 
+function RoomSpeed({
+  test,
+  direction,
+}: {
+  test: RoomSurvey;
+  direction: TransferDirection;
+}): ReactElement {
+  const formatters = useFormatters();
+  const { label, icon: Icon, tone } = DIRECTION_PRESENTATIONS[direction];
+  const speed = getMedianSpeed(test.surveySummary, direction);
+  return (
+    <View aria-label={`${label} ${describeSpeed(formatters, speed)}`} style={styles.speed}>
+      <Icon size={16} color={useTheme().tones[tone].text} />
+      <MetricValue
+        quantity={formatters.formatSpeed(speed.value, speed.isLowerBound)}
+        variant="button"
+      />
+    </View>
+  );
+}
+
 function RoomRow({ test, rank }: RankedSpot): ReactElement {
   const navigation = useAppNavigation();
   const formatters = useFormatters();
   const { clock } = useServices();
   const { colors } = useTheme();
-  const { medianDownMbps, isDownLowerBound } = test.surveySummary;
   const grade = getTestGrade(test);
 
   return (
@@ -56,10 +82,13 @@ function RoomRow({ test, rank }: RankedSpot): ReactElement {
           </Text>
           {grade === null ? <Badge label="No verdict" tone="none" /> : <GradeBadge grade={grade} />}
         </View>
-        {medianDownMbps === null ? (
+        {test.surveySummary.medianDownMbps === null ? (
           <Text color="secondary">Speed not measured</Text>
         ) : (
-          <MetricValue quantity={formatters.formatSpeed(medianDownMbps, isDownLowerBound)} />
+          <View style={styles.speeds}>
+            <RoomSpeed test={test} direction="download" />
+            <RoomSpeed test={test} direction="upload" />
+          </View>
         )}
         <Text variant="caption" color="secondary">
           {describeDetails(formatters, test, clock.getWallTimeMs())}
@@ -104,5 +133,7 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     justifyContent: 'space-between',
   },
+  speeds: { columnGap: spacing.medium, flexDirection: 'row', flexWrap: 'wrap' },
+  speed: { alignItems: 'center', flexDirection: 'row', gap: 2 },
   name: { maxWidth: '100%' },
 });

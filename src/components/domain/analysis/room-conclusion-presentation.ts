@@ -43,6 +43,8 @@ function describeFinding(
       evidence: 'The connection never dropped, but its full speed wasn’t measured.',
     };
   }
+  if (finding === 'noProblem' && connection === null)
+    return { ...presentation, title: 'Quick to respond here' };
   // Verdicts come from medians, which hide a slow period that lowered the survey's grade.
   if (connection?.grade !== grade || !VERDICT_FINDINGS.includes(finding)) return presentation;
 

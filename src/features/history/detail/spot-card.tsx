@@ -43,7 +43,7 @@ export function SpotCard({ test }: { test: RoomSurvey }): ReactElement | null {
       {canMark && (
         <SwitchRow
           title="Beside the router"
-          subtitle="Other rooms are held against this one."
+          subtitle="Other rooms are compared with this one."
           isEnabled={test.isReferenceMeasurement}
           onChange={(isEnabled) => attemptWrite(() => setReferenceMeasurement(test.id, isEnabled))}
         />

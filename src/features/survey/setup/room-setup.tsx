@@ -57,8 +57,8 @@ export function RoomSetup(): ReactElement {
   const bytesPerHour = estimateBytesPerHour('quality');
 
   const submitForm = handleSubmit(({ spotName }) => {
-    const siteId = canStart ? siteSelection.saveSite() : null;
-    if (siteId === null) return;
+    if (!canStart) return;
+    const siteId = siteSelection.saveSite();
     const speedServer = shouldMeasureSpeed ? server : undefined;
     startSurvey({ type: 'room', spotName, siteId, isReferenceMeasurement, speedServer });
   });

@@ -15,6 +15,10 @@ export type LinkConditions = {
   rttMs: number;
   routerRttMs: number;
   hasGateway: boolean;
+  /** Nothing beyond the router answers a new connection or a probe. */
+  isInternetDown: boolean;
+  /** The router ignores connections to itself, and still forwards others. */
+  isRouterSilent: boolean;
   /** Follows the phone's network type. */
   isOnline: boolean;
   /** Android then reports cellular, and routes LAN addresses over it, where nothing answers. */
@@ -29,6 +33,8 @@ export const DEFAULT_LINK_CONDITIONS: LinkConditions = {
   rttMs: 12,
   routerRttMs: 2,
   hasGateway: true,
+  isInternetDown: false,
+  isRouterSilent: false,
   isOnline: true,
   isWifiWithoutInternet: false,
 };

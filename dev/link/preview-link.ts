@@ -33,13 +33,13 @@ export function createPreviewLink(
     linkStore,
   );
 
-  function routeEndpoint(endpoint: Endpoint): Endpoint {
+  function isUnreachable(endpoint: Endpoint): boolean {
+    const { isInternetDown, isRouterSilent, isWifiWithoutInternet } = linkStore.getState();
+    if (endpoint.port === GATEWAY_ENDPOINT.port) return isRouterSilent;
     const isLanEndpoint = getLanServers().some(
       ({ host, portRange }) => host === endpoint.host && includesPort(portRange, endpoint.port),
     );
-    return isLanEndpoint && linkStore.getState().isWifiWithoutInternet
-      ? UNREACHABLE_ENDPOINT
-      : endpoint;
+    return isLanEndpoint ? isWifiWithoutInternet : isInternetDown;
   }
 
   return {
@@ -47,7 +47,11 @@ export function createPreviewLink(
     sockets: {
       ...sockets,
       openTcpSocket: (endpoint, timeoutMs, handlers) =>
-        sockets.openTcpSocket(routeEndpoint(endpoint), timeoutMs, handlers),
+        sockets.openTcpSocket(
+          isUnreachable(endpoint) ? UNREACHABLE_ENDPOINT : endpoint,
+          timeoutMs,
+          handlers,
+        ),
     },
     gatewayLocator: {
       getGatewayEndpoints: async () => (linkStore.getState().hasGateway ? [GATEWAY_ENDPOINT] : []),

@@ -7,6 +7,7 @@ import { HomeWifiSection } from './home-wifi-section';
 import { LinkSection } from './link-section';
 import { PanelSection } from './panel-controls';
 import { PhoneSection } from './phone-section';
+import { PowerSection } from './power-section';
 import { SurveySection } from './survey-section';
 import { TestLoginSection } from './test-login-section';
 
@@ -18,6 +19,7 @@ export function DevPanel({ phone, onRelaunch }: DevPanelProps): ReactElement {
       <PhoneSection services={phone.services} onRelaunch={onRelaunch} />
       <LinkSection linkStore={phone.linkStore} networkMonitor={phone.services.networkMonitor} />
       <SurveySection services={phone.services} />
+      <PowerSection services={phone.services} />
       <HomeWifiSection store={phone.homeWifiStore} />
       <TestLoginSection accountStore={phone.stores.accountStore} />
       <HistorySection phone={phone} />

@@ -31,6 +31,16 @@ export function LinkSection({ linkStore, networkMonitor }: LinkSectionProps): Re
         />
       ))}
       <ToggleControl
+        label="Internet down"
+        value={conditions.isInternetDown}
+        onChange={(isInternetDown) => linkStore.setState({ isInternetDown })}
+      />
+      <ToggleControl
+        label="Router silent"
+        value={conditions.isRouterSilent}
+        onChange={(isRouterSilent) => linkStore.setState({ isRouterSilent })}
+      />
+      <ToggleControl
         label="Gateway known"
         value={conditions.hasGateway}
         onChange={(hasGateway) => linkStore.setState({ hasGateway })}

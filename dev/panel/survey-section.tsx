@@ -69,6 +69,11 @@ function ProbeControls({ client }: { client: FakeProbeClient }): ReactElement {
         value={state.lossPercent}
         onChange={(lossPercent) => client.setState({ lossPercent })}
       />
+      <ToggleControl
+        label="Nearest region down"
+        value={state.isNearestRegionDown}
+        onChange={(isNearestRegionDown) => client.setState({ isNearestRegionDown })}
+      />
     </PanelSection>
   );
 }

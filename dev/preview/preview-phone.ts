@@ -59,6 +59,10 @@ export async function createPreviewPhone(): Promise<PreviewPhone> {
     viewCapturer: deviceViewCapturer,
     probeClient: createFakeProbeClient(fakeServices.clock, emulatorProbeClient),
   };
+  linkStore.subscribe(({ isInternetDown }, previousConditions) => {
+    if (isInternetDown === previousConditions.isInternetDown) return;
+    services.probeClient.setState({ lossPercent: isInternetDown ? 100 : 0 });
+  });
   const stores: Stores = createStores(services);
   const selfTestStore = createSelfTestStore({
     services: { ...services, probeClient: emulatorProbeClient },

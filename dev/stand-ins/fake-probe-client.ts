@@ -17,6 +17,8 @@ export type FakeProbeState = {
   /** `emulator` sends each request that is not lost to the real `probe` function. */
   response: 'reply' | 'captivePortal' | 'serviceError' | 'emulator';
   nearestRegion: string;
+  /** Requests to `nearestRegion` time out, while the other regions work. */
+  isNearestRegionDown: boolean;
 };
 
 export type FakeProbeClient = ProbeClient & StoreApi<FakeProbeState>;
@@ -36,14 +38,16 @@ export function createFakeProbeClient(clock: Clock, emulatorClient?: ProbeClient
     lossPercent: 0,
     response: 'reply',
     nearestRegion: 'europe-west1',
+    isNearestRegionDown: false,
   }));
   const getRandom = createSeededRandom(1);
 
   return {
     ...store,
     sendRequest: async (region, signal) => {
-      const { delayMs, jitterMs, lossPercent, response, nearestRegion } = store.getState();
-      if (getRandom() * 100 < lossPercent) {
+      const { delayMs, jitterMs, lossPercent, response, nearestRegion, isNearestRegionDown } =
+        store.getState();
+      if (getRandom() * 100 < lossPercent || (isNearestRegionDown && region === nearestRegion)) {
         return new Promise((resolve) => runOnAbort(signal, () => resolve(null)));
       }
       if (response === 'emulator') {

@@ -1,3 +1,4 @@
+import { waitForDelay } from '@/lib/utils/timeouts';
 import type { Services } from '@/modules/app/services';
 import { getCurrentFix } from '@/modules/location/current-fix';
 import { runSpeedTest } from '@/modules/measurement/speed-test/run-speed-test';
@@ -23,6 +24,7 @@ const MIN_TCP_MBPS = 1;
 const UDP_TARGET_MBPS = 5;
 const MAX_UDP_ERROR_RATIO = 0.1;
 const FIX_ATTEMPT_COUNT = 5;
+const DIMMED_DURATION_MS = 1500;
 
 export type CheckContext = {
   services: Services;
@@ -174,6 +176,23 @@ async function checkLocation({ services, signal }: CheckContext): Promise<string
   throw new Error(`No fix in ${FIX_ATTEMPT_COUNT} attempts`);
 }
 
+async function checkBattery({ services: { battery } }: CheckContext): Promise<string> {
+  const { levelPercent, isPluggedIn } = await battery.readState();
+  assertCondition(
+    levelPercent !== null && levelPercent > 0 && levelPercent <= 100,
+    `The battery has levelPercent=${levelPercent}; expected 1 to 100`,
+  );
+  return `${levelPercent}%, ${isPluggedIn ? 'plugged in' : 'unplugged'}`;
+}
+
+/** Only a person can see the backlight, so the result says what to expect. */
+async function checkScreenDimmer({ services, signal }: CheckContext): Promise<string> {
+  services.screenDimmer.setDimmed(true);
+  await waitForDelay(services.clock, DIMMED_DURATION_MS, signal);
+  services.screenDimmer.setDimmed(false);
+  return 'Check by eye: the screen dimmed, and is now as bright as before';
+}
+
 /** They run in this order, one at a time. A new adapter adds its check here. */
 export const CHECKS: Check[] = [
   { name: 'Network', runCheck: checkNetwork },
@@ -186,5 +205,7 @@ export const CHECKS: Check[] = [
   { name: 'File append and move', runCheck: checkFileStore },
   { name: 'Clipboard', runCheck: checkClipboard },
   { name: 'Image encoding', runCheck: checkImageEncoding },
+  { name: 'Battery', runCheck: checkBattery },
+  { name: 'Screen dimming', runCheck: checkScreenDimmer },
   { name: 'Location fix', runCheck: checkLocation },
 ];

@@ -12,7 +12,9 @@ import { getRunLabels, RUN_SIDES } from './run-labels';
 import { SpeedRunsCard } from './speed-runs-card';
 
 type RunsCardProps = { comparison: Comparison; formatStart: (timestamp: number) => string };
-type SurveyRunsCardProps = RunsCardProps & { comparison: { kind: 'room' | 'floor' | 'route' } };
+type SurveyRunsCardProps = RunsCardProps & {
+  comparison: { kind: 'room' | 'floor' | 'monitor' | 'route' };
+};
 
 /** When each survey took place, with its time in each grade. */
 function SurveyRunsCard({ comparison, formatStart }: SurveyRunsCardProps): ReactElement {

@@ -6,7 +6,8 @@ import type { Comparison } from '@/modules/analysis/comparison/comparison';
 import type { MetricChange } from '@/modules/analysis/comparison/comparison-rule';
 import type { Formatters } from '@/modules/format/formatters';
 import { formatWindowLatency } from '@/modules/format/reply-latency';
-import type { RoomSurvey, RouteSurvey } from '@/modules/model/test-record';
+import { sumPeriods } from '@/modules/model/monitor-summary';
+import type { MonitorSurvey, RoomSurvey, RouteSurvey } from '@/modules/model/test-record';
 
 /** A text is null when the run did not measure the metric. */
 export type ComparisonRow = {
@@ -34,6 +35,16 @@ function formatRouteDetails(formatters: Formatters, { surveySummary }: RouteSurv
   return { 'Whole distance': formatters.formatDistance(surveySummary.distanceM).text };
 }
 
+function formatMonitorDetails(
+  formatters: Formatters,
+  { monitorSummary }: MonitorSurvey,
+): TextsByLabel {
+  return {
+    Drops: formatters.formatInteger(sumPeriods(monitorSummary.outages).count),
+    Monitored: formatters.formatDuration(monitorSummary.monitoredDurationMs),
+  };
+}
+
 function pairTexts(beforeTexts: TextsByLabel, afterTexts: TextsByLabel): ComparisonRow[] {
   return Object.entries(beforeTexts).map(([label, before]) => ({
     label,
@@ -52,6 +63,11 @@ function listDetailRows(
       return [];
     case 'room':
       return pairTexts(formatRoomDetails(formatters, before), formatRoomDetails(formatters, after));
+    case 'monitor':
+      return pairTexts(
+        formatMonitorDetails(formatters, before),
+        formatMonitorDetails(formatters, after),
+      );
     case 'route':
       return pairTexts(
         formatRouteDetails(formatters, before),

@@ -9,6 +9,7 @@ import {
   type ExportField,
   type ExportRecord,
   type ExportValue,
+  MONITOR_FIELDS,
   POINT_FIELDS,
   SPEED_FIELDS,
   SUMMARY_FIELDS,
@@ -50,6 +51,7 @@ function listFields(tests: readonly Test[]): ExportField[] {
     ...COMMON_FIELDS,
     ...(tests.some((test) => test.type !== 'speed') ? SURVEY_FIELDS : []),
     ...(tests.some((test) => test.type === 'floorPlan') ? POINT_FIELDS : []),
+    ...(tests.some((test) => test.type === 'monitor') ? MONITOR_FIELDS : []),
     ...(tests.some((test) => test.type === 'speed') ? SPEED_FIELDS : []),
     ...SUMMARY_FIELDS,
   ];

@@ -50,6 +50,7 @@ export const SURVEY_FIELDS = [
   'refused_speed_sample_count',
   'speed_failure_reason',
   'beside_router',
+  'cause',
 ] as const;
 
 export const POINT_FIELDS = [
@@ -63,6 +64,8 @@ export const POINT_FIELDS = [
   'access_point',
   'band_ghz',
 ] as const;
+
+export const MONITOR_FIELDS = ['monitored_s', 'online_percent'] as const;
 
 export const SPEED_FIELDS = [
   'jitter_ms',
@@ -111,6 +114,7 @@ export type ExportField = (
   | typeof COMMON_FIELDS
   | typeof SURVEY_FIELDS
   | typeof POINT_FIELDS
+  | typeof MONITOR_FIELDS
   | typeof SPEED_FIELDS
   | typeof SUMMARY_FIELDS
   | typeof DEAD_ZONE_FIELDS

@@ -4,6 +4,7 @@ import { listReportedSegments } from '@/modules/analysis/outages/outages';
 import { convertToGradedEvent } from '@/modules/grading/grade-window';
 import { completeSummary } from '@/modules/history/complete-summary';
 import { hasMissingEvents } from '@/modules/history/missing-events';
+import { listUnmergedPeriods } from '@/modules/history/unmerged-periods';
 import { locateEvents } from '@/modules/location/located-events';
 import { getCurrentPoints, isPointEvent } from '@/modules/model/current-points';
 import { filterEvents, type TestEvent } from '@/modules/model/test-event';
@@ -11,6 +12,7 @@ import { isRouteSurvey, type Test } from '@/modules/model/test-record';
 
 import { createPositionFields, type ExportRecord } from './export-fields';
 import { formatIsoTime } from './iso-time';
+import { createMonitorSummaryFields, createPeriodRecords } from './monitor-records';
 import { createPointRecord } from './point-records';
 import { createSpeedResultFields, createThroughputRecords } from './speed-records';
 import {
@@ -31,8 +33,9 @@ function createResultFields(test: Test, events: readonly TestEvent[]): ExportRec
   };
   switch (test.type) {
     case 'coverage':
-    case 'monitor':
       return fields;
+    case 'monitor':
+      return { ...fields, ...createMonitorSummaryFields(test.monitorSummary) };
     case 'drive':
       return { drive_mode: test.driveMode, ...fields };
     case 'room':
@@ -71,6 +74,7 @@ export function listExportRecords(test: Test, events: readonly TestEvent[]): Exp
   return [
     createSummaryRecord(completeSummary(test, events), events),
     ...degradedSegments.map(createDegradedSegmentRecord),
+    ...(test.type === 'monitor' ? createPeriodRecords(listUnmergedPeriods(test, events)) : []),
     ...filterEvents(events, 'throughput').flatMap(createThroughputRecords),
     ...getCurrentPoints(events).map(createPointRecord),
     ...locatedEvents.flatMap((event) =>

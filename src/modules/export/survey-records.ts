@@ -1,4 +1,4 @@
-import type { DegradedSegment } from '@/modules/analysis/outages/degraded-segments';
+import type { ReportedSegment } from '@/modules/analysis/outages/outages';
 import { getTimeShares } from '@/modules/analysis/outages/time-shares';
 import type { Located } from '@/modules/location/located-events';
 import type { PointEvent } from '@/modules/model/measurement-point';
@@ -74,7 +74,7 @@ export function createEventRecord(event: ExportedEvent | Located<ExportedEvent>)
   };
 }
 
-export function createDegradedSegmentRecord(segment: DegradedSegment): ExportRecord {
+export function createDegradedSegmentRecord(segment: ReportedSegment): ExportRecord {
   return {
     record_type: 'weak_spot',
     time: formatIsoTime(segment.startTimestamp),
@@ -82,6 +82,7 @@ export function createDegradedSegmentRecord(segment: DegradedSegment): ExportRec
     ...createPositionFields({ ...UNKNOWN_POSITION, ...segment.path[0] }),
     position_estimated: segment.isPositionEstimated,
     weak_spot_kind: segment.kind,
+    cause: segment.cause,
     duration_s: convertToSeconds(segment.durationMs),
     distance_m: roundMeasurement(segment.lengthM),
     worst_latency_ms: roundMeasurement(segment.worstLatencyMs),

@@ -45,7 +45,13 @@ export function getSurveyHeadline(test: SurveyTest, formatters: Formatters): Qua
       unit,
     );
 
-  switch (assessSurvey(test).finding) {
+  const { finding } = assessSurvey(test);
+  if (test.type === 'monitor' && (finding === 'outage' || finding === 'noProblem')) {
+    const outageCount = totals.outageCount ?? 0;
+    return createQuantity(formatInteger(outageCount), outageCount === 1 ? 'drop' : 'drops');
+  }
+
+  switch (finding) {
     case 'outage':
       return totals.outageCount === null
         ? formatLoss()

@@ -50,6 +50,7 @@ function getTitle(comparison: Comparison, names: SideNames | null): string {
   const { kind, outcome, after } = comparison;
   const subject = {
     speed: 'The connection',
+    monitor: 'The connection',
     route: 'The route',
     floor: 'This floor',
     room: getTestTitle(after),

@@ -14,6 +14,7 @@ import { formatTimeShares } from '@/modules/format/time-share-texts';
 import { isRouteSurvey, type SurveyTest } from '@/modules/model/test-record';
 
 import { GRADE_PRESENTATIONS } from '../grade-presentation';
+import { describeMonitorFinding } from './monitor-presentation';
 
 type ConclusionText = Pick<ConclusionPresentation, 'title' | 'evidence'>;
 
@@ -153,7 +154,9 @@ export function describeSurveyConclusion(
 ): ConclusionPresentation {
   const assessment = assessSurvey(test);
   const { finding, grade, problems, gap } = assessment;
-  const { title, evidence } = describeFinding(formatters, test, assessment);
+  const monitorText =
+    test.type === 'monitor' ? describeMonitorFinding(formatters, test, finding) : null;
+  const { title, evidence } = monitorText ?? describeFinding(formatters, test, assessment);
   const decidingProblem = problems.find((problem) => problem.grade === grade)?.problem ?? null;
   const secondarySentences = [decidingProblem, gap].flatMap((code) =>
     code === null || code === finding ? [] : SECONDARY_SENTENCES[code],

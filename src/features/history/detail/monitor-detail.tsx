@@ -18,6 +18,7 @@ import type { Sample } from '@/modules/model/survey-events';
 import type { MonitorSurvey } from '@/modules/model/test-record';
 
 import { SpeedSampleSection } from './drive-sections';
+import { MonitorConclusionBanner } from './monitor-conclusion-banner';
 import { PeriodSheet, type SelectedPeriod } from './period-sheet';
 import { SurveyLatencyCard } from './survey-cards';
 
@@ -71,6 +72,7 @@ export function MonitorDetail({ test, events }: LoadedTest<MonitorSurvey>): Reac
 
   return (
     <>
+      <MonitorConclusionBanner test={test} />
       {test.monitorSummary.wasBatteryLow && (
         <Notice
           icon={BatteryLow}

@@ -10,6 +10,7 @@ import { useShallow } from 'zustand/react/shallow';
 
 import { Notice } from '@/components/ui/notice';
 import { useAnnouncement } from '@/components/ui/use-announcement';
+import { hasReachedCellularLimit } from '@/modules/measurement/survey/monitor/monitor-run';
 import type { SurveyRun } from '@/modules/measurement/survey/survey-definitions';
 import type { PauseReason } from '@/modules/model/survey-events';
 
@@ -81,6 +82,7 @@ export function listNotices(run: SurveyRun): RunNotice[] {
     run.hasProbeServiceError && PROBE_SERVICE_NOTICE,
     run.type === 'drive' && run.streamStatus === 'serviceError' && VIDEO_SERVICE_NOTICE,
     run.type === 'drive' && run.isDataLimitReached && DATA_LIMIT_NOTICE,
+    run.type === 'monitor' && hasReachedCellularLimit(run) && DATA_LIMIT_NOTICE,
     run.isCaptivePortalLikely && CAPTIVE_PORTAL_NOTICE,
     run.type === 'room' && run.isWifiLost && WIFI_LOST_NOTICE,
   ].filter((notice) => notice !== false);

@@ -1,3 +1,4 @@
+import { useRoute } from '@react-navigation/native';
 import BatteryLow from 'lucide-react-native/icons/battery-low';
 import Database from 'lucide-react-native/icons/database';
 import Moon from 'lucide-react-native/icons/moon';
@@ -15,6 +16,7 @@ import { Section } from '@/components/ui/section';
 import { SegmentedControl } from '@/components/ui/segmented-control';
 import { Text } from '@/components/ui/text';
 import { useFormatters } from '@/hooks/app-context';
+import type { ScreenProps } from '@/hooks/use-app-navigation';
 import { useFinishedTests } from '@/hooks/use-finished-tests';
 import { useNetworkType } from '@/hooks/use-network-type';
 import { useSelectedServer } from '@/hooks/use-selected-server';
@@ -50,11 +52,12 @@ function ChargerRow({ isPluggedIn }: { isPluggedIn: boolean }): ReactElement {
   );
 }
 
-export function MonitorSetup({ siteId: initialSiteId }: { siteId?: string }): ReactElement {
+export function MonitorSetup(): ReactElement {
   const { formatBytes, formatDuration, formatNominalSpeed } = useFormatters();
   const { canStart, isStarting, startSurvey } = useSurveyStart('monitor');
   const { server } = useSelectedServer();
-  const siteSelection = useSiteSelection(initialSiteId);
+  const { params } = useRoute<ScreenProps<'SurveySetup'>['route']>();
+  const siteSelection = useSiteSelection(params.siteId);
   const networkType = useNetworkType();
   const batteryState = useBatteryState();
   const [cellularLimitBytes] = useSetting('cellularLimitBytes');

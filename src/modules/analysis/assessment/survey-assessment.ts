@@ -126,7 +126,9 @@ function findMeasurementGap(test: SurveyTest): MeasurementGap | null {
   const summary = test.surveySummary;
   const driveMode = getDriveMode(test);
   if (summary.wasDataLimitReached) return 'dataLimit';
-  if (driveMode === 'speed30' && !hasEnoughSpeedSamples(summary)) return 'speedUnmeasured';
+  const hasSpeedSamples =
+    driveMode === 'speed30' || (test.type === 'monitor' && Boolean(summary.speedSampleCount));
+  if (hasSpeedSamples && !hasEnoughSpeedSamples(summary)) return 'speedUnmeasured';
   if (test.type === 'room' && hasIncompleteSpeedSample(summary))
     return findProbeGap(summary) ?? 'speedUnmeasured';
   if (driveMode === 'stream' && summary.stallCount === null) return 'streamUnmeasured';

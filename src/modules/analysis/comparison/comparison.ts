@@ -2,6 +2,7 @@ import { getCurrentPoints } from '@/modules/model/current-points';
 import {
   type FloorPlanSurvey,
   isRouteSurvey,
+  type MonitorSurvey,
   type RoomSurvey,
   type RouteSurvey,
   type SpeedTest,
@@ -10,7 +11,12 @@ import {
 import { compareEstimates, type EstimateComparison } from './comparison-rule';
 import { compareFloors, type FloorComparison } from './floor-comparison';
 import { compareRoutes, type RouteOverlap } from './route-comparison';
-import { type ComparedRun, estimateRoom, estimateSpeedTest } from './run-estimates';
+import {
+  type ComparedRun,
+  estimateMonitor,
+  estimateRoom,
+  estimateSpeedTest,
+} from './run-estimates';
 
 export type ComparisonOutcome = EstimateComparison['outcome'] | 'noOverlap';
 
@@ -24,6 +30,7 @@ export type Comparison = Omit<EstimateComparison, 'outcome'> & { outcome: Compar
         siteNames?: { before: string; after: string };
       }
     | ({ kind: 'floor'; before: FloorPlanSurvey; after: FloorPlanSurvey } & FloorComparison)
+    | { kind: 'monitor'; before: MonitorSurvey; after: MonitorSurvey }
     | { kind: 'route'; before: RouteSurvey; after: RouteSurvey; overlap: RouteOverlap | null }
   );
 
@@ -54,6 +61,13 @@ export function compareRuns(first: ComparedRun, second: ComparedRun): Comparison
       after.floorPlanSummary.aspectRatio,
     );
     return { kind: 'floor', before, after, ...result };
+  }
+  if (before.type === 'monitor' && after.type === 'monitor') {
+    const result = compareEstimates(
+      estimateMonitor({ ...first, test: before }),
+      estimateMonitor({ ...second, test: after }),
+    );
+    return { kind: 'monitor', before, after, ...result };
   }
   if (isRouteSurvey(before) && isRouteSurvey(after)) {
     const result = compareRoutes({ ...first, test: before }, { ...second, test: after }) ?? {

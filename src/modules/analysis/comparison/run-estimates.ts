@@ -104,3 +104,10 @@ export function estimateSurveyTransfers({ test, events }: ComparedRun<SurveyTest
   };
   return { ...speeds, stallRatio: { ...stalls, ...lowerBound } };
 }
+
+export function estimateMonitor(run: ComparedRun<SurveyTest>): Estimates {
+  return {
+    ...estimateProbes(listProbes(run).filter((probe) => probe !== null)),
+    ...estimateSurveyTransfers(run),
+  };
+}

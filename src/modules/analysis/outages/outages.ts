@@ -9,6 +9,9 @@ import { findOutageCause } from './outage-cause';
 
 export type Outage = DegradedSegment & { cause: OutageCause };
 
+/** Only a survey that times the router reports a cause. */
+export type ReportedSegment = DegradedSegment & { cause?: OutageCause };
+
 /** Returns each period of a survey without any reply, or off the Wi-Fi that it tests, oldest first. */
 export function listOutages(
   survey: GradedSurvey,
@@ -34,7 +37,7 @@ export function listOutages(
 }
 
 /** The segments that screens and exports list. Without a route, only outages, with no geometry. */
-export function listReportedSegments(test: Test, events: readonly TestEvent[]): DegradedSegment[] {
+export function listReportedSegments(test: Test, events: readonly TestEvent[]): ReportedSegment[] {
   if (isRouteSurvey(test)) return findDegradedSegments(test, events);
   return listOutages(test, events).map((outage) => ({
     ...outage,

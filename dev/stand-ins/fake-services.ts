@@ -22,6 +22,7 @@ import { createFakeImageService, type FakeImageService } from './fake-image-serv
 import { createFakeLocationProvider, type FakeLocationProvider } from './fake-location-provider';
 import { createFakeLogger, type FakeLogger } from './fake-logger';
 import { createFakeNetworkMonitor, type FakeNetworkMonitor } from './fake-network-monitor';
+import { createFakePdfPrinter, type FakePdfPrinter } from './fake-pdf-printer';
 import {
   createFakeBattery,
   createFakeScreenDimmer,
@@ -40,6 +41,7 @@ export type FakeServices = Services & {
   logger: FakeLogger;
   fileStore: FakeFileStore;
   fileSharer: FakeFileSharer;
+  pdfPrinter: FakePdfPrinter;
   imageService: FakeImageService;
   networkMonitor: FakeNetworkMonitor;
   sockets: FakeSockets;
@@ -61,12 +63,14 @@ export function createFakeServices(): FakeServices {
   const networkMonitor = createFakeNetworkMonitor();
   return {
     appVersion: '1.0.0',
+    deviceModel: 'Google Pixel 9',
     locale: DEFAULT_LOCALE,
     clock: systemClock,
     logger: createFakeLogger(),
     createId: () => crypto.randomUUID(),
     fileStore: createFakeFileStore(),
     fileSharer: createFakeFileSharer(),
+    pdfPrinter: createFakePdfPrinter(),
     imageService: createFakeImageService(),
     viewCapturer: fakeViewCapturer,
     networkMonitor,

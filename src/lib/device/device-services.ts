@@ -1,5 +1,6 @@
 import Constants from 'expo-constants';
 import { randomUUID } from 'expo-crypto';
+import { manufacturer, modelName } from 'expo-device';
 import { speak } from 'expo-speech';
 import * as SplashScreen from 'expo-splash-screen';
 
@@ -21,6 +22,7 @@ import { deviceImageService } from './image-service';
 import { deviceLocationProvider } from './location-provider';
 import { deviceLogger } from './logger';
 import { createDeviceNetworkMonitor } from './network-monitor';
+import { createDevicePdfPrinter } from './pdf-printer';
 import { createDeviceScreenDimmer } from './screen-dimmer';
 import { createDeviceSockets } from './sockets';
 import { deviceViewCapturer } from './view-capturer';
@@ -37,12 +39,14 @@ export function createDeviceServices(): DeviceServices {
 
   return {
     appVersion: Constants.expoConfig?.version ?? 'unknown',
+    deviceModel: [manufacturer, modelName].filter(Boolean).join(' ') || null,
     locale: getDeviceLocale(),
     clock: systemClock,
     logger: deviceLogger,
     createId: randomUUID,
     fileStore: deviceFileStore,
     fileSharer: createDeviceFileSharer(),
+    pdfPrinter: createDevicePdfPrinter(),
     imageService: deviceImageService,
     viewCapturer: deviceViewCapturer,
     networkMonitor: createDeviceNetworkMonitor(),

@@ -19,6 +19,7 @@ import type { FileSharer } from '@/modules/device/file-sharer';
 import type { ImageService } from '@/modules/device/image-service';
 import type { LocationProvider } from '@/modules/device/location-provider';
 import type { Logger } from '@/modules/device/logger';
+import type { PdfPrinter } from '@/modules/device/pdf-printer';
 import type { Battery, ScreenDimmer } from '@/modules/device/power';
 import type { VideoPlayer } from '@/modules/device/video-player';
 import type { ProbeClient } from '@/modules/network/probe/probe';
@@ -30,12 +31,15 @@ import type { SyncBackend } from '@/modules/sync/sync-backend';
 /** Everything that the app needs from outside JavaScript. An entry point provides it. */
 export type Services = {
   appVersion: string;
+  /** Such as "Apple iPhone 15". Null when the phone does not say. */
+  deviceModel: string | null;
   locale: Locale;
   clock: Clock;
   logger: Logger;
   createId: () => string;
   fileStore: FileStore;
   fileSharer: FileSharer;
+  pdfPrinter: PdfPrinter;
   imageService: ImageService;
   viewCapturer: ViewCapturer;
   networkMonitor: NetworkMonitor;

@@ -30,9 +30,9 @@ export function DeadZonesScreen({ navigation }: ScreenProps<'DeadZones'>): React
   const { trips, unreadableCount, retryLoad } = tripLoad;
   const zones = useFilteredZones(trips, filter);
 
-  function renderContent(): ReactElement {
+  function renderContent(): ReactElement | null {
     if (trips === null || zones === null) return <TripLoadProgress tripLoad={tripLoad} />;
-    if (trips.length === 0) return <StateView {...prompt} />;
+    if (trips.length === 0) return unreadableCount === 0 ? <StateView {...prompt} /> : null;
     return (
       <>
         <TripFilterBar trips={trips} filter={filter} onChange={setFilter} />

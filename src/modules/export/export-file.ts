@@ -17,10 +17,11 @@ export const ROUTE_FORMATS = {
 export type ExportFormat = CsvDialect | keyof typeof ROUTE_FORMATS;
 
 export const CSV_DIALECTS: readonly CsvDialect[] = ['comma', 'semicolon'];
+export const EXPORT_FORMATS: readonly ExportFormat[] = [...CSV_DIALECTS, 'geojson', 'kml'];
 
 export function listExportFormats(test: Test): readonly ExportFormat[] {
   const hasRoute = isRouteSurvey(test) && test.surveySummary.distanceM !== null;
-  return hasRoute ? [...CSV_DIALECTS, 'geojson', 'kml'] : CSV_DIALECTS;
+  return hasRoute ? EXPORT_FORMATS : CSV_DIALECTS;
 }
 
 function createCsvFile(

@@ -1,5 +1,4 @@
 import pLimit from 'p-limit';
-import { z } from 'zod';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { Clock } from '@/lib/utils/clock';
@@ -19,8 +18,6 @@ import { type Trip, type TripRecord, tripRecordSchema } from './trip-record';
 
 /** After this much work, a load reports its progress and lets the screen render. */
 const TIME_SLICE_MS = 50;
-
-const tripFileSchema = z.compile(tripRecordSchema);
 
 /** By test ID. Null when the test's event file could not be read. */
 type TripRecords = ReadonlyMap<string, TripRecord | null>;
@@ -78,7 +75,7 @@ export function createTripStore(dependencies: TripDependencies): TripStore {
 
   async function readCachedRecord(testId: string): Promise<TripRecord | null> {
     const text = await fileStore.readText(getTripFilePath(testId)).catch(() => null);
-    return parseJson(text ?? '', tripFileSchema);
+    return parseJson(text ?? '', tripRecordSchema);
   }
 
   async function rebuildRecord(test: RouteSurvey): Promise<TripRecord | null> {

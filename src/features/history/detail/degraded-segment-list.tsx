@@ -24,6 +24,8 @@ type DegradedSegmentListProps = {
   segments: readonly DegradedSegment[];
   /** What the heading calls one segment. */
   itemName: 'weak spot' | 'outage';
+  /** Returns a line to add to a segment's row. */
+  getNote?: (segment: DegradedSegment) => string | null;
   /** Called only for a segment that has a position. */
   onSelect?: (segment: DegradedSegment) => void;
 };
@@ -51,6 +53,7 @@ function GradeTile({ grade }: { grade: Grade }): ReactElement {
 export function DegradedSegmentList({
   segments,
   itemName,
+  getNote,
   onSelect,
 }: DegradedSegmentListProps): ReactElement {
   const formatters = useFormatters();
@@ -94,7 +97,7 @@ export function DegradedSegmentList({
             leading={<GradeTile grade={segment.kind === 'outage' ? 'none' : 'poor'} />}
             title={getSegmentName(segment)}
             value={segment.lengthM ? formatters.formatDistance(segment.lengthM).text : undefined}
-            subtitle={describeSegment(formatters, segment)}
+            subtitle={[describeSegment(formatters, segment), getNote?.(segment)].filter(Boolean).join('\n')}
             onPress={onSelect && segment.path.length > 0 ? () => onSelect(segment) : undefined}
           />
         )}

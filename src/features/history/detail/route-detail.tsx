@@ -9,7 +9,7 @@ import { findProbeGap } from '@/modules/analysis/assessment/survey-assessment';
 import type { Coordinates } from '@/modules/model/position';
 import { getDriveMode, type RouteSurvey } from '@/modules/model/test-record';
 
-import { DegradedSegmentList } from './degraded-segment-list';
+import { RouteSegmentList } from './route-segment-list';
 import { SpeedSampleSection, StallSection } from './drive-sections';
 import { SurveyLatencyCard, SurveySummaryCard } from './survey-cards';
 import { EmbeddedMap, useTestMap } from './test-map';
@@ -36,9 +36,8 @@ function RouteOverview({ test, events, onShowOnMap }: RouteSectionProps): ReactE
       <SurveySummaryCard test={test} />
       <SurveyLatencyCard test={test} events={events} selection={selection} />
       {(hasEnoughProbes || degradedSegments.length > 0) && (
-        <DegradedSegmentList
+        <RouteSegmentList testId={test.id}
           segments={degradedSegments}
-          itemName="weak spot"
           onSelect={({ path }) => onShowOnMap(path)}
         />
       )}

@@ -1,0 +1,75 @@
+import { type Page, test } from '@playwright/test';
+
+import { COMMUTE_IDS } from '@dev/sample-data/commute-scenarios';
+import { captureState } from '@tests/support/capture-state';
+import { getTestRows, openSampleHistory } from '@tests/support/history-page';
+import { pressButton, pressControl } from '@tests/support/phone-page';
+
+async function openDeadZones(page: Page) {
+  await pressControl(page.getByRole('radio', { name: 'Insights' }));
+  await pressButton(page, /^Dead zones/);
+}
+
+test('dead zones in Insights and a trip', async ({ page }) => {
+  await openSampleHistory(page, COMMUTE_IDS);
+  await pressControl(page.getByRole('radio', { name: 'Insights' }));
+  await page.getByText('recurring').scrollIntoViewIfNeeded();
+  await captureState(page, 'dead-zones-insight');
+  await pressControl(page.getByRole('radio', { name: 'Tests' }));
+  await pressControl(getTestRows(page, 'Commute').first());
+  await page.getByText(/recurs on/).last().scrollIntoViewIfNeeded();
+  await captureState(page, 'dead-zones-in-trip');
+});
+
+test('dead zones', async ({ page }) => {
+  await openSampleHistory(page, COMMUTE_IDS);
+  await openDeadZones(page);
+  await captureState(page, 'dead-zones');
+  await pressButton(page, /9 of 10 trips/);
+  await captureState(page, 'dead-zones-sheet');
+  await pressButton(page, 'Show on the map');
+  await pressControl(page.getByRole('radio', { name: '3D' }));
+  await captureState(page, 'dead-zones-map');
+});
+
+test('dead zones filters and export', async ({ page }) => {
+  await openSampleHistory(page, COMMUTE_IDS);
+  await openDeadZones(page);
+  await pressButton(page, 'Export dead zones');
+  await captureState(page, 'dead-zones-export');
+  await pressButton(page, 'Close');
+  await pressButton(page, 'All time');
+  await captureState(page, 'dead-zones-period');
+  await pressButton(page, 'Last 7 days');
+  await captureState(page, 'dead-zones-no-match');
+});
+
+test('dead zones of one trip', async ({ page }) => {
+  await openSampleHistory(page, ['commute-3']);
+  await openDeadZones(page);
+  await captureState(page, 'dead-zones-one-trip');
+  await page.evaluate(() => window.previewPhone.stores.historyStore.getState().deleteTest('commute-3'));
+  await captureState(page, 'dead-zones-first-use');
+});
+
+test('dead zones while loading', async ({ page }) => {
+  await openSampleHistory(page, COMMUTE_IDS);
+  await page.evaluate(() => {
+    const { fileStore } = window.previewPhone.services;
+    const { readText } = fileStore;
+    fileStore.readText = (path) => (path.includes('commute-5') ? new Promise(() => {}) : readText(path));
+  });
+  await openDeadZones(page);
+  await captureState(page, 'dead-zones-loading');
+});
+
+test('dead zones with an unreadable trip', async ({ page }) => {
+  await openSampleHistory(page);
+  await page.evaluate(() => {
+    const { fileStore } = window.previewPhone.services;
+    const { readText } = fileStore;
+    fileStore.readText = (path) => (path.includes('commute-5') ? Promise.reject(new Error('EIO')) : readText(path));
+  });
+  await openDeadZones(page);
+  await captureState(page, 'dead-zones-unreadable');
+});

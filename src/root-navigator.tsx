@@ -20,6 +20,9 @@ import { ComparisonImageScreen } from '@/features/compare/comparison-image-scree
 import { ComparisonMapScreen } from '@/features/compare/comparison-map-screen';
 import { ComparisonPickerScreen } from '@/features/compare/comparison-picker-screen';
 import { ComparisonScreen } from '@/features/compare/comparison-screen';
+import { DeadZoneMapScreen } from '@/features/dead-zones/dead-zone-map-screen';
+import { DeadZonesScreen } from '@/features/dead-zones/dead-zones-screen';
+import { RoadSection } from '@/features/dead-zones/road-section';
 import { FullScreenMapScreen } from '@/features/history/full-screen-map-screen';
 import { HistoryScreen } from '@/features/history/history-screen';
 import { TestDetailScreen } from '@/features/history/test-detail-screen';
@@ -54,6 +57,7 @@ function InsightSections(): ReactElement {
   return (
     <>
       <SitesSection />
+      <RoadSection />
     </>
   );
 }
@@ -128,6 +132,8 @@ export function RootNavigator(): ReactElement {
         <Stack.Screen name="ComparisonImage" component={ComparisonImageScreen} />
         <Stack.Screen name="Site" component={SiteScreen} />
         <Stack.Screen name="ResultImage" component={ResultImageScreen} />
+        <Stack.Screen name="DeadZones" component={DeadZonesScreen} />
+        <Stack.Screen name="DeadZoneMap" component={DeadZoneMapScreen} />
         <Stack.Screen name="About" component={AboutScreen} />
         <Stack.Screen name="SignIn" component={SignInScreen} />
         <Stack.Screen name="CreateAccount" component={CreateAccountScreen} />

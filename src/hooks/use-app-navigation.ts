@@ -6,6 +6,7 @@ import type {
 
 import type { Coordinates } from '@/modules/model/position';
 import type { SurveyType } from '@/modules/model/test-record';
+import type { TripFilter } from '@/modules/trips/trip-filter';
 
 export type HistoryView = 'tests' | 'insights';
 
@@ -43,6 +44,8 @@ export type StackRoutes = {
   Site: { groupKey: string };
   /** Previews and shares a test's result as an image. */
   ResultImage: { testId: string };
+  DeadZones: undefined;
+  DeadZoneMap: { filter: TripFilter; focusPositions?: Coordinates[] };
   About: undefined;
   SignIn: undefined;
   CreateAccount: undefined;

@@ -17,7 +17,10 @@ test('dead zones in Insights and a trip', async ({ page }) => {
   await captureState(page, 'dead-zones-insight');
   await pressControl(page.getByRole('radio', { name: 'Tests' }));
   await pressControl(getTestRows(page, 'Commute').first());
-  await page.getByText(/recurs on/).last().scrollIntoViewIfNeeded();
+  await page
+    .getByText(/recurs on/)
+    .last()
+    .scrollIntoViewIfNeeded();
   await captureState(page, 'dead-zones-in-trip');
 });
 
@@ -48,7 +51,9 @@ test('dead zones of one trip', async ({ page }) => {
   await openSampleHistory(page, ['commute-3']);
   await openDeadZones(page);
   await captureState(page, 'dead-zones-one-trip');
-  await page.evaluate(() => window.previewPhone.stores.historyStore.getState().deleteTest('commute-3'));
+  await page.evaluate(() =>
+    window.previewPhone.stores.historyStore.getState().deleteTest('commute-3'),
+  );
   await captureState(page, 'dead-zones-first-use');
 });
 
@@ -57,7 +62,8 @@ test('dead zones while loading', async ({ page }) => {
   await page.evaluate(() => {
     const { fileStore } = window.previewPhone.services;
     const { readText } = fileStore;
-    fileStore.readText = (path) => (path.includes('commute-5') ? new Promise(() => {}) : readText(path));
+    fileStore.readText = (path) =>
+      path.includes('commute-5') ? new Promise(() => {}) : readText(path);
   });
   await openDeadZones(page);
   await captureState(page, 'dead-zones-loading');
@@ -68,7 +74,8 @@ test('dead zones with an unreadable trip', async ({ page }) => {
   await page.evaluate(() => {
     const { fileStore } = window.previewPhone.services;
     const { readText } = fileStore;
-    fileStore.readText = (path) => (path.includes('commute-5') ? Promise.reject(new Error('EIO')) : readText(path));
+    fileStore.readText = (path) =>
+      path.includes('commute-5') ? Promise.reject(new Error('EIO')) : readText(path);
   });
   await openDeadZones(page);
   await captureState(page, 'dead-zones-unreadable');

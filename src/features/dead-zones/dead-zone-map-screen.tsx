@@ -30,7 +30,12 @@ export function DeadZoneMapScreen({ route, navigation }: ScreenProps<'DeadZoneMa
       {zones === null ? (
         <TripLoadProgress tripLoad={tripLoad} />
       ) : (
-        <ZoneMap {...zones} layout="fullScreen" insets={MAP_INSETS} focusPositions={focusPositions} />
+        <ZoneMap
+          {...zones}
+          layout="fullScreen"
+          insets={MAP_INSETS}
+          focusPositions={focusPositions}
+        />
       )}
     </Screen>
   );

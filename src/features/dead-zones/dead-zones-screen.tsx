@@ -55,7 +55,9 @@ export function DeadZonesScreen({ navigation }: ScreenProps<'DeadZones'>): React
   );
 
   return (
-    <Screen header={<StackHeader title="Dead zones" onBack={navigation.goBack} trailing={exportButton} />}>
+    <Screen
+      header={<StackHeader title="Dead zones" onBack={navigation.goBack} trailing={exportButton} />}
+    >
       {unreadableCount > 0 && (
         <Notice
           icon={TriangleAlert}
@@ -67,7 +69,11 @@ export function DeadZonesScreen({ navigation }: ScreenProps<'DeadZones'>): React
       )}
       {renderContent()}
       {isExportOpen && zones !== null && (
-        <ZoneExportSheet analysis={zones.analysis} filter={filter} onClose={() => setIsExportOpen(false)} />
+        <ZoneExportSheet
+          analysis={zones.analysis}
+          filter={filter}
+          onClose={() => setIsExportOpen(false)}
+        />
       )}
     </Screen>
   );

@@ -15,7 +15,11 @@ export function PassRow({ pass, onPress }: { pass: ZonePass; onPress: () => void
   return (
     <ListRow
       leading={<IconTile icon={GRADE_PRESENTATIONS[grade].icon} tone={grade} />}
-      title={hasOutage(pass) ? `No connection for ${formatDuration(sumOutageDurationsMs(pass.outages))}` : 'Stayed connected'}
+      title={
+        hasOutage(pass)
+          ? `No connection for ${formatDuration(sumOutageDurationsMs(pass.outages))}`
+          : 'Stayed connected'
+      }
       subtitle={`${formatDateTime(pass.timestamp)} · ${getTestCarrier(pass.test) ?? getTestTitle(pass.test)}`}
       onPress={onPress}
     />

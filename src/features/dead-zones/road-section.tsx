@@ -19,8 +19,12 @@ import { useFirstTripPrompt } from './use-first-trip-prompt';
 function ZoneCount({ zoneCount }: { zoneCount: number }): ReactElement {
   return (
     <View style={styles.zoneCount}>
-      <Text variant="heading" color="poor">{useFormatters().formatInteger(zoneCount)}</Text>
-      <Text variant="caption" color="secondary">recurring</Text>
+      <Text variant="heading" color="poor">
+        {useFormatters().formatInteger(zoneCount)}
+      </Text>
+      <Text variant="caption" color="secondary">
+        recurring
+      </Text>
     </View>
   );
 }

@@ -3,7 +3,10 @@ import Check from 'lucide-react-native/icons/check';
 import { type ReactElement, useState } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
-import { getCarrierLabel, getPeriodLabel } from '@/components/domain/dead-zones/dead-zone-presentation';
+import {
+  getCarrierLabel,
+  getPeriodLabel,
+} from '@/components/domain/dead-zones/dead-zone-presentation';
 import { ListCard } from '@/components/ui/card';
 import { ListRow } from '@/components/ui/list-row';
 import { Chip } from '@/components/ui/pill';
@@ -33,8 +36,17 @@ export function TripFilterBar({ trips, filter, onChange }: TripFilterBarProps): 
 
   return (
     <>
-      <ScrollView horizontal showsHorizontalScrollIndicator={false} style={styles.bar} contentContainerStyle={styles.chips}>
-        <Chip icon={Calendar} label={getPeriodLabel(filter.periodDays)} onPress={() => setIsPeriodSheetOpen(true)} />
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        style={styles.bar}
+        contentContainerStyle={styles.chips}
+      >
+        <Chip
+          icon={Calendar}
+          label={getPeriodLabel(filter.periodDays)}
+          onPress={() => setIsPeriodSheetOpen(true)}
+        />
         {hasCarrierChoice &&
           [undefined, ...carriers].map((carrier) => (
             <Chip
@@ -52,7 +64,11 @@ export function TripFilterBar({ trips, filter, onChange }: TripFilterBarProps): 
               <ListRow
                 key={String(periodDays)}
                 title={getPeriodLabel(periodDays)}
-                trailing={periodDays === filter.periodDays && <Check aria-label="Selected" size={20} color={tones.accent.text} />}
+                trailing={
+                  periodDays === filter.periodDays && (
+                    <Check aria-label="Selected" size={20} color={tones.accent.text} />
+                  )
+                }
                 onPress={() => selectPeriod(periodDays)}
               />
             ))}

@@ -9,7 +9,10 @@ import { useFormatters } from '@/hooks/app-context';
 import type { TripLoad } from '@/hooks/use-trips';
 import type { Formatters } from '@/modules/format/formatters';
 
-export function describeProgress({ formatInteger }: Formatters, { loadedCount, totalCount }: TripLoad): string {
+export function describeProgress(
+  { formatInteger }: Formatters,
+  { loadedCount, totalCount }: TripLoad,
+): string {
   return `Reading trip ${formatInteger(loadedCount + 1)} of ${formatInteger(totalCount)}`;
 }
 
@@ -20,7 +23,9 @@ export function TripLoadProgress({ tripLoad }: { tripLoad: TripLoad }): ReactEle
   return (
     <View accessible role="progressbar" aria-label={label} style={styles.container}>
       <IconTile icon={Route} />
-      <Text variant="heading" isCentered>{label}</Text>
+      <Text variant="heading" isCentered>
+        {label}
+      </Text>
       <View style={[styles.track, { backgroundColor: colors.border }]}>
         <View style={[styles.fill, { backgroundColor: tones.accent.fill, width }]} />
       </View>
@@ -32,7 +37,13 @@ export function TripLoadProgress({ tripLoad }: { tripLoad: TripLoad }): ReactEle
 }
 
 const styles = StyleSheet.create({
-  container: { alignItems: 'center', flexGrow: 1, gap: spacing.large, justifyContent: 'center', padding: spacing.large },
+  container: {
+    alignItems: 'center',
+    flexGrow: 1,
+    gap: spacing.large,
+    justifyContent: 'center',
+    padding: spacing.large,
+  },
   track: { alignSelf: 'stretch', borderRadius: radii.full, height: 6, overflow: 'hidden' },
   fill: { flex: 1 },
 });

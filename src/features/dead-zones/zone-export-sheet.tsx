@@ -1,6 +1,10 @@
 import type { ReactElement } from 'react';
 
-import { describeDeadZones, getCarrierLabel, getPeriodLabel } from '@/components/domain/dead-zones/dead-zone-presentation';
+import {
+  describeDeadZones,
+  getCarrierLabel,
+  getPeriodLabel,
+} from '@/components/domain/dead-zones/dead-zone-presentation';
 import { ExportFormatRow } from '@/components/domain/export-format-row';
 import { ListCard } from '@/components/ui/card';
 import { Sheet } from '@/components/ui/sheet';
@@ -30,7 +34,13 @@ export function ZoneExportSheet({ analysis, filter, onClose }: ZoneExportSheetPr
           <ExportFormatRow
             key={format}
             format={format}
-            createFile={() => exportDeadZones({ analysis, description, nowMs: clock.getWallTimeMs() }, format, formatters)}
+            createFile={() =>
+              exportDeadZones(
+                { analysis, description, nowMs: clock.getWallTimeMs() },
+                format,
+                formatters,
+              )
+            }
           />
         ))}
       </ListCard>

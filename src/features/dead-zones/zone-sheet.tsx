@@ -3,7 +3,11 @@ import ExternalLink from 'lucide-react-native/icons/external-link';
 import MapIcon from 'lucide-react-native/icons/map';
 import type { ReactElement } from 'react';
 
-import { describeZoneExtent, describeZoneFrequency, describeZoneStatus } from '@/components/domain/dead-zones/dead-zone-presentation';
+import {
+  describeZoneExtent,
+  describeZoneFrequency,
+  describeZoneStatus,
+} from '@/components/domain/dead-zones/dead-zone-presentation';
 import { ListCard } from '@/components/ui/card';
 import { ConclusionBanner } from '@/components/ui/conclusion-banner';
 import { IconTile } from '@/components/ui/icon-tile';
@@ -20,9 +24,19 @@ import type { DeadZone } from '@/modules/dead-zones/dead-zones';
 
 import { PassRow } from './pass-row';
 
-type ZoneSheetProps = { zone: DeadZone; zoneNumber: number; onShowOnMap: () => void; onClose: () => void };
+type ZoneSheetProps = {
+  zone: DeadZone;
+  zoneNumber: number;
+  onShowOnMap: () => void;
+  onClose: () => void;
+};
 
-export function ZoneSheet({ zone, zoneNumber, onShowOnMap, onClose }: ZoneSheetProps): ReactElement {
+export function ZoneSheet({
+  zone,
+  zoneNumber,
+  onShowOnMap,
+  onClose,
+}: ZoneSheetProps): ReactElement {
   const { linkOpener, logger } = useServices();
   const navigation = useAppNavigation();
   const formatters = useFormatters();
@@ -45,15 +59,28 @@ export function ZoneSheet({ zone, zoneNumber, onShowOnMap, onClose }: ZoneSheetP
       </Text>
       <ConclusionBanner {...describeZoneStatus(formatters, zone)} />
       <ListCard>
-        <ListRow leading={<IconTile icon={MapIcon} />} title="Show on the map" onPress={onShowOnMap} />
+        <ListRow
+          leading={<IconTile icon={MapIcon} />}
+          title="Show on the map"
+          onPress={onShowOnMap}
+        />
         <ListRow
           leading={<IconTile icon={Copy} />}
           title="Copy coordinates"
-          subtitle={zone.isPositionEstimated ? `${coordinatesText} · estimated without GPS` : coordinatesText}
+          subtitle={
+            zone.isPositionEstimated
+              ? `${coordinatesText} · estimated without GPS`
+              : coordinatesText
+          }
           trailing={null}
           onPress={() => void copyText(coordinatesText, 'Coordinates copied')}
         />
-        <ListRow leading={<IconTile icon={ExternalLink} />} title="Open in a maps app" trailing={null} onPress={openMapsApp} />
+        <ListRow
+          leading={<IconTile icon={ExternalLink} />}
+          title="Open in a maps app"
+          trailing={null}
+          onPress={openMapsApp}
+        />
       </ListCard>
       <Section title={`${formatters.formatInteger(zone.passes.length)} passes`}>
         <PagedListCard

@@ -97,7 +97,11 @@ export function findDeadZones(trips: readonly Trip[]): DeadZoneAnalysis {
 }
 
 /** Returns the worst zone that holds the outage which began at `startElapsedMs` of a test. */
-export function findZoneOfOutage(zones: readonly DeadZone[], testId: string, startElapsedMs: number): DeadZone | null {
+export function findZoneOfOutage(
+  zones: readonly DeadZone[],
+  testId: string,
+  startElapsedMs: number,
+): DeadZone | null {
   const includesOutage = ({ test, outages }: ZonePass): boolean =>
     test.id === testId && outages.some((outage) => outage.startElapsedMs === startElapsedMs);
   return zones.find(({ passes }) => passes.some(includesOutage)) ?? null;

@@ -4,7 +4,6 @@ import { calculateDistanceM } from '@/modules/location/distance';
 import {
   calculatePathLengthM,
   createSearchBox,
-  projectOntoEdge,
   projectOntoPath,
   type SearchBox,
 } from '@/modules/location/path-geometry';
@@ -66,10 +65,10 @@ function listVisitTimestamps({ cluster, points }: Approach, toleranceM: number):
   const timestamps: number[] = [];
   let isVisiting = false;
   points.forEach((to, index) => {
-    const from = points[index - 1] ?? to;
-    const nearest = projectOntoEdge(cluster.middle, from, to);
-    if (!isVisiting && calculateDistanceM(cluster.middle, nearest) <= toleranceM) {
-      const fraction = calculateDistanceM(from, nearest) / (calculateDistanceM(from, to) || 1);
+    const from = points[index - 1];
+    if (from === undefined) return;
+    const { distanceM, fraction } = projectOntoPath(cluster.middle, [from, to]);
+    if (!isVisiting && distanceM <= toleranceM) {
       timestamps.push(Math.round(from.timestamp + (to.timestamp - from.timestamp) * fraction));
       isVisiting = true;
     }

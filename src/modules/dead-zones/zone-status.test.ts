@@ -12,7 +12,11 @@ describe('assessZoneStatus', () => {
     ['active', 'the last trip failed', [FAILED, CLEAR, FAILED]],
     ['uncertain', 'two trips were clear since', [FAILED, FAILED, CLEAR, CLEAR]],
     ['cleared', 'three trips were clear since', [FAILED, FAILED, CLEAR, CLEAR, CLEAR]],
-    ['uncertain', 'it always failed rarely', [FAILED, CLEAR, CLEAR, CLEAR, FAILED, CLEAR, CLEAR, CLEAR]],
+    [
+      'uncertain',
+      'it always failed rarely',
+      [FAILED, CLEAR, CLEAR, CLEAR, FAILED, CLEAR, CLEAR, CLEAR],
+    ],
     ['active', 'only another carrier was clear', [FAILED, FAILED, ...Array(3).fill(OTHER_CARRIER)]],
   ])('returns %s when %s', (expectedCode, _, trips) => {
     const [zone] = findDeadZones(trips.map(buildTrip)).zones;

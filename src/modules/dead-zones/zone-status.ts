@@ -25,6 +25,7 @@ export function assessZoneStatus({ passes }: DeadZone): ZoneStatus {
 
   const clearRatio = 1 - failedTests.size / (tests.length - clearTripCount);
   const hasCleared =
-    clearTripCount >= MIN_CLEAR_TRIP_COUNT && clearRatio ** clearTripCount <= MAX_CHANCE_PROBABILITY;
+    clearTripCount >= MIN_CLEAR_TRIP_COUNT &&
+    clearRatio ** clearTripCount <= MAX_CHANCE_PROBABILITY;
   return { code: hasCleared ? 'cleared' : 'uncertain', clearTripCount };
 }

@@ -77,27 +77,39 @@ export function findPathMiddle(path: readonly Coordinates[]): Coordinates | null
   return middle;
 }
 
-export function projectOntoEdge(
-  position: Coordinates,
-  from: Coordinates,
-  to: Coordinates,
-): Coordinates {
-  const edge = getOffset(from, to);
-  const offset = getOffset(from, position);
-  const fraction = (offset.x * edge.x + offset.y * edge.y) / (edge.x ** 2 + edge.y ** 2 || 1);
-  return interpolateCoordinates(from, to, Math.min(Math.max(fraction, 0), 1));
-}
+/** `fraction` is how far along its edge `coordinates` lies. */
+type Projection = { coordinates: Coordinates; distanceM: number; fraction: number };
 
-/** Returns the point of `path` nearest to `position`. An empty `path` is infinitely far. */
-export function projectOntoPath(
-  position: Coordinates,
-  path: readonly Coordinates[],
-): { coordinates: Coordinates; distanceM: number } {
-  let nearest = { coordinates: position, distanceM: Infinity };
-  path.forEach((to, index) => {
-    const coordinates = projectOntoEdge(position, path[index - 1] ?? to, to);
-    const distanceM = calculateDistanceM(position, coordinates);
-    if (distanceM < nearest.distanceM) nearest = { coordinates, distanceM };
-  });
+/**
+ * Returns the point of `path` nearest to `position`. An empty `path` is infinitely far. It runs for
+ * every trip in every dead zone, so the loop works on a local plane and allocates nothing.
+ */
+export function projectOntoPath(position: Coordinates, path: readonly Coordinates[]): Projection {
+  const { lat, lon } = position;
+  const lonScale = getMetresPerDegreeLon(lat);
+  const nearest = { coordinates: { lat, lon }, distanceM: Infinity, fraction: 0 };
+  let fromX: number | undefined;
+  let fromY: number | undefined;
+  for (const to of path) {
+    const toX = wrapLongitude(to.lon - lon) * lonScale;
+    const toY = (to.lat - lat) * METRES_PER_DEGREE_LAT;
+    fromX ??= toX;
+    fromY ??= toY;
+    const edgeX = toX - fromX;
+    const edgeY = toY - fromY;
+    const lineFraction = -(fromX * edgeX + fromY * edgeY) / (edgeX * edgeX + edgeY * edgeY || 1);
+    const fraction = Math.min(Math.max(lineFraction, 0), 1);
+    const x = fromX + edgeX * fraction;
+    const y = fromY + edgeY * fraction;
+    const distanceM = Math.sqrt(x * x + y * y);
+    if (distanceM < nearest.distanceM) {
+      nearest.coordinates.lat = lat + y / METRES_PER_DEGREE_LAT;
+      nearest.coordinates.lon = lon + x / lonScale;
+      nearest.distanceM = distanceM;
+      nearest.fraction = fraction;
+    }
+    fromX = toX;
+    fromY = toY;
+  }
   return nearest;
 }

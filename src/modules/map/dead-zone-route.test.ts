@@ -25,6 +25,11 @@ describe('buildDeadZoneRoute', () => {
     ]);
   });
 
+  it('gives each overlay its own ID', () => {
+    const overlays = createOverlayLister(Array(2).fill({ outages: [[900, 1500]] }))();
+    expect(new Set(overlays.map(({ id }) => id)).size).toBe(3);
+  });
+
   it('does not connect the end of one trip to the start of the next', () => {
     const listOverlays = createOverlayLister([
       {},

@@ -9,7 +9,7 @@ import type { Trip } from '@/modules/trips/trip-record';
 
 import { createLineLayer } from './line-layer';
 import { createMarkerLayer } from './marker-layer';
-import { createOverlaySource, type OverlaySource } from './overlay-source';
+import { createOverlaySource } from './overlay-source';
 import { EMPTY_ROUTE, type Route } from './route';
 import type { LinePoint } from './route-edges';
 import type { MarkerContent } from './route-overlay';
@@ -19,42 +19,58 @@ import { EMPTY_BOX, extendWrappingBox, projectCoordinates } from './world-geomet
 /** Trips this close to each other are drawn as one road. */
 const SAME_ROAD_TOLERANCE_M = 25;
 
+/** A cell is at most 22 m wide. */
+const CELLS_PER_DEGREE = 5000;
+
 type Path = readonly Coordinates[];
+
+type Edge = [from: Coordinates, to: Coordinates];
+type EdgeIndex = { addEdge: (edge: Edge) => void; isNearEdge: (position: Coordinates) => boolean };
+
+/** Remembers the grid cells in which a search found an edge, because most trips repeat them. */
+function createEdgeIndex(): EdgeIndex {
+  const tree = new RBush<SearchBox & { edge: Edge }>();
+  const matchedCellKeys = new Set<number>();
+  return {
+    addEdge: (edge) => tree.insert({ ...createSearchBox(...edge, 0), edge }),
+    isNearEdge: (position) => {
+      const row = Math.round(position.lat * CELLS_PER_DEGREE);
+      const cellKey = row * 360 * CELLS_PER_DEGREE + Math.round(position.lon * CELLS_PER_DEGREE);
+      if (matchedCellKeys.has(cellKey)) return true;
+      const isNear = tree
+        .search(createSearchBox(position, position, SAME_ROAD_TOLERANCE_M))
+        .some(({ edge }) => projectOntoPath(position, edge).distanceM <= SAME_ROAD_TOLERANCE_M);
+      if (isNear) matchedCellKeys.add(cellKey);
+      return isNear;
+    },
+  };
+}
 
 /** Leaves out the edges that follow an earlier path, so that many trips on a road draw one line. */
 function listDistinctPaths(paths: readonly Path[]): Path[] {
-  const tree = new RBush<SearchBox & { edge: Path }>();
-  const isDrawn = (position: Coordinates): boolean =>
-    tree
-      .search(createSearchBox(position, position, SAME_ROAD_TOLERANCE_M))
-      .some(({ edge }) => projectOntoPath(position, edge).distanceM <= SAME_ROAD_TOLERANCE_M);
+  const { addEdge, isNearEdge } = createEdgeIndex();
+  const isNewEdge = ([from, to]: Edge): boolean =>
+    !(isNearEdge(from) && isNearEdge(to) && isNearEdge(interpolateCoordinates(from, to, 0.5)));
 
   const distinctPaths: Coordinates[][] = [];
   for (const path of paths) {
-    const newEdges = path
-      .map((to, index) => ({ from: path[index - 1] ?? to, to }))
-      .filter(({ from, to }) => ![from, interpolateCoordinates(from, to, 0.5), to].every(isDrawn));
-    for (const { from, to } of newEdges) {
+    const newEdges = path.map((to, index): Edge => [path[index - 1] ?? to, to]).filter(isNewEdge);
+    for (const [from, to] of newEdges) {
       if (distinctPaths.at(-1)?.at(-1) !== from) distinctPaths.push([from]);
       distinctPaths.at(-1)?.push(to);
-      tree.insert({ ...createSearchBox(from, to, 0), edge: [from, to] });
+      addEdge([from, to]);
     }
   }
   return distinctPaths;
 }
 
-/** Draws no line from one path to the next. */
-function createPathSource(paths: readonly Path[], grade: Grade | null): OverlaySource {
+function listLinePoints(path: Path, grade: Grade | null): LinePoint[] {
   const sample = { grade, isTransferActive: false };
-  const points = paths.flatMap((path) =>
-    path.map((coordinates, index): LinePoint => ({
-      vertex: createVertex(coordinates),
-      sample,
-      lineKind: index === 0 ? 'gap' : 'line',
-    })),
-  );
-  const findOverlays = createOverlaySource(points, createLineLayer);
-  return (box, zoom) => findOverlays(box, zoom).filter(({ kind }) => kind !== 'gap');
+  return path.map((coordinates, index) => ({
+    vertex: createVertex(coordinates),
+    sample,
+    lineKind: index === 0 ? 'gap' : 'line',
+  }));
 }
 
 /** Returns the ground that `trips` measured, with numbered zones and the one-off outages. */
@@ -63,6 +79,11 @@ export function buildDeadZoneRoute(
   { zones, oneOffOutages }: DeadZoneAnalysis,
 ): Route {
   const paths = listDistinctPaths(trips.flatMap((trip) => trip.paths));
+  const linePoints = [
+    ...paths.flatMap((path) => listLinePoints(path, null)),
+    ...zones.flatMap(({ path }) => listLinePoints(path, 'poor')),
+  ];
+  const findLines = createOverlaySource(linePoints, createLineLayer);
   const markers = [
     ...zones.map(({ lat, lon }, index): MarkerContent => ({
       kind: 'deadZone',
@@ -78,11 +99,7 @@ export function buildDeadZoneRoute(
     ...EMPTY_ROUTE,
     box: paths.flat().map(projectCoordinates).reduce(extendWrappingBox, EMPTY_BOX),
     overlaySources: [
-      createPathSource(paths, null),
-      createPathSource(
-        zones.map(({ path }) => path),
-        'poor',
-      ),
+      (box, zoom) => findLines(box, zoom).filter(({ kind }) => kind !== 'gap'),
       createOverlaySource(markers, createMarkerLayer),
     ],
     hasPositions: () => paths.length > 0,

@@ -1,6 +1,5 @@
 import { z } from 'zod';
 
-import { getTestCarrier } from '@/modules/model/carrier';
 import { speedSampleSchema } from '@/modules/model/survey-events';
 import type { RouteSurvey } from '@/modules/model/test-record';
 
@@ -36,14 +35,16 @@ const tripSectionSchema = coordinatesSchema.extend({
 export type TripSection = z.infer<typeof tripSectionSchema>;
 
 /** What a walk or drive measured on cellular, with estimated positions where GPS had none. */
-export const tripRecordSchema = z.compile(z.object({
-  version: z.literal(TRIP_RECORD_VERSION),
-  /** The simplified route, outages included. A pause, Wi-Fi or unmeasured time ends a path. */
-  paths: z.array(z.array(tripPointSchema)),
-  sections: z.array(tripSectionSchema),
-  outages: z.array(tripOutageSchema),
-  speedSamples: z.array(speedSampleSchema.extend(coordinatesSchema.shape)),
-}));
+export const tripRecordSchema = z.compile(
+  z.object({
+    version: z.literal(TRIP_RECORD_VERSION),
+    /** The simplified route, outages included. A pause, Wi-Fi or unmeasured time ends a path. */
+    paths: z.array(z.array(tripPointSchema)),
+    sections: z.array(tripSectionSchema),
+    outages: z.array(tripOutageSchema),
+    speedSamples: z.array(speedSampleSchema.extend(coordinatesSchema.shape)),
+  }),
+);
 export type TripRecord = z.infer<typeof tripRecordSchema>;
 
 /** `test` is never cached, because its name and carrier can change. */

@@ -92,6 +92,15 @@ describe('loadTrips', () => {
   });
 });
 
+describe('getDeadZones', () => {
+  it('searches again only for other trips', async () => {
+    const { tripStore, loadTrips } = await launchPhone([FIRST, SECOND]);
+    const { getDeadZones } = tripStore.getState();
+    expect(getDeadZones(await loadTrips())).toBe(getDeadZones(await loadTrips()));
+    expect(getDeadZones((await loadTrips()).slice(1)).tripCount).toBe(1);
+  });
+});
+
 describe('a cached trip', () => {
   const tombstone = createTombstone(FIRST.test, Date.UTC(2027, 0));
 

@@ -1,8 +1,10 @@
 import pLimit from 'p-limit';
 import { createStore, type StoreApi } from 'zustand/vanilla';
+import { shallow } from 'zustand/vanilla/shallow';
 
 import type { Clock } from '@/lib/utils/clock';
 import { waitForDelay } from '@/lib/utils/timeouts';
+import { type DeadZoneAnalysis, findDeadZones } from '@/modules/dead-zones/dead-zones';
 import type { Logger } from '@/modules/device/logger';
 import { readEvents } from '@/modules/history/event-files';
 import { listFinishedTests } from '@/modules/history/finished-tests';
@@ -23,7 +25,7 @@ const TIME_SLICE_MS = 50;
 type TripRecords = ReadonlyMap<string, TripRecord | null>;
 
 /** `isCached` is false for a trip that must be built from its event file. */
-type TripFilter = (test: RouteSurvey, isCached: boolean) => boolean;
+type TripPredicate = (test: RouteSurvey, isCached: boolean) => boolean;
 
 type TripState = {
   recordsById: TripRecords;
@@ -32,7 +34,9 @@ type TripState = {
    * it resolves to those loaded so far, and the next call continues from there. Never rejects.
    * `shouldLoad` skips trips, which are still returned if an earlier call loaded them.
    */
-  loadTrips: (signal?: AbortSignal, shouldLoad?: TripFilter) => Promise<Trip[]>;
+  loadTrips: (signal?: AbortSignal, shouldLoad?: TripPredicate) => Promise<Trip[]>;
+  /** `findDeadZones`, with its last result kept, because several screens ask for the same trips. */
+  getDeadZones: (trips: readonly Trip[]) => DeadZoneAnalysis;
 };
 export type TripStore = StoreApi<TripState>;
 
@@ -57,7 +61,9 @@ export function createTripStore(dependencies: TripDependencies): TripStore {
   const store = createStore<TripState>(() => ({
     recordsById: new Map(),
     loadTrips: (signal, shouldLoad) => runExclusively(() => loadTrips(signal, shouldLoad)),
+    getDeadZones,
   }));
+  let lastSearch: { inputs: unknown[]; analysis: DeadZoneAnalysis } | null = null;
 
   const isStored = (testId: string): boolean =>
     historyStore.getState().testsById.get(testId)?.deleted === false;
@@ -70,7 +76,17 @@ export function createTripStore(dependencies: TripDependencies): TripStore {
     const isUnchanged =
       entries.length === current.size &&
       entries.every(([testId, record]) => current.get(testId) === record);
-    if (!isUnchanged) store.setState({ recordsById: new Map(entries) });
+    if (isUnchanged) return;
+    lastSearch = null;
+    store.setState({ recordsById: new Map(entries) });
+  }
+
+  function getDeadZones(trips: readonly Trip[]): DeadZoneAnalysis {
+    const inputs = trips.flatMap(({ test, paths }) => [test, paths]);
+    if (lastSearch === null || !shallow(lastSearch.inputs, inputs)) {
+      lastSearch = { inputs, analysis: findDeadZones(trips) };
+    }
+    return lastSearch.analysis;
   }
 
   async function readCachedRecord(testId: string): Promise<TripRecord | null> {
@@ -93,7 +109,7 @@ export function createTripStore(dependencies: TripDependencies): TripStore {
     return record;
   }
 
-  async function loadTrips(signal?: AbortSignal, shouldLoad?: TripFilter): Promise<Trip[]> {
+  async function loadTrips(signal?: AbortSignal, shouldLoad?: TripPredicate): Promise<Trip[]> {
     const cachedTestIds = new Set(listTripFileTestIds(fileStore));
     const recordsById = new Map(store.getState().recordsById);
     let sliceStartMs = clock.getMonotonicTimeMs();

@@ -55,7 +55,9 @@ function getAnalysisTitle({ formatInteger }: Formatters, analysis: DeadZoneAnaly
   if (zoneCount > 1) return `${formatInteger(zoneCount)} places keep losing connection`;
   if (zoneCount === 1) return '1 place keeps losing connection';
   if (analysis.tripCount === 1) return 'One trip can’t show what repeats';
-  return analysis.oneOffOutages.length > 0 ? 'No outage has repeated so far' : 'No outages on these trips';
+  return analysis.oneOffOutages.length > 0
+    ? 'No outage has repeated so far'
+    : 'No outages on these trips';
 }
 
 export function describeDeadZones(

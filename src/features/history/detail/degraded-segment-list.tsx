@@ -97,7 +97,9 @@ export function DegradedSegmentList({
             leading={<GradeTile grade={segment.kind === 'outage' ? 'none' : 'poor'} />}
             title={getSegmentName(segment)}
             value={segment.lengthM ? formatters.formatDistance(segment.lengthM).text : undefined}
-            subtitle={[describeSegment(formatters, segment), getNote?.(segment)].filter(Boolean).join('\n')}
+            subtitle={[describeSegment(formatters, segment), getNote?.(segment)]
+              .filter(Boolean)
+              .join('\n')}
             onPress={onSelect && segment.path.length > 0 ? () => onSelect(segment) : undefined}
           />
         )}

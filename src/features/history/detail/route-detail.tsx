@@ -9,8 +9,8 @@ import { findProbeGap } from '@/modules/analysis/assessment/survey-assessment';
 import type { Coordinates } from '@/modules/model/position';
 import { getDriveMode, type RouteSurvey } from '@/modules/model/test-record';
 
-import { RouteSegmentList } from './route-segment-list';
 import { SpeedSampleSection, StallSection } from './drive-sections';
+import { RouteSegmentList } from './route-segment-list';
 import { SurveyLatencyCard, SurveySummaryCard } from './survey-cards';
 import { EmbeddedMap, useTestMap } from './test-map';
 
@@ -36,7 +36,8 @@ function RouteOverview({ test, events, onShowOnMap }: RouteSectionProps): ReactE
       <SurveySummaryCard test={test} />
       <SurveyLatencyCard test={test} events={events} selection={selection} />
       {(hasEnoughProbes || degradedSegments.length > 0) && (
-        <RouteSegmentList testId={test.id}
+        <RouteSegmentList
+          testId={test.id}
           segments={degradedSegments}
           onSelect={({ path }) => onShowOnMap(path)}
         />

@@ -6,7 +6,7 @@ import { calculateDistanceM } from '@/modules/location/distance';
 import {
   createSearchBox,
   getOffset,
-  projectOntoEdge,
+  projectOntoPath,
   type SearchBox,
 } from '@/modules/location/path-geometry';
 import { canExtendSequence } from '@/modules/location/reachability';
@@ -84,7 +84,7 @@ function hasSameHeading(firstEdge: Edge, secondEdge: Edge): boolean {
 
 /** Returns the distance to the zone of `edge`, or Infinity unless `movement` follows it there. */
 function calculateRemainingM(edge: ApproachEdge, movement: Edge): number {
-  const nearest = projectOntoEdge(movement.to, edge.from, edge.to);
+  const nearest = projectOntoPath(movement.to, [edge.from, edge.to]).coordinates;
   const progressM = calculateDistanceM(edge.from, nearest);
   const remainingM = edge.remainingM - progressM;
   const isOnEdge = progressM > 0 && calculateDistanceM(movement.to, nearest) <= VEHICLE_TOLERANCE_M;

@@ -12,6 +12,8 @@ type ListRowProps = {
   subtitle?: string;
   /** Secondary text at the end of the row. It moves below the title when both do not fit. */
   value?: string;
+  /** Follows `value`, and wraps like it. */
+  badge?: ReactNode;
   leading?: ReactNode;
   /** Defaults to a chevron on a pressable row. Pass null for none. */
   trailing?: ReactNode;
@@ -28,6 +30,7 @@ export function ListRow({
   titleColor,
   subtitle,
   value,
+  badge,
   leading,
   onPress,
   trailing = onPress && <Chevron />,
@@ -46,6 +49,7 @@ export function ListRow({
               {value}
             </Text>
           )}
+          {badge}
         </View>
         {subtitle !== undefined && (
           <Text variant="caption" color="secondary">

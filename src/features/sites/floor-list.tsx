@@ -37,6 +37,7 @@ function FloorLink({ floor, test }: SurveyedFloor): ReactElement {
       leading={<IconTile icon={TEST_TYPE_PRESENTATIONS.floorPlan.icon} />}
       title={floor.name}
       subtitle="Not surveyed yet"
+      trailing={null}
       onPress={canEdit ? openSetup : undefined}
     />
   );

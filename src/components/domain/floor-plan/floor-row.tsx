@@ -19,7 +19,8 @@ export function FloorRow({ test, title, onPress }: FloorRowProps): ReactElement 
       leading={<FloorThumbnail test={test} />}
       title={title}
       subtitle={conclusion?.title}
-      trailing={grade === null ? undefined : <GradeBadge grade={grade} />}
+      badge={grade && <GradeBadge grade={grade} />}
+      trailing={null}
       onPress={onPress}
     />
   );

@@ -26,7 +26,8 @@ export function SiteRow({ group }: { group: SiteGroup }): ReactElement {
       }
       title={name}
       subtitle={conclusion === null ? 'No rooms surveyed yet' : presentation?.title}
-      trailing={conclusion?.grade ? <GradeBadge grade={conclusion.grade} /> : undefined}
+      badge={conclusion?.grade && <GradeBadge grade={conclusion.grade} />}
+      trailing={null}
       onPress={() => navigation.navigate('Site', { groupKey: group.key })}
     />
   );

@@ -39,7 +39,7 @@ const HUB_ENTRIES: Record<SurveyType, HubEntry> = {
   room: {
     sectionTitle: 'Indoors',
     description: 'See how good one spot is',
-    describeDataUse: describeProbeDataUse,
+    describeDataUse: (formatBytes) => `About ${formatBytes(estimatePointBytes())} on Wi-Fi`,
   },
   floorPlan: {
     sectionTitle: 'Indoors',

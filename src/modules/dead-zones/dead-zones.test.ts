@@ -77,6 +77,47 @@ describe('findDeadZones', () => {
     expect(analysis).toMatchObject({ zones: [{ outageTripCount: 3 }], oneOffOutages: [] });
   });
 
+  it('makes no second zone of an outage that is only near the longest outages of a zone', () => {
+    const longerTrip: TripOptions = { outages: [[2100, 2340]] };
+    const trips = [
+      FAILED_TRIP,
+      FAILED_TRIP,
+      longerTrip,
+      longerTrip,
+      { outages: [ZONE, NEXT_ZONE] },
+    ];
+    const analysis = findDeadZones(trips.map(buildTrip));
+    expect(analysis).toMatchObject({ zones: [{ outageTripCount: 5 }], oneOffOutages: [{}] });
+  });
+
+  it('keeps two zones when one long outage is all that confirms each', () => {
+    const zones = findZones([
+      FAILED_TRIP,
+      { outages: [[3000, 3150]] },
+      { outages: [[1000, 4000]] },
+    ]);
+    expect(zones.map(getCounts)).toEqual(['2 of 3', '2 of 3']);
+  });
+
+  it('keeps the counts of neighbouring zones that different trips hit', () => {
+    const nextTrip = { outages: [NEXT_ZONE] };
+    const zones = findZones([FAILED_TRIP, FAILED_TRIP, FAILED_TRIP, nextTrip, nextTrip]);
+    expect(zones.map(getCounts)).toEqual(['3 of 5', '2 of 5']);
+  });
+
+  it('does not join the zones of different trips through a long outage between them', () => {
+    const nextTrip = { outages: [NEXT_ZONE] };
+    const zones = findZones([
+      FAILED_TRIP,
+      FAILED_TRIP,
+      FAILED_TRIP,
+      nextTrip,
+      nextTrip,
+      { outages: [[1000, 4000]] },
+    ]);
+    expect(zones.map(getCounts)).toEqual(['4 of 6', '3 of 6']);
+  });
+
   it('ranks by the number of trips that failed', () => {
     const trips = [{ outages: [ZONE, NEXT_ZONE] }, { outages: [ZONE, NEXT_ZONE] }];
     const zones = findZones([...trips, { outages: [NEXT_ZONE] }]);

@@ -1,5 +1,6 @@
 import RBush from 'rbush';
 
+import { calculateDistanceM } from '@/modules/location/distance';
 import {
   calculatePathLengthM,
   createSearchBox,
@@ -12,6 +13,8 @@ import { getMatchToleranceM, WAYPOINTS_PER_TOLERANCE } from '@/modules/location/
 import type { Coordinates } from '@/modules/model/position';
 import type { RouteSurvey } from '@/modules/model/test-record';
 import type { TripOutage } from '@/modules/trips/trip-record';
+
+const MIN_OVERLAP_M = 1;
 
 export type RecordedOutage = TripOutage & { test: RouteSurvey };
 
@@ -96,10 +99,15 @@ function createCluster(
   if (medianOutage === undefined) return null;
 
   const toleranceM = Math.max(...nearbyOutages.map(({ test }) => getMatchToleranceM(test)));
-  const otherOutages = nearbyOutages.filter(({ test }) => test !== medianOutage.test);
+  const isNear = (position: Coordinates, { path }: RecordedOutage): boolean =>
+    projectOntoPath(position, path).distanceM <= toleranceM;
   const positions = resamplePath(medianOutage.path, getSpacingM(medianOutage));
+  // Two outages near one waypoint can be twice the tolerance from each other.
+  const outages = takeFirstOfEachTrip([...newOutages, ...nearbyOutages]).filter((outage) =>
+    positions.some((position) => isNear(position, outage)),
+  );
   const confirmations = positions.map((position) =>
-    otherOutages.some(({ path }) => projectOntoPath(position, path).distanceM <= toleranceM),
+    outages.some((outage) => outage !== medianOutage && isNear(position, outage)),
   );
   const path = positions.slice(confirmations.indexOf(true), confirmations.lastIndexOf(true) + 1);
   const middle = findPathMiddle(path);
@@ -109,7 +117,7 @@ function createCluster(
     path,
     middle,
     toleranceM,
-    outages: new Set(takeFirstOfEachTrip([...newOutages, ...nearbyOutages])),
+    outages: new Set(outages),
   };
 }
 
@@ -117,32 +125,57 @@ function containsPosition({ path, toleranceM }: OutageCluster, position: Coordin
   return projectOntoPath(position, path).distanceM <= toleranceM;
 }
 
+/** Whether part of `cluster` lies beside `outage`, rather than only near one of its ends. */
+function hasOverlap(cluster: OutageCluster, { path }: RecordedOutage): boolean {
+  const ends = [...path.slice(0, 1), ...path.slice(-1)];
+  return cluster.path.some((position) => {
+    const { coordinates, distanceM } = projectOntoPath(position, path);
+    return (
+      distanceM <= cluster.toleranceM &&
+      ends.every((end) => calculateDistanceM(end, coordinates) > MIN_OVERLAP_M)
+    );
+  });
+}
+
 /** Starts at the ground where most trips failed, and continues with the outages that remain. */
 export function clusterOutages(outages: readonly RecordedOutage[]): OutageCluster[] {
   const tree = new RBush<SearchBox & { cluster: OutageCluster }>();
   const clusteredOutages = new Set<RecordedOutage>();
 
-  function addCluster(cluster: OutageCluster): void {
-    const { middle, path, toleranceM } = cluster;
-    const existingCluster = tree
-      .search(createSearchBox(middle, middle, 0))
-      .find((entry) => containsPosition(entry.cluster, middle))?.cluster;
-    for (const outage of cluster.outages) {
-      clusteredOutages.add(outage);
-      existingCluster?.outages.add(outage);
-    }
-    if (existingCluster !== undefined) return;
-    const radiusM = calculatePathLengthM(path) / 2 + toleranceM;
-    tree.insert({ ...createSearchBox(middle, middle, radiusM), cluster });
+  function findCluster(position: Coordinates): OutageCluster | undefined {
+    return tree
+      .search(createSearchBox(position, position, 0))
+      .find(({ cluster }) => containsPosition(cluster, position))?.cluster;
   }
 
-  for (const nearbyOutages of listSharedOutages(outages)) {
-    let cluster: OutageCluster | null;
-    do {
-      const newOutages = nearbyOutages.filter((outage) => !clusteredOutages.has(outage));
-      cluster = createCluster(takeFirstOfEachTrip(newOutages), nearbyOutages);
-      if (cluster !== null) addCluster(cluster);
-    } while (cluster !== null);
+  /** Returns null if `candidate` rests only on being near the end of another cluster's outages. */
+  function insertCluster(candidate: OutageCluster): OutageCluster | null {
+    for (const outage of candidate.outages) {
+      if (clusteredOutages.has(outage) && !hasOverlap(candidate, outage))
+        candidate.outages.delete(outage);
+    }
+    if (candidate.outages.size < 2) return null;
+
+    const { middle, path, toleranceM } = candidate;
+    const radiusM = calculatePathLengthM(path) / 2 + toleranceM;
+    tree.insert({ ...createSearchBox(middle, middle, radiusM), cluster: candidate });
+    return candidate;
   }
+
+  /** Takes one outage of each trip at a time, because a trip's next outage can be another zone. */
+  function assignOutages(nearbyOutages: readonly RecordedOutage[]): void {
+    const newOutages = nearbyOutages.filter((outage) => !clusteredOutages.has(outage));
+    const candidate = createCluster(takeFirstOfEachTrip(newOutages), nearbyOutages);
+    const cluster = candidate && (findCluster(candidate.middle) ?? insertCluster(candidate));
+    if (candidate === null || cluster === null) return;
+
+    for (const outage of candidate.outages) {
+      cluster.outages.add(outage);
+      clusteredOutages.add(outage);
+    }
+    assignOutages(nearbyOutages);
+  }
+
+  listSharedOutages(outages).forEach(assignOutages);
   return tree.all().map(({ cluster }) => cluster);
 }

@@ -78,14 +78,41 @@ function listVisitTimestamps({ cluster, points }: Approach, toleranceM: number):
   return timestamps;
 }
 
-/** Adds `outage` to the pass nearest in time. An outage is a pass even if its trip ended in it. */
-function addOutage(tripPasses: ZonePass[], outage: RecordedOutage): void {
-  const { test, startTimestamp, durationMs } = outage;
+function findNearestPass(
+  passes: readonly ZonePass[],
+  outage: RecordedOutage,
+): ZonePass | undefined {
   const getGapMs = ({ timestamp }: ZonePass): number =>
-    Math.abs(timestamp - startTimestamp - durationMs / 2);
-  const [nearestPass] = [...tripPasses].sort((first, second) => getGapMs(first) - getGapMs(second));
-  if (nearestPass) nearestPass.outages.push(outage);
-  else tripPasses.push({ test, timestamp: startTimestamp, outages: [outage] });
+    Math.abs(timestamp - outage.startTimestamp - outage.durationMs / 2);
+  return [...passes].sort((first, second) => getGapMs(first) - getGapMs(second))[0];
+}
+
+/** Adds each outage to its trip's pass. An outage is a pass even if its trip ended in it. */
+function addOutages(passes: ZonePass[], outages: ReadonlySet<RecordedOutage>): void {
+  const passesByTest = new Map([...outages].map(({ test }) => [test, new Array<ZonePass>()]));
+  for (const pass of passes) passesByTest.get(pass.test)?.push(pass);
+
+  for (const outage of outages) {
+    const tripPasses = passesByTest.get(outage.test) ?? [];
+    let pass = findNearestPass(tripPasses, outage);
+    if (pass === undefined) {
+      pass = { test: outage.test, timestamp: outage.startTimestamp, outages: [] };
+      tripPasses.push(pass);
+      passes.push(pass);
+    }
+    pass.outages.push(outage);
+  }
+}
+
+function createClusterTree(clusters: readonly OutageCluster[]): ClusterTree {
+  const tree: ClusterTree = new RBush();
+  return tree.load(
+    clusters.map((cluster) => {
+      const { middle, path, toleranceM } = cluster;
+      const radiusM = Math.max(calculatePathLengthM(path) / 2, toleranceM);
+      return { ...createSearchBox(middle, middle, radiusM), cluster };
+    }),
+  );
 }
 
 /** Returns the passes of each cluster, newest first. Reads each trip's route once. */
@@ -93,39 +120,21 @@ export function findPasses(
   clusters: readonly OutageCluster[],
   trips: readonly Trip[],
 ): Map<OutageCluster, ZonePass[]> {
-  const passesByCluster = new Map<OutageCluster, Map<RouteSurvey, ZonePass[]>>();
-
-  function getTripPasses(cluster: OutageCluster, test: RouteSurvey): ZonePass[] {
-    const passesByTest = passesByCluster.get(cluster) ?? new Map<RouteSurvey, ZonePass[]>();
-    const passes = passesByTest.get(test) ?? [];
-    passesByCluster.set(cluster, passesByTest.set(test, passes));
-    return passes;
-  }
-
-  const tree: ClusterTree = new RBush();
-  for (const cluster of clusters) {
-    const { middle, path, toleranceM } = cluster;
-    const radiusM = Math.max(calculatePathLengthM(path) / 2, toleranceM);
-    tree.insert({ ...createSearchBox(middle, middle, radiusM), cluster });
-  }
+  const tree = createClusterTree(clusters);
+  const passesByCluster = new Map(clusters.map((cluster) => [cluster, new Array<ZonePass>()]));
 
   for (const trip of trips) {
     const { test } = trip;
     for (const approach of listApproaches(trip, tree).filter(isTraversal)) {
       const toleranceM = Math.max(approach.cluster.toleranceM, getMatchToleranceM(test));
       for (const timestamp of listVisitTimestamps(approach, toleranceM)) {
-        getTripPasses(approach.cluster, test).push({ test, timestamp, outages: [] });
+        passesByCluster.get(approach.cluster)?.push({ test, timestamp, outages: [] });
       }
     }
   }
-  for (const cluster of clusters) {
-    for (const outage of cluster.outages) addOutage(getTripPasses(cluster, outage.test), outage);
+  for (const [cluster, passes] of passesByCluster) {
+    addOutages(passes, cluster.outages);
+    passes.sort((first, second) => second.timestamp - first.timestamp);
   }
-
-  return new Map(
-    [...passesByCluster].map(([cluster, passesByTest]) => [
-      cluster,
-      [...passesByTest.values()].flat().sort((first, second) => second.timestamp - first.timestamp),
-    ]),
-  );
+  return passesByCluster;
 }

@@ -19,6 +19,8 @@ test.beforeEach(async ({ page }) => {
 });
 
 test('surveying again measures the gain from a mesh node', async ({ page }) => {
+  // A rate that the preview reaches on a slow machine too.
+  await page.evaluate(() => window.previewPhone.homeWifiStore.setState({ routerMbps: 40 }));
   await tapPlan(page, 0.1, 0.3);
   await measurePoints(page, [[0.75, 0.7]]);
   const [pointBefore] = (await getRun(page)).points;

@@ -15,7 +15,7 @@ export function Badge({ label, tone, icon: Icon }: BadgeProps): ReactElement {
   return (
     <View style={[styles.badge, { backgroundColor: tint }]}>
       {Icon && <Icon size={14} color={text} strokeWidth={2.25} />}
-      <Text variant="label" color={tone}>
+      <Text variant="label" color={tone} style={styles.label}>
         {label}
       </Text>
     </View>
@@ -35,4 +35,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: 10,
     paddingVertical: spacing.tiny,
   },
+  label: { flexShrink: 1 },
 });

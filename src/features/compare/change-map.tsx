@@ -1,7 +1,11 @@
+import CardSim from 'lucide-react-native/icons/card-sim';
 import { type ReactElement, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { OUTCOME_PRESENTATIONS } from '@/components/domain/analysis/comparison-presentation';
+import {
+  OUTCOME_PRESENTATIONS,
+  type SideNames,
+} from '@/components/domain/analysis/comparison-presentation';
 import { Badge } from '@/components/domain/badge';
 import { RouteMap, type RouteMapProps } from '@/components/map/route-map';
 import { spacing } from '@/components/ui/theme';
@@ -15,33 +19,51 @@ const LEGEND_ENTRIES = [
   { ...OUTCOME_PRESENTATIONS.same, change: 'same', label: 'Same', tone: 'accent' },
 ] as const;
 
+/** A map screen's header and footer already keep the map inside the safe area. */
+export const MAP_INSETS = { top: 0, bottom: 0 };
+export const NAMED_MAP_TITLE = 'Where they differ';
+
 type LegendEntry = Omit<(typeof LEGEND_ENTRIES)[number], 'label'> & { label: string };
 
-function useLegend({ distancesM }: RouteOverlap): LegendEntry[] {
+/** `names` are those of two carriers, or null for a before and an after. */
+type LegendProps = Pick<RouteOverlap, 'distancesM'> & { names: SideNames | null };
+
+function applyCarrierName(entry: LegendEntry, names: SideNames | null): LegendEntry {
+  if (names === null || entry.change === 'same') return entry;
+  const carrier = entry.change === 'better' ? names.after : names.before;
+  return { ...entry, icon: CardSim, label: `${carrier} better` };
+}
+
+function useLegend({ distancesM, names }: LegendProps): LegendEntry[] {
   const { formatDistance } = useFormatters();
-  return LEGEND_ENTRIES.filter(({ change }) => distancesM[change] > 0).map((entry) => ({
-    ...entry,
-    label: `${entry.label} for ${formatDistance(distancesM[entry.change]).text}`,
-  }));
+  return LEGEND_ENTRIES.filter(({ change }) => distancesM[change] > 0)
+    .map((entry) => applyCarrierName(entry, names))
+    .map((entry) => ({
+      ...entry,
+      label: `${entry.label} for ${formatDistance(distancesM[entry.change]).text}`,
+    }));
 }
 
-type ChangeMapProps = Pick<RouteMapProps, 'layout' | 'insets' | 'onExpand'> & {
-  overlap: RouteOverlap;
-};
+export function useMapSummary(legendProps: LegendProps): string {
+  return ['Map of the route', ...useLegend(legendProps).map(({ label }) => label)].join('. ');
+}
 
-export function ChangeMap({ overlap, ...layoutProps }: ChangeMapProps): ReactElement {
+export type MapLayoutProps = Pick<RouteMapProps, 'layout' | 'insets' | 'onExpand'>;
+type ChangeMapProps = MapLayoutProps & { overlap: RouteOverlap; names: SideNames | null };
+
+export function ChangeMap({ overlap, names, ...layoutProps }: ChangeMapProps): ReactElement {
   const route = useMemo(() => buildChangeRoute(overlap.track), [overlap]);
-  const labels = useLegend(overlap).map(({ label }) => label);
-  return (
-    <RouteMap {...layoutProps} route={route} summary={['Map of the route', ...labels].join('. ')} />
-  );
+  const summary = useMapSummary({ distancesM: overlap.distancesM, names });
+  return <RouteMap {...layoutProps} route={route} summary={summary} />;
 }
 
-export function ChangeLegend({ overlap }: { overlap: RouteOverlap }): ReactElement {
+export function ChangeLegend(props: LegendProps): ReactElement {
   return (
     <View style={styles.legend}>
-      {useLegend(overlap).map(({ change, ...badge }) => (
-        <Badge key={change} {...badge} />
+      {useLegend(props).map(({ change, ...badge }) => (
+        <View key={change} style={styles.entry}>
+          <Badge {...badge} />
+        </View>
       ))}
     </View>
   );
@@ -49,4 +71,5 @@ export function ChangeLegend({ overlap }: { overlap: RouteOverlap }): ReactEleme
 
 const styles = StyleSheet.create({
   legend: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.tiny, justifyContent: 'center' },
+  entry: { maxWidth: '100%' },
 });

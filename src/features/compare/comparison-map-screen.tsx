@@ -1,21 +1,20 @@
 import type { ReactElement } from 'react';
 
+import { getSideNames } from '@/components/domain/analysis/comparison-presentation';
 import { Screen } from '@/components/ui/screen';
 import { StackHeader } from '@/components/ui/screen-header';
 import type { ScreenProps } from '@/hooks/use-app-navigation';
 import type { Comparison } from '@/modules/analysis/comparison/comparison';
 
-import { ChangeLegend, ChangeMap } from './change-map';
+import { ChangeLegend, ChangeMap, MAP_INSETS, NAMED_MAP_TITLE } from './change-map';
 import { ComparisonLoader } from './comparison-loader';
-
-/** The screen's header and footer already keep the map inside the safe area. */
-const MAP_INSETS = { top: 0, bottom: 0 };
 
 export function ComparisonMapScreen({
   route,
   navigation,
 }: ScreenProps<'ComparisonMap'>): ReactElement {
   function renderScreen(comparison: Comparison): ReactElement {
+    const names = getSideNames(comparison);
     if (comparison.kind !== 'route' || comparison.overlap === null)
       throw new Error(
         `Comparison kind=${comparison.kind} with outcome=${comparison.outcome} has no map`,
@@ -23,10 +22,20 @@ export function ComparisonMapScreen({
     return (
       <Screen
         isScrollable={false}
-        header={<StackHeader title="What changed" onBack={navigation.goBack} />}
-        footer={<ChangeLegend overlap={comparison.overlap} />}
+        header={
+          <StackHeader
+            title={names ? NAMED_MAP_TITLE : 'What changed'}
+            onBack={navigation.goBack}
+          />
+        }
+        footer={<ChangeLegend distancesM={comparison.overlap.distancesM} names={names} />}
       >
-        <ChangeMap overlap={comparison.overlap} layout="fullScreen" insets={MAP_INSETS} />
+        <ChangeMap
+          overlap={comparison.overlap}
+          names={names}
+          layout="fullScreen"
+          insets={MAP_INSETS}
+        />
       </Screen>
     );
   }

@@ -1,21 +1,9 @@
-import {
-  COMPARED_METRIC_PRESENTATIONS,
-  formatEstimate,
-} from '@/components/domain/analysis/compared-metric-presentation';
+import { type ComparisonRow, listMetricRows } from '@/components/domain/analysis/metric-rows';
 import type { Comparison } from '@/modules/analysis/comparison/comparison';
-import type { MetricChange } from '@/modules/analysis/comparison/comparison-rule';
 import type { Formatters } from '@/modules/format/formatters';
 import { formatWindowLatency } from '@/modules/format/reply-latency';
 import { sumPeriods } from '@/modules/model/monitor-summary';
 import type { MonitorSurvey, RoomSurvey, RouteSurvey } from '@/modules/model/test-record';
-
-/** A text is null when the run did not measure the metric. */
-export type ComparisonRow = {
-  label: string;
-  before: string | null;
-  after: string | null;
-  change?: MetricChange;
-};
 
 type TextsByLabel = Record<string, string | null>;
 
@@ -81,14 +69,12 @@ export function listComparisonRows(
   formatters: Formatters,
   comparison: Comparison,
 ): ComparisonRow[] {
-  const metricRows = comparison.metrics
-    .filter(({ metric }) => comparison.kind !== 'speed' || !['download', 'upload'].includes(metric))
-    .map(({ metric, before, after, change }) => ({
-      label: COMPARED_METRIC_PRESENTATIONS[metric].label,
-      before: formatEstimate(formatters, metric, before),
-      after: formatEstimate(formatters, metric, after),
-      change,
-    }));
+  const metrics = comparison.metrics.filter(
+    ({ metric }) => comparison.kind !== 'speed' || !['download', 'upload'].includes(metric),
+  );
   const detailRows = listDetailRows(formatters, comparison);
-  return [...metricRows, ...detailRows.filter(({ before, after }) => before || after)];
+  return [
+    ...listMetricRows(formatters, metrics),
+    ...detailRows.filter(({ before, after }) => before || after),
+  ];
 }

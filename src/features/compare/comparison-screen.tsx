@@ -1,6 +1,7 @@
 import Share from 'lucide-react-native/icons/share';
 import type { ReactElement } from 'react';
 
+import { getSideNames } from '@/components/domain/analysis/comparison-presentation';
 import { ChangePlan, PointChangeList } from '@/components/domain/floor-plan/change-plan';
 import { MeasurementNote } from '@/components/domain/measurement-note';
 import { IconButton } from '@/components/ui/icon-button';
@@ -29,6 +30,7 @@ export function ComparisonScreen({ route, navigation }: ScreenProps<'Comparison'
   );
 
   function renderScreen(comparison: Comparison): ReactElement {
+    const names = getSideNames(comparison);
     return (
       <Screen
         header={<StackHeader title="Compare" onBack={navigation.goBack} trailing={shareButton} />}
@@ -41,10 +43,11 @@ export function ComparisonScreen({ route, navigation }: ScreenProps<'Comparison'
           <>
             <ChangeMap
               overlap={comparison.overlap}
+              names={names}
               layout="embedded"
               onExpand={() => navigation.navigate('ComparisonMap', { testIds })}
             />
-            <ChangeLegend overlap={comparison.overlap} />
+            <ChangeLegend distancesM={comparison.overlap.distancesM} names={names} />
           </>
         )}
         {comparison.kind === 'floor' && (

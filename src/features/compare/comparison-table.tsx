@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { OUTCOME_PRESENTATIONS } from '@/components/domain/analysis/comparison-presentation';
+import type { ComparisonRow } from '@/components/domain/analysis/metric-rows';
 import { ListCard } from '@/components/ui/card';
 import { IconLabel } from '@/components/ui/icon-label';
 import { Text } from '@/components/ui/text';
@@ -9,7 +10,7 @@ import { spacing } from '@/components/ui/theme';
 import { useFormatters } from '@/hooks/app-context';
 import type { Comparison } from '@/modules/analysis/comparison/comparison';
 
-import { type ComparisonRow, listComparisonRows } from './comparison-rows';
+import { listComparisonRows } from './comparison-rows';
 import { getRunLabels, RUN_SIDES, type RunSide } from './run-labels';
 
 type TableRowProps = { row: ComparisonRow; runLabels: Record<RunSide, string> };
@@ -44,17 +45,17 @@ function TableRow({ row, runLabels }: TableRowProps): ReactElement {
   );
 }
 
-type ComparisonTableProps = { comparison: Comparison; maxRowCount?: number };
+type SideBySideTableProps = Pick<TableRowProps, 'runLabels'> & {
+  caption: string | null;
+  rows: readonly ComparisonRow[];
+};
 
-export function ComparisonTable({ comparison, maxRowCount }: ComparisonTableProps): ReactElement {
-  const rows = listComparisonRows(useFormatters(), comparison).slice(0, maxRowCount);
-  const runLabels = getRunLabels(comparison);
+export function SideBySideTable({ caption, runLabels, rows }: SideBySideTableProps): ReactElement {
   return (
     <ListCard>
       <View style={styles.row}>
         <Text variant="caption" color="secondary" style={styles.label}>
-          {comparison.kind === 'route' && comparison.overlap && 'Shared route'}
-          {comparison.kind === 'floor' && (comparison.basis === 'weakest' ? 'At worst' : 'Typical')}
+          {caption}
         </Text>
         <View aria-hidden style={styles.values}>
           {RUN_SIDES.map((side) => (
@@ -74,6 +75,24 @@ export function ComparisonTable({ comparison, maxRowCount }: ComparisonTableProp
         <TableRow key={row.label} row={row} runLabels={runLabels} />
       ))}
     </ListCard>
+  );
+}
+
+function getCaption(comparison: Comparison): string | null {
+  if (comparison.kind === 'floor') return comparison.basis === 'weakest' ? 'At worst' : 'Typical';
+  return comparison.kind === 'route' && comparison.overlap ? 'Shared route' : null;
+}
+
+type ComparisonTableProps = { comparison: Comparison; maxRowCount?: number };
+
+export function ComparisonTable({ comparison, maxRowCount }: ComparisonTableProps): ReactElement {
+  const rows = listComparisonRows(useFormatters(), comparison).slice(0, maxRowCount);
+  return (
+    <SideBySideTable
+      caption={getCaption(comparison)}
+      runLabels={getRunLabels(comparison)}
+      rows={rows}
+    />
   );
 }
 

@@ -17,14 +17,19 @@ import type { Comparison } from '@/modules/analysis/comparison/comparison';
 import type { MetricComparison } from '@/modules/analysis/comparison/comparison-rule';
 import type { TransferDirection } from '@/modules/model/speed-result';
 
-import { RUN_SIDE_LABELS, RUN_SIDES, type RunSide } from './run-labels';
+import { getRunLabels, RUN_SIDES, type RunSide } from './run-labels';
 
-type SpeedPairProps = { direction: TransferDirection; speeds: MetricComparison };
+type SpeedPairProps = {
+  direction: TransferDirection;
+  speeds: MetricComparison;
+  runLabels: Record<RunSide, string>;
+};
 
 /** One speed, with a bar that is full for the faster of the two runs. */
 function SpeedColumn({
   direction,
   speeds,
+  runLabels,
   side,
 }: SpeedPairProps & { side: RunSide }): ReactElement {
   const formatters = useFormatters();
@@ -37,7 +42,7 @@ function SpeedColumn({
   return (
     <View
       accessible
-      aria-label={`${label} ${RUN_SIDE_LABELS[side].toLowerCase()}: ${describeSpeed(formatters, { value: mbps, isLowerBound })}`}
+      aria-label={`${label} ${runLabels[side].toLowerCase()}: ${describeSpeed(formatters, { value: mbps, isLowerBound })}`}
       style={[styles.column, styles.speed]}
     >
       {isLowerBound && (
@@ -59,7 +64,7 @@ function SpeedColumn({
   );
 }
 
-function SpeedPair({ direction, speeds }: SpeedPairProps): ReactElement {
+function SpeedPair({ direction, speeds, runLabels }: SpeedPairProps): ReactElement {
   const { change } = speeds;
   return (
     <View style={styles.section}>
@@ -69,7 +74,13 @@ function SpeedPair({ direction, speeds }: SpeedPairProps): ReactElement {
       </View>
       <View style={styles.columns}>
         {RUN_SIDES.map((side) => (
-          <SpeedColumn key={side} direction={direction} speeds={speeds} side={side} />
+          <SpeedColumn
+            key={side}
+            direction={direction}
+            speeds={speeds}
+            runLabels={runLabels}
+            side={side}
+          />
         ))}
       </View>
     </View>
@@ -82,12 +93,13 @@ type SpeedRunsCardProps = {
 };
 
 export function SpeedRunsCard({ comparison, formatStart }: SpeedRunsCardProps): ReactElement {
+  const runLabels = getRunLabels(comparison);
   return (
     <ListCard>
       <View style={[styles.section, styles.columns]}>
         {RUN_SIDES.map((side) => (
           <View key={side} accessible style={styles.column}>
-            <Text variant="bodyStrong">{RUN_SIDE_LABELS[side]}</Text>
+            <Text variant="bodyStrong">{runLabels[side]}</Text>
             <Text variant="caption" color="secondary">
               {[formatStart(comparison[side].startedAt), comparison[side].name]
                 .filter(Boolean)
@@ -99,7 +111,12 @@ export function SpeedRunsCard({ comparison, formatStart }: SpeedRunsCardProps): 
       {comparison.metrics.map(
         (speeds) =>
           (speeds.metric === 'download' || speeds.metric === 'upload') && (
-            <SpeedPair key={speeds.metric} direction={speeds.metric} speeds={speeds} />
+            <SpeedPair
+              key={speeds.metric}
+              direction={speeds.metric}
+              speeds={speeds}
+              runLabels={runLabels}
+            />
           ),
       )}
     </ListCard>

@@ -6,6 +6,7 @@ import { completeSummary } from '@/modules/history/complete-summary';
 import { hasMissingEvents } from '@/modules/history/missing-events';
 import { listUnmergedPeriods } from '@/modules/history/unmerged-periods';
 import { locateEvents } from '@/modules/location/located-events';
+import { getNetworkName } from '@/modules/model/carrier';
 import { getCurrentPoints, isPointEvent } from '@/modules/model/current-points';
 import { filterEvents, type TestEvent } from '@/modules/model/test-event';
 import { isRouteSurvey, type Test } from '@/modules/model/test-record';
@@ -59,7 +60,7 @@ function createSummaryRecord(test: Test, events: readonly TestEvent[]): ExportRe
     incomplete: hasMissingEvents(test, events),
     failure_reason: test.failureReason,
     network: test.networkType,
-    network_name: test.carrierOrSsid,
+    network_name: getNetworkName(test),
     data_used_bytes: Math.round(test.bytesUsed),
     ...(position && createPositionFields(position)),
     ...createResultFields(test, events),

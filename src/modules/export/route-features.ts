@@ -1,6 +1,7 @@
 import { findDegradedSegments } from '@/modules/analysis/outages/degraded-segments';
 import type { LocatedEvent } from '@/modules/location/located-events';
 import { listRouteSegments } from '@/modules/map/route-segments';
+import { getNetworkName } from '@/modules/model/carrier';
 import { type Coordinates, hasCoordinates } from '@/modules/model/position';
 import { filterEvents, type TestEvent } from '@/modules/model/test-event';
 import { isRouteSurvey, type Test } from '@/modules/model/test-record';
@@ -51,7 +52,9 @@ export function listEventFeatures(
 }
 
 /** Says when and on which network a route was recorded, for a reader who has only the file. */
-export function describeRoute({ startedAt, networkType, carrierOrSsid }: Test): string {
-  const carrier = networkType === 'cellular' && carrierOrSsid !== null ? ` (${carrierOrSsid})` : '';
+export function describeRoute(test: Test): string {
+  const { startedAt, networkType } = test;
+  const name = getNetworkName(test);
+  const carrier = networkType === 'cellular' && name !== null ? ` (${name})` : '';
   return `Recorded with Wayping at ${formatIsoTime(startedAt)} on ${networkType}${carrier}`;
 }

@@ -1,12 +1,14 @@
 import type { Change } from '@/modules/analysis/comparison/comparison-rule';
 import type { ComparedTrackPoint } from '@/modules/analysis/comparison/route-comparison';
+import type { ChangePath } from '@/modules/carriers/carrier-comparison';
 import type { Grade } from '@/modules/model/grade';
 
 import { createLineLayer } from './line-layer';
 import { createOverlaySource } from './overlay-source';
+import { createPathSource } from './path-source';
 import { EMPTY_ROUTE, type Route } from './route';
 import { createRoutePoint, type RoutePoint } from './route-points';
-import { EMPTY_BOX, extendWrappingBox } from './world-geometry';
+import { EMPTY_BOX, extendWrappingBox, projectCoordinates } from './world-geometry';
 
 /** Any grade takes priority over null in a merged edge, so a change stays visible at every zoom. */
 const CHANGE_GRADES: Record<Change, Grade | null> = { better: 'good', same: null, worse: 'poor' };
@@ -26,5 +28,21 @@ export function buildChangeRoute(track: readonly ComparedTrackPoint[]): Route {
     box: points.map(({ vertex }) => vertex).reduce(extendWrappingBox, EMPTY_BOX),
     overlaySources: [createOverlaySource(points, createLineLayer)],
     hasPositions: () => points.length > 0,
+  };
+}
+
+/** Returns separate lines, colored by change. */
+export function buildChangePathRoute(changePaths: readonly ChangePath[]): Route {
+  const positions = changePaths.flatMap(({ path }) => path);
+  return {
+    ...EMPTY_ROUTE,
+    box: positions.map(projectCoordinates).reduce(extendWrappingBox, EMPTY_BOX),
+    overlaySources: (['same', 'better', 'worse'] as const).map((change) =>
+      createPathSource(
+        changePaths.filter((entry) => entry.change === change).map(({ path }) => path),
+        CHANGE_GRADES[change],
+      ),
+    ),
+    hasPositions: () => positions.length > 0,
   };
 }

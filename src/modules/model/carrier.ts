@@ -1,9 +1,14 @@
 import { createComparisonKey } from '@/lib/utils/text';
 
 import type { NetworkState } from './network';
-import type { Test } from './test-record';
+import { isRouteSurvey, type Test } from './test-record';
 
 export type TestNetwork = Pick<Test, 'networkType' | 'carrierOrSsid' | 'chosenCarrier'>;
+
+/** A walk or drive can measure cellular even if most of it was on another network. */
+export function canHaveCarrier(test: Test): boolean {
+  return test.networkType === 'cellular' || (isRouteSurvey(test) && test.cellularBytesUsed > 0);
+}
 
 /** The user's choice wins over the name that the phone reported. Null when neither exists. */
 export function getTestCarrier(test: TestNetwork): string | null {
@@ -32,6 +37,19 @@ export function getCarrierKey(carrier: string): string {
 export function isSameCarrier(first: string | null, second: string | null): boolean {
   if (first === null || second === null) return first === second;
   return getCarrierKey(first) === getCarrierKey(second);
+}
+
+/** Returns null unless both tests ran on cellular, each on another known carrier. */
+export function getDifferentCarriers(
+  beforeTest: TestNetwork,
+  afterTest: TestNetwork,
+): { before: string; after: string } | null {
+  if (beforeTest.networkType !== 'cellular' || afterTest.networkType !== 'cellular') return null;
+  const before = getTestCarrier(beforeTest);
+  const after = getTestCarrier(afterTest);
+  return before === null || after === null || isSameCarrier(before, after)
+    ? null
+    : { before, after };
 }
 
 /** Returns each known carrier once, in the order and spelling of its first test. */

@@ -14,6 +14,7 @@ import type { MetricComparison } from '@/modules/analysis/comparison/comparison-
 import type { FloorComparison } from '@/modules/analysis/comparison/floor-comparison';
 import type { Formatters } from '@/modules/format/formatters';
 import { getTestTitle } from '@/modules/format/test-title';
+import { getDifferentCarriers } from '@/modules/model/carrier';
 
 import { describePointChanges } from '../floor-plan/point-change-presentation';
 import { NETWORK_PRESENTATIONS } from '../network-pill';
@@ -31,22 +32,30 @@ export const OUTCOME_PRESENTATIONS: Record<
   noOverlap: { icon: RouteOff, tone: 'none', label: 'These routes don’t overlap' },
 };
 
-type SideNames = { before: string; after: string };
+export type SideNames = { before: string; after: string };
 
-/** Returns names for two different spots, network types or sites, and null for a before and an after. */
+/** Returns names for different carriers, spots, networks or sites, and null for a before and an after. */
 export function getSideNames(comparison: Comparison): SideNames | null {
-  if (comparison.kind !== 'room') return null;
+  const carriers = getDifferentCarriers(comparison.before, comparison.after);
+  if (comparison.kind !== 'room') return carriers;
   const { before, after, siteNames = null } = comparison;
   if (!isSameSpot(before, after))
     return { before: getTestTitle(before), after: getTestTitle(after) };
-  if (before.networkType === after.networkType) return siteNames;
+  if (before.networkType === after.networkType) return siteNames ?? carriers;
   return {
     before: NETWORK_PRESENTATIONS[before.networkType].label,
     after: NETWORK_PRESENTATIONS[after.networkType].label,
   };
 }
 
+export function getNamedTitle(outcome: ComparisonOutcome, names: SideNames): string {
+  if (outcome === 'better') return `${names.after} is better than ${names.before}`;
+  if (outcome === 'worse') return `${names.after} is worse than ${names.before}`;
+  return outcome === 'same' ? 'No clear difference' : OUTCOME_PRESENTATIONS[outcome].label;
+}
+
 function getTitle(comparison: Comparison, names: SideNames | null): string {
+  if (names) return getNamedTitle(comparison.outcome, names);
   const { kind, outcome, after } = comparison;
   const subject = {
     speed: 'The connection',
@@ -55,11 +64,9 @@ function getTitle(comparison: Comparison, names: SideNames | null): string {
     floor: 'This floor',
     room: getTestTitle(after),
   }[kind];
-  if (outcome === 'better')
-    return names ? `${names.after} is better than ${names.before}` : `${subject} got better`;
-  if (outcome === 'worse')
-    return names ? `${names.after} is worse than ${names.before}` : `${subject} got worse`;
-  return outcome === 'same' && names ? 'No clear difference' : OUTCOME_PRESENTATIONS[outcome].label;
+  if (outcome === 'better') return `${subject} got better`;
+  if (outcome === 'worse') return `${subject} got worse`;
+  return OUTCOME_PRESENTATIONS[outcome].label;
 }
 
 function describeMetric(
@@ -90,10 +97,13 @@ function describeFloorEvidence(formatters: Formatters, comparison: FloorComparis
   return `${subject} went from ${formatEstimate(formatters, metric, before)} to ${formatEstimate(formatters, metric, after)}. ${counts}`;
 }
 
-function describeEvidence(formatters: Formatters, comparison: Comparison): string {
-  if (comparison.kind === 'floor') return describeFloorEvidence(formatters, comparison);
+export function describeOutcomeEvidence(
+  formatters: Formatters,
+  comparison: Pick<Comparison, 'outcome' | 'evidence'>,
+  names: SideNames | null,
+): string {
   const sentences = comparison.evidence
-    .map((metric) => describeMetric(formatters, metric, getSideNames(comparison)))
+    .map((metric) => describeMetric(formatters, metric, names))
     .join(' ');
   const uncertainDifference = sentences && `${sentences} Only longer surveys can rule out chance.`;
 
@@ -118,6 +128,10 @@ export function describeComparison(
   comparison: Comparison,
 ): ConclusionPresentation {
   const { icon, tone } = OUTCOME_PRESENTATIONS[comparison.outcome];
-  const title = getTitle(comparison, getSideNames(comparison));
-  return { icon, tone, title, evidence: describeEvidence(formatters, comparison) };
+  const names = getSideNames(comparison);
+  const evidence =
+    comparison.kind === 'floor' && names === null
+      ? describeFloorEvidence(formatters, comparison)
+      : describeOutcomeEvidence(formatters, comparison, names);
+  return { icon, tone, title: getTitle(comparison, names), evidence };
 }

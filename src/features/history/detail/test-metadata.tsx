@@ -11,15 +11,17 @@ import { useFormatters } from '@/hooks/app-context';
 import { useSiteGroupOfTest } from '@/hooks/use-sites';
 import { getProbeRegionName } from '@/modules/format/probe-region-name';
 import { hasMissingEvents } from '@/modules/history/missing-events';
+import { canHaveCarrier } from '@/modules/model/carrier';
 import type { SpeedResult } from '@/modules/model/speed-result';
 import type { Test } from '@/modules/model/test-record';
 import { formatServerAddress } from '@/modules/servers/server-address';
 
 import { useSyncPresentation } from '../use-sync-presentation';
+import { CarrierRow } from './carrier-row';
 
 function describeNetwork({ networkType, carrierOrSsid }: Test): string {
   const { label } = NETWORK_PRESENTATIONS[networkType];
-  return carrierOrSsid === null ? label : `${label} · ${carrierOrSsid}`;
+  return networkType === 'wifi' && carrierOrSsid !== null ? `${label} · ${carrierOrSsid}` : label;
 }
 
 function describeAddress({ serverHost, serverPort }: SpeedResult): string {
@@ -64,6 +66,7 @@ export function TestMetadata({ test, events }: LoadedTest): ReactElement {
   return (
     <Section title="Details">
       <ListCard>
+        {canHaveCarrier(test) && <CarrierRow test={test} />}
         {Object.entries(valuesByTitle).map(([title, value]) =>
           value ? <ListRow key={title} title={title} value={value} /> : null,
         )}

@@ -37,6 +37,13 @@ describe('listDifferingConditions', () => {
     ).toEqual([]);
   });
 
+  it('ignores another carrier', () => {
+    const [first, second] = ['Alpha', 'Beta'].map((carrierOrSsid) =>
+      buildTest({ networkType: 'cellular', carrierOrSsid }),
+    );
+    expect(listDifferingConditions(first, second)).toEqual([]);
+  });
+
   it('ignores a network name that is unknown', () => {
     expect(listDifferencesFromDefault({ carrierOrSsid: null })).toEqual([]);
   });

@@ -25,7 +25,8 @@ function getConditionKey(test: Test, condition: TestCondition): string | null {
     case 'networkType':
       return test.networkType;
     case 'networkName':
-      return test.carrierOrSsid;
+      // Different carriers are the two sides of a comparison, not a condition of it.
+      return test.networkType === 'cellular' ? null : test.carrierOrSsid;
     case 'settings':
       return test.type === 'speed' ? getOptionsKey(test.speedResult) : getDriveMode(test);
   }

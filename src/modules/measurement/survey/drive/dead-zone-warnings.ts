@@ -23,7 +23,7 @@ const MAX_LOAD_STEP_COUNT = 30;
 
 // Building a trip's record and finding zones cannot be interrupted, so their input is bounded.
 const MAX_UNCACHED_PROBE_COUNT = 3600;
-const MAX_TRIP_COUNT = 100;
+const MAX_TRIP_COUNT = 50;
 
 export type DeadZoneWarningDependencies = {
   clock: Clock;

@@ -1,5 +1,6 @@
 import { type ReactElement, useState } from 'react';
 
+import { OUTAGE_CAUSE_LABELS } from '@/components/domain/analysis/monitor-presentation';
 import { GRADE_PRESENTATIONS } from '@/components/domain/grade-presentation';
 import { ListCard } from '@/components/ui/card';
 import { IconTile } from '@/components/ui/icon-tile';
@@ -9,6 +10,7 @@ import { Section } from '@/components/ui/section';
 import { SegmentedControl } from '@/components/ui/segmented-control';
 import { useFormatters } from '@/hooks/app-context';
 import { type DegradedSegment, sortBySeverity } from '@/modules/analysis/outages/degraded-segments';
+import type { ReportedSegment } from '@/modules/analysis/outages/outages';
 import type { Formatters } from '@/modules/format/formatters';
 import type { Grade } from '@/modules/model/grade';
 
@@ -21,7 +23,7 @@ const SORT_OPTIONS = [
 type SortKey = (typeof SORT_OPTIONS)[number]['value'];
 
 type DegradedSegmentListProps = {
-  segments: readonly DegradedSegment[];
+  segments: readonly ReportedSegment[];
   /** What the heading calls one segment. */
   itemName: 'weak spot' | 'outage';
   /** Returns a line to add to a segment's row. */
@@ -35,13 +37,14 @@ function getSegmentName({ kind, lostProbeCount }: DegradedSegment): string {
   return lostProbeCount > 1 ? 'Slow or patchy' : 'Slow';
 }
 
-function describeSegment(formatters: Formatters, segment: DegradedSegment): string {
+function describeSegment(formatters: Formatters, segment: ReportedSegment): string {
   const { startTimestamp, durationMs, worstLatencyMs, lostProbeCount, probeCount } = segment;
   const parts = [formatters.formatTime(startTimestamp), formatters.formatDuration(durationMs)];
   if (worstLatencyMs !== null) parts.push(`up to ${formatters.formatLatency(worstLatencyMs).text}`);
   if (segment.kind === 'slow' && lostProbeCount > 0) {
     parts.push(`${formatters.formatPercent(lostProbeCount / probeCount)} no reply`);
   }
+  if (segment.cause) parts.push(OUTAGE_CAUSE_LABELS[segment.cause]);
   if (segment.isPositionEstimated) parts.push('position estimated');
   return parts.join(' · ');
 }

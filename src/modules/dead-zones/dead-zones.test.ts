@@ -118,6 +118,17 @@ describe('findDeadZones', () => {
     expect(zones.map(getCounts)).toEqual(['4 of 6', '3 of 6']);
   });
 
+  it('does not give a zone the trips of another that it only touches', () => {
+    const nextTrip: TripOptions = {
+      outages: [
+        [2100, 2160],
+        [2190, 2700],
+      ],
+    };
+    const zones = findZones([FAILED_TRIP, FAILED_TRIP, FAILED_TRIP, nextTrip, nextTrip]);
+    expect(zones.map(getCounts).filter((counts) => counts === '5 of 5')).toHaveLength(1);
+  });
+
   it('ranks by the number of trips that failed', () => {
     const trips = [{ outages: [ZONE, NEXT_ZONE] }, { outages: [ZONE, NEXT_ZONE] }];
     const zones = findZones([...trips, { outages: [NEXT_ZONE] }]);

@@ -125,8 +125,9 @@ function containsPosition({ path, toleranceM }: OutageCluster, position: Coordin
   return projectOntoPath(position, path).distanceM <= toleranceM;
 }
 
-/** Whether part of `cluster` lies beside `outage`, rather than only near one of its ends. */
+/** Whether `outage` reaches the middle of `cluster` and runs beside it, not only up to it. */
 function hasOverlap(cluster: OutageCluster, { path }: RecordedOutage): boolean {
+  if (projectOntoPath(cluster.middle, path).distanceM > cluster.toleranceM) return false;
   const ends = [...path.slice(0, 1), ...path.slice(-1)];
   return cluster.path.some((position) => {
     const { coordinates, distanceM } = projectOntoPath(position, path);

@@ -7,7 +7,7 @@ import {
   projectOntoPath,
   type SearchBox,
 } from '@/modules/location/path-geometry';
-import { getMatchToleranceM } from '@/modules/location/route-matching';
+import { getMatchToleranceM, VEHICLE_TOLERANCE_M } from '@/modules/location/route-matching';
 import type { Coordinates } from '@/modules/model/position';
 import type { RouteSurvey } from '@/modules/model/test-record';
 import type { Trip, TripPoint } from '@/modules/trips/trip-record';
@@ -31,13 +31,12 @@ type ClusterTree = RBush<SearchBox & { cluster: OutageCluster }>;
 type Approach = { cluster: OutageCluster; points: TripPoint[] };
 
 function listApproaches(trip: Trip, tree: ClusterTree): Approach[] {
-  const toleranceM = getMatchToleranceM(trip.test);
   const approaches: Approach[] = [];
   const lastApproaches = new Map<OutageCluster, Approach>();
   for (const path of trip.paths) {
     path.forEach((to, index) => {
       const from = path[index - 1] ?? to;
-      for (const { cluster } of tree.search(createSearchBox(from, to, toleranceM))) {
+      for (const { cluster } of tree.search(createSearchBox(from, to, VEHICLE_TOLERANCE_M))) {
         let approach = lastApproaches.get(cluster);
         if (approach === undefined || approach.points.at(-1) !== from) {
           approach = { cluster, points: [from] };
@@ -73,7 +72,7 @@ function listVisitTimestamps({ cluster, points }: Approach, toleranceM: number):
       isVisiting = true;
     }
     // The hysteresis keeps GPS noise at the tolerance from counting as another visit.
-    if (calculateDistanceM(cluster.middle, to) > 2 * toleranceM) isVisiting = false;
+    isVisiting &&= calculateDistanceM(cluster.middle, to) <= 2 * toleranceM;
   });
   return timestamps;
 }
@@ -108,8 +107,8 @@ function createClusterTree(clusters: readonly OutageCluster[]): ClusterTree {
   const tree: ClusterTree = new RBush();
   return tree.load(
     clusters.map((cluster) => {
-      const { middle, path, toleranceM } = cluster;
-      const radiusM = Math.max(calculatePathLengthM(path) / 2, toleranceM);
+      const { middle, path } = cluster;
+      const radiusM = calculatePathLengthM(path) / 2;
       return { ...createSearchBox(middle, middle, radiusM), cluster };
     }),
   );

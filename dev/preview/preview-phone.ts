@@ -11,7 +11,6 @@ import { createEmulatorClients } from '@dev/emulators/emulator-clients';
 import { createEmulatorFunctionUrlResolver } from '@dev/emulators/emulator-settings';
 import { LOOPBACK_HOST } from '@dev/endpoints';
 import { createPreviewLink, type LinkServices, type LinkStore } from '@dev/link/preview-link';
-import { downloadFile } from '@dev/stand-ins/download-file';
 import { createFakeFileSharer } from '@dev/stand-ins/fake-file-sharer';
 import { createFakeHomeWifi, type HomeWifiStore } from '@dev/stand-ins/fake-home-wifi';
 import { createFakeProbeClient } from '@dev/stand-ins/fake-probe-client';
@@ -20,6 +19,7 @@ import { createFakeServices, type FakeServices } from '@dev/stand-ins/fake-servi
 
 import { loadBrowserFileStore } from './browser-file-store';
 import { browserImageService } from './browser-image-service';
+import { createBrowserShareSheet } from './browser-share-sheet';
 
 /** The running app, as the dev panel and browser tests control it. */
 export type PreviewPhone = {
@@ -54,7 +54,7 @@ export async function createPreviewPhone(): Promise<PreviewPhone> {
     ...createCloudServices(createEmulatorClients(LOOPBACK_HOST, browserLocalPersistence)),
     logger: deviceLogger,
     fileStore: await loadBrowserFileStore(),
-    fileSharer: createFakeFileSharer(downloadFile),
+    fileSharer: createFakeFileSharer(createBrowserShareSheet(fakeServices.pdfPrinter)),
     imageService: browserImageService,
     viewCapturer: deviceViewCapturer,
     probeClient: createFakeProbeClient(fakeServices.clock, emulatorProbeClient),

@@ -1,5 +1,6 @@
 import { waitForDelay } from '@/lib/utils/timeouts';
 import type { Services } from '@/modules/app/services';
+import { PAGE_LAYOUTS } from '@/modules/export/report/page-layout';
 import { getCurrentFix } from '@/modules/location/current-fix';
 import { runSpeedTest } from '@/modules/measurement/speed-test/run-speed-test';
 import type { Server } from '@/modules/model/server';
@@ -162,6 +163,22 @@ async function checkImageEncoding({ services: { imageService } }: CheckContext):
   return 'Upright, scaled and without metadata';
 }
 
+async function checkPdfPrinter({ services: { pdfPrinter } }: CheckContext): Promise<string> {
+  const base64 = await pdfPrinter.printToPdf({
+    html: '<p>Küche 寝室</p>',
+    pageLayout: PAGE_LAYOUTS.a4,
+  });
+  const content = atob(base64);
+  assertCondition(content.startsWith('%PDF-'), 'The printed file has no PDF header');
+  return `A PDF of ${content.length} bytes`;
+}
+
+function checkDeviceModel({ services: { deviceModel } }: CheckContext): Promise<string> {
+  return deviceModel === null
+    ? Promise.reject(new Error('The phone reports no model'))
+    : Promise.resolve(deviceModel);
+}
+
 async function checkLocation({ services, signal }: CheckContext): Promise<string> {
   const access = await services.locationProvider.requestAccess();
   assertCondition(access === 'granted', `Location access is ${access}; expected granted`);
@@ -205,6 +222,8 @@ export const CHECKS: Check[] = [
   { name: 'File append and move', runCheck: checkFileStore },
   { name: 'Clipboard', runCheck: checkClipboard },
   { name: 'Image encoding', runCheck: checkImageEncoding },
+  { name: 'PDF printing', runCheck: checkPdfPrinter },
+  { name: 'Phone model', runCheck: checkDeviceModel },
   { name: 'Battery', runCheck: checkBattery },
   { name: 'Screen dimming', runCheck: checkScreenDimmer },
   { name: 'Location fix', runCheck: checkLocation },

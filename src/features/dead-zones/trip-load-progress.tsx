@@ -1,10 +1,7 @@
 import Route from 'lucide-react-native/icons/route';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
 
-import { IconTile } from '@/components/ui/icon-tile';
-import { Text } from '@/components/ui/text';
-import { radii, spacing, useTheme } from '@/components/ui/theme';
+import { ProgressView } from '@/components/ui/progress-view';
 import { useFormatters } from '@/hooks/app-context';
 import type { TripLoad } from '@/hooks/use-trips';
 import type { Formatters } from '@/modules/format/formatters';
@@ -17,33 +14,12 @@ export function describeProgress(
 }
 
 export function TripLoadProgress({ tripLoad }: { tripLoad: TripLoad }): ReactElement {
-  const { colors, tones } = useTheme();
-  const label = describeProgress(useFormatters(), tripLoad);
-  const width = `${(100 * tripLoad.loadedCount) / tripLoad.totalCount}%` as const;
   return (
-    <View accessible role="progressbar" aria-label={label} style={styles.container}>
-      <IconTile icon={Route} />
-      <Text variant="heading" isCentered>
-        {label}
-      </Text>
-      <View style={[styles.track, { backgroundColor: colors.border }]}>
-        <View style={[styles.fill, { backgroundColor: tones.accent.fill, width }]} />
-      </View>
-      <Text color="secondary" isCentered>
-        You can leave. Wayping continues from here when you come back.
-      </Text>
-    </View>
+    <ProgressView
+      icon={Route}
+      title={describeProgress(useFormatters(), tripLoad)}
+      message="You can leave. Wayping continues from here when you come back."
+      ratio={tripLoad.loadedCount / tripLoad.totalCount}
+    />
   );
 }
-
-const styles = StyleSheet.create({
-  container: {
-    alignItems: 'center',
-    flexGrow: 1,
-    gap: spacing.large,
-    justifyContent: 'center',
-    padding: spacing.large,
-  },
-  track: { alignSelf: 'stretch', borderRadius: radii.full, height: 6, overflow: 'hidden' },
-  fill: { flex: 1 },
-});

@@ -21,6 +21,7 @@ import { showErrorToast } from '@/hooks/toasts';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
 import { useCopyText } from '@/hooks/use-copy-text';
 import type { DeadZone } from '@/modules/dead-zones/dead-zones';
+import { formatCoordinates } from '@/modules/format/coordinates';
 
 import { PassRow } from './pass-row';
 
@@ -43,7 +44,7 @@ export function ZoneSheet({
   const copyText = useCopyText();
   const title = `Dead zone ${zoneNumber}`;
   // Maps apps read only decimal points, whatever the locale.
-  const coordinatesText = `${zone.lat.toFixed(5)}, ${zone.lon.toFixed(5)}`;
+  const coordinatesText = formatCoordinates(zone);
 
   function openMapsApp(): void {
     linkOpener.openMapsApp(zone, title).catch((error: unknown) => {

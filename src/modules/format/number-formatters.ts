@@ -26,8 +26,8 @@ export type NumberFormatters = {
 };
 
 const NOT_MEASURED: Quantity = { value: '–', unit: '', text: '–' };
-const METRES_PER_MILE = 1609.344;
-const METRES_PER_FOOT = 0.3048;
+export const METRES_PER_MILE = 1609.344;
+export const METRES_PER_FOOT = 0.3048;
 const SPEED_UNITS: Record<SpeedUnits, { speedUnit: string; mbpsPerUnit: number }> = {
   mbit: { speedUnit: 'Mbit/s', mbpsPerUnit: 1 },
   mbyte: { speedUnit: 'MB/s', mbpsPerUnit: 8 },

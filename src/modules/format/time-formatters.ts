@@ -9,6 +9,8 @@ export type TimeFormatters = {
   formatTimeWithSeconds: (timestamp: number) => string;
   /** "Today", "Yesterday" or the date. */
   formatDay: (timestamp: number, nowMs: number) => string;
+  /** "8 Jan 2027". */
+  formatDate: (timestamp: number) => string;
   /** "8 Jan". */
   formatShortDate: (timestamp: number) => string;
   /** "8 Jan 2027, 18:42". */
@@ -56,6 +58,8 @@ export function createTimeFormatters({ languageTag, uses24HourClock }: Locale): 
     formatTime: (timestamp) => timeFormat.format(timestamp),
 
     formatTimeWithSeconds: (timestamp) => timeWithSecondsFormat.format(timestamp),
+
+    formatDate: (timestamp) => dateFormat.format(timestamp),
 
     formatShortDate: (timestamp) => shortDateFormat.format(timestamp),
 

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import type { TimeSlicer } from '@/lib/utils/time-slicer';
 import {
   type StoredEvent,
   storedEventSchema,
@@ -57,16 +58,28 @@ export function deleteEventFile(fileStore: FileStore, testId: string): void {
   fileStore.deleteFile(getEventFilePath(testId));
 }
 
+function parseEventLine<Event>(line: string, schema: z.ZodType<Event>): Event | null {
+  return line.startsWith(SUMMARY_LINE_PREFIX) ? null : parseJson(line, schema);
+}
+
 function parseEventLines<Event>(lines: readonly string[], schema: z.ZodType<Event>): Event[] {
-  return lines
-    .filter((line) => !line.startsWith(SUMMARY_LINE_PREFIX))
-    .map((line) => parseJson(line, schema))
-    .filter((event) => event !== null);
+  return lines.map((line) => parseEventLine(line, schema)).filter((event) => event !== null);
 }
 
 /** Returns the test's events in stored order, without damaged lines and unknown kinds. */
 export async function readEvents(fileStore: FileStore, testId: string): Promise<TestEvent[]> {
   return parseEventLines(await readEventLines(fileStore, testId), eventLineSchema);
+}
+
+/** Like `readEvents`, but lets the screen render while it parses. */
+export async function readEventsInSlices(
+  fileStore: FileStore,
+  testId: string,
+  timeSlicer: TimeSlicer,
+): Promise<TestEvent[]> {
+  const lines = await readEventLines(fileStore, testId);
+  const events = await timeSlicer.mapItems(lines, (line) => parseEventLine(line, eventLineSchema));
+  return events.filter((event) => event !== null);
 }
 
 /** Like `readEvents`, but keeps unknown kinds and fields. */

@@ -5,16 +5,17 @@ import type { MonitorSurvey } from '@/modules/model/test-record';
 
 import { hasMissingEvents } from './missing-events';
 
+export function hasMergedPeriods({ monitorSummary }: MonitorSurvey): boolean {
+  const { outages, slowPeriods, unmonitoredPeriods } = monitorSummary;
+  return [...outages, ...slowPeriods, ...unmonitoredPeriods].some(({ count }) => count > 1);
+}
+
 /** Returns the summary's periods, or those of the complete events if the summary merged any. */
 export function listUnmergedPeriods(
   test: MonitorSurvey,
   events: readonly TestEvent[],
 ): MonitorPeriods {
-  const { outages, slowPeriods, unmonitoredPeriods } = test.monitorSummary;
-  const hasMergedPeriods = [...outages, ...slowPeriods, ...unmonitoredPeriods].some(
-    ({ count }) => count > 1,
-  );
-  return hasMergedPeriods && !hasMissingEvents(test, events)
+  return hasMergedPeriods(test) && !hasMissingEvents(test, events)
     ? findMonitorPeriods(test, events)
     : test.monitorSummary;
 }

@@ -3,28 +3,19 @@ import { useMemo } from 'react';
 import type { LoadedTest } from '@/components/domain/test-loader';
 import { useFinishedTests } from '@/hooks/use-finished-tests';
 import { useSurveyPoints } from '@/hooks/use-floor-survey';
-import { canCompareTests } from '@/modules/analysis/comparison/comparable-tests';
+import { findPreviousFloorSurvey } from '@/modules/analysis/comparison/comparable-tests';
 import type { Comparison } from '@/modules/analysis/comparison/comparison';
 import { compareFloors } from '@/modules/analysis/comparison/floor-comparison';
 import { hasMissingEvents } from '@/modules/history/missing-events';
 import type { MeasurementPoint } from '@/modules/model/measurement-point';
-import type { FloorPlanSurvey, Test } from '@/modules/model/test-record';
-
-/** Returns the survey that `test` repeats, or else the floor's latest earlier one. `tests` is newest first. */
-function findPreviousSurvey(test: FloorPlanSurvey, tests: readonly Test[]): FloorPlanSurvey | null {
-  const earlierSurveys = tests
-    .filter((other) => other.type === 'floorPlan')
-    .filter((other) => other.startedAt < test.startedAt && canCompareTests(test, other));
-  const { previousTestId } = test.floorPlanSummary;
-  return earlierSurveys.find(({ id }) => id === previousTestId) ?? earlierSurveys[0] ?? null;
-}
+import type { FloorPlanSurvey } from '@/modules/model/test-record';
 
 /** Compares a survey with the previous one. Null unless both are complete and share a point. */
 export function useFloorChange(
   { test, events }: LoadedTest<FloorPlanSurvey>,
   points: readonly MeasurementPoint[],
 ): Extract<Comparison, { kind: 'floor' }> | null {
-  const before = findPreviousSurvey(test, useFinishedTests());
+  const before = findPreviousFloorSurvey(test, useFinishedTests());
   const beforePoints = useSurveyPoints(before);
   return useMemo(() => {
     if (before === null || beforePoints === null || hasMissingEvents(test, events)) return null;

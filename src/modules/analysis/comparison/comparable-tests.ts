@@ -1,6 +1,6 @@
 import { createComparisonKey } from '@/lib/utils/text';
 import { getTestTitle } from '@/modules/format/test-title';
-import type { Test } from '@/modules/model/test-record';
+import type { FloorPlanSurvey, Test } from '@/modules/model/test-record';
 
 /** Whether `test` measured something that can be compared or shared as an image. */
 export function hasResult(test: Test): boolean {
@@ -33,4 +33,16 @@ export function listComparableTests(test: Test, tests: readonly Test[]): Test[] 
     ...candidates.filter(hasSameTitle),
     ...candidates.filter((other) => !hasSameTitle(other)),
   ];
+}
+
+/** Returns the survey that `test` repeats, or else the floor's latest earlier one. `tests` is newest first. */
+export function findPreviousFloorSurvey(
+  test: FloorPlanSurvey,
+  tests: readonly Test[],
+): FloorPlanSurvey | null {
+  const earlierSurveys = tests
+    .filter((other) => other.type === 'floorPlan')
+    .filter((other) => other.startedAt < test.startedAt && canCompareTests(test, other));
+  const { previousTestId } = test.floorPlanSummary;
+  return earlierSurveys.find(({ id }) => id === previousTestId) ?? earlierSurveys[0] ?? null;
 }

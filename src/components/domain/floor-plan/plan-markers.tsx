@@ -1,6 +1,7 @@
 import Router from 'lucide-react-native/icons/router';
 import { createContext, memo, type ReactElement, type ReactNode, useContext } from 'react';
 import { StyleSheet, View } from 'react-native';
+import Svg, { Path } from 'react-native-svg';
 
 import { Text } from '@/components/ui/text';
 import { lightTheme, radii, spacing } from '@/components/ui/theme';
@@ -18,6 +19,7 @@ import { FAILURE_PRESENTATIONS } from '../speed-result/failure-presentation';
 const { colors, tones } = lightTheme;
 
 const ANCHOR_SIZE = 80;
+const DOT_SIZE = 5;
 
 /** With more points in view, values are spaced farther apart so that the heat map stays visible. */
 const MAX_SPARSE_POINT_COUNT = 30;
@@ -57,7 +59,7 @@ export function RouterMarker({ position }: { position: PlanPosition }): ReactEle
 
 type PointMarkerProps = {
   position: PlanPosition;
-  appearance: 'value' | 'dot' | 'noConnection' | 'unmeasured';
+  appearance: 'value' | 'noConnection' | 'unmeasured';
   valueText: string | null;
 };
 
@@ -80,6 +82,30 @@ const PointMarker = memo(function PointMarker({
   );
 });
 
+/** One path, because a view for each of 200 dots is slow to mount. */
+function PointDots({
+  positions,
+  size,
+}: {
+  positions: PlanPosition[];
+  size: PlanSize;
+}): ReactElement | null {
+  const zoom = useContext(PlanZoomContext);
+  if (positions.length === 0) return null;
+  const path = positions.map(({ x, y }) => `M${x * size.width} ${y * size.height}h0.01`).join('');
+  return (
+    <Svg {...size} style={StyleSheet.absoluteFill}>
+      <Path
+        d={path}
+        stroke={colors.text}
+        strokeOpacity={0.55}
+        strokeLinecap="round"
+        strokeWidth={DOT_SIZE / zoom}
+      />
+    </Svg>
+  );
+}
+
 type PointMarkersProps = {
   points: readonly MeasurementPoint[];
   metric: HeatMapMetric;
@@ -96,7 +122,7 @@ export function PointMarkers({
   size,
   routerPosition,
   getPointText,
-}: PointMarkersProps): ReactElement[] {
+}: PointMarkersProps): ReactElement {
   const formatters = useFormatters();
   const zoom = useContext(PlanZoomContext);
   const zoomedSize = { width: size.width * zoom, height: size.height * zoom };
@@ -119,15 +145,13 @@ export function PointMarkers({
   }
 
   const labelPositions: PlanPosition[] = [];
-  const dots: ReactElement[] = [];
+  const dotPositions: PlanPosition[] = [];
   const labels: ReactElement[] = [];
   for (const point of [...points].reverse()) {
     const key = point.pointNumber;
     const position = getMarkerPosition(point.position, routerPosition, zoomedSize);
     if (labelPositions.some((other) => areMarkersOverlapping(position, other, overlapSize))) {
-      dots.push(
-        <PointMarker key={key} position={point.position} appearance="dot" valueText={null} />,
-      );
+      dotPositions.push(point.position);
       continue;
     }
     labelPositions.push(position);
@@ -141,12 +165,16 @@ export function PointMarkers({
       />,
     );
   }
-  return [...dots, ...labels];
+  return (
+    <>
+      <PointDots positions={dotPositions} size={size} />
+      {labels}
+    </>
+  );
 }
 
 const appearanceStyles = StyleSheet.create({
   value: { height: MARKER_SIZE.height, paddingHorizontal: spacing.small },
-  dot: { height: 5, opacity: 0.55, width: 5 },
   noConnection: { backgroundColor: tones.poor.text, height: 24, width: 24 },
   unmeasured: { backgroundColor: tones.none.fill, height: 24, width: 24 },
 });

@@ -80,6 +80,27 @@ describe('site screen', () => {
   });
 });
 
+it('names the sites when one spot name is compared across them', async () => {
+  const { historyStore, siteStore } = await renderOffice();
+  const { test, events } = recordRoomWithSpeed({
+    spotName: 'Reception',
+    downMbps: 2,
+    upMbps: 1,
+    startedAt: Date.now(),
+  });
+  act(() => {
+    const { id: siteId } = siteStore.getState().createSite({ name: 'Bakery' });
+    historyStore.getState().saveTest({ ...test, siteId }, events);
+  });
+
+  await pressButton('Reception');
+  await pressButton('More actions');
+  await pressButton('Compare with…');
+  await pressButton('Reception');
+
+  expect(await screen.findByText('Bakery is worse than Dental practice')).toBeOnTheScreen();
+});
+
 describe('deleting a site', () => {
   it('keeps its tests by default', async () => {
     await openDeletionDialog();

@@ -68,7 +68,7 @@ function getWorstLatencyMs(samples: readonly Sample[]): number | null {
   return worstLatencyMs;
 }
 
-function createSegment(
+export function createSegment(
   survey: GradedSurvey,
   points: readonly TrackPoint[],
   range: DegradedRange,

@@ -1,4 +1,5 @@
 import type { Clock } from './clock';
+import type { Steps } from './steps';
 import { waitForDelay } from './timeouts';
 
 /** The screen must render every 100 ms. This leaves the rest for the step that ends a slice. */
@@ -11,7 +12,7 @@ export class CancellationError extends Error {
   }
 }
 
-/** Both functions reject with a CancellationError once the signal has aborted. */
+/** Each function rejects with a CancellationError once the signal has aborted. */
 export type TimeSlicer = {
   /** Await it between steps. It yields to the event loop when the current slice is used up. */
   yieldIfDue: () => Promise<void>;
@@ -20,6 +21,8 @@ export type TimeSlicer = {
     items: readonly Item[],
     mapItem: (item: Item, index: number) => Result,
   ) => Promise<Result[]>;
+  /** Runs `steps` to their result, yielding between them. */
+  runSteps: <Result>(steps: Steps<Result>) => Promise<Result>;
 };
 
 /** Splits one long operation into slices, between which the screen renders and handles taps. */
@@ -46,6 +49,15 @@ export function createTimeSlicer(clock: Clock, signal?: AbortSignal): TimeSlicer
         if (isDue()) await yieldIfDue();
       }
       return results;
+    },
+    runSteps: async (steps) => {
+      await yieldIfDue();
+      let step = steps.next();
+      while (!step.done) {
+        if (isDue()) await yieldIfDue();
+        step = steps.next();
+      }
+      return step.value;
     },
   };
 }

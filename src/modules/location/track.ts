@@ -1,3 +1,4 @@
+import { completeSteps, forEachInSteps, type Steps } from '@/lib/utils/steps';
 import type { Coordinates } from '@/modules/model/position';
 import type { Sample } from '@/modules/model/survey-events';
 import type { TestEvent } from '@/modules/model/test-event';
@@ -105,9 +106,13 @@ export function createTrackBuilder(): TrackBuilder {
 }
 
 /** Returns one point for each sample of a finished survey, in order. */
-export function buildTrack(events: readonly TestEvent[]): readonly TrackPoint[] {
+export function* buildTrackInSteps(events: readonly TestEvent[]): Steps<readonly TrackPoint[]> {
   const builder = createTrackBuilder();
-  events.forEach(builder.addEvent);
+  yield* forEachInSteps(events, builder.addEvent);
   builder.flushSamples();
   return builder.points;
+}
+
+export function buildTrack(events: readonly TestEvent[]): readonly TrackPoint[] {
+  return completeSteps(buildTrackInSteps(events));
 }

@@ -39,6 +39,23 @@ describe('replayTraces', () => {
     });
   });
 
+  it('gives each outage of a monitor its time and cause', async () => {
+    const rows = [
+      '0,,,,wifi,20,3',
+      '19,,,,wifi,,3',
+      '49,,,,wifi,20,3',
+      '79,,,,wifi,,',
+      '83,,,,wifi,20,3',
+    ];
+    const { tests } = await replayTraces('monitor', [
+      parseTrace([HEADER, ...rows, '99,,,,wifi,20,3'].join('\n')),
+    ]);
+    expect(tests[0]?.outages).toMatchObject([
+      { startS: 20, durationS: 30, cause: 'beyondRouter' },
+      { startS: 80, durationS: 4, cause: 'wifi' },
+    ]);
+  });
+
   it('rejects a trace that begins offline', async () => {
     await expect(replayTraces('room', [parseTrace(`${HEADER}\n0,,,,none,,`)])).rejects.toThrow(
       'offline',

@@ -1,21 +1,21 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Svg, { Rect } from 'react-native-svg';
 
 import { Text } from '@/components/ui/text';
 import { spacing, type Theme, useTheme } from '@/components/ui/theme';
-import { getMaxFontScale, textVariants } from '@/components/ui/typography';
 import { useFormatters } from '@/hooks/app-context';
 
 import { ChartFrame } from './chart-frame';
 import { layOutTimeline, type StatusSpan, type TimelineStatus } from './status-timeline-geometry';
 import { createClockTicks, type TimeRange } from './time-axis';
-import { TIME_AXIS_HEIGHT, TimeAxisLabels } from './time-axis-labels';
+import { TIME_AXIS_HEIGHT, TimeAxisLabels, useAxisFontScale } from './time-axis-labels';
 
 const BAR_HEIGHT = 16;
+const ROW_HEIGHT = 26;
 
 /** Fits "Internet" with a margin. */
-const LABEL_WIDTH = 58;
+const LABEL_WIDTH = 56;
 
 /** Half of the last axis label can extend past the bars. */
 const END_MARGIN = spacing.small;
@@ -60,10 +60,7 @@ export function StatusTimeline({
   createTicks = createClockTicks,
 }: StatusTimelineProps): ReactElement | null {
   const formatters = useFormatters();
-  const { fontSize, lineHeight } = textVariants.caption;
-  const fontScale = Math.min(useWindowDimensions().fontScale, getMaxFontScale(fontSize));
-  const labelWidth = LABEL_WIDTH * fontScale;
-  const rowHeight = lineHeight * fontScale + spacing.small;
+  const labelWidth = LABEL_WIDTH * useAxisFontScale();
   const axisRange = rows[0]?.range;
   if (axisRange === undefined) return null;
 
@@ -72,8 +69,8 @@ export function StatusTimeline({
     return (
       <>
         {rows.map((row) => (
-          <View key={row.label} style={[styles.row, { height: rowHeight }]}>
-            <Text variant="caption" color="secondary" style={{ width: labelWidth }}>
+          <View key={row.label} style={styles.row}>
+            <Text variant="axis" color="secondary" style={{ width: labelWidth }}>
               {row.label}
             </Text>
             <TimelineBar row={row} width={width} />
@@ -91,7 +88,7 @@ export function StatusTimeline({
 
   return (
     <ChartFrame
-      height={rows.length * rowHeight + TIME_AXIS_HEIGHT}
+      height={rows.length * ROW_HEIGHT + TIME_AXIS_HEIGHT}
       summary={summary}
       renderChart={renderChart}
     />
@@ -99,6 +96,6 @@ export function StatusTimeline({
 }
 
 const styles = StyleSheet.create({
-  row: { alignItems: 'center', flexDirection: 'row' },
+  row: { alignItems: 'center', flexDirection: 'row', height: ROW_HEIGHT },
   bar: { borderRadius: 4, overflow: 'hidden' },
 });

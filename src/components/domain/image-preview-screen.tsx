@@ -14,6 +14,7 @@ import { useServices } from '@/hooks/app-context';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
 import { useShareFile } from '@/hooks/use-share-file';
 import { createFileName } from '@/modules/export/file-name';
+import type { Test } from '@/modules/model/test-record';
 
 import { MeasurementNote } from './measurement-note';
 
@@ -29,6 +30,8 @@ type ImagePreviewScreenProps = {
   timestamp: number;
   /** Says what the image leaves out or may reveal. */
   privacyNote?: string;
+  /** The test that the image shows, if it shows only one. */
+  test?: Test;
 };
 
 /** Shows the branded card exactly as it will be shared. */
@@ -38,6 +41,7 @@ export function ImagePreviewScreen({
   title,
   timestamp,
   privacyNote = 'No location, Wi-Fi name or server address',
+  test,
 }: ImagePreviewScreenProps): ReactElement {
   const { colors, tones } = useTheme();
   const { goBack } = useAppNavigation();
@@ -85,7 +89,7 @@ export function ImagePreviewScreen({
               </Text>
             </View>
             {children}
-            <MeasurementNote />
+            <MeasurementNote test={test} />
           </View>
         </View>
         <View style={styles.privacyNote}>

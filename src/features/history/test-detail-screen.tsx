@@ -55,7 +55,7 @@ export function TestDetailScreen({ route, navigation }: ScreenProps<'TestDetail'
         {isRouteSurvey(test) && <SurveyConclusionBanner test={test} />}
         <TestResults test={test} events={events} />
         <TestMetadata test={test} events={events} />
-        <MeasurementNote />
+        <MeasurementNote test={test} />
       </Screen>
     );
   }

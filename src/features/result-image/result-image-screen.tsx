@@ -31,6 +31,7 @@ export function ResultImageScreen({ route }: ScreenProps<'ResultImage'>): ReactE
     const { startedAt, networkType } = test;
     return (
       <ImagePreviewScreen
+        test={test}
         title={title}
         timestamp={startedAt}
         caption={formatDateTime(startedAt)}

@@ -11,6 +11,18 @@ const american = createFormatters(
 const EVENING = new Date(2027, 0, 8, 18, 42).getTime();
 const DAY_MS = 86_400_000;
 
+describe('formatAvailability', () => {
+  it.each([
+    [1, '100%'],
+    [1 - 4 / 86_400, '99.99%'],
+    [0.9839, '98.3%'],
+    [0.57, '57.0%'],
+    [0, '0%'],
+  ])('rounds %p down to %s', (ratio, expected) => {
+    expect(british.formatAvailability(ratio).text).toBe(expected);
+  });
+});
+
 describe('formatSpeed', () => {
   it.each([
     [492.4, '492'],

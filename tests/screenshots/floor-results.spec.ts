@@ -1,7 +1,7 @@
 import { type Page, test } from '@playwright/test';
 
 import type { MeasurementPoint } from '@/modules/model/measurement-point';
-import { buildFailedReading } from '@dev/sample-data/point-builders';
+import { buildFailedReading, buildPoint } from '@dev/sample-data/point-builders';
 import { recordFloorSurvey } from '@dev/sample-data/sample-home';
 import { generatePoints, SAMPLE_POINTS } from '@dev/sample-data/sample-points';
 import { captureState } from '@tests/support/capture-state';
@@ -35,7 +35,10 @@ async function openSurveys(
 }
 
 const STATES = {
-  'many-points': generatePoints(200),
+  'many-points': [
+    ...generatePoints(199),
+    buildPoint({ pointNumber: 200, ...buildFailedReading('noConnection') }),
+  ],
   'too-few-points': ground.slice(0, 2),
   'uniform-speed': ground.map((point) => ({ ...point, downMbps: 9.4, upMbps: 4, latencyMs: 20 })),
   'server-failed': ground.map((point, index) =>

@@ -10,10 +10,14 @@ import { PlanMarker } from './plan-markers';
 
 const { colors, tones } = lightTheme;
 const TAG_OFFSET = 22;
+const TOP_EDGE_MAX_Y = 0.08;
 
-/** Rings the value of the point that is suggested for a mesh node. */
-export function NodeMarker({ position }: { position: PlanPosition }): ReactElement {
-  const transform = [{ translateY: position.y < 0.5 ? TAG_OFFSET : -TAG_OFFSET }];
+type NodeMarkerProps = { position: PlanPosition; weakestPosition: PlanPosition };
+
+/** Rings the point that is suggested for a mesh node. Its tag faces away from the weakest point. */
+export function NodeMarker({ position, weakestPosition }: NodeMarkerProps): ReactElement {
+  const isTagBelow = position.y < TOP_EDGE_MAX_Y || weakestPosition.y < position.y;
+  const transform = [{ translateY: isTagBelow ? TAG_OFFSET : -TAG_OFFSET }];
   return (
     <PlanMarker position={position}>
       <View style={styles.ring} />

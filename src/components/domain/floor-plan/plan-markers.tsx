@@ -25,6 +25,9 @@ const DOT_SIZE = 5;
 const MAX_SPARSE_POINT_COUNT = 30;
 const DENSE_SPACING_FACTOR = 2;
 
+/** The last points, which are the newest or those that a conclusion names, need no extra spacing. */
+const PRIORITY_LABEL_COUNT = 3;
+
 const METRIC_FIELDS = { download: 'downMbps', upload: 'upMbps', latency: 'latencyMs' } as const;
 const NoConnectionIcon = FAILURE_PRESENTATIONS.noConnection.icon;
 
@@ -150,7 +153,8 @@ export function PointMarkers({
   for (const point of [...points].reverse()) {
     const key = point.pointNumber;
     const position = getMarkerPosition(point.position, routerPosition, zoomedSize);
-    if (labelPositions.some((other) => areMarkersOverlapping(position, other, overlapSize))) {
+    const spacingSize = labels.length < PRIORITY_LABEL_COUNT ? zoomedSize : overlapSize;
+    if (labelPositions.some((other) => areMarkersOverlapping(position, other, spacingSize))) {
       dotPositions.push(point.position);
       continue;
     }

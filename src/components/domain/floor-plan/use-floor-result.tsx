@@ -57,6 +57,8 @@ export function useHeatMapContent(
     renderOverlay: (size) => (
       <HeatMapLayer points={points} metric={metric} aspectRatio={aspectRatio} {...size} />
     ),
-    children: nodePoint && <NodeMarker position={nodePoint.position} />,
+    children: nodePoint && weakestPoint && (
+      <NodeMarker position={nodePoint.position} weakestPosition={weakestPoint.position} />
+    ),
   };
 }

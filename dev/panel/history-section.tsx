@@ -9,6 +9,7 @@ import {
 } from '@dev/sample-data/sample-history';
 import { addSampleHome } from '@dev/sample-data/sample-home';
 import { addSampleOffice } from '@dev/sample-data/sample-office';
+import { addTrendWeek } from '@dev/sample-data/sample-trend-week';
 
 import { PanelSection } from './panel-controls';
 
@@ -23,6 +24,7 @@ export function HistorySection({ phone }: { phone: PreviewPhone }): ReactElement
     storeRecordedTests(storage, createSampleHistory(clock.getWallTimeMs()));
     addSampleHome(storage, clock.getWallTimeMs());
     addSampleOffice(storage, clock.getWallTimeMs());
+    addTrendWeek(storage, clock.getWallTimeMs());
   }
 
   function loadLargeHistory(): void {

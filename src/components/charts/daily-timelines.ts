@@ -1,7 +1,7 @@
 import dayjs from 'dayjs';
 import { max, min } from 'simple-statistics';
 
-import { DAY_MS, getTimeOfDayMs, HOUR_MS } from '@/modules/analysis/trends/local-time';
+import { DAY_MS, getLocalTime, HOUR_MS } from '@/modules/analysis/trends/local-time';
 import type { MonitorPeriods } from '@/modules/model/monitor-summary';
 
 import { listInternetSpans, type StatusSpan } from './status-timeline-geometry';
@@ -13,8 +13,9 @@ export type DailyTimeline = { dayStartMs: number; spans: StatusSpan[] };
 
 function clipToDay(span: StatusSpan, day: TimeRange): StatusSpan {
   const startTimestamp = Math.max(span.startTimestamp, day.startMs);
-  const startMs = getTimeOfDayMs(startTimestamp);
-  const clockEndMs = span.endTimestamp >= day.endMs ? DAY_MS : getTimeOfDayMs(span.endTimestamp);
+  const startMs = getLocalTime(startTimestamp).timeOfDayMs;
+  const clockEndMs =
+    span.endTimestamp >= day.endMs ? DAY_MS : getLocalTime(span.endTimestamp).timeOfDayMs;
   // When daylight-saving time ends during a span, the clock can read earlier at its end.
   const endMs = clockEndMs > startMs ? clockEndMs : startMs + span.endTimestamp - startTimestamp;
   return {

@@ -9,7 +9,8 @@ import { getReferenceDayRange } from './time-of-day-axis';
 
 export const MARK_RADIUS = 4;
 
-/** Points of one kind in one cell of this grid share a mark, which bounds the number of marks. */
+/** Beyond this count, points of one kind in one cell of GRID share a mark, which bounds the marks. */
+const MAX_UNMERGED_POINT_COUNT = 400;
 const GRID = { columnCount: 60, rowCount: 25 };
 
 const OUTAGE_TICK_INTERVALS_S = [2, 5, 10, 20, 60, 120, 300, 600, 1200, 3600, 7200, 14_400, 28_800];
@@ -46,15 +47,17 @@ export function layOutTrend(trends: Trends, options: TrendLayoutOptions): TrendL
   const timeRange = axis === 'date' ? trends.range : getReferenceDayRange();
   const getY = (value: number): number => height * (1 - value / topValue);
 
-  const marksByCell = new Map<string, TrendMark>();
+  const marks: TrendMark[] = [];
+  const occupiedCellKeys = new Set<string>();
   for (const point of points) {
     const timeMs = axis === 'date' ? point.timestamp : timeRange.startMs + point.timeOfDayMs;
     const timeRatio = getTimeRatio(timeRange, timeMs);
     const columnIndex = Math.round(timeRatio * GRID.columnCount);
     const rowIndex = Math.round((point.value / topValue) * GRID.rowCount);
     const cellKey = `${point.kind} ${columnIndex} ${rowIndex}`;
-    if (!marksByCell.has(cellKey)) {
-      marksByCell.set(cellKey, { x: timeRatio * width, y: getY(point.value), point });
+    if (points.length <= MAX_UNMERGED_POINT_COUNT || !occupiedCellKeys.has(cellKey)) {
+      occupiedCellKeys.add(cellKey);
+      marks.push({ x: timeRatio * width, y: getY(point.value), point });
     }
   }
 
@@ -62,7 +65,7 @@ export function layOutTrend(trends: Trends, options: TrendLayoutOptions): TrendL
     timeRange,
     gridLines: [0, ...ticks].map((value) => ({ value, y: getY(value) })),
     contractedY: contractedMbps === null ? null : getY(contractedMbps),
-    marks: [...marksByCell.values()],
+    marks,
   };
 }
 

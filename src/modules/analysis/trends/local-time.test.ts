@@ -1,38 +1,43 @@
 /** @jest-environment ./tests/support/amsterdam-environment.ts */
-import { getDayIndex, getPeriodRange, getTimeOfDayMs, HOUR_MS, isInDayPart } from './local-time';
+import { getLocalTime, getPeriodRange, HOUR_MS } from './local-time';
 
-describe('getTimeOfDayMs', () => {
+describe('timeOfDayMs', () => {
   it.each(['2026-03-29T19:00+02:00', '2026-10-25T19:00+01:00'])(
     'follows the clock on the daylight-saving day of %s',
     (time) => {
-      expect(getTimeOfDayMs(Date.parse(time))).toBe(19 * HOUR_MS);
+      expect(getLocalTime(Date.parse(time)).timeOfDayMs).toBe(19 * HOUR_MS);
     },
   );
 
   it('returns 0 at local midnight', () => {
-    expect(getTimeOfDayMs(Date.parse('2026-06-15T00:00+02:00'))).toBe(0);
+    expect(getLocalTime(Date.parse('2026-06-15T00:00+02:00')).timeOfDayMs).toBe(0);
   });
 });
 
-describe('isInDayPart', () => {
+describe('dayPart', () => {
   it.each([
-    [18.99, false],
-    [19, true],
-    [22.99, true],
-    [23, false],
-  ])('at hour %d returns %s for the evening', (hour, expected) => {
-    expect(isInDayPart(hour * HOUR_MS, 'evening')).toBe(expected);
+    ['05:59', 'night'],
+    ['06:00', 'morning'],
+    ['12:00', 'afternoon'],
+    ['18:59', 'afternoon'],
+    ['19:00', 'evening'],
+    ['22:59', 'evening'],
+    ['23:00', 'night'],
+  ])('at %s is %s', (time, expected) => {
+    expect(getLocalTime(Date.parse(`2026-03-29T${time}+02:00`)).dayPart).toBe(expected);
   });
 });
 
-describe('getDayIndex', () => {
+describe('dayIndex', () => {
   it.each([
     ['2026-03-28T23:00+01:00', '2026-03-29T05:59+02:00', 0],
     ['2026-03-28T23:00+01:00', '2026-03-29T06:00+02:00', 1],
     ['2026-10-24T23:00+02:00', '2026-10-25T05:59+01:00', 0],
     ['2026-10-24T23:00+02:00', '2026-10-25T06:00+01:00', 1],
   ])('from %s to %s advances by %i', (start, end, expected) => {
-    expect(getDayIndex(Date.parse(end)) - getDayIndex(Date.parse(start))).toBe(expected);
+    expect(getLocalTime(Date.parse(end)).dayIndex - getLocalTime(Date.parse(start)).dayIndex).toBe(
+      expected,
+    );
   });
 });
 

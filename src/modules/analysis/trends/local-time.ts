@@ -30,24 +30,27 @@ export function getPeriodRange(period: TrendPeriod, nowMs: number): DateRange {
   };
 }
 
-function getLocalTimeMs(timestamp: number): number {
-  return timestamp - new Date(timestamp).getTimezoneOffset() * 60_000;
+export type LocalTime = {
+  /** Numbers local days that begin with the morning, so that one night is not two days. */
+  dayIndex: number;
+  /** The clock's reading. On a daylight-saving day, it differs from the time since midnight. */
+  timeOfDayMs: number;
+  dayPart: DayPart;
+};
+
+function getDayPart(hour: number): DayPart {
+  const { morning, afternoon, evening } = DAY_PART_HOURS;
+  if (hour < morning.startHour || hour >= evening.endHour) return 'night';
+  if (hour < morning.endHour) return 'morning';
+  return hour < afternoon.endHour ? 'afternoon' : 'evening';
 }
 
-/** The local clock's reading. On a daylight-saving day, it differs from the time since midnight. */
-export function getTimeOfDayMs(timestamp: number): number {
-  return getLocalTimeMs(timestamp) % DAY_MS;
-}
-
-export function isInDayPart(timeOfDayMs: number, dayPart: DayPart): boolean {
-  const { startHour, endHour } = DAY_PART_HOURS[dayPart];
-  const isAfterStart = timeOfDayMs >= startHour * HOUR_MS;
-  const isBeforeEnd = timeOfDayMs < endHour * HOUR_MS;
-  return startHour < endHour ? isAfterStart && isBeforeEnd : isAfterStart || isBeforeEnd;
-}
-
-/** Numbers local days that begin with the morning, so that one night is not two days. */
-export function getDayIndex(timestamp: number): number {
-  const dayStartMs = DAY_PART_HOURS.morning.startHour * HOUR_MS;
-  return Math.floor((getLocalTimeMs(timestamp) - dayStartMs) / DAY_MS);
+export function getLocalTime(timestamp: number): LocalTime {
+  const localTimeMs = timestamp - new Date(timestamp).getTimezoneOffset() * 60_000;
+  const timeOfDayMs = localTimeMs % DAY_MS;
+  return {
+    dayIndex: Math.floor((localTimeMs - DAY_PART_HOURS.morning.startHour * HOUR_MS) / DAY_MS),
+    timeOfDayMs,
+    dayPart: getDayPart(timeOfDayMs / HOUR_MS),
+  };
 }

@@ -1,4 +1,4 @@
-import { DAY_PARTS, type DayPart, isInDayPart } from './local-time';
+import { DAY_PARTS, type DayPart } from './local-time';
 import type { TrendPoint } from './trend-points';
 import {
   calculateTypicalSpeed,
@@ -25,7 +25,7 @@ type Partition = { inside: TrendPoint[]; outside: TrendPoint[] };
 export function partitionByDayPart(points: readonly TrendPoint[], dayPart: DayPart): Partition {
   const partition: Partition = { inside: [], outside: [] };
   for (const point of points) {
-    partition[isInDayPart(point.timeOfDayMs, dayPart) ? 'inside' : 'outside'].push(point);
+    partition[point.dayPart === dayPart ? 'inside' : 'outside'].push(point);
   }
   return partition;
 }

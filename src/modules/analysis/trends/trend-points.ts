@@ -7,7 +7,7 @@ import {
 } from '@/modules/model/speed-result';
 import type { MonitorSurvey, SpeedTest } from '@/modules/model/test-record';
 
-import { getDayIndex, getTimeOfDayMs } from './local-time';
+import { getLocalTime, type LocalTime } from './local-time';
 
 export const TREND_METRICS = ['download', 'upload', 'latency', 'outages'] as const;
 export type TrendMetric = (typeof TREND_METRICS)[number];
@@ -23,11 +23,9 @@ const CONNECTION_FAILURE_REASONS: (FailureReason | null)[] = [
 
 export type TrendTest = SpeedTest | MonitorSurvey;
 
-export type TrendPoint = {
+export type TrendPoint = LocalTime & {
   testId: string;
   timestamp: number;
-  dayIndex: number;
-  timeOfDayMs: number;
   /** Mbit/s for a speed, which is 0 when it failed. Milliseconds for a latency or an outage. */
   value: number;
   kind: 'exact' | 'lowerBound' | 'failed';
@@ -39,14 +37,8 @@ function createPoint(
   value: number,
   kind: TrendPoint['kind'] = 'exact',
 ): TrendPoint {
-  return {
-    testId,
-    timestamp,
-    dayIndex: getDayIndex(timestamp),
-    timeOfDayMs: getTimeOfDayMs(timestamp),
-    value,
-    kind,
-  };
+  const { dayIndex, timeOfDayMs, dayPart } = getLocalTime(timestamp);
+  return { testId, timestamp, dayIndex, timeOfDayMs, dayPart, value, kind };
 }
 
 function createSpeedPoints(

@@ -16,6 +16,9 @@ import { CreateAccountScreen } from '@/features/account/create-account-screen';
 import { DeleteAccountScreen } from '@/features/account/delete-account-screen';
 import { ResetPasswordScreen } from '@/features/account/reset-password-screen';
 import { SignInScreen } from '@/features/account/sign-in-screen';
+import { CarrierComparisonScreen } from '@/features/compare/carriers/carrier-comparison-screen';
+import { CarrierImageScreen } from '@/features/compare/carriers/carrier-image-screen';
+import { CarrierMapScreen } from '@/features/compare/carriers/carrier-map-screen';
 import { ComparisonImageScreen } from '@/features/compare/comparison-image-screen';
 import { ComparisonMapScreen } from '@/features/compare/comparison-map-screen';
 import { ComparisonPickerScreen } from '@/features/compare/comparison-picker-screen';
@@ -130,6 +133,9 @@ export function RootNavigator(): ReactElement {
         <Stack.Screen name="Comparison" component={ComparisonScreen} />
         <Stack.Screen name="ComparisonMap" component={ComparisonMapScreen} />
         <Stack.Screen name="ComparisonImage" component={ComparisonImageScreen} />
+        <Stack.Screen name="CarrierComparison" component={CarrierComparisonScreen} />
+        <Stack.Screen name="CarrierMap" component={CarrierMapScreen} />
+        <Stack.Screen name="CarrierImage" component={CarrierImageScreen} />
         <Stack.Screen name="Site" component={SiteScreen} />
         <Stack.Screen name="ResultImage" component={ResultImageScreen} />
         <Stack.Screen name="DeadZones" component={DeadZonesScreen} />

@@ -4,11 +4,15 @@ import type {
   NativeStackScreenProps,
 } from '@react-navigation/native-stack';
 
+import type { CarrierPair } from '@/modules/carriers/carrier-comparison';
 import type { Coordinates } from '@/modules/model/position';
 import type { SurveyType } from '@/modules/model/test-record';
 import type { TripFilter } from '@/modules/trips/trip-filter';
 
 export type HistoryView = 'tests' | 'insights';
+
+/** `carriers` is null while the period has fewer than two. */
+export type CarrierSelection = { carriers: CarrierPair | null; periodDays?: number };
 
 export type TabRoutes = {
   Speed: undefined;
@@ -38,6 +42,9 @@ export type StackRoutes = {
   /** Chooses the test to compare with `testId`. */
   ComparisonPicker: { testId: string };
   Comparison: { testIds: [string, string] };
+  CarrierComparison: CarrierSelection;
+  CarrierMap: CarrierSelection;
+  CarrierImage: CarrierSelection;
   ComparisonMap: { testIds: [string, string] };
   ComparisonImage: { testIds: [string, string] };
   /** A site, or a network whose tests have none. `groupKey` is the `key` of its `SiteGroup`. */

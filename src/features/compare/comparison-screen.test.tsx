@@ -41,6 +41,14 @@ describe('comparison', () => {
     expect(screen.queryByText('Before')).toBeNull();
   });
 
+  it('names two carriers instead of warning that the network changed', async () => {
+    await renderComparison('commute-3', 'commute-4');
+    expect(
+      screen.getByText(/^Sample Telecom is better than|is worse than Sample Telecom$/),
+    ).toBeOnTheScreen();
+    expect(screen.queryByText(/The network changed/)).toBeNull();
+  });
+
   it('opens the worse of two spots as the next step', async () => {
     await renderComparison('living-room', 'garden-shed');
     await pressButton('See what’s wrong');

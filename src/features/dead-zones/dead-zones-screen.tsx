@@ -14,6 +14,7 @@ import type { ScreenProps } from '@/hooks/use-app-navigation';
 import { useTrips } from '@/hooks/use-trips';
 import type { TripFilter } from '@/modules/trips/trip-filter';
 
+import { CarrierRows } from './carrier-rows';
 import { TripFilterBar } from './trip-filter-bar';
 import { TripLoadProgress } from './trip-load-progress';
 import { useFilteredZones } from './use-filtered-zones';
@@ -37,7 +38,9 @@ export function DeadZonesScreen({ navigation }: ScreenProps<'DeadZones'>): React
       <>
         <TripFilterBar trips={trips} filter={filter} onChange={setFilter} />
         {zones.analysis.tripCount > 0 ? (
-          <ZoneOverview {...zones} filter={filter} />
+          <ZoneOverview {...zones} filter={filter}>
+            <CarrierRows trips={trips} filter={filter} />
+          </ZoneOverview>
         ) : (
           <StateView
             icon={CalendarOff}

@@ -1,5 +1,5 @@
 import Repeat from 'lucide-react-native/icons/repeat';
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import {
@@ -77,12 +77,13 @@ function OneOffSection({ outages }: { outages: readonly RecordedOutage[] }): Rea
   );
 }
 
-/** The map, the conclusion, the ranked zones and the one-off outages. */
+/** The map, the conclusion, the ranked zones, `children` and the one-off outages. */
 export function ZoneOverview({
   analysis,
   route,
   filter,
-}: FilteredZones & { filter: TripFilter }): ReactElement {
+  children,
+}: FilteredZones & { filter: TripFilter; children: ReactNode }): ReactElement {
   const navigation = useAppNavigation();
   const { action } = useFirstTripPrompt();
   const [selection, setSelection] = useState<NumberedZone | null>(null);
@@ -121,6 +122,7 @@ export function ZoneOverview({
           )}
         />
       )}
+      {children}
       {oneOffOutages.length > 0 && <OneOffSection outages={oneOffOutages} />}
       {selection && (
         <ZoneSheet

@@ -1,5 +1,6 @@
 import { mean, sum } from 'simple-statistics';
 
+import type { TimeSlicer } from '@/lib/utils/time-slicer';
 import type { ComparisonOutcome } from '@/modules/analysis/comparison/comparison';
 import {
   type Change,
@@ -69,26 +70,35 @@ type MatchedCarrier = {
   speedSamples: Trip['speedSamples'];
 };
 
-type Ground = { toleranceM: number; findCell: CellFinder };
+type MatchOptions = { toleranceM: number; timeSlicer: TimeSlicer };
+type CellOptions = MatchOptions & { findCell: CellFinder };
 
 function filterByCarrier(trips: readonly Trip[], carrier: string): Trip[] {
   return trips.filter(({ test }) => isSameCarrier(getTestCarrier(test), carrier));
 }
 
-function indexCarrier(trips: readonly Trip[], carrier: string, toleranceM: number): IndexedCarrier {
+async function indexCarrier(
+  trips: readonly Trip[],
+  carrier: string,
+  { toleranceM, timeSlicer }: MatchOptions,
+): Promise<IndexedCarrier> {
   const carrierTrips = filterByCarrier(trips, carrier);
   const paths = carrierTrips.flatMap((trip) => trip.paths);
-  return { carrier, trips: carrierTrips, routeIndex: createRouteIndex(paths, toleranceM) };
+  const routeIndex = createRouteIndex([], toleranceM);
+  await timeSlicer.mapItems(paths, routeIndex.addPath);
+  return { carrier, trips: carrierTrips, routeIndex };
 }
 
-function matchCarrier(
+async function matchCarrier(
   { carrier, trips }: IndexedCarrier,
   otherIndex: RouteIndex,
-  { toleranceM, findCell }: Ground,
-): MatchedCarrier {
-  const matches = trips
-    .map((trip) => ({ trip, runs: listSharedRuns(trip, otherIndex, toleranceM) }))
-    .filter(({ runs }) => runs.length > 0);
+  { toleranceM, timeSlicer, findCell }: CellOptions,
+): Promise<MatchedCarrier> {
+  const tripRuns = await timeSlicer.mapItems(trips, (trip) => ({
+    trip,
+    runs: listSharedRuns(trip, otherIndex, toleranceM),
+  }));
+  const matches = tripRuns.filter(({ runs }) => runs.length > 0);
   const runs = matches.flatMap((match) => match.runs);
   const sections = runs.flat();
   const sharedDistanceM = sumDistancesM(sections);
@@ -97,7 +107,7 @@ function matchCarrier(
   return {
     side: { carrier, tripCount: matches.length, sharedDistanceM, unsharedDistanceM },
     sections,
-    passesByCell: groupPassesByCell(runs, findCell),
+    passesByCell: await groupPassesByCell(runs, findCell, timeSlicer),
     speedSamples: matches
       .flatMap(({ trip }) => trip.speedSamples)
       .filter((sample) => otherIndex.findWaypoint(sample) !== null),
@@ -133,7 +143,7 @@ function summarizeCell(passes: readonly CellPass[]): SectionResult {
 function mapChanges(
   [before, after]: readonly [MatchedCarrier, MatchedCarrier],
   waypoints: readonly Waypoint[],
-  { toleranceM, findCell }: Ground,
+  { toleranceM, findCell }: CellOptions,
 ): Pick<CarrierComparison, 'changePaths' | 'distancesM'> {
   const changesByCell = new Map<Waypoint | null, Change>();
   const distancesM = { better: 0, same: 0, worse: 0 };
@@ -158,25 +168,28 @@ function mapChanges(
 }
 
 /** Compares two carriers on the ground that both measured, whatever the order of the arguments. */
-export function compareCarriers(
+export async function compareCarriers(
   allTrips: readonly Trip[],
   carriers: CarrierPair,
-): CarrierComparison {
-  if (carriers[0] > carriers[1]) return compareCarriers(allTrips, [carriers[1], carriers[0]]);
+  timeSlicer: TimeSlicer,
+): Promise<CarrierComparison> {
+  if (carriers[0] > carriers[1])
+    return compareCarriers(allTrips, [carriers[1], carriers[0]], timeSlicer);
 
   const trips = carriers
     .flatMap((carrier) => filterByCarrier(allTrips, carrier))
     .sort((first, second) => first.test.startedAt - second.test.startedAt);
   const toleranceM = Math.max(...trips.map(({ test }) => getMatchToleranceM(test)));
-  const firstIndexed = indexCarrier(trips, carriers[0], toleranceM);
-  const secondIndexed = indexCarrier(trips, carriers[1], toleranceM);
+  const firstIndexed = await indexCarrier(trips, carriers[0], { toleranceM, timeSlicer });
+  const secondIndexed = await indexCarrier(trips, carriers[1], { toleranceM, timeSlicer });
   const { routeIndex } = firstIndexed;
   const findCell = createCellFinder(routeIndex, CELL_LENGTH_FACTOR * toleranceM);
-  const ground = { toleranceM, findCell };
-  const first = matchCarrier(firstIndexed, secondIndexed.routeIndex, ground);
-  const second = matchCarrier(secondIndexed, routeIndex, ground);
+  const options = { toleranceM, timeSlicer, findCell };
+  const first = await matchCarrier(firstIndexed, secondIndexed.routeIndex, options);
+  const second = await matchCarrier(secondIndexed, routeIndex, options);
 
   const [firstEstimates, secondEstimates] = estimateCarriers(first, second, routeIndex);
+  await timeSlicer.yieldIfDue();
   const result = compareEstimates(firstEstimates, secondEstimates);
   const isFirstBetter = result.outcome === 'worse';
   const [before, after] = isFirstBetter ? [second, first] : [first, second];
@@ -192,6 +205,6 @@ export function compareCarriers(
     before: before.side,
     after: after.side,
     meanTripDurationMs: durationMs / (first.side.tripCount + second.side.tripCount || 1),
-    ...mapChanges([before, after], sharedWaypoints, ground),
+    ...mapChanges([before, after], sharedWaypoints, options),
   };
 }

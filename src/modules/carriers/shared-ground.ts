@@ -1,5 +1,6 @@
 import { sum } from 'simple-statistics';
 
+import type { TimeSlicer } from '@/lib/utils/time-slicer';
 import {
   MIN_SHARED_RATIO,
   MIN_SHARED_SECTION_COUNT,
@@ -50,12 +51,14 @@ export function listSharedRuns(
   return runs.filter((run) => sumDistancesM(run) >= minDistanceM);
 }
 
-export function groupPassesByCell(
+export async function groupPassesByCell(
   runs: readonly TripSection[][],
   findCell: CellFinder,
-): Map<Waypoint, CellPass[]> {
+  timeSlicer: TimeSlicer,
+): Promise<Map<Waypoint, CellPass[]>> {
   const passesByCell = new Map<Waypoint, CellPass[]>();
   for (const run of runs) {
+    await timeSlicer.yieldIfDue();
     let previousCell: Waypoint | null = null;
     for (const section of run) {
       const cell = findCell(section);

@@ -21,6 +21,7 @@ export type Waypoint = Coordinates & { index: number };
 
 export type RouteIndex = {
   waypoints: readonly Waypoint[];
+  addPath: (path: readonly Coordinates[]) => void;
   /** Returns the nearest waypoint within the tolerance. */
   findWaypoint: (position: Coordinates) => Waypoint | null;
 };
@@ -108,7 +109,7 @@ export function createRouteIndex(
     lastWaypoint = findNearestWaypoint(position, spacingM) ?? addWaypoint(position);
   }
 
-  for (const path of paths) {
+  function addPath(path: readonly Coordinates[]): void {
     path.forEach((to, index) => {
       const from = path[index - 1] ?? to;
       const stepCount = Math.ceil(calculateDistanceM(from, to) / (2 * spacingM));
@@ -119,5 +120,10 @@ export function createRouteIndex(
     });
   }
 
-  return { waypoints, findWaypoint: (position) => findNearestWaypoint(position, toleranceM) };
+  paths.forEach(addPath);
+  return {
+    waypoints,
+    addPath,
+    findWaypoint: (position) => findNearestWaypoint(position, toleranceM),
+  };
 }

@@ -37,12 +37,11 @@ export function buildChangePathRoute(changePaths: readonly ChangePath[]): Route 
   return {
     ...EMPTY_ROUTE,
     box: positions.map(projectCoordinates).reduce(extendWrappingBox, EMPTY_BOX),
-    overlaySources: (['same', 'better', 'worse'] as const).map((change) =>
+    overlaySources: [
       createPathSource(
-        changePaths.filter((entry) => entry.change === change).map(({ path }) => path),
-        CHANGE_GRADES[change],
+        changePaths.map(({ path, change }) => ({ path, grade: CHANGE_GRADES[change] })),
       ),
-    ),
+    ],
     hasPositions: () => positions.length > 0,
   };
 }

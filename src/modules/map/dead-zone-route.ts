@@ -3,17 +3,14 @@ import RBush from 'rbush';
 import type { DeadZoneAnalysis } from '@/modules/dead-zones/dead-zones';
 import { interpolateCoordinates } from '@/modules/location/distance';
 import { createSearchBox, projectOntoPath, type SearchBox } from '@/modules/location/path-geometry';
-import type { Grade } from '@/modules/model/grade';
 import type { Coordinates } from '@/modules/model/position';
 import type { Trip } from '@/modules/trips/trip-record';
 
-import { createLineLayer } from './line-layer';
 import { createMarkerLayer } from './marker-layer';
 import { createOverlaySource } from './overlay-source';
+import { createPathSource } from './path-source';
 import { EMPTY_ROUTE, type Route } from './route';
-import type { LinePoint } from './route-edges';
 import type { MarkerContent } from './route-overlay';
-import { createVertex } from './route-points';
 import { EMPTY_BOX, extendWrappingBox, projectCoordinates } from './world-geometry';
 
 /** Trips this close to each other are drawn as one road. */
@@ -64,26 +61,16 @@ function listDistinctPaths(paths: readonly Path[]): Path[] {
   return distinctPaths;
 }
 
-function listLinePoints(path: Path, grade: Grade | null): LinePoint[] {
-  const sample = { grade, isTransferActive: false };
-  return path.map((coordinates, index) => ({
-    vertex: createVertex(coordinates),
-    sample,
-    lineKind: index === 0 ? 'gap' : 'line',
-  }));
-}
-
 /** Returns the ground that `trips` measured, with numbered zones and the one-off outages. */
 export function buildDeadZoneRoute(
   trips: readonly Trip[],
   { zones, oneOffOutages }: DeadZoneAnalysis,
 ): Route {
   const paths = listDistinctPaths(trips.flatMap((trip) => trip.paths));
-  const linePoints = [
-    ...paths.flatMap((path) => listLinePoints(path, null)),
-    ...zones.flatMap(({ path }) => listLinePoints(path, 'poor')),
-  ];
-  const findLines = createOverlaySource(linePoints, createLineLayer);
+  const findLines = createPathSource([
+    ...paths.map((path) => ({ path, grade: null })),
+    ...zones.map(({ path }) => ({ path, grade: 'poor' as const })),
+  ]);
   const markers = [
     ...zones.map(({ lat, lon }, index): MarkerContent => ({
       kind: 'deadZone',
@@ -98,10 +85,7 @@ export function buildDeadZoneRoute(
   return {
     ...EMPTY_ROUTE,
     box: paths.flat().map(projectCoordinates).reduce(extendWrappingBox, EMPTY_BOX),
-    overlaySources: [
-      (box, zoom) => findLines(box, zoom).filter(({ kind }) => kind !== 'gap'),
-      createOverlaySource(markers, createMarkerLayer),
-    ],
+    overlaySources: [findLines, createOverlaySource(markers, createMarkerLayer)],
     hasPositions: () => paths.length > 0,
   };
 }

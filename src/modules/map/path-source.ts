@@ -6,16 +6,14 @@ import { createOverlaySource, type OverlaySource } from './overlay-source';
 import type { LinePoint } from './route-edges';
 import { createVertex } from './route-points';
 
+type GradedPath = { path: readonly Coordinates[]; grade: Grade | null };
+
 /** Draws no line from one path to the next. */
-export function createPathSource(
-  paths: readonly (readonly Coordinates[])[],
-  grade: Grade | null,
-): OverlaySource {
-  const sample = { grade, isTransferActive: false };
-  const points = paths.flatMap((path) =>
+export function createPathSource(paths: readonly GradedPath[]): OverlaySource {
+  const points = paths.flatMap(({ path, grade }) =>
     path.map((coordinates, index): LinePoint => ({
       vertex: createVertex(coordinates),
-      sample,
+      sample: { grade, isTransferActive: false },
       lineKind: index === 0 ? 'gap' : 'line',
     })),
   );

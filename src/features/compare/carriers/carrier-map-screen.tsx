@@ -1,0 +1,41 @@
+import type { ReactElement } from 'react';
+
+import {
+  describeCarrierBasis,
+  getCarrierNames,
+} from '@/components/domain/carriers/carrier-presentation';
+import { Screen } from '@/components/ui/screen';
+import { StackHeader } from '@/components/ui/screen-header';
+import { Text } from '@/components/ui/text';
+import { useFormatters } from '@/hooks/app-context';
+import type { ScreenProps } from '@/hooks/use-app-navigation';
+import type { CarrierComparison } from '@/modules/carriers/carrier-comparison';
+
+import { ChangeLegend, MAP_INSETS, NAMED_MAP_TITLE } from '../change-map';
+import { CarrierComparisonLoader } from './carrier-comparison-loader';
+import { CarrierMap } from './carrier-map';
+
+export function CarrierMapScreen({ route, navigation }: ScreenProps<'CarrierMap'>): ReactElement {
+  const formatters = useFormatters();
+
+  function renderScreen(comparison: CarrierComparison): ReactElement {
+    return (
+      <Screen
+        isScrollable={false}
+        header={<StackHeader title={NAMED_MAP_TITLE} onBack={navigation.goBack} />}
+        footer={
+          <>
+            <ChangeLegend distancesM={comparison.distancesM} names={getCarrierNames(comparison)} />
+            <Text variant="caption" color="secondary" isCentered>
+              {describeCarrierBasis(formatters, comparison)}
+            </Text>
+          </>
+        }
+      >
+        <CarrierMap comparison={comparison} layout="fullScreen" insets={MAP_INSETS} />
+      </Screen>
+    );
+  }
+
+  return <CarrierComparisonLoader {...route.params} renderScreen={renderScreen} />;
+}

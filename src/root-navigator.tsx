@@ -41,6 +41,8 @@ import { SurveyHubScreen } from '@/features/survey/survey-hub-screen';
 import { SurveyRunScreen } from '@/features/survey/survey-run-screen';
 import { SurveySetupScreen } from '@/features/survey/survey-setup-screen';
 import { useOpenInterruptedSurvey } from '@/features/survey/use-run';
+import { TrendsScreen } from '@/features/trends/trends-screen';
+import { TrendsSection } from '@/features/trends/trends-section';
 import { useStores } from '@/hooks/app-context';
 import { showErrorToast } from '@/hooks/toasts';
 import type { StackRoutes, TabRoutes } from '@/hooks/use-app-navigation';
@@ -60,6 +62,7 @@ function InsightSections(): ReactElement {
   return (
     <>
       <SitesSection />
+      <TrendsSection />
       <RoadSection />
     </>
   );
@@ -137,6 +140,7 @@ export function RootNavigator(): ReactElement {
         <Stack.Screen name="CarrierMap" component={CarrierMapScreen} />
         <Stack.Screen name="CarrierImage" component={CarrierImageScreen} />
         <Stack.Screen name="Site" component={SiteScreen} />
+        <Stack.Screen name="Trends" component={TrendsScreen} />
         <Stack.Screen name="ResultImage" component={ResultImageScreen} />
         <Stack.Screen name="DeadZones" component={DeadZonesScreen} />
         <Stack.Screen name="DeadZoneMap" component={DeadZoneMapScreen} />

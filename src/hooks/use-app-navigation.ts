@@ -49,6 +49,7 @@ export type StackRoutes = {
   ComparisonImage: { testIds: [string, string] };
   /** A site, or a network whose tests have none. `groupKey` is the `key` of its `SiteGroup`. */
   Site: { groupKey: string };
+  Trends: { groupKey: string };
   /** Previews and shares a test's result as an image. */
   ResultImage: { testId: string };
   DeadZones: undefined;

@@ -19,6 +19,7 @@ import { SpeedDetail } from './detail/speed-detail';
 import { SurveyConclusionBanner } from './detail/survey-conclusion-banner';
 import { TestActions } from './detail/test-actions';
 import { TestMetadata } from './detail/test-metadata';
+import { TrendsButton } from './detail/trends-button';
 
 function TestResults({ test, events }: LoadedTest): ReactElement {
   switch (test.type) {
@@ -38,6 +39,7 @@ function TestResults({ test, events }: LoadedTest): ReactElement {
 
 function renderFooter(test: Test): ReactElement | null {
   if (test.type === 'room') return <RoomFooter test={test} />;
+  if (test.type === 'monitor') return <TrendsButton test={test} />;
   return test.type === 'floorPlan' ? <RepeatSurveyButton test={test} /> : null;
 }
 

@@ -18,6 +18,7 @@ import { useSiteGroups } from '@/hooks/use-sites';
 import { rankSpots } from '@/modules/analysis/assessment/spots';
 import type { SiteGroup } from '@/modules/sites/site-groups';
 
+import { ConnectionCard } from './connection-card';
 import { FloorList } from './floor-list';
 import { NetworkGroupNotice } from './network-group-notice';
 import { RankedRooms } from './ranked-rooms';
@@ -85,6 +86,7 @@ function SiteView({ group }: { group: SiteGroup }): ReactElement {
           good room on the way to a poor one, not in the poor one.
         </Text>
       )}
+      {group.kind === 'site' && <ConnectionCard group={group} />}
       {group.kind === 'network' && <NetworkGroupNotice group={group} />}
     </Screen>
   );

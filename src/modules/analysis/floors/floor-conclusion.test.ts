@@ -85,6 +85,13 @@ describe('the advice', () => {
     });
   });
 
+  it('skips a fast point right beside the weakest', () => {
+    const neighbour = { position: { x: 0.4, y: 0.5 } };
+    expect(concludeLine(400, 300, neighbour, 2).advice).toMatchObject({
+      point: { pointNumber: 2 },
+    });
+  });
+
   it('skips a fast point that has a problem of its own', () => {
     expect(concludeLine(400, 300, { lossRatio: 0.2 }, 2).advice).toMatchObject({
       point: { pointNumber: 2 },

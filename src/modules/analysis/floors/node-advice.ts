@@ -14,6 +14,9 @@ const WEAK_MAX_RATIO = 1 / 5;
 /** A node's distance from the weakest point, as a share of the router's. */
 const MAX_NODE_DISTANCE_RATIO = 0.8;
 
+/** A fraction of the plan's longer side. A nearer point is at the edge of the weak area. */
+const MIN_NODE_DISTANCE = 0.12;
+
 export type NodeAdvice =
   | { kind: 'addNode'; point: MeasurementPoint }
   | { kind: 'uniformSpeed' | 'problemAtRouter' | 'needsReference' | 'needsIntermediatePoint' };
@@ -40,6 +43,7 @@ function findNodePoint(
       !isUnmeasured(point) &&
       (point.downMbps ?? 0) >= minDownMbps &&
       getDistance(point.position, routerPosition) < routerDistance &&
+      getDistance(point.position, weakestPoint.position) >= MIN_NODE_DISTANCE &&
       getDistance(point.position, weakestPoint.position) <=
         routerDistance * MAX_NODE_DISTANCE_RATIO &&
       assessFloor(summarizePoints([point])).problem === null,

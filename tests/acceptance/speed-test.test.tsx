@@ -8,12 +8,8 @@ import { createLoopbackNetworkServices } from '@dev/link/loopback-services';
 import { buildServer, createFakeServerDirectory } from '@dev/stand-ins/fake-server-directory';
 import { createFakeServices } from '@dev/stand-ins/fake-services';
 import { startIperf3Server } from '@tests/support/iperf3-server';
-import { pressButton, renderApp } from '@tests/support/render-app';
-import {
-  buildSpeedTestOptions,
-  chooseDropdownOption,
-  storeSettings,
-} from '@tests/support/speed-phone';
+import { pressButton, pressRadio, renderApp } from '@tests/support/render-app';
+import { buildSpeedTestOptions, storeSettings } from '@tests/support/speed-phone';
 
 let iperf3Server: Awaited<ReturnType<typeof startIperf3Server>>;
 
@@ -65,7 +61,7 @@ describe('speed test', () => {
   it('acceptance check 4: a 20 s UDP test completes and shows its mode', async () => {
     const { speedTestStore } = await launchApp('wifi', { udpTargetMbps: 10 });
     await pressButton(/Advanced/);
-    await chooseDropdownOption('Mode', 'UDP');
+    await pressRadio('UDP');
     await pressButton('Duration: increase');
     await pressButton('Duration: increase');
     await pressButton('Close');

@@ -91,9 +91,7 @@ test('speed: failures', async ({ page }) => {
 test('speed: advanced', async ({ page }) => {
   await pressButton(page, /Advanced/);
   await captureState(page, 'advanced-tcp');
-  await pressControl(page.getByRole('combobox', { name: /^Mode/ }));
-  await captureState(page, 'advanced-mode-menu', ['medium']);
-  await pressControl(page.getByRole('menuitem', { name: 'UDP' }));
+  await pressControl(page.getByRole('radio', { name: 'UDP' }));
   await captureState(page, 'advanced-udp');
   await page.evaluate(() =>
     window.previewPhone.stores.settingsStore

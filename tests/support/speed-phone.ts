@@ -1,6 +1,3 @@
-import { fireEventAsync, screen } from '@testing-library/react-native';
-import { View } from 'react-native';
-
 import type { Services } from '@/modules/app/services';
 import { DEFAULT_SETTINGS, type Settings } from '@/modules/model/settings';
 import type { SpeedTestOptions } from '@/modules/model/speed-result';
@@ -30,14 +27,4 @@ export function storeSettings(services: Services, settings: Partial<Settings>) {
 
 export function buildSpeedTestOptions(overrides: Partial<SpeedTestOptions>): SpeedTestOptions {
   return { ...DEFAULT_SETTINGS.speedTestOptions, ...overrides };
-}
-
-export async function chooseDropdownOption(title: string, optionLabel: string) {
-  // The menu opens only once its field has a position, which Jest's views never report.
-  jest
-    .mocked(View.prototype.measureInWindow)
-    .mockImplementation((callback) => callback(20, 200, 176, 44));
-  const dropdown = screen.getByRole('combobox', { name: new RegExp(`^${title}:`) });
-  await fireEventAsync.press(dropdown);
-  await fireEventAsync.press(screen.getByRole('menuitem', { name: optionLabel }));
 }

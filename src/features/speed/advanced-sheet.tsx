@@ -5,7 +5,9 @@ import {
   MODE_LABELS,
 } from '@/components/domain/speed-result/options-presentation';
 import { Divider } from '@/components/ui/card';
+import { SegmentedControl } from '@/components/ui/segmented-control';
 import { Sheet } from '@/components/ui/sheet';
+import { Text } from '@/components/ui/text';
 import { useFormatters } from '@/hooks/app-context';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
 import { useSetting } from '@/hooks/use-setting';
@@ -16,7 +18,7 @@ import {
   STREAM_COUNT_RANGE,
 } from '@/modules/model/speed-result';
 
-import { OptionDropdown } from './option-dropdown';
+import { OptionRow } from './option-row';
 import { Stepper } from './stepper';
 import { UdpUnavailableNotice } from './udp-unavailable-notice';
 
@@ -30,6 +32,14 @@ function includeStep(steps: readonly number[], value: number | null): readonly n
   return [...steps, value].sort((first, second) => first - second);
 }
 
+const MODE_OPTIONS = (['tcp', 'udp'] as const).map((value) => ({
+  value,
+  label: MODE_LABELS[value],
+}));
+const DIRECTION_OPTIONS = (['both', 'download', 'upload'] as const).map((value) => ({
+  value,
+  label: DIRECTION_OPTION_LABELS[value],
+}));
 const MODE_HINTS = {
   tcp: 'How web pages and downloads travel.',
   udp: 'How calls and games travel. Also shows loss.',
@@ -57,13 +67,15 @@ export function AdvancedSheet({ server, onClose }: AdvancedSheetProps): ReactEle
 
   return (
     <Sheet title="Advanced" onClose={onClose}>
-      <OptionDropdown
-        title="Mode"
-        hint={MODE_HINTS[options.mode]}
-        labelsByValue={MODE_LABELS}
-        selectedValue={options.mode}
-        onChange={(mode) => updateOptions({ mode })}
-      />
+      <OptionRow title="Mode" hint={MODE_HINTS[options.mode]}>
+        <SegmentedControl
+          label="Mode"
+          fitsContent
+          options={MODE_OPTIONS}
+          selectedValue={options.mode}
+          onChange={(mode) => updateOptions({ mode })}
+        />
+      </OptionRow>
       <UdpUnavailableNotice
         server={server}
         action={{ label: 'Change server', onPress: openServerPicker }}
@@ -79,9 +91,10 @@ export function AdvancedSheet({ server, onClose }: AdvancedSheetProps): ReactEle
         />
       )}
       <Divider />
-      <OptionDropdown
-        title="Direction"
-        labelsByValue={DIRECTION_OPTION_LABELS}
+      <Text variant="bodyStrong">Direction</Text>
+      <SegmentedControl
+        label="Direction"
+        options={DIRECTION_OPTIONS}
         selectedValue={options.direction}
         onChange={(direction) => updateOptions({ direction })}
       />

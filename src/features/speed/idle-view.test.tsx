@@ -1,8 +1,8 @@
 import { act, screen } from '@testing-library/react-native';
 
 import { buildSpeedResult, buildTest, START_TIMESTAMP } from '@dev/sample-data/record-builders';
-import { advanceTime, pressButton, renderApp } from '@tests/support/render-app';
-import { chooseDropdownOption, createSpeedPhone, storeSettings } from '@tests/support/speed-phone';
+import { advanceTime, pressButton, pressRadio, renderApp } from '@tests/support/render-app';
+import { createSpeedPhone, storeSettings } from '@tests/support/speed-phone';
 import { storeTest } from '@tests/support/store-test';
 
 describe('server preselection', () => {
@@ -104,7 +104,7 @@ describe('Advanced sheet', () => {
     const { services } = createSpeedPhone();
     await renderApp(services);
     await pressButton(/Advanced/);
-    await chooseDropdownOption('Direction', 'Upload only');
+    await pressRadio('Upload only');
     await pressButton('Streams: increase');
     screen.unmount();
 
@@ -125,7 +125,7 @@ describe('Advanced sheet', () => {
     storeSettings(services, { selectedServerId: 'Near' });
     const { settingsStore } = await renderApp(services);
     await pressButton(/Advanced/);
-    await chooseDropdownOption('Mode', 'UDP');
+    await pressRadio('UDP');
     await pressButton('UDP target: increase');
     expect(settingsStore.getState().settings.speedTestOptions.udpTargetMbps).toBe(1);
   });
@@ -135,7 +135,7 @@ describe('Advanced sheet', () => {
     storeSettings(services, { selectedServerId: 'Far' });
     await renderApp(services);
     await pressButton(/Advanced/);
-    await chooseDropdownOption('Mode', 'UDP');
+    await pressRadio('UDP');
     await pressButton('Close');
     expect(screen.getByText('This server doesn’t offer UDP')).toBeOnTheScreen();
     expect(screen.getByText('TCP · 4 streams · 10 s')).toBeOnTheScreen();

@@ -4,8 +4,6 @@ import { StyleSheet, View } from 'react-native';
 import { Text } from '@/components/ui/text';
 import { spacing } from '@/components/ui/theme';
 
-export const CONTROL_MIN_WIDTH = 176;
-
 type OptionRowProps = { title: string; hint?: string; children: ReactNode };
 
 /** An option's name and control, with a hint under both. The control wraps when they do not fit. */

@@ -7,7 +7,7 @@ import { IconButton } from '@/components/ui/icon-button';
 import { Text } from '@/components/ui/text';
 import { radii, useTheme } from '@/components/ui/theme';
 
-import { CONTROL_MIN_WIDTH, OptionRow } from './option-row';
+import { OptionRow } from './option-row';
 
 type StepperProps<Value> = {
   title: string;
@@ -64,6 +64,6 @@ const styles = StyleSheet.create({
     borderRadius: radii.tile,
     flexDirection: 'row',
     justifyContent: 'space-between',
-    minWidth: CONTROL_MIN_WIDTH,
+    minWidth: 176,
   },
 });

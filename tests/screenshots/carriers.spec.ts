@@ -18,7 +18,7 @@ test('carrier comparison', async ({ page }) => {
   await captureState(page, 'carriers-row');
   await pressControl(row);
   await captureState(page, 'carriers');
-  await page.getByText('Not compared').scrollIntoViewIfNeeded();
+  await page.getByText('Travelled', { exact: true }).scrollIntoViewIfNeeded();
   await captureState(page, 'carriers-table');
 });
 

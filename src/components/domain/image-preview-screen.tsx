@@ -14,6 +14,7 @@ import { useServices } from '@/hooks/app-context';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
 import { useShareFile } from '@/hooks/use-share-file';
 import { createFileName } from '@/modules/export/file-name';
+import type { TimeSpan } from '@/modules/model/monitor-summary';
 import type { Test } from '@/modules/model/test-record';
 
 import { MeasurementNote } from './measurement-note';
@@ -23,7 +24,7 @@ const APP_ICON = require('../../../assets/icon.png');
 type ImagePreviewScreenProps = {
   /** Shown opposite the logo. */
   caption: string;
-  /** The content of the image. It must hold no position, network name or custom server. */
+  /** The content of the image. It must hold no position, Wi-Fi name or custom server. */
   children: ReactNode;
   /** The PNG's file name is derived from `title` and `timestamp`. */
   title: string;
@@ -32,6 +33,8 @@ type ImagePreviewScreenProps = {
   privacyNote?: string;
   /** The test that the image shows, if it shows only one. */
   test?: Test;
+  /** The period of a result that rests on many tests. */
+  timeSpan?: TimeSpan | null;
 };
 
 /** Shows the branded card exactly as it will be shared. */
@@ -40,6 +43,7 @@ export function ImagePreviewScreen({
   children,
   title,
   timestamp,
+  timeSpan,
   privacyNote = 'No location, Wi-Fi name or server address',
   test,
 }: ImagePreviewScreenProps): ReactElement {
@@ -89,7 +93,7 @@ export function ImagePreviewScreen({
               </Text>
             </View>
             {children}
-            <MeasurementNote test={test} />
+            <MeasurementNote test={test} timeSpan={timeSpan} />
           </View>
         </View>
         <View style={styles.privacyNote}>

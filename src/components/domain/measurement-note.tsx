@@ -2,12 +2,17 @@ import type { ReactElement } from 'react';
 
 import { Text } from '@/components/ui/text';
 import { useFormatters } from '@/hooks/app-context';
+import type { TimeSpan } from '@/modules/model/monitor-summary';
 import type { Test } from '@/modules/model/test-record';
 
-/** Shown with every result. For a monitor, it names the period that `test` covers. */
-export function MeasurementNote({ test }: { test?: Test }): ReactElement {
+type MeasurementNoteProps = { test?: Test; timeSpan?: TimeSpan | null };
+
+/** Shown with every result. It names `timeSpan`, or the period that a monitor `test` covers. */
+export function MeasurementNote({
+  test,
+  timeSpan = test?.type === 'monitor' ? test.monitorSummary.timeSpan : null,
+}: MeasurementNoteProps): ReactElement {
   const { formatDateTime } = useFormatters();
-  const timeSpan = test?.type === 'monitor' ? test.monitorSummary.timeSpan : null;
   const scope =
     timeSpan === null
       ? 'A single-moment measurement'

@@ -17,6 +17,7 @@ import {
   type Waypoint,
 } from '@/modules/location/route-matching';
 import { getTestCarrier, isSameCarrier } from '@/modules/model/carrier';
+import type { TimeSpan } from '@/modules/model/monitor-summary';
 import type { Coordinates } from '@/modules/model/position';
 import type { Trip, TripSection } from '@/modules/trips/trip-record';
 
@@ -54,6 +55,8 @@ export type CarrierComparison = Omit<EstimateComparison, 'outcome'> & {
   outcome: ComparisonOutcome;
   before: CarrierSide;
   after: CarrierSide;
+  /** Of the trips on shared ground; null without any. */
+  timeSpan: TimeSpan | null;
   /** The mean time that a trip on either carrier spent on shared ground. */
   meanTripDurationMs: number;
   /** The shared ground. `distancesM` counts each road once. */
@@ -65,6 +68,7 @@ type IndexedCarrier = { carrier: string; trips: Trip[]; routeIndex: RouteIndex }
 
 type MatchedCarrier = {
   side: CarrierSide;
+  trips: Trip[];
   sections: TripSection[];
   passesByCell: Map<Waypoint, CellPass[]>;
   speedSamples: Trip['speedSamples'];
@@ -106,6 +110,7 @@ async function matchCarrier(
     sum(trips.map((trip) => sumDistancesM(trip.sections))) - sharedDistanceM;
   return {
     side: { carrier, tripCount: matches.length, sharedDistanceM, unsharedDistanceM },
+    trips: matches.map(({ trip }) => trip),
     sections,
     passesByCell: await groupPassesByCell(runs, findCell, timeSlicer),
     speedSamples: matches
@@ -167,6 +172,14 @@ function mapChanges(
   return { changePaths, distancesM };
 }
 
+function getTimeSpan(trips: readonly Trip[]): TimeSpan | null {
+  if (trips.length === 0) return null;
+  return {
+    startTimestamp: Math.min(...trips.map(({ test }) => test.startedAt)),
+    endTimestamp: Math.max(...trips.map(({ test }) => test.endedAt ?? test.startedAt)),
+  };
+}
+
 /** Compares two carriers on the ground that both measured, whatever the order of the arguments. */
 export async function compareCarriers(
   allTrips: readonly Trip[],
@@ -204,6 +217,7 @@ export async function compareCarriers(
     ...(!hasOverlap && { outcome: 'noOverlap', metrics: [], evidence: [] }),
     before: before.side,
     after: after.side,
+    timeSpan: getTimeSpan([...first.trips, ...second.trips]),
     meanTripDurationMs: durationMs / (first.side.tripCount + second.side.tripCount || 1),
     ...mapChanges([before, after], sharedWaypoints, options),
   };

@@ -54,7 +54,9 @@ export function summarizeCarrierComparison(
   const [decidingMetric] = comparison.evidence;
   if (outcome === 'better' && decidingMetric?.metric === 'outageRatio') {
     const [afterText, beforeText] = [decidingMetric.after, decidingMetric.before].map((estimate) =>
-      formatters.formatDuration((estimate?.value ?? 0) * meanTripDurationMs),
+      formatters.formatDuration(
+        1000 * Math.round(((estimate?.value ?? 0) * meanTripDurationMs) / 1000),
+      ),
     );
     return {
       title: `${after.carrier} is offline less`,

@@ -67,7 +67,7 @@ export function CarrierComparisonScreen({
         {omissions.length > 0 && (
           <Notice icon={Info} tone="none" title="Not compared" message={omissions.join('\n')} />
         )}
-        <MeasurementNote />
+        <MeasurementNote timeSpan={comparison.timeSpan} />
       </Screen>
     );
   }

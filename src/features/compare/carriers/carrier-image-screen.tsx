@@ -27,7 +27,12 @@ export function CarrierImageScreen({ route }: ScreenProps<'CarrierImage'>): Reac
   function renderScreen(comparison: CarrierComparison): ReactElement {
     const metrics = comparison.metrics.filter(({ metric }) => SHOWN_METRICS.includes(metric));
     return (
-      <ImagePreviewScreen title={TITLE} timestamp={clock.getWallTimeMs()} caption={TITLE}>
+      <ImagePreviewScreen
+        title={TITLE}
+        timestamp={clock.getWallTimeMs()}
+        caption={TITLE}
+        timeSpan={comparison.timeSpan}
+      >
         <CarrierConclusion comparison={comparison} />
         <SideBySideTable
           caption={getPeriodLabel(route.params.periodDays)}

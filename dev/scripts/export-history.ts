@@ -4,6 +4,7 @@ import { join, resolve } from 'node:path';
 import { parseArgs } from 'node:util';
 
 import { systemClock } from '@/lib/utils/clock';
+import { createTimeSlicer } from '@/lib/utils/time-slicer';
 import { exportHistory } from '@/modules/export/export-file';
 import { listFinishedTests } from '@/modules/history/finished-tests';
 import { createHistoryStore } from '@/modules/history/history-store';
@@ -40,7 +41,8 @@ async function printHistory(): Promise<void> {
     if (!deleted) console.error(`Skipped unsupported testId=${id}, schemaVersion=${schemaVersion}`);
   }
 
-  const file = exportHistory(fileStore, listFinishedTests(testsById), 'comma', Date.now());
+  const context = { fileStore, timeSlicer: createTimeSlicer(systemClock), onProgress: () => {} };
+  const file = exportHistory(context, listFinishedTests(testsById), 'comma', Date.now());
   const { content } = await joinChunks(file);
   // Unlike `process.stdout.write`, `console.log` ignores a closed pipe. It adds the final newline.
   console.log(content.slice(0, -1));

@@ -3,12 +3,9 @@ import type { FileSharer, SharedFile } from '@/modules/device/file-sharer';
 export type FakeFileSharer = FileSharer & { sharedFiles: SharedFile[]; hasSharedCopy: boolean };
 
 /** Returns `file` with all of its chunks in `content`. */
-export async function joinChunks({
-  chunkProducers = [],
-  ...file
-}: SharedFile): Promise<SharedFile> {
+export async function joinChunks({ writeChunks, ...file }: SharedFile): Promise<SharedFile> {
   const chunks = [file.content];
-  for (const produceChunk of chunkProducers) chunks.push(await produceChunk());
+  await writeChunks?.((chunk) => chunks.push(chunk));
   return { ...file, content: chunks.join('') };
 }
 

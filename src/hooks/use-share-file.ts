@@ -1,6 +1,8 @@
 import { useIsMutating, useMutation, useQueryClient } from '@tanstack/react-query';
+import { useEffect, useRef, useState } from 'react';
 
 import { showErrorToast } from '@/hooks/toasts';
+import { CancellationError, createTimeSlicer, type LongTask } from '@/lib/utils/time-slicer';
 import { waitForDelay } from '@/lib/utils/timeouts';
 import type { SharedFile } from '@/modules/device/file-sharer';
 
@@ -11,11 +13,15 @@ const MUTATION_KEY = ['shareFile'];
 /** Lets the busy state render before `createFile` occupies the JavaScript thread. */
 const RENDER_DELAY_MS = 20;
 
-export type CreateFile = () => SharedFile | Promise<SharedFile>;
+export type CreateFile = (task: LongTask) => SharedFile | Promise<SharedFile>;
 
 type FileSharing = {
   /** Does nothing while another file is being created or shared. */
   shareFile: (createFile: CreateFile) => void;
+  /** Stops the task of `createFile`, as unmounting does. */
+  cancelFile: () => void;
+  /** Null unless the task of `createFile` has reported progress and is unfinished. */
+  progressPercent: number | null;
   /** Whether this hook's own file is being created or shared. */
   isSharing: boolean;
   /** Whether any file is being created or shared. */
@@ -27,24 +33,47 @@ export function useShareFile(): FileSharing {
   const { fileSharer, clock, logger } = useServices();
   const queryClient = useQueryClient();
   const isDisabled = useIsMutating({ mutationKey: MUTATION_KEY }) > 0;
+  const controllerRef = useRef<AbortController | null>(null);
+  const [progressPercent, setProgressPercent] = useState<number | null>(null);
+
+  function createTask(signal: AbortSignal): LongTask {
+    let lastPercent: number | null = null;
+    return {
+      timeSlicer: createTimeSlicer(clock, signal),
+      onProgress: (ratio) => {
+        const percent = ratio < 1 ? Math.floor(100 * ratio) : null;
+        // React queues repeated values too, and a task can report thousands in one slice.
+        if (percent !== lastPercent) setProgressPercent(percent);
+        lastPercent = percent;
+      },
+    };
+  }
+
   const { mutate, isPending: isSharing } = useMutation({
     mutationKey: MUTATION_KEY,
     mutationFn: async (createFile: CreateFile) => {
+      const controller = new AbortController();
+      controllerRef.current = controller;
       await waitForDelay(clock, RENDER_DELAY_MS);
-      await fileSharer.shareFile(await createFile());
+      await fileSharer.shareFile(await createFile(createTask(controller.signal)));
     },
     onError: (error) => {
+      if (error instanceof CancellationError) return;
       logger.logError('Sharing a file failed', error);
       showErrorToast('Couldn’t share the file', {
         description: 'Check that this phone has free storage, then try again.',
       });
     },
+    onSettled: () => setProgressPercent(null),
     gcTime: 0,
   });
+
+  useEffect(() => () => controllerRef.current?.abort(), []);
 
   function shareFile(createFile: CreateFile): void {
     if (queryClient.isMutating({ mutationKey: MUTATION_KEY }) === 0) mutate(createFile);
   }
 
-  return { shareFile, isSharing, isDisabled };
+  const cancelFile = (): void => controllerRef.current?.abort();
+  return { shareFile, cancelFile, progressPercent, isSharing, isDisabled };
 }

@@ -3,11 +3,14 @@ import Earth from 'lucide-react-native/icons/earth';
 import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import MapIcon from 'lucide-react-native/icons/map';
 import type { ReactElement } from 'react';
-import { ActivityIndicator } from 'react-native';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
+import { Button } from '@/components/ui/button';
 import { IconTile } from '@/components/ui/icon-tile';
 import { ListRow } from '@/components/ui/list-row';
-import { useTheme } from '@/components/ui/theme';
+import { ProgressBar } from '@/components/ui/progress-bar';
+import { spacing, useTheme } from '@/components/ui/theme';
+import { useFormatters } from '@/hooks/app-context';
 import { type CreateFile, useShareFile } from '@/hooks/use-share-file';
 import type { ExportFormat } from '@/modules/export/export-file';
 
@@ -29,8 +32,33 @@ type ExportFormatRowProps = { format: ExportFormat; createFile: CreateFile };
 
 export function ExportFormatRow({ format, createFile }: ExportFormatRowProps): ReactElement {
   const { tones } = useTheme();
-  const { shareFile, isSharing, isDisabled } = useShareFile();
+  const { formatPercent } = useFormatters();
+  const { shareFile, cancelFile, progressPercent, isSharing, isDisabled } = useShareFile();
   const { icon, ...texts } = FORMAT_PRESENTATIONS[format];
+
+  if (progressPercent !== null) {
+    return (
+      <View>
+        <ListRow
+          title={texts.title}
+          subtitle={`${formatPercent(progressPercent / 100)} ready`}
+          leading={<IconTile icon={icon} />}
+          trailing={<Button variant="secondary" label="Cancel" onPress={cancelFile} />}
+        />
+        <View
+          accessible
+          role="progressbar"
+          aria-label="Making the file"
+          aria-valuemin={0}
+          aria-valuemax={100}
+          aria-valuenow={progressPercent}
+          style={styles.progress}
+        >
+          <ProgressBar ratio={progressPercent / 100} />
+        </View>
+      </View>
+    );
+  }
   return (
     <ListRow
       {...texts}
@@ -41,3 +69,7 @@ export function ExportFormatRow({ format, createFile }: ExportFormatRowProps): R
     />
   );
 }
+
+const styles = StyleSheet.create({
+  progress: { paddingBottom: spacing.medium },
+});

@@ -1,7 +1,7 @@
-import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { skipToken, useQuery, type UseQueryResult } from '@tanstack/react-query';
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import { type ReactElement, useMemo } from 'react';
+import { createContext, type ReactElement, useContext, useMemo } from 'react';
 
 import { Screen } from '@/components/ui/screen';
 import { StackHeader } from '@/components/ui/screen-header';
@@ -9,9 +9,10 @@ import { LoadingView, StateView } from '@/components/ui/state-view';
 import { useServices } from '@/hooks/app-context';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
 import { useTest } from '@/hooks/use-test';
+import { createTimeSlicer } from '@/lib/utils/time-slicer';
 import { getTestTitle } from '@/modules/format/test-title';
-import { completeSummary } from '@/modules/history/complete-summary';
-import { readEvents } from '@/modules/history/event-files';
+import { readEventsInSlices } from '@/modules/history/event-files';
+import { buildTestViewsInSteps, type TestViews } from '@/modules/history/test-views';
 import type { TestEvent } from '@/modules/model/test-event';
 import type { Test } from '@/modules/model/test-record';
 
@@ -60,23 +61,53 @@ type TestLoaderProps = {
   renderScreen: (loadedTest: LoadedTest) => ReactElement;
 };
 
+const TestViewsContext = createContext<TestViews | null>(null);
+
+/** Returns the views of the test that the enclosing TestLoader has loaded. */
+export function useTestViews(): TestViews {
+  const views = useContext(TestViewsContext);
+  if (views === null) throw new Error('useTestViews requires an enclosing TestLoader');
+  return views;
+}
+
+function applyCompletedSummary(test: Test, { surveySummary }: TestViews): Test {
+  return test.type === 'speed' || surveySummary === null ? test : { ...test, surveySummary };
+}
+
 /** Loads the events of a finished test, then calls `renderScreen`. */
 export function TestLoader({ testId, title, renderScreen }: TestLoaderProps): ReactElement {
-  const { fileStore } = useServices();
+  const { fileStore, clock } = useServices();
   const test = useTest(testId);
   const query = useQuery({
     queryKey: ['testEvents', testId],
-    queryFn: () => readEvents(fileStore, testId),
+    queryFn:
+      test === null
+        ? skipToken
+        : async ({ signal }) => {
+            const timeSlicer = createTimeSlicer(clock, signal);
+            const events = await readEventsInSlices(fileStore, testId, timeSlicer);
+            return {
+              events,
+              views: await timeSlicer.runSteps(buildTestViewsInSteps(test, events)),
+            };
+          },
+    structuralSharing: false,
     // The events never change, and a long survey is too large to keep after its screen closes.
     staleTime: Infinity,
     gcTime: 0,
   });
-  const events = query.data;
-  const loadedTest = useMemo(
-    () => test && events && { test: completeSummary(test, events), events },
-    [test, events],
+  const { events, views } = query.data ?? {};
+  const completedTest = useMemo(
+    () => test && views && applyCompletedSummary(test, views),
+    [test, views],
   );
-  if (loadedTest) return renderScreen(loadedTest);
+  if (completedTest && events && views) {
+    return (
+      <TestViewsContext value={views}>
+        {renderScreen({ test: completedTest, events })}
+      </TestViewsContext>
+    );
+  }
 
   const defaultTitle = test === null ? 'Test' : getTestTitle(test);
   return (

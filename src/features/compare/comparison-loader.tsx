@@ -11,8 +11,9 @@ import { useServices } from '@/hooks/app-context';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
 import { useSites } from '@/hooks/use-sites';
 import { useTest } from '@/hooks/use-test';
-import { compareRuns, type Comparison } from '@/modules/analysis/comparison/comparison';
-import { readEvents } from '@/modules/history/event-files';
+import { createTimeSlicer, type TimeSlicer } from '@/lib/utils/time-slicer';
+import { compareRunsInSteps, type Comparison } from '@/modules/analysis/comparison/comparison';
+import { readEventsInSlices } from '@/modules/history/event-files';
 import { hasMissingEvents } from '@/modules/history/missing-events';
 import type { Site } from '@/modules/model/site';
 import type { Test } from '@/modules/model/test-record';
@@ -30,16 +31,23 @@ async function loadComparison(
   fileStore: FileStore,
   first: Test,
   second: Test,
+  timeSlicer: TimeSlicer,
 ): Promise<LoadedComparison> {
-  const firstRun = { test: first, events: await readEvents(fileStore, first.id) };
-  const secondRun = { test: second, events: await readEvents(fileStore, second.id) };
+  const firstRun = {
+    test: first,
+    events: await readEventsInSlices(fileStore, first.id, timeSlicer),
+  };
+  const secondRun = {
+    test: second,
+    events: await readEventsInSlices(fileStore, second.id, timeSlicer),
+  };
   // A speed test's figures are in its summary, but a survey's missing events could hold an outage.
   const incompleteRuns = [firstRun, secondRun].filter(
     ({ test, events }) => test.type !== 'speed' && hasMissingEvents(test, events),
   );
   return incompleteRuns.length > 0
     ? { incompleteRuns }
-    : { comparison: compareRuns(firstRun, secondRun) };
+    : { comparison: await timeSlicer.runSteps(compareRunsInSteps(firstRun, secondRun)) };
 }
 
 function addSiteNames(comparison: Comparison, sites: readonly Site[]): Comparison {
@@ -73,14 +81,17 @@ function IncompleteRunsScreen({ runs }: { runs: LoadedTest[] }): ReactElement {
 
 /** The comparison is a query, so its map and image screens reuse it instead of computing it again. */
 export function ComparisonLoader({ testIds, renderScreen }: ComparisonLoaderProps): ReactElement {
-  const { fileStore } = useServices();
+  const { fileStore, clock } = useServices();
   const sites = useSites();
   const first = useTest(testIds[0]);
   const second = useTest(testIds[1]);
   const isDeleted = first === null || second === null;
   const query = useQuery({
     queryKey: ['comparison', testIds, first?.updatedAt, second?.updatedAt],
-    queryFn: isDeleted ? skipToken : () => loadComparison(fileStore, first, second),
+    queryFn: isDeleted
+      ? skipToken
+      : ({ signal }) => loadComparison(fileStore, first, second, createTimeSlicer(clock, signal)),
+    structuralSharing: false,
     staleTime: Infinity,
     gcTime: 0,
   });

@@ -34,11 +34,11 @@ export function ZoneExportSheet({ analysis, filter, onClose }: ZoneExportSheetPr
           <ExportFormatRow
             key={format}
             format={format}
-            createFile={() =>
+            createFile={(task) =>
               exportDeadZones(
+                { ...task, formatters },
                 { analysis, description, nowMs: clock.getWallTimeMs() },
                 format,
-                formatters,
               )
             }
           />

@@ -17,11 +17,11 @@ const GRAPH_HEIGHT = 76;
 
 type FullScreenMapProps = LoadedTest & { focusPositions?: readonly Coordinates[] };
 
-function FullScreenMap({ test, events, focusPositions }: FullScreenMapProps): ReactElement {
+function FullScreenMap({ test, focusPositions }: FullScreenMapProps): ReactElement {
   const { goBack } = useAppNavigation();
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
-  const { mapProps, selection } = useTestMap({ test, events }, focusPositions);
+  const { mapProps, selection } = useTestMap(test, focusPositions);
   const hasGraph = test.type !== 'speed';
   const panelStyle = {
     backgroundColor: colors.surface,
@@ -40,7 +40,7 @@ function FullScreenMap({ test, events, focusPositions }: FullScreenMapProps): Re
       )}
       {hasGraph && (
         <View style={[styles.panel, panelStyle]}>
-          <LatencyGraph test={test} events={events} selection={selection} height={GRAPH_HEIGHT} />
+          <LatencyGraph selection={selection} height={GRAPH_HEIGHT} />
         </View>
       )}
     </View>

@@ -14,7 +14,7 @@ function TypeSpecificMetrics({ test, events }: LoadedTest): ReactElement {
       return <SpeedMetrics test={test} events={events} />;
     case 'coverage':
     case 'drive':
-      return <RouteMetrics test={test} events={events} />;
+      return <RouteMetrics test={test} />;
     case 'room':
       return <RoomMetrics room={test.roomSummary} />;
     case 'monitor':

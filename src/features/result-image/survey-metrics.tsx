@@ -1,17 +1,16 @@
-import { type ReactElement, useMemo } from 'react';
+import type { ReactElement } from 'react';
 
 import { describeIncompleteSpeedSamples } from '@/components/domain/analysis/speed-sample-presentation';
 import { describeSurveyConclusion } from '@/components/domain/analysis/survey-conclusion';
 import { GradeShareBar } from '@/components/domain/grade-share-bar';
 import { getStallCountLabel } from '@/components/domain/stall-count-label';
-import type { LoadedTest } from '@/components/domain/test-loader';
+import { useTestViews } from '@/components/domain/test-loader';
 import { Card } from '@/components/ui/card';
 import { ConclusionBanner } from '@/components/ui/conclusion-banner';
 import { Metric, MetricRow } from '@/components/ui/metric';
 import { Text } from '@/components/ui/text';
 import { useFormatters } from '@/hooks/app-context';
 import { getConnectionTotals } from '@/modules/analysis/outages/connection-totals';
-import { findDegradedSegments } from '@/modules/analysis/outages/degraded-segments';
 import { getTimeShares } from '@/modules/analysis/outages/time-shares';
 import { formatReplyLatency, formatWindowLatency } from '@/modules/format/reply-latency';
 import type { RoomSummary } from '@/modules/model/survey-summary';
@@ -41,10 +40,10 @@ export function RoomMetrics({ room }: { room: RoomSummary }): ReactElement {
 }
 
 /** There is no map, because a route's geometry alone can identify its location. */
-export function RouteMetrics({ test, events }: LoadedTest<RouteSurvey>): ReactElement {
+export function RouteMetrics({ test }: { test: RouteSurvey }): ReactElement {
   const formatters = useFormatters();
   const { formatDistance, formatInteger, formatSpeed } = formatters;
-  const segmentCount = useMemo(() => findDegradedSegments(test, events).length, [test, events]);
+  const segmentCount = useTestViews().degradedSegments.length;
   const summary = test.surveySummary;
   const { distanceM, stallCount, medianDownMbps, medianUpMbps } = summary;
   const sampleNote = describeIncompleteSpeedSamples(formatters, summary);

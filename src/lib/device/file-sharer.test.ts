@@ -1,4 +1,4 @@
-import { File } from 'expo-file-system';
+import { File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 
 import { createDeviceFileSharer } from './file-sharer';
@@ -32,10 +32,18 @@ describe('deviceFileSharer', () => {
     expect(await getSharedFile().text()).toBe('São João');
   });
 
-  it('appends the produced chunks in order', async () => {
-    const chunkProducers = [async () => ' 1', async () => ' 2'];
-    await deviceFileSharer.shareFile({ ...CSV_FILE, chunkProducers });
+  it('appends the written chunks in order', async () => {
+    const writeChunks = async (writeChunk) => [' 1', ' 2'].forEach(writeChunk);
+    await deviceFileSharer.shareFile({ ...CSV_FILE, writeChunks });
     expect(await getSharedFile().text()).toBe('São João 1 2');
+  });
+
+  it('leaves no partial file when writing fails', async () => {
+    const writeChunks = () => Promise.reject(new Error('Cancelled'));
+    await expect(deviceFileSharer.shareFile({ ...CSV_FILE, writeChunks })).rejects.toThrow(
+      'Cancelled',
+    );
+    expect(new File(Paths.cache, 'shared', CSV_FILE.fileName).exists).toBe(false);
   });
 
   it('decodes base64 content', async () => {

@@ -16,15 +16,18 @@ function encodeChunk(chunk: string, encoding: SharedFile['encoding']): Uint8Arra
 }
 
 async function writeSharedCopy(sharedFile: SharedFile): Promise<File> {
-  const { fileName, content, encoding, chunkProducers = [] } = sharedFile;
+  const { fileName, content, encoding, writeChunks } = sharedFile;
   const file = new File(Paths.cache, SHARED_DIRECTORY_NAME, fileName);
   file.create({ intermediates: true });
   const handle = file.open(FileMode.Append);
+
+  function writeChunk(chunk: string): void {
+    if (chunk !== '') handle.writeBytes(encodeChunk(chunk, encoding));
+  }
+
   try {
-    handle.writeBytes(encodeChunk(content, encoding));
-    for (const produceChunk of chunkProducers) {
-      handle.writeBytes(encodeChunk(await produceChunk(), encoding));
-    }
+    writeChunk(content);
+    await writeChunks?.(writeChunk);
   } finally {
     handle.close();
   }
@@ -40,7 +43,10 @@ export function createDeviceFileSharer(): FileSharer {
       isSharing = true;
       try {
         deleteSharedCopy();
-        const { uri } = await writeSharedCopy(sharedFile);
+        const { uri } = await writeSharedCopy(sharedFile).catch((error: unknown) => {
+          deleteSharedCopy();
+          throw error;
+        });
         await shareAsync(uri, { mimeType: sharedFile.mimeType });
       } finally {
         isSharing = false;

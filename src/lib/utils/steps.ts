@@ -25,9 +25,11 @@ export function* forEachBatchInSteps<Item>(
 
 export function forEachInSteps<Item>(
   items: readonly Item[],
-  handleItem: (item: Item) => void,
+  handleItem: (item: Item, index: number) => void,
 ): Steps {
-  return forEachBatchInSteps(items, (batch) => batch.forEach(handleItem));
+  return forEachBatchInSteps(items, (batch, startIndex) =>
+    batch.forEach((item, index) => handleItem(item, startIndex + index)),
+  );
 }
 
 export function* mapInSteps<Item, Result>(
@@ -35,6 +37,6 @@ export function* mapInSteps<Item, Result>(
   mapItem: (item: Item, index: number) => Result,
 ): Steps<Result[]> {
   const results: Result[] = [];
-  yield* forEachInSteps(items, (item) => results.push(mapItem(item, results.length)));
+  yield* forEachInSteps(items, (item, index) => results.push(mapItem(item, index)));
   return results;
 }

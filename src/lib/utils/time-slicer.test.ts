@@ -1,4 +1,5 @@
 import { systemClock } from './clock';
+import { forEachInSteps } from './steps';
 import { CancellationError, createTimeSlicer } from './time-slicer';
 
 function createHarness() {
@@ -30,6 +31,14 @@ describe('createTimeSlicer', () => {
     await mapItems(Array(10).fill(10), advanceTime);
 
     expect(yieldTimesMs).toEqual([40, 80]);
+  });
+
+  it('yields between steps after each 40 ms of work', async () => {
+    const { runSteps, advanceTime, yieldTimesMs } = createHarness();
+
+    await runSteps(forEachInSteps(Array(400).fill(0.25), advanceTime));
+
+    expect(yieldTimesMs).toEqual([50, 100]);
   });
 
   it('rejects once the signal has aborted', async () => {

@@ -1,4 +1,5 @@
 import type { Clock } from './clock';
+import type { ProgressListener } from './progress';
 import type { Steps } from './steps';
 import { waitForDelay } from './timeouts';
 
@@ -24,6 +25,9 @@ export type TimeSlicer = {
   /** Runs `steps` to their result, yielding between them. */
   runSteps: <Result>(steps: Steps<Result>) => Promise<Result>;
 };
+
+/** What an operation needs to show its progress and to be cancelled. */
+export type LongTask = { timeSlicer: TimeSlicer; onProgress: ProgressListener };
 
 /** Splits one long operation into slices, between which the screen renders and handles taps. */
 export function createTimeSlicer(clock: Clock, signal?: AbortSignal): TimeSlicer {

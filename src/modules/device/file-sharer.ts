@@ -4,8 +4,11 @@ export type SharedFile = {
   content: string;
   /** `base64` for binary content, such as an image. */
   encoding: 'utf8' | 'base64';
-  /** Each produces more content. They run in order, so a large file is never whole in memory. */
-  chunkProducers?: readonly (() => Promise<string>)[];
+  /**
+   * Appends more content, so that a large file is never whole in memory. If it rejects, so does
+   * `shareFile`, and no file remains.
+   */
+  writeChunks?: (writeChunk: (chunk: string) => void) => Promise<void>;
 };
 
 export type FileSharer = {

@@ -14,15 +14,15 @@ import {
   START_TIMESTAMP,
 } from '@dev/sample-data/record-builders';
 import { createSampleHistory } from '@dev/sample-data/sample-history';
+import { collectText, listExportRecords } from '@tests/support/export-content';
 
 import { createCsvSerializer, type CsvDialect } from './csv';
-import { listExportRecords } from './export-records';
 
 const DRIVE = buildTest({ type: 'drive' });
 
 function createCsv(test: Test, events: TestEvent[] = [], dialect: CsvDialect = 'comma') {
-  const { header, serializeTest } = createCsvSerializer([test], dialect);
-  return header + serializeTest(test, events);
+  const { header, writeTest } = createCsvSerializer([test], dialect);
+  return header + collectText((output) => writeTest(test, events, output));
 }
 
 function findRow(csv: string, recordType: string) {

@@ -1,5 +1,6 @@
 import Papa from 'papaparse';
 
+import { forEachBatchInSteps, type Steps } from '@/lib/utils/steps';
 import { getTestTitle } from '@/modules/format/test-title';
 import type { TestEvent } from '@/modules/model/test-event';
 import type { Test } from '@/modules/model/test-record';
@@ -15,7 +16,8 @@ import {
   SUMMARY_FIELDS,
   SURVEY_FIELDS,
 } from './export-fields';
-import { listExportRecords } from './export-records';
+import type { ExportOutput } from './export-output';
+import { writeExportRecords } from './export-records';
 
 /** `semicolon` also writes decimal commas, as Excel expects in much of Europe and South America. */
 export type CsvDialect = 'comma' | 'semicolon';
@@ -43,7 +45,7 @@ const NAME_FIELDS = new Set<ExportField>([
 type CsvSerializer = {
   /** Starts with the byte order mark, without which Excel does not read UTF-8. */
   header: string;
-  serializeTest: (test: Test, events: readonly TestEvent[]) => string;
+  writeTest: (test: Test, events: readonly TestEvent[], output: ExportOutput) => Steps;
 };
 
 function listFields(tests: readonly Test[]): ExportField[] {
@@ -76,19 +78,24 @@ function serializeRows(rows: ExportValue[][], dialect: CsvDialect): string {
     newline: NEWLINE,
     escapeFormulae: FORMULA_PATTERN,
   };
-  return Papa.unparse(rows, config) + NEWLINE;
+  return rows.length === 0 ? '' : Papa.unparse(rows, config) + NEWLINE;
 }
 
-/** Returns a whole file, for records that belong to no single test. */
-export function serializeCsvTable(
+/** Writes a whole file, for records that belong to no single test. */
+export function* writeCsvTable(
   fields: readonly ExportField[],
   records: readonly ExportRecord[],
   dialect: CsvDialect,
-): string {
-  const rows = records.map((record) =>
-    fields.map((field) => formatCell(field, record[field], dialect)),
-  );
-  return Papa.BYTE_ORDER_MARK + serializeRows([[...fields], ...rows], dialect);
+  { writeChunk, onProgress }: ExportOutput,
+): Steps {
+  writeChunk(Papa.BYTE_ORDER_MARK + serializeRows([[...fields]], dialect));
+  yield* forEachBatchInSteps(records, (batch, startIndex) => {
+    const rows = batch.map((record) =>
+      fields.map((field) => formatCell(field, record[field], dialect)),
+    );
+    writeChunk(serializeRows(rows, dialect));
+    onProgress(startIndex / records.length);
+  });
 }
 
 /** The table has the columns that the types of `tests` need. */
@@ -98,17 +105,20 @@ export function createCsvSerializer(tests: readonly Test[], dialect: CsvDialect)
     header:
       Papa.BYTE_ORDER_MARK +
       serializeRows([['test_name', 'test_type', ...fields, 'test_id']], dialect),
-    serializeTest: (test, events) => {
+    writeTest: (test, events, { writeChunk, onProgress }) => {
       const title = escapeNumericText(getTestTitle(test));
-      return serializeRows(
-        listExportRecords(test, events).map((record) => [
+
+      function writeRecords(records: ExportRecord[]): void {
+        const rows = records.map((record) => [
           title,
           test.type,
           ...fields.map((field) => formatCell(field, record[field], dialect)),
           test.id,
-        ]),
-        dialect,
-      );
+        ]);
+        writeChunk(serializeRows(rows, dialect));
+      }
+
+      return writeExportRecords(test, events, writeRecords, onProgress);
     },
   };
 }

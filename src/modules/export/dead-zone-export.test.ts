@@ -2,6 +2,8 @@ import Papa from 'papaparse';
 
 import { findDeadZones } from '@/modules/dead-zones/dead-zones';
 import { buildTrip } from '@dev/sample-data/trip-builders';
+import { joinChunks } from '@dev/stand-ins/fake-file-sharer';
+import { createExportTask } from '@tests/support/export-content';
 
 import { exportDeadZones } from './dead-zone-export';
 
@@ -21,20 +23,22 @@ const analysis = findDeadZones([
   buildTrip({}, 2),
 ]);
 
-function exportContent(format) {
+async function exportContent(format) {
   const formatters = {
     formatDuration: (durationMs) => `${durationMs / 1000} s`,
     formatSpeed: jest.fn(),
   };
-  return exportDeadZones({ analysis, description: CARRIER, nowMs: 0 }, format, formatters).content;
+  const request = { analysis, description: CARRIER, nowMs: 0 };
+  const file = exportDeadZones({ ...createExportTask(), formatters }, request, format);
+  return (await joinChunks(file)).content;
 }
 
-const exportRows = (dialect) =>
-  Papa.parse(exportContent(dialect), { header: true, skipEmptyLines: true }).data;
+const exportRows = async (dialect) =>
+  Papa.parse(await exportContent(dialect), { header: true, skipEmptyLines: true }).data;
 
 describe('exportDeadZones', () => {
-  it('writes a CSV row for each zone and each one-off outage', () => {
-    expect(exportRows('comma')).toMatchObject([
+  it('writes a CSV row for each zone and each one-off outage', async () => {
+    expect(await exportRows('comma')).toMatchObject([
       {
         zone_number: '1',
         distance_m: '299',
@@ -46,18 +50,20 @@ describe('exportDeadZones', () => {
     ]);
   });
 
-  it('keeps a carrier that looks like a formula as text', () => {
-    expect(exportRows('semicolon')[0]).toMatchObject({ network_name: "'=AT&T" });
+  it('keeps a carrier that looks like a formula as text', async () => {
+    expect((await exportRows('semicolon'))[0]).toMatchObject({ network_name: "'=AT&T" });
   });
 
-  it('writes a zone as a GeoJSON line', () => {
-    expect(JSON.parse(exportContent('geojson')).features[0]).toMatchObject({
+  it('writes a zone as a GeoJSON line', async () => {
+    expect(JSON.parse(await exportContent('geojson')).features[0]).toMatchObject({
       geometry: { type: 'LineString' },
       properties: { record_type: 'dead_zone', longitude_deg: 4.89 },
     });
   });
 
-  it('names each KML placemark', () => {
-    expect(exportContent('kml')).toMatch(/Dead zone 1: 2 of 3 trips, 20 s.*No connection, 6 s/s);
+  it('names each KML placemark', async () => {
+    expect(await exportContent('kml')).toMatch(
+      /Dead zone 1: 2 of 3 trips, 20 s.*No connection, 6 s/s,
+    );
   });
 });

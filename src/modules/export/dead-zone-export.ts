@@ -1,3 +1,5 @@
+import { mapInSteps, type Steps } from '@/lib/utils/steps';
+import type { LongTask } from '@/lib/utils/time-slicer';
 import { type DeadZone, type DeadZoneAnalysis, hasOutage } from '@/modules/dead-zones/dead-zones';
 import type { RecordedOutage } from '@/modules/dead-zones/outage-clusters';
 import type { SharedFile } from '@/modules/device/file-sharer';
@@ -5,7 +7,7 @@ import { calculatePathLengthM, findPathMiddle } from '@/modules/location/path-ge
 import { getTestCarrier, listCarriers } from '@/modules/model/carrier';
 import type { Coordinates } from '@/modules/model/position';
 
-import { serializeCsvTable } from './csv';
+import { writeCsvTable } from './csv';
 import {
   convertToSeconds,
   DEAD_ZONE_FIELDS,
@@ -13,10 +15,11 @@ import {
   roundDegrees,
 } from './export-fields';
 import { type ExportFormat, ROUTE_FORMATS } from './export-file';
+import type { ExportOutput } from './export-output';
 import { createFileName } from './file-name';
-import { serializeFeatureCollection } from './geojson';
+import { writeFeatureCollection } from './geojson';
 import { formatIsoTime } from './iso-time';
-import { type KmlFormatters, serializeKmlDocument } from './kml';
+import { type KmlFormatters, writeKmlDocument } from './kml';
 import { createFeature, type RouteFeature } from './route-features';
 
 const TITLE = 'Dead zones';
@@ -65,33 +68,43 @@ function createOneOffFeature(outage: RecordedOutage): RouteFeature {
 }
 
 /** Includes the one-off outages, so that a file never looks better than its trips. */
-export function exportDeadZones(
-  { analysis, description, nowMs }: DeadZoneExport,
+function* writeDeadZones(
+  { analysis, description }: DeadZoneExport,
   format: ExportFormat,
   formatters: KmlFormatters,
-): SharedFile {
-  const zones = analysis.zones.map(createZoneFeature);
-  const oneOffOutages = analysis.oneOffOutages.map(createOneOffFeature);
+  output: ExportOutput,
+): Steps {
+  const zones = yield* mapInSteps(analysis.zones, createZoneFeature);
+  const oneOffOutages = yield* mapInSteps(analysis.oneOffOutages, createOneOffFeature);
   const features = [...zones, ...oneOffOutages];
-  if (format === 'comma' || format === 'semicolon') {
-    const records = features.map(({ record }) => record);
-    return {
-      fileName: createFileName(TITLE, nowMs, 'csv'),
-      mimeType: 'text/csv',
-      encoding: 'utf8',
-      content: serializeCsvTable(DEAD_ZONE_FIELDS, records, format),
-    };
-  }
-
   const metadata = { name: TITLE, description };
-  const layers = { [TITLE]: zones, 'One-off outages': oneOffOutages };
+  if (format === 'geojson') {
+    yield* writeFeatureCollection(metadata, features, output);
+  } else if (format === 'kml') {
+    const layers = { [TITLE]: zones, 'One-off outages': oneOffOutages };
+    yield* writeKmlDocument(metadata, layers, formatters, output);
+  } else {
+    const records = features.map(({ record }) => record);
+    yield* writeCsvTable(DEAD_ZONE_FIELDS, records, format, output);
+  }
+}
+
+export function exportDeadZones(
+  { timeSlicer, onProgress, formatters }: LongTask & { formatters: KmlFormatters },
+  request: DeadZoneExport,
+  format: ExportFormat,
+): SharedFile {
+  const isCsv = format === 'comma' || format === 'semicolon';
   return {
-    fileName: createFileName(TITLE, nowMs, format),
-    mimeType: ROUTE_FORMATS[format].mimeType,
+    fileName: createFileName(TITLE, request.nowMs, isCsv ? 'csv' : format),
+    mimeType: isCsv ? 'text/csv' : ROUTE_FORMATS[format].mimeType,
     encoding: 'utf8',
-    content:
-      format === 'kml'
-        ? serializeKmlDocument(metadata, layers, formatters)
-        : serializeFeatureCollection(metadata, features),
+    content: '',
+    writeChunks: async (writeChunk) => {
+      await timeSlicer.runSteps(
+        writeDeadZones(request, format, formatters, { writeChunk, onProgress }),
+      );
+      onProgress(1);
+    },
   };
 }

@@ -1,11 +1,14 @@
 import Papa from 'papaparse';
 
+import { CancellationError } from '@/lib/utils/time-slicer';
+import { buildProbeSeries } from '@dev/sample-data/probe-series';
 import { buildSample, buildSurveySummary, buildTest } from '@dev/sample-data/record-builders';
 import { joinChunks } from '@dev/stand-ins/fake-file-sharer';
 import { createFakeFileStore } from '@dev/stand-ins/fake-file-store';
+import { createExportTask } from '@tests/support/export-content';
 import { storeTest } from '@tests/support/store-test';
 
-import { exportHistory, listExportFormats } from './export-file';
+import { EXPORT_FORMATS, exportHistory, exportTest, listExportFormats } from './export-file';
 
 describe('listExportFormats', () => {
   it('offers the map formats for a route', () => {
@@ -36,7 +39,9 @@ describe('exportHistory', () => {
     const walk = buildTest({ id: 'walk', type: 'coverage' });
     storeTest(fileStore, walk, [buildSample()]);
 
-    const { content } = await joinChunks(exportHistory(fileStore, [speedTest, walk], 'comma', 0));
+    const { content } = await joinChunks(
+      exportHistory({ ...createExportTask(), fileStore }, [speedTest, walk], 'comma', 0),
+    );
 
     expect(Papa.parse(content, { header: true, skipEmptyLines: true })).toMatchObject({
       errors: [],
@@ -46,5 +51,33 @@ describe('exportHistory', () => {
         { test_id: 'walk', record_type: 'sample', latency_ms: '30' },
       ],
     });
+  });
+});
+
+describe.each(EXPORT_FORMATS)('exportTest as %s', (format) => {
+  function exportDrive(task) {
+    const fileStore = createFakeFileStore();
+    const drive = buildTest({ type: 'drive' });
+    const formatters = { formatDuration: String, formatSpeed: jest.fn() };
+    storeTest(fileStore, drive, buildProbeSeries(Array(250).fill(20)));
+    return joinChunks(exportTest({ ...task, fileStore, formatters }, drive, format));
+  }
+
+  it('reports rising progress that ends at 1', async () => {
+    const task = createExportTask();
+
+    await exportDrive(task);
+
+    const ratios = task.onProgress.mock.calls.flat();
+    expect(ratios[0]).toBeLessThan(0.5);
+    expect(ratios).toEqual([...ratios].sort((first, second) => first - second));
+    expect(ratios.at(-1)).toBe(1);
+  });
+
+  it('rejects when it is cancelled midway', async () => {
+    const controller = new AbortController();
+    const task = { ...createExportTask(controller.signal), onProgress: () => controller.abort() };
+
+    await expect(exportDrive(task)).rejects.toThrow(CancellationError);
   });
 });

@@ -1,11 +1,14 @@
+import type { ProgressListener } from '@/lib/utils/progress';
+import { forEachBatchInSteps, mapInSteps, type Steps } from '@/lib/utils/steps';
 import { assessSurvey } from '@/modules/analysis/assessment/survey-assessment';
 import { assessFloor } from '@/modules/analysis/floors/floor-assessment';
-import { listReportedSegments } from '@/modules/analysis/outages/outages';
+import { listReportedSegmentsInSteps } from '@/modules/analysis/outages/outages';
 import { convertToGradedEvent } from '@/modules/grading/grade-window';
-import { completeSummary } from '@/modules/history/complete-summary';
+import { completeSummaryInSteps } from '@/modules/history/complete-summary';
 import { hasMissingEvents } from '@/modules/history/missing-events';
 import { listUnmergedPeriods } from '@/modules/history/unmerged-periods';
 import { locateEvents } from '@/modules/location/located-events';
+import { buildTrackInSteps } from '@/modules/location/track';
 import { getNetworkName } from '@/modules/model/carrier';
 import { getCurrentPoints, isPointEvent } from '@/modules/model/current-points';
 import { filterEvents, type TestEvent } from '@/modules/model/test-event';
@@ -67,19 +70,32 @@ function createSummaryRecord(test: Test, events: readonly TestEvent[]): ExportRe
   };
 }
 
-/** Returns the test's summary, its degraded segments or points, then its events in stored order. */
-export function listExportRecords(test: Test, events: readonly TestEvent[]): ExportRecord[] {
-  const degradedSegments = listReportedSegments(test, events);
-  const gradedEvents = events.map((event) => convertToGradedEvent(test, event));
-  const locatedEvents = isRouteSurvey(test) ? locateEvents(gradedEvents) : gradedEvents;
-  return [
-    createSummaryRecord(completeSummary(test, events), events),
-    ...degradedSegments.map(createDegradedSegmentRecord),
+/** Writes the test's summary, its degraded segments or points, then its events in stored order. */
+export function* writeExportRecords(
+  test: Test,
+  events: readonly TestEvent[],
+  writeRecords: (records: ExportRecord[]) => void,
+  onProgress: ProgressListener,
+): Steps {
+  const track = yield* buildTrackInSteps(events);
+  const degradedSegments = yield* listReportedSegmentsInSteps(test, events, track);
+  const overviewRecords = [
+    createSummaryRecord(yield* completeSummaryInSteps(test, events), events),
+    ...(yield* mapInSteps(degradedSegments, createDegradedSegmentRecord)),
     ...(test.type === 'monitor' ? createPeriodRecords(listUnmergedPeriods(test, events)) : []),
     ...filterEvents(events, 'throughput').flatMap(createThroughputRecords),
     ...getCurrentPoints(events).map(createPointRecord),
-    ...locatedEvents.flatMap((event) =>
-      'elapsedMs' in event && !isPointEvent(event) ? createEventRecord(event) : [],
-    ),
   ];
+  yield* forEachBatchInSteps(overviewRecords, writeRecords);
+
+  yield* forEachBatchInSteps(events, (batch, startIndex) => {
+    const gradedEvents = batch.map((event) => convertToGradedEvent(test, event));
+    const locatedEvents = isRouteSurvey(test) ? locateEvents(track, gradedEvents) : gradedEvents;
+    writeRecords(
+      locatedEvents.flatMap((event) =>
+        'elapsedMs' in event && !isPointEvent(event) ? createEventRecord(event) : [],
+      ),
+    );
+    onProgress(startIndex / events.length);
+  });
 }

@@ -1,16 +1,18 @@
+import type { Steps } from '@/lib/utils/steps';
 import { getTestTitle } from '@/modules/format/test-title';
-import { locateEvents } from '@/modules/location/located-events';
 import type { TestEvent } from '@/modules/model/test-event';
 import type { Test } from '@/modules/model/test-record';
 
+import type { ExportOutput } from './export-output';
 import {
+  createEventFeature,
   describeRoute,
-  listDegradedFeatures,
-  listEventFeatures,
-  listLineFeatures,
+  listRouteFeaturesInSteps,
   type MapFileMetadata,
   type RouteFeature,
 } from './route-features';
+
+const COLLECTION_END = ']}';
 
 function createGeometry(positions: RouteFeature['positions']): object | null {
   if (positions.length === 0) return null;
@@ -23,28 +25,42 @@ function createGeoJsonFeature({ positions, record }: RouteFeature): object {
   return { type: 'Feature', geometry: createGeometry(positions), properties: record };
 }
 
-export function serializeFeatureCollection(
+export function* writeFeatureCollection(
   metadata: MapFileMetadata,
-  features: readonly RouteFeature[],
-): string {
-  return JSON.stringify({
-    type: 'FeatureCollection',
-    ...metadata,
-    features: features.map(createGeoJsonFeature),
-  });
+  features: Iterable<RouteFeature>,
+  { writeChunk }: ExportOutput,
+): Steps {
+  const emptyCollection = JSON.stringify({ type: 'FeatureCollection', ...metadata, features: [] });
+  writeChunk(emptyCollection.slice(0, -COLLECTION_END.length));
+  let separator = '';
+  for (const feature of features) {
+    writeChunk(separator + JSON.stringify(createGeoJsonFeature(feature)));
+    separator = ',';
+    yield;
+  }
+  writeChunk(COLLECTION_END);
 }
 
-export function serializeGeoJson(test: Test, events: readonly TestEvent[]): string {
-  const locatedEvents = locateEvents(events);
-  const features = [
-    ...listLineFeatures(test, events),
-    ...listDegradedFeatures(test, events),
-    ...listEventFeatures(locatedEvents, 'speedSample'),
-    ...listEventFeatures(locatedEvents, 'stall'),
-    ...listEventFeatures(locatedEvents, 'sample'),
-  ];
-  return serializeFeatureCollection(
-    { name: getTestTitle(test), description: describeRoute(test) },
-    features,
+/** Only samples are left out when they have no position. */
+export function* writeGeoJson(
+  test: Test,
+  events: readonly TestEvent[],
+  output: ExportOutput,
+): Steps {
+  const { track, lines, degradedSegments, speedSamples, stalls } = yield* listRouteFeaturesInSteps(
+    test,
+    events,
   );
+
+  function* generateFeatures(): Generator<RouteFeature> {
+    yield* [...lines, ...degradedSegments, ...speedSamples, ...stalls];
+    for (const [index, { sample, position }] of track.entries()) {
+      if (position === null) continue;
+      yield createEventFeature(track, sample);
+      output.onProgress(index / track.length);
+    }
+  }
+
+  const metadata = { name: getTestTitle(test), description: describeRoute(test) };
+  yield* writeFeatureCollection(metadata, generateFeatures(), output);
 }

@@ -1,21 +1,26 @@
 import XmlBuilder from 'fast-xml-builder';
 
+import type { Steps } from '@/lib/utils/steps';
 import type { Formatters } from '@/modules/format/formatters';
 import { getTestTitle } from '@/modules/format/test-title';
-import { locateEvents } from '@/modules/location/located-events';
 import type { Grade } from '@/modules/model/grade';
 import type { TestEvent } from '@/modules/model/test-event';
 import type { Test } from '@/modules/model/test-record';
 
 import type { ExportRecord } from './export-fields';
+import type { ExportOutput } from './export-output';
 import {
   describeRoute,
-  listDegradedFeatures,
-  listEventFeatures,
-  listLineFeatures,
+  listRouteFeaturesInSteps,
   type MapFileMetadata,
   type RouteFeature,
 } from './route-features';
+
+const DOCUMENT_START = `<?xml version="1.0" encoding="UTF-8"?>
+<kml xmlns="http://www.opengis.net/kml/2.2">
+<Document>
+`;
+const DOCUMENT_END = '</Document>\n</kml>\n';
 
 /** XML 1.0 cannot represent these characters, even as entities. */
 const INVALID_XML_PATTERN = /[^\t\n\r\u0020-\ufffd]/g;
@@ -90,43 +95,49 @@ function createPlacemark({ positions, record }: RouteFeature, formatters: KmlFor
   };
 }
 
-export function serializeKmlDocument(
+export function* writeKmlDocument(
   metadata: MapFileMetadata,
   featuresByLayerName: Record<string, RouteFeature[]>,
   formatters: KmlFormatters,
-): string {
-  return new XmlBuilder({ ignoreAttributes: false, format: true }).build({
-    '?xml': { '@_version': '1.0', '@_encoding': 'UTF-8' },
-    kml: {
-      '@_xmlns': 'http://www.opengis.net/kml/2.2',
-      Document: {
-        name: metadata.name.replace(INVALID_XML_PATTERN, ''),
-        description: metadata.description.replace(INVALID_XML_PATTERN, ''),
-        Style: Object.entries(LINE_STYLES).map(([id, style]) => ({ '@_id': id, LineStyle: style })),
-        Folder: Object.entries(featuresByLayerName)
-          .filter(([, features]) => features.length > 0)
-          .map(([name, features]) => ({
-            name,
-            Placemark: features.map((feature) => createPlacemark(feature, formatters)),
-          })),
-      },
-    },
+  { writeChunk, onProgress }: ExportOutput,
+): Steps {
+  const builder = new XmlBuilder({ ignoreAttributes: false, format: true });
+  const header = builder.build({
+    name: metadata.name.replace(INVALID_XML_PATTERN, ''),
+    description: metadata.description.replace(INVALID_XML_PATTERN, ''),
+    Style: Object.entries(LINE_STYLES).map(([id, style]) => ({ '@_id': id, LineStyle: style })),
   });
+  const featureCount = Object.values(featuresByLayerName).flat().length;
+  let writtenCount = 0;
+
+  writeChunk(DOCUMENT_START + header);
+  for (const [name, features] of Object.entries(featuresByLayerName)) {
+    if (features.length === 0) continue;
+    writeChunk(`<Folder>\n${builder.build({ name })}`);
+    for (const feature of features) {
+      writeChunk(builder.build({ Placemark: createPlacemark(feature, formatters) }));
+      onProgress(writtenCount++ / featureCount);
+      yield;
+    }
+    writeChunk('</Folder>\n');
+  }
+  writeChunk(DOCUMENT_END);
 }
 
 /** Leaves out single samples, because map viewers limit a file to a few thousand placemarks. */
-export function serializeKml(
+export function* writeKml(
   test: Test,
   events: readonly TestEvent[],
+  output: ExportOutput,
   formatters: KmlFormatters,
-): string {
-  const locatedEvents = locateEvents(events);
+): Steps {
+  const features = yield* listRouteFeaturesInSteps(test, events);
   const featuresByLayerName = {
-    Route: listLineFeatures(test, events),
-    'Weak spots': listDegradedFeatures(test, events),
-    'Speed samples': listEventFeatures(locatedEvents, 'speedSample'),
-    Stalls: listEventFeatures(locatedEvents, 'stall'),
+    Route: features.lines,
+    'Weak spots': features.degradedSegments,
+    'Speed samples': features.speedSamples,
+    Stalls: features.stalls,
   };
   const metadata = { name: getTestTitle(test), description: describeRoute(test) };
-  return serializeKmlDocument(metadata, featuresByLayerName, formatters);
+  yield* writeKmlDocument(metadata, featuresByLayerName, formatters, output);
 }

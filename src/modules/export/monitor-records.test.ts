@@ -1,7 +1,6 @@
 import type { Test } from '@/modules/model/test-record';
+import { listExportRecords } from '@tests/support/export-content';
 import { startMonitor } from '@tests/support/monitor-phone';
-
-import { listExportRecords } from './export-records';
 
 async function exportMonitor() {
   const phone = await startMonitor();

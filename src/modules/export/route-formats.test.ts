@@ -6,17 +6,24 @@ import type { Test } from '@/modules/model/test-record';
 import { buildProbeSeries } from '@dev/sample-data/probe-series';
 import { buildSample, buildSpeedSample, buildTest } from '@dev/sample-data/record-builders';
 import { DEFAULT_LOCALE } from '@dev/stand-ins/default-locale';
+import { collectText } from '@tests/support/export-content';
 import { buildTunnelDrive } from '@tests/support/route-overlays';
 
-import { serializeGeoJson } from './geojson';
-import { serializeKml } from './kml';
+import { writeGeoJson } from './geojson';
+import { writeKml } from './kml';
 
 const DRIVE = buildTest({ type: 'drive' });
 const PAUSE = { kind: 'pause', timestamp: 0, elapsedMs: 3000, reason: 'user' } as const;
 const OUTAGE_LATENCIES_MS = [20, null, null, null, 20];
 
 function createKml(test: Test, events: TestEvent[]) {
-  return serializeKml(test, events, createFormatters(DEFAULT_LOCALE, 'mbit'));
+  return collectText((output) =>
+    writeKml(test, events, output, createFormatters(DEFAULT_LOCALE, 'mbit')),
+  );
+}
+
+function createGeoJson(test: Test, events: TestEvent[]) {
+  return collectText((output) => writeGeoJson(test, events, output));
 }
 
 /** The sample at `index` of a drive that goes south. */
@@ -30,7 +37,7 @@ function buildDriveSample(index: number, overrides: Partial<Sample> = {}) {
 }
 
 function listGeometries(events: TestEvent[], recordType: string) {
-  const { features } = JSON.parse(serializeGeoJson(DRIVE, events)) as {
+  const { features } = JSON.parse(createGeoJson(DRIVE, events)) as {
     features: { geometry: object; properties: { record_type: string } }[];
   };
   return features
@@ -66,7 +73,7 @@ describe('GeoJSON', () => {
   it.each(['route', 'weak_spot', 'stall', 'speed_sample'])(
     'writes an estimated %s in a tunnel',
     (recordType) => {
-      expect(JSON.parse(serializeGeoJson(DRIVE, buildTunnelDrive())).features).toContainEqual({
+      expect(JSON.parse(createGeoJson(DRIVE, buildTunnelDrive())).features).toContainEqual({
         type: 'Feature',
         geometry: expect.objectContaining({ coordinates: expect.any(Array) }),
         properties: expect.objectContaining({ record_type: recordType, position_estimated: true }),
@@ -91,7 +98,7 @@ describe('GeoJSON', () => {
 
   it('keeps the name', () => {
     const name = 'Sala, "São João" 客厅';
-    expect(JSON.parse(serializeGeoJson({ ...DRIVE, name }, [])).name).toBe(name);
+    expect(JSON.parse(createGeoJson({ ...DRIVE, name }, [])).name).toBe(name);
   });
 });
 
@@ -154,7 +161,7 @@ describe('KML', () => {
 });
 
 describe.each([
-  ['GeoJSON', serializeGeoJson],
+  ['GeoJSON', createGeoJson],
   ['KML', createKml],
 ])('the %s description', (_, serializeRoute) => {
   it('names the carrier', () => {

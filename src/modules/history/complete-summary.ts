@@ -1,5 +1,6 @@
 import { sum } from 'simple-statistics';
 
+import { forEachInSteps, type Steps } from '@/lib/utils/steps';
 import { summarizeSpeedSamples } from '@/modules/measurement/survey/drive/median-speed';
 import { createBaseAccumulator } from '@/modules/measurement/survey/summary-accumulator';
 import { filterEvents, type TestEvent } from '@/modules/model/test-event';
@@ -9,12 +10,12 @@ import { getDriveMode, type Test } from '@/modules/model/test-record';
  * Returns `test` with the totals that release 1.0.0 did not store, calculated from `events`.
  * Returns `test` itself when it has them, or when `events` lacks some of its probes.
  */
-export function completeSummary(test: Test, events: readonly TestEvent[]): Test {
+export function* completeSummaryInSteps(test: Test, events: readonly TestEvent[]): Steps<Test> {
   if (test.type === 'speed' || test.surveySummary.outageCount !== null) return test;
 
   const { activeDurationMs: elapsedMs, probeRegion, stallCount } = test.surveySummary;
   const accumulator = createBaseAccumulator(test);
-  events.forEach(accumulator.addEvent);
+  yield* forEachInSteps(events, accumulator.addEvent);
   const { probeCount, outageCount, outageDurationMs, unmeasuredDurationMs } =
     accumulator.createSummary({
       elapsedMs,

@@ -1,5 +1,7 @@
 import { z } from 'zod';
 
+import type { ProgressListener } from '@/lib/utils/progress';
+import { completeSteps, type Steps } from '@/lib/utils/steps';
 import type { TimeSlicer } from '@/lib/utils/time-slicer';
 import {
   type StoredEvent,
@@ -18,6 +20,9 @@ const EVENT_FILE_SUFFIX = '.jsonl';
 const TEMPORARY_FILE_PATH = 'events.tmp';
 const SUMMARY_LINE_PREFIX = '{"kind":"summary"';
 
+/** About 100 events. */
+const PARSE_STEP_LENGTH = 30_000;
+
 const eventLineSchema = z.compile(testEventSchema);
 const storedEventLineSchema = z.compile(storedEventSchema);
 const summaryLineSchema = z.object({ test: z.looseObject({ updatedAt: z.number() }) });
@@ -31,8 +36,8 @@ function serializeTest(test: Test, events: readonly StoredEvent[]): string {
   return serializeJsonLines([...events, { kind: 'summary', test }]);
 }
 
-async function readEventLines(fileStore: FileStore, testId: string): Promise<string[]> {
-  return splitLines(await fileStore.readText(getEventFilePath(testId)));
+async function readEventText(fileStore: FileStore, testId: string): Promise<string> {
+  return (await fileStore.readText(getEventFilePath(testId))) ?? '';
 }
 
 export function appendEvent(fileStore: FileStore, testId: string, event: TestEvent): void {
@@ -58,17 +63,31 @@ export function deleteEventFile(fileStore: FileStore, testId: string): void {
   fileStore.deleteFile(getEventFilePath(testId));
 }
 
-function parseEventLine<Event>(line: string, schema: z.ZodType<Event>): Event | null {
-  return line.startsWith(SUMMARY_LINE_PREFIX) ? null : parseJson(line, schema);
-}
-
-function parseEventLines<Event>(lines: readonly string[], schema: z.ZodType<Event>): Event[] {
-  return lines.map((line) => parseEventLine(line, schema)).filter((event) => event !== null);
+function* parseEventsInSteps<Event>(
+  text: string,
+  schema: z.ZodType<Event>,
+  onProgress?: ProgressListener,
+): Steps<Event[]> {
+  const events: Event[] = [];
+  let startIndex = 0;
+  while (startIndex < text.length) {
+    const newlineIndex = text.indexOf('\n', startIndex + PARSE_STEP_LENGTH);
+    const endIndex = newlineIndex === -1 ? text.length : newlineIndex;
+    for (const line of splitLines(text.slice(startIndex, endIndex))) {
+      const event = line.startsWith(SUMMARY_LINE_PREFIX) ? null : parseJson(line, schema);
+      if (event !== null) events.push(event);
+    }
+    startIndex = endIndex;
+    onProgress?.(endIndex / text.length);
+    yield;
+  }
+  return events;
 }
 
 /** Returns the test's events in stored order, without damaged lines and unknown kinds. */
 export async function readEvents(fileStore: FileStore, testId: string): Promise<TestEvent[]> {
-  return parseEventLines(await readEventLines(fileStore, testId), eventLineSchema);
+  const text = await readEventText(fileStore, testId);
+  return completeSteps(parseEventsInSteps(text, eventLineSchema));
 }
 
 /** Like `readEvents`, but lets the screen render while it parses. */
@@ -76,10 +95,10 @@ export async function readEventsInSlices(
   fileStore: FileStore,
   testId: string,
   timeSlicer: TimeSlicer,
+  onProgress?: ProgressListener,
 ): Promise<TestEvent[]> {
-  const lines = await readEventLines(fileStore, testId);
-  const events = await timeSlicer.mapItems(lines, (line) => parseEventLine(line, eventLineSchema));
-  return events.filter((event) => event !== null);
+  const text = await readEventText(fileStore, testId);
+  return timeSlicer.runSteps(parseEventsInSteps(text, eventLineSchema, onProgress));
 }
 
 /** Like `readEvents`, but keeps unknown kinds and fields. */
@@ -87,7 +106,8 @@ export async function readStoredEvents(
   fileStore: FileStore,
   testId: string,
 ): Promise<StoredEvent[]> {
-  return parseEventLines(await readEventLines(fileStore, testId), storedEventLineSchema);
+  const text = await readEventText(fileStore, testId);
+  return completeSteps(parseEventsInSteps(text, storedEventLineSchema));
 }
 
 /** Returns the last complete summary as stored, whatever its schema version. */
@@ -95,8 +115,7 @@ export async function readLastSummary(
   fileStore: FileStore,
   testId: string,
 ): Promise<{ updatedAt: number } | null> {
-  const lines = await readEventLines(fileStore, testId);
-  const summaries = lines
+  const summaries = splitLines(await readEventText(fileStore, testId))
     .filter((line) => line.startsWith(SUMMARY_LINE_PREFIX))
     .map((line) => parseJson(line, summaryLineSchema))
     .filter((summary) => summary !== null);

@@ -20,17 +20,21 @@ function createEstimate(northM: number) {
   };
 }
 
+function locateSurvey(events) {
+  return locateEvents(buildTrack(events), events);
+}
+
 describe('locateEvents', () => {
   it('keeps a measured position', () => {
     const samples = buildNorthboundSamples([{}, {}]);
-    expect(locateEvents(samples)[1]).toEqual({ ...samples[1], isPositionEstimated: false });
+    expect(locateSurvey(samples)[1]).toEqual({ ...samples[1], isPositionEstimated: false });
   });
 
   it.each([
     ['stall', 170],
     ['speedSample', 110],
   ] as const)("places a %s between a gap's ends by time", (kind, northM) => {
-    expect(filterEvents(locateEvents(buildTunnelDrive()), kind)).toMatchObject([
+    expect(filterEvents(locateSurvey(buildTunnelDrive()), kind)).toMatchObject([
       createEstimate(northM),
     ]);
   });
@@ -40,20 +44,20 @@ describe('locateEvents', () => {
     ['a jump', getPositionNorth(50_000)],
     ['a tower fix', { ...getPositionNorth(900), accuracyM: 800 }],
   ])('replaces %s with an estimate', (_description, position) => {
-    expect(locateEvents(buildNorthboundSamples([{}, {}, position, {}]))[2]).toMatchObject(
+    expect(locateSurvey(buildNorthboundSamples([{}, {}, position, {}]))[2]).toMatchObject(
       createEstimate(40),
     );
   });
 
   it('begins a gap at the last new fix, although later samples repeat it', () => {
     const samples = buildNorthboundSamples([{}, {}, getPositionNorth(20), UNKNOWN_POSITION, {}]);
-    expect(locateEvents(samples)[2]).toMatchObject(createEstimate(40));
+    expect(locateSurvey(samples)[2]).toMatchObject(createEstimate(40));
   });
 
   it('does not estimate across a pause', () => {
     const samples = buildNorthboundSamples([{}, UNKNOWN_POSITION, {}]);
     const events = [...samples.slice(0, 2), PAUSE_EVENT, ...samples.slice(2)];
-    expect(locateEvents(events)[1]).toMatchObject(UNKNOWN_POSITION);
+    expect(locateSurvey(events)[1]).toMatchObject(UNKNOWN_POSITION);
   });
 
   it('estimates across the antimeridian', () => {
@@ -62,7 +66,7 @@ describe('locateEvents', () => {
       UNKNOWN_POSITION,
       { lon: -179.9995 },
     ]);
-    expect(locateEvents(samples)[1]).toMatchObject({ lon: expect.closeTo(-179.9998, 7) });
+    expect(locateSurvey(samples)[1]).toMatchObject({ lon: expect.closeTo(-179.9998, 7) });
   });
 });
 

@@ -3,7 +3,7 @@ import type { Sample, SpeedSample, StallEvent } from '@/modules/model/survey-eve
 import type { TestEvent } from '@/modules/model/test-event';
 
 import { calculateDistanceM, interpolateCoordinates } from './distance';
-import { buildTrack, type TrackPoint } from './track';
+import type { TrackPoint } from './track';
 
 /** No vehicle travels farther between two samples. */
 const MAX_SAMPLE_SPACING_M = 250;
@@ -74,11 +74,13 @@ export function locateEvent<Event extends Sample | DriveResult>(
 }
 
 /**
- * Returns a survey's events in stored order, with each sample, stall and speed sample on the route.
+ * Returns `events` with each sample, stall and speed sample on the route of `points`.
  * A missing or wrong position is estimated, or is null if no fix precedes it or none follows it.
  */
-export function locateEvents(events: readonly TestEvent[]): LocatedEvent[] {
-  const points = buildTrack(events);
+export function locateEvents(
+  points: readonly TrackPoint[],
+  events: readonly TestEvent[],
+): LocatedEvent[] {
   return events.map((event) =>
     event.kind === 'sample' || isDriveResult(event) ? locateEvent(points, event) : event,
   );

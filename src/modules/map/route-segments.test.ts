@@ -1,12 +1,23 @@
+import { completeSteps } from '@/lib/utils/steps';
+import { buildTrack } from '@/modules/location/track';
 import {
   buildNorthboundSamples,
   getPositionNorth,
   PAUSE_EVENT,
 } from '@tests/support/route-overlays';
 
-import { listRouteSegments } from './route-segments';
+import { listRouteSegmentsInSteps } from './route-segments';
 
-describe('listRouteSegments', () => {
+function listRouteSegments(events) {
+  return completeSteps(listRouteSegmentsInSteps(buildTrack(events)));
+}
+
+describe('listRouteSegmentsInSteps', () => {
+  it('continues a line of more than 2,000 positions in another segment', () => {
+    const [first, second] = listRouteSegments(buildNorthboundSamples(Array(2001).fill({})));
+    expect(second.coordinates).toEqual([first.coordinates[1999], expect.anything()]);
+  });
+
   it('keeps every position, and shares the one where the grade changes', () => {
     const samples = buildNorthboundSamples([{}, {}, {}, { grade: 'fair' }]);
     expect(listRouteSegments(samples)).toEqual([

@@ -1,3 +1,4 @@
+import { completeSteps, forEachInSteps, type Steps } from '@/lib/utils/steps';
 import { type DriveResult, isDriveResult, locateEvent } from '@/modules/location/located-events';
 import { createTrackBuilder, type TrackPoint } from '@/modules/location/track';
 import { hasCoordinates } from '@/modules/model/position';
@@ -133,9 +134,13 @@ export function createRouteBuilder(): RouteBuilder {
   };
 }
 
-export function buildRoute(events: readonly TestEvent[]): Route {
+export function* buildRouteInSteps(events: readonly TestEvent[]): Steps<Route> {
   const builder = createRouteBuilder();
-  events.forEach(builder.addEvent);
+  yield* forEachInSteps(events, builder.addEvent);
   builder.flushEvents();
   return builder.createSnapshot();
+}
+
+export function buildRoute(events: readonly TestEvent[]): Route {
+  return completeSteps(buildRouteInSteps(events));
 }

@@ -1,23 +1,21 @@
-import { type ReactElement, useMemo } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { LatencyChart } from '@/components/charts/latency-chart';
 import { usesClockTime } from '@/components/charts/latency-timeline';
-import type { LoadedTest } from '@/components/domain/test-loader';
+import { useTestViews } from '@/components/domain/test-loader';
 import { Text } from '@/components/ui/text';
 import { spacing } from '@/components/ui/theme';
 import { useFormatters } from '@/hooks/app-context';
 import type { Formatters } from '@/modules/format/formatters';
 import { formatReplyLatency } from '@/modules/format/reply-latency';
-import { convertToGradedEvent } from '@/modules/grading/grade-window';
-import { createLatencySeries, type LatencySeries } from '@/modules/grading/latency-series';
+import type { LatencySeries } from '@/modules/grading/latency-series';
 import { SAMPLE_INTERVAL_MS } from '@/modules/measurement/survey/survey-timing';
 import { isGradableSample, type Sample } from '@/modules/model/survey-events';
-import type { SurveyTest } from '@/modules/model/test-record';
 
 import type { SampleSelection } from './test-map';
 
-type LatencyGraphProps = LoadedTest<SurveyTest> & { selection: SampleSelection; height?: number };
+type LatencyGraphProps = { selection: SampleSelection; height?: number };
 
 function describeSample(sample: Sample, series: LatencySeries, formatters: Formatters): string {
   const latency = formatReplyLatency(formatters, sample.latencyMs).text;
@@ -32,21 +30,10 @@ function describeResolution({ bucketCapacity }: LatencySeries, formatters: Forma
   return bucketCapacity === 1 ? `Every ${interval}` : `Slowest per ${interval}`;
 }
 
-export function LatencyGraph({
-  test: { type, networkType },
-  events,
-  selection,
-  height,
-}: LatencyGraphProps): ReactElement {
+export function LatencyGraph({ selection, height }: LatencyGraphProps): ReactElement {
   const formatters = useFormatters();
   const { selectedSample } = selection;
-  const series = useMemo(
-    () =>
-      createLatencySeries(
-        events.map((event) => convertToGradedEvent({ type, networkType }, event)),
-      ),
-    [events, type, networkType],
-  );
+  const series = useTestViews().latencySeries;
 
   return (
     <View style={styles.graph}>

@@ -92,11 +92,7 @@ export function MonitorDetail({ test, events }: LoadedTest<MonitorSurvey>): Reac
       {test.monitorSummary.speedSamples.length > 0 && (
         <SpeedSampleSection test={test} events={events} />
       )}
-      <SurveyLatencyCard
-        test={test}
-        events={events}
-        selection={{ selectedSample, onSelectSample }}
-      />
+      <SurveyLatencyCard test={test} selection={{ selectedSample, onSelectSample }} />
       {selectedPeriod !== null && (
         <PeriodSheet
           {...selectedPeriod}

@@ -114,8 +114,8 @@ function GradeWindowsCard({ room }: { room: RoomSummary }): ReactElement | null 
   );
 }
 
-export function RoomDetail({ test, events }: LoadedTest<RoomSurvey>): ReactElement {
-  const { mapProps, degradedSegments, selection } = useTestMap({ test, events });
+export function RoomDetail({ test }: LoadedTest<RoomSurvey>): ReactElement {
+  const { mapProps, degradedSegments, selection } = useTestMap(test);
   return (
     <>
       <RoomVerdict test={test} />
@@ -126,7 +126,7 @@ export function RoomDetail({ test, events }: LoadedTest<RoomSurvey>): ReactEleme
       {degradedSegments.length > 0 && (
         <DegradedSegmentList segments={degradedSegments} itemName="outage" />
       )}
-      <SurveyLatencyCard test={test} events={events} selection={selection} />
+      <SurveyLatencyCard test={test} selection={selection} />
       <EmbeddedMap testId={test.id} mapProps={mapProps} />
     </>
   );

@@ -19,8 +19,8 @@ export type RouteSectionProps = LoadedTest<RouteSurvey> & {
 };
 
 /** Holds the graph's selection, so that dragging over the graph re-renders nothing below. */
-function RouteOverview({ test, events, onShowOnMap }: RouteSectionProps): ReactElement {
-  const { mapProps, degradedSegments, selection } = useTestMap({ test, events });
+function RouteOverview({ test, onShowOnMap }: RouteSectionProps): ReactElement {
+  const { mapProps, degradedSegments, selection } = useTestMap(test);
   const hasEnoughProbes = findProbeGap(test.surveySummary) === null;
   return (
     <>
@@ -34,7 +34,7 @@ function RouteOverview({ test, events, onShowOnMap }: RouteSectionProps): ReactE
         />
       )}
       <SurveySummaryCard test={test} />
-      <SurveyLatencyCard test={test} events={events} selection={selection} />
+      <SurveyLatencyCard test={test} selection={selection} />
       {(hasEnoughProbes || degradedSegments.length > 0) && (
         <RouteSegmentList
           testId={test.id}

@@ -38,7 +38,7 @@ function ThroughputCard({ series }: { series: readonly ThroughputSeries[] }): Re
 /** A failed or cancelled test shows whatever it measured before it ended. */
 export function SpeedDetail({ test, events }: LoadedTest<SpeedTest>): ReactElement {
   const result = test.speedResult;
-  const { mapProps } = useTestMap({ test, events });
+  const { mapProps } = useTestMap(test);
   const series = filterEvents(events, 'throughput').filter(({ points }) => points.length > 0);
   const hasSpeed = result.downMbps !== null || result.upMbps !== null;
   return (

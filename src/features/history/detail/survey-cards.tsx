@@ -2,7 +2,6 @@ import type { ReactElement } from 'react';
 
 import { GradeShareBar } from '@/components/domain/grade-share-bar';
 import { METRIC_EXPLANATIONS } from '@/components/domain/metric-explanations';
-import type { LoadedTest } from '@/components/domain/test-loader';
 import { Card, Divider } from '@/components/ui/card';
 import { Metric, MetricRow } from '@/components/ui/metric';
 import { useFormatters } from '@/hooks/app-context';
@@ -49,15 +48,19 @@ export function SurveySummaryCard({ test }: { test: SurveyTest }): ReactElement 
   );
 }
 
-export function SurveyLatencyCard(
-  props: LoadedTest<SurveyTest> & { selection: SampleSelection },
-): ReactElement {
+export function SurveyLatencyCard({
+  test,
+  selection,
+}: {
+  test: SurveyTest;
+  selection: SampleSelection;
+}): ReactElement {
   const { formatLatency, formatPercent, formatInteger } = useFormatters();
-  const { p95LatencyMs, lostProbeCount, probeCount } = props.test.surveySummary;
+  const { p95LatencyMs, lostProbeCount, probeCount } = test.surveySummary;
   const lossRatio = probeCount === 0 ? null : lostProbeCount / probeCount;
   return (
     <Card>
-      <LatencyGraph {...props} />
+      <LatencyGraph selection={selection} />
       <Divider />
       <MetricRow>
         <Metric

@@ -1,16 +1,14 @@
 import { type ReactElement, useMemo, useState } from 'react';
 
-import type { LoadedTest } from '@/components/domain/test-loader';
+import { useTestViews } from '@/components/domain/test-loader';
 import { RouteMap, type RouteMapProps } from '@/components/map/route-map';
 import { useFormatters } from '@/hooks/app-context';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
 import type { DegradedSegment } from '@/modules/analysis/outages/degraded-segments';
-import { listReportedSegments } from '@/modules/analysis/outages/outages';
 import { getTimeShares } from '@/modules/analysis/outages/time-shares';
 import type { Formatters } from '@/modules/format/formatters';
 import { formatTimeShares } from '@/modules/format/time-share-texts';
 import { locateEvent } from '@/modules/location/located-events';
-import { buildRoute, type Route } from '@/modules/map/route';
 import { type Coordinates, hasCoordinates } from '@/modules/model/position';
 import type { Sample } from '@/modules/model/survey-events';
 import { isRouteSurvey, type Test } from '@/modules/model/test-record';
@@ -28,20 +26,6 @@ type TestMap = {
   selection: SampleSelection;
 };
 
-type RouteAnalysis = { route: Route; degradedSegments: readonly DegradedSegment[] };
-
-/** The detail and its full-screen map get the same `events` array, so the route is built once. */
-const analysesByEvents = new WeakMap<LoadedTest['events'], RouteAnalysis>();
-
-function getRouteAnalysis({ test, events }: LoadedTest): RouteAnalysis {
-  const analysis = analysesByEvents.get(events) ?? {
-    route: buildRoute(events),
-    degradedSegments: listReportedSegments(test, events),
-  };
-  analysesByEvents.set(events, analysis);
-  return analysis;
-}
-
 function describeMap(test: Test, segmentCount: number, formatters: Formatters): string {
   if (!isRouteSurvey(test)) return 'Map of where this test ran';
   const distance = formatters.formatDistance(test.surveySummary.distanceM).text;
@@ -50,13 +34,10 @@ function describeMap(test: Test, segmentCount: number, formatters: Formatters): 
 }
 
 /** The map of a finished test, with its degraded segments and the selected sample marked. */
-export function useTestMap(
-  { test, events }: LoadedTest,
-  focusPositions?: readonly Coordinates[],
-): TestMap {
+export function useTestMap(test: Test, focusPositions?: readonly Coordinates[]): TestMap {
   const formatters = useFormatters();
   const [selectedSample, onSelectSample] = useState<Sample | null>(null);
-  const { route, degradedSegments } = getRouteAnalysis({ test, events });
+  const { route, degradedSegments } = useTestViews();
   const degradedPositions = useMemo(
     () =>
       degradedSegments.flatMap(({ kind, path }) => {

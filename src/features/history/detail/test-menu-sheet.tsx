@@ -40,7 +40,7 @@ function ShareOptions({ test, onAction }: MenuProps): ReactElement {
           <ExportFormatRow
             key={format}
             format={format}
-            createFile={() => exportTest({ fileStore, formatters }, test, format)}
+            createFile={(task) => exportTest({ ...task, fileStore, formatters }, test, format)}
           />
         ))}
       </ListCard>

@@ -23,7 +23,9 @@ export function HistoryExportSheet({ tests, onClose }: HistoryExportSheetProps):
           <ExportFormatRow
             key={dialect}
             format={dialect}
-            createFile={() => exportHistory(fileStore, tests, dialect, clock.getWallTimeMs())}
+            createFile={(task) =>
+              exportHistory({ ...task, fileStore }, tests, dialect, clock.getWallTimeMs())
+            }
           />
         ))}
       </ListCard>

@@ -1,7 +1,7 @@
 import { compareRuns } from '@/modules/analysis/comparison/comparison';
-import { listExportRecords } from '@/modules/export/export-records';
 import { START_TIMESTAMP } from '@dev/sample-data/record-builders';
 import { recordRoomWithSpeed } from '@dev/sample-data/sample-office';
+import { listExportRecords } from '@tests/support/export-content';
 
 import { concludeRoom } from './room-conclusion';
 import { concludeSite } from './site-conclusion';

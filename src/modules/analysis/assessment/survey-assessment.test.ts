@@ -1,8 +1,9 @@
 import fc from 'fast-check';
 
+import { completeSteps } from '@/lib/utils/steps';
 import { createFormatters } from '@/modules/format/formatters';
 import type { ProbeLatenciesMs } from '@/modules/grading/grade';
-import { completeSummary } from '@/modules/history/complete-summary';
+import { completeSummaryInSteps } from '@/modules/history/complete-summary';
 import { getSurveyHeadline } from '@/modules/history/survey-headline';
 import { summarizeSpeedSamples } from '@/modules/measurement/survey/drive/median-speed';
 import { createBaseAccumulator } from '@/modules/measurement/survey/summary-accumulator';
@@ -148,7 +149,8 @@ describe.each<[string, SurveyTest, [finding: string, grade: string | null, headl
   });
 });
 
-describe('completeSummary', () => {
+describe('completeSummaryInSteps', () => {
+  const completeSummary = (test, events) => completeSteps(completeSummaryInSteps(test, events));
   const samples = buildProbeSeries([23, null, null, 23, 23]);
   const room = summarizeSamples('room', samples);
 

@@ -1,3 +1,4 @@
+import { completeSteps, type Steps } from '@/lib/utils/steps';
 import { getCurrentPoints } from '@/modules/model/current-points';
 import {
   type FloorPlanSurvey,
@@ -10,11 +11,11 @@ import {
 
 import { compareEstimates, type EstimateComparison } from './comparison-rule';
 import { compareFloors, type FloorComparison } from './floor-comparison';
-import { compareRoutes, type RouteOverlap } from './route-comparison';
+import { compareRoutesInSteps, type RouteOverlap } from './route-comparison';
 import {
   type ComparedRun,
-  estimateMonitor,
-  estimateRoom,
+  estimateMonitorInSteps,
+  estimateRoomInSteps,
   estimateSpeedTest,
 } from './run-estimates';
 
@@ -35,8 +36,8 @@ export type Comparison = Omit<EstimateComparison, 'outcome'> & { outcome: Compar
   );
 
 /** Compares the later of two runs of one type with the earlier. */
-export function compareRuns(first: ComparedRun, second: ComparedRun): Comparison {
-  if (first.test.startedAt > second.test.startedAt) return compareRuns(second, first);
+export function* compareRunsInSteps(first: ComparedRun, second: ComparedRun): Steps<Comparison> {
+  if (first.test.startedAt > second.test.startedAt) return yield* compareRunsInSteps(second, first);
 
   const before = first.test;
   const after = second.test;
@@ -49,8 +50,8 @@ export function compareRuns(first: ComparedRun, second: ComparedRun): Comparison
   }
   if (before.type === 'room' && after.type === 'room') {
     const result = compareEstimates(
-      estimateRoom({ ...first, test: before }),
-      estimateRoom({ ...second, test: after }),
+      yield* estimateRoomInSteps({ ...first, test: before }),
+      yield* estimateRoomInSteps({ ...second, test: after }),
     );
     return { kind: 'room', before, after, ...result };
   }
@@ -64,13 +65,16 @@ export function compareRuns(first: ComparedRun, second: ComparedRun): Comparison
   }
   if (before.type === 'monitor' && after.type === 'monitor') {
     const result = compareEstimates(
-      estimateMonitor({ ...first, test: before }),
-      estimateMonitor({ ...second, test: after }),
+      yield* estimateMonitorInSteps({ ...first, test: before }),
+      yield* estimateMonitorInSteps({ ...second, test: after }),
     );
     return { kind: 'monitor', before, after, ...result };
   }
   if (isRouteSurvey(before) && isRouteSurvey(after)) {
-    const result = compareRoutes({ ...first, test: before }, { ...second, test: after }) ?? {
+    const result = (yield* compareRoutesInSteps(
+      { ...first, test: before },
+      { ...second, test: after },
+    )) ?? {
       outcome: 'noOverlap' as const,
       metrics: [],
       evidence: [],
@@ -79,4 +83,8 @@ export function compareRuns(first: ComparedRun, second: ComparedRun): Comparison
     return { kind: 'route', before, after, ...result };
   }
   throw new Error(`Cannot compare type=${before.type} with type=${after.type}`);
+}
+
+export function compareRuns(first: ComparedRun, second: ComparedRun): Comparison {
+  return completeSteps(compareRunsInSteps(first, second));
 }

@@ -1,3 +1,4 @@
+import { forEachBatchInSteps, forEachInSteps, mapInSteps, type Steps } from '@/lib/utils/steps';
 import { calculateReplyMedianMs, gradeLatency } from '@/modules/grading/grade';
 import { isDriveResult, locateEvent } from '@/modules/location/located-events';
 import {
@@ -7,7 +8,7 @@ import {
   type RouteIndex,
   WAYPOINTS_PER_TOLERANCE,
 } from '@/modules/location/route-matching';
-import { buildTrack, type TrackPoint } from '@/modules/location/track';
+import { buildTrackInSteps, type TrackPoint } from '@/modules/location/track';
 import { hasCoordinates } from '@/modules/model/position';
 import { filterEvents } from '@/modules/model/test-event';
 import type { RouteSurvey } from '@/modules/model/test-record';
@@ -19,7 +20,7 @@ import {
   type Estimates,
 } from './comparison-rule';
 import { type ComparedProbe, estimateProbes } from './estimates';
-import { type ComparedRun, estimateSurveyTransfers, listProbes } from './run-estimates';
+import { type ComparedRun, estimateSurveyTransfers, listProbesInSteps } from './run-estimates';
 
 /** Routes that only cross share up to three sections. Short routes overlap by ratio instead. */
 export const MIN_SHARED_SECTION_COUNT = 4;
@@ -53,22 +54,33 @@ type SectionIndices = readonly (number | null)[];
 
 export type SectionResult = { hasOutage: boolean; latenciesMs: (number | null)[] };
 
-function indexRun(run: ComparedRun<RouteSurvey>, toleranceM: number): IndexedRun {
-  const track = buildTrack(run.events);
-  const routeIndex = createRouteIndex(listTrackPaths(track), toleranceM);
+function* indexTrack(track: readonly TrackPoint[], toleranceM: number): Steps<RouteIndex> {
+  const routeIndex = createRouteIndex([], toleranceM);
+  for (const path of listTrackPaths(track)) {
+    // Each part starts at the last position of the one before it.
+    yield* forEachBatchInSteps(path, ({ length }, startIndex) =>
+      routeIndex.addPath(path.slice(Math.max(startIndex - 1, 0), startIndex + length)),
+    );
+  }
+  return routeIndex;
+}
+
+function* indexRun(run: ComparedRun<RouteSurvey>, toleranceM: number): Steps<IndexedRun> {
+  const track = yield* buildTrackInSteps(run.events);
+  const routeIndex = yield* indexTrack(track, toleranceM);
   const endMs = filterEvents(run.events, 'speedSample').at(-1)?.elapsedMs ?? Infinity;
   const transferIndex = run.test.surveySummary.wasDataLimitReached
-    ? createRouteIndex(
-        listTrackPaths(track.filter(({ sample }) => sample.elapsedMs <= endMs)),
+    ? yield* indexTrack(
+        track.filter(({ sample }) => sample.elapsedMs <= endMs),
         toleranceM,
       )
     : routeIndex;
-  return { ...run, track, routeIndex, transferIndex, probes: listProbes(run) };
+  return { ...run, track, routeIndex, transferIndex, probes: yield* listProbesInSteps(run) };
 }
 
 /** Returns the section of `routeIndex` in which each point lies, or null for a point off it. */
-function matchTrack({ track }: IndexedRun, routeIndex: RouteIndex): SectionIndices {
-  return track.map(({ position }) => {
+function matchTrack({ track }: IndexedRun, routeIndex: RouteIndex): Steps<SectionIndices> {
+  return mapInSteps(track, ({ position }) => {
     const waypoint = position && routeIndex.findWaypoint(position.coordinates);
     return waypoint && Math.floor(waypoint.index / WAYPOINTS_PER_TOLERANCE);
   });
@@ -78,12 +90,12 @@ function selectMatches<Item>(items: readonly Item[], sectionIndices: SectionIndi
   return items.filter((_, index) => sectionIndices[index] !== null);
 }
 
-function groupBySection(
+function* groupBySection(
   { probes }: IndexedRun,
   sectionIndices: SectionIndices,
-): Map<number, SectionResult> {
+): Steps<Map<number, SectionResult>> {
   const sections = new Map<number, SectionResult>();
-  sectionIndices.forEach((sectionIndex, index) => {
+  yield* forEachInSteps(sectionIndices, (sectionIndex, index) => {
     const probe = probes[index];
     if (sectionIndex === null || !probe) return;
     const section = sections.get(sectionIndex) ?? { hasOutage: false, latenciesMs: [] };
@@ -117,64 +129,69 @@ function sumDistancesM(track: readonly ComparedTrackPoint[]): Record<Change, num
   return distancesM;
 }
 
-function estimateOverlap(
+function* estimateOverlap(
   run: IndexedRun,
   matches: SectionIndices,
   otherRun: IndexedRun,
-): Estimates {
+): Steps<Estimates> {
   const samples = selectMatches(run.track, matches).map(({ sample }) => sample);
-  const results = run.events
-    .filter(isDriveResult)
-    .map((event) => locateEvent(run.track, event))
-    .filter((event) => hasCoordinates(event) && otherRun.transferIndex.findWaypoint(event));
-  return {
-    ...estimateProbes(selectMatches(run.probes, matches).filter((probe) => probe !== null)),
-    ...estimateSurveyTransfers({ test: run.test, events: [...samples, ...results] }),
-  };
+  const results = yield* mapInSteps(run.events.filter(isDriveResult), (storedEvent) => {
+    const event = locateEvent(run.track, storedEvent);
+    return hasCoordinates(event) && otherRun.transferIndex.findWaypoint(event) ? [event] : [];
+  });
+  const transfers = estimateSurveyTransfers({
+    test: run.test,
+    events: [...samples, ...results.flat()],
+  });
+  const probes = selectMatches(run.probes, matches).filter((probe) => probe !== null);
+  yield;
+  return { ...estimateProbes(probes), ...transfers };
 }
 
 /** Compares the ground that both runs cover. Returns null when they share too little. */
-export function compareRoutes(
+export function* compareRoutesInSteps(
   beforeRun: ComparedRun<RouteSurvey>,
   afterRun: ComparedRun<RouteSurvey>,
-): (EstimateComparison & { overlap: RouteOverlap }) | null {
+): Steps<(EstimateComparison & { overlap: RouteOverlap }) | null> {
   const toleranceM = Math.max(
     getMatchToleranceM(beforeRun.test),
     getMatchToleranceM(afterRun.test),
   );
-  const before = indexRun(beforeRun, toleranceM);
-  const after = indexRun(afterRun, toleranceM);
-  const beforeMatches = matchTrack(before, after.routeIndex);
-  const afterMatches = matchTrack(after, before.routeIndex);
+  const before = yield* indexRun(beforeRun, toleranceM);
+  const after = yield* indexRun(afterRun, toleranceM);
+  const beforeMatches = yield* matchTrack(before, after.routeIndex);
+  const afterMatches = yield* matchTrack(after, before.routeIndex);
   const sharedRatios = {
     before: selectMatches(before.track, beforeMatches).length / before.track.length,
     after: selectMatches(after.track, afterMatches).length / after.track.length,
   };
-  const beforeSections = groupBySection(before, beforeMatches);
+  const beforeSections = yield* groupBySection(before, beforeMatches);
   const hasOverlap =
     beforeSections.size >= MIN_SHARED_SECTION_COUNT ||
     Math.min(sharedRatios.before, sharedRatios.after) >= MIN_SHARED_RATIO;
   if (!hasOverlap) return null;
 
   // Both runs are grouped by the sections of the later route.
-  const ownSectionIndices = matchTrack(after, after.routeIndex).map((sectionIndex, index) =>
+  const ownMatches = yield* matchTrack(after, after.routeIndex);
+  const ownSectionIndices = ownMatches.map((sectionIndex, index) =>
     afterMatches[index] === null ? null : sectionIndex,
   );
   const changes = new Map<number | null, Change>();
-  groupBySection(after, ownSectionIndices).forEach((afterSection, sectionIndex) => {
+  const afterSections = yield* groupBySection(after, ownSectionIndices);
+  yield* forEachInSteps([...afterSections], ([sectionIndex, afterSection]) => {
     const beforeSection = beforeSections.get(sectionIndex);
     if (beforeSection) changes.set(sectionIndex, compareSection(beforeSection, afterSection));
   });
 
-  const track = after.track.map(({ sample, position }, index) => ({
+  const track = yield* mapInSteps(after.track, ({ sample, position }, index) => ({
     sample,
     position,
     change: changes.get(ownSectionIndices[index] ?? null) ?? null,
   }));
   return {
     ...compareEstimates(
-      estimateOverlap(before, beforeMatches, after),
-      estimateOverlap(after, afterMatches, before),
+      yield* estimateOverlap(before, beforeMatches, after),
+      yield* estimateOverlap(after, afterMatches, before),
     ),
     overlap: { track, distancesM: sumDistancesM(track), sharedRatios },
   };

@@ -1,3 +1,4 @@
+import { forEachInSteps, mapInSteps, type Steps } from '@/lib/utils/steps';
 import { MIN_IMPROVEMENT_FACTOR } from '@/modules/analysis/assessment/bottleneck';
 import { getLinkLossRatio, getMeasurement } from '@/modules/analysis/assessment/speed-metrics';
 import { createDegradedSegmentDetector } from '@/modules/analysis/outages/degraded-segments';
@@ -49,17 +50,20 @@ export function estimateSpeedTest({ test, events }: ComparedRun<SpeedTest>): Est
 }
 
 /** Returns one entry for each sample of the run: its probe, or null if it is not gradable. */
-export function listProbes({ test, events }: ComparedRun<SurveyTest>): (ComparedProbe | null)[] {
+export function* listProbesInSteps({
+  test,
+  events,
+}: ComparedRun<SurveyTest>): Steps<(ComparedProbe | null)[]> {
   // `listOutages` would also build the track, for geometry that no estimate uses.
   const detector = createDegradedSegmentDetector(test);
-  events.forEach(detector.addEvent);
+  yield* forEachInSteps(events, detector.addEvent);
   const samples = filterEvents(events, 'sample');
   const outageFlags = samples.map(() => false);
   for (const { kind, first, last } of detector.ranges) {
     if (kind === 'outage') outageFlags.fill(true, first.index, last.index + 1);
   }
 
-  return samples.map((sample, index) => {
+  return yield* mapInSteps(samples, (sample, index) => {
     if (!isGradableSample(sample)) return null;
     return {
       latencyMs: getGradedLatencyMs(test, sample),
@@ -69,14 +73,19 @@ export function listProbes({ test, events }: ComparedRun<SurveyTest>): (Compared
   });
 }
 
-export function estimateRoom(run: ComparedRun<SurveyTest>): Estimates {
+function* estimateRunProbesInSteps(run: ComparedRun<SurveyTest>): Steps<Estimates> {
+  const probes = yield* listProbesInSteps(run);
+  return estimateProbes(probes.filter((probe) => probe !== null));
+}
+
+export function* estimateRoomInSteps(run: ComparedRun<SurveyTest>): Steps<Estimates> {
   function estimateDirection(direction: TransferDirection): Estimate | null {
     const estimate = estimateTransfer(getMedianSpeed(run.test.surveySummary, direction), []);
     return estimate && { ...estimate, minChangeFactor: MIN_IMPROVEMENT_FACTOR };
   }
 
   return {
-    ...estimateProbes(listProbes(run).filter((probe) => probe !== null)),
+    ...(yield* estimateRunProbesInSteps(run)),
     download: estimateDirection('download'),
     upload: estimateDirection('upload'),
   };
@@ -105,9 +114,9 @@ export function estimateSurveyTransfers({ test, events }: ComparedRun<SurveyTest
   return { ...speeds, stallRatio: { ...stalls, ...lowerBound } };
 }
 
-export function estimateMonitor(run: ComparedRun<SurveyTest>): Estimates {
+export function* estimateMonitorInSteps(run: ComparedRun<SurveyTest>): Steps<Estimates> {
   return {
-    ...estimateProbes(listProbes(run).filter((probe) => probe !== null)),
+    ...(yield* estimateRunProbesInSteps(run)),
     ...estimateSurveyTransfers(run),
   };
 }

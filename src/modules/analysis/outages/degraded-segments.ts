@@ -1,5 +1,6 @@
 import { sum } from 'simple-statistics';
 
+import { completeSteps, forEachInSteps, type Steps } from '@/lib/utils/steps';
 import {
   convertToGradedEvent,
   type GradedSurvey,
@@ -139,14 +140,26 @@ export function createDegradedSegmentDetector(survey: GradedSurvey): DegradedSeg
 }
 
 /** Returns the segments oldest first. In a room, time off its Wi-Fi is an outage. */
+export function* findDegradedSegmentsInSteps(
+  survey: GradedSurvey,
+  events: readonly TestEvent[],
+  track: readonly TrackPoint[],
+): Steps<DegradedSegment[]> {
+  const detector = createDegradedSegmentDetector(survey);
+  yield* forEachInSteps(events, detector.addEvent);
+  const segments: DegradedSegment[] = [];
+  for (const range of detector.ranges) {
+    segments.push(createSegment(survey, track, range));
+    yield;
+  }
+  return segments;
+}
+
 export function findDegradedSegments(
   survey: GradedSurvey,
   events: readonly TestEvent[],
-  track: readonly TrackPoint[] = buildTrack(events),
 ): DegradedSegment[] {
-  const detector = createDegradedSegmentDetector(survey);
-  events.forEach(detector.addEvent);
-  return detector.ranges.map((range) => createSegment(survey, track, range));
+  return completeSteps(findDegradedSegmentsInSteps(survey, events, buildTrack(events)));
 }
 
 /** Returns the outages and then the slow segments, each longest first. */

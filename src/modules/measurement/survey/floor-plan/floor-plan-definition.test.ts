@@ -1,7 +1,7 @@
-import { listExportRecords } from '@/modules/export/export-records';
 import { buildPoint } from '@dev/sample-data/point-builders';
 import { addFakeRouter } from '@dev/stand-ins/fake-gateway';
 import { addFakeIperf3Server } from '@dev/stand-ins/fake-iperf3-server';
+import { listExportRecords } from '@tests/support/export-content';
 import { TEST_SERVER } from '@tests/support/speed-test-harness';
 import { launchSurveyPhone } from '@tests/support/survey-phone';
 

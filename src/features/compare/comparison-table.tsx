@@ -1,5 +1,11 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import {
+  type StyleProp,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+  type ViewStyle,
+} from 'react-native';
 
 import { OUTCOME_PRESENTATIONS } from '@/components/domain/analysis/comparison-presentation';
 import type { ComparisonRow } from '@/components/domain/analysis/metric-rows';
@@ -13,9 +19,18 @@ import type { Comparison } from '@/modules/analysis/comparison/comparison';
 import { listComparisonRows } from './comparison-rows';
 import { getRunLabels, RUN_SIDES, type RunSide } from './run-labels';
 
+/** Above this, a side's name no longer fits a column beside the label. */
+const MAX_INLINE_FONT_SCALE = 1.3;
+
+function useValuesStyle(): StyleProp<ViewStyle> {
+  const { fontScale } = useWindowDimensions();
+  return [styles.values, fontScale > MAX_INLINE_FONT_SCALE && styles.fullWidth];
+}
+
 type TableRowProps = { row: ComparisonRow; runLabels: Record<RunSide, string> };
 
 function TableRow({ row, runLabels }: TableRowProps): ReactElement {
+  const valuesStyle = useValuesStyle();
   const clearChange =
     (row.change === 'better' || row.change === 'worse') && OUTCOME_PRESENTATIONS[row.change];
   const spokenValues = RUN_SIDES.map((side) => `${runLabels[side]} ${row[side] ?? 'not measured'}`);
@@ -33,7 +48,7 @@ function TableRow({ row, runLabels }: TableRowProps): ReactElement {
           />
         )}
       </View>
-      <View style={styles.values}>
+      <View style={valuesStyle}>
         <Text color="secondary" style={styles.value}>
           {row.before ?? '–'}
         </Text>
@@ -51,13 +66,14 @@ type SideBySideTableProps = Pick<TableRowProps, 'runLabels'> & {
 };
 
 export function SideBySideTable({ caption, runLabels, rows }: SideBySideTableProps): ReactElement {
+  const valuesStyle = useValuesStyle();
   return (
     <ListCard>
       <View style={styles.row}>
         <Text variant="caption" color="secondary" style={styles.label}>
           {caption}
         </Text>
-        <View aria-hidden style={styles.values}>
+        <View aria-hidden style={valuesStyle}>
           {RUN_SIDES.map((side) => (
             <Text
               key={side}
@@ -112,5 +128,6 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     gap: spacing.tiny,
   },
-  value: { flex: 1, textAlign: 'right' },
+  fullWidth: { flexBasis: '100%' },
+  value: { flex: 1, minWidth: 0, textAlign: 'right' },
 });

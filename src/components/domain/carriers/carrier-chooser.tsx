@@ -1,17 +1,14 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import CardSim from 'lucide-react-native/icons/card-sim';
 import Check from 'lucide-react-native/icons/check';
 import Plus from 'lucide-react-native/icons/plus';
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import { type ReactElement, useState } from 'react';
-import { useForm } from 'react-hook-form';
 import { View } from 'react-native';
 import { z } from 'zod';
 
-import { Dialog } from '@/components/ui/dialog';
-import { FormField } from '@/components/ui/form-field';
 import { IconTile } from '@/components/ui/icon-tile';
 import { ListRow } from '@/components/ui/list-row';
+import { NameDialog } from '@/components/ui/name-dialog';
 import { Sheet } from '@/components/ui/sheet';
 import { useFinishedTests } from '@/hooks/use-finished-tests';
 import { getCarrierKey, isSameCarrier, listCarriers } from '@/modules/model/carrier';
@@ -24,36 +21,6 @@ const formSchema = z.object({
 });
 
 const CHOSEN_BADGE = <Badge label="Chosen" tone="accent" icon={Check} />;
-
-type NameDialogProps = { onSubmit: (name: string) => void; onCancel: () => void };
-
-function CarrierNameDialog({ onSubmit, onCancel }: NameDialogProps): ReactElement {
-  const { control, handleSubmit } = useForm({
-    resolver: zodResolver(formSchema),
-    defaultValues: { name: '' },
-  });
-  const submitForm = handleSubmit(({ name }) => onSubmit(name));
-
-  return (
-    <Dialog
-      title="New carrier"
-      confirmLabel="Save"
-      onConfirm={() => void submitForm()}
-      onCancel={onCancel}
-    >
-      <FormField
-        control={control}
-        name="name"
-        label="Carrier name"
-        autoFocus
-        autoCapitalize="words"
-        autoCorrect={false}
-        enterKeyHint="done"
-        onSubmitEditing={() => void submitForm()}
-      />
-    </Dialog>
-  );
-}
 
 type CarrierChooserProps = {
   /** Null stands for the name that the phone reports. */
@@ -113,7 +80,14 @@ export function CarrierChooser({
         </View>
       </Sheet>
       {isNaming && (
-        <CarrierNameDialog onSubmit={selectByName} onCancel={() => setIsNaming(false)} />
+        <NameDialog
+          title="New carrier"
+          label="Carrier name"
+          confirmLabel="Save"
+          schema={formSchema}
+          onSubmit={selectByName}
+          onCancel={() => setIsNaming(false)}
+        />
       )}
     </>
   );

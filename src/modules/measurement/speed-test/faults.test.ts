@@ -130,6 +130,22 @@ describe('a server with impossible results', () => {
 });
 
 describe('a server that rejects the parameters', () => {
+  it('gets the requested duration when it rejects the extended one', async () => {
+    const { runTest, behavior, server } = createSpeedTestHarness();
+    behavior.rttMs = 600;
+    behavior.interceptState = (state, control) => {
+      const isRejected =
+        state === STATES.CREATE_STREAMS && server.tests.at(-1).parameters.time > 20;
+      if (isRejected) control.send(encodeBytes([STATES.SERVER_ERROR, 0, 0, 0, 37, 0, 0, 0, 0]));
+      return isRejected;
+    };
+    expect(await runTest({ direction: 'download', durationS: 10 })).toMatchObject({
+      failureReason: null,
+      result: { download: { limitedBy: 'rampUp' } },
+    });
+    expect(server.tests.map(({ parameters }) => parameters.time).slice(-2)).toEqual([35, 10]);
+  });
+
   it.each([
     ['by closing, as up to 3.16', []],
     ['with SERVER_ERROR, as from 3.17', [STATES.SERVER_ERROR, 0, 0, 0, 37, 0, 0, 0, 0]],

@@ -4,10 +4,11 @@ import type {
   TransferDetails,
   TransferDirection,
 } from '@/modules/model/speed-result';
+import { hasFailure } from '@/modules/network/iperf3/iperf3-error';
 import type { Endpoint, SocketDependencies } from '@/modules/network/sockets/sockets';
 
 import { createLoadedLatencySampler } from './loaded-latency';
-import { getTransferDurationMs, type SpeedTestProgress } from './progress';
+import { getDirectionDurationMs, getTransferDurationMs, type SpeedTestProgress } from './progress';
 import { measureTcpDownload } from './tcp-download';
 import { measureTcpUpload } from './tcp-upload';
 import type {
@@ -43,7 +44,8 @@ export async function measureDirection(
 ): Promise<DirectionResult> {
   const { clock } = dependencies;
   const startMs = clock.getMonotonicTimeMs();
-  const durationMs = getTransferDurationMs(options, idleRttMs);
+  const requestedDurationMs = getDirectionDurationMs(options);
+  let durationMs = getTransferDurationMs(options, idleRttMs);
   const serverSampler = createLoadedLatencySampler(dependencies);
   const routerSampler = createLoadedLatencySampler(dependencies);
   let livePoints: ThroughputPoint[] = [];
@@ -79,8 +81,7 @@ export async function measureDirection(
     });
   }
 
-  reportLiveSpeed(null);
-  const { mbps, points, ...details } = await measureTransfer({
+  const request: TransferRequest = {
     streamCount: options.streamCount,
     durationMs,
     onStart: (activeTransfer) => {
@@ -92,7 +93,21 @@ export async function measureDirection(
       reportLiveSpeed(point.mbps);
       if (transfer !== null && point.elapsedMs >= FIRST_PROBE_DELAY_MS) sendProbes(transfer);
     },
-  });
+  };
+
+  /** A server can reject the extended duration. The requested one is too short for the ramp-up. */
+  async function retryWithRequestedDuration(error: unknown): Promise<TransferResult> {
+    const wasRejected = transfer === null && hasFailure(error, 'serverError');
+    if (!wasRejected || durationMs === requestedDurationMs) throw error;
+    durationMs = requestedDurationMs;
+    const result = await measureTransfer({ ...request, durationMs });
+    return { ...result, limitedBy: result.limitedBy ?? 'rampUp' };
+  }
+
+  reportLiveSpeed(null);
+  const { mbps, points, ...details } = await measureTransfer(request).catch(
+    retryWithRequestedDuration,
+  );
 
   // On a saturated phone the answers wait behind data events, which is not the network's delay.
   const isDeviceLimited = details.limitedBy === 'device';

@@ -158,6 +158,13 @@ describe('a slot that fails', () => {
     },
   );
 
+  it('is stored when the drive stops a second later', async () => {
+    const phone = await recordUntilFailingSlot('timeout');
+    await jest.advanceTimersByTimeAsync(2000);
+    phone.stopSurvey();
+    expect(phone.getTest().surveySummary.speedSampleCount).toBe(2);
+  });
+
   it('keeps its reason beside a single lost probe', async () => {
     const phone = await recordUntilFailingSlot('timeout');
     jest.spyOn(phone.probeClient, 'sendRequest').mockResolvedValueOnce(null);

@@ -1,6 +1,5 @@
 import type { Clock } from '@/lib/utils/clock';
 import { startInterval } from '@/lib/utils/interval';
-import { waitForDelay } from '@/lib/utils/timeouts';
 import type { NetworkMonitor } from '@/modules/device/device-state';
 import { runShortSpeedTest } from '@/modules/measurement/speed-test/short-speed-test';
 import type { Server } from '@/modules/model/server';
@@ -38,33 +37,37 @@ export const OFFLINE_RESULT: SlotResult = {
   failureReason: 'noConnection',
 };
 
-/** These reasons come from a reply of the iperf3 server, so the network was working. */
-const SERVER_REPLY_REASONS: readonly FailureReason[] = ['busy', 'serverError'];
+/** These reasons need no probes: the iperf3 server replied, or the phone was offline. */
+const CERTAIN_REASONS: readonly FailureReason[] = ['busy', 'serverError', 'noConnection'];
 
 /** A connect can fail at once, while two probes take 4 s to time out. */
 const PROBE_RESULT_DELAY_MS = 5000;
 
-type SpeedFailure = {
-  reason: FailureReason;
-  /** The run's `eventCount` when the speed sample started. */
-  firstEventIndex: number;
-};
-
 /**
  * A socket error does not say whether the server or the network failed. The probes go to another
- * host, so two consecutive lost probes around the failure make it `noConnection`.
+ * host, so two consecutive lost probes around the failure make it `noConnection`. Such a
+ * sample is recorded after those probes, or at an earlier pause or stop.
+ * `firstEventIndex` is the run's `eventCount` when the sample started.
  */
-export async function attributeSpeedFailure(
+export function recordSpeedSample(
   clock: Clock,
-  { getRun, signal }: RunContext,
-  { reason, firstEventIndex }: SpeedFailure,
-): Promise<FailureReason> {
-  if (SERVER_REPLY_REASONS.includes(reason)) return reason;
+  { getRun, recordEvent, signal }: RunContext,
+  sample: SpeedSample,
+  firstEventIndex: number,
+): void {
+  const { failureReason } = sample;
+  if (failureReason === null || CERTAIN_REASONS.includes(failureReason)) return recordEvent(sample);
 
-  await waitForDelay(clock, PROBE_RESULT_DELAY_MS, signal);
-  const samples = filterEvents(getRun().events.slice(firstEventIndex), 'sample');
-  const hasOutage = samples.some(({ lost }, index) => lost && samples[index + 1]?.lost);
-  return hasOutage ? 'noConnection' : reason;
+  const cancelTimeout = clock.startTimeout(recordFailure, PROBE_RESULT_DELAY_MS);
+  signal.addEventListener('abort', recordFailure);
+
+  function recordFailure(): void {
+    cancelTimeout();
+    signal.removeEventListener('abort', recordFailure);
+    const probes = filterEvents(getRun().events.slice(Math.max(0, firstEventIndex - 1)), 'sample');
+    const hasOutage = probes.some(({ lost }, index) => lost && probes[index + 1]?.lost);
+    recordEvent({ ...sample, failureReason: hasOutage ? 'noConnection' : failureReason });
+  }
 }
 
 /**
@@ -82,7 +85,6 @@ export function startSpeedSlots(
   let isSlotRunning = false;
 
   async function measureSpeeds(signal: AbortSignal): Promise<SlotResult> {
-    const firstEventIndex = getRun().eventCount;
     const { downMbps, upMbps, nextPort, ...outcome } = await runShortSpeedTest(dependencies, {
       server,
       firstPort,
@@ -93,21 +95,19 @@ export function startSpeedSlots(
       },
     });
     firstPort = nextPort;
-
-    const reason = outcome.failureReason;
-    const failureReason =
-      reason && (await attributeSpeedFailure(clock, context, { reason, firstEventIndex }));
-    return { speedDownMbps: downMbps, speedUpMbps: upMbps, ...outcome, failureReason };
+    return { speedDownMbps: downMbps, speedUpMbps: upMbps, ...outcome };
   }
 
   async function runSlot(signal: AbortSignal): Promise<void> {
     const timeAndPosition = context.getTimeAndPosition();
     const networkType = networkMonitor.getState().type;
+    const firstEventIndex = getRun().eventCount;
     isSlotRunning = true;
     const result = networkType === 'none' ? OFFLINE_RESULT : await measureSpeeds(signal);
     isSlotRunning = false;
     if (signal.aborted) return;
-    context.recordEvent({ kind: 'speedSample', ...timeAndPosition, ...result, networkType });
+    const sample: SpeedSample = { kind: 'speedSample', ...timeAndPosition, ...result, networkType };
+    recordSpeedSample(clock, context, sample, firstEventIndex);
   }
 
   startInterval(clock, SPEED_SLOT_INTERVAL_MS, context.signal, () => {

@@ -2,10 +2,11 @@ import { runOnAbort } from '@/lib/utils/abort';
 import { waitForDelay } from '@/lib/utils/timeouts';
 import { measureSpeedSample } from '@/modules/measurement/speed-test/speed-sample';
 import { mayUseCellularData } from '@/modules/model/network';
+import type { SpeedSample } from '@/modules/model/survey-events';
 
 import {
-  attributeSpeedFailure,
   OFFLINE_RESULT,
+  recordSpeedSample,
   type SlotResult,
   type SpeedSlotDependencies,
 } from '../drive/speed-slots';
@@ -78,15 +79,9 @@ export async function runSpeedSchedule(
   /** Resolves to null when the data limit interrupted the sample. */
   async function measureSpeeds(): Promise<SlotResult | null> {
     if (hasLeftWifi() || getRun().summary.periods.isOutageOpen) return OFFLINE_RESULT;
-    const firstEventIndex = getRun().eventCount;
     const result = await transferData();
-    const reason = result.failureReason;
-    if (reason === null) return result;
-    if (reason === 'userCancelled') {
-      return isDataLimitReached() ? null : { ...result, failureReason: 'noConnection' };
-    }
-    const failureReason = await attributeSpeedFailure(clock, context, { reason, firstEventIndex });
-    return { ...result, failureReason };
+    if (result.failureReason !== 'userCancelled') return result;
+    return isDataLimitReached() ? null : { ...result, failureReason: 'noConnection' };
   }
 
   let lastElapsedMs = getRun().summary.lastSpeedSample?.elapsedMs ?? -1;
@@ -99,9 +94,16 @@ export async function runSpeedSchedule(
     const timeAndPosition = context.getTimeAndPosition();
     const networkType = networkMonitor.getState().type;
     lastElapsedMs = timeAndPosition.elapsedMs;
+    const firstEventIndex = getRun().eventCount;
     const result = isDataLimitReached() ? null : await measureSpeeds();
     if (result !== null && !signal.aborted) {
-      context.recordEvent({ kind: 'speedSample', ...timeAndPosition, ...result, networkType });
+      const sample: SpeedSample = {
+        kind: 'speedSample',
+        ...timeAndPosition,
+        ...result,
+        networkType,
+      };
+      recordSpeedSample(clock, context, sample, firstEventIndex);
     }
   }
 }

@@ -85,6 +85,16 @@ export const SPEED_FIELDS = [
   'server_port',
   'download_ended_early_after_s',
   'upload_ended_early_after_s',
+  'download_udp_half_rate_loss_percent',
+  'download_retransmit_count',
+  'download_sent_datagram_count',
+  'download_received_datagram_count',
+  'download_lost_datagram_count',
+  'upload_udp_half_rate_loss_percent',
+  'upload_retransmit_count',
+  'upload_sent_datagram_count',
+  'upload_received_datagram_count',
+  'upload_lost_datagram_count',
 ] as const;
 
 export const SUMMARY_FIELDS = [

@@ -23,6 +23,11 @@ function createTransferFields(result: SpeedResult, direction: TransferDirection)
     [`${direction}_udp_jitter_ms`]: roundMeasurement(details.udpJitterMs),
     [`${direction}_ended_early_after_s`]:
       details.udpEarlyEndMs === null ? null : convertToSeconds(details.udpEarlyEndMs),
+    [`${direction}_udp_half_rate_loss_percent`]: convertToPercent(details.udpHalfRateLossRatio),
+    [`${direction}_retransmit_count`]: details.serverCounts.retransmitCount,
+    [`${direction}_sent_datagram_count`]: details.serverCounts.sentDatagramCount,
+    [`${direction}_received_datagram_count`]: details.serverCounts.receivedDatagramCount,
+    [`${direction}_lost_datagram_count`]: details.serverCounts.lostDatagramCount,
   };
 }
 

@@ -6,6 +6,7 @@ import { Card } from '@/components/ui/card';
 import { Text } from '@/components/ui/text';
 import { spacing } from '@/components/ui/theme';
 import type { Comparison } from '@/modules/analysis/comparison/comparison';
+import { getTimeShares } from '@/modules/analysis/outages/time-shares';
 
 import { ComparisonTable } from './comparison-table';
 import { getRunLabels, RUN_SIDES } from './run-labels';
@@ -34,7 +35,7 @@ function SurveyRunsCard({ comparison, formatStart }: SurveyRunsCardProps): React
               </Text>
             </View>
             {comparison.kind !== 'floor' && (
-              <GradeShareBar shares={surveySummary.gradeShares} hasLegend />
+              <GradeShareBar shares={getTimeShares(surveySummary)} hasLegend />
             )}
           </View>
         );

@@ -7,6 +7,7 @@ import { MeasurementNote } from '@/components/domain/measurement-note';
 import { IconButton } from '@/components/ui/icon-button';
 import { Screen } from '@/components/ui/screen';
 import { StackHeader } from '@/components/ui/screen-header';
+import { Text } from '@/components/ui/text';
 import type { ScreenProps } from '@/hooks/use-app-navigation';
 import type { Comparison } from '@/modules/analysis/comparison/comparison';
 
@@ -17,6 +18,21 @@ import { ComparisonLoader } from './comparison-loader';
 import { ConditionsNotice } from './conditions-notice';
 import { NextStepButton } from './next-step-button';
 import { useDayTimeFormatter } from './use-day-time-formatter';
+
+/** Explains why a survey's own result, which uses only the replies, can show a lower latency. */
+function LostProbeNote({ metrics }: Pick<Comparison, 'metrics'>): ReactElement | null {
+  const hasLatency = metrics.some(({ metric }) => metric === 'typicalLatency');
+  const hasLoss = metrics.some(
+    ({ metric, before, after }) => metric === 'lossRatio' && (before?.value || after?.value),
+  );
+  if (!hasLatency || !hasLoss) return null;
+  return (
+    <Text variant="caption" color="secondary">
+      Typical latency here counts a check without a reply as the slowest, so it can be higher than
+      in the survey’s own result.
+    </Text>
+  );
+}
 
 export function ComparisonScreen({ route, navigation }: ScreenProps<'Comparison'>): ReactElement {
   const { testIds } = route.params;
@@ -54,6 +70,7 @@ export function ComparisonScreen({ route, navigation }: ScreenProps<'Comparison'
           <ChangePlan laterTest={comparison.after} changes={comparison.pointChanges} />
         )}
         <ComparisonFigures comparison={comparison} formatStart={formatDayTime} />
+        <LostProbeNote metrics={comparison.metrics} />
         {comparison.kind === 'floor' && <PointChangeList changes={comparison.pointChanges} />}
         <MeasurementNote />
       </Screen>

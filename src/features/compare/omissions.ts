@@ -45,7 +45,7 @@ function listSurveyOmissions(
     unmeasuredRatio >= MIN_REPORTED_RATIO &&
       `${formatPercent(unmeasuredRatio)} of ${name} was not measured.`,
     refusedCount > 0 &&
-      `The server refused ${formatInteger(refusedCount)} of the speed samples in ${name}.`,
+      `The server refused or didn’t finish ${formatInteger(refusedCount)} of the speed samples in ${name}.`,
   ].filter((sentence) => sentence !== false);
 }
 

@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { formatTypicalLatency } from '@/components/domain/analysis/compared-metric-presentation';
 import { Badge, GradeBadge } from '@/components/domain/badge';
 import { NETWORK_PRESENTATIONS } from '@/components/domain/network-pill';
 import {
@@ -16,9 +15,10 @@ import { radii, spacing, useTheme } from '@/components/ui/theme';
 import { Touchable } from '@/components/ui/touchable';
 import { useFormatters, useServices } from '@/hooks/app-context';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
-import { getTypicalLatencyMs, type RankedSpot } from '@/modules/analysis/assessment/spots';
+import type { RankedSpot } from '@/modules/analysis/assessment/spots';
 import { getConnectionTotals } from '@/modules/analysis/outages/connection-totals';
 import type { Formatters } from '@/modules/format/formatters';
+import { formatReplyLatency } from '@/modules/format/reply-latency';
 import { getTestGrade } from '@/modules/history/test-grade';
 import type { TransferDirection } from '@/modules/model/speed-result';
 import { getMedianSpeed } from '@/modules/model/survey-summary';
@@ -29,7 +29,7 @@ function describeDetails(formatters: Formatters, test: RoomSurvey, nowMs: number
   return [
     test.isReferenceMeasurement && 'Beside the router',
     test.roomSummary.wasWifiLost && 'Wi-Fi lost here',
-    formatTypicalLatency(formatters, getTypicalLatencyMs(test)).text,
+    formatReplyLatency(formatters, test.surveySummary.medianLatencyMs).text,
     lossRatio > 0 && `${formatters.formatPercent(lossRatio)} no reply`,
     formatters.formatDay(test.startedAt, nowMs),
   ]

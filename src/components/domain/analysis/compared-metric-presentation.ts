@@ -1,6 +1,5 @@
 import type { ComparedMetric, Estimate } from '@/modules/analysis/comparison/comparison-rule';
 import type { Formatters } from '@/modules/format/formatters';
-import type { Quantity } from '@/modules/format/number-formatters';
 import { formatReplyLatency } from '@/modules/format/reply-latency';
 import { LOST_PROBE_LATENCY_MS } from '@/modules/grading/typical-latency';
 
@@ -18,10 +17,6 @@ export const COMPARED_METRIC_PRESENTATIONS: Record<
   typicalLatency: { label: 'Typical latency', subject: 'Typical latency' },
   slowRatio: { label: 'Slow or lost', subject: 'Time with slow or lost replies' },
 };
-
-export function formatTypicalLatency(formatters: Formatters, latencyMs: number): Quantity {
-  return formatReplyLatency(formatters, latencyMs < LOST_PROBE_LATENCY_MS ? latencyMs : null);
-}
 
 /** Returns null for a metric that was not measured. */
 export function formatEstimate(
@@ -41,7 +36,7 @@ export function formatEstimate(
     case 'upload':
       return formatters.formatSpeed(value, isLowerBound).text;
     case 'typicalLatency':
-      return formatTypicalLatency(formatters, value).text;
+      return formatReplyLatency(formatters, value < LOST_PROBE_LATENCY_MS ? value : null).text;
     case 'latency':
     case 'loadedLatency':
     case 'jitter':

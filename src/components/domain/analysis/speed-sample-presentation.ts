@@ -12,6 +12,8 @@ export function describeIncompleteSpeedSamples(
   if (failedCount)
     sentences.push(`Counts ${formatSamples(failedCount)} without a connection as 0.`);
   if (refusedCount)
-    sentences.push(`Leaves out ${formatSamples(refusedCount)} that the server refused.`);
+    sentences.push(
+      `Leaves out ${formatSamples(refusedCount)} that the server refused or didn’t finish.`,
+    );
   return sentences.length === 0 ? null : sentences.join(' ');
 }

@@ -118,7 +118,7 @@ function describeFinding(
       return {
         title: 'Too few speed samples to tell',
         evidence: summary.speedSampleCount
-          ? `The server refused ${describeSamples(summary.refusedSpeedSampleCount)}, so try another server.`
+          ? `The server refused or didn’t finish ${describeSamples(summary.refusedSpeedSampleCount)}, so try another server.`
           : 'No speed sample could be counted.',
       };
     case 'streamUnmeasured':
@@ -161,8 +161,9 @@ export function describeSurveyConclusion(
   const secondarySentences = [decidingProblem, gap].flatMap((code) =>
     code === null || code === finding ? [] : SECONDARY_SENTENCES[code],
   );
+  const iconGrade = finding === 'outage' ? 'none' : grade;
   return {
-    icon: grade === null ? CircleQuestionMark : GRADE_PRESENTATIONS[grade].icon,
+    icon: iconGrade === null ? CircleQuestionMark : GRADE_PRESENTATIONS[iconGrade].icon,
     tone: grade ?? 'none',
     title,
     evidence: [evidence, ...secondarySentences].join(' '),

@@ -50,7 +50,9 @@ function describeSegment(formatters: Formatters, segment: ReportedSegment): stri
 }
 
 function GradeTile({ grade }: { grade: Grade }): ReactElement {
-  return <IconTile icon={GRADE_PRESENTATIONS[grade].icon} tone={grade} />;
+  return (
+    <IconTile icon={GRADE_PRESENTATIONS[grade].icon} tone={grade === 'none' ? 'poor' : grade} />
+  );
 }
 
 export function DegradedSegmentList({

@@ -1,5 +1,4 @@
 import type { LucideIcon } from 'lucide-react-native';
-import CircleOff from 'lucide-react-native/icons/circle-off';
 import Gauge from 'lucide-react-native/icons/gauge';
 import VideoOff from 'lucide-react-native/icons/video-off';
 import type { ReactElement } from 'react';
@@ -39,7 +38,7 @@ function getFailurePresentation({
   networkType,
   failureReason,
 }: SpeedSample): { title: string; icon: LucideIcon; tone: Tone } | null {
-  if (networkType === 'none') return { title: 'No connection', icon: CircleOff, tone: 'none' };
+  if (networkType === 'none') return FAILURE_PRESENTATIONS.noConnection;
   return failureReason && FAILURE_PRESENTATIONS[failureReason];
 }
 

@@ -84,6 +84,12 @@ describe('rankSpots', () => {
     ]);
   });
 
+  it('ranks a quick spot with a short outage below a steady one', () => {
+    const summary = { probeCount: 300, lostProbeCount: 13, outageCount: 1, medianLatencyMs: 20 };
+    const rooms = [buildRoom('Shed', 2, summary), buildRoom('Hall', 1, { medianLatencyMs: 40 })];
+    expect(listRankedNames(rooms)).toEqual(['Hall', 'Shed']);
+  });
+
   it('ranks cellular spots apart, after Wi-Fi spots', () => {
     const shed = {
       ...buildRoom('Shed', 2, { medianLatencyMs: 10 }),

@@ -38,11 +38,14 @@ function isGradedRoom(test: Test): test is RoomSurvey {
   return test.type === 'room' && hasResult(test) && test.roomSummary.worstGrade !== null;
 }
 
-/** Lost probes include outages. One lost probe does not count, and leaving Wi-Fi always does. */
+/** Lost probes include outages. One lost probe does not count, and an outage always does. */
 function calculateLossLevel({ surveySummary, roomSummary }: RoomSurvey): number {
   const lossRatio = (surveySummary.lostProbeCount - 1) / surveySummary.probeCount;
-  const wasWifiLost = roomSummary.wasWifiLost || roomSummary.speedFailureReason === 'noConnection';
-  return Math.max(Math.floor(lossRatio / LOSS_LEVEL_WIDTH), wasWifiLost ? 1 : 0);
+  const hasOutage =
+    Boolean(surveySummary.outageCount) ||
+    roomSummary.wasWifiLost ||
+    roomSummary.speedFailureReason === 'noConnection';
+  return Math.max(Math.floor(lossRatio / LOSS_LEVEL_WIDTH), hasOutage ? 1 : 0);
 }
 
 /** A room that was stored without `typicalLatencyMs` has only the median of its replies. */

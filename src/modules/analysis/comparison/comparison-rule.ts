@@ -28,6 +28,9 @@ const NEGLIGIBLE_DIFFERENCES: Record<ComparedMetric, number> = {
 /** A larger difference in a connection ratio can be chance in a short run, but is never ignored. */
 const LARGE_CONNECTION_DIFFERENCE = 0.2;
 
+/** The same for a rise in `outageRatio`, so that no run is better beside a new outage. */
+const LARGE_OUTAGE_INCREASE = 0.02;
+
 /** No field may improve when a probe or speed sample is lost, so that no outcome does. */
 export type Estimate = {
   value: number;
@@ -86,10 +89,12 @@ function hasClearChange({ change }: MetricComparison): boolean {
 
 /** Returns the direction in which a metric counts when connection does not decide. */
 function getDirection(comparison: MetricComparison): MetricChange {
-  const { before, after, change } = comparison;
+  const { metric, before, after, change } = comparison;
   if (!isConnectionMetric(comparison) || before === null || after === null) return change;
-  if (Math.abs(after.value - before.value) <= LARGE_CONNECTION_DIFFERENCE) return 'same';
-  return after.value < before.value ? 'better' : 'worse';
+  const maxIncrease =
+    metric === 'outageRatio' ? LARGE_OUTAGE_INCREASE : LARGE_CONNECTION_DIFFERENCE;
+  if (after.value - before.value > maxIncrease) return 'worse';
+  return before.value - after.value > LARGE_CONNECTION_DIFFERENCE ? 'better' : 'same';
 }
 
 /** A clear difference in connection decides. Otherwise speed and delay do, and may be mixed. */

@@ -85,10 +85,10 @@ describe('two rooms', () => {
     expect(compareRuns(buildConstantLatencyRun(100), lossyRoom).outcome).toBe('worse');
   });
 
-  it('reports quicker replies with an outage that could be chance as mixed', () => {
-    expect(compareRuns(buildConstantLatencyRun(100), buildRoomWithBurst(9, null)).outcome).toBe(
-      'mixed',
-    );
+  it.each([2, 9])('reports quicker replies with an outage of %d probes as mixed', (lostCount) => {
+    expect(
+      compareRuns(buildConstantLatencyRun(100), buildRoomWithBurst(lostCount, null)).outcome,
+    ).toBe('mixed');
   });
 
   it('reports leaving Wi-Fi for 40% of a minute as worse than one lost probe', () => {

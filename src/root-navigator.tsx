@@ -29,6 +29,7 @@ import { RoadSection } from '@/features/dead-zones/road-section';
 import { FullScreenMapScreen } from '@/features/history/full-screen-map-screen';
 import { HistoryScreen } from '@/features/history/history-screen';
 import { TestDetailScreen } from '@/features/history/test-detail-screen';
+import { ReportScreen } from '@/features/report/report-screen';
 import { ResultImageScreen } from '@/features/result-image/result-image-screen';
 import { ServerFormScreen } from '@/features/servers/server-form-screen';
 import { ServerPickerScreen } from '@/features/servers/server-picker-screen';
@@ -144,6 +145,7 @@ export function RootNavigator(): ReactElement {
         <Stack.Screen name="ResultImage" component={ResultImageScreen} />
         <Stack.Screen name="DeadZones" component={DeadZonesScreen} />
         <Stack.Screen name="DeadZoneMap" component={DeadZoneMapScreen} />
+        <Stack.Screen name="Report" component={ReportScreen} />
         <Stack.Screen name="About" component={AboutScreen} />
         <Stack.Screen name="SignIn" component={SignInScreen} />
         <Stack.Screen name="CreateAccount" component={CreateAccountScreen} />

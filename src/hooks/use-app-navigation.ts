@@ -4,6 +4,7 @@ import type {
   NativeStackScreenProps,
 } from '@react-navigation/native-stack';
 
+import type { TrendPeriod } from '@/modules/analysis/trends/local-time';
 import type { CarrierPair } from '@/modules/carriers/carrier-comparison';
 import type { Coordinates } from '@/modules/model/position';
 import type { SurveyType } from '@/modules/model/test-record';
@@ -13,6 +14,12 @@ export type HistoryView = 'tests' | 'insights';
 
 /** `carriers` is null while the period has fewer than two. */
 export type CarrierSelection = { carriers: CarrierPair | null; periodDays?: number };
+
+export type ReportSubject =
+  | { kind: 'site'; groupKey: string }
+  | { kind: 'trends'; groupKey: string; period: TrendPeriod }
+  | { kind: 'trips'; filter: TripFilter }
+  | { kind: 'test'; testId: string };
 
 export type TabRoutes = {
   Speed: undefined;
@@ -54,6 +61,7 @@ export type StackRoutes = {
   ResultImage: { testId: string };
   DeadZones: undefined;
   DeadZoneMap: { filter: TripFilter; focusPositions?: Coordinates[] };
+  Report: ReportSubject;
   About: undefined;
   SignIn: undefined;
   CreateAccount: undefined;

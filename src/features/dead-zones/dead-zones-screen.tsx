@@ -4,6 +4,7 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { type ReactElement, useState } from 'react';
 
 import { formatTripCount } from '@/components/domain/dead-zones/dead-zone-presentation';
+import { ReportButton } from '@/components/domain/report-button';
 import { IconButton } from '@/components/ui/icon-button';
 import { Notice } from '@/components/ui/notice';
 import { Screen } from '@/components/ui/screen';
@@ -60,6 +61,10 @@ export function DeadZonesScreen({ navigation }: ScreenProps<'DeadZones'>): React
   return (
     <Screen
       header={<StackHeader title="Dead zones" onBack={navigation.goBack} trailing={exportButton} />}
+      footer={
+        zones !== null &&
+        zones.analysis.tripCount > 0 && <ReportButton subject={{ kind: 'trips', filter }} />
+      }
     >
       {unreadableCount > 0 && (
         <Notice

@@ -7,19 +7,17 @@ import { Screen } from '@/components/ui/screen';
 import { StackHeader } from '@/components/ui/screen-header';
 import type { ScreenProps } from '@/hooks/use-app-navigation';
 import { getTestTitle } from '@/modules/format/test-title';
-import { isRouteSurvey, type Test } from '@/modules/model/test-record';
+import { isRouteSurvey } from '@/modules/model/test-record';
 
 import { FloorPlanDetail } from './detail/floor-plan-detail';
 import { MonitorDetail } from './detail/monitor-detail';
-import { RepeatSurveyButton } from './detail/repeat-survey-button';
 import { RoomDetail } from './detail/room-detail';
-import { RoomFooter } from './detail/room-footer';
 import { RouteDetail } from './detail/route-detail';
 import { SpeedDetail } from './detail/speed-detail';
 import { SurveyConclusionBanner } from './detail/survey-conclusion-banner';
 import { TestActions } from './detail/test-actions';
+import { renderTestFooter } from './detail/test-footer';
 import { TestMetadata } from './detail/test-metadata';
-import { TrendsButton } from './detail/trends-button';
 
 function TestResults({ test, events }: LoadedTest): ReactElement {
   switch (test.type) {
@@ -37,12 +35,6 @@ function TestResults({ test, events }: LoadedTest): ReactElement {
   }
 }
 
-function renderFooter(test: Test): ReactElement | null {
-  if (test.type === 'room') return <RoomFooter test={test} />;
-  if (test.type === 'monitor') return <TrendsButton test={test} />;
-  return test.type === 'floorPlan' ? <RepeatSurveyButton test={test} /> : null;
-}
-
 export function TestDetailScreen({ route, navigation }: ScreenProps<'TestDetail'>): ReactElement {
   function renderScreen({ test, events }: LoadedTest): ReactElement {
     const actions = <TestActions test={test} />;
@@ -51,7 +43,7 @@ export function TestDetailScreen({ route, navigation }: ScreenProps<'TestDetail'
         header={
           <StackHeader title={getTestTitle(test)} onBack={navigation.goBack} trailing={actions} />
         }
-        footer={renderFooter(test)}
+        footer={renderTestFooter(test)}
       >
         <IncompleteTestNotice test={test} events={events} />
         {isRouteSurvey(test) && <SurveyConclusionBanner test={test} />}

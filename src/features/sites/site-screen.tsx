@@ -3,6 +3,7 @@ import MapPinOff from 'lucide-react-native/icons/map-pin-off';
 import { type ReactElement, useMemo } from 'react';
 
 import { RoomNextStepButton } from '@/components/domain/analysis/room-next-step-button';
+import { ReportButton } from '@/components/domain/report-button';
 import { describeSiteGroup } from '@/components/domain/sites/site-presentation';
 import { useSiteConclusion } from '@/components/domain/sites/use-site-conclusion';
 import { Button, ButtonRow } from '@/components/ui/button';
@@ -77,6 +78,9 @@ function SiteView({ group }: { group: SiteGroup }): ReactElement {
             />
           )}
         </ConclusionBanner>
+      )}
+      {conclusion && (
+        <ReportButton variant="secondary" subject={{ kind: 'site', groupKey: group.key }} />
       )}
       <FloorList floors={floors} />
       <RankedRooms spots={spots} />

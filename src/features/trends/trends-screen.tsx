@@ -4,6 +4,7 @@ import MapPinOff from 'lucide-react-native/icons/map-pin-off';
 import { type ReactElement, useMemo, useState } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
+import { ReportButton } from '@/components/domain/report-button';
 import { ContractedSpeedRow } from '@/components/domain/sites/contracted-speed-row';
 import { describeSiteGroup } from '@/components/domain/sites/site-presentation';
 import {
@@ -26,7 +27,7 @@ import { StateView } from '@/components/ui/state-view';
 import { Text } from '@/components/ui/text';
 import { spacing } from '@/components/ui/theme';
 import { useFormatters } from '@/hooks/app-context';
-import type { ScreenProps } from '@/hooks/use-app-navigation';
+import { type ScreenProps, useAppNavigation } from '@/hooks/use-app-navigation';
 import { useOpenStartScreen } from '@/hooks/use-open-start-screen';
 import { useOpenSurveySetup } from '@/hooks/use-open-survey-setup';
 import { useSiteGroups } from '@/hooks/use-sites';
@@ -91,6 +92,7 @@ function TrendResults(props: TrendResultsProps): ReactElement {
 }
 
 function GroupTrends({ group }: { group: SiteGroup }): ReactElement {
+  const navigation = useAppNavigation();
   const formatters = useFormatters();
   const openStartScreen = useOpenStartScreen();
   const openSurveySetup = useOpenSurveySetup(group);
@@ -98,16 +100,27 @@ function GroupTrends({ group }: { group: SiteGroup }): ReactElement {
   const [period, setPeriod] = useState(() => findDefaultPeriod(group, todayMs));
   const trends = useMemo(() => calculateTrends(group, period, todayMs), [group, period, todayMs]);
   const openMonitorSetup = (): void => openSurveySetup({ surveyType: 'monitor' });
+  const hasResults = trends.speedTestCount + trends.monitors.length > 0;
 
   return (
-    <>
+    <Screen
+      header={<StackHeader title={describeSiteGroup(group).name} onBack={navigation.goBack} />}
+      footer={
+        hasResults && (
+          <ReportButton
+            label="Report for my provider"
+            subject={{ kind: 'trends', groupKey: group.key, period }}
+          />
+        )
+      }
+    >
       <SegmentedControl
         label="Period"
         options={PERIOD_OPTIONS}
         selectedValue={period}
         onChange={setPeriod}
       />
-      {trends.speedTestCount + trends.monitors.length > 0 ? (
+      {hasResults ? (
         <TrendResults trends={trends} onStartMonitor={openMonitorSetup} />
       ) : (
         <StateView
@@ -131,26 +144,23 @@ function GroupTrends({ group }: { group: SiteGroup }): ReactElement {
       <Text variant="caption" color="secondary" isCentered>
         {describeTrendScope(formatters, trends)}
       </Text>
-    </>
+    </Screen>
   );
 }
 
 export function TrendsScreen({ navigation, route }: ScreenProps<'Trends'>): ReactElement {
   const group = useSiteGroups().find(({ key }) => key === route.params.groupKey);
-  const title = group === undefined ? 'Trends' : describeSiteGroup(group).name;
+  if (group !== undefined) return <GroupTrends group={group} />;
+
   return (
-    <Screen header={<StackHeader title={title} onBack={navigation.goBack} />}>
-      {group === undefined ? (
-        <StateView
-          icon={MapPinOff}
-          tone="none"
-          title="These tests are no longer here"
-          message="They were deleted or moved to another place."
-          action={{ label: 'Go back', onPress: navigation.goBack }}
-        />
-      ) : (
-        <GroupTrends group={group} />
-      )}
+    <Screen header={<StackHeader title="Trends" onBack={navigation.goBack} />}>
+      <StateView
+        icon={MapPinOff}
+        tone="none"
+        title="These tests are no longer here"
+        message="They were deleted or moved to another place."
+        action={{ label: 'Go back', onPress: navigation.goBack }}
+      />
     </Screen>
   );
 }

@@ -123,15 +123,24 @@ export function describeOutcomeEvidence(
   }
 }
 
+function describeEvidence(
+  formatters: Formatters,
+  comparison: Comparison,
+  names: SideNames | null,
+): string {
+  if (comparison.kind === 'floor' && names === null)
+    return describeFloorEvidence(formatters, comparison);
+  if (comparison.kind === 'route' && comparison.overlap?.isAmbiguous)
+    return 'Part of a survey has no position, and the answer depends on where that was.';
+  return describeOutcomeEvidence(formatters, comparison, names);
+}
+
 export function describeComparison(
   formatters: Formatters,
   comparison: Comparison,
 ): ConclusionPresentation {
   const { icon, tone } = OUTCOME_PRESENTATIONS[comparison.outcome];
   const names = getSideNames(comparison);
-  const evidence =
-    comparison.kind === 'floor' && names === null
-      ? describeFloorEvidence(formatters, comparison)
-      : describeOutcomeEvidence(formatters, comparison, names);
+  const evidence = describeEvidence(formatters, comparison, names);
   return { icon, tone, title: getTitle(comparison, names), evidence };
 }

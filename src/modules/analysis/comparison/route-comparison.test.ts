@@ -78,6 +78,32 @@ describe('overlap', () => {
   });
 });
 
+describe('an outage without fixes at an end of a drive', () => {
+  function buildDrive(latencyMs: number, startIndex = 0, endIndex = 0) {
+    return buildProbeSeries(Array(100).fill(latencyMs).fill(null, startIndex, endIndex), DRIVE);
+  }
+
+  function removeOutageFixes(samples: Sample[]) {
+    return samples.map((sample) => (sample.lost ? { ...sample, ...UNKNOWN_POSITION } : sample));
+  }
+
+  it.each([
+    ['start', 0, 40],
+    ['end', 60, 100],
+  ])('makes a quicker drive worse at its %s', (_, startIndex, endIndex) => {
+    const after = removeOutageFixes(buildDrive(30, startIndex, endIndex));
+    expect(compareSamples(buildDrive(100), after, 'drive').outcome).toBe('worse');
+  });
+
+  it('gives no verdict when the other drive could have had the same outage', () => {
+    const before = buildDrive(30, 60, 100);
+    expect(compareSamples(before, removeOutageFixes(before), 'drive')).toMatchObject({
+      outcome: 'inconclusive',
+      overlap: { isAmbiguous: true },
+    });
+  });
+});
+
 describe('outcome', () => {
   it('is better when a dead zone is gone', () => {
     expect(compareSamples(buildWalk(30, null, 30), GOOD_WALK).outcome).toBe('better');

@@ -36,9 +36,16 @@ export type RouteOverlap = {
   /** The later run's track. */
   track: ComparedTrackPoint[];
   distancesM: Record<Change, number>;
-  /** The share of each run's samples that lie on the other's route. */
+  /** The share of each run's samples that were compared. */
   sharedRatios: { before: number; after: number };
+  /** Whether the outcome depends on where the samples without a position were. */
+  isAmbiguous: boolean;
 };
+
+/** The samples to compare: those on the other route, also those without a position, or all. */
+type SampleScope = 'matched' | 'matchedOrUnlocated' | 'all';
+
+type ScopedComparison = EstimateComparison & Pick<RouteOverlap, 'sharedRatios'>;
 
 type IndexedRun = ComparedRun<RouteSurvey> & {
   track: readonly TrackPoint[];
@@ -86,8 +93,8 @@ function matchTrack({ track }: IndexedRun, routeIndex: RouteIndex): Steps<Sectio
   });
 }
 
-function selectMatches<Item>(items: readonly Item[], sectionIndices: SectionIndices): Item[] {
-  return items.filter((_, index) => sectionIndices[index] !== null);
+function calculateMatchedRatio(matches: SectionIndices): number {
+  return matches.filter((sectionIndex) => sectionIndex !== null).length / matches.length;
 }
 
 function* groupBySection(
@@ -129,23 +136,51 @@ function sumDistancesM(track: readonly ComparedTrackPoint[]): Record<Change, num
   return distancesM;
 }
 
+function isInScope(scope: SampleScope, hasPosition: boolean, isMatched: boolean): boolean {
+  return isMatched || scope === 'all' || (scope === 'matchedOrUnlocated' && !hasPosition);
+}
+
 function* estimateOverlap(
   run: IndexedRun,
   matches: SectionIndices,
   otherRun: IndexedRun,
-): Steps<Estimates> {
-  const samples = selectMatches(run.track, matches).map(({ sample }) => sample);
+  scope: SampleScope,
+): Steps<{ estimates: Estimates; sharedRatio: number }> {
+  const isIncluded = (_: unknown, index: number): boolean =>
+    isInScope(scope, run.track[index]?.position !== null, matches[index] !== null);
+  const samples = run.track.filter(isIncluded).map(({ sample }) => sample);
   const results = yield* mapInSteps(run.events.filter(isDriveResult), (storedEvent) => {
     const event = locateEvent(run.track, storedEvent);
-    return hasCoordinates(event) && otherRun.transferIndex.findWaypoint(event) ? [event] : [];
+    const isMatched = hasCoordinates(event) && otherRun.transferIndex.findWaypoint(event) !== null;
+    return isInScope(scope, hasCoordinates(event), isMatched) ? [event] : [];
   });
   const transfers = estimateSurveyTransfers({
     test: run.test,
     events: [...samples, ...results.flat()],
   });
-  const probes = selectMatches(run.probes, matches).filter((probe) => probe !== null);
+  const probes = run.probes.filter(isIncluded).filter((probe) => probe !== null);
   yield;
-  return { ...estimateProbes(probes), ...transfers };
+  return {
+    estimates: { ...estimateProbes(probes), ...transfers },
+    sharedRatio: samples.length / run.track.length,
+  };
+}
+
+/**
+ * A tunnel or garage takes the fix and the connection together, so samples without a position count.
+ * They may lie off the shared ground, so the matched samples or the whole runs must confirm the outcome.
+ */
+function* findConfirmedComparison(
+  compareScope: (scope: SampleScope) => Steps<ScopedComparison>,
+): Steps<ScopedComparison & Pick<RouteOverlap, 'isAmbiguous'>> {
+  const comparison = yield* compareScope('matchedOrUnlocated');
+  const matched = yield* compareScope('matched');
+  const isConfirmed =
+    matched.outcome === comparison.outcome ||
+    (yield* compareScope('all')).outcome === comparison.outcome;
+  return isConfirmed
+    ? { ...comparison, isAmbiguous: false }
+    : { ...matched, outcome: 'inconclusive', evidence: [], isAmbiguous: true };
 }
 
 /** Compares the ground that both runs cover. Returns null when they share too little. */
@@ -161,14 +196,13 @@ export function* compareRoutesInSteps(
   const after = yield* indexRun(afterRun, toleranceM);
   const beforeMatches = yield* matchTrack(before, after.routeIndex);
   const afterMatches = yield* matchTrack(after, before.routeIndex);
-  const sharedRatios = {
-    before: selectMatches(before.track, beforeMatches).length / before.track.length,
-    after: selectMatches(after.track, afterMatches).length / after.track.length,
-  };
+  const minMatchedRatio = Math.min(
+    calculateMatchedRatio(beforeMatches),
+    calculateMatchedRatio(afterMatches),
+  );
   const beforeSections = yield* groupBySection(before, beforeMatches);
   const hasOverlap =
-    beforeSections.size >= MIN_SHARED_SECTION_COUNT ||
-    Math.min(sharedRatios.before, sharedRatios.after) >= MIN_SHARED_RATIO;
+    beforeSections.size >= MIN_SHARED_SECTION_COUNT || minMatchedRatio >= MIN_SHARED_RATIO;
   if (!hasOverlap) return null;
 
   // Both runs are grouped by the sections of the later route.
@@ -188,11 +222,19 @@ export function* compareRoutesInSteps(
     position,
     change: changes.get(ownSectionIndices[index] ?? null) ?? null,
   }));
+
+  function* compareScope(scope: SampleScope): Steps<ScopedComparison> {
+    const first = yield* estimateOverlap(before, beforeMatches, after, scope);
+    const second = yield* estimateOverlap(after, afterMatches, before, scope);
+    return {
+      ...compareEstimates(first.estimates, second.estimates),
+      sharedRatios: { before: first.sharedRatio, after: second.sharedRatio },
+    };
+  }
+
+  const { sharedRatios, isAmbiguous, ...comparison } = yield* findConfirmedComparison(compareScope);
   return {
-    ...compareEstimates(
-      yield* estimateOverlap(before, beforeMatches, after),
-      yield* estimateOverlap(after, afterMatches, before),
-    ),
-    overlap: { track, distancesM: sumDistancesM(track), sharedRatios },
+    ...comparison,
+    overlap: { track, distancesM: sumDistancesM(track), sharedRatios, isAmbiguous },
   };
 }

@@ -43,6 +43,17 @@ describe('CSV records', () => {
     expect(findRow(csv, 'survey_summary').incomplete).toBe(expectedValue);
   });
 
+  it('marks a speed test beside the router', () => {
+    const csv = createCsv(buildTest({ isReferenceMeasurement: true }));
+    expect(findRow(csv, 'speed_result').beside_router).toBe('true');
+  });
+
+  it('writes the loss that the verdicts count', () => {
+    const download = buildTransferDetails({ udpLossRatio: 0.15, udpHalfRateLossRatio: 0.02 });
+    const csv = createCsv(buildTest({ speedResult: buildSpeedResult({ download }) }));
+    expect(findRow(csv, 'speed_result').download_udp_half_rate_loss_percent).toBe('2');
+  });
+
   it('writes a sample with its position, latency and grade', () => {
     expect(
       findRow(createCsv(DRIVE, [buildSample({ latencyMs: 31.23456 })]), 'sample'),

@@ -49,7 +49,6 @@ export const SURVEY_FIELDS = [
   'failed_speed_sample_count',
   'refused_speed_sample_count',
   'speed_failure_reason',
-  'beside_router',
   'cause',
 ] as const;
 
@@ -103,6 +102,7 @@ export const SUMMARY_FIELDS = [
   'data_used_bytes',
   'status',
   'incomplete',
+  'beside_router',
 ] as const;
 
 /** All columns of a file of dead zones. */

@@ -27,7 +27,12 @@ import {
 } from './survey-records';
 
 function createResultFields(test: Test, events: readonly TestEvent[]): ExportRecord {
-  if (test.type === 'speed') return createSpeedResultFields(test.speedResult);
+  if (test.type === 'speed') {
+    return {
+      ...createSpeedResultFields(test.speedResult),
+      beside_router: test.isReferenceMeasurement,
+    };
+  }
   const { finding, grade } =
     test.type === 'floorPlan' ? assessFloor(test.floorPlanSummary) : assessSurvey(test);
   const fields = {

@@ -3,6 +3,7 @@ import { getTestTitle } from '@/modules/format/test-title';
 import type { TestEvent } from '@/modules/model/test-event';
 import type { Test } from '@/modules/model/test-record';
 
+import { roundDegrees } from './export-fields';
 import type { ExportOutput } from './export-output';
 import {
   createEventFeature,
@@ -14,11 +15,33 @@ import {
 
 const COLLECTION_END = ']}';
 
-function createGeometry(positions: RouteFeature['positions']): object | null {
+type Positions = RouteFeature['positions'];
+
+/** RFC 7946, section 3.1.9: a reader draws an uncut line the long way around the globe. */
+function cutAtAntimeridian(positions: Positions): Positions[] {
+  let line: Positions = [];
+  const lines = [line];
+  for (const [lon, lat] of positions) {
+    const [previousLon, previousLat] = line.at(-1) ?? [lon, lat];
+    if (Math.abs(lon - previousLon) > 180) {
+      const edgeLon = Math.sign(previousLon) * 180;
+      const edgeLat = roundDegrees((previousLat + lat) / 2);
+      line.push([edgeLon, edgeLat]);
+      line = [[-edgeLon, edgeLat]];
+      lines.push(line);
+    }
+    line.push([lon, lat]);
+  }
+  return lines;
+}
+
+function createGeometry(positions: Positions): object | null {
   if (positions.length === 0) return null;
-  return positions.length === 1
-    ? { type: 'Point', coordinates: positions[0] }
-    : { type: 'LineString', coordinates: positions };
+  if (positions.length === 1) return { type: 'Point', coordinates: positions[0] };
+  const lines = cutAtAntimeridian(positions);
+  return lines.length === 1
+    ? { type: 'LineString', coordinates: positions }
+    : { type: 'MultiLineString', coordinates: lines };
 }
 
 function createGeoJsonFeature({ positions, record }: RouteFeature): object {

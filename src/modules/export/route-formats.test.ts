@@ -56,6 +56,22 @@ describe('GeoJSON', () => {
     expect(listGeometries([buildSample(UNKNOWN_POSITION)], 'sample')).toEqual([]);
   });
 
+  it('places an outage before the first fix at that fix', () => {
+    const events = buildProbeSeries([null, null, null, 20, 20], { speedMps: 25 }).map((sample) =>
+      sample.lost ? { ...sample, ...UNKNOWN_POSITION } : sample,
+    );
+    expect(listGeometries(events, 'weak_spot')).toEqual([listGeometries(events, 'sample')[0]]);
+  });
+
+  it('cuts the line at the antimeridian', () => {
+    const events = [179.9999, -179.9999].map((lon, index) =>
+      buildDriveSample(index, { lat: -16.8, lon }),
+    );
+    expect(JSON.stringify(listGeometries(events, 'route')[0])).toBe(
+      '{"type":"MultiLineString","coordinates":[[[179.9999,-16.8],[180,-16.8]],[[-180,-16.8],[-179.9999,-16.8]]]}',
+    );
+  });
+
   it('splits the line at a pause', () => {
     const events = [
       buildDriveSample(0),
@@ -81,8 +97,16 @@ describe('GeoJSON', () => {
     },
   );
 
-  it('writes a weak spot without geometry when the drive ends in the tunnel', () => {
-    expect(listGeometries(buildTunnelDrive().slice(0, 12), 'weak_spot')).toEqual([null]);
+  it('places a weak spot at the last fix when the drive ends in the tunnel', () => {
+    const events = buildTunnelDrive().slice(0, 12);
+    expect(listGeometries(events, 'weak_spot')).toEqual([listGeometries(events, 'sample').at(-1)]);
+  });
+
+  it('writes a weak spot without geometry when the last fix is a minute old', () => {
+    const events = buildProbeSeries(Array(35).fill(20).fill(null, 32), { speedMps: 25 }).map(
+      (sample, index) => (index < 2 ? sample : { ...sample, ...UNKNOWN_POSITION }),
+    );
+    expect(listGeometries(events, 'weak_spot')).toEqual([null]);
   });
 
   it('writes a weak spot as a line', () => {

@@ -6,7 +6,7 @@ import {
   type GradedSurvey,
   isWifiLostSample,
 } from '@/modules/grading/grade-window';
-import { buildTrack, type TrackPoint } from '@/modules/location/track';
+import { buildTrack, type TrackPoint, type TrackPosition } from '@/modules/location/track';
 import { SAMPLE_INTERVAL_MS } from '@/modules/measurement/survey/survey-timing';
 import type { Coordinates } from '@/modules/model/position';
 import { isGradableSample, type Sample } from '@/modules/model/survey-events';
@@ -20,6 +20,9 @@ import {
 
 /** A segment continues across one of a drive's speed tests, but not across a longer gap. */
 const MAX_PROBE_GAP_MS = 15_000;
+
+/** A segment without a position is placed at a fix that is at most this long before or after it. */
+const MAX_NEARBY_FIX_GAP_MS = 30_000;
 
 /** One segment of poor or no connection, from its first degraded probe to the next probe after it. */
 export type DegradedSegment = {
@@ -69,6 +72,23 @@ function getWorstLatencyMs(samples: readonly Sample[]): number | null {
   return worstLatencyMs;
 }
 
+/** Uses wall time, because the phone can travel during a pause. */
+function findNearbyPosition(points: readonly TrackPoint[], range: DegradedRange): TrackPosition[] {
+  const maxIndexGap = MAX_NEARBY_FIX_GAP_MS / SAMPLE_INTERVAL_MS;
+  const { index: firstIndex } = range.first;
+  const { index: lastIndex } = range.last;
+  const minTimestamp = getPoint(points, firstIndex).sample.timestamp - MAX_NEARBY_FIX_GAP_MS;
+  const maxTimestamp = getPoint(points, lastIndex).sample.timestamp + MAX_NEARBY_FIX_GAP_MS;
+  const position = [
+    ...points.slice(Math.max(0, firstIndex - maxIndexGap), firstIndex).reverse(),
+    ...points.slice(lastIndex + 1, lastIndex + 1 + maxIndexGap),
+  ].find(
+    ({ position, sample: { timestamp } }) =>
+      position !== null && timestamp >= minTimestamp && timestamp <= maxTimestamp,
+  )?.position;
+  return position ? [{ ...position, isEstimated: true }] : [];
+}
+
 export function createSegment(
   survey: GradedSurvey,
   points: readonly TrackPoint[],
@@ -80,9 +100,10 @@ export function createSegment(
   const endIndex = nextPosition && !nextPosition.isStart ? lastIndex + 1 : lastIndex;
   const start = getPoint(points, firstIndex);
   const end = getPoint(points, endIndex);
-  const positions = points
+  const ownPositions = points
     .slice(firstIndex, endIndex + 1)
     .flatMap(({ position }) => position ?? []);
+  const positions = ownPositions.length > 0 ? ownPositions : findNearbyPosition(points, range);
   const lengthM =
     start.position && end.position && end.position.distanceM - start.position.distanceM;
   const events = points

@@ -17,10 +17,14 @@ type GradeWindow = {
   clear: () => void;
 };
 
-/** Whether `sample` belongs to a room or monitor that started on Wi-Fi, and was taken without it. */
+/** Whether the samples of `survey` grade the one Wi-Fi on which it started. */
+export function isBoundToWifi({ type, networkType }: GradedSurvey): boolean {
+  return (type === 'room' || type === 'monitor') && networkType === 'wifi';
+}
+
+/** Whether `sample` was taken without the Wi-Fi that `survey` grades. */
 export function isWifiLostSample(survey: GradedSurvey, sample: Sample): boolean {
-  const isStationary = survey.type === 'room' || survey.type === 'monitor';
-  return isStationary && survey.networkType === 'wifi' && sample.networkType !== 'wifi';
+  return isBoundToWifi(survey) && (sample.networkType !== 'wifi' || sample.isOnOtherWifi === true);
 }
 
 /** Returns null for a lost probe. A room's Wi-Fi did not carry a cellular reply, so that is lost. */

@@ -40,6 +40,8 @@ export const sampleSchema = positionedEventSchema.extend({
   routerRttMs: z.number().nullable(),
   /** Whether a monitor's second region replied during a `serviceError`, so the link was online. */
   hasBackupReply: z.boolean().optional(),
+  /** Present when a room or monitor had moved to a Wi-Fi that it does not measure. */
+  isOnOtherWifi: z.boolean().optional(),
 });
 export type Sample = z.infer<typeof sampleSchema>;
 

@@ -4,6 +4,7 @@ import type { Test } from '@/modules/model/test-record';
 
 import { startMeasurement } from './measurement';
 import { createNetworkTally } from './network-tally';
+import { createOtherWifiDetector, type OtherWifiDependencies } from './other-wifi';
 import type { EventTime, RunAccess, RunDependencies } from './run-context';
 import { createRunLog } from './run-log';
 import type { RunSnapshot } from './run-snapshots';
@@ -22,7 +23,7 @@ const IDLE_READINGS = {
   isTransferActive: false,
 } satisfies Partial<BaseRun>;
 
-export type RecorderDependencies = RunDependencies & RunWriterDependencies;
+export type RecorderDependencies = RunDependencies & RunWriterDependencies & OtherWifiDependencies;
 
 type RecorderOptions = { surveyStore: SurveyStore; requestFinish: (reason: FinishReason) => void };
 
@@ -50,6 +51,7 @@ export function createRecorder(
   const alerts = definition.createAlerts?.(dependencies, request);
   const writer = createRunWriter(dependencies, snapshot.test, snapshot.events.length);
   const networkTally = createNetworkTally(snapshot);
+  const isOnOtherWifi = createOtherWifiDetector(dependencies, snapshot);
   const runLog = createRunLog(survey, accumulator);
   snapshot.events.forEach(runLog.addEvent);
 
@@ -132,6 +134,7 @@ export function createRecorder(
       ...runAccess,
       survey,
       signal: measurementController.signal,
+      isOnOtherWifi,
       recordEvent,
       requestFinish,
       countBytes,

@@ -33,6 +33,7 @@ export type RunContext<Run = BaseRun> = RunAccess<Run> & {
   survey: GradedSurvey;
   /** Aborts at the next pause or stop. An abort listener can still record an event. */
   signal: AbortSignal;
+  isOnOtherWifi: () => boolean;
   recordEvent: (event: SurveyEvent) => void;
   countBytes: (byteCount: number) => void;
   /** Finishes and saves the run. */

@@ -1,6 +1,6 @@
 import { startInterval } from '@/lib/utils/interval';
 import { getDecidingLatencyMs } from '@/modules/grading/grade';
-import { createGradeWindow } from '@/modules/grading/grade-window';
+import { createGradeWindow, isBoundToWifi } from '@/modules/grading/grade-window';
 import type { Sample } from '@/modules/model/survey-events';
 import { createCaptivePortalDetector } from '@/modules/network/probe/captive-portal';
 
@@ -26,10 +26,11 @@ export function startSampling(
   async function measureUngradedSample(): Promise<Sample | null> {
     const timeAndPosition = context.getTimeAndPosition();
     const networkType = networkMonitor.getState().type;
+    const isOnOtherWifi = isBoundToWifi(survey) && context.isOnOtherWifi();
     const { isTransferActive } = getRun();
     const [result, routerRttMs = null] = await Promise.all([
       context.sendSampleProbe(),
-      measureRouterRtt?.(),
+      isOnOtherWifi ? null : measureRouterRtt?.(),
     ]);
     if (result === null) return null;
 
@@ -42,6 +43,7 @@ export function startSampling(
       networkType,
       isTransferActive,
       routerRttMs,
+      ...(isOnOtherWifi && { isOnOtherWifi }),
     };
   }
 
@@ -65,6 +67,8 @@ export function startSampling(
   // A probe can time out after the next one has failed, so each sample waits for the previous one.
   let previousRecording = Promise.resolve();
   startInterval(clock, SAMPLE_INTERVAL_MS, signal, () => {
+    // Android emits no event when only the Wi-Fi name changes.
+    if (isBoundToWifi(survey)) void networkMonitor.refreshState();
     const pendingSample = measureUngradedSample();
     previousRecording = previousRecording.then(async () => {
       const sample = await pendingSample;

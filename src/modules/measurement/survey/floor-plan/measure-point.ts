@@ -9,7 +9,6 @@ import {
 } from '@/modules/measurement/speed-test/interruptions';
 import { isServerFailure, measureSpeedSample } from '@/modules/measurement/speed-test/speed-sample';
 import type { PointReading } from '@/modules/model/measurement-point';
-import type { NetworkType } from '@/modules/model/network';
 import type { FailureReason, TransferDirection } from '@/modules/model/speed-result';
 import {
   createIperf3Client,
@@ -65,11 +64,6 @@ type PointRequest = {
   onProgress: (changes: Partial<PointProgress>) => void;
 };
 
-/** A VPN (`other`) or another Wi-Fi is no evidence of a dead spot. */
-function getNetworkFailure(networkType: NetworkType): FailureReason {
-  return networkType === 'none' || networkType === 'cellular' ? 'noConnection' : 'networkChanged';
-}
-
 async function measureServer(
   { sockets, clock }: PointDependencies,
   { server, signal, onProgress }: PointRequest,
@@ -105,15 +99,23 @@ async function measureServer(
 }
 
 /**
- * Returns a function that measures one point. It opens no socket unless the phone is on Wi-Fi, and
- * closes them all as soon as it leaves that network.
+ * Returns a function that measures one point. It opens no socket unless the phone is on the survey's
+ * Wi-Fi, and closes them all as soon as it leaves that network.
  */
 export function createPointMeasurer(
   dependencies: PointDependencies,
+  isOnOtherWifi: () => boolean,
 ): (request: PointRequest) => Promise<PointReading> {
   const { networkMonitor } = dependencies;
   // Whether the router still answers tells a dead spot from a fault beyond the router.
   let knownRouter: Endpoint | null = null;
+
+  /** A VPN (`other`) or another Wi-Fi of the same site is no evidence of a dead spot. */
+  function getNetworkFailure(): FailureReason {
+    const { type } = networkMonitor.getState();
+    const hasLeftWifi = type === 'none' || type === 'cellular' || isOnOtherWifi();
+    return hasLeftWifi ? 'noConnection' : 'networkChanged';
+  }
 
   async function measureOnWifi(request: PointRequest): Promise<PointReading> {
     const getRouter = startRouterSearch(dependencies, request.signal);
@@ -142,14 +144,15 @@ export function createPointMeasurer(
 
   return async (request) => {
     await networkMonitor.refreshState();
-    const { type } = networkMonitor.getState();
-    if (type !== 'wifi') return { ...EMPTY_READING, failureReason: getNetworkFailure(type) };
+    if (networkMonitor.getState().type !== 'wifi' || isOnOtherWifi()) {
+      return { ...EMPTY_READING, failureReason: getNetworkFailure() };
+    }
 
     const controller = new AbortController();
     let networkFailure: FailureReason | null = null;
     runOnAbort(request.signal, () => controller.abort());
     const unsubscribe = subscribeToInterruptions(dependencies, () => {
-      networkFailure ??= getNetworkFailure(networkMonitor.getState().type);
+      networkFailure ??= getNetworkFailure();
       controller.abort();
     });
     runOnAbort(controller.signal, unsubscribe);

@@ -44,7 +44,7 @@ export function createPointControls(
   context: RecordingContext<FloorPlanRun>,
 ): PointControls {
   const { getRun, updateRun } = context;
-  const measurePoint = createPointMeasurer(dependencies);
+  const measurePoint = createPointMeasurer(dependencies, context.isOnOtherWifi);
   let measurementController: AbortController | null = null;
   runOnAbort(context.signal, endMeasurement);
 

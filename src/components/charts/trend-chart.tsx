@@ -28,7 +28,8 @@ import {
 
 /** Keeps a mark at the plot's edge from being clipped. */
 const INSET = MARK_RADIUS + 1;
-const AXIS_LABEL_WIDTH = 34;
+const NUMBER_LABEL_WIDTH = 34;
+const DURATION_LABEL_WIDTH = 44;
 const AXIS_LABEL_HEIGHT = 20;
 const CONTRACTED_DASH_PATTERN = [4, 4];
 
@@ -170,7 +171,8 @@ function TrendLegend({ trends, metric }: TrendChartProps): ReactElement {
 export function TrendChart(props: TrendChartProps): ReactElement {
   const { trends, metric, axis, height } = props;
   const formatters = useFormatters();
-  const horizontalMargin = AXIS_LABEL_WIDTH * useAxisFontScale() + 2 * INSET;
+  const labelWidth = metric === 'outages' ? DURATION_LABEL_WIDTH : NUMBER_LABEL_WIDTH;
+  const horizontalMargin = labelWidth * useAxisFontScale() + 2 * INSET;
   return (
     <View>
       <ChartFrame

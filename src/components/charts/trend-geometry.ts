@@ -44,7 +44,9 @@ export function layOutTrend(trends: Trends, options: TrendLayoutOptions): TrendL
   const ticks =
     metric === 'outages' ? calculateOutageTicks(peakValue) : calculateAxisTicks(peakValue);
   const topValue = max(ticks);
-  const timeRange = axis === 'date' ? trends.range : getReferenceDayRange();
+  // The range ends at the start of tomorrow, which must not get a tick.
+  const dateRange = { ...trends.range, endMs: trends.range.endMs - 1 };
+  const timeRange = axis === 'date' ? dateRange : getReferenceDayRange();
   const getY = (value: number): number => height * (1 - value / topValue);
 
   const marks: TrendMark[] = [];

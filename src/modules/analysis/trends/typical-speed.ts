@@ -21,7 +21,12 @@ export type TypicalSpeed = { value: number; maxValue: number; isLowerBound: bool
 
 export function hasEnoughPoints(points: readonly TrendPoint[]): boolean {
   if (points.length < MIN_POINT_COUNT) return false;
-  return new Set(points.map(({ dayIndex }) => dayIndex)).size >= MIN_DAY_COUNT;
+  const dayIndexes = new Set<number>();
+  for (const { dayIndex } of points) {
+    dayIndexes.add(dayIndex);
+    if (dayIndexes.size >= MIN_DAY_COUNT) return true;
+  }
+  return false;
 }
 
 /** The median of at least one point. It is a lower bound when faster lower bounds would raise it. */

@@ -77,6 +77,7 @@ export function buildFloorPlanSummary(overrides: Partial<FloorPlanSummary> = {})
     aspectRatio: 1,
     routerPosition: null,
     previousTestId: null,
+    labelsByPointNumber: {},
     ...summarizePoints([]),
     ...overrides,
   };

@@ -2,7 +2,7 @@ import dayjs from 'dayjs';
 
 import type { HistoryStore } from '@/modules/history/history-store';
 import type { SpeedSampleResult } from '@/modules/measurement/speed-test/speed-sample';
-import { estimatePointBytes } from '@/modules/measurement/survey/floor-plan/point-data-estimate';
+import { estimateSpeedSampleBytes } from '@/modules/measurement/speed-test/speed-sample-estimate';
 import { applySpeedSample } from '@/modules/measurement/survey/room/room-speed';
 import type { RoomSurvey } from '@/modules/model/test-record';
 import type { SiteStore } from '@/modules/sites/site-store';
@@ -48,7 +48,7 @@ export function recordRoomWithSpeed({
     isDownLowerBound: false,
     isUpLowerBound: false,
     failureReason: null,
-    bytesUsed: estimatePointBytes({ downMbps: downMbps ?? 0, upMbps: upMbps ?? 0 }),
+    bytesUsed: estimateSpeedSampleBytes({ downMbps: downMbps ?? 0, upMbps: upMbps ?? 0 }),
     ...sampleOverrides,
   };
   const room = { ...(test as RoomSurvey), isReferenceMeasurement };

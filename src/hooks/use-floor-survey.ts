@@ -3,7 +3,7 @@ import { useStore } from 'zustand';
 
 import { readEvents } from '@/modules/history/event-files';
 import { hasMissingEvents } from '@/modules/history/missing-events';
-import { getCurrentPoints } from '@/modules/model/current-points';
+import { getSurveyPoints } from '@/modules/model/current-points';
 import type { MeasurementPoint } from '@/modules/model/measurement-point';
 import type { Floor } from '@/modules/model/site';
 import type { FloorPlanSurvey } from '@/modules/model/test-record';
@@ -24,7 +24,7 @@ export function useSurveyPoints(test: FloorPlanSurvey | null): readonly Measurem
     queryFn: async () => {
       if (test === null) return null;
       const events = await readEvents(fileStore, test.id);
-      return hasMissingEvents(test, events) ? null : getCurrentPoints(events);
+      return hasMissingEvents(test, events) ? null : getSurveyPoints(test, events);
     },
     networkMode: 'always',
     staleTime: Infinity,

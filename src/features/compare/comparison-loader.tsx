@@ -13,11 +13,12 @@ import { useSites } from '@/hooks/use-sites';
 import { useTest } from '@/hooks/use-test';
 import { createTimeSlicer, type TimeSlicer } from '@/lib/utils/time-slicer';
 import { compareRunsInSteps, type Comparison } from '@/modules/analysis/comparison/comparison';
+import { createNameRedactor, listNetworkNames } from '@/modules/export/report/name-redaction';
 import { readEventsInSlices } from '@/modules/history/event-files';
 import { hasMissingEvents } from '@/modules/history/missing-events';
 import type { Site } from '@/modules/model/site';
 import type { Test } from '@/modules/model/test-record';
-import { createSiteResolver } from '@/modules/sites/site-groups';
+import { createSiteResolver, type SiteGroupIdentity } from '@/modules/sites/site-groups';
 import type { FileStore } from '@/modules/storage/file-store';
 
 type ComparisonLoaderProps = {
@@ -50,15 +51,23 @@ async function loadComparison(
     : { comparison: await timeSlicer.runSteps(compareRunsInSteps(firstRun, secondRun)) };
 }
 
+/** Null for a name that contains a network's, which the shared image must not reveal. */
+function getShareableSiteName(group: SiteGroupIdentity, test: Test): string | null {
+  if (group.kind !== 'site') return null;
+  const { name, wifiNames } = group.site;
+  return createNameRedactor([...wifiNames, ...listNetworkNames([test])]).isRedacted(name)
+    ? null
+    : name;
+}
+
 function addSiteNames(comparison: Comparison, sites: readonly Site[]): Comparison {
   const resolveSite = createSiteResolver(sites);
   const before = resolveSite(comparison.before);
   const after = resolveSite(comparison.after);
   if (comparison.kind !== 'room' || before.key === after.key) return comparison;
-  // The shared image shows these names, and must not reveal that of a network.
   const siteNames = {
-    before: before.kind === 'site' ? before.site.name : 'Earlier network',
-    after: after.kind === 'site' ? after.site.name : 'Later network',
+    before: getShareableSiteName(before, comparison.before) ?? 'Earlier network',
+    after: getShareableSiteName(after, comparison.after) ?? 'Later network',
   };
   return { ...comparison, siteNames };
 }

@@ -3,7 +3,7 @@ import { act, screen } from '@testing-library/react-native';
 import { readEvents, replaceEventFile } from '@/modules/history/event-files';
 import type { Test } from '@/modules/model/test-record';
 import { addSampleHome } from '@dev/sample-data/sample-home';
-import { pressButton, pressRadio } from '@tests/support/render-app';
+import { enterText, pressButton, pressRadio } from '@tests/support/render-app';
 import { listHistoryRows, renderHistory } from '@tests/support/render-history';
 
 async function renderSampleHome() {
@@ -29,6 +29,17 @@ describe('a floor plan’s result', () => {
     expect(
       screen.getByText(/Try a mesh node in the Hall, where you still get 188/),
     ).toBeOnTheScreen();
+  });
+
+  it('names the weakest area by a label that is changed afterwards', async () => {
+    await renderSampleHome();
+    await pressButton(/^Ground floor, 6.20/);
+    await screen.findByText('Wi-Fi fades in the Office');
+    await pressButton(/6.20 Mbit\/s down/);
+    await pressButton('Label');
+    await enterText('Room or spot', 'Study');
+    await pressButton('Save');
+    expect(await screen.findByText('Wi-Fi fades in the Study')).toBeOnTheScreen();
   });
 
   it('lists each point’s change since the previous survey', async () => {

@@ -72,7 +72,7 @@ function RoomRow({ test, rank }: RankedSpot): ReactElement {
     >
       <View style={[styles.rank, { backgroundColor: colors.surfaceRaised }]}>
         <Text variant="label" isCentered>
-          {rank}
+          {rank ?? '–'}
         </Text>
       </View>
       <View style={styles.content}>
@@ -101,20 +101,26 @@ function RoomRow({ test, rank }: RankedSpot): ReactElement {
 /** One section for each network type among `spots`. */
 export function RankedRooms({ spots }: { spots: readonly RankedSpot[] }): ReactElement[] {
   const networkTypes = [...new Set(spots.map(({ test }) => test.networkType))];
-  return networkTypes.map((networkType) => (
-    <Section
-      key={networkType}
-      title={`Rooms, best first · ${NETWORK_PRESENTATIONS[networkType].label}`}
-    >
-      <ListCard>
-        {spots
-          .filter(({ test }) => test.networkType === networkType)
-          .map((spot) => (
+  return networkTypes.map((networkType) => {
+    const networkSpots = spots.filter(({ test }) => test.networkType === networkType);
+    return (
+      <Section
+        key={networkType}
+        title={`Rooms, best first · ${NETWORK_PRESENTATIONS[networkType].label}`}
+        footnote={
+          networkSpots.some(({ rank }) => rank === null)
+            ? 'Rooms without a speed aren’t ranked. Survey them again to compare.'
+            : undefined
+        }
+      >
+        <ListCard>
+          {networkSpots.map((spot) => (
             <RoomRow key={spot.test.id} {...spot} />
           ))}
-      </ListCard>
-    </Section>
-  ));
+        </ListCard>
+      </Section>
+    );
+  });
 }
 
 const styles = StyleSheet.create({

@@ -33,6 +33,7 @@ export type HistoryState = {
   renameTest: (testId: string, name: string | null) => void;
   /** Null restores the name that the phone reported. */
   setTestCarrier: (testId: string, chosenCarrier: string | null) => void;
+  labelPoint: (testId: string, pointNumber: number, label: string | null) => void;
   /** Replaces the test with a tombstone. Like every deletion, it works on a full disk. */
   deleteTest: (testId: string) => void;
   /** Removes records, unsupported ones too, from this phone only: no tombstone remains. */
@@ -195,6 +196,19 @@ export function createHistoryStore({
         const test = getTest(testId);
         if (test.deleted || chosenCarrier === test.chosenCarrier) return;
         get().saveTest(reviseRecord(test, { chosenCarrier }, clock.getWallTimeMs()));
+      },
+
+      labelPoint: (testId, pointNumber, label) => {
+        const test = getTest(testId);
+        if (test.deleted || test.type !== 'floorPlan') return;
+        const floorPlanSummary = {
+          ...test.floorPlanSummary,
+          labelsByPointNumber: {
+            ...test.floorPlanSummary.labelsByPointNumber,
+            [pointNumber]: label,
+          },
+        };
+        get().saveTest(reviseRecord(test, { floorPlanSummary }, clock.getWallTimeMs()));
       },
 
       deleteTest: (testId) => {

@@ -1,6 +1,7 @@
 import { type MeasurementPoint, type PointEvent, pointEventSchema } from './measurement-point';
 import type { Measurement, TransferDirection } from './speed-result';
 import type { TestEvent } from './test-event';
+import type { FloorPlanSurvey } from './test-record';
 
 export type PointEdit = Exclude<PointEvent, { kind: 'pointUndo' }>;
 
@@ -61,6 +62,17 @@ export function getCurrentPoints(events: readonly TestEvent[]): MeasurementPoint
     else pointsByNumber.set(edit.pointNumber, point);
   }
   return [...pointsByNumber.values()];
+}
+
+/** Returns a finished survey's points, with the labels that were changed since. */
+export function getSurveyPoints(
+  { floorPlanSummary }: FloorPlanSurvey,
+  events: readonly TestEvent[],
+): MeasurementPoint[] {
+  return getCurrentPoints(events).map((point) => {
+    const label = floorPlanSummary.labelsByPointNumber[point.pointNumber];
+    return label === undefined ? point : { ...point, label };
+  });
 }
 
 /** A direction that is missing for lack of connection is 0 Mbit/s. After any other fault it is null. */

@@ -78,6 +78,8 @@ export const floorPlanSummarySchema = createStoredObjectSchema({
   routerPosition: planPositionSchema.nullable(),
   /** The survey whose points this one repeats. */
   previousTestId: z.string().nullable(),
+  /** Labels that were changed after the survey finished, when its events no longer can. */
+  labelsByPointNumber: z.record(z.string(), z.string().nullable()).default({}),
   pointCount: z.number(),
   noConnectionCount: z.number(),
   /** A point without a connection counts as 0 Mbit/s. */

@@ -57,10 +57,13 @@ function describeLowDownload(
 function describeFinding(formatters: Formatters, conclusion: FloorConclusion): ConclusionText {
   const { finding, totals, weakestPoint: point } = conclusion;
   if (finding === 'pointsUnmeasured') {
+    const measuredCount = totals.pointCount - totals.unmeasuredCount;
     return {
-      title: 'Too little was measured to tell',
-      evidence:
-        'The speed server failed or the network changed, which says nothing about your Wi-Fi.',
+      title:
+        measuredCount < MIN_GRADED_POINT_COUNT
+          ? 'Too little was measured to tell'
+          : `No problem at the ${measuredCount} measured points`,
+      evidence: `${describeUnmeasuredPoints(conclusion)} The speed server failed or the network changed, which says nothing about the Wi-Fi there.`,
     };
   }
   if (point === null) return TOO_FEW_POINTS_TEXT;
@@ -119,14 +122,14 @@ export function describeFloorConclusion(
   formatters: Formatters,
   conclusion: FloorConclusion,
 ): ConclusionPresentation {
-  const { grade, advice, missedRoamingPoint, totals } = conclusion;
+  const { grade, problem, advice, missedRoamingPoint, totals } = conclusion;
   const { title, evidence } = describeFinding(formatters, conclusion);
   const sentences = [
     evidence,
     advice && describeAdvice(formatters, advice, grade === 'good'),
     missedRoamingPoint &&
       `Your phone stayed on a distant access point ${describeLocation(missedRoamingPoint)}: turn Wi-Fi off and on there, then measure again.`,
-    totals.unmeasuredCount > 0 ? describeUnmeasuredPoints(conclusion) : null,
+    problem !== null && totals.unmeasuredCount > 0 ? describeUnmeasuredPoints(conclusion) : null,
   ];
   return {
     icon: grade === null ? CircleQuestionMark : GRADE_PRESENTATIONS[grade].icon,

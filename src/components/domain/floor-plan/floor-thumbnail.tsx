@@ -7,32 +7,52 @@ import { getPlanSize } from '@/modules/analysis/heat-map/plan-geometry';
 import type { FloorPlanSurvey } from '@/modules/model/test-record';
 
 import { HeatMapLayer } from './heat-map-layer';
-import { PlanCanvas } from './plan-canvas';
+import { PlanCanvas, type PlanContent } from './plan-canvas';
 
-const FRAME_SIZE = 72;
-const PLAN_LONG_SIDE = 64;
+const DEFAULT_FRAME_SIZE = 72;
+const FRAME_PADDING = 4;
+
+type PlanThumbnailProps = Pick<PlanContent, 'image' | 'renderOverlay'> & {
+  aspectRatio: number;
+  frameSize?: number;
+};
+
+export function PlanThumbnail({
+  aspectRatio,
+  frameSize = DEFAULT_FRAME_SIZE,
+  ...content
+}: PlanThumbnailProps): ReactElement {
+  const { colors } = useTheme();
+  return (
+    <View
+      style={[styles.frame, { borderColor: colors.border, height: frameSize, width: frameSize }]}
+    >
+      <PlanCanvas
+        {...content}
+        size={getPlanSize(aspectRatio, frameSize - 2 * FRAME_PADDING)}
+        routerPosition={null}
+        points={[]}
+      />
+    </View>
+  );
+}
 
 /** The plan with its download heat map, without markers. */
 export function FloorThumbnail({ test }: { test: FloorPlanSurvey }): ReactElement {
-  const { colors } = useTheme();
   const floor = useSurveyFloor(test);
   const points = useSurveyPoints(test);
   const { aspectRatio } = test.floorPlanSummary;
 
   return (
-    <View style={[styles.frame, { borderColor: colors.border }]}>
-      <PlanCanvas
-        size={getPlanSize(aspectRatio, PLAN_LONG_SIDE)}
-        image={floor?.image ?? null}
-        routerPosition={null}
-        points={[]}
-        renderOverlay={(size) =>
-          points && (
-            <HeatMapLayer points={points} metric="download" aspectRatio={aspectRatio} {...size} />
-          )
-        }
-      />
-    </View>
+    <PlanThumbnail
+      aspectRatio={aspectRatio}
+      image={floor?.image ?? null}
+      renderOverlay={(size) =>
+        points && (
+          <HeatMapLayer points={points} metric="download" aspectRatio={aspectRatio} {...size} />
+        )
+      }
+    />
   );
 }
 
@@ -42,9 +62,7 @@ const styles = StyleSheet.create({
     backgroundColor: lightTheme.colors.surface,
     borderRadius: radii.tile,
     borderWidth: 1,
-    height: FRAME_SIZE,
     justifyContent: 'center',
     overflow: 'hidden',
-    width: FRAME_SIZE,
   },
 });

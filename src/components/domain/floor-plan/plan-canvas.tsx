@@ -70,6 +70,8 @@ export function PlanCanvas({
           source={{ uri: imageUri }}
           accessibilityIgnoresInvertColors
           resizeMethod="scale"
+          // A survey keeps its aspect ratio when its floor gets another image.
+          resizeMode="stretch"
           style={size}
         />
       ) : null}

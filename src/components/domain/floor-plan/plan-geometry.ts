@@ -1,8 +1,11 @@
+import { findMinBy } from '@/lib/utils/extremes';
 import type { PlanSize } from '@/modules/analysis/heat-map/plan-geometry';
 import type { PlanPosition } from '@/modules/model/site';
 
 export const MARKER_SIZE = { width: 40, height: 22 };
 const ROUTER_CLEARANCE = 27;
+/** Half of a touch target. */
+const MAX_PRESS_DISTANCE = 22;
 
 /** The plan's ninths in reading order, as a screen reader names them. */
 const REGION_NAMES = [
@@ -28,30 +31,23 @@ export function fitPlanSize(aspectRatio: number, bounds: PlanSize): PlanSize {
   return { width, height: width / aspectRatio };
 }
 
-/** Returns the item nearest to `position`, if it is within `maxDistance` on a plan of that size. */
-export function findNearestItem<Item extends { position: PlanPosition }>(
-  items: readonly Item[],
-  position: PlanPosition,
-  { width, height, maxDistance }: PlanSize & { maxDistance: number },
-): Item | null {
-  let nearestItem: Item | null = null;
-  let nearestDistance = maxDistance;
-  for (const item of items) {
-    const distance = Math.hypot(
-      (item.position.x - position.x) * width,
-      (item.position.y - position.y) * height,
-    );
-    if (distance > nearestDistance) continue;
-    nearestItem = item;
-    nearestDistance = distance;
-  }
-  return nearestItem;
+/** Returns the marker that a press at `position` selects on a plan of that size. */
+export function findPressedMarker<Marker extends { position: PlanPosition }>(
+  markers: readonly Marker[],
+  { x, y }: PlanPosition,
+  { width, height }: PlanSize,
+): Marker | null {
+  return findMinBy(markers, ({ position }) => {
+    const distance = Math.hypot((position.x - x) * width, (position.y - y) * height);
+    return distance <= MAX_PRESS_DISTANCE ? distance : null;
+  });
 }
 
-export function getRegionName(position: PlanPosition): string {
-  return (
-    findNearestItem(PLAN_REGIONS, position, { width: 1, height: 1, maxDistance: 1 })?.name ?? ''
+export function getRegionName({ x, y }: PlanPosition): string {
+  const region = findMinBy(PLAN_REGIONS, ({ position }) =>
+    Math.hypot(position.x - x, position.y - y),
   );
+  return region?.name ?? '';
 }
 
 /** Whether markers at the two positions overlap on a plan of `size`. */

@@ -4,7 +4,7 @@ import { useSurveyFloor } from '@/hooks/use-floor-survey';
 import { concludeFloor, type FloorConclusion } from '@/modules/analysis/floors/floor-conclusion';
 import type { HeatMapMetric } from '@/modules/analysis/heat-map/heat-map-bands';
 import { hasMissingEvents } from '@/modules/history/missing-events';
-import { getCurrentPoints } from '@/modules/model/current-points';
+import { getSurveyPoints } from '@/modules/model/current-points';
 import type { MeasurementPoint } from '@/modules/model/measurement-point';
 import type { FloorPlanSurvey } from '@/modules/model/test-record';
 
@@ -22,7 +22,7 @@ type FloorResult = {
 
 export function useFloorResult({ test, events }: LoadedTest<FloorPlanSurvey>): FloorResult {
   return useMemo(() => {
-    const points = getCurrentPoints(events);
+    const points = getSurveyPoints(test, events);
     const isComplete = !hasMissingEvents(test, events);
     return {
       test,

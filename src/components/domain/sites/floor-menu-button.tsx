@@ -1,4 +1,5 @@
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import ImageIcon from 'lucide-react-native/icons/image';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import { type ReactElement, useState } from 'react';
@@ -16,6 +17,7 @@ import { useCanEditRecord } from '@/hooks/use-can-edit-record';
 import { useSurveysOfFloor } from '@/hooks/use-surveys-of-floor';
 import type { Floor } from '@/modules/model/site';
 
+import { FloorImageSheet } from './floor-image-sheet';
 import { FloorNameDialog } from './floor-name-dialog';
 
 type DeleteFloorDialogProps = { floor: Floor; onClose: () => void };
@@ -61,13 +63,14 @@ function DeleteFloorDialog({ floor, onClose }: DeleteFloorDialogProps): ReactEle
   );
 }
 
-/** Renames or deletes `floor`. It renders nothing for another account's floor. */
+/** Edits or deletes `floor`. It renders nothing for another account's floor. */
 export function FloorMenuButton({ floor }: { floor: Floor }): ReactElement | null {
   const { siteStore } = useStores();
   const canEdit = useCanEditRecord(floor);
   const [isMenuOpen, setIsMenuOpen] = useState(false);
-  const [dialog, setDialog] = useState<'rename' | 'delete' | null>(null);
+  const [dialog, setDialog] = useState<'rename' | 'image' | 'delete' | null>(null);
   if (!canEdit) return null;
+  const imageActionTitle = floor.image === null ? 'Add a picture' : 'Replace picture';
 
   function openDialog(nextDialog: typeof dialog): void {
     setIsMenuOpen(false);
@@ -91,6 +94,12 @@ export function FloorMenuButton({ floor }: { floor: Floor }): ReactElement | nul
               onPress={() => openDialog('rename')}
             />
             <ListRow
+              leading={<IconTile icon={ImageIcon} />}
+              title={imageActionTitle}
+              trailing={null}
+              onPress={() => openDialog('image')}
+            />
+            <ListRow
               leading={<IconTile icon={Trash2} tone="poor" />}
               title="Delete floor"
               titleColor="poor"
@@ -108,6 +117,9 @@ export function FloorMenuButton({ floor }: { floor: Floor }): ReactElement | nul
           onSave={(name) => siteStore.getState().updateFloor(floor.id, { name })}
           onClose={() => setDialog(null)}
         />
+      )}
+      {dialog === 'image' && (
+        <FloorImageSheet floor={floor} title={imageActionTitle} onClose={() => setDialog(null)} />
       )}
       {dialog === 'delete' && <DeleteFloorDialog floor={floor} onClose={() => setDialog(null)} />}
     </>

@@ -1,22 +1,31 @@
+import Tag from 'lucide-react-native/icons/tag';
 import { type ReactElement, useState } from 'react';
 
 import { describeComparison } from '@/components/domain/analysis/comparison-presentation';
 import { ChangePlan, PointChangeList } from '@/components/domain/floor-plan/change-plan';
 import { describeFloorConclusion } from '@/components/domain/floor-plan/floor-conclusion-presentation';
 import { HeatMapLegend } from '@/components/domain/floor-plan/heat-map-legend';
+import { findPressedMarker, getMarkerPosition } from '@/components/domain/floor-plan/plan-geometry';
 import { PlanView } from '@/components/domain/floor-plan/plan-view';
+import { PointLabelDialog } from '@/components/domain/floor-plan/point-label-dialog';
 import { PointList } from '@/components/domain/floor-plan/point-list';
+import { PointSheet } from '@/components/domain/floor-plan/point-sheet';
 import { useFloorResult, useHeatMapContent } from '@/components/domain/floor-plan/use-floor-result';
 import type { LoadedTest } from '@/components/domain/test-loader';
+import { Button } from '@/components/ui/button';
 import { ListCard } from '@/components/ui/card';
 import { ConclusionBanner } from '@/components/ui/conclusion-banner';
 import { IconTile } from '@/components/ui/icon-tile';
 import { ListRow } from '@/components/ui/list-row';
 import { SegmentedControl } from '@/components/ui/segmented-control';
-import { useFormatters } from '@/hooks/app-context';
+import { useFormatters, useStores } from '@/hooks/app-context';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
+import { useCanEditRecord } from '@/hooks/use-can-edit-record';
 import type { Comparison } from '@/modules/analysis/comparison/comparison';
 import type { HeatMapMetric } from '@/modules/analysis/heat-map/heat-map-bands';
+import type { PlanSize } from '@/modules/analysis/heat-map/plan-geometry';
+import type { MeasurementPoint } from '@/modules/model/measurement-point';
+import type { PlanPosition } from '@/modules/model/site';
 import type { FloorPlanSurvey } from '@/modules/model/test-record';
 
 import { useFloorChange } from './use-floor-change';
@@ -48,6 +57,10 @@ function ComparisonLink({ comparison }: { comparison: Comparison }): ReactElemen
 
 export function FloorPlanDetail({ test, events }: LoadedTest<FloorPlanSurvey>): ReactElement {
   const formatters = useFormatters();
+  const { labelPoint } = useStores().historyStore.getState();
+  const canEdit = useCanEditRecord(test);
+  const [inspectedPoint, setInspectedPoint] = useState<MeasurementPoint | null>(null);
+  const [pointToLabel, setPointToLabel] = useState<MeasurementPoint | null>(null);
   const [layer, setLayer] = useState<PlanLayer>('download');
   const result = useFloorResult({ test, events });
   const { points, conclusion } = result;
@@ -55,6 +68,21 @@ export function FloorPlanDetail({ test, events }: LoadedTest<FloorPlanSurvey>): 
   const metric = layer === 'change' ? 'download' : layer;
   const heatMapContent = useHeatMapContent(result, metric);
   const changes = layer === 'change' ? comparison?.pointChanges : undefined;
+  const unnamedWeakPoint =
+    conclusion?.problem && conclusion.areaLabel === null ? conclusion.weakestPoint : null;
+
+  function inspectPointAt(position: PlanPosition, zoomedSize: PlanSize): void {
+    const markers = points.map((point) => ({
+      point,
+      position: getMarkerPosition(point.position, test.floorPlanSummary.routerPosition, zoomedSize),
+    }));
+    setInspectedPoint(findPressedMarker(markers, position, zoomedSize)?.point ?? null);
+  }
+
+  function openLabelDialog(point: MeasurementPoint): void {
+    setInspectedPoint(null);
+    setPointToLabel(point);
+  }
 
   return (
     <>
@@ -72,10 +100,42 @@ export function FloorPlanDetail({ test, events }: LoadedTest<FloorPlanSurvey>): 
           {...heatMapContent}
           aspectRatio={test.floorPlanSummary.aspectRatio}
           legend={<HeatMapLegend points={points} metric={metric} />}
+          onPlanPress={inspectPointAt}
+        />
+      )}
+      {canEdit && unnamedWeakPoint && (
+        <Button
+          variant="link"
+          icon={Tag}
+          label="Name the weakest spot"
+          onPress={() => openLabelDialog(unnamedWeakPoint)}
         />
       )}
       {comparison && <ComparisonLink comparison={comparison} />}
-      {changes ? <PointChangeList changes={changes} /> : <PointList points={points} />}
+      {changes ? (
+        <PointChangeList changes={changes} />
+      ) : (
+        <PointList points={points} onPointPress={setInspectedPoint} />
+      )}
+      {inspectedPoint && (
+        <PointSheet point={inspectedPoint} points={points} onClose={() => setInspectedPoint(null)}>
+          {canEdit && (
+            <Button
+              variant="secondary"
+              icon={Tag}
+              label="Label"
+              onPress={() => openLabelDialog(inspectedPoint)}
+            />
+          )}
+        </PointSheet>
+      )}
+      {pointToLabel && (
+        <PointLabelDialog
+          point={pointToLabel}
+          onSave={(label) => labelPoint(test.id, pointToLabel.pointNumber, label)}
+          onClose={() => setPointToLabel(null)}
+        />
+      )}
     </>
   );
 }

@@ -25,7 +25,7 @@ import { compareFloors } from '@/modules/analysis/comparison/floor-comparison';
 import { concludeFloor, type FloorConclusion } from '@/modules/analysis/floors/floor-conclusion';
 import { listHeatMapSamples } from '@/modules/analysis/heat-map/heat-map-bands';
 import { FLOOR_ALIAS_PREFIX } from '@/modules/export/report/name-redaction';
-import { getCurrentPoints } from '@/modules/model/current-points';
+import { getSurveyPoints } from '@/modules/model/current-points';
 import type { MeasurementPoint } from '@/modules/model/measurement-point';
 import { hasNoConnection } from '@/modules/model/point-totals';
 import type { FloorPlanSurvey, Test } from '@/modules/model/test-record';
@@ -59,7 +59,7 @@ async function readPoints(
   context: ReportContext,
   test: FloorPlanSurvey,
 ): Promise<MeasurementPoint[]> {
-  return getCurrentPoints(await readCompleteEvents(context, test)).map((point) =>
+  return getSurveyPoints(test, await readCompleteEvents(context, test)).map((point) =>
     point.label !== null && context.redactor.isRedacted(point.label)
       ? { ...point, label: null }
       : point,

@@ -76,7 +76,7 @@ export function renderRoomTable(
     heading: renderHeading('Rooms, best first'),
     items: spots,
     columns: [
-      { label: 'No.', width: 0.3, renderCell: ({ rank }) => rank },
+      { label: 'No.', width: 0.3, renderCell: ({ rank }) => rank ?? '–' },
       {
         label: 'Room',
         width: 2.2,

@@ -10,8 +10,8 @@ import { spacing } from '@/components/ui/theme';
 import { Touchable } from '@/components/ui/touchable';
 import { useFormatters } from '@/hooks/app-context';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
+import { estimateSpeedSampleBytes } from '@/modules/measurement/speed-test/speed-sample-estimate';
 import { estimateBytesPerHour } from '@/modules/measurement/survey/drive/data-estimate';
-import { estimatePointBytes } from '@/modules/measurement/survey/floor-plan/point-data-estimate';
 import { SURVEY_DEFINITIONS } from '@/modules/measurement/survey/survey-definitions';
 import { type SurveyType, TEST_TYPES } from '@/modules/model/test-record';
 
@@ -39,12 +39,12 @@ const HUB_ENTRIES: Record<SurveyType, HubEntry> = {
   room: {
     sectionTitle: 'Indoors',
     description: 'See how good one spot is',
-    describeDataUse: (formatBytes) => `About ${formatBytes(estimatePointBytes())} on Wi-Fi`,
+    describeDataUse: (formatBytes) => `About ${formatBytes(estimateSpeedSampleBytes())} on Wi-Fi`,
   },
   floorPlan: {
     sectionTitle: 'Indoors',
     description: 'Map a whole home or office',
-    describeDataUse: (formatBytes) => `About ${formatBytes(estimatePointBytes())} a point`,
+    describeDataUse: (formatBytes) => `About ${formatBytes(estimateSpeedSampleBytes())} a point`,
   },
   monitor: {
     sectionTitle: 'Over time',

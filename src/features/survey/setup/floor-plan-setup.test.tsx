@@ -67,6 +67,17 @@ describe('floor plan setup', () => {
     expect(historyStore.getState().testsById.get('test-1')?.deleted).toBe(false);
   });
 
+  it('adds a picture to a floor with a blank grid', async () => {
+    const { siteStore } = await openSetupWithSurvey();
+    await pressButton('Options for Ground floor');
+    await pressButton('Add a picture');
+    await advanceTime(1000);
+    fireEvent.press(screen.getAllByRole('button', { name: 'Take photo' })[0]);
+    await advanceTime(1);
+    await pressButton('Use this picture');
+    expect(siteStore.getState().floors).toMatchObject([{ image: { aspectRatio: 4 / 3 } }]);
+  });
+
   it('offers an image that was picked after Android destroyed the activity', async () => {
     const services = createFakeServices();
     services.imageService.pendingFile = buildImageFile();

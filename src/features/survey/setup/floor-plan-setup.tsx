@@ -1,4 +1,3 @@
-import { useIsMutating } from '@tanstack/react-query';
 import { type ReactElement, useState } from 'react';
 import { useStore } from 'zustand';
 
@@ -11,6 +10,7 @@ import { SwitchRow } from '@/components/ui/switch-row';
 import { useServices, useStores } from '@/hooks/app-context';
 import { showErrorToast } from '@/hooks/toasts';
 import type { ScreenProps } from '@/hooks/use-app-navigation';
+import { useIsImportingFloorImage } from '@/hooks/use-floor-image-import';
 import { useSurveyPoints } from '@/hooks/use-floor-survey';
 import { useSelectedServer } from '@/hooks/use-selected-server';
 import { useSiteSelection } from '@/hooks/use-site-selection';
@@ -21,7 +21,7 @@ import { describeServer } from '@/modules/servers/server-address';
 import { suggestFloorName } from '@/modules/sites/floor-name';
 import type { NewFloorFields } from '@/modules/sites/site-store';
 
-import { AddFloorSection, IMAGE_IMPORT_MUTATION_KEY } from './floor-plan/add-floor-section';
+import { AddFloorSection } from './floor-plan/add-floor-section';
 import { FloorPicker } from './floor-plan/floor-picker';
 import { FloorPlanInstructions } from './floor-plan/floor-plan-instructions';
 import { OffWifiNotice } from './off-wifi-notice';
@@ -36,7 +36,7 @@ export function FloorPlanSetup(
   const siteSelection = useSiteSelection(params.siteId);
   const { server } = useSelectedServer();
   const { canStart, isStarting, startSurvey } = useSurveyStart('floorPlan');
-  const isImportingImage = useIsMutating({ mutationKey: IMAGE_IMPORT_MUTATION_KEY }) > 0;
+  const isImportingImage = useIsImportingFloorImage();
   const [selectedFloorId, setSelectedFloorId] = useState(params.floorId);
   const [shouldRepeatPoints, setShouldRepeatPoints] = useState(params.previousTestId !== undefined);
 

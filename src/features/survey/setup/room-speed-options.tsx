@@ -9,15 +9,15 @@ import { useAppNavigation } from '@/hooks/use-app-navigation';
 import { useSetting } from '@/hooks/use-setting';
 import {
   ASSUMED_WIFI_SPEEDS,
-  estimatePointBytes,
-} from '@/modules/measurement/survey/floor-plan/point-data-estimate';
+  estimateSpeedSampleBytes,
+} from '@/modules/measurement/speed-test/speed-sample-estimate';
 import type { Server } from '@/modules/model/server';
 
 export function RoomSpeedOptions({ server }: { server: Server }): ReactElement {
   const navigation = useAppNavigation();
   const { formatBytes, formatNominalSpeed } = useFormatters();
   const [shouldMeasureSpeed, setShouldMeasureSpeed] = useSetting('shouldMeasureRoomSpeed');
-  const dataUse = formatBytes(estimatePointBytes()).text;
+  const dataUse = formatBytes(estimateSpeedSampleBytes()).text;
   const assumedSpeed = formatNominalSpeed(ASSUMED_WIFI_SPEEDS.downMbps).text;
 
   return (

@@ -81,6 +81,15 @@ describe('ranking by speed', () => {
 
     expect(rankSpots(rooms).map(({ test }) => test.id)).toEqual(['Kitchen', 'Office']);
   });
+
+  it('does not rank a room without a speed against a slow one', () => {
+    const rooms = [buildRoom('Kitchen', { failureReason: 'busy' }), buildRoom('Office', SLOW)];
+
+    expect(rankSpots(rooms)).toMatchObject([
+      { test: { id: 'Office' }, rank: 1 },
+      { test: { id: 'Kitchen' }, rank: null },
+    ]);
+  });
 });
 
 describe('comparing with a slow survey', () => {

@@ -8,8 +8,12 @@ import type { RoomSurvey, Test } from '@/modules/model/test-record';
 const LOSS_LEVEL_WIDTH = 0.05;
 const NETWORK_TYPE_ORDER: NetworkType[] = ['wifi', 'cellular', 'other', 'none'];
 
-/** A spot's latest survey that was long enough to grade. `rank` starts at 1 for each network type. */
-export type RankedSpot = { test: RoomSurvey; rank: number };
+/** A spot's latest survey that was long enough to grade. */
+export type RankedSpot = {
+  test: RoomSurvey;
+  /** Starts at 1 for each network type. Null for a spot without a speed among spots with one. */
+  rank: number | null;
+};
 
 function getSpotKey({ roomSummary }: RoomSurvey): string {
   return createComparisonKey(roomSummary.spotName);
@@ -53,13 +57,27 @@ export function getTypicalLatencyMs({ roomSummary, surveySummary }: RoomSurvey):
   return roomSummary.typicalLatencyMs ?? surveySummary.medianLatencyMs ?? LOST_PROBE_LATENCY_MS;
 }
 
-/** Connection, then speed, then delay. A missing speed counts as 0, so it never improves a rank. */
+/** Connection, then speed, then delay. */
 function compareRooms(first: RoomSurvey, second: RoomSurvey): number {
   return (
     calculateLossLevel(first) - calculateLossLevel(second) ||
     (second.surveySummary.medianDownMbps ?? 0) - (first.surveySummary.medianDownMbps ?? 0) ||
     getTypicalLatencyMs(first) - getTypicalLatencyMs(second)
   );
+}
+
+function hasSpeed({ surveySummary }: RoomSurvey): boolean {
+  return surveySummary.medianDownMbps !== null;
+}
+
+function rankRooms(rooms: readonly RoomSurvey[]): RankedSpot[] {
+  const sortedRooms = [...rooms].sort(compareRooms);
+  const rankedRooms = rooms.some(hasSpeed) ? sortedRooms.filter(hasSpeed) : sortedRooms;
+  const unrankedRooms = sortedRooms.filter((room) => !rankedRooms.includes(room));
+  return [
+    ...rankedRooms.map((test, index) => ({ test, rank: index + 1 })),
+    ...unrankedRooms.map((test) => ({ test, rank: null })),
+  ];
 }
 
 /** Returns the spots of each network type, Wi-Fi first and best first, given `tests` newest first. */
@@ -71,8 +89,6 @@ export function rankSpots(tests: readonly Test[]): RankedSpot[] {
       const key = getSpotKey(room);
       if (!roomsByKey.has(key)) roomsByKey.set(key, room);
     }
-    return [...roomsByKey.values()]
-      .sort(compareRooms)
-      .map((test, index) => ({ test, rank: index + 1 }));
+    return rankRooms([...roomsByKey.values()]);
   });
 }

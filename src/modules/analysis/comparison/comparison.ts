@@ -1,5 +1,5 @@
 import { completeSteps, type Steps } from '@/lib/utils/steps';
-import { getCurrentPoints } from '@/modules/model/current-points';
+import { getSurveyPoints } from '@/modules/model/current-points';
 import {
   type FloorPlanSurvey,
   isRouteSurvey,
@@ -57,8 +57,8 @@ export function* compareRunsInSteps(first: ComparedRun, second: ComparedRun): St
   }
   if (before.type === 'floorPlan' && after.type === 'floorPlan') {
     const result = compareFloors(
-      getCurrentPoints(first.events),
-      getCurrentPoints(second.events),
+      getSurveyPoints(before, first.events),
+      getSurveyPoints(after, second.events),
       after.floorPlanSummary.aspectRatio,
     );
     return { kind: 'floor', before, after, ...result };

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
 
 import { HeatMapLegend } from '@/components/domain/floor-plan/heat-map-legend';
+import { PointLabelDialog } from '@/components/domain/floor-plan/point-label-dialog';
 import { PointList } from '@/components/domain/floor-plan/point-list';
 import { IconButton } from '@/components/ui/icon-button';
 import { Screen } from '@/components/ui/screen';
@@ -17,9 +18,8 @@ import { useRunOfType } from '../../use-run';
 import { RunNotices } from '../run-notices';
 import { EndSurveyButton, FloorPlanControls } from './floor-plan-controls';
 import { InstructionCard } from './instruction-card';
-import { LabelDialog } from './label-dialog';
 import { LivePlan } from './live-plan';
-import { PointSheet } from './point-sheet';
+import { PointEditorSheet } from './point-editor-sheet';
 import { ReadingCard } from './reading-card';
 import { usePlanEditor } from './use-plan-editor';
 
@@ -76,9 +76,15 @@ export function FloorPlanRun({ request }: { request: FloorPlanRequest }): ReactE
         points={[...points].reverse()}
         onPointPress={controls ? (point) => editor.setMode({ kind: 'inspect', point }) : undefined}
       />
-      {mode.kind === 'inspect' && !isPaused && <PointSheet editor={editor} point={mode.point} />}
+      {mode.kind === 'inspect' && !isPaused && (
+        <PointEditorSheet editor={editor} point={mode.point} />
+      )}
       {mode.kind === 'label' && (
-        <LabelDialog point={mode.point} onClose={() => editor.leaveMode('label')} />
+        <PointLabelDialog
+          point={mode.point}
+          onSave={(label) => editor.labelPoint(mode.point, label)}
+          onClose={() => editor.leaveMode('label')}
+        />
       )}
     </Screen>
   );

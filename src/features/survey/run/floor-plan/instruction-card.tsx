@@ -10,7 +10,7 @@ import { Text } from '@/components/ui/text';
 import { spacing } from '@/components/ui/theme';
 import { useFormatters } from '@/hooks/app-context';
 import type { Formatters } from '@/modules/format/formatters';
-import { estimatePointBytes } from '@/modules/measurement/survey/floor-plan/point-data-estimate';
+import { estimateSpeedSampleBytes } from '@/modules/measurement/speed-test/speed-sample-estimate';
 import { MAX_POINT_COUNT } from '@/modules/model/measurement-point';
 
 import type { PlanEditor } from './use-plan-editor';
@@ -67,7 +67,7 @@ function getInstruction(
   }
   if (points.length > 0) return null;
 
-  const dataUse = `A point uses about ${formatBytes(estimatePointBytes()).text}, and more on fast Wi-Fi.`;
+  const dataUse = `A point uses about ${formatBytes(estimateSpeedSampleBytes()).text}, and more on fast Wi-Fi.`;
   return request.routerPosition === null
     ? { title: 'Tap where you stand', message: `Stay there until the phone vibrates. ${dataUse}` }
     : { title: 'Start beside the router', message: `Stand next to it, then tap it. ${dataUse}` };

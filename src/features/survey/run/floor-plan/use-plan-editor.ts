@@ -1,8 +1,7 @@
 import { useState } from 'react';
 import { useStore } from 'zustand';
 
-import { findNearestItem, getMarkerPosition } from '@/components/domain/floor-plan/plan-geometry';
-import { sizes } from '@/components/ui/theme';
+import { findPressedMarker, getMarkerPosition } from '@/components/domain/floor-plan/plan-geometry';
 import { useServices, useStores } from '@/hooks/app-context';
 import type { PlanSize } from '@/modules/analysis/heat-map/plan-geometry';
 import type {
@@ -37,13 +36,14 @@ export type PlanEditor = {
   /** Returns to `measure`, unless another mode has already replaced `kind`. */
   leaveMode: (kind: EditorMode['kind']) => void;
   markRouter: (position: PlanPosition | null) => void;
+  labelPoint: (point: MeasurementPoint, label: string | null) => void;
   skipPoint: (point: PreviousPoint) => void;
   pressPlan: (position: PlanPosition, zoomedSize: PlanSize) => void;
 };
 
 export function usePlanEditor(request: FloorPlanRequest): PlanEditor {
   const { logger } = useServices();
-  const { siteStore } = useStores();
+  const { siteStore, surveyStore } = useStores();
   const { floorId, routerPosition, previousTestId } = request;
   const floor = useStore(siteStore, ({ floors }) => floors.find(({ id }) => id === floorId));
   const points = useRunOfType('floorPlan', (run) => run.summary.points);
@@ -72,6 +72,13 @@ export function usePlanEditor(request: FloorPlanRequest): PlanEditor {
     }
   }
 
+  function labelPoint({ pointNumber }: MeasurementPoint, label: string | null): void {
+    // Leaving the app while the dialog is open pauses the run, and a paused run records nothing.
+    surveyStore.getState().resumeSurvey();
+    const { run } = surveyStore.getState();
+    if (run?.type === 'floorPlan') run.controls?.labelPoint(pointNumber, label);
+  }
+
   function pressPlan(position: PlanPosition, zoomedSize: PlanSize): void {
     if (controls === null) return;
     if (mode.kind === 'markRouter') return markRouter(position);
@@ -90,10 +97,7 @@ export function usePlanEditor(request: FloorPlanRequest): PlanEditor {
         onPress: () => setMode({ kind: 'inspect', point }),
       })),
     ];
-    const target = findNearestItem(targets, position, {
-      ...zoomedSize,
-      maxDistance: sizes.touchTarget / 2,
-    });
+    const target = findPressedMarker(targets, position, zoomedSize);
     if (target === null) controls.addPoint(position);
     else target.onPress();
   }
@@ -108,6 +112,7 @@ export function usePlanEditor(request: FloorPlanRequest): PlanEditor {
     setMode,
     leaveMode,
     markRouter,
+    labelPoint,
     pressPlan,
     skipPoint: (point) => setSkippedPoints([...skippedPoints, point]),
   };

@@ -1,4 +1,3 @@
-import { useMutation } from '@tanstack/react-query';
 import type { LucideIcon } from 'lucide-react-native';
 import Camera from 'lucide-react-native/icons/camera';
 import Grid3x3 from 'lucide-react-native/icons/grid-3x3';
@@ -6,19 +5,17 @@ import ImageIcon from 'lucide-react-native/icons/image';
 import { type ReactElement, useEffect, useState } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
+import { ImportFailureNotice } from '@/components/domain/sites/import-failure-notice';
 import { Card } from '@/components/ui/card';
 import { IconTile } from '@/components/ui/icon-tile';
 import { Section } from '@/components/ui/section';
 import { Text } from '@/components/ui/text';
 import { spacing, useTheme } from '@/components/ui/theme';
 import { useServices } from '@/hooks/app-context';
-import { type ImageImportSource, importFloorImage } from '@/modules/sites/floor-image-import';
+import { useFloorImageImport } from '@/hooks/use-floor-image-import';
 import type { NewFloorFields } from '@/modules/sites/site-store';
 
-import { ImportFailureNotice } from './import-failure-notice';
 import { NewFloorDialog } from './new-floor-dialog';
-
-export const IMAGE_IMPORT_MUTATION_KEY = ['importFloorImage'];
 
 type SourceCardProps = { icon: LucideIcon; label: string; onPress: () => void };
 
@@ -57,7 +54,7 @@ export function AddFloorSection({
   footnote,
   ...dialogProps
 }: AddFloorSectionProps): ReactElement {
-  const services = useServices();
+  const { imageService } = useServices();
   const [isAddingGrid, setIsAddingGrid] = useState(false);
   const {
     mutate: importImage,
@@ -65,12 +62,7 @@ export function AddFloorSection({
     data: outcome,
     variables: importSource,
     isPending,
-  } = useMutation({
-    mutationKey: IMAGE_IMPORT_MUTATION_KEY,
-    mutationFn: (source: ImageImportSource) => importFloorImage(services, source),
-    // An outcome holds up to 8 MB of base64.
-    gcTime: 0,
-  });
+  } = useFloorImageImport();
 
   useEffect(() => importImage('pending'), [importImage]);
 
@@ -87,7 +79,7 @@ export function AddFloorSection({
           <ProgressCard />
         ) : (
           <>
-            {services.imageService.canUseCamera && (
+            {imageService.canUseCamera && (
               <SourceCard icon={Camera} label="Take photo" onPress={() => importImage('camera')} />
             )}
             <SourceCard

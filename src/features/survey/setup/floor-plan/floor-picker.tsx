@@ -1,32 +1,17 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { PlanCanvas } from '@/components/domain/floor-plan/plan-canvas';
+import { PlanThumbnail } from '@/components/domain/floor-plan/floor-thumbnail';
 import { FloorMenuButton } from '@/components/domain/sites/floor-menu-button';
 import { ListCard } from '@/components/ui/card';
 import { ListRow } from '@/components/ui/list-row';
 import { RadioIndicator } from '@/components/ui/radio-indicator';
-import { lightTheme, radii, spacing } from '@/components/ui/theme';
+import { spacing } from '@/components/ui/theme';
 import { Touchable } from '@/components/ui/touchable';
 import { useSurveysOfFloor } from '@/hooks/use-surveys-of-floor';
 import type { Floor } from '@/modules/model/site';
 
 const THUMBNAIL_SIZE = 56;
-const THUMBNAIL_PLAN_SIZE = 46;
-
-function FloorThumbnail({ floor: { image, aspectRatio } }: { floor: Floor }): ReactElement {
-  const width = THUMBNAIL_PLAN_SIZE * Math.min(1, aspectRatio);
-  return (
-    <View style={styles.thumbnail}>
-      <PlanCanvas
-        size={{ width, height: width / aspectRatio }}
-        image={image}
-        routerPosition={null}
-        points={[]}
-      />
-    </View>
-  );
-}
 
 function describeSurveyCount(surveyCount: number): string {
   if (surveyCount === 0) return 'Not surveyed yet';
@@ -44,7 +29,11 @@ function FloorRow({ floor, isSelected, onPress }: FloorRowProps): ReactElement {
           leading={
             <>
               <RadioIndicator isSelected={isSelected} />
-              <FloorThumbnail floor={floor} />
+              <PlanThumbnail
+                image={floor.image}
+                aspectRatio={floor.aspectRatio}
+                frameSize={THUMBNAIL_SIZE}
+              />
             </>
           }
           title={floor.name}
@@ -82,14 +71,4 @@ export function FloorPicker({ floors, selectedFloorId, onSelect }: FloorPickerPr
 const styles = StyleSheet.create({
   option: { flex: 1 },
   row: { alignItems: 'center', flexDirection: 'row', marginRight: -spacing.small },
-  thumbnail: {
-    alignItems: 'center',
-    backgroundColor: lightTheme.colors.surface,
-    borderColor: lightTheme.colors.border,
-    borderRadius: radii.tile,
-    borderWidth: 1,
-    height: THUMBNAIL_SIZE,
-    justifyContent: 'center',
-    width: THUMBNAIL_SIZE,
-  },
 });

@@ -7,11 +7,11 @@ import { IconTile } from '@/components/ui/icon-tile';
 import { ListRow } from '@/components/ui/list-row';
 import { useFormatters } from '@/hooks/app-context';
 import { useFinishedTests } from '@/hooks/use-finished-tests';
-import { findLastSpeeds } from '@/modules/measurement/survey/drive/data-estimate';
 import {
   ASSUMED_WIFI_SPEEDS,
-  estimatePointBytes,
-} from '@/modules/measurement/survey/floor-plan/point-data-estimate';
+  estimateSpeedSampleBytes,
+} from '@/modules/measurement/speed-test/speed-sample-estimate';
+import { findLastSpeeds } from '@/modules/measurement/survey/drive/data-estimate';
 
 export function FloorPlanInstructions(): ReactElement {
   const { formatBytes, formatNominalSpeed } = useFormatters();
@@ -29,7 +29,7 @@ export function FloorPlanInstructions(): ReactElement {
       />
       <ListRow
         leading={<IconTile icon={Database} />}
-        title={`About ${formatBytes(estimatePointBytes(speeds)).text} a point`}
+        title={`About ${formatBytes(estimateSpeedSampleBytes(speeds)).text} a point`}
         subtitle={`At ${basis}. Faster Wi-Fi uses more. Points never use cellular data.`}
       />
     </ListCard>

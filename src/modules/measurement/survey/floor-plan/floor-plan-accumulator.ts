@@ -74,6 +74,7 @@ export function createFloorPlanAccumulator(
           aspectRatio,
           routerPosition,
           previousTestId,
+          labelsByPointNumber: {},
           ...summarizePoints(points),
         },
       };

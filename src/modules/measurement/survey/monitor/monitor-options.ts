@@ -1,7 +1,7 @@
+import { estimateSpeedSampleBytes } from '@/modules/measurement/speed-test/speed-sample-estimate';
 import type { Server } from '@/modules/model/server';
 
 import { estimateBytesPerHour, type LinkSpeeds } from '../drive/data-estimate';
-import { estimatePointBytes } from '../floor-plan/point-data-estimate';
 
 const MINUTE_MS = 60_000;
 export const HOUR_MS = 60 * MINUTE_MS;
@@ -31,5 +31,5 @@ export function estimateMonitorBytesPerHour(
   speeds: LinkSpeeds,
 ): number {
   const sampleCount = speedIntervalMs === null ? 0 : HOUR_MS / speedIntervalMs;
-  return estimateBytesPerHour('quality') + sampleCount * estimatePointBytes(speeds);
+  return estimateBytesPerHour('quality') + sampleCount * estimateSpeedSampleBytes(speeds);
 }

@@ -5,27 +5,35 @@ import { z } from 'zod';
 
 import { Dialog } from '@/components/ui/dialog';
 import { FormField } from '@/components/ui/form-field';
-import { useStores } from '@/hooks/app-context';
+import { useServices } from '@/hooks/app-context';
 import type { MeasurementPoint } from '@/modules/model/measurement-point';
 import { nameSchema } from '@/modules/model/name-schema';
 
 const labelFormSchema = z.object({ label: nameSchema });
 
-type LabelDialogProps = { point: MeasurementPoint; onClose: () => void };
+type PointLabelDialogProps = {
+  point: MeasurementPoint;
+  /** Called for a changed label. If it throws, the dialog stays open and shows the failure. */
+  onSave: (label: string | null) => void;
+  onClose: () => void;
+};
 
-export function LabelDialog({ point, onClose }: LabelDialogProps): ReactElement {
-  const { surveyStore } = useStores();
-  const { control, handleSubmit } = useForm({
+export function PointLabelDialog({ point, onSave, onClose }: PointLabelDialogProps): ReactElement {
+  const { logger } = useServices();
+  const { control, handleSubmit, setError } = useForm({
     resolver: zodResolver(labelFormSchema),
     defaultValues: { label: point.label ?? '' },
   });
 
-  const saveLabel = handleSubmit(({ label }) => {
-    // Leaving the app while this dialog is open pauses the run, and a paused run records nothing.
-    surveyStore.getState().resumeSurvey();
-    const { run } = surveyStore.getState();
-    if (run?.type === 'floorPlan') run.controls?.labelPoint(point.pointNumber, label || null);
-    onClose();
+  const saveLabel = handleSubmit((values) => {
+    const label = values.label || null;
+    try {
+      if (label !== point.label) onSave(label);
+      onClose();
+    } catch (error) {
+      logger.logError(`Saving a label failed: pointNumber=${point.pointNumber}`, error);
+      setError('label', { message: 'Couldn’t save. Free up some storage, then try again.' });
+    }
   });
 
   return (

@@ -1,10 +1,10 @@
 import { calculateByteCount } from '@/modules/measurement/speed-test/throughput';
 
-/** How long each direction of a speed sample transfers on a stable link. */
-const TYPICAL_DIRECTION_MS = 1250;
+/** A direction transfers for about 1 s on a stable link, and for 4 s on a varying one. */
+const TYPICAL_DIRECTION_MS = 2500;
 
 export const ASSUMED_WIFI_SPEEDS = { downMbps: 100, upMbps: 28 };
 
-export function estimatePointBytes({ downMbps, upMbps } = ASSUMED_WIFI_SPEEDS): number {
+export function estimateSpeedSampleBytes({ downMbps, upMbps } = ASSUMED_WIFI_SPEEDS): number {
   return calculateByteCount(downMbps + upMbps, TYPICAL_DIRECTION_MS);
 }

@@ -35,6 +35,7 @@ describe('a floor plan’s result', () => {
     await renderSampleHome();
     await pressButton(/^Ground floor, 6.20/);
     await screen.findByText('Wi-Fi fades in the Office');
+    await pressButton(/^Show /);
     await pressButton(/6.20 Mbit\/s down/);
     await pressButton('Label');
     await enterText('Room or spot', 'Study');

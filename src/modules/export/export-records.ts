@@ -10,7 +10,7 @@ import { listUnmergedPeriods } from '@/modules/history/unmerged-periods';
 import { locateEvents } from '@/modules/location/located-events';
 import { buildTrackInSteps } from '@/modules/location/track';
 import { getNetworkName } from '@/modules/model/carrier';
-import { getCurrentPoints, isPointEvent } from '@/modules/model/current-points';
+import { getSurveyPoints, isPointEvent } from '@/modules/model/current-points';
 import { filterEvents, type TestEvent } from '@/modules/model/test-event';
 import { isRouteSurvey, type Test } from '@/modules/model/test-record';
 
@@ -89,7 +89,7 @@ export function* writeExportRecords(
     ...(yield* mapInSteps(degradedSegments, createDegradedSegmentRecord)),
     ...(test.type === 'monitor' ? createPeriodRecords(listUnmergedPeriods(test, events)) : []),
     ...filterEvents(events, 'throughput').flatMap(createThroughputRecords),
-    ...getCurrentPoints(events).map(createPointRecord),
+    ...(test.type === 'floorPlan' ? getSurveyPoints(test, events).map(createPointRecord) : []),
   ];
   yield* forEachBatchInSteps(overviewRecords, writeRecords);
 

@@ -26,7 +26,7 @@ export function listEffectiveEdits(events: readonly TestEvent[]): PointEdit[] {
 /** Returns undefined when the point does not exist after `edit`. */
 function applyEdit(
   point: MeasurementPoint | undefined,
-  edit: PointEdit,
+  edit: Exclude<PointEdit, { kind: 'routerMove' }>,
 ): MeasurementPoint | undefined {
   switch (edit.kind) {
     case 'pointAdd':
@@ -57,6 +57,12 @@ function applyEdit(
 export function getCurrentPoints(events: readonly TestEvent[]): MeasurementPoint[] {
   const pointsByNumber = new Map<number, MeasurementPoint>();
   for (const edit of listEffectiveEdits(events)) {
+    if (edit.kind === 'routerMove') {
+      for (const point of pointsByNumber.values()) {
+        point.isReferenceMeasurement = edit.referencePointNumbers.includes(point.pointNumber);
+      }
+      continue;
+    }
     const point = applyEdit(pointsByNumber.get(edit.pointNumber), edit);
     if (point === undefined) pointsByNumber.delete(edit.pointNumber);
     else pointsByNumber.set(edit.pointNumber, point);

@@ -65,6 +65,13 @@ export const pointEventSchema = z.discriminatedUnion('kind', [
   pointEditSchema.extend({ kind: z.literal('pointLabel'), label: z.string().nullable() }),
   pointEditSchema.extend({ kind: z.literal('pointRepeat'), reading: pointReadingSchema }),
   pointEditSchema.extend({ kind: z.literal('pointDelete') }),
+  eventTimeSchema.extend({
+    kind: z.literal('routerMove'),
+    /** What an undo restores. */
+    previousPosition: planPositionSchema.nullable(),
+    /** The points that are beside the router after the move. */
+    referencePointNumbers: z.array(z.int().positive()),
+  }),
   /** Cancels the last point event that is still in effect. */
   eventTimeSchema.extend({ kind: z.literal('pointUndo') }),
 ]);

@@ -16,6 +16,9 @@ import { PointMarkers, RouterMarker } from './plan-markers';
 /** Along the plan's longer side. */
 const GRID_CELL_COUNT = 12;
 
+/** A fraction of the plan's shorter side: about the margin around a building's outer walls. */
+const EDGE_FADE_RATIO = 0.035;
+
 export type PlanContent = {
   /** Null, or an image whose file is missing, draws the blank grid. */
   image: FloorImage | null;
@@ -42,6 +45,13 @@ function createGridPath({ width, height }: PlanSize): string {
     ...listOffsets(width).map((x) => `M${x} 0V${height}`),
     ...listOffsets(height).map((y) => `M0 ${y}H${width}`),
   ].join('');
+}
+
+/** Fades the overlay toward the image's edges. White leaves the image unchanged when multiplied. */
+function EdgeFade({ width, height }: PlanSize): ReactElement {
+  const fadeWidth = Math.round(Math.min(width, height) * EDGE_FADE_RATIO);
+  const boxShadow = `inset 0 0 ${fadeWidth}px ${fadeWidth}px white`;
+  return <View style={[StyleSheet.absoluteFill, { boxShadow }]} />;
 }
 
 /** A floor's plan with its markers, at a fixed size. `PlanView` adds pan, zoom and taps. */
@@ -82,6 +92,7 @@ export function PlanCanvas({
           )}
           {renderOverlay?.(size)}
         </Svg>
+        {imageUri ? <EdgeFade {...size} /> : null}
       </View>
       {routerPosition && <RouterMarker position={routerPosition} />}
       <PointMarkers

@@ -2,7 +2,6 @@ import type { ReactElement } from 'react';
 
 import { ListRow } from '@/components/ui/list-row';
 import { PagedListCard } from '@/components/ui/paged-list-card';
-import { Section } from '@/components/ui/section';
 import { useFormatters } from '@/hooks/app-context';
 import type { MeasurementPoint } from '@/modules/model/measurement-point';
 
@@ -15,26 +14,20 @@ type PointListProps = {
 };
 
 /** A plan's points as text, which is how a screen reader gets them. */
-export function PointList({ points, onPointPress }: PointListProps): ReactElement | null {
+export function PointList({ points, onPointPress }: PointListProps): ReactElement {
   const formatters = useFormatters();
-  if (points.length === 0) return null;
-
   return (
-    <Section title="Points">
-      <PagedListCard
-        items={points}
-        renderRow={(point) => (
-          <ListRow
-            key={point.pointNumber}
-            title={getPointTitle(point)}
-            value={
-              point.isReferenceMeasurement ? 'beside the router' : getRegionName(point.position)
-            }
-            subtitle={describePointReading(formatters, point)}
-            onPress={onPointPress && (() => onPointPress(point))}
-          />
-        )}
-      />
-    </Section>
+    <PagedListCard
+      items={points}
+      renderRow={(point) => (
+        <ListRow
+          key={point.pointNumber}
+          title={getPointTitle(point)}
+          value={point.isReferenceMeasurement ? 'beside the router' : getRegionName(point.position)}
+          subtitle={describePointReading(formatters, point)}
+          onPress={onPointPress && (() => onPointPress(point))}
+        />
+      )}
+    />
   );
 }

@@ -17,6 +17,7 @@ import { ListCard } from '@/components/ui/card';
 import { ConclusionBanner } from '@/components/ui/conclusion-banner';
 import { IconTile } from '@/components/ui/icon-tile';
 import { ListRow } from '@/components/ui/list-row';
+import { Section } from '@/components/ui/section';
 import { SegmentedControl } from '@/components/ui/segmented-control';
 import { useFormatters, useStores } from '@/hooks/app-context';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
@@ -112,10 +113,11 @@ export function FloorPlanDetail({ test, events }: LoadedTest<FloorPlanSurvey>): 
         />
       )}
       {comparison && <ComparisonLink comparison={comparison} />}
-      {changes ? (
-        <PointChangeList changes={changes} />
-      ) : (
-        <PointList points={points} onPointPress={setInspectedPoint} />
+      {changes && <PointChangeList changes={changes} />}
+      {!changes && points.length > 0 && (
+        <Section title="Points">
+          <PointList points={points} onPointPress={setInspectedPoint} />
+        </Section>
       )}
       {inspectedPoint && (
         <PointSheet point={inspectedPoint} points={points} onClose={() => setInspectedPoint(null)}>

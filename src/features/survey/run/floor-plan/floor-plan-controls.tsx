@@ -1,3 +1,5 @@
+import List from 'lucide-react-native/icons/list';
+import Router from 'lucide-react-native/icons/router';
 import type { ReactElement } from 'react';
 
 import { Button, ButtonRow } from '@/components/ui/button';
@@ -24,6 +26,35 @@ export function EndSurveyButton({ editor, variant }: EndSurveyButtonProps): Reac
     <Button variant={variant} label="Cancel survey" onPress={cancelSurvey} />
   ) : (
     <Button variant={variant} label="Finish early" onPress={stopSurvey} />
+  );
+}
+
+export function PlanActions({ editor }: { editor: PlanEditor }): ReactElement | null {
+  const { request, points, mode, controls, setMode, leaveMode } = editor;
+  const hasRouter = request.routerPosition !== null;
+  if (mode.kind === 'markRouter') {
+    return hasRouter ? (
+      <Button variant="link" label="Keep it where it is" onPress={() => leaveMode('markRouter')} />
+    ) : null;
+  }
+  return (
+    <ButtonRow>
+      {points.length > 0 && (
+        <Button
+          variant="link"
+          icon={List}
+          label="All points"
+          onPress={() => setMode({ kind: 'listPoints' })}
+        />
+      )}
+      <Button
+        variant="link"
+        icon={Router}
+        label={hasRouter ? 'Move router' : 'Mark router'}
+        isDisabled={controls === null}
+        onPress={() => setMode({ kind: 'markRouter' })}
+      />
+    </ButtonRow>
   );
 }
 

@@ -46,6 +46,7 @@ describe('the floor-plan run screen', () => {
 
   it('lists a measured point with its region and speed', async () => {
     await startWithPoint();
+    await pressButton('All points');
     expect(screen.getByRole('button', { name: /^Point 1/ })).toHaveTextContent(
       /centre.*Mbit\/s down/,
     );
@@ -56,6 +57,7 @@ describe('the floor-plan run screen', () => {
     tapRegion('centre');
     await pressButton('Delete');
     await pressButton('Undo delete');
+    await pressButton('All points');
     expect(screen.getByRole('button', { name: /^Point 1/ })).toBeOnTheScreen();
   });
 
@@ -64,6 +66,7 @@ describe('the floor-plan run screen', () => {
     tapRegion('centre');
     await pressButton('Move');
     tapRegion('top left');
+    await pressButton('All points');
     expect(screen.getByRole('button', { name: /^Point 1/ })).toHaveTextContent(/top left/);
   });
 
@@ -74,6 +77,7 @@ describe('the floor-plan run screen', () => {
     await enterText('Room or spot', 'Office');
     await act(async () => phone.surveyStore.getState().pauseSurvey());
     await pressButton('Save');
+    await pressButton('All points');
     expect(screen.getByRole('button', { name: /^Office/ })).toBeOnTheScreen();
   });
 

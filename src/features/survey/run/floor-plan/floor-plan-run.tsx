@@ -8,6 +8,7 @@ import { PointList } from '@/components/domain/floor-plan/point-list';
 import { IconButton } from '@/components/ui/icon-button';
 import { Screen } from '@/components/ui/screen';
 import { StackHeader } from '@/components/ui/screen-header';
+import { Sheet } from '@/components/ui/sheet';
 import { useIsCompactHeight } from '@/components/ui/use-is-compact-height';
 import { useStores } from '@/hooks/app-context';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
@@ -16,7 +17,7 @@ import type { PointEdit } from '@/modules/model/current-points';
 
 import { useRunOfType } from '../../use-run';
 import { RunNotices } from '../run-notices';
-import { EndSurveyButton, FloorPlanControls } from './floor-plan-controls';
+import { EndSurveyButton, FloorPlanControls, PlanActions } from './floor-plan-controls';
 import { InstructionCard } from './instruction-card';
 import { LivePlan } from './live-plan';
 import { PointEditorSheet } from './point-editor-sheet';
@@ -29,6 +30,7 @@ const UNDO_LABELS: Record<PointEdit['kind'], string> = {
   pointLabel: 'Undo label',
   pointRepeat: 'Undo repeat',
   pointDelete: 'Undo delete',
+  routerMove: 'Undo router position',
 };
 
 function UndoButton(): ReactElement {
@@ -67,15 +69,22 @@ export function FloorPlanRun({ request }: { request: FloorPlanRequest }): ReactE
       <LivePlan editor={editor} />
       {!isCompact && legend}
       <InstructionCard editor={editor} />
-      {mode.kind !== 'move' && <ReadingCard />}
+      {mode.kind !== 'move' && mode.kind !== 'markRouter' && <ReadingCard />}
       {isCompact && legend}
+      <PlanActions editor={editor} />
       {editor.remainingPoints.length > 0 && !isPaused && (
         <EndSurveyButton editor={editor} variant="link" />
       )}
-      <PointList
-        points={[...points].reverse()}
-        onPointPress={controls ? (point) => editor.setMode({ kind: 'inspect', point }) : undefined}
-      />
+      {mode.kind === 'listPoints' && (
+        <Sheet title="Points" onClose={() => editor.leaveMode('listPoints')}>
+          <PointList
+            points={[...points].reverse()}
+            onPointPress={
+              controls ? (point) => editor.setMode({ kind: 'inspect', point }) : undefined
+            }
+          />
+        </Sheet>
+      )}
       {mode.kind === 'inspect' && !isPaused && (
         <PointEditorSheet editor={editor} point={mode.point} />
       )}

@@ -77,8 +77,6 @@ export function InstructionCard({ editor }: { editor: PlanEditor }): ReactElemen
   const instruction = getInstruction(useFormatters(), editor);
   if (instruction === null) return null;
   const { title, message, action } = instruction;
-  // Whether a point is beside the router is decided when it is measured.
-  const canMarkRouter = editor.points.length === 0 && editor.mode.kind === 'measure';
 
   return (
     <Card>
@@ -87,13 +85,6 @@ export function InstructionCard({ editor }: { editor: PlanEditor }): ReactElemen
         <Text color="secondary">{message}</Text>
       </View>
       {action && <Button variant="secondary" {...action} />}
-      {canMarkRouter && (
-        <Button
-          variant="link"
-          label={editor.request.routerPosition === null ? 'Mark the router' : 'Move the router'}
-          onPress={() => editor.setMode({ kind: 'markRouter' })}
-        />
-      )}
     </Card>
   );
 }

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useStore } from 'zustand';
 
 import { findPressedMarker, getMarkerPosition } from '@/components/domain/floor-plan/plan-geometry';
@@ -17,9 +17,9 @@ import type { Floor, PlanPosition } from '@/modules/model/site';
 
 import { useRunOfType } from '../../use-run';
 
-/** What the next tap on the plan does, or which overlay is open for a point. */
+/** What the next tap on the plan does, or which overlay is open. */
 type EditorMode =
-  | { kind: 'measure' | 'markRouter' }
+  | { kind: 'measure' | 'markRouter' | 'listPoints' }
   | { kind: 'inspect' | 'label' | 'move'; point: MeasurementPoint };
 
 export type PlanEditor = {
@@ -57,6 +57,15 @@ export function usePlanEditor(request: FloorPlanRequest): PlanEditor {
     (point) => !skippedPoints.includes(point),
   );
 
+  useEffect(() => {
+    try {
+      siteStore.getState().updateFloor(floorId, { routerPosition });
+    } catch (error) {
+      // The survey has its own copy. The floor's only saves the next survey a step.
+      logger.logError(`Saving the router position failed: floorId=${floorId}`, error);
+    }
+  }, [siteStore, logger, floorId, routerPosition]);
+
   function leaveMode(kind: EditorMode['kind']): void {
     setMode((currentMode) => (currentMode.kind === kind ? { kind: 'measure' } : currentMode));
   }
@@ -64,12 +73,6 @@ export function usePlanEditor(request: FloorPlanRequest): PlanEditor {
   function markRouter(position: PlanPosition | null): void {
     controls?.setRouterPosition(position);
     leaveMode('markRouter');
-    try {
-      siteStore.getState().updateFloor(floorId, { routerPosition: position });
-    } catch (error) {
-      // The survey has its own copy. The floor's only saves the next survey a step.
-      logger.logError(`Saving the router position failed: floorId=${floorId}`, error);
-    }
   }
 
   function labelPoint({ pointNumber }: MeasurementPoint, label: string | null): void {

@@ -247,6 +247,25 @@ describe('a floor-plan run', () => {
     });
   });
 
+  it('counts an earlier point as beside a router that is marked later', async () => {
+    const phone = await startFloorPlan();
+    await phone.measurePoint(CENTER);
+    phone.controls.setRouterPosition(CENTER);
+    expect(phone.getRun().summary.points).toMatchObject([{ isReferenceMeasurement: true }]);
+  });
+
+  it('returns a moved router to its points at an undo', async () => {
+    const phone = await startFloorPlan();
+    phone.controls.setRouterPosition(CENTER);
+    await phone.measurePoint(CENTER);
+    phone.controls.setRouterPosition({ x: 0.9, y: 0.9 });
+    phone.controls.undoEdit();
+    expect(phone.getRun()).toMatchObject({
+      request: { routerPosition: CENTER },
+      summary: { points: [{ isReferenceMeasurement: true }] },
+    });
+  });
+
   it('recovers its points and router after a crash', async () => {
     const phone = await startFloorPlan();
     phone.controls.setRouterPosition(CENTER);

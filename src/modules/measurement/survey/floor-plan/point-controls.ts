@@ -69,6 +69,10 @@ export function createPointControls(
     context.recordEvent(event);
   }
 
+  function updateRouterPosition(routerPosition: PlanPosition | null): void {
+    updateRun({ request: { ...getRun().request, routerPosition } });
+  }
+
   /** `onReading` is not called for a measurement that was cancelled. */
   async function runMeasurement(
     target: PointTarget,
@@ -100,14 +104,29 @@ export function createPointControls(
 
   return {
     setRouterPosition: (routerPosition) => {
-      if (isIdle()) updateRun({ request: { ...getRun().request, routerPosition } });
+      if (!isIdle()) return;
+      const previousPosition = getRun().request.routerPosition;
+      if (routerPosition === previousPosition) return;
+      updateRouterPosition(routerPosition);
+      const { request, summary } = getRun();
+      const referencePointNumbers = summary.points
+        .filter(({ position }) => isBesideRouter(request, position))
+        .map(({ pointNumber }) => pointNumber);
+      recordEdit({
+        kind: 'routerMove',
+        ...getEventTime(),
+        previousPosition,
+        referencePointNumbers,
+      });
     },
 
     addPoint: (position, previousPoint) => {
       const { request, summary, events } = getRun();
       if (summary.points.length >= MAX_POINT_COUNT) return;
       // A deleted point keeps its number, because an undo can restore it.
-      const usedNumbers = listEffectiveEdits(events).map((edit) => edit.pointNumber);
+      const usedNumbers = listEffectiveEdits(events).flatMap((edit) =>
+        edit.kind === 'pointAdd' ? edit.pointNumber : [],
+      );
       const target = {
         pointNumber: Math.max(0, ...usedNumbers) + 1,
         position,
@@ -159,9 +178,11 @@ export function createPointControls(
       recordEdit({ kind: 'pointDelete', ...getEventTime(), pointNumber }),
 
     undoEdit: () => {
-      if (measurementController !== null) endMeasurement();
-      else if (getRun().summary.lastEdit !== null)
-        recordEdit({ kind: 'pointUndo', ...getEventTime() });
+      if (measurementController !== null) return endMeasurement();
+      const { lastEdit } = getRun().summary;
+      if (!isIdle() || lastEdit === null) return;
+      if (lastEdit.kind === 'routerMove') updateRouterPosition(lastEdit.previousPosition);
+      recordEdit({ kind: 'pointUndo', ...getEventTime() });
     },
   };
 }

@@ -1,16 +1,12 @@
-import { formatTypicalLatency } from '@/components/domain/analysis/compared-metric-presentation';
 import { OUTCOME_PRESENTATIONS } from '@/components/domain/analysis/comparison-presentation';
 import { GRADE_PRESENTATIONS } from '@/components/domain/grade-presentation';
 import { NETWORK_PRESENTATIONS } from '@/components/domain/network-pill';
 import { lightTheme } from '@/components/ui/theme';
-import {
-  findPreviousSurvey,
-  getTypicalLatencyMs,
-  type RankedSpot,
-} from '@/modules/analysis/assessment/spots';
+import { findPreviousSurvey, type RankedSpot } from '@/modules/analysis/assessment/spots';
 import { compareRuns, type ComparisonOutcome } from '@/modules/analysis/comparison/comparison';
 import { getConnectionTotals } from '@/modules/analysis/outages/connection-totals';
 import type { Formatters } from '@/modules/format/formatters';
+import { formatReplyLatency } from '@/modules/format/reply-latency';
 import { getTestGrade } from '@/modules/history/test-grade';
 import type { TransferDirection } from '@/modules/model/speed-result';
 import { getMedianSpeed } from '@/modules/model/survey-summary';
@@ -96,7 +92,8 @@ export function renderRoomTable(
       {
         label: 'Latency',
         width: 0.65,
-        renderCell: ({ test }) => formatTypicalLatency(formatters, getTypicalLatencyMs(test)).text,
+        renderCell: ({ test }) =>
+          formatReplyLatency(formatters, test.surveySummary.medianLatencyMs).text,
       },
       {
         label: 'No reply',
@@ -116,7 +113,7 @@ export function renderRoomChangeTable(
   const { formatters } = context;
   const renderResult = (test: RoomSurvey): Html =>
     renderWithDetails(
-      `${formatRoomSpeed(formatters, test, 'download')} · ${formatTypicalLatency(formatters, getTypicalLatencyMs(test)).text}`,
+      `${formatRoomSpeed(formatters, test, 'download')} · ${formatReplyLatency(formatters, test.surveySummary.medianLatencyMs).text}`,
       [formatters.formatDateTime(test.startedAt)],
     );
 

@@ -3,7 +3,7 @@ import MapPin from 'lucide-react-native/icons/map-pin';
 import MapPinOff from 'lucide-react-native/icons/map-pin-off';
 import type { ComponentProps, ReactElement } from 'react';
 
-import { type Action, Notice } from '@/components/ui/notice';
+import { type Action, CompactNotice, Notice } from '@/components/ui/notice';
 import { useAnnouncement } from '@/components/ui/use-announcement';
 import { useServices } from '@/hooks/app-context';
 import { showErrorToast } from '@/hooks/toasts';
@@ -74,8 +74,13 @@ function createAction(label: string, openSystemUi: () => Promise<unknown>): Acti
   };
 }
 
+type LocationNoticeProps = { phase: SurveyPhase; isCompact?: boolean };
+
 /** Names what limits the location, and offers the fix. Renders nothing if nothing does. */
-export function LocationNotice({ phase }: { phase: SurveyPhase }): ReactElement | null {
+export function LocationNotice({
+  phase,
+  isCompact = false,
+}: LocationNoticeProps): ReactElement | null {
   const { linkOpener, locationProvider } = useServices();
   const access = useLocationAccess();
   const notice = access && NOTICES[phase][access];
@@ -88,5 +93,6 @@ export function LocationNotice({ phase }: { phase: SurveyPhase }): ReactElement 
     access === 'notAsked'
       ? createAction('Allow location', locationProvider.requestAccess)
       : createAction('Open settings', openSettings);
-  return <Notice {...notice} action={action} />;
+  const NoticeView = isCompact ? CompactNotice : Notice;
+  return <NoticeView {...notice} action={action} />;
 }

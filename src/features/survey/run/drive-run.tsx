@@ -51,6 +51,7 @@ function SpeedSamplePill(): ReactElement | null {
 
 export function DriveRun({ driveMode }: { driveMode: DriveMode }): ReactElement {
   const isCompact = useIsCompactHeight();
+  const isPaused = useRun((run) => run.status === 'paused');
   const variant = useLargePrintVariant();
   return (
     <MapRunLayout
@@ -61,8 +62,8 @@ export function DriveRun({ driveMode }: { driveMode: DriveMode }): ReactElement 
       <ReadingSurface style={[styles.reading, !isCompact && styles.tallReading]}>
         <LiveReading variant={variant} />
       </ReadingSurface>
-      <RunNotices />
       <DriveMetrics driveMode={driveMode} />
+      <RunNotices isCompact={isCompact && !isPaused} />
     </MapRunLayout>
   );
 }

@@ -8,7 +8,7 @@ import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ComponentProps, ReactElement } from 'react';
 import { useShallow } from 'zustand/react/shallow';
 
-import { Notice } from '@/components/ui/notice';
+import { CompactNotice, Notice } from '@/components/ui/notice';
 import { useAnnouncement } from '@/components/ui/use-announcement';
 import { hasReachedCellularLimit } from '@/modules/measurement/survey/monitor/monitor-run';
 import type { SurveyRun } from '@/modules/measurement/survey/survey-definitions';
@@ -89,16 +89,17 @@ export function listNotices(run: SurveyRun): RunNotice[] {
 }
 
 /** Says what interrupted or limits the run. */
-export function RunNotices(): ReactElement {
+export function RunNotices({ isCompact = false }: { isCompact?: boolean }): ReactElement {
+  const NoticeView = isCompact ? CompactNotice : Notice;
   const notices = useRun(useShallow(listNotices));
   const isWaitingForGps = useRun((run) => run.isWaitingForGps);
   useAnnouncement(notices.length === 0 ? null : notices.map(({ title }) => title).join('. '));
   return (
     <>
       {notices.map((notice) => (
-        <Notice key={notice.title} {...notice} />
+        <NoticeView key={notice.title} {...notice} />
       ))}
-      {isWaitingForGps && <LocationNotice phase="run" />}
+      {isWaitingForGps && <LocationNotice phase="run" isCompact={isCompact} />}
     </>
   );
 }

@@ -69,6 +69,19 @@ describe('the self-test checks', () => {
     await expect(runCheck('UDP upload')).rejects.toThrow('of 5 Mbit/s arrived');
   });
 
+  it.each([
+    ['outage', 'status=error'],
+    ['throttled', 'timeoutMs=15000'],
+  ] as const)('Video playback fails for condition=%s', async (condition, expectedMessage) => {
+    services.videoPlayer.setState({ condition });
+    await expect(runCheck('Video playback')).rejects.toThrow(expectedMessage);
+  });
+
+  it('Video playback stops its stream', async () => {
+    await runCheck('Video playback');
+    expect(services.videoPlayer.getState().isStreamOpen).toBe(false);
+  });
+
   it('File append and move fails when an append overwrites', async () => {
     services.fileStore.appendText = services.fileStore.writeText;
     await expect(runCheck('File append and move')).rejects.toThrow('The moved file holds');

@@ -1,4 +1,5 @@
-import { waitForDelay } from '@/lib/utils/timeouts';
+import { createDeferred } from '@/lib/utils/deferred';
+import { applyTimeout, waitForDelay } from '@/lib/utils/timeouts';
 import type { Services } from '@/modules/app/services';
 import { PAGE_LAYOUTS } from '@/modules/export/report/page-layout';
 import { getCurrentFix } from '@/modules/location/current-fix';
@@ -26,6 +27,7 @@ const UDP_TARGET_MBPS = 5;
 const MAX_UDP_ERROR_RATIO = 0.1;
 const FIX_ATTEMPT_COUNT = 5;
 const DIMMED_DURATION_MS = 1500;
+const PLAYBACK_TIMEOUT_MS = 15_000;
 
 export type CheckContext = {
   services: Services;
@@ -120,6 +122,26 @@ async function checkUdp(context: CheckContext, direction: TransferDirection): Pr
   const description = `${mbps.toFixed(1)} of ${UDP_TARGET_MBPS} Mbit/s arrived`;
   assertCondition(Math.abs(mbps / UDP_TARGET_MBPS - 1) <= MAX_UDP_ERROR_RATIO, description);
   return description;
+}
+
+async function checkVideoPlayback({ services }: CheckContext): Promise<string> {
+  const playbackStart = createDeferred();
+  const bufferedPosition = createDeferred<number>();
+  const stopPlayback = services.videoPlayer.playStream(services.createId(), {
+    onStatusChange: (status) => {
+      if (status === 'playing') playbackStart.resolve();
+      if (status === 'error') playbackStart.reject(new Error('The player has status=error'));
+    },
+    onBufferedPosition: (positionS) => {
+      if (positionS > 0) bufferedPosition.resolve(positionS);
+    },
+  });
+  const [positionS] = await applyTimeout(
+    services.clock,
+    Promise.all([bufferedPosition.promise, playbackStart.promise]),
+    PLAYBACK_TIMEOUT_MS,
+  ).finally(stopPlayback);
+  return `Playing, with ${positionS.toFixed(1)} s downloaded`;
 }
 
 async function checkFileStore({ services: { fileStore } }: CheckContext): Promise<string> {
@@ -219,6 +241,7 @@ export const CHECKS: Check[] = [
   { name: 'TCP upload', runCheck: (context) => checkTcp(context, 'upload') },
   { name: 'UDP download', runCheck: (context) => checkUdp(context, 'download') },
   { name: 'UDP upload', runCheck: (context) => checkUdp(context, 'upload') },
+  { name: 'Video playback', runCheck: checkVideoPlayback },
   { name: 'File append and move', runCheck: checkFileStore },
   { name: 'Clipboard', runCheck: checkClipboard },
   { name: 'Image encoding', runCheck: checkImageEncoding },

@@ -34,6 +34,8 @@ import { ResultImageScreen } from '@/features/result-image/result-image-screen';
 import { ServerFormScreen } from '@/features/servers/server-form-screen';
 import { ServerPickerScreen } from '@/features/servers/server-picker-screen';
 import { AboutScreen } from '@/features/settings/about-screen';
+import { HelpScreen } from '@/features/settings/help-screen';
+import { PrivacyScreen } from '@/features/settings/privacy-screen';
 import { SettingsScreen } from '@/features/settings/settings-screen';
 import { SiteScreen } from '@/features/sites/site-screen';
 import { SitesSection } from '@/features/sites/sites-section';
@@ -146,6 +148,8 @@ export function RootNavigator(): ReactElement {
         <Stack.Screen name="DeadZones" component={DeadZonesScreen} />
         <Stack.Screen name="DeadZoneMap" component={DeadZoneMapScreen} />
         <Stack.Screen name="Report" component={ReportScreen} />
+        <Stack.Screen name="Help" component={HelpScreen} />
+        <Stack.Screen name="Privacy" component={PrivacyScreen} />
         <Stack.Screen name="About" component={AboutScreen} />
         <Stack.Screen name="SignIn" component={SignInScreen} />
         <Stack.Screen name="CreateAccount" component={CreateAccountScreen} />

@@ -62,7 +62,7 @@ export type FakeServices = Services & {
 export function createFakeServices(): FakeServices {
   const networkMonitor = createFakeNetworkMonitor();
   return {
-    appVersion: '1.0.0',
+    appVersion: '1.1.0',
     deviceModel: 'Google Pixel 9',
     locale: DEFAULT_LOCALE,
     clock: systemClock,

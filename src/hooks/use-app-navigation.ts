@@ -62,6 +62,8 @@ export type StackRoutes = {
   DeadZones: undefined;
   DeadZoneMap: { filter: TripFilter; focusPositions?: Coordinates[] };
   Report: ReportSubject;
+  Help: undefined;
+  Privacy: undefined;
   About: undefined;
   SignIn: undefined;
   CreateAccount: undefined;

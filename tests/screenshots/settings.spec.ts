@@ -18,3 +18,21 @@ test('settings and about', async ({ page }) => {
   await pressButton(page, 'Server list licence');
   await captureState(page, 'about-licence');
 });
+
+test('help', async ({ page }) => {
+  await openPhone(page);
+  await openTab(page, 'Settings');
+  await pressButton(page, /^Help/);
+  await captureState(page, 'help');
+  await page.getByText(/^No answer/).scrollIntoViewIfNeeded();
+  await captureState(page, 'help-custom-server');
+});
+
+test('privacy', async ({ page }) => {
+  await openPhone(page);
+  await openTab(page, 'Settings');
+  await pressButton(page, /^Privacy/);
+  await captureState(page, 'privacy');
+  await page.getByText('Your account', { exact: true }).scrollIntoViewIfNeeded();
+  await captureState(page, 'privacy-deleting');
+});

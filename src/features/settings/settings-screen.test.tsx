@@ -58,11 +58,49 @@ describe('Settings', () => {
   });
 });
 
+describe('Help', () => {
+  it('opens the setup of the survey that answers a question', async () => {
+    await renderSettings();
+    await pressButton(/^Help/);
+    await pressButton(/Where does it cut out on the road/);
+    expect(screen.getByRole('radio', { name: /Streaming/ })).toBeOnTheScreen();
+  });
+
+  it('opens the Speed tab for the question about speed', async () => {
+    await renderSettings();
+    await pressButton(/^Help/);
+    await pressButton(/How fast is it/);
+    expect(screen.getByRole('tab', { name: 'Speed' })).toBeSelected();
+  });
+
+  it('copies the command that starts a server', async () => {
+    const { clipboard } = await renderSettings();
+    await pressButton(/^Help/);
+    await pressButton('Copy command');
+    expect(await clipboard.readText()).toBe('iperf3 -s');
+  });
+
+  it('opens the server form', async () => {
+    await renderSettings();
+    await pressButton(/^Help/);
+    await pressButton('Add server');
+    expect(screen.getByLabelText('Host')).toBeOnTheScreen();
+  });
+});
+
+describe('Privacy', () => {
+  it('says what leaves the phone', async () => {
+    await renderSettings();
+    await pressButton(/^Privacy/);
+    expect(screen.getByText('Your tests, if you sign in')).toBeOnTheScreen();
+  });
+});
+
 describe('About', () => {
   it('shows the version', async () => {
     await renderSettings();
     await pressButton(/About Wayping/);
-    expect(screen.getByText('Version 1.0.0')).toBeOnTheScreen();
+    expect(screen.getByText('Version 1.1.0')).toBeOnTheScreen();
   });
 
   it('opens a credit in the browser', async () => {

@@ -1,4 +1,6 @@
+import CircleQuestionMark from 'lucide-react-native/icons/circle-question-mark';
 import Info from 'lucide-react-native/icons/info';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import Sun from 'lucide-react-native/icons/sun';
 import type { ReactElement, ReactNode } from 'react';
 
@@ -47,6 +49,18 @@ export function SettingsScreen({ accountSection }: { accountSection: ReactNode }
       </Section>
       <GradeThresholdsSection />
       <ListCard>
+        <ListRow
+          leading={<IconTile icon={CircleQuestionMark} />}
+          title="Help"
+          subtitle="Which test to use, and your own server"
+          onPress={() => navigation.navigate('Help')}
+        />
+        <ListRow
+          leading={<IconTile icon={ShieldCheck} />}
+          title="Privacy"
+          subtitle="What leaves this phone, and when"
+          onPress={() => navigation.navigate('Privacy')}
+        />
         <ListRow
           leading={<IconTile icon={Info} />}
           title="About Wayping"

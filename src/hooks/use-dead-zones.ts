@@ -1,15 +1,18 @@
-import { useMemo } from 'react';
+import { useCallback } from 'react';
 
 import type { DeadZoneAnalysis } from '@/modules/dead-zones/dead-zones';
 
 import { useStores } from './app-context';
+import { useStepsResult } from './use-steps-result';
 import { type TripLoad, useTrips } from './use-trips';
 
 /** The dead zones of all trips. `analysis` is null while they load. */
 export function useDeadZones(): TripLoad & { analysis: DeadZoneAnalysis | null } {
-  const { getDeadZones } = useStores().tripStore.getState();
+  const { getDeadZonesInSteps } = useStores().tripStore.getState();
   const tripLoad = useTrips();
   const { trips } = tripLoad;
-  const analysis = useMemo(() => trips && getDeadZones(trips), [trips, getDeadZones]);
+  const analysis = useStepsResult(
+    useCallback(() => trips && getDeadZonesInSteps(trips), [trips, getDeadZonesInSteps]),
+  );
   return { ...tripLoad, analysis };
 }

@@ -31,6 +31,8 @@ const TILE_TIMEOUT_MS = 12_000;
 export type RouteMapProps = MapContent & {
   /** What the map shows, for screen readers. */
   summary: string;
+  /** Leaves the map blank while its route is being built. */
+  isLoading?: boolean;
   /** An embedded map is a card that takes no gestures, so the page around it scrolls. */
   layout: 'embedded' | 'fullScreen';
   /** Controls at the top left of a full-screen map. */
@@ -118,7 +120,7 @@ export function RouteMap(props: RouteMapProps): ReactElement {
             message="Your route and results are still recorded."
           />
         )}
-        {MapView !== null && camera === null && (
+        {MapView !== null && camera === null && !props.isLoading && (
           <MapPlaceholder
             icon={MapPin}
             title="No position yet"

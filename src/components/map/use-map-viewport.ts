@@ -4,11 +4,9 @@ import { fitCamera, type MapCamera, type MapSize } from '@/modules/map/map-camer
 import type { Route } from '@/modules/map/route';
 import { annotateRoute, type RouteAnnotations } from '@/modules/map/route-annotations';
 import type { RouteOverlay } from '@/modules/map/route-overlay';
-import { selectVisibleOverlays } from '@/modules/map/visible-overlays';
+import { INITIAL_MAP_SIZE, selectVisibleOverlays } from '@/modules/map/visible-overlays';
 import { EMPTY_BOX, extendWrappingBox, projectCoordinates } from '@/modules/map/world-geometry';
 import type { Coordinates } from '@/modules/model/position';
-
-const SIZE_BEFORE_LAYOUT: MapSize = { width: 350, height: 220 };
 
 /** Arrays are compared by identity. */
 export type MapContent = RouteAnnotations & {
@@ -42,7 +40,7 @@ const NO_OVERRIDE: CameraOverride = { camera: null, isGesture: false };
 /** Computes the camera and the overlays for a `RouteMap`. */
 export function useMapViewport(content: MapContent): MapViewport {
   const { route, degradedPositions, followZoom, focusPositions, markedPosition } = content;
-  const [size, setSize] = useState(SIZE_BEFORE_LAYOUT);
+  const [size, setSize] = useState(INITIAL_MAP_SIZE);
   const [override, setOverride] = useState(NO_OVERRIDE);
   const selectedPosition = followZoom === undefined ? markedPosition : null;
   const [previousTargets, setPreviousTargets] = useState({ focusPositions, selectedPosition });

@@ -1,5 +1,5 @@
 import CardSim from 'lucide-react-native/icons/card-sim';
-import { type ReactElement, useMemo } from 'react';
+import { type ReactElement, useCallback } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import {
@@ -10,8 +10,10 @@ import { Badge } from '@/components/domain/badge';
 import { RouteMap, type RouteMapProps } from '@/components/map/route-map';
 import { spacing } from '@/components/ui/theme';
 import { useFormatters } from '@/hooks/app-context';
+import { useStepsResult } from '@/hooks/use-steps-result';
 import type { RouteOverlap } from '@/modules/analysis/comparison/route-comparison';
-import { buildChangeRoute } from '@/modules/map/change-route';
+import { buildChangeRouteInSteps } from '@/modules/map/change-route';
+import { EMPTY_ROUTE } from '@/modules/map/route';
 
 const LEGEND_ENTRIES = [
   { ...OUTCOME_PRESENTATIONS.worse, change: 'worse', label: 'Worse' },
@@ -52,9 +54,18 @@ export type MapLayoutProps = Pick<RouteMapProps, 'layout' | 'insets' | 'onExpand
 type ChangeMapProps = MapLayoutProps & { overlap: RouteOverlap; names: SideNames | null };
 
 export function ChangeMap({ overlap, names, ...layoutProps }: ChangeMapProps): ReactElement {
-  const route = useMemo(() => buildChangeRoute(overlap.track), [overlap]);
+  const route = useStepsResult(
+    useCallback(() => buildChangeRouteInSteps(overlap.track), [overlap]),
+  );
   const summary = useMapSummary({ distancesM: overlap.distancesM, names });
-  return <RouteMap {...layoutProps} route={route} summary={summary} />;
+  return (
+    <RouteMap
+      {...layoutProps}
+      route={route ?? EMPTY_ROUTE}
+      isLoading={route === null}
+      summary={summary}
+    />
+  );
 }
 
 export function ChangeLegend(props: LegendProps): ReactElement {

@@ -39,7 +39,7 @@ export function DeadZonesScreen({ navigation }: ScreenProps<'DeadZones'>): React
       <>
         <TripFilterBar trips={trips} filter={filter} onChange={setFilter} />
         {zones.analysis.tripCount > 0 ? (
-          <ZoneOverview {...zones} filter={filter}>
+          <ZoneOverview {...zones}>
             <CarrierRows trips={trips} filter={filter} />
           </ZoneOverview>
         ) : (
@@ -79,7 +79,7 @@ export function DeadZonesScreen({ navigation }: ScreenProps<'DeadZones'>): React
       {isExportOpen && zones !== null && (
         <ZoneExportSheet
           analysis={zones.analysis}
-          filter={filter}
+          filter={zones.filter}
           onClose={() => setIsExportOpen(false)}
         />
       )}

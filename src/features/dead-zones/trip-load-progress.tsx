@@ -10,6 +10,7 @@ export function describeProgress(
   { formatInteger }: Formatters,
   { loadedCount, totalCount }: TripLoad,
 ): string {
+  if (loadedCount === totalCount) return 'Looking for dead zones';
   return `Reading trip ${formatInteger(loadedCount + 1)} of ${formatInteger(totalCount)}`;
 }
 
@@ -19,7 +20,7 @@ export function TripLoadProgress({ tripLoad }: { tripLoad: TripLoad }): ReactEle
       icon={Route}
       title={describeProgress(useFormatters(), tripLoad)}
       message="You can leave. Wayping continues from here when you come back."
-      ratio={tripLoad.loadedCount / tripLoad.totalCount}
+      ratio={tripLoad.loadedCount / Math.max(tripLoad.totalCount, 1)}
     />
   );
 }

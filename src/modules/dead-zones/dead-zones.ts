@@ -1,16 +1,17 @@
 import { median, sum } from 'simple-statistics';
 
+import { completeSteps, type Steps } from '@/lib/utils/steps';
 import { calculatePathLengthM } from '@/modules/location/path-geometry';
 import type { Coordinates } from '@/modules/model/position';
 import type { Trip } from '@/modules/trips/trip-record';
 
 import {
-  clusterOutages,
+  clusterOutagesInSteps,
   countTrips,
   type OutageCluster,
   type RecordedOutage,
 } from './outage-clusters';
-import { findPasses, type ZonePass } from './zone-passes';
+import { findPassesInSteps, type ZonePass } from './zone-passes';
 
 /** Ground where at least two trips lost connection. `lat` and `lon` are its middle. */
 export type DeadZone = Coordinates & {
@@ -73,27 +74,37 @@ function compareSeverity(first: DeadZone, second: DeadZone): number {
 }
 
 /** The result does not depend on the order of `trips`. */
-export function findDeadZones(trips: readonly Trip[]): DeadZoneAnalysis {
+export function* findDeadZonesInSteps(trips: readonly Trip[]): Steps<DeadZoneAnalysis> {
   const sortedTrips = [...trips].sort((first, second) => (first.test.id < second.test.id ? -1 : 1));
   const outages = sortedTrips.flatMap((trip) =>
     trip.outages.map((outage) => ({ ...outage, test: trip.test })),
   );
-  const clusters = clusterOutages(outages);
+  const clusters = yield* clusterOutagesInSteps(outages);
   const recurringOutages = new Set(clusters.flatMap((cluster) => [...cluster.outages]));
+  const zones: DeadZone[] = [];
+  for (const [cluster, passes] of yield* findPassesInSteps(clusters, sortedTrips)) {
+    zones.push(createZone(cluster, passes));
+    yield;
+  }
+  let totalDistanceM = 0;
+  for (const { sections } of sortedTrips) {
+    totalDistanceM += sections.reduce((sumM, { distanceM }) => sumM + distanceM, 0);
+    yield;
+  }
 
   return {
-    zones: [...findPasses(clusters, sortedTrips)]
-      .map(([cluster, passes]) => createZone(cluster, passes))
-      .sort(compareSeverity),
+    zones: zones.sort(compareSeverity),
     oneOffOutages: outages
       .filter((outage) => !recurringOutages.has(outage))
       .sort((first, second) => second.durationMs - first.durationMs),
     tripCount: trips.length,
-    distanceM: sum(
-      sortedTrips.map(({ sections }) => sum(sections.map(({ distanceM }) => distanceM))),
-    ),
+    distanceM: totalDistanceM,
     outageDurationMs: sumOutageDurationsMs(outages),
   };
+}
+
+export function findDeadZones(trips: readonly Trip[]): DeadZoneAnalysis {
+  return completeSteps(findDeadZonesInSteps(trips));
 }
 
 /** Returns the worst zone that holds the outage which began at `startElapsedMs` of a test. */

@@ -1,5 +1,6 @@
 import RBush from 'rbush';
 
+import type { Steps } from '@/lib/utils/steps';
 import { calculateDistanceM } from '@/modules/location/distance';
 import {
   calculatePathLengthM,
@@ -41,7 +42,7 @@ function getSpacingM({ test }: RecordedOutage): number {
 }
 
 /** Ground that fails again adds no waypoint, so the cost is linear in the number of outages. */
-function listWaypoints(outages: readonly RecordedOutage[]): OutageWaypoint[] {
+function* listWaypoints(outages: readonly RecordedOutage[]): Steps<OutageWaypoint[]> {
   const tree = new RBush<OutageWaypoint>();
   for (const outage of outages) {
     const spacingM = getSpacingM(outage);
@@ -49,6 +50,7 @@ function listWaypoints(outages: readonly RecordedOutage[]): OutageWaypoint[] {
       if (tree.collides(createSearchBox(position, position, spacingM / 2))) continue;
       tree.insert({ ...createSearchBox(position, position, 0), position, distancesM: new Map() });
     }
+    yield;
   }
 
   for (const outage of outages) {
@@ -60,24 +62,30 @@ function listWaypoints(outages: readonly RecordedOutage[]): OutageWaypoint[] {
         if (distanceM <= (distancesM.get(outage) ?? toleranceM)) distancesM.set(outage, distanceM);
       }
     });
+    yield;
   }
   return tree.all();
 }
 
 /** Returns the outages near each waypoint that two trips share, nearest first; most trips first. */
-function listSharedOutages(outages: readonly RecordedOutage[]): RecordedOutage[][] {
-  return listWaypoints(outages)
-    .map(({ distancesM }) => ({
+function* listSharedOutages(outages: readonly RecordedOutage[]): Steps<RecordedOutage[][]> {
+  const groups = [];
+  for (const { distancesM } of yield* listWaypoints(outages)) {
+    const entries = [...distancesM].sort((first, second) => first[1] - second[1]);
+    groups.push({
       tripCount: countTrips(distancesM.keys()),
       maxDistanceM: Math.max(...distancesM.values()),
-      entries: [...distancesM].sort(([, firstM], [, secondM]) => firstM - secondM),
-    }))
+      nearbyOutages: entries.map(([outage]) => outage),
+    });
+    yield;
+  }
+  return groups
     .filter(({ tripCount }) => tripCount > 1)
     .sort(
       (first, second) =>
         second.tripCount - first.tripCount || first.maxDistanceM - second.maxDistanceM,
     )
-    .map(({ entries }) => entries.map(([outage]) => outage));
+    .map(({ nearbyOutages }) => nearbyOutages);
 }
 
 function takeFirstOfEachTrip(outages: readonly RecordedOutage[]): RecordedOutage[] {
@@ -88,10 +96,10 @@ function takeFirstOfEachTrip(outages: readonly RecordedOutage[]): RecordedOutage
  * The ground is that of the outage of median length, where another trip's outage confirms it. The
  * union of the outages would let one long outage join two clusters.
  */
-function createCluster(
+function* createCluster(
   newOutages: readonly RecordedOutage[],
   nearbyOutages: readonly RecordedOutage[],
-): OutageCluster | null {
+): Steps<OutageCluster | null> {
   const medianOutage = newOutages
     .map((outage) => ({ outage, lengthM: calculatePathLengthM(outage.path) }))
     .sort((first, second) => first.lengthM - second.lengthM)
@@ -106,6 +114,7 @@ function createCluster(
   const outages = takeFirstOfEachTrip([...newOutages, ...nearbyOutages]).filter((outage) =>
     positions.some((position) => isNear(position, outage)),
   );
+  yield;
   const confirmations = positions.map((position) =>
     outages.some((outage) => outage !== medianOutage && isNear(position, outage)),
   );
@@ -139,7 +148,7 @@ function hasOverlap(cluster: OutageCluster, { path }: RecordedOutage): boolean {
 }
 
 /** Starts at the ground where most trips failed, and continues with the outages that remain. */
-export function clusterOutages(outages: readonly RecordedOutage[]): OutageCluster[] {
+export function* clusterOutagesInSteps(outages: readonly RecordedOutage[]): Steps<OutageCluster[]> {
   const tree = new RBush<SearchBox & { cluster: OutageCluster }>();
   const clusteredOutages = new Set<RecordedOutage>();
 
@@ -164,9 +173,10 @@ export function clusterOutages(outages: readonly RecordedOutage[]): OutageCluste
   }
 
   /** Takes one outage of each trip at a time, because a trip's next outage can be another zone. */
-  function assignOutages(nearbyOutages: readonly RecordedOutage[]): void {
+  function* assignOutages(nearbyOutages: readonly RecordedOutage[]): Steps {
+    yield;
     const newOutages = nearbyOutages.filter((outage) => !clusteredOutages.has(outage));
-    const candidate = createCluster(takeFirstOfEachTrip(newOutages), nearbyOutages);
+    const candidate = yield* createCluster(takeFirstOfEachTrip(newOutages), nearbyOutages);
     const cluster = candidate && (findCluster(candidate.middle) ?? insertCluster(candidate));
     if (candidate === null || cluster === null) return;
 
@@ -174,9 +184,10 @@ export function clusterOutages(outages: readonly RecordedOutage[]): OutageCluste
       cluster.outages.add(outage);
       clusteredOutages.add(outage);
     }
-    assignOutages(nearbyOutages);
+    yield* assignOutages(nearbyOutages);
   }
 
-  listSharedOutages(outages).forEach(assignOutages);
+  for (const nearbyOutages of yield* listSharedOutages(outages))
+    yield* assignOutages(nearbyOutages);
   return tree.all().map(({ cluster }) => cluster);
 }

@@ -1,5 +1,6 @@
 import RBush from 'rbush';
 
+import type { Steps } from '@/lib/utils/steps';
 import { calculateDistanceM } from '@/modules/location/distance';
 import {
   calculatePathLengthM,
@@ -115,10 +116,10 @@ function createClusterTree(clusters: readonly OutageCluster[]): ClusterTree {
 }
 
 /** Returns the passes of each cluster, newest first. Reads each trip's route once. */
-export function findPasses(
+export function* findPassesInSteps(
   clusters: readonly OutageCluster[],
   trips: readonly Trip[],
-): Map<OutageCluster, ZonePass[]> {
+): Steps<Map<OutageCluster, ZonePass[]>> {
   const tree = createClusterTree(clusters);
   const passesByCluster = new Map(clusters.map((cluster) => [cluster, new Array<ZonePass>()]));
 
@@ -130,10 +131,12 @@ export function findPasses(
         passesByCluster.get(approach.cluster)?.push({ test, timestamp, outages: [] });
       }
     }
+    yield;
   }
   for (const [cluster, passes] of passesByCluster) {
     addOutages(passes, cluster.outages);
     passes.sort((first, second) => second.timestamp - first.timestamp);
+    yield;
   }
   return passesByCluster;
 }

@@ -10,6 +10,7 @@ import {
   type LatencySeries,
 } from '@/modules/grading/latency-series';
 import { buildRouteInSteps, type Route } from '@/modules/map/route';
+import { prepareOverviewInSteps } from '@/modules/map/visible-overlays';
 import type { SurveySummary } from '@/modules/model/survey-summary';
 import type { TestEvent } from '@/modules/model/test-event';
 import type { Test } from '@/modules/model/test-record';
@@ -30,6 +31,7 @@ export function* buildTestViewsInSteps(test: Test, events: readonly TestEvent[])
   const surveySummary =
     completedTest === test || completedTest.type === 'speed' ? null : completedTest.surveySummary;
   const route = yield* buildRouteInSteps(events);
+  yield* prepareOverviewInSteps(route);
   const degradedSegments = yield* listReportedSegmentsInSteps(test, events, route.trackPoints);
   let latencySeries = EMPTY_LATENCY_SERIES;
   yield* forEachInSteps(events, (event) => {

@@ -1,13 +1,14 @@
+import { completeSteps } from '@/lib/utils/steps';
 import { findDeadZones } from '@/modules/dead-zones/dead-zones';
 import { GRID_ORIGIN } from '@dev/sample-data/street-grid';
 import { buildTrip, type RoadRange, type TripOptions } from '@dev/sample-data/trip-builders';
 
-import { buildDeadZoneRoute } from './dead-zone-route';
+import { buildDeadZoneRouteInSteps } from './dead-zone-route';
 import { selectVisibleOverlays } from './visible-overlays';
 
 function createOverlayLister(tripOptions: TripOptions[]) {
   const trips = tripOptions.map(buildTrip);
-  const { overlaySources } = buildDeadZoneRoute(trips, findDeadZones(trips));
+  const { overlaySources } = completeSteps(buildDeadZoneRouteInSteps(trips, findDeadZones(trips)));
   return (zoom = 11) =>
     selectVisibleOverlays(
       overlaySources,
@@ -16,7 +17,7 @@ function createOverlayLister(tripOptions: TripOptions[]) {
     );
 }
 
-describe('buildDeadZoneRoute', () => {
+describe('buildDeadZoneRouteInSteps', () => {
   it('draws ten trips on one road as one line with a numbered zone', () => {
     expect(createOverlayLister(Array(10).fill({ outages: [[900, 1500]] }))()).toMatchObject([
       { kind: 'line', grade: null },

@@ -1,5 +1,6 @@
 import RBush from 'rbush';
 
+import { forEachInSteps, type Steps } from '@/lib/utils/steps';
 import type { DeadZoneAnalysis } from '@/modules/dead-zones/dead-zones';
 import { interpolateCoordinates } from '@/modules/location/distance';
 import { createSearchBox, projectOntoPath, type SearchBox } from '@/modules/location/path-geometry';
@@ -11,6 +12,7 @@ import { createOverlaySource } from './overlay-source';
 import { createPathSource } from './path-source';
 import { EMPTY_ROUTE, type Route } from './route';
 import type { MarkerContent } from './route-overlay';
+import { prepareOverviewInSteps } from './visible-overlays';
 import { EMPTY_BOX, extendWrappingBox, projectCoordinates } from './world-geometry';
 
 /** Trips this close to each other are drawn as one road. */
@@ -44,7 +46,7 @@ function createEdgeIndex(): EdgeIndex {
 }
 
 /** Leaves out the edges that follow an earlier path, so that many trips on a road draw one line. */
-function listDistinctPaths(paths: readonly Path[]): Path[] {
+function* listDistinctPaths(paths: readonly Path[]): Steps<Path[]> {
   const { addEdge, isNearEdge } = createEdgeIndex();
   const isNewEdge = ([from, to]: Edge): boolean =>
     !(isNearEdge(from) && isNearEdge(to) && isNearEdge(interpolateCoordinates(from, to, 0.5)));
@@ -52,21 +54,22 @@ function listDistinctPaths(paths: readonly Path[]): Path[] {
   const distinctPaths: Coordinates[][] = [];
   for (const path of paths) {
     const newEdges = path.map((to, index): Edge => [path[index - 1] ?? to, to]).filter(isNewEdge);
-    for (const [from, to] of newEdges) {
+    yield;
+    yield* forEachInSteps(newEdges, ([from, to]) => {
       if (distinctPaths.at(-1)?.at(-1) !== from) distinctPaths.push([from]);
       distinctPaths.at(-1)?.push(to);
       addEdge([from, to]);
-    }
+    });
   }
   return distinctPaths;
 }
 
 /** Returns the ground that `trips` measured, with numbered zones and the one-off outages. */
-export function buildDeadZoneRoute(
+export function* buildDeadZoneRouteInSteps(
   trips: readonly Trip[],
   { zones, oneOffOutages }: DeadZoneAnalysis,
-): Route {
-  const paths = listDistinctPaths(trips.flatMap((trip) => trip.paths));
+): Steps<Route> {
+  const paths = yield* listDistinctPaths(trips.flatMap((trip) => trip.paths));
   const findLines = createPathSource([
     ...paths.map((path) => ({ path, grade: null })),
     ...zones.map(({ path }) => ({ path, grade: 'poor' as const })),
@@ -82,10 +85,12 @@ export function buildDeadZoneRoute(
     ),
   ].map((content) => ({ content, minZoom: 0 }));
 
-  return {
+  const route = {
     ...EMPTY_ROUTE,
     box: paths.flat().map(projectCoordinates).reduce(extendWrappingBox, EMPTY_BOX),
     overlaySources: [findLines, createOverlaySource(markers, createMarkerLayer)],
     hasPositions: () => paths.length > 0,
   };
+  yield* prepareOverviewInSteps(route);
+  return route;
 }

@@ -1,3 +1,5 @@
+import { forEachBatchInSteps, type Steps } from '@/lib/utils/steps';
+
 import type { RouteOverlay } from './route-overlay';
 import type { WorldBox } from './world-geometry';
 
@@ -8,7 +10,7 @@ export type OverlayLayer<Item> = {
 };
 
 /** Returns the overlays that intersect `box`, at the detail of the integer level `zoom`. */
-export type OverlaySource = (box: WorldBox, zoom: number) => readonly RouteOverlay[];
+export type OverlaySource = (box: WorldBox, zoom: number) => Steps<readonly RouteOverlay[]>;
 
 /**
  * The caller may append to `items` at any time. A level's layer is created by its first search, and
@@ -20,13 +22,16 @@ export function createOverlaySource<Item>(
 ): OverlaySource {
   const levelsByZoom = new Map<number, { layer: OverlayLayer<Item>; itemCount: number }>();
 
-  return (box, zoom) => {
+  return function* findOverlays(box, zoom) {
     const { layer, itemCount } = levelsByZoom.get(zoom) ?? {
       layer: createLayer(zoom),
       itemCount: 0,
     };
-    items.slice(itemCount).forEach(layer.addItem);
-    levelsByZoom.set(zoom, { layer, itemCount: items.length });
+    const newItems = items.slice(itemCount);
+    // An interrupted search must not leave a layer that holds only some of the new items.
+    levelsByZoom.delete(zoom);
+    yield* forEachBatchInSteps(newItems, (batch) => batch.forEach(layer.addItem));
+    levelsByZoom.set(zoom, { layer, itemCount: itemCount + newItems.length });
     return layer.findOverlays(box);
   };
 }

@@ -18,5 +18,7 @@ export function createPathSource(paths: readonly GradedPath[]): OverlaySource {
     })),
   );
   const findOverlays = createOverlaySource(points, createLineLayer);
-  return (box, zoom) => findOverlays(box, zoom).filter(({ kind }) => kind !== 'gap');
+  return function* findLines(box, zoom) {
+    return (yield* findOverlays(box, zoom)).filter(({ kind }) => kind !== 'gap');
+  };
 }

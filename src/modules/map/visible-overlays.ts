@@ -1,6 +1,9 @@
+import { completeSteps, type Steps } from '@/lib/utils/steps';
+
 import { removeCollidingLabels } from './label-collisions';
-import type { MapCamera, MapSize } from './map-camera';
+import { fitCamera, type MapCamera, type MapSize } from './map-camera';
 import type { OverlaySource } from './overlay-source';
+import type { Route } from './route';
 import type { RouteOverlay } from './route-overlay';
 import {
   convertToWorldLength,
@@ -19,6 +22,9 @@ const OVERSCAN_FACTOR = 2.5;
 /** In screen points. The region moves in steps, so that most searches repeat the previous one. */
 const SEARCH_STEP = 64;
 
+/** The size that a map assumes until its first layout. */
+export const INITIAL_MAP_SIZE: MapSize = { width: 350, height: 220 };
+
 function calculateSearchBox({ center, zoom }: MapCamera, { width, height }: MapSize): WorldBox {
   const step = convertToWorldLength(SEARCH_STEP, zoom);
   const point = projectCoordinates(center);
@@ -29,14 +35,14 @@ function calculateSearchBox({ center, zoom }: MapCamera, { width, height }: MapS
   return { minX: x - halfWidth, minY: y - halfHeight, maxX: x + halfWidth, maxY: y + halfHeight };
 }
 
-function searchSources(
+function* searchSources(
   sources: readonly OverlaySource[],
   boxes: WorldBox[],
   zoom: number,
-): RouteOverlay[] {
+): Steps<RouteOverlay[]> {
   let overlays: RouteOverlay[] = [];
   for (const box of boxes) {
-    for (const findOverlays of sources) overlays = overlays.concat(findOverlays(box, zoom));
+    for (const findOverlays of sources) overlays = overlays.concat(yield* findOverlays(box, zoom));
   }
   if (boxes.length === 1) return overlays;
   // A line across the antimeridian is in both boxes.
@@ -44,17 +50,31 @@ function searchSources(
 }
 
 /** Returns the overlays around the camera, at the finest detail that stays within the limit. */
+function* selectOverlaysInSteps(
+  sources: readonly OverlaySource[],
+  camera: MapCamera,
+  size: MapSize,
+): Steps<RouteOverlay[]> {
+  const boxes = listWrappedBoxes(calculateSearchBox(camera, size));
+  let detailZoom = Math.min(Math.round(camera.zoom), MAX_ZOOM);
+  let overlays = yield* searchSources(sources, boxes, detailZoom);
+  while (overlays.length > MAX_OVERLAY_COUNT) {
+    detailZoom -= 1;
+    overlays = yield* searchSources(sources, boxes, detailZoom);
+  }
+  return removeCollidingLabels(overlays, camera.zoom);
+}
+
 export function selectVisibleOverlays(
   sources: readonly OverlaySource[],
   camera: MapCamera,
   size: MapSize,
 ): RouteOverlay[] {
-  const boxes = listWrappedBoxes(calculateSearchBox(camera, size));
-  let detailZoom = Math.min(Math.round(camera.zoom), MAX_ZOOM);
-  let overlays = searchSources(sources, boxes, detailZoom);
-  while (overlays.length > MAX_OVERLAY_COUNT) {
-    detailZoom -= 1;
-    overlays = searchSources(sources, boxes, detailZoom);
-  }
-  return removeCollidingLabels(overlays, camera.zoom);
+  return completeSteps(selectOverlaysInSteps(sources, camera, size));
+}
+
+/** Builds the layers that a map of the whole route needs, so that its first render is quick. */
+export function* prepareOverviewInSteps({ box, overlaySources }: Route): Steps {
+  const camera = fitCamera(box, INITIAL_MAP_SIZE);
+  if (camera !== null) yield* selectOverlaysInSteps(overlaySources, camera, INITIAL_MAP_SIZE);
 }

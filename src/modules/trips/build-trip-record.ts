@@ -1,8 +1,9 @@
-import { listOutages, type Outage } from '@/modules/analysis/outages/outages';
+import { completeSteps, forEachInSteps, mapInSteps, type Steps } from '@/lib/utils/steps';
+import { listOutagesInSteps, type Outage } from '@/modules/analysis/outages/outages';
 import { locateEvent } from '@/modules/location/located-events';
 import { simplifyPath } from '@/modules/location/path-geometry';
 import { getMatchToleranceM } from '@/modules/location/route-matching';
-import { buildTrack, type TrackPoint } from '@/modules/location/track';
+import { buildTrackInSteps, type TrackPoint } from '@/modules/location/track';
 import { SAMPLE_INTERVAL_MS } from '@/modules/measurement/survey/survey-timing';
 import { mayUseCellularData, type NetworkType } from '@/modules/model/network';
 import { type Coordinates, hasCoordinates } from '@/modules/model/position';
@@ -43,11 +44,11 @@ function createCellularFilter(samples: readonly Sample[]): NetworkFilter {
 }
 
 /** Splits `track` into the runs of consecutive points that have a position and a cellular result. */
-function listMeasuredRuns(
+function* listMeasuredRuns(
   track: readonly TrackPoint[],
   outages: readonly Outage[],
   isCellular: NetworkFilter,
-): MeasuredPoint[][] {
+): Steps<MeasuredPoint[][]> {
   const outageTimesMs = new Set(
     outages.flatMap(({ samples }) => samples.map(({ elapsedMs }) => elapsedMs)),
   );
@@ -56,27 +57,27 @@ function listMeasuredRuns(
   let previousDistanceM: number | null = null;
   let isOutageOpen = false;
 
-  for (const { sample, position } of track) {
+  yield* forEachInSteps(track, ({ sample, position }) => {
     // An outage continues across the samples of a speed test, which are not among its own.
     const isInOutage: boolean = isOutageOpen || outageTimesMs.has(sample.elapsedMs);
     isOutageOpen = isInOutage && !outageEndTimesMs.has(sample.elapsedMs);
     const hasResult = isGradableSample(sample) || sample.latencyMs !== null;
     if (position === null || !(isInOutage || (hasResult && isCellular(sample)))) {
       previousDistanceM = null;
-      continue;
+      return;
     }
     if (previousDistanceM === null || position.isStart) runs.push([]);
     const stepM = position.distanceM - (previousDistanceM ?? position.distanceM);
     const { lat, lon } = position.coordinates;
     runs.at(-1)?.push({ lat, lon, sample, stepM, isInOutage });
     previousDistanceM = position.distanceM;
-  }
+  });
   return runs;
 }
 
-function listSections(run: readonly MeasuredPoint[], toleranceM: number): TripSection[] {
+function* listSections(run: readonly MeasuredPoint[], toleranceM: number): Steps<TripSection[]> {
   const sections: TripSection[] = [];
-  for (const point of run) {
+  yield* forEachInSteps(run, (point) => {
     const { sample, stepM, isInOutage } = point;
     const isOffline = sample.networkType === 'none';
     let section = sections.at(-1);
@@ -95,7 +96,7 @@ function listSections(run: readonly MeasuredPoint[], toleranceM: number): TripSe
     if (isGradableSample(sample)) {
       section.latenciesMs.push(sample.latencyMs === null ? null : Math.round(sample.latencyMs));
     }
-  }
+  });
   return sections;
 }
 
@@ -112,20 +113,29 @@ function createTripOutage(outage: Outage): TripOutage {
   return { startTimestamp, startElapsedMs, durationMs, path, isPositionEstimated };
 }
 
-export function buildTripRecord(test: RouteSurvey, events: readonly TestEvent[]): TripRecord {
-  const track = buildTrack(events);
+export function* buildTripRecordInSteps(
+  test: RouteSurvey,
+  events: readonly TestEvent[],
+): Steps<TripRecord> {
+  const track = yield* buildTrackInSteps(events);
   const isCellular = createCellularFilter(filterEvents(events, 'sample'));
   // Leaving a Wi-Fi network loses probes on it, and then one or two without a network.
-  const outages = listOutages(test, events, track).filter(
+  const outages = (yield* listOutagesInSteps(test, events, track)).filter(
     ({ samples }) => samples.filter(isCellular).length >= samples.length / 2,
   );
-  const runs = listMeasuredRuns(track, outages, isCellular);
+  const runs = yield* listMeasuredRuns(track, outages, isCellular);
+  const paths: TripPoint[][] = [];
+  const sectionsOfRuns: TripSection[][] = [];
+  for (const run of runs) {
+    paths.push(createPath(run));
+    sectionsOfRuns.push(yield* listSections(run, getMatchToleranceM(test)));
+  }
 
   return {
     version: TRIP_RECORD_VERSION,
-    paths: runs.map(createPath),
-    sections: runs.flatMap((run) => listSections(run, getMatchToleranceM(test))),
-    outages: outages.map(createTripOutage),
+    paths,
+    sections: sectionsOfRuns.flat(),
+    outages: yield* mapInSteps(outages, createTripOutage),
     speedSamples: filterEvents(events, 'speedSample')
       .filter(isCellular)
       .flatMap((speedSample) => {
@@ -133,4 +143,8 @@ export function buildTripRecord(test: RouteSurvey, events: readonly TestEvent[])
         return hasCoordinates(position) ? { ...speedSample, ...roundCoordinates(position) } : [];
       }),
   };
+}
+
+export function buildTripRecord(test: RouteSurvey, events: readonly TestEvent[]): TripRecord {
+  return completeSteps(buildTripRecordInSteps(test, events));
 }

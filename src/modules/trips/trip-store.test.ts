@@ -1,3 +1,4 @@
+import { completeSteps } from '@/lib/utils/steps';
 import { writeMarker } from '@/modules/history/deletion-markers';
 import { replaceEventFile } from '@/modules/history/event-files';
 import { createHistoryStore } from '@/modules/history/history-store';
@@ -92,10 +93,10 @@ describe('loadTrips', () => {
   });
 });
 
-describe('getDeadZones', () => {
+describe('getDeadZonesInSteps', () => {
   it('searches again only for other trips', async () => {
     const { tripStore, loadTrips } = await launchPhone([FIRST, SECOND]);
-    const { getDeadZones } = tripStore.getState();
+    const getDeadZones = (trips) => completeSteps(tripStore.getState().getDeadZonesInSteps(trips));
     expect(getDeadZones(await loadTrips())).toBe(getDeadZones(await loadTrips()));
     expect(getDeadZones((await loadTrips()).slice(1)).tripCount).toBe(1);
   });

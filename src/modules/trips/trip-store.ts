@@ -3,10 +3,11 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import { shallow } from 'zustand/vanilla/shallow';
 
 import type { Clock } from '@/lib/utils/clock';
-import { waitForDelay } from '@/lib/utils/timeouts';
-import { type DeadZoneAnalysis, findDeadZones } from '@/modules/dead-zones/dead-zones';
+import type { Steps } from '@/lib/utils/steps';
+import { createTimeSlicer, type TimeSlicer } from '@/lib/utils/time-slicer';
+import { type DeadZoneAnalysis, findDeadZonesInSteps } from '@/modules/dead-zones/dead-zones';
 import type { Logger } from '@/modules/device/logger';
-import { readEvents } from '@/modules/history/event-files';
+import { readEventsInSlices } from '@/modules/history/event-files';
 import { listFinishedTests } from '@/modules/history/finished-tests';
 import type { HistoryStore } from '@/modules/history/history-store';
 import { hasMissingEvents } from '@/modules/history/missing-events';
@@ -15,11 +16,11 @@ import { isRouteSurvey, type RouteSurvey } from '@/modules/model/test-record';
 import type { FileStore } from '@/modules/storage/file-store';
 import { parseJson, serializeJson } from '@/modules/storage/json-codec';
 
-import { buildTripRecord } from './build-trip-record';
+import { buildTripRecordInSteps } from './build-trip-record';
 import { type Trip, type TripRecord, tripRecordSchema } from './trip-record';
 
-/** After this much work, a load reports its progress and lets the screen render. */
-const TIME_SLICE_MS = 50;
+/** A load publishes its records this often, which renders its progress. */
+const PUBLISH_INTERVAL_MS = 100;
 
 /** By test ID. Null when the test's event file could not be read. */
 type TripRecords = ReadonlyMap<string, TripRecord | null>;
@@ -36,7 +37,7 @@ type TripState = {
    */
   loadTrips: (signal?: AbortSignal, shouldLoad?: TripPredicate) => Promise<Trip[]>;
   /** `findDeadZones`, with its last result kept, because several screens ask for the same trips. */
-  getDeadZones: (trips: readonly Trip[]) => DeadZoneAnalysis;
+  getDeadZonesInSteps: (trips: readonly Trip[]) => Steps<DeadZoneAnalysis>;
 };
 export type TripStore = StoreApi<TripState>;
 
@@ -61,7 +62,7 @@ export function createTripStore(dependencies: TripDependencies): TripStore {
   const store = createStore<TripState>(() => ({
     recordsById: new Map(),
     loadTrips: (signal, shouldLoad) => runExclusively(() => loadTrips(signal, shouldLoad)),
-    getDeadZones,
+    getDeadZonesInSteps,
   }));
   let lastSearch: { inputs: unknown[]; analysis: DeadZoneAnalysis } | null = null;
 
@@ -81,10 +82,10 @@ export function createTripStore(dependencies: TripDependencies): TripStore {
     store.setState({ recordsById: new Map(entries) });
   }
 
-  function getDeadZones(trips: readonly Trip[]): DeadZoneAnalysis {
+  function* getDeadZonesInSteps(trips: readonly Trip[]): Steps<DeadZoneAnalysis> {
     const inputs = trips.flatMap(({ test, paths }) => [test, paths]);
     if (lastSearch === null || !shallow(lastSearch.inputs, inputs)) {
-      lastSearch = { inputs, analysis: findDeadZones(trips) };
+      lastSearch = { inputs, analysis: yield* findDeadZonesInSteps(trips) };
     }
     return lastSearch.analysis;
   }
@@ -94,11 +95,14 @@ export function createTripStore(dependencies: TripDependencies): TripStore {
     return parseJson(text ?? '', tripRecordSchema);
   }
 
-  async function rebuildRecord(test: RouteSurvey): Promise<TripRecord | null> {
+  async function rebuildRecord(
+    test: RouteSurvey,
+    timeSlicer: TimeSlicer,
+  ): Promise<TripRecord | null> {
     let record: TripRecord | null = null;
     try {
-      const events = await readEvents(fileStore, test.id);
-      record = buildTripRecord(test, events);
+      const events = await readEventsInSlices(fileStore, test.id, timeSlicer);
+      record = await timeSlicer.runSteps(buildTripRecordInSteps(test, events));
       // During the read, the test can have been deleted, or its missing events restored.
       if (isStored(test.id) && !hasMissingEvents(test, events)) {
         fileStore.writeText(getTripFilePath(test.id), serializeJson(record));
@@ -112,7 +116,9 @@ export function createTripStore(dependencies: TripDependencies): TripStore {
   async function loadTrips(signal?: AbortSignal, shouldLoad?: TripPredicate): Promise<Trip[]> {
     const cachedTestIds = new Set(listTripFileTestIds(fileStore));
     const recordsById = new Map(store.getState().recordsById);
-    let sliceStartMs = clock.getMonotonicTimeMs();
+    // `signal` stops a load only between trips, so that the next one repeats no work.
+    const timeSlicer = createTimeSlicer(clock);
+    let publishedAtMs = clock.getMonotonicTimeMs();
 
     for (const test of listTests()) {
       if (signal?.aborted) break;
@@ -120,12 +126,12 @@ export function createTripStore(dependencies: TripDependencies): TripStore {
       const cachedRecord = cachedTestIds.has(test.id)
         ? (recordsById.get(test.id) ?? (await readCachedRecord(test.id)))
         : null;
-      recordsById.set(test.id, cachedRecord ?? (await rebuildRecord(test)));
+      recordsById.set(test.id, cachedRecord ?? (await rebuildRecord(test, timeSlicer)));
+      await timeSlicer.yieldIfDue();
 
-      if (clock.getMonotonicTimeMs() - sliceStartMs < TIME_SLICE_MS) continue;
+      if (clock.getMonotonicTimeMs() - publishedAtMs < PUBLISH_INTERVAL_MS) continue;
       publishRecords(recordsById);
-      await waitForDelay(clock, 0, signal);
-      sliceStartMs = clock.getMonotonicTimeMs();
+      publishedAtMs = clock.getMonotonicTimeMs();
     }
     publishRecords(recordsById);
     return listTrips(listTests(), recordsById);

@@ -161,8 +161,8 @@ export async function buildDeadZoneReport(
     nowMs,
   );
   const trips = filterTrips(periodTrips, filter, nowMs);
-  const { getDeadZones, recordsById } = stores.tripStore.getState();
-  const analysis = getDeadZones(trips);
+  const { getDeadZonesInSteps, recordsById } = stores.tripStore.getState();
+  const analysis = await context.timeSlicer.runSteps(getDeadZonesInSteps(trips));
   const { zones } = analysis;
   const unreadableCount = tests.filter(({ id }) => recordsById.get(id) === null).length;
 

@@ -1,10 +1,7 @@
 import { sum } from 'simple-statistics';
 
 import { describeSurveyConclusion } from '@/components/domain/analysis/survey-conclusion';
-import {
-  createDegradedSegmentDetector,
-  createSegment,
-} from '@/modules/analysis/outages/degraded-segments';
+import { findDegradedSegmentsInSteps } from '@/modules/analysis/outages/degraded-segments';
 import { listTripEnds } from '@/modules/export/report/position-mask';
 import { findPathMiddle } from '@/modules/location/path-geometry';
 import { buildTrackInSteps, type TrackPoint } from '@/modules/location/track';
@@ -49,11 +46,7 @@ export async function buildTripReport(
   context.onProgress(0.5);
 
   const track = await timeSlicer.runSteps(buildTrackInSteps(events));
-  const detector = createDegradedSegmentDetector(test);
-  await timeSlicer.mapItems(events, detector.addEvent);
-  const segments = await timeSlicer.mapItems(detector.ranges, (range) =>
-    createSegment(test, track, range),
-  );
+  const segments = await timeSlicer.runSteps(findDegradedSegmentsInSteps(test, events, track));
 
   const outages = segments.filter(({ kind }) => kind === 'outage');
   const paths = listPaths(track);

@@ -89,7 +89,7 @@ function findNearbyPosition(points: readonly TrackPoint[], range: DegradedRange)
   return position ? [{ ...position, isEstimated: true }] : [];
 }
 
-export function createSegment(
+function createSegment(
   survey: GradedSurvey,
   points: readonly TrackPoint[],
   range: DegradedRange,

@@ -30,3 +30,19 @@ test('a LAN server on Wi-Fi without internet says to turn mobile data off', asyn
   await expect(phone.getByText(/turn mobile data off/)).toBeVisible();
   await expect(phone.getByRole('button', { name: /^Try / })).toHaveCount(0);
 });
+
+test('a slow test that is fast beside the router blames Wi-Fi', async ({ page }) => {
+  const phone = await openWorkbench(page);
+  await page.getByLabel('Wi-Fi rate (Mbit/s)').fill('2.5');
+  await pressControl(phone.getByRole('button', { name: 'Start', exact: true }));
+  const nextStepButton = phone.getByRole('button', { name: 'Test beside the router' });
+  await nextStepButton.waitFor({ timeout: 60_000 });
+
+  await pressControl(nextStepButton);
+  await page.getByLabel('Wi-Fi rate (Mbit/s)').fill('1000');
+  await pressControl(phone.getByRole('button', { name: 'I’m there, start' }));
+
+  await expect(phone.getByRole('heading', { name: 'Wi-Fi is the limit' })).toBeVisible({
+    timeout: 60_000,
+  });
+});

@@ -90,6 +90,20 @@ test('compare drive-slower', async ({ page }) => {
   await captureState(page, 'compare-drive-slower');
 });
 
+test('compare drive-without-positions', async ({ page }) => {
+  const runs = [false, true].map((hasNoFixes, seed) =>
+    recordTest(
+      {
+        ...SURVEY_SCENARIOS['drive-quality'],
+        zones: [{ range: [0.6, 1.1], networkType: 'none', hasNoFixes }],
+      },
+      { ...buildRecordingOptions(seed), seed },
+    ),
+  );
+  await compareRecordedTests(page, runs, 'Not enough to compare');
+  await captureState(page, 'compare-drive-without-positions');
+});
+
 test('compare room-worse and its image', async ({ page }) => {
   await openSampleHistory(page, ['kitchen', 'kitchen-earlier']);
   await editStoredTest(page, 'kitchen', (room) => ({

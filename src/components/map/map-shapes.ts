@@ -59,9 +59,7 @@ function createMarkerAppearance(
     }
     case 'degradedSegment':
       return {
-        ...(marker.isOutage
-          ? createLabelAppearance('Ø', colors.onAccent, tones.none.text)
-          : createLabelAppearance('!', colors.onAccent, tones.poor.text)),
+        ...createLabelAppearance(marker.isOutage ? 'Ø' : '!', colors.onAccent, tones.poor.text),
         tip: 'bottomRight',
       };
     case 'deadZone': {

@@ -36,7 +36,7 @@ const LINE_STYLES: Record<
   none: { color: 'ff7e685d', width: 5 },
   ungraded: { color: 'ffcc6200', width: 2 },
   degraded: { color: '554328d9', width: 14 },
-  outage: { color: 'aa7e685d', width: 14 },
+  outage: { color: 'aa4328d9', width: 14 },
 };
 
 const GRADE_LABELS: Record<string, string> = {

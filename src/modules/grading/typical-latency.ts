@@ -1,3 +1,5 @@
+import { medianSorted } from 'simple-statistics';
+
 import { sortAscending } from '@/lib/utils/statistics';
 
 import type { ProbeLatenciesMs } from './grade';
@@ -6,12 +8,15 @@ import type { ProbeLatenciesMs } from './grade';
 export const LOST_PROBE_LATENCY_MS = 2000;
 
 /**
- * Returns the upper median of all probes, with a lost probe as LOST_PROBE_LATENCY_MS. Unlike the median
+ * Returns the median of all probes, with a lost probe as LOST_PROBE_LATENCY_MS. Unlike the median
  * of the replies, it never falls when a slow reply is lost.
  */
 export function calculateTypicalLatencyMs(latenciesMs: ProbeLatenciesMs): number {
   const sortedLatenciesMs = sortAscending(
     latenciesMs.map((latencyMs) => latencyMs ?? LOST_PROBE_LATENCY_MS),
   );
-  return sortedLatenciesMs[Math.floor(latenciesMs.length / 2)] ?? LOST_PROBE_LATENCY_MS;
+  const upperMedianMs =
+    sortedLatenciesMs[Math.floor(latenciesMs.length / 2)] ?? LOST_PROBE_LATENCY_MS;
+  // The mean of a reply and a lost probe is not a latency.
+  return upperMedianMs >= LOST_PROBE_LATENCY_MS ? upperMedianMs : medianSorted(sortedLatenciesMs);
 }

@@ -108,6 +108,12 @@ describe('two rooms', () => {
     );
   });
 
+  it('uses the median of the replies as the typical latency when no probe is lost', () => {
+    const room = buildRoom(Array(30).fill(20).fill(40, 15));
+    const { metrics } = compareRuns(room, room);
+    expect(metrics.find(({ metric }) => metric === 'typicalLatency').after.value).toBe(30);
+  });
+
   it('counts cellular replies in a Wi-Fi room as lost', () => {
     const cellularRoom = buildConstantLatencyRun(20, { networkType: 'cellular' });
     expect(compareRuns(buildConstantLatencyRun(100), cellularRoom).outcome).toBe('worse');

@@ -178,9 +178,12 @@ function* findConfirmedComparison(
   const isConfirmed =
     matched.outcome === comparison.outcome ||
     (yield* compareScope('all')).outcome === comparison.outcome;
-  return isConfirmed
-    ? { ...comparison, isAmbiguous: false }
-    : { ...matched, outcome: 'inconclusive', evidence: [], isAmbiguous: true };
+  if (isConfirmed) return { ...comparison, isAmbiguous: false };
+
+  const metrics = matched.metrics.map((metric) =>
+    metric.change === 'better' ? { ...metric, change: 'same' as const } : metric,
+  );
+  return { ...matched, outcome: 'inconclusive', metrics, evidence: [], isAmbiguous: true };
 }
 
 /** Compares the ground that both runs cover. Returns null when they share too little. */

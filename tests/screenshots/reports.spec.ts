@@ -134,7 +134,7 @@ test('report of a day with 2,000 drops', async ({ page }) => {
 
 test('report of one walk', async ({ page }) => {
   await openSampleHistory(page, ['canal-walk']);
-  await openTestReport(page, 'Canal');
+  await openTestReport(page, 'Canal walk');
   await printReport(page, 'route-small');
 });
 
@@ -147,7 +147,7 @@ test('report of ten commutes', async ({ page }) => {
 
 test('report form, progress and failure', async ({ page }) => {
   await openSampleHistory(page, ['canal-walk']);
-  await openTestReport(page, 'Canal');
+  await openTestReport(page, 'Canal walk');
   await captureState(page, 'report-form', ['small', 'large', 'keyboard']);
 
   await page.evaluate(() => {

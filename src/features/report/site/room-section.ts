@@ -3,7 +3,10 @@ import { GRADE_PRESENTATIONS } from '@/components/domain/grade-presentation';
 import { NETWORK_PRESENTATIONS } from '@/components/domain/network-pill';
 import { lightTheme } from '@/components/ui/theme';
 import { findPreviousSurvey, type RankedSpot } from '@/modules/analysis/assessment/spots';
-import { compareRuns, type ComparisonOutcome } from '@/modules/analysis/comparison/comparison';
+import {
+  compareRunsInSteps,
+  type ComparisonOutcome,
+} from '@/modules/analysis/comparison/comparison';
 import { getConnectionTotals } from '@/modules/analysis/outages/connection-totals';
 import type { Formatters } from '@/modules/format/formatters';
 import { formatReplyLatency } from '@/modules/format/reply-latency';
@@ -54,10 +57,11 @@ export async function listRoomChanges(
     const before = findPreviousSurvey(after, siteTests);
     if (before?.type !== 'room') continue;
 
-    const { outcome } = compareRuns(
+    const steps = compareRunsInSteps(
       { test: before, events: await readCompleteEvents(context, before) },
       { test: after, events: await readCompleteEvents(context, after) },
     );
+    const { outcome } = await context.timeSlicer.runSteps(steps);
     changes.push({ before, after, outcome });
   }
   return changes;

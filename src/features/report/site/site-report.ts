@@ -121,6 +121,8 @@ export async function buildSiteReport(
     await renderRoomTable(context, spots),
     await renderRoomChangeTable(context, roomChanges),
   ];
+  const { figures, caveats } = summarizeResults(formatters, floors, rooms);
+  if (floors.length < surveyedFloors.length) caveats.push('Not every floor was surveyed.');
 
   return {
     tests: [
@@ -130,7 +132,8 @@ export async function buildSiteReport(
       ...roomChanges.map(({ before }) => before),
     ],
     conclusion: describeSite(formatters, conclusion, floors),
-    ...summarizeResults(formatters, floors, rooms),
+    figures,
+    caveats,
     sections:
       decidingSurvey === null ? [roomSections, floorSections] : [floorSections, roomSections],
     methodParagraphs: [floors.length > 0 && FLOOR_METHOD, rooms.length > 0 && ROOM_METHOD],

@@ -62,11 +62,15 @@ test('editing on a blank grid', async ({ page }) => {
   await page.getByLabel('Room or spot').fill('Living room');
   await captureState(page, 'floor-plan-run-label', ['keyboard', 'large']);
   await pressButton(page, 'Save');
+  await pressButton(page, 'All points');
+  await captureState(page, 'floor-plan-run-point-list', ['small']);
   await pressButton(page, /^Living room/);
   await pressButton(page, 'Move');
   await pressButton(page, 'Zoom in');
   await captureState(page, 'floor-plan-run-move');
   await tapPlan(page, 0.5, 0.5);
+  await pressButton(page, 'Move router');
+  await captureState(page, 'floor-plan-run-move-router', ['small']);
   await pressButton(page, 'Pause');
   await openPhone(page);
   await page.getByText('Survey recovered').waitFor();

@@ -5,6 +5,7 @@ import { buildFailedReading, buildPoint } from '@dev/sample-data/point-builders'
 import { recordFloorSurvey } from '@dev/sample-data/sample-home';
 import { generatePoints, SAMPLE_POINTS } from '@dev/sample-data/sample-points';
 import { captureState } from '@tests/support/capture-state';
+import { SAMPLE_PLAN_IMAGE } from '@tests/support/floor-plan-run-page';
 import { getTestRows } from '@tests/support/history-page';
 import { openPhone, openTab, pressButton, pressControl } from '@tests/support/phone-page';
 import { loadSampleFloor } from '@tests/support/sample-floor-page';
@@ -72,6 +73,31 @@ test('floor result with a weak room', async ({ page }) => {
   await pressButton(page, 'Share result');
   await pressButton(page, /^Image/);
   await captureState(page, 'floor-result-image', ['large']);
+});
+
+test('floor result without labels', async ({ page }) => {
+  await openSurveys(page, [ground.map((point) => ({ ...point, label: null }))]);
+  await captureState(page, 'floor-result-unlabelled');
+  await pressButton(page, /^Point 2/);
+  await captureState(page, 'floor-result-point-sheet', ['small']);
+});
+
+test('replacing a surveyed floor’s picture', async ({ page }) => {
+  await openSurveys(page, [ground]);
+  await pressButton(page, 'Survey again');
+  await pressButton(page, 'Options for Ground floor');
+  await pressButton(page, 'Replace picture');
+  const [fileChooser] = await Promise.all([
+    page.waitForEvent('filechooser'),
+    pressControl(page.getByRole('button', { name: 'Pick image' }).nth(1)),
+  ]);
+  await fileChooser.setFiles({
+    name: 'plan',
+    mimeType: 'image/png',
+    buffer: Buffer.from(SAMPLE_PLAN_IMAGE.base64, 'base64'),
+  });
+  await page.getByText('Use this picture').waitFor();
+  await captureState(page, 'floor-replace-picture');
 });
 
 test('floor result with a dead spot', async ({ page }) => {

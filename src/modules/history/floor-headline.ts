@@ -30,6 +30,7 @@ export function getFloorHeadline(totals: PointTotals, formatters: Formatters): Q
         `${formatInteger(totals.unmeasuredCount)} of ${formatInteger(pointCount)}`,
         'not measured',
       );
+    case 'weakPointsSkipped':
     case 'tooFewPoints':
       if (pointCount === 0) return null;
       return createQuantity(formatInteger(pointCount), pointCount === 1 ? 'point' : 'points');

@@ -9,7 +9,6 @@ export const MAX_POINT_COUNT = 200;
 
 /** In GHz. */
 const wifiBandSchema = z.enum(['2.4', '5', '6']);
-export type WifiBand = z.infer<typeof wifiBandSchema>;
 
 /** What was measured at one point. A value that was not measured is null. */
 const pointReadingSchema = z.object({
@@ -98,5 +97,7 @@ export const floorPlanSummarySchema = createStoredObjectSchema({
   maxLossRatio: z.number().nullable().default(null),
   /** The points that lack a speed because of a fault beyond the Wi-Fi. */
   unmeasuredCount: z.number().default(0),
+  /** The points that had a problem in `previousTestId` and were not measured again. */
+  skippedWeakPointCount: z.number().default(0),
 });
 export type FloorPlanSummary = z.infer<typeof floorPlanSummarySchema>;

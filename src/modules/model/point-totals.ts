@@ -6,6 +6,7 @@ export type PointTotals = Pick<
   | 'pointCount'
   | 'noConnectionCount'
   | 'unmeasuredCount'
+  | 'skippedWeakPointCount'
   | 'minDownMbps'
   | 'isMinDownLowerBound'
   | 'maxDownMbps'
@@ -31,7 +32,10 @@ function findExtreme(
   return measuredValues.length === 0 ? null : selectValue(...measuredValues);
 }
 
-export function summarizePoints(points: readonly MeasurementPoint[]): PointTotals {
+export function summarizePoints(
+  points: readonly MeasurementPoint[],
+  skippedWeakPointCount = 0,
+): PointTotals {
   const downloads = points.map((point) => getPointSpeed(point, 'download'));
   const downSpeedsMbps = downloads.map(({ value }) => value);
   const upSpeedsMbps = points.map((point) => getPointSpeed(point, 'upload').value);
@@ -42,6 +46,7 @@ export function summarizePoints(points: readonly MeasurementPoint[]): PointTotal
     pointCount: points.length,
     noConnectionCount: points.filter(hasNoConnection).length,
     unmeasuredCount: points.filter(isUnmeasured).length,
+    skippedWeakPointCount,
     minDownMbps,
     isMinDownLowerBound: downloads.some(
       (speed) => speed.value === minDownMbps && speed.isLowerBound,

@@ -6,7 +6,7 @@ import { aspectRatioSchema, floorImageSchema, planPositionSchema } from '@/modul
 
 const MAX_WIFI_NAME_COUNT = 20;
 const MAX_CONTRACTED_MBPS = 100_000;
-export const MAX_FLOOR_IMAGE_BYTES = 6_000_000;
+const MAX_FLOOR_IMAGE_BYTES = 6_000_000;
 
 function removeEmptyAndDuplicateNames(names: string[]): string[] {
   const keys = names.map(createComparisonKey);

@@ -41,10 +41,16 @@ function describeLowDownload(
   const location = describeLocation(point, areaLabel);
   const download = formatPointMetric(formatters, point, 'download').text;
   const evidence = `The slowest point gets ${download}.`;
+  if (point.isDownLowerBound) {
+    return {
+      title: `Downloads may be slow ${location}`,
+      evidence: `${evidence} Its full speed couldn’t be measured, so try it again.`,
+    };
+  }
   if (advice?.kind === 'uniformSpeed' || advice?.kind === 'problemAtRouter') {
     return { title: 'Slow even beside the router', evidence };
   }
-  if (advice?.kind === 'needsReference')
+  if (advice?.kind === 'needsReference' || advice?.kind === 'routerUnmarked')
     return { title: `Downloads are slow ${location}`, evidence };
   return {
     title: `Wi-Fi fades ${location}`,
@@ -92,6 +98,11 @@ function describeFinding(formatters: Formatters, conclusion: FloorConclusion): C
         title: `Slow to respond ${location}`,
         evidence: `Replies take ${formatPointMetric(formatters, point, 'latency').text} there.`,
       };
+    case 'weakPointsSkipped':
+      return {
+        title: 'The weak spots weren’t checked again',
+        evidence: `The measured points are fine, but you skipped ${totals.skippedWeakPointCount === 1 ? 'one' : totals.skippedWeakPointCount} that had a problem last time.`,
+      };
     case 'tooFewPoints':
       return TOO_FEW_POINTS_TEXT;
     case 'noProblem':
@@ -110,6 +121,8 @@ function describeAdvice(formatters: Formatters, advice: NodeAdvice, isGood: bool
       return 'Every point is about as fast as beside the router, so a mesh node would not help.';
     case 'problemAtRouter':
       return 'The problem starts at the router or beyond it, so a mesh node would not fix it.';
+    case 'routerUnmarked':
+      return 'No measured point here suits a mesh node. Look for one nearer the router.';
     case 'needsReference':
       return 'Measure beside the router to see whether a mesh node would help.';
     case 'needsIntermediatePoint':

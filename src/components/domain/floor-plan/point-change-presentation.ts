@@ -32,11 +32,9 @@ export function formatDownloadChange(
   const isFaster = afterSpeed.value >= beforeSpeed.value;
   const [slower, faster] = isFaster ? [beforeSpeed, afterSpeed] : [afterSpeed, beforeSpeed];
   if (slower.isLowerBound) return null;
-  const difference = formatSpeed(
-    Math.abs(afterSpeed.value - beforeSpeed.value),
-    faster.isLowerBound,
-  );
-  return `${isFaster ? '+' : '−'}${difference.value}`;
+  const difference = formatSpeed(Math.abs(afterSpeed.value - beforeSpeed.value)).value;
+  const [boundSymbol, sign] = isFaster ? ['≥', '+'] : ['≤', '−'];
+  return `${faster.isLowerBound ? boundSymbol : ''}${sign}${difference}`;
 }
 
 export function describePointChanges(changes: readonly PointChange[]): string {

@@ -6,7 +6,7 @@ import { Button, ButtonRow } from '@/components/ui/button';
 import { Sheet } from '@/components/ui/sheet';
 import { Text } from '@/components/ui/text';
 import { useServices, useStores } from '@/hooks/app-context';
-import { showErrorToast } from '@/hooks/toasts';
+import { useAttemptWrite } from '@/hooks/use-attempt-write';
 import { useFloorImageImport } from '@/hooks/use-floor-image-import';
 import { useSurveysOfFloor } from '@/hooks/use-surveys-of-floor';
 import type { Floor } from '@/modules/model/site';
@@ -19,21 +19,14 @@ type FloorImageSheetProps = { floor: Floor; title: string; onClose: () => void }
 
 /** Adds or replaces the image of an existing floor. */
 export function FloorImageSheet({ floor, title, onClose }: FloorImageSheetProps): ReactElement {
-  const { imageService, logger } = useServices();
+  const { imageService } = useServices();
+  const attemptWrite = useAttemptWrite();
   const { siteStore } = useStores();
   const hasSurveys = useSurveysOfFloor(floor.id).length > 0;
   const { mutate: importImage, data: outcome, isPending } = useFloorImageImport();
 
   function saveImage(image: FloorImageInput): void {
-    try {
-      siteStore.getState().setFloorImage(floor.id, image);
-      onClose();
-    } catch (error) {
-      logger.logError(`Saving a floor's image failed: floorId=${floor.id}`, error);
-      showErrorToast('Couldn’t save this picture', {
-        description: 'Free up some storage, then try again.',
-      });
-    }
+    if (attemptWrite(() => siteStore.getState().setFloorImage(floor.id, image))) onClose();
   }
 
   return (

@@ -11,8 +11,8 @@ import { IconTile } from '@/components/ui/icon-tile';
 import { ListRow } from '@/components/ui/list-row';
 import { Sheet } from '@/components/ui/sheet';
 import { SwitchRow } from '@/components/ui/switch-row';
-import { useServices, useStores } from '@/hooks/app-context';
-import { showErrorToast } from '@/hooks/toasts';
+import { useStores } from '@/hooks/app-context';
+import { useAttemptWrite } from '@/hooks/use-attempt-write';
 import { useCanEditRecord } from '@/hooks/use-can-edit-record';
 import { useSurveysOfFloor } from '@/hooks/use-surveys-of-floor';
 import type { Floor } from '@/modules/model/site';
@@ -23,21 +23,14 @@ import { FloorNameDialog } from './floor-name-dialog';
 type DeleteFloorDialogProps = { floor: Floor; onClose: () => void };
 
 function DeleteFloorDialog({ floor, onClose }: DeleteFloorDialogProps): ReactElement {
-  const { logger } = useServices();
+  const attemptWrite = useAttemptWrite();
   const { siteStore } = useStores();
   const surveyCount = useSurveysOfFloor(floor.id).length;
   const [shouldDeleteTests, setShouldDeleteTests] = useState(false);
 
   function deleteFloor(): void {
     onClose();
-    try {
-      siteStore.getState().deleteFloor(floor.id, { shouldDeleteTests });
-    } catch (error) {
-      logger.logError(`Deleting a floor failed: floorId=${floor.id}`, error);
-      showErrorToast('Couldn’t delete this floor', {
-        description: 'Free up some storage, then try again.',
-      });
-    }
+    attemptWrite(() => siteStore.getState().deleteFloor(floor.id, { shouldDeleteTests }));
   }
 
   return (

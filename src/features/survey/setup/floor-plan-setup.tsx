@@ -7,9 +7,9 @@ import { Button } from '@/components/ui/button';
 import { ListCard } from '@/components/ui/card';
 import { Section } from '@/components/ui/section';
 import { SwitchRow } from '@/components/ui/switch-row';
-import { useServices, useStores } from '@/hooks/app-context';
-import { showErrorToast } from '@/hooks/toasts';
+import { useStores } from '@/hooks/app-context';
 import type { ScreenProps } from '@/hooks/use-app-navigation';
+import { useAttemptWrite } from '@/hooks/use-attempt-write';
 import { useIsImportingFloorImage } from '@/hooks/use-floor-image-import';
 import { useSurveyPoints } from '@/hooks/use-floor-survey';
 import { useSelectedServer } from '@/hooks/use-selected-server';
@@ -31,7 +31,7 @@ import { useSurveyStart } from './use-survey-start';
 export function FloorPlanSetup(
   params: ScreenProps<'SurveySetup'>['route']['params'],
 ): ReactElement {
-  const { logger } = useServices();
+  const attemptWrite = useAttemptWrite();
   const siteState = useStore(useStores().siteStore);
   const siteSelection = useSiteSelection(params.siteId);
   const { server } = useSelectedServer();
@@ -71,14 +71,9 @@ export function FloorPlanSetup(
   }
 
   function startOnBlankGrid(): void {
-    try {
-      startSurvey(createFloorPlanRequest(addFloor({ name: suggestedName }), server));
-    } catch (error) {
-      logger.logError('Saving a blank floor failed', error);
-      showErrorToast('Couldn’t save this floor', {
-        description: 'Free up some storage, then try again.',
-      });
-    }
+    attemptWrite(() =>
+      startSurvey(createFloorPlanRequest(addFloor({ name: suggestedName }), server)),
+    );
   }
 
   return (

@@ -1,3 +1,4 @@
+import { findMinBy } from '@/lib/utils/extremes';
 import { getTestGrade } from '@/modules/history/test-grade';
 import type { FloorPlanSurvey, RoomSurvey, Test } from '@/modules/model/test-record';
 import type { SurveyedFloor } from '@/modules/sites/surveyed-floors';
@@ -26,7 +27,11 @@ export function concludeSite(
   const spots = rankedTests.filter((test) => test.networkType === rankedTests[0]?.networkType);
 
   for (const grade of ['poor', 'fair', null, 'good'] as const) {
-    const worstFloor = floors.find(({ test }) => test !== null && getTestGrade(test) === grade);
+    const worstFloor = findMinBy(floors, ({ test }) =>
+      test !== null && getTestGrade(test) === grade
+        ? (test.floorPlanSummary.minDownMbps ?? 0)
+        : null,
+    );
     if (worstFloor?.test) {
       return { kind: 'floor', grade, test: worstFloor.test, floorName: worstFloor.floor.name };
     }

@@ -1,6 +1,7 @@
 import { roundLatencyMs, roundSpeedMbps } from '@/modules/format/display-precision';
 import { gradeLatency } from '@/modules/grading/grade';
-import type { PointTotals } from '@/modules/model/point-totals';
+import type { MeasurementPoint } from '@/modules/model/measurement-point';
+import { type PointTotals, summarizePoints } from '@/modules/model/point-totals';
 import type { TransferDirection } from '@/modules/model/speed-result';
 
 import { gradeMbps, gradeRatio, type ProblemGrade } from '../assessment/problem-grade';
@@ -15,7 +16,7 @@ export type FloorProblem = (typeof FLOOR_PROBLEMS)[number];
 
 export type FloorAssessment = {
   /** `problem`, or else why the floor has no grade. */
-  finding: FloorProblem | 'pointsUnmeasured' | 'tooFewPoints' | 'noProblem';
+  finding: FloorProblem | 'pointsUnmeasured' | 'weakPointsSkipped' | 'tooFewPoints' | 'noProblem';
   /** The first problem of the worst grade. */
   problem: FloorProblem | null;
   /** Null when what was not measured could be worse. */
@@ -46,14 +47,21 @@ export function gradeProblem(totals: PointTotals, problem: FloorProblem): Proble
 
 /** Reads only the totals of a survey's summary, so History needs no event file. */
 export function assessFloor(totals: PointTotals): FloorAssessment {
-  const isComplete = totals.unmeasuredCount === 0;
+  const isComplete = totals.unmeasuredCount === 0 && totals.skippedWeakPointCount === 0;
   for (const grade of ['poor', 'fair'] as const) {
     const problem = FLOOR_PROBLEMS.find((candidate) => gradeProblem(totals, candidate) === grade);
     if (problem === undefined) continue;
     return { finding: problem, problem, grade: isComplete || grade === 'poor' ? grade : null };
   }
-  if (!isComplete) return { finding: 'pointsUnmeasured', problem: null, grade: null };
+  if (!isComplete) {
+    const finding = totals.unmeasuredCount > 0 ? 'pointsUnmeasured' : 'weakPointsSkipped';
+    return { finding, problem: null, grade: null };
+  }
   return totals.pointCount < MIN_GRADED_POINT_COUNT
     ? { finding: 'tooFewPoints', problem: null, grade: null }
     : { finding: 'noProblem', problem: null, grade: 'good' };
+}
+
+export function isWeakPoint(point: MeasurementPoint): boolean {
+  return assessFloor(summarizePoints([point])).problem !== null;
 }

@@ -1,7 +1,11 @@
 import fc from 'fast-check';
 
 import type { MeasurementPoint } from '@/modules/model/measurement-point';
-import { buildFailedReading, buildPoint } from '@dev/sample-data/point-builders';
+import {
+  buildFailedReading,
+  buildFloorPlanSummary,
+  buildPoint,
+} from '@dev/sample-data/point-builders';
 
 import { concludeFloor } from './floor-conclusion';
 
@@ -96,6 +100,15 @@ describe('the advice', () => {
     expect(concludeLine(400, 300, { lossRatio: 0.2 }, 2).advice).toMatchObject({
       point: { pointNumber: 2 },
     });
+  });
+
+  it('is absent when the slowest download is only a lower bound', () => {
+    expect(concludeLine(400, 300, 200, { downMbps: 9, isDownLowerBound: true }).advice).toBeNull();
+  });
+
+  it('does not ask for a point beside a router that is on another floor', () => {
+    const { advice } = concludeFloor([buildPoint({ downMbps: 4 })], buildFloorPlanSummary());
+    expect(advice).toEqual({ kind: 'routerUnmarked' });
   });
 
   it.each([

@@ -55,9 +55,13 @@ function findAreaLabel(
 
 export function concludeFloor(
   points: readonly MeasurementPoint[],
-  { aspectRatio, routerPosition }: Pick<FloorPlanSummary, 'aspectRatio' | 'routerPosition'>,
+  {
+    aspectRatio,
+    routerPosition,
+    skippedWeakPointCount,
+  }: Pick<FloorPlanSummary, 'aspectRatio' | 'routerPosition' | 'skippedWeakPointCount'>,
 ): FloorConclusion {
-  const totals = summarizePoints(points);
+  const totals = summarizePoints(points, skippedWeakPointCount);
   const assessment = assessFloor(totals);
   const weakestPoint = findWeakestPoint(points, assessment.problem ?? 'lowDownload');
   const referencePoint = findMaxBy(points, (point) =>
@@ -67,9 +71,11 @@ export function concludeFloor(
     listPointsOnDistantAccessPoint(points, aspectRatio),
     (point) => (point === weakestPoint ? -1 : point.downMbps),
   );
+  const isProblemUnconfirmed = assessment.problem === 'lowDownload' && totals.isMinDownLowerBound;
   // Where the phone ignored a nearby access point, another one is not the remedy.
   const canAdvise =
     weakestPoint !== null &&
+    !isProblemUnconfirmed &&
     weakestPoint !== missedRoamingPoint &&
     (assessment.problem !== null || assessment.grade === 'good');
 

@@ -3,7 +3,7 @@ import type { MeasurementPoint } from '@/modules/model/measurement-point';
 import { isUnmeasured, summarizePoints } from '@/modules/model/point-totals';
 import type { PlanPosition } from '@/modules/model/site';
 
-import { assessFloor, type FloorAssessment, gradeProblem } from './floor-assessment';
+import { type FloorAssessment, gradeProblem, isWeakPoint } from './floor-assessment';
 import { calculatePlanDistance } from '../heat-map/plan-geometry';
 
 /** Shares of the download beside the router. docs/floor-plans.md explains them. */
@@ -19,7 +19,14 @@ const MIN_NODE_DISTANCE = 0.12;
 
 export type NodeAdvice =
   | { kind: 'addNode'; point: MeasurementPoint }
-  | { kind: 'uniformSpeed' | 'problemAtRouter' | 'needsReference' | 'needsIntermediatePoint' };
+  | {
+      kind:
+        | 'uniformSpeed'
+        | 'problemAtRouter'
+        | 'routerUnmarked'
+        | 'needsReference'
+        | 'needsIntermediatePoint';
+    };
 
 type AdviceInput = FloorAssessment & {
   points: readonly MeasurementPoint[];
@@ -46,7 +53,7 @@ function findNodePoint(
       getDistance(point.position, weakestPoint.position) >= MIN_NODE_DISTANCE &&
       getDistance(point.position, weakestPoint.position) <=
         routerDistance * MAX_NODE_DISTANCE_RATIO &&
-      assessFloor(summarizePoints([point])).problem === null,
+      !isWeakPoint(point),
   );
   return findMinBy(candidates, ({ position }) => getDistance(position, weakestPoint.position));
 }
@@ -83,5 +90,6 @@ export function getNodeAdvice(input: AdviceInput): NodeAdvice | null {
     sourcePoint &&
     findNodePoint(input, routerPosition ?? sourcePoint.position, sourceMbps * FAST_MIN_RATIO);
   if (point !== null) return { kind: 'addNode', point };
+  if (routerPosition === null) return { kind: 'routerUnmarked' };
   return { kind: referencePoint === null ? 'needsReference' : 'needsIntermediatePoint' };
 }

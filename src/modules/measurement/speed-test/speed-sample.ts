@@ -12,7 +12,7 @@ import { measureTcpUpload } from './tcp-upload';
 import type { TransferDependencies } from './transfer';
 
 /** The most that each direction transfers for. */
-export const MAX_SAMPLE_DIRECTION_MS = 4000;
+const MAX_SAMPLE_DIRECTION_MS = 4000;
 
 const STREAM_COUNT = 4;
 
@@ -38,7 +38,7 @@ export type SpeedSampleProgress = {
   bytesUsed: number;
 };
 
-export type SpeedSampleRequest = {
+type SpeedSampleRequest = {
   server: ServerAddress;
   signal: AbortSignal;
   /** Called when a transfer starts, four times a second during it, and when a direction ends. */

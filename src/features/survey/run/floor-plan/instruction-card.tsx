@@ -57,9 +57,10 @@ function getInstruction(
 
   const [nextPoint] = remainingPoints;
   if (nextPoint !== undefined) {
-    const { label, position, downMbps } = nextPoint;
+    const { label, position, downMbps, isDownLowerBound } = nextPoint;
     const totalCount = request.previousPoints.length;
-    const previousResult = downMbps === 0 ? 'no connection' : formatSpeed(downMbps).text;
+    const previousResult =
+      downMbps === 0 ? 'no connection' : formatSpeed(downMbps, isDownLowerBound).text;
     return {
       title: `${totalCount - remainingPoints.length + 1} of ${totalCount}: ${label ?? getRegionName(position)}`,
       message: `Go to the blue dot.${downMbps === null ? '' : ` Last time it had ${previousResult}.`}`,

@@ -103,11 +103,8 @@ function MeasuredCard({ point }: { point: MeasurementPoint }): ReactElement {
   const formatters = useFormatters();
   const points = useRunOfType('floorPlan', (run) => run.summary.points);
   const isPaused = useRunOfType('floorPlan', (run) => run.status === 'paused');
-  const previousMbps = useRunOfType(
-    'floorPlan',
-    ({ request }) =>
-      request.previousPoints.find(({ pointNumber }) => pointNumber === point.previousPointNumber)
-        ?.downMbps ?? null,
+  const previousPoint = useRunOfType('floorPlan', ({ request }) =>
+    request.previousPoints.find(({ pointNumber }) => pointNumber === point.previousPointNumber),
   );
   const accessPoint = formatAccessPoint(point, points);
   const status = isPaused || point.previousPointNumber !== null ? 'Done' : 'Move on and tap';
@@ -120,11 +117,11 @@ function MeasuredCard({ point }: { point: MeasurementPoint }): ReactElement {
           variant="metricLarge"
           quantity={formatPointMetric(formatters, point, 'download')}
         />
-        {previousMbps !== null && (
+        {previousPoint && previousPoint.downMbps !== null && (
           <Text color="secondary">
-            {previousMbps === 0
+            {previousPoint.downMbps === 0
               ? 'Had no connection'
-              : `Was ${formatters.formatSpeed(previousMbps).text}`}
+              : `Was ${formatters.formatSpeed(previousPoint.downMbps, previousPoint.isDownLowerBound).text}`}
           </Text>
         )}
       </View>

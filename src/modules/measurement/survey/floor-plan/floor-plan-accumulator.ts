@@ -13,7 +13,7 @@ import type { TransferDirection } from '@/modules/model/speed-result';
 
 import { createBaseAccumulator, type SummaryAccumulator } from '../summary-accumulator';
 import type { FloorPlanRequest } from './floor-plan-request';
-import type { FloorPlanLiveSummary } from './floor-plan-run';
+import { type FloorPlanLiveSummary, listRemainingPoints } from './floor-plan-run';
 
 function listSpeedsMbps(
   points: readonly MeasurementPoint[],
@@ -55,6 +55,9 @@ export function createFloorPlanAccumulator(
     createResults: (run) => {
       const { siteId, floorId, server, floorName, aspectRatio, routerPosition, previousTestId } =
         run.request;
+      const skippedWeakPoints = listRemainingPoints(run.request, points).filter(
+        ({ isWeak }) => isWeak,
+      );
       return {
         type: 'floorPlan',
         siteId,
@@ -75,7 +78,7 @@ export function createFloorPlanAccumulator(
           routerPosition,
           previousTestId,
           labelsByPointNumber: {},
-          ...summarizePoints(points),
+          ...summarizePoints(points, skippedWeakPoints.length),
         },
       };
     },

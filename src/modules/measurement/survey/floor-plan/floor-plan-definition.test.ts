@@ -1,3 +1,4 @@
+import { getTestGrade } from '@/modules/history/test-grade';
 import { buildPoint } from '@dev/sample-data/point-builders';
 import { addFakeRouter } from '@dev/stand-ins/fake-gateway';
 import { addFakeIperf3Server } from '@dev/stand-ins/fake-iperf3-server';
@@ -245,6 +246,16 @@ describe('a floor-plan run', () => {
       floorId: 'floor-1',
       floorPlanSummary: { pointCount: 2, noConnectionCount: 1, minDownMbps: 0 },
     });
+  });
+
+  it.each([
+    [4, null],
+    [90, 'good'],
+  ])('that skips a previous point of %d Mbit/s has the grade %s', async (downMbps, grade) => {
+    const phone = await startFloorPlan({ testId: 'test-0', points: [buildPoint({ downMbps })] });
+    for (const x of [0.1, 0.2, 0.3, 0.4]) await phone.measurePoint({ x, y: 0.1 });
+    phone.stopSurvey();
+    expect(getTestGrade(phone.getTest())).toBe(grade);
   });
 
   it('counts an earlier point as beside a router that is marked later', async () => {

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { isWeakPoint } from '@/modules/analysis/floors/floor-assessment';
 import { getPointSpeed } from '@/modules/model/current-points';
 import type { MeasurementPoint } from '@/modules/model/measurement-point';
 import { type Server, serverSchema } from '@/modules/model/server';
@@ -11,6 +12,8 @@ const previousPointSchema = z.object({
   label: z.string().nullable(),
   /** 0 for a point without a connection. */
   downMbps: z.number().nullable(),
+  isDownLowerBound: z.boolean().default(false),
+  isWeak: z.boolean().default(false),
 });
 export type PreviousPoint = z.infer<typeof previousPointSchema>;
 
@@ -49,6 +52,8 @@ export function createFloorPlanRequest(
       position: point.position,
       label: point.label,
       downMbps: getPointSpeed(point, 'download').value,
+      isDownLowerBound: point.isDownLowerBound,
+      isWeak: isWeakPoint(point),
     })),
   };
 }

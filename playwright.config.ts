@@ -11,7 +11,13 @@ export default defineConfig({
   projects: [
     // These measure the shared iperf3 servers, so they run one at a time.
     { name: 'browser', testDir: 'tests/browser', workers: 1 },
-    { name: 'screenshots', testDir: 'tests/screenshots', fullyParallel: true },
+    {
+      name: 'screenshots',
+      testDir: 'tests/screenshots',
+      fullyParallel: true,
+      // Looping animations would make each capture different, and keep a core busy.
+      use: { contextOptions: { reducedMotion: 'reduce' } },
+    },
   ],
   use: {
     baseURL: PREVIEW_URL,

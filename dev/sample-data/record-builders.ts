@@ -76,6 +76,7 @@ export function buildSurveySummary(overrides: Partial<SurveySummary> = {}): Surv
     stallCount: null,
     stallDurationMs: null,
     wasDataLimitReached: false,
+    hadVideoServiceError: false,
     ...overrides,
   };
 }

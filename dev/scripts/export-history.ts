@@ -3,6 +3,7 @@ import { existsSync, statSync } from 'node:fs';
 import { join, resolve } from 'node:path';
 import { parseArgs } from 'node:util';
 
+import { deviceLogger } from '@/lib/device/logger';
 import { systemClock } from '@/lib/utils/clock';
 import { createTimeSlicer } from '@/lib/utils/time-slicer';
 import { exportHistory } from '@/modules/export/export-file';
@@ -34,7 +35,7 @@ function parseDirectoryArgument(): string {
 
 async function printHistory(): Promise<void> {
   const fileStore = loadDirectoryFileStore(parseDirectoryArgument());
-  const historyStore = createHistoryStore({ fileStore, clock: systemClock });
+  const historyStore = createHistoryStore({ fileStore, clock: systemClock, logger: deviceLogger });
   await historyStore.getState().loadHistory();
   const { testsById, unsupportedTestsById } = historyStore.getState();
   for (const { id, schemaVersion, deleted } of unsupportedTestsById.values()) {

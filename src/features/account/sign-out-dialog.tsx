@@ -3,13 +3,14 @@ import { useStore } from 'zustand';
 
 import { Dialog } from '@/components/ui/dialog';
 import { Text } from '@/components/ui/text';
-import { useStores } from '@/hooks/app-context';
+import { useServices, useStores } from '@/hooks/app-context';
 import { showErrorToast } from '@/hooks/toasts';
 import { listUnsyncedRecords } from '@/modules/sync/sync-collection';
 
 type SignOutDialogProps = { userId: string; onClose: () => void };
 
 export function SignOutDialog({ userId, onClose }: SignOutDialogProps): ReactElement {
+  const { logger } = useServices();
   const { accountStore, historyStore, syncStore } = useStores();
   const isAccountDeleted = useStore(syncStore, (state) => state.status === 'accountDeleted');
   const hasUnsyncedChanges = useStore(
@@ -22,7 +23,10 @@ export function SignOutDialog({ userId, onClose }: SignOutDialogProps): ReactEle
     accountStore
       .getState()
       .signOut()
-      .catch(() => showErrorToast('Couldn’t sign out. Try again.'));
+      .catch((error: unknown) => {
+        logger.logError('Signing out failed', error);
+        showErrorToast('Couldn’t sign out. Try again.');
+      });
   }
 
   return (

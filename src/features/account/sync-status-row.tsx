@@ -25,6 +25,7 @@ const STATUS_TILES: Record<SyncStatus, { icon: LucideIcon; tone: Tone }> = {
   unreachable: { icon: CloudAlert, tone: 'poor' },
   serverError: { icon: CloudAlert, tone: 'poor' },
   storageError: { icon: CloudAlert, tone: 'poor' },
+  loadError: { icon: CloudAlert, tone: 'poor' },
   internalError: { icon: CloudAlert, tone: 'poor' },
   accountDeleted: { icon: CloudOff, tone: 'fair' },
 };

@@ -26,14 +26,15 @@ const CREDITS = [
 const LICENSE_TITLE = 'Server list licence';
 
 export function CreditsSection(): ReactElement {
-  const { linkOpener } = useServices();
+  const { linkOpener, logger } = useServices();
   const { colors } = useTheme();
   const [isLicenseOpen, setIsLicenseOpen] = useState(false);
 
   function openWebPage(url: string): void {
-    linkOpener
-      .openWebPage(url)
-      .catch(() => showErrorToast('Couldn’t open the page', { description: url }));
+    linkOpener.openWebPage(url).catch((error: unknown) => {
+      logger.logError(`Opening url=${url} failed`, error);
+      showErrorToast('Couldn’t open the page', { description: url });
+    });
   }
 
   return (

@@ -88,6 +88,14 @@ describe('the session after a relaunch', () => {
     expect(accountStore.getState().session).toMatchObject({ status: 'active', email: login.email });
   });
 
+  it('is not active when the user signed out on a full disk', async () => {
+    const { phoneA } = await launchFakePhonePair();
+    phoneA.services.fileStore.setDiskFull(true);
+    await phoneA.signOut();
+    const { accountStore } = await launchSyncPhone(phoneA.services);
+    expect(accountStore.getState().session).toBeNull();
+  });
+
   it('has no email address when the user signed out', async () => {
     const { phoneA } = await launchFakePhonePair();
     await phoneA.signOut();

@@ -10,6 +10,11 @@ export function canEditRecord(
   return record.userId === null || record.userId === activeUserId;
 }
 
+/** A record without an owner can still go to any account. */
+export function mayShareOwner(firstUserId: string | null, secondUserId: string | null): boolean {
+  return firstUserId === null || secondUserId === null || firstUserId === secondUserId;
+}
+
 function listRecordsOfOwner(collection: SyncCollection, userId: string | null): SyncRecord[] {
   return [...collection.getRecordsById().values()].filter((record) => record.userId === userId);
 }

@@ -39,6 +39,8 @@ export function writeSession({ fileStore, logger }: SessionDependencies, session
   try {
     replaceFile(fileStore, SESSION_PATH, serializeJson(session));
   } catch (error) {
+    // The previous file would give the next launch's tests to the account that signed out.
+    if (session.status === 'signedOut') fileStore.deleteFile(SESSION_PATH);
     logger.logError(`Writing path=${SESSION_PATH} failed`, error);
   }
 }

@@ -2,7 +2,12 @@ import {
   type AccountDeletionStore,
   createAccountDeletionStore,
 } from '@/modules/account/account-deletion-store';
-import { type AccountStore, createAccountStore } from '@/modules/account/account-store';
+import {
+  type AccountStore,
+  createAccountStore,
+  getActiveUserId,
+} from '@/modules/account/account-store';
+import { canEditRecord } from '@/modules/account/record-ownership';
 import { createHistoryStore, type HistoryStore } from '@/modules/history/history-store';
 import { type ActiveRunStore, createActiveRunStore } from '@/modules/measurement/active-run-store';
 import {
@@ -44,9 +49,10 @@ export type Stores = {
 export function createStores(services: Services): Stores {
   const baseStores = {
     activeRunStore: createActiveRunStore(services),
-    // The last exported file can hold the route of the deleted test.
     historyStore: createHistoryStore({
       ...services,
+      canEditTest: (test): boolean => canEditRecord(test, getActiveUserId(accountStore.getState())),
+      // The last exported file can hold the route of the deleted test.
       onTestDeleted: services.fileSharer.deleteSharedCopy,
     }),
     settingsStore: createSettingsStore(services),

@@ -1,6 +1,7 @@
 import { systemClock } from '@/lib/utils/clock';
 import { buildSample, buildTest } from '@dev/sample-data/record-builders';
 import { createFakeFileStore } from '@dev/stand-ins/fake-file-store';
+import { createFakeLogger } from '@dev/stand-ins/fake-logger';
 import { launchHistory } from '@tests/support/launch-history';
 
 import { readEvents } from './event-files';
@@ -12,7 +13,7 @@ const SAMPLES = [buildSample(), buildSample({ elapsedMs: 2000 })];
 
 function createHistory() {
   const fileStore = createFakeFileStore();
-  const store = createHistoryStore({ fileStore, clock: systemClock });
+  const store = createHistoryStore({ fileStore, clock: systemClock, logger: createFakeLogger() });
   const getTest = (testId: string) => store.getState().testsById.get(testId);
   return { ...store.getState(), fileStore, getTest };
 }
@@ -71,7 +72,6 @@ describe('saveTest', () => {
 
 describe('loadHistory', () => {
   it('reports an unreadable index', async () => {
-    jest.spyOn(console, 'warn').mockImplementationOnce(() => {});
     const fileStore = createFakeFileStore();
     jest.spyOn(fileStore, 'readText').mockRejectedValue(new Error('EIO'));
     expect((await launchHistory(fileStore)).status).toBe('error');

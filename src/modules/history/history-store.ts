@@ -1,6 +1,7 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { Clock } from '@/lib/utils/clock';
+import type { Logger } from '@/modules/device/logger';
 import type { UnsupportedTest } from '@/modules/model/migrations';
 import { reviseRecord } from '@/modules/model/synced-record';
 import type { StoredEvent } from '@/modules/model/test-event';
@@ -30,16 +31,21 @@ export type HistoryState = {
   saveTest: (test: TestRecord, events?: readonly StoredEvent[]) => void;
   /** Stores each of `tests` exactly as given, with one state update. */
   saveTests: (tests: readonly TestRecord[]) => void;
+  /** Stores the user's edits as the next versions. Throws for a test of another account. */
+  saveEdits: (editedTests: readonly Test[]) => void;
   renameTest: (testId: string, name: string | null) => void;
   /** Null restores the name that the phone reported. */
   setTestCarrier: (testId: string, chosenCarrier: string | null) => void;
   labelPoint: (testId: string, pointNumber: number, label: string | null) => void;
-  /** Replaces the test with a tombstone. Like every deletion, it works on a full disk. */
+  /**
+   * Replaces the test with a tombstone, or removes another account's test from this phone only. Like
+   * every deletion, it works on a full disk.
+   */
   deleteTest: (testId: string) => void;
   /** Removes records, unsupported ones too, from this phone only: no tombstone remains. */
   removeTests: (testIds: readonly string[]) => void;
-  /** Starts a pending deletion. Unless it is undone, the next launch completes it at the latest. */
-  requestDeletion: (testId: string, scope: DeletionScope) => void;
+  /** Starts a pending `deleteTest`. Unless it is undone, the next launch completes it at the latest. */
+  requestDeletion: (testId: string) => void;
   undoPendingDeletions: () => void;
   commitPendingDeletions: () => void;
 };
@@ -48,6 +54,9 @@ export type HistoryStore = StoreApi<HistoryState>;
 type HistoryDependencies = {
   fileStore: FileStore;
   clock: Clock;
+  logger: Logger;
+  /** Omitted only where no account exists. */
+  canEditTest?: (test: TestRecord) => boolean;
   /** Called after a stored test is deleted, on this phone or by sync. */
   onTestDeleted?: () => void;
 };
@@ -61,6 +70,8 @@ function applyName(test: Test, name: string | null): Test {
 export function createHistoryStore({
   fileStore,
   clock,
+  logger,
+  canEditTest = () => true,
   onTestDeleted,
 }: HistoryDependencies): HistoryStore {
   /** Completed deletions whose marker may still be on disk. */
@@ -81,7 +92,11 @@ export function createHistoryStore({
       );
     }
 
-    function createMarker(testId: string, scope: DeletionScope): DeletionMarker {
+    function getDeletionScope(testId: string): DeletionScope {
+      return canEditTest(getTest(testId)) ? 'everywhere' : 'thisPhone';
+    }
+
+    function createMarker(testId: string, scope = getDeletionScope(testId)): DeletionMarker {
       return { testId, scope, deletedAt: clock.getWallTimeMs() };
     }
 
@@ -117,7 +132,10 @@ export function createHistoryStore({
       try {
         appendToIndex(fileStore, tombstones);
       } catch (error) {
-        console.warn('Appending tombstones failed; the next launch applies their markers', error);
+        logger.logError(
+          'Appending tombstones failed; the next launch applies their markers',
+          error,
+        );
       }
       for (const tombstone of tombstones) testsById.set(tombstone.id, tombstone);
       set({ testsById, unsupportedTestsById });
@@ -151,15 +169,15 @@ export function createHistoryStore({
       loadHistory: async () => {
         set({ status: 'loading' });
         try {
-          const index = await readIndex(fileStore);
+          const index = await readIndex(fileStore, logger);
           // A test that was saved during the read is newer than what the read returned.
           for (const test of get().testsById.values()) replaceIndexedTest(index, test);
-          repairFiles(fileStore, index);
+          repairFiles(fileStore, index, logger);
           for (const marker of index.markers) markersByTestId.set(marker.testId, marker);
           const { testsById, unsupportedTestsById } = index;
           set({ status: 'ready', testsById, unsupportedTestsById });
         } catch (error) {
-          console.warn('Loading the test index failed', error);
+          logger.logError('Loading the test index failed', error);
           set({ status: 'error' });
         }
       },
@@ -185,17 +203,24 @@ export function createHistoryStore({
         indexTests(tests);
       },
 
+      saveEdits: (editedTests) => {
+        const foreignTest = editedTests.find((test) => !canEditTest(test));
+        if (foreignTest) throw new Error(`testId=${foreignTest.id} belongs to another account`);
+        const nowMs = clock.getWallTimeMs();
+        get().saveTests(editedTests.map((test) => reviseRecord(test, {}, nowMs)));
+      },
+
       renameTest: (testId, name) => {
         const test = getTest(testId);
         // A revision that changes nothing would still win against an edit on another phone.
         if (test.deleted || name === test.name) return;
-        get().saveTest(reviseRecord(applyName(test, name), {}, clock.getWallTimeMs()));
+        get().saveEdits([applyName(test, name)]);
       },
 
       setTestCarrier: (testId, chosenCarrier) => {
         const test = getTest(testId);
         if (test.deleted || chosenCarrier === test.chosenCarrier) return;
-        get().saveTest(reviseRecord(test, { chosenCarrier }, clock.getWallTimeMs()));
+        get().saveEdits([{ ...test, chosenCarrier }]);
       },
 
       labelPoint: (testId, pointNumber, label) => {
@@ -208,19 +233,19 @@ export function createHistoryStore({
             [pointNumber]: label,
           },
         };
-        get().saveTest(reviseRecord(test, { floorPlanSummary }, clock.getWallTimeMs()));
+        get().saveEdits([{ ...test, floorPlanSummary }]);
       },
 
       deleteTest: (testId) => {
-        if (!getTest(testId).deleted) completeDeletions([createMarker(testId, 'everywhere')]);
+        if (!getTest(testId).deleted) completeDeletions([createMarker(testId)]);
       },
 
       removeTests: (testIds) =>
         completeDeletions(testIds.map((testId) => createMarker(testId, 'thisPhone'))),
 
-      requestDeletion: (testId, scope) => {
+      requestDeletion: (testId) => {
         if (get().pendingDeletionsById.has(testId)) return;
-        const marker = createMarker(testId, scope);
+        const marker = createMarker(testId);
         try {
           writeMarker(fileStore, marker);
         } catch {

@@ -119,7 +119,6 @@ describe('recovery at launch', () => {
   });
 
   it('loads the other tests when one event file is unreadable', async () => {
-    jest.spyOn(console, 'warn').mockImplementation(() => {});
     const fileStore = createFiles({ 'index.jsonl': LINE, 'events/b.jsonl': '' });
     jest
       .spyOn(fileStore, 'readText')
@@ -154,7 +153,6 @@ describe('compaction', () => {
   });
 
   it('does not keep History from opening on a full disk', async () => {
-    jest.spyOn(console, 'warn').mockImplementation(() => {});
     const fileStore = createFiles({ 'index.jsonl': `${LINE}\n${RENAMED_LINE}` });
     fileStore.setDiskFull(true);
     expect((await launchHistory(fileStore)).testsById.get('a')).toEqual(RENAMED_TEST);

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import type { Logger } from '@/modules/device/logger';
 import {
   storedTestSchema,
   type UnsupportedTest,
@@ -48,11 +49,17 @@ export function appendToIndex(fileStore: FileStore, tests: readonly TestRecord[]
 }
 
 /** Reads every test, tombstones included, with the changes that did not reach the index file. */
-export async function readIndex(fileStore: FileStore): Promise<TestIndex> {
+export async function readIndex(fileStore: FileStore, logger: Logger): Promise<TestIndex> {
   const index = parseIndex((await readReplacedFile(fileStore, INDEX_PATH)) ?? '');
   for (const testId of listEventFileTestIds(fileStore)) {
-    if (index.testsById.get(testId)?.deleted) index.obsoleteEventFileIds.push(testId);
-    else if (mayBeOutdated(index, testId)) await restoreFromEventFile(fileStore, index, testId);
+    if (index.testsById.get(testId)?.deleted) {
+      index.obsoleteEventFileIds.push(testId);
+    } else if (mayBeOutdated(index, testId)) {
+      // One unreadable file must not hide the other tests.
+      await restoreFromEventFile(fileStore, index, testId).catch((error: unknown) =>
+        logger.logError(`Reading the event file of testId=${testId} failed`, error),
+      );
+    }
   }
   for (const marker of listMarkers(fileStore)) applyMarker(index, marker);
   return index;
@@ -143,20 +150,15 @@ async function restoreFromEventFile(
   index: TestIndex,
   testId: string,
 ): Promise<void> {
-  try {
-    const lastSummary = await readLastSummary(fileStore, testId);
-    const indexedUpdatedAt = index.testsById.get(testId)?.updatedAt ?? 0;
-    if (lastSummary === null || lastSummary.updatedAt < indexedUpdatedAt) return;
-    addLine(index, serializeJson(lastSummary));
-    index.needsCompaction = true;
-  } catch (error) {
-    // One unreadable file must not hide the other tests.
-    console.warn(`Reading the event file of testId=${testId} failed`, error);
-  }
+  const lastSummary = await readLastSummary(fileStore, testId);
+  const indexedUpdatedAt = index.testsById.get(testId)?.updatedAt ?? 0;
+  if (lastSummary === null || lastSummary.updatedAt < indexedUpdatedAt) return;
+  addLine(index, serializeJson(lastSummary));
+  index.needsCompaction = true;
 }
 
 /** Deletes what a crash left behind, and removes superseded lines from the index. */
-export function repairFiles(fileStore: FileStore, index: TestIndex): void {
+export function repairFiles(fileStore: FileStore, index: TestIndex, logger: Logger): void {
   try {
     deleteTemporaryEventFile(fileStore);
     for (const testId of index.obsoleteEventFileIds) deleteEventFile(fileStore, testId);
@@ -166,6 +168,6 @@ export function repairFiles(fileStore: FileStore, index: TestIndex): void {
     for (const marker of index.markers) deleteMarker(fileStore, marker);
   } catch (error) {
     // History must open on a full disk. The previous index is intact, and the next launch retries.
-    console.warn('Repairing the stored files failed', error);
+    logger.logError('Repairing the stored files failed', error);
   }
 }

@@ -99,7 +99,10 @@ export function createLiveRecordFields(
   };
 }
 
-export function createSiteTombstone(record: LiveRecordFields, nowMs: number): SiteTombstone {
+export function createSiteTombstone(
+  record: LiveRecordFields | SiteTombstone,
+  nowMs: number,
+): SiteTombstone {
   // `z.object` strips every other field, including those of a later release.
   const tombstone = z.object(siteTombstoneSchema.shape).parse({ ...record, deleted: true });
   return reviseRecord(tombstone, {}, nowMs);

@@ -45,7 +45,7 @@ export const surveySummarySchema = createStoredObjectSchema({
   /** Whether the cellular limit stopped a drive's transfers, so they cover only part of it. */
   wasDataLimitReached: z.boolean(),
   /** Whether the video service failed or refused, so the stalls cover only part of the drive. */
-  hadVideoServiceError: z.boolean().optional(),
+  hadVideoServiceError: z.boolean().default(false),
 });
 export type SurveySummary = z.infer<typeof surveySummarySchema>;
 

@@ -21,7 +21,8 @@ function listUnassignedWifiNames(sites: readonly Site[], network: Network): stri
 
 /** Returns the suggested site, or else a new one. Every new site but the first has its Wi-Fi's name. */
 export function suggestSiteChoice(state: SiteState, network: NetworkState): SiteChoice {
-  const [wifiName] = state.sites.length === 0 ? [] : listUnassignedWifiNames([], network);
+  const [wifiName] =
+    state.listJoinableSites().length === 0 ? [] : listUnassignedWifiNames([], network);
   return state.suggestSite(network) ?? { id: null, name: wifiName ?? FIRST_SITE_NAME };
 }
 
@@ -44,7 +45,7 @@ export function listTestsOfChoice(
 
 /** Creates the site if it is new, assigns it the Wi-Fi name of `network`, and returns its ID. */
 export function saveSiteChoice(state: SiteState, choice: SiteChoice, network: Network): string {
-  const addedNames = listUnassignedWifiNames(state.sites, network);
+  const addedNames = listUnassignedWifiNames(state.listJoinableSites(), network);
   const site = state.sites.find(({ id }) => id === choice.id);
   if (site === undefined) return state.createSite({ name: choice.name, wifiNames: addedNames }).id;
 

@@ -1,10 +1,11 @@
 import { createComparisonKey } from '@/lib/utils/text';
+import { mayShareOwner } from '@/modules/account/record-ownership';
 import { getCarrierKey, getNetworkName, type TestNetwork } from '@/modules/model/carrier';
 import type { NetworkType } from '@/modules/model/network';
 import type { Site } from '@/modules/model/site';
 import type { Test } from '@/modules/model/test-record';
 
-type TestLocation = Pick<Test, 'siteId'> & TestNetwork;
+type TestLocation = Pick<Test, 'siteId' | 'userId'> & TestNetwork;
 
 /** `key` identifies the group across renders and launches, so it can be a route parameter. */
 export type SiteGroupIdentity =
@@ -29,7 +30,8 @@ function createSiteIdentity(site: Site): SiteGroupIdentity {
 
 /**
  * Returns a function that finds a test's group: the site of its `siteId`, else the only site with
- * its Wi-Fi name, else its network. A Wi-Fi name that two sites share identifies neither.
+ * its Wi-Fi name, else its network. A Wi-Fi name that two sites share identifies neither, and the
+ * sites of other accounts do not count.
  */
 export function createSiteResolver(
   sites: readonly Site[],
@@ -38,12 +40,13 @@ export function createSiteResolver(
   // Comparing names is slow and most of them repeat.
   const sitesByWifiName = new Map<string, Site[]>();
 
-  function findSiteByWifi({ networkType, carrierOrSsid }: TestLocation): Site | undefined {
+  function findSiteByWifi({ networkType, carrierOrSsid, userId }: TestLocation): Site | undefined {
     if (networkType !== 'wifi' || carrierOrSsid === null) return undefined;
-    const matches =
+    const namedSites =
       sitesByWifiName.get(carrierOrSsid) ??
       sites.filter((site) => hasWifiName(site, carrierOrSsid));
-    sitesByWifiName.set(carrierOrSsid, matches);
+    sitesByWifiName.set(carrierOrSsid, namedSites);
+    const matches = namedSites.filter((site) => mayShareOwner(site.userId, userId));
     return matches.length === 1 ? matches[0] : undefined;
   }
 

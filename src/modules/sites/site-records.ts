@@ -99,7 +99,10 @@ export function createSiteRecordStore(dependencies: {
   logger: Logger;
 }): SiteRecordStore {
   const { fileStore, logger } = dependencies;
-  const store = createRecordStore(dependencies, 'sites', siteRecordSchema);
+  const store = createRecordStore(dependencies, 'sites', {
+    schema: siteRecordSchema,
+    createTombstone: createSiteTombstone,
+  });
 
   store.subscribe(({ status, recordsById, unsupportedRecordsById }, previousState) => {
     if (status !== 'ready') return;

@@ -93,6 +93,33 @@ describe('deleteSite', () => {
   });
 });
 
+describe('a site that is deleted on a full disk', () => {
+  beforeEach(async () => {
+    await phone.createAccount();
+    phone.setOnline(false);
+    phone.services.fileStore.setDiskFull(true);
+    getState().deleteSite(siteId, { shouldDeleteTests: true });
+  });
+
+  it('frees its image', () => {
+    expect(countImageFiles()).toBe(0);
+  });
+
+  it('stays deleted while the disk is full', async () => {
+    phone = await launchSyncPhone(phone.services);
+    expect(getState()).toMatchObject({ status: 'ready', sites: [], floors: [] });
+  });
+
+  it('becomes a tombstone to sync once there is space', async () => {
+    const { fileStore } = phone.services;
+    fileStore.setDiskFull(false);
+    await launchSyncPhone(phone.services);
+    const tombstone = JSON.parse(fileStore.textsByPath.get(`sites/${siteId}.jsonl`)!);
+    expect(tombstone).toMatchObject({ deleted: true, syncState: 'pending' });
+    expect(fileStore.listFileNames('sites')).toHaveLength(3);
+  });
+});
+
 describe("a floor's image", () => {
   it("sets the floor's aspect ratio", () => {
     getState().setFloorImage(floorId, buildFloorImageInput({ aspectRatio: 0.5 }));

@@ -2,7 +2,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { Clock } from '@/lib/utils/clock';
 import { type AccountStore, getActiveUserId } from '@/modules/account/account-store';
-import { canEditRecord } from '@/modules/account/record-ownership';
+import { canEditRecord, mayShareOwner } from '@/modules/account/record-ownership';
 import type { Logger } from '@/modules/device/logger';
 import { listFinishedTests } from '@/modules/history/finished-tests';
 import type { HistoryStore } from '@/modules/history/history-store';
@@ -77,10 +77,10 @@ export type SiteState = {
   /** Moves finished tests. A null `siteId` lets their Wi-Fi name decide again. */
   moveTests: (testIds: readonly string[], siteId: string | null) => void;
   suggestSite: (network: NetworkState) => Site | null;
+  /** The sites that the next test can join by its Wi-Fi name. */
+  listJoinableSites: () => Site[];
 };
 export type SiteStore = StoreApi<SiteState>;
-
-type OwnedRecord = { id: string; userId: string | null };
 
 type SiteDependencies = {
   siteRecordStore: SiteRecordStore;
@@ -96,12 +96,8 @@ export function createSiteStore(dependencies: SiteDependencies): SiteStore {
   const { siteRecordStore, historyStore, accountStore, fileStore, clock, createId } = dependencies;
   const { loadRecords, saveRecords, removeRecords } = siteRecordStore.getState();
 
-  function isEditable(record: OwnedRecord): boolean {
+  function isEditable(record: { userId: string | null }): boolean {
     return canEditRecord(record, getActiveUserId(accountStore.getState()));
-  }
-
-  function assertEditable(record: OwnedRecord): void {
-    if (!isEditable(record)) throw new Error(`id=${record.id} belongs to another account`);
   }
 
   function getEditableRecord<Kind extends SiteRecordKind>(
@@ -110,7 +106,7 @@ export function createSiteStore(dependencies: SiteDependencies): SiteStore {
   ): RecordOfKind<Kind> {
     const record = siteRecordStore.getState().recordsById.get(id);
     if (!isRecordOfKind(record, kind)) throw new Error(`No record has kind=${kind} and id=${id}`);
-    assertEditable(record);
+    if (!isEditable(record)) throw new Error(`id=${id} belongs to another account`);
     return record;
   }
 
@@ -241,13 +237,16 @@ export function createSiteStore(dependencies: SiteDependencies): SiteStore {
       if (siteId !== null) getEditableRecord('site', siteId);
       const movedIds = new Set(testIds);
       const tests = listTests().filter((test) => movedIds.has(test.id) && test.siteId !== siteId);
-      tests.forEach(assertEditable);
-      const nowMs = clock.getWallTimeMs();
-      historyStore.getState().saveTests(tests.map((test) => reviseRecord(test, { siteId }, nowMs)));
+      historyStore.getState().saveEdits(tests.map((test) => ({ ...test, siteId })));
     },
 
     suggestSite: (network) =>
       findSuggestedSite(get().sites.filter(isEditable), listTests(), network),
+
+    listJoinableSites: () => {
+      const activeUserId = getActiveUserId(accountStore.getState());
+      return get().sites.filter(({ userId }) => mayShareOwner(userId, activeUserId));
+    },
   }));
 
   siteRecordStore.subscribe(({ status }) => {

@@ -15,7 +15,10 @@ const noteSchema = z.looseObject({
 let services: FakeServices;
 
 async function loadNotes() {
-  const store = createRecordStore(services, 'notes', noteSchema);
+  const store = createRecordStore(services, 'notes', {
+    schema: noteSchema,
+    createTombstone: (note) => ({ ...note, deleted: true }),
+  });
   await store.getState().loadRecords();
   return store.getState();
 }

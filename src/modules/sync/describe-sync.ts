@@ -41,6 +41,11 @@ export function describeSync({ status, queuedTestCount }: SyncProgress): SyncDes
         title: 'Couldn’t sync',
         explanation: 'This phone’s storage may be full. Free up some space.',
       };
+    case 'loadError':
+      return {
+        title: 'Couldn’t sync',
+        explanation: 'Your history couldn’t be opened. Close Wayping and open it again.',
+      };
     case 'internalError':
       return { title: 'Couldn’t sync', explanation: 'Your tests are safe on this phone.' };
     case 'accountDeleted':

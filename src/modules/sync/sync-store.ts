@@ -12,7 +12,13 @@ import { subscribeToSyncTriggers, type TriggerSources } from './sync-triggers';
 import { TEST_COLLECTION_NAME } from './test-collection';
 import type { TransferProgress } from './transfer-progress';
 
-const ERROR_STATUSES = ['unreachable', 'serverError', 'storageError', 'internalError'] as const;
+const ERROR_STATUSES = [
+  'unreachable',
+  'serverError',
+  'storageError',
+  'loadError',
+  'internalError',
+] as const;
 
 export type SyncStatus =
   | PassResult
@@ -76,7 +82,7 @@ export function createSyncStore(dependencies: SyncDependencies): SyncStore {
   function getBlockingStatus(): SyncStatus | null {
     const loadStatuses = collections.map((collection) => collection.getStatus());
     if (loadStatuses.includes('loading')) return 'idle';
-    if (loadStatuses.includes('error')) return 'storageError';
+    if (loadStatuses.includes('error')) return 'loadError';
     if (networkMonitor.getState().type === 'none') return 'offline';
     return activeRunStore.getState().isMeasuring ? 'waitingForTest' : null;
   }

@@ -7,8 +7,6 @@ import { Button } from '@/components/ui/button';
 import { spacing, useTheme } from '@/components/ui/theme';
 import { useServices, useStores } from '@/hooks/app-context';
 import { showToast } from '@/hooks/toasts';
-import { getActiveUserId } from '@/modules/account/account-store';
-import { canEditRecord } from '@/modules/account/record-ownership';
 import type { HistoryState } from '@/modules/history/history-store';
 
 import { useDeletionAttempt } from '../use-delete-tests';
@@ -28,7 +26,7 @@ function describePendingDeletions({ pendingDeletionsById }: HistoryState): strin
  */
 export function useUndoableDeletion(): (testId: string) => void {
   const { clock, visibilityMonitor } = useServices();
-  const { accountStore, historyStore } = useStores();
+  const { historyStore } = useStores();
   const iconColor = useTheme().colors.textSecondary;
   const attemptDeletion = useDeletionAttempt();
   const pendingCount = useStore(historyStore, (state) => state.pendingDeletionsById.size);
@@ -69,12 +67,9 @@ export function useUndoableDeletion(): (testId: string) => void {
   return useCallback(
     (testId) => {
       const { testsById, requestDeletion } = historyStore.getState();
-      const test = testsById.get(testId);
-      if (test === undefined) return;
-      const canEdit = canEditRecord(test, getActiveUserId(accountStore.getState()));
-      attemptDeletion(() => requestDeletion(testId, canEdit ? 'everywhere' : 'thisPhone'));
+      if (testsById.has(testId)) attemptDeletion(() => requestDeletion(testId));
     },
-    [accountStore, historyStore, attemptDeletion],
+    [historyStore, attemptDeletion],
   );
 }
 

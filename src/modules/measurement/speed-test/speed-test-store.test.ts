@@ -209,8 +209,6 @@ describe('an interrupted speed test', () => {
 });
 
 describe('a speed test on a full disk', () => {
-  beforeEach(() => jest.spyOn(console, 'warn').mockImplementation());
-
   it('still has an outcome, marked as unsaved', async () => {
     const { runTest, store, fileStore } = createPhone();
     await runTest(() => fileStore.setDiskFull(true));

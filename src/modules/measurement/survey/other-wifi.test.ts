@@ -22,7 +22,8 @@ async function switchWifi(type, nextNetwork, initialName: string | null = 'Home'
   };
   phone.networkMonitor.setState({ carrierOrSsid: initialName });
   await phone.startRecording(requests[type]);
-  await jest.advanceTimersByTimeAsync(5000);
+  // A monitor's first speed sample is due at 9 s, before any probe has seen `nextNetwork`.
+  await jest.advanceTimersByTimeAsync(8500);
   phone.networkMonitor.setState(nextNetwork);
   await jest.advanceTimersByTimeAsync(20_000);
   return { ...phone, server };

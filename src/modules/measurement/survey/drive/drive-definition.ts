@@ -42,7 +42,7 @@ export const DRIVE_DEFINITION: SurveyDefinition<DriveRun, DriveCheckpoint> = {
       shouldSpeakAlerts: false,
     },
     hasStreamPlayed: surveySummary.stallCount !== null,
-    hadVideoServiceError: surveySummary.hadVideoServiceError ?? false,
+    hadVideoServiceError: surveySummary.hadVideoServiceError,
     stallStart: null,
   }),
   getMaxDurationMs: () => MAX_SURVEY_DURATION_MS,

@@ -32,6 +32,7 @@ export async function runSpeedSchedule(
   const { survey, signal, getRun, updateRun } = context;
 
   function hasLeftWifi(): boolean {
+    if (context.isOnOtherWifi()) return true;
     return survey.networkType === 'wifi' && networkMonitor.getState().type !== 'wifi';
   }
 

@@ -58,8 +58,10 @@ export function createRoomResultStore(dependencies: RoomResultDependencies): Roo
     unsavedTestId: null,
     measureSpeed,
     skipSpeedSample: () => sampleController.abort(),
-    setReferenceMeasurement: (testId, isReferenceMeasurement) =>
-      reviseRoom(testId, (test) => ({ ...test, isReferenceMeasurement })),
+    setReferenceMeasurement: (testId, isReferenceMeasurement) => {
+      const test = findRoom(testId);
+      if (test !== null) historyStore.getState().saveEdits([{ ...test, isReferenceMeasurement }]);
+    },
   }));
 
   dependencies.surveyStore.subscribe(({ finishedRun }, { run }) => {
@@ -73,10 +75,12 @@ export function createRoomResultStore(dependencies: RoomResultDependencies): Roo
     return test?.deleted === false && test.type === 'room' ? test : null;
   }
 
-  function reviseRoom(testId: string, applyChanges: (test: RoomSurvey) => RoomSurvey): void {
+  /** The sample is part of the survey and no edit, so it is saved whichever account is active. */
+  function saveSample(testId: string, sample: SpeedSampleResult, server: Server): void {
     const test = findRoom(testId);
     if (test === null) return;
-    historyStore.getState().saveTest(reviseRecord(test, applyChanges(test), clock.getWallTimeMs()));
+    const changes = applySpeedSample(test, sample, server);
+    historyStore.getState().saveTest(reviseRecord(test, changes, clock.getWallTimeMs()));
   }
 
   async function runSample(server: Server): Promise<SpeedSampleResult> {
@@ -106,7 +110,7 @@ export function createRoomResultStore(dependencies: RoomResultDependencies): Roo
     store.setState({ samplingTestId: testId, unsavedTestId: null });
     try {
       const sample = await runSample(server);
-      reviseRoom(testId, (test) => applySpeedSample(test, sample, server));
+      saveSample(testId, sample, server);
       if (sample.failureReason === null) haptics.playHaptic('success');
     } catch (error) {
       logger.logError(`Saving a room's speed sample failed: testId=${testId}`, error);

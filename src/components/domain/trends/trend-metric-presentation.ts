@@ -54,8 +54,10 @@ export function formatTypicalValue(
   trends: Trends,
   metric: Exclude<TrendMetric, 'outages'>,
 ): Quantity {
-  const points = trends.points[metric];
-  if (metric === 'latency') return formatLatency(calculateMedian(points.map(({ value }) => value)));
+  if (metric === 'latency') {
+    return formatLatency(calculateMedian(trends.points.latency.map(({ value }) => value)));
+  }
+  const points = trends.conclusivePoints[metric];
   if (points.length === 0) return formatSpeed(null);
   const { value, isLowerBound } = calculateTypicalSpeed(points);
   return formatSpeed(value, isLowerBound);

@@ -29,6 +29,7 @@ const DAY_PART_LABELS: Record<DayPart, string> = {
 };
 
 const WIFI_CAVEAT = 'Wi-Fi may be the limit: not every test ran beside the router.';
+const SERVER_CAVEAT = 'All speeds come from one server, which can also be a limit.';
 
 type ConclusionText = { title: string; evidence: string };
 
@@ -86,7 +87,7 @@ export function describeMissingTests(formatters: Formatters, counts: MissingTest
         ? `${formatters.formatInteger(counts.other)} at other times`
         : `${formatCount(formatters, counts.other, 'more speed test')} outside the evening`),
   ];
-  return `To see whether evenings are slower, run ${needs.filter(Boolean).join(' and ')}, so that both cover two days or more.`;
+  return `To see whether evenings are slower, run ${needs.filter(Boolean).join(' and ')}, with the same server and on two days or more.`;
 }
 
 function describeHours({ formatTime }: Formatters, dayPart: DayPart): string {
@@ -119,7 +120,7 @@ function describeTypicalSpeed(
 ): ConclusionText {
   const subject = direction === 'download' ? 'Downloads' : 'Uploads';
   const speedText = formatters.formatSpeed(speed.value, speed.isLowerBound).text;
-  const tests = `${formatCount(formatters, trends.points[direction].length, 'test')} in ${TREND_PERIOD_PRESENTATIONS[trends.period].phrase}`;
+  const tests = `${formatCount(formatters, trends.conclusivePoints[direction].length, 'test')} in ${TREND_PERIOD_PRESENTATIONS[trends.period].phrase}`;
   const contractedMbps = trends.contractedSpeeds[direction];
   if (contractedMbps === null || grade === null) {
     return {
@@ -192,10 +193,11 @@ export function describeTrendScope(formatters: Formatters, trends: Trends): stri
   const sentences = [
     `${formatCount(formatters, speedTestCount, 'speed test')} and ${formatCount(formatters, monitors.length, 'monitor')} in ${TREND_PERIOD_PRESENTATIONS[period].phrase}.`,
     failedTestCount > 0 &&
-      `${formatCount(formatters, failedTestCount, 'test')} failed, which counts as ${formatters.formatNominalSpeed(0).text}.`,
+      `${formatCount(formatters, failedTestCount, 'test')} failed. One without a connection counts as ${formatters.formatNominalSpeed(0).text}; one that may be the server’s fault has no speed.`,
     excludedTestCount > 0 &&
       `${formatCount(formatters, excludedTestCount, 'test')} left out: local, UDP, on another network, cancelled or turned away by the server.`,
     trends.mayBeWifiLimited && WIFI_CAVEAT,
+    trends.mayBeServerLimited && SERVER_CAVEAT,
   ];
   return sentences.filter(Boolean).join(' ');
 }

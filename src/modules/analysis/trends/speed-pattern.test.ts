@@ -74,6 +74,30 @@ describe('findSpeedPattern', () => {
     expect(calculateWithEvenings(FIVE_ON_TWO_DAYS, result).pattern).toBeNull();
   });
 
+  it('reports nothing when evenings used another server', () => {
+    const result = { ...SLOW, serverName: 'Distant' };
+    expect(calculateWithEvenings(FIVE_ON_TWO_DAYS, result).pattern).toBeNull();
+  });
+
+  it('reports nothing when evenings mostly used a server that is slow at all times', () => {
+    const result = { ...SLOW, serverName: 'Distant' };
+    const tests = [
+      ...FAST_MORNINGS,
+      ...buildTests([2, 3, 4, 5, 6], 9, { downMbps: 94 }),
+      ...buildTests([2], 14, result),
+      ...buildTests([0, 1, 2, 3, 4, 5], 20, result),
+    ];
+    expect(calculateWeekTrends(tests).pattern).toBeNull();
+  });
+
+  it('reports evenings that are slow with each of two servers', () => {
+    const tests = ['A', 'B'].flatMap((serverName, index) => [
+      ...buildTests([0, 1, 2], 9 + index, { downMbps: 94, serverName }),
+      ...buildTests([0, 1, 2], 20 + index, { ...SLOW, serverName }),
+    ]);
+    expect(calculateWeekTrends(tests).pattern?.dayPart).toBe('evening');
+  });
+
   describe.each([{ sigma: 0.1 }, { sigma: 0.25 }, { sigma: 0.4 }, { sigma: 0.25, daySigma: 0.3 }])(
     'over 200 seeded weeks with %j',
     (noise) => {
@@ -102,6 +126,11 @@ describe('countMissingTests', () => {
       evening: 1,
       other: 0,
     });
+  });
+
+  it('does not count evening tests with a server that no other test used', () => {
+    const trends = calculateWithEvenings(FIVE_ON_TWO_DAYS, { ...SLOW, serverName: 'Distant' });
+    expect(trends.missingTestCounts).toEqual({ evening: 5, other: 0 });
   });
 
   it('returns null when both sides have enough', () => {

@@ -1,5 +1,5 @@
 import { DAY_PARTS, type DayPart } from './local-time';
-import type { TrendPoint } from './trend-points';
+import type { SpeedPoint, TrendPoint } from './trend-points';
 import {
   calculateTypicalSpeed,
   hasEnoughPoints,
@@ -30,8 +30,18 @@ export function partitionByDayPart(points: readonly TrendPoint[], dayPart: DayPa
   return partition;
 }
 
-/** The Mann-Whitney z-score of `inside` being slower. A tie or a lower bound is never slower. */
-function calculateZScore({ inside, outside }: Partition): number {
+/** Points are compared within one server, so that a slower server is not read as a slower time. */
+function partitionEachServer(points: readonly SpeedPoint[], dayPart: DayPart): Partition[] {
+  return [...new Set(points.map(({ serverName }) => serverName))].map((serverName) =>
+    partitionByDayPart(
+      points.filter((point) => point.serverName === serverName),
+      dayPart,
+    ),
+  );
+}
+
+/** The Mann-Whitney U of `inside` being slower. A tie or a lower bound is never slower. */
+function countSlowerPairs({ inside, outside }: Partition): number {
   const exactPoints = inside.filter(({ kind }) => kind !== 'lowerBound');
   const insideMbps = exactPoints.map(({ value }) => value).sort((first, second) => first - second);
   const outsideMbps = outside.map(({ value }) => value).sort((first, second) => first - second);
@@ -42,10 +52,20 @@ function calculateZScore({ inside, outside }: Partition): number {
     while ((outsideMbps[firstFasterIndex] ?? Infinity) <= mbps) firstFasterIndex++;
     slowerPairCount += outside.length - firstFasterIndex;
   }
+  return slowerPairCount;
+}
 
-  const pairCount = inside.length * outside.length;
-  const variance = (pairCount * (inside.length + outside.length + 1)) / 12;
-  return (slowerPairCount - pairCount / 2) / Math.sqrt(variance);
+/** The z-score of a Mann-Whitney test that is stratified by `partitions`. */
+function calculateZScore(partitions: readonly Partition[]): number {
+  let excessPairCount = 0;
+  let variance = 0;
+  for (const partition of partitions) {
+    const { inside, outside } = partition;
+    const pairCount = inside.length * outside.length;
+    excessPairCount += countSlowerPairs(partition) - pairCount / 2;
+    variance += (pairCount * (inside.length + outside.length + 1)) / 12;
+  }
+  return variance === 0 ? 0 : excessPairCount / Math.sqrt(variance);
 }
 
 /** Keeps the many samples of one bad evening from counting as a pattern. */
@@ -61,7 +81,7 @@ function isSlowOnMostDays(points: readonly TrendPoint[], maxSlowMbps: number): b
   return slowDayCount >= MIN_DAY_COUNT && slowDayCount * 2 > pointsByDay.size;
 }
 
-function detectPattern(points: readonly TrendPoint[], dayPart: DayPart): SpeedPattern | null {
+function detectPattern(points: readonly SpeedPoint[], dayPart: DayPart): SpeedPattern | null {
   const partition = partitionByDayPart(points, dayPart);
   const { inside, outside } = partition;
   if (!hasEnoughPoints(inside) || !hasEnoughPoints(outside)) return null;
@@ -72,12 +92,12 @@ function detectPattern(points: readonly TrendPoint[], dayPart: DayPart): SpeedPa
   const isSlow =
     speed.maxValue < maxSlowMbps &&
     isSlowOnMostDays(inside, maxSlowMbps) &&
-    calculateZScore(partition) >= MIN_Z_SCORE;
+    calculateZScore(partitionEachServer(points, dayPart)) >= MIN_Z_SCORE;
   return isSlow ? { dayPart, speed, otherSpeed } : null;
 }
 
 /** Returns the slowest day part that has a pattern. */
-export function findSpeedPattern(points: readonly TrendPoint[]): SpeedPattern | null {
+export function findSpeedPattern(points: readonly SpeedPoint[]): SpeedPattern | null {
   const patterns = DAY_PARTS.flatMap((dayPart) => detectPattern(points, dayPart) ?? []);
   return patterns.sort((first, second) => first.speed.value - second.speed.value)[0] ?? null;
 }
@@ -88,8 +108,16 @@ function countMissingPoints(points: readonly TrendPoint[]): number {
 }
 
 /** Evenings are when connections are busiest. Returns null when nothing is missing. */
-export function countMissingTests(points: readonly TrendPoint[]): MissingTestCounts | null {
-  const { inside, outside } = partitionByDayPart(points, 'evening');
-  const counts = { evening: countMissingPoints(inside), other: countMissingPoints(outside) };
+export function countMissingTests(points: readonly SpeedPoint[]): MissingTestCounts | null {
+  const partitions = partitionEachServer(points, 'evening');
+  const hasOtherTimes = partitions.some(({ outside }) => outside.length > 0);
+  // An evening's test cannot be compared with those that used only other servers.
+  const comparablePartitions = partitions.filter(
+    ({ outside }) => outside.length > 0 || !hasOtherTimes,
+  );
+  const counts = {
+    evening: countMissingPoints(comparablePartitions.flatMap(({ inside }) => inside)),
+    other: countMissingPoints(comparablePartitions.flatMap(({ outside }) => outside)),
+  };
   return counts.evening + counts.other === 0 ? null : counts;
 }

@@ -78,6 +78,15 @@ describe('concludeTrends', () => {
     });
   });
 
+  it('reports failures, not slow evenings, when the server times out every evening', () => {
+    const tests = drawWeek(1, { sigma: 0.05, eveningRatio: 1 }).map((test) =>
+      new Date(test.startedAt).getHours() >= 19
+        ? { ...convertToFailure(test), failureReason: 'timeout' }
+        : test,
+    );
+    expect(concludeWeek(tests)).toEqual({ code: 'failures', grade: 'poor' });
+  });
+
   it('names an outage before a good speed', () => {
     const startedAt = getWeekTimestamp(1, 19);
     const monitorSummary = buildMonitorSummary(startedAt, 3_600_000, {

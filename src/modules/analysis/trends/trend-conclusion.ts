@@ -51,8 +51,9 @@ function concludeFailures(trends: Trends): TrendConclusion | null {
 }
 
 function concludeSpeed(trends: Trends, direction: TransferDirection): TrendConclusion | null {
-  if (!hasEnoughPoints(trends.points[direction])) return null;
-  const speed = calculateTypicalSpeed(trends.points[direction]);
+  const points = trends.conclusivePoints[direction];
+  if (!hasEnoughPoints(points)) return null;
+  const speed = calculateTypicalSpeed(points);
   const grade = gradeAgainstContract(speed, trends.contractedSpeeds[direction]);
   return { code: 'typicalSpeed', direction, speed, grade };
 }

@@ -31,6 +31,15 @@ export type TrendPoint = LocalTime & {
   kind: 'exact' | 'lowerBound' | 'failed';
 };
 
+export type SpeedPoint = TrendPoint & {
+  serverName: string | null;
+  /** False for a failure that the server may have caused, which is no evidence of a low speed. */
+  isConclusive: boolean;
+};
+
+type SpeedReading = Measurement &
+  Pick<SpeedPoint, 'timestamp' | 'serverName'> & { failureReason: FailureReason | null };
+
 function createPoint(
   testId: string,
   timestamp: number,
@@ -41,34 +50,36 @@ function createPoint(
   return { testId, timestamp, dayIndex, timeOfDayMs, dayPart, value, kind };
 }
 
-function createSpeedPoints(
-  testId: string,
-  timestamp: number,
-  { value, isLowerBound }: Measurement,
-  hasConnectionFailed: boolean,
-): TrendPoint[] {
-  if (value === null)
-    return hasConnectionFailed ? [createPoint(testId, timestamp, 0, 'failed')] : [];
-  return [createPoint(testId, timestamp, value, isLowerBound ? 'lowerBound' : 'exact')];
+function createSpeedPoint(testId: string, reading: SpeedReading): SpeedPoint {
+  const { timestamp, value, isLowerBound, serverName, failureReason } = reading;
+  const point =
+    value === null
+      ? createPoint(testId, timestamp, 0, 'failed')
+      : createPoint(testId, timestamp, value, isLowerBound ? 'lowerBound' : 'exact');
+  return { ...point, serverName, isConclusive: value !== null || failureReason === 'noConnection' };
 }
 
-export function listSpeedPoints(test: TrendTest, direction: TransferDirection): TrendPoint[] {
+export function listSpeedPoints(test: TrendTest, direction: TransferDirection): SpeedPoint[] {
   if (test.type === 'speed') {
-    if (!listDirections(test.speedResult).includes(direction)) return [];
-    const speed = getTransferSpeed(test.speedResult, direction);
-    const hasConnectionFailed = CONNECTION_FAILURE_REASONS.includes(test.failureReason);
-    return createSpeedPoints(test.id, test.startedAt, speed, hasConnectionFailed);
+    const { speedResult, failureReason, startedAt: timestamp } = test;
+    const { serverName } = speedResult;
+    const speed = getTransferSpeed(speedResult, direction);
+    if (!listDirections(speedResult).includes(direction)) return [];
+    if (speed.value === null && !CONNECTION_FAILURE_REASONS.includes(failureReason)) return [];
+    return [createSpeedPoint(test.id, { ...speed, timestamp, serverName, failureReason })];
   }
 
   if (test.monitorSummary.isLocalServer) return [];
+  const { serverName } = test.surveySummary;
   return test.monitorSummary.speedSamples.flatMap((sample) => {
+    const { timestamp, failureReason } = sample;
     const speed =
       direction === 'download'
         ? { value: sample.downMbps, isLowerBound: sample.isDownLowerBound }
         : { value: sample.upMbps, isLowerBound: sample.isUpLowerBound };
     // A monitor's probes tell a failure of the network from one of the server.
-    const hasConnectionFailed = sample.failureReason === 'noConnection';
-    return createSpeedPoints(test.id, sample.timestamp, speed, hasConnectionFailed);
+    if (speed.value === null && failureReason !== 'noConnection') return [];
+    return createSpeedPoint(test.id, { ...speed, timestamp, serverName, failureReason });
   });
 }
 

@@ -36,11 +36,32 @@ describe('calculateTrends', () => {
     expect(calculateWeekTrends([test])).toMatchObject({ speedTestCount: 0, excludedTestCount: 1 });
   });
 
-  it('counts a failed test once, at 0 Mbit/s', () => {
+  it('counts a test without a connection once, at 0 Mbit/s', () => {
     expect(calculateWeekTrends([convertToFailure(SPEED_TEST)])).toMatchObject({
       failedTestCount: 1,
       points: { download: [{ kind: 'failed', value: 0 }] },
     });
+  });
+
+  it.each(['timeout', 'unreachable', 'unknownHost', 'connectionLost'])(
+    'counts a %s failure, but not as a speed',
+    (failureReason) => {
+      const test = { ...convertToFailure(SPEED_TEST), failureReason };
+      expect(calculateWeekTrends([test])).toMatchObject({
+        failedTestCount: 1,
+        conclusivePoints: { download: [], upload: [] },
+      });
+    },
+  );
+
+  it.each([
+    [['A', 'A'], true],
+    [['A', 'B'], false],
+  ])('with the servers %j sets mayBeServerLimited=%s', (serverNames, expected) => {
+    const tests = serverNames.map((serverName, index) =>
+      buildTimedSpeedTest(NOON + index, { serverName }),
+    );
+    expect(calculateWeekTrends(tests).mayBeServerLimited).toBe(expected);
   });
 
   it('keeps the download of a test whose upload failed', () => {

@@ -1,6 +1,7 @@
 import { sum } from 'simple-statistics';
 
 import { sumPeriods } from '@/modules/model/monitor-summary';
+import type { TransferDirection } from '@/modules/model/speed-result';
 import type { MonitorSurvey, Test } from '@/modules/model/test-record';
 import type { SiteGroup } from '@/modules/sites/site-groups';
 
@@ -20,6 +21,7 @@ import {
   listLatencyPoints,
   listOutagePoints,
   listSpeedPoints,
+  type SpeedPoint,
   type TrendMetric,
   type TrendPoint,
   type TrendTest,
@@ -38,6 +40,8 @@ export type Trends = {
   range: DateRange;
   contractedSpeeds: ContractedSpeeds;
   points: Record<TrendMetric, TrendPoint[]>;
+  /** The `points` on which every statement about speed rests. */
+  conclusivePoints: Record<TransferDirection, SpeedPoint[]>;
   /** Speed tests and monitors' speed samples, including the failed ones. */
   speedTestCount: number;
   /** Those in which the connection failed, in either direction. */
@@ -46,6 +50,8 @@ export type Trends = {
   excludedTestCount: number;
   /** Whether any speed was measured over Wi-Fi, other than beside the router. */
   mayBeWifiLimited: boolean;
+  /** Whether every speed was measured with the same server. */
+  mayBeServerLimited: boolean;
   /** Of downloads. */
   pattern: SpeedPattern | null;
   missingTestCounts: MissingTestCounts | null;
@@ -66,6 +72,11 @@ function listTestsInRange({ tests }: SiteGroup, { startMs, endMs }: DateRange): 
 /** The two directions of one test or sample have the same timestamp. */
 function countSpeedTests(points: readonly TrendPoint[]): number {
   return new Set(points.map(({ timestamp }) => timestamp)).size;
+}
+
+function countServers(points: readonly SpeedPoint[]): number {
+  const measuredPoints = points.filter(({ kind }) => kind !== 'failed');
+  return new Set(measuredPoints.map(({ serverName }) => serverName)).size;
 }
 
 export function sumOutages(monitors: readonly MonitorSurvey[]): OutageTotals {
@@ -102,6 +113,7 @@ export function rankTrendGroups(groups: readonly SiteGroup[], nowMs: number): Si
 export function calculateTrends(group: SiteGroup, period: TrendPeriod, nowMs: number): Trends {
   const range = getPeriodRange(period, nowMs);
   const points: Trends['points'] = { download: [], upload: [], latency: [], outages: [] };
+  const conclusivePoints: Trends['conclusivePoints'] = { download: [], upload: [] };
   const monitors: MonitorSurvey[] = [];
   let excludedTestCount = 0;
   let mayBeWifiLimited = false;
@@ -117,6 +129,8 @@ export function calculateTrends(group: SiteGroup, period: TrendPeriod, nowMs: nu
 
     points.download.push(...downloadPoints);
     points.upload.push(...uploadPoints);
+    conclusivePoints.download.push(...downloadPoints.filter((point) => point.isConclusive));
+    conclusivePoints.upload.push(...uploadPoints.filter((point) => point.isConclusive));
     points.latency.push(...listLatencyPoints(test));
     if (test.type === 'monitor') {
       monitors.push(test);
@@ -127,18 +141,21 @@ export function calculateTrends(group: SiteGroup, period: TrendPeriod, nowMs: nu
   }
 
   const speedPoints = points.download.concat(points.upload);
-  const pattern = findSpeedPattern(points.download);
+  const pattern = findSpeedPattern(conclusivePoints.download);
   return {
     period,
     range,
     contractedSpeeds: getContractedSpeeds(group),
     points,
+    conclusivePoints,
     speedTestCount: countSpeedTests(speedPoints),
     failedTestCount: countSpeedTests(speedPoints.filter(({ kind }) => kind === 'failed')),
     excludedTestCount,
     mayBeWifiLimited,
+    mayBeServerLimited:
+      countServers(conclusivePoints.download.concat(conclusivePoints.upload)) === 1,
     pattern,
-    missingTestCounts: pattern === null ? countMissingTests(points.download) : null,
+    missingTestCounts: pattern === null ? countMissingTests(conclusivePoints.download) : null,
     monitors,
     outageTotals: sumOutages(monitors),
   };

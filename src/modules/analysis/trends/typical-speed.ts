@@ -1,6 +1,7 @@
 import { median } from 'simple-statistics';
 
 import { roundRatio, roundSpeedMbps } from '@/modules/format/display-precision';
+import type { Measurement } from '@/modules/model/speed-result';
 
 import type { TrendPoint } from './trend-points';
 
@@ -47,6 +48,16 @@ function gradeSpeed(mbps: number, contractedMbps: number): TrendGrade {
   const ratio = roundRatio(calculateContractedRatio(mbps, contractedMbps));
   if (ratio >= GOOD_MIN_CONTRACTED_RATIO) return 'good';
   return ratio >= FAIR_MIN_CONTRACTED_RATIO ? 'fair' : 'poor';
+}
+
+/** Returns null without either speed, and for a lower bound that is not good. */
+export function gradeMeasurement(
+  { value, isLowerBound }: Measurement,
+  contractedMbps: number | null,
+): TrendGrade | null {
+  if (value === null) return null;
+  const maxValue = isLowerBound ? UNBOUNDED_MBPS : value;
+  return gradeAgainstContract({ value, maxValue, isLowerBound }, contractedMbps);
 }
 
 /** Returns null without `contractedMbps`, and when only lower bounds keep `speed` from being good. */

@@ -4,8 +4,9 @@ import type { LinkConditions } from '@dev/link/link-conditions';
 import { buildMonitorSummary } from '@dev/sample-data/monitor-builders';
 import { generateMonitorEvents, type MonitorIncident } from '@dev/sample-data/monitor-events';
 import { buildTest } from '@dev/sample-data/record-builders';
+import { createTrendWeek } from '@dev/sample-data/sample-trend-week';
 import { captureState } from '@tests/support/capture-state';
-import { openPhone, pressButton, pressControl } from '@tests/support/phone-page';
+import { openPhone, openTab, pressButton, pressControl } from '@tests/support/phone-page';
 import { openSurveySetup } from '@tests/support/survey-page';
 
 const RECORDED_DURATION_S = 12_600;
@@ -92,4 +93,24 @@ test('monitor without drops, ended by the battery', async ({ page }) => {
 
   await pressButton(page, 'Share as image');
   await captureState(page, 'monitor-image');
+});
+
+test('monitors in History and in Compare', async ({ page }) => {
+  const monitors = createTrendWeek(Date.now()).filter((run) => run.test.type === 'monitor');
+  await page.evaluate(
+    (json) => {
+      const { saveTest } = window.previewPhone.stores.historyStore.getState();
+      for (const run of JSON.parse(json)) saveTest(run.test, run.events);
+    },
+    JSON.stringify(monitors.slice(2)),
+  );
+  await openTab(page, 'History');
+  await captureState(page, 'monitor-history');
+
+  await pressButton(page, 'Compare');
+  await pressControl(page.getByRole('checkbox').first());
+  await pressControl(page.getByRole('checkbox').last());
+  await pressButton(page, 'Compare');
+  await page.getByText('Before', { exact: true }).first().waitFor();
+  await captureState(page, 'monitor-compare');
 });

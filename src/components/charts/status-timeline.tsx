@@ -11,7 +11,8 @@ import { layOutTimeline, type StatusSpan, type TimelineStatus } from './status-t
 import { createClockTicks, type TimeRange } from './time-axis';
 import { TIME_AXIS_HEIGHT, TimeAxisLabels, useAxisFontScale } from './time-axis-labels';
 
-const BAR_HEIGHT = 16;
+const BAR_HEIGHT = 14;
+const OUTAGE_HEIGHT = 22;
 const ROW_HEIGHT = 26;
 
 /** Fits "Internet" with a margin. */
@@ -40,13 +41,31 @@ export function getTimelineColors({ colors, tones }: Theme): Record<TimelineStat
   };
 }
 
+/** An outage is outlined and taller than the bar, so that it shows without its colour. */
 function TimelineBar({ row, width }: { row: TimelineRow; width: number }): ReactElement {
-  const colors = getTimelineColors(useTheme());
+  const theme = useTheme();
+  const colors = getTimelineColors(theme);
+  const rects = layOutTimeline(row.spans, row.range, width);
+  const outageRects = rects.filter(({ status }) => status === 'offline');
   return (
-    <View style={[styles.bar, { backgroundColor: colors.unmonitored }]}>
-      <Svg width={width} height={BAR_HEIGHT}>
-        {layOutTimeline(row.spans, row.range, width).map(({ status, ...rect }) => (
-          <Rect key={`${status}-${rect.x}`} {...rect} height={BAR_HEIGHT} fill={colors[status]} />
+    <View style={styles.barFrame}>
+      <View style={[styles.bar, { backgroundColor: colors.unmonitored }]}>
+        <Svg width={width} height={BAR_HEIGHT}>
+          {rects.map(({ status, ...rect }) => (
+            <Rect
+              key={`${status}-${rect.x}`}
+              {...rect}
+              height={BAR_HEIGHT}
+              fill={colors[status]}
+              stroke={theme.colors.surface}
+              strokeWidth={status === 'offline' ? 2 : 0}
+            />
+          ))}
+        </Svg>
+      </View>
+      <Svg width={width} height={OUTAGE_HEIGHT} style={StyleSheet.absoluteFill}>
+        {outageRects.map(({ status, ...rect }) => (
+          <Rect key={rect.x} {...rect} height={OUTAGE_HEIGHT} rx={1.5} fill={colors[status]} />
         ))}
       </Svg>
     </View>
@@ -97,5 +116,6 @@ export function StatusTimeline({
 
 const styles = StyleSheet.create({
   row: { alignItems: 'center', flexDirection: 'row', height: ROW_HEIGHT },
+  barFrame: { height: OUTAGE_HEIGHT, justifyContent: 'center' },
   bar: { borderRadius: 4, overflow: 'hidden' },
 });

@@ -49,6 +49,11 @@ function ContractedSpeedDialog(props: ContractedSpeedDialogProps): ReactElement 
     download: fields?.contractedDownMbps ?? null,
     upload: fields?.contractedUpMbps ?? null,
   });
+  const saveNote = group.kind === 'site' ? '' : `. Saves “${name}” as a place.`;
+  const hint =
+    interpretation === null
+      ? 'For example 100/20, or 1 Gbit. Leave it empty for no plan.'
+      : interpretation + saveNote;
 
   const submitForm = handleSubmit(({ speeds }) => {
     const { updateSite, createSite } = siteStore.getState();
@@ -67,12 +72,7 @@ function ContractedSpeedDialog(props: ContractedSpeedDialogProps): ReactElement 
 
   return (
     <Dialog
-      title="Your plan"
-      message={
-        group.kind === 'site'
-          ? 'The speeds you pay for. Leave it empty for no plan.'
-          : `The speeds you pay for. This saves “${name}” as a place.`
-      }
+      title="The speeds you pay for"
       confirmLabel="Save"
       onConfirm={() => void submitForm()}
       onCancel={onClose}
@@ -82,7 +82,7 @@ function ContractedSpeedDialog(props: ContractedSpeedDialogProps): ReactElement 
         name="speeds"
         label="Download / upload, in Mbit/s"
         placeholder="100/20"
-        hint={interpretation ?? 'For example 100/20, or 1 Gbit'}
+        hint={hint}
         autoCapitalize="none"
         autoCorrect={false}
         autoFocus

@@ -9,6 +9,7 @@ import { Text } from '@/components/ui/text';
 import { spacing, useTheme } from '@/components/ui/theme';
 import { useFormatters } from '@/hooks/app-context';
 import type { ContractedSpeeds } from '@/modules/analysis/trends/contracted-speeds';
+import { gradeMeasurement } from '@/modules/analysis/trends/typical-speed';
 import {
   getTransferSpeed,
   listDirections,
@@ -48,11 +49,13 @@ function TransferCard({
   series = [],
 }: TransferCardProps): ReactElement {
   const { label, tone } = DIRECTION_PRESENTATIONS[direction];
-  const color = useTheme().tones[tone].fill;
+  const { tones } = useTheme();
+  const color = tones[tone].fill;
   const formatters = useFormatters();
   const quantity = formatters.formatSpeed(speed.value);
   const points = series.find((entry) => entry.direction === direction)?.points ?? [];
   const share = describeContractedShare(formatters, speed, contractedMbps);
+  const shareGrade = gradeMeasurement(speed, contractedMbps);
 
   return (
     <Card style={styles.card}>
@@ -76,7 +79,7 @@ function TransferCard({
             }
           />
           {share !== null && (
-            <Text variant="caption" color="secondary">
+            <Text variant="label" style={{ color: tones[shareGrade ?? 'none'].text }}>
               {share}
             </Text>
           )}

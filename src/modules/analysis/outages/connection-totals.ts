@@ -14,7 +14,8 @@ export type ConnectionTotals = {
   unmeasuredRatio: number;
 };
 
-function calculateRatio(part: number, total: number): number {
+/** Returns a value from 0 to 1, also for a `total` of 0. */
+export function calculateRatio(part: number, total: number): number {
   return part === 0 ? 0 : part / Math.max(part, total);
 }
 

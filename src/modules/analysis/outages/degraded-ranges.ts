@@ -1,4 +1,5 @@
 import { gradeLatency } from '@/modules/grading/grade';
+import { SAMPLE_INTERVAL_MS } from '@/modules/measurement/survey/survey-timing';
 import { GRADE_THRESHOLDS } from '@/modules/model/grade';
 
 const { windowProbeCount, poorMinLostCount } = GRADE_THRESHOLDS;
@@ -12,6 +13,8 @@ type Probe = { index: number; elapsedMs: number; latencyMs: number | null; isOff
 /** A segment's first and last degraded probes. */
 export type DegradedRange = { kind: DegradationKind; first: Probe; last: Probe };
 
+export type OutageTotals = { outageCount: number; outageDurationMs: number };
+
 type DegradedRangeDetector = {
   /** Ordered oldest first. The last range grows while its segment continues. */
   ranges: readonly DegradedRange[];
@@ -20,7 +23,13 @@ type DegradedRangeDetector = {
   endOutage: () => void;
   /** Keeps the next probe from continuing any range. */
   breakSeries: () => void;
+  /** Has a constant cost. */
+  getOutageTotals: () => OutageTotals;
 };
+
+export function getRangeDurationMs({ first, last }: DegradedRange): number {
+  return last.elapsedMs + SAMPLE_INTERVAL_MS - first.elapsedMs;
+}
 
 function isDegraded({ latencyMs }: Probe): boolean {
   return latencyMs === null || gradeLatency(latencyMs) === 'poor';
@@ -37,14 +46,16 @@ function isPoorWindow(window: readonly Probe[]): boolean {
  */
 export function createDegradedRangeDetector(): DegradedRangeDetector {
   const ranges: DegradedRange[] = [];
+  const outageTotals = { outageCount: 0, outageDurationMs: 0 };
   let openRange: DegradedRange | null = null;
   let window: Probe[] = [];
   // Lost probes that are too few for an outage so far.
   let pendingLostProbes: Probe[] = [];
 
-  function startRange(kind: DegradationKind, firstProbe: Probe, lastProbe: Probe): void {
+  function startRange(kind: DegradationKind, firstProbe: Probe, lastProbe: Probe): DegradedRange {
     openRange = { kind, first: firstProbe, last: lastProbe };
     ranges.push(openRange);
+    return openRange;
   }
 
   function breakSeries(): void {
@@ -69,6 +80,7 @@ export function createDegradedRangeDetector(): DegradedRangeDetector {
 
   function addLostProbe(probe: Probe): void {
     if (openRange?.kind === 'outage') {
+      outageTotals.outageDurationMs += probe.elapsedMs - openRange.last.elapsedMs;
       openRange.last = probe;
       return;
     }
@@ -76,7 +88,9 @@ export function createDegradedRangeDetector(): DegradedRangeDetector {
     pendingLostProbes.push(probe);
     if (probe.isOffline || pendingLostProbes.length >= poorMinLostCount) {
       breakSeries();
-      startRange('outage', firstLostProbe, probe);
+      const range = startRange('outage', firstLostProbe, probe);
+      outageTotals.outageCount += 1;
+      outageTotals.outageDurationMs += getRangeDurationMs(range);
     }
   }
 
@@ -96,5 +110,6 @@ export function createDegradedRangeDetector(): DegradedRangeDetector {
     addProbe: (probe) => (probe.latencyMs === null ? addLostProbe(probe) : addReply(probe)),
     endOutage,
     breakSeries,
+    getOutageTotals: () => ({ ...outageTotals }),
   };
 }

@@ -190,7 +190,7 @@ describe('createDegradedSegmentDetector', () => {
   it('totals the outages and no slow segment', () => {
     const detector = createDegradedSegmentDetector(DRIVE);
     buildDrive('.XXX.SSS.O').forEach(detector.addEvent);
-    expect(detector.calculateOutageTotals()).toEqual({ outageCount: 2, outageDurationMs: 8000 });
+    expect(detector.getOutageTotals()).toEqual({ outageCount: 2, outageDurationMs: 8000 });
   });
 
   it('never returns overlapping segments', () => {

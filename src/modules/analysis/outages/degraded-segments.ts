@@ -1,5 +1,3 @@
-import { sum } from 'simple-statistics';
-
 import { completeSteps, forEachInSteps, type Steps } from '@/lib/utils/steps';
 import {
   convertToGradedEvent,
@@ -16,6 +14,8 @@ import {
   createDegradedRangeDetector,
   type DegradationKind,
   type DegradedRange,
+  getRangeDurationMs,
+  type OutageTotals,
 } from './degraded-ranges';
 
 /** A segment continues across one of a drive's speed tests, but not across a longer gap. */
@@ -49,8 +49,7 @@ type DegradedSegmentDetector = {
   addEvent: (event: TestEvent) => void;
   /** Ranges of sample indexes, including that of a segment which has not ended. */
   ranges: readonly DegradedRange[];
-  /** Its cost grows with the number of ranges. */
-  calculateOutageTotals: () => { outageCount: number; outageDurationMs: number };
+  getOutageTotals: () => OutageTotals;
 };
 
 function getPoint(points: readonly TrackPoint[], index: number): TrackPoint {
@@ -58,10 +57,6 @@ function getPoint(points: readonly TrackPoint[], index: number): TrackPoint {
   if (point === undefined)
     throw new RangeError(`index=${index} is outside ${points.length} points`);
   return point;
-}
-
-function getDurationMs({ first, last }: DegradedRange): number {
-  return last.elapsedMs + SAMPLE_INTERVAL_MS - first.elapsedMs;
 }
 
 function getWorstLatencyMs(samples: readonly Sample[]): number | null {
@@ -115,7 +110,7 @@ function createSegment(
     kind: range.kind,
     startTimestamp: start.sample.timestamp,
     startElapsedMs: start.sample.elapsedMs,
-    durationMs: getDurationMs(range),
+    durationMs: getRangeDurationMs(range),
     lengthM,
     worstLatencyMs: getWorstLatencyMs(samples),
     probeCount: samples.length,
@@ -153,10 +148,7 @@ export function createDegradedSegmentDetector(survey: GradedSurvey): DegradedSeg
       if (event.kind === 'pause') rangeDetector.breakSeries();
     },
     ranges: rangeDetector.ranges,
-    calculateOutageTotals: () => {
-      const outages = rangeDetector.ranges.filter(({ kind }) => kind === 'outage');
-      return { outageCount: outages.length, outageDurationMs: sum(outages.map(getDurationMs)) };
-    },
+    getOutageTotals: rangeDetector.getOutageTotals,
   };
 }
 

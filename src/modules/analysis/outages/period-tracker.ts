@@ -4,7 +4,7 @@ import type { DegradedPeriod, MonitorPeriods, Period } from '@/modules/model/mon
 import { isGradableSample, type Sample } from '@/modules/model/survey-events';
 import type { TestEvent } from '@/modules/model/test-event';
 
-import type { DegradedRange } from './degraded-ranges';
+import { type DegradedRange, getRangeDurationMs } from './degraded-ranges';
 import { createDegradedSegmentDetector } from './degraded-segments';
 import { findOutageCause, findSlowPeriodCause } from './outage-cause';
 
@@ -51,9 +51,8 @@ export function createPeriodTracker(survey: GradedSurvey): PeriodTracker {
       : findSlowPeriodCause(samples, range);
   }
 
-  function convertRange({ first, last }: DegradedRange): Period {
-    const durationMs = last.elapsedMs + SAMPLE_INTERVAL_MS - first.elapsedMs;
-    return createPeriod(samples[first.index]?.timestamp ?? 0, durationMs);
+  function convertRange(range: DegradedRange): Period {
+    return createPeriod(samples[range.first.index]?.timestamp ?? 0, getRangeDurationMs(range));
   }
 
   /** Finding a cause reads the whole range, so it is done only when the range begins and ends. */

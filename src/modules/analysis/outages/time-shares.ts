@@ -8,18 +8,39 @@ export const TIME_SHARE_KEYS = [...GRADES, 'unmeasured'] as const;
 /** Fractions of a survey's recording time. The five values sum to 1. */
 export type TimeShares = GradeShares & { unmeasured: number };
 
+/**
+ * Sets the share of `none` to `outageRatio`. A probe that times out while the phone has a network is
+ * graded poor, so outage time is subtracted from `poor` first. The online shares are scaled to the rest.
+ */
+export function applyOutageRatio(shares: GradeShares, outageRatio: number): GradeShares {
+  const degradedRatio = shares.none + shares.poor;
+  const gradedOutageRatio = Math.min(Math.max(outageRatio, shares.none), degradedRatio);
+  if (gradedOutageRatio === 1) return { good: 0, fair: 0, poor: 0, none: 1 };
+
+  const scale = (1 - outageRatio) / (1 - gradedOutageRatio);
+  return {
+    good: shares.good * scale,
+    fair: shares.fair * scale,
+    poor: (degradedRatio - gradedOutageRatio) * scale,
+    none: outageRatio,
+  };
+}
+
 /** Returns null for a survey that graded nothing. */
 export function getTimeShares(summary: SurveySummary): TimeShares | null {
-  const { gradeShares } = summary;
+  const { gradeShares, outageDurationMs } = summary;
   if (gradeShares === null) return null;
 
-  const { unmeasuredRatio } = getConnectionTotals(summary);
+  const { outageRatio, unmeasuredRatio } = getConnectionTotals(summary);
+  // Without stored outage totals, `outageRatio` is an upper bound and the conclusion states only loss.
+  const shares =
+    outageDurationMs === null ? gradeShares : applyOutageRatio(gradeShares, outageRatio);
   const measuredRatio = 1 - unmeasuredRatio;
   return {
-    good: gradeShares.good * measuredRatio,
-    fair: gradeShares.fair * measuredRatio,
-    poor: gradeShares.poor * measuredRatio,
-    none: gradeShares.none * measuredRatio,
+    good: shares.good * measuredRatio,
+    fair: shares.fair * measuredRatio,
+    poor: shares.poor * measuredRatio,
+    none: shares.none * measuredRatio,
     unmeasured: unmeasuredRatio,
   };
 }

@@ -1,5 +1,7 @@
 import { calculateMedian, calculateQuantile } from '@/lib/utils/statistics';
+import { calculateRatio } from '@/modules/analysis/outages/connection-totals';
 import { createDegradedSegmentDetector } from '@/modules/analysis/outages/degraded-segments';
+import { applyOutageRatio } from '@/modules/analysis/outages/time-shares';
 import type { ProbeLatenciesMs } from '@/modules/grading/grade';
 import { getGradedLatencyMs, type GradedSurvey } from '@/modules/grading/grade-window';
 import { createMovementFilter } from '@/modules/location/movement-filter';
@@ -69,10 +71,12 @@ export function createBaseAccumulator(survey: GradedSurvey): BaseAccumulator {
   const latenciesMs: number[] = [];
   let recentLatenciesMs: ProbeLatenciesMs = [];
   let probeCount = 0;
+  let sampleCount = 0;
   let serviceErrorCount = 0;
 
   function addSample(sample: Sample): void {
     movementFilter.addSample(sample);
+    sampleCount += 1;
     if (sample.probeFailure === 'serviceError') serviceErrorCount += 1;
     if (!isGradableSample(sample)) return;
 
@@ -85,12 +89,19 @@ export function createBaseAccumulator(survey: GradedSurvey): BaseAccumulator {
     if (grade !== null) gradeCounts[grade] += 1;
   }
 
+  function calculateLiveShares(): GradeShares | null {
+    const shares = calculateGradeShares(gradeCounts);
+    const { outageDurationMs } = segmentDetector.getOutageTotals();
+    const measuredDurationMs = (sampleCount - serviceErrorCount) * SAMPLE_INTERVAL_MS;
+    return shares && applyOutageRatio(shares, calculateRatio(outageDurationMs, measuredDurationMs));
+  }
+
   function getLiveSummary(): LiveSummary {
     return {
       distanceM: movementFilter.getDistanceM(),
       probeCount,
       lostProbeCount: probeCount - latenciesMs.length,
-      gradeShares: calculateGradeShares(gradeCounts),
+      gradeShares: calculateLiveShares(),
     };
   }
 
@@ -108,7 +119,9 @@ export function createBaseAccumulator(survey: GradedSurvey): BaseAccumulator {
 
     createSummary: ({ elapsedMs, probeRegion }) => ({
       ...getLiveSummary(),
-      ...segmentDetector.calculateOutageTotals(),
+      ...segmentDetector.getOutageTotals(),
+      // The stored shares count grades in every format. `getTimeShares` applies the outages.
+      gradeShares: calculateGradeShares(gradeCounts),
       activeDurationMs: elapsedMs,
       unmeasuredDurationMs: Math.min(elapsedMs, serviceErrorCount * SAMPLE_INTERVAL_MS),
       probeRegion,

@@ -54,6 +54,19 @@ describe('the self-test checks', () => {
     await expect(runCheck('Network')).rejects.toThrow('Network type is cellular');
   });
 
+  it('Access point describes the address and band', async () => {
+    services.networkMonitor.readAccessPoint = async () => ({
+      accessPointId: 'a4:2b:b0:0:11:22',
+      band: '5',
+    });
+    await expect(runCheck('Access point')).resolves.toBe('a4:2b:b0:0:11:22, 5 GHz');
+  });
+
+  it('Access point fails for a malformed address', async () => {
+    services.networkMonitor.readAccessPoint = async () => ({ accessPointId: 'any', band: null });
+    await expect(runCheck('Access point')).rejects.toThrow('accessPointId=any');
+  });
+
   it('Gateway fails without an address', async () => {
     services.gatewayLocator.endpoints.length = 0;
     await expect(runCheck('Gateway')).rejects.toThrow('No gateway address');

@@ -28,6 +28,7 @@ const MAX_UDP_ERROR_RATIO = 0.1;
 const FIX_ATTEMPT_COUNT = 5;
 const DIMMED_DURATION_MS = 1500;
 const PLAYBACK_TIMEOUT_MS = 15_000;
+const BSSID_PATTERN = /^[\da-f]{1,2}(:[\da-f]{1,2}){5}$/i;
 
 export type CheckContext = {
   services: Services;
@@ -215,6 +216,13 @@ async function checkLocation({ services, signal }: CheckContext): Promise<string
   throw new Error(`No fix in ${FIX_ATTEMPT_COUNT} attempts`);
 }
 
+async function checkAccessPoint({ services: { networkMonitor } }: CheckContext): Promise<string> {
+  const { accessPointId, band } = await networkMonitor.readAccessPoint();
+  if (accessPointId === null) return 'Address withheld';
+  assertCondition(BSSID_PATTERN.test(accessPointId), `accessPointId=${accessPointId} is no BSSID`);
+  return `${accessPointId}, ${band === null ? 'band withheld' : `${band} GHz`}`;
+}
+
 async function checkBattery({ services: { battery } }: CheckContext): Promise<string> {
   const { levelPercent, isPluggedIn } = await battery.readState();
   assertCondition(
@@ -250,4 +258,6 @@ export const CHECKS: Check[] = [
   { name: 'Battery', runCheck: checkBattery },
   { name: 'Screen dimming', runCheck: checkScreenDimmer },
   { name: 'Location fix', runCheck: checkLocation },
+  // Needs the location access that the previous check requests.
+  { name: 'Access point', runCheck: checkAccessPoint },
 ];

@@ -61,7 +61,8 @@ export function CustomServerSection(): ReactElement {
     >
       <Card style={styles.card}>
         <Text>
-          A server on your own network measures your Wi-Fi alone, without your provider’s limit.
+          To measure Wi-Fi alone, without your provider’s limit, test against a server on your own
+          network.
         </Text>
         <Step
           stepNumber={1}

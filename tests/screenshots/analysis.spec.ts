@@ -3,7 +3,7 @@ import { type Page, test } from '@playwright/test';
 import type { SpeedResult } from '@/modules/model/speed-result';
 import { buildSpeedResult, buildTransferDetails } from '@dev/sample-data/record-builders';
 import type { SampleTestId } from '@dev/sample-data/sample-history';
-import { captureState } from '@tests/support/capture-state';
+import { captureScrolledState, captureState } from '@tests/support/capture-state';
 import { editStoredTest } from '@tests/support/edit-stored-test';
 import { openSampleHistory, pressMenuItem } from '@tests/support/history-page';
 import { pressButton } from '@tests/support/phone-page';
@@ -42,14 +42,8 @@ async function openSpeedDetail(page: Page, overrides: Partial<SpeedResult>) {
   await editStoredTest(page, 'speed-wifi', (speedTest) => ({ ...speedTest, speedResult }));
 }
 
-/** Scrolls on the small phone, where the text is furthest down. */
-async function captureAtText(page: Page, stateName: string, text: RegExp) {
-  await page.setViewportSize({ width: 320, height: 568 });
-  await page.getByText(text).evaluate((element) => {
-    element.style.scrollMarginTop = '120px';
-    element.scrollIntoView();
-  });
-  await captureState(page, `analysis-${stateName}`);
+function captureAtText(page: Page, stateName: string, text: RegExp) {
+  return captureScrolledState(page.getByText(text), `analysis-${stateName}`);
 }
 
 for (const [stateName, testId, text] of DETAIL_STATES) {

@@ -1,9 +1,12 @@
 import { type Page, test } from '@playwright/test';
 
 import { COMMUTE_IDS } from '@dev/sample-data/commute-scenarios';
-import { captureState } from '@tests/support/capture-state';
+import { captureScrolledState, captureState } from '@tests/support/capture-state';
+import { stubEventFileRead } from '@tests/support/event-file-page';
 import { getTestRows, openSampleHistory } from '@tests/support/history-page';
 import { pressButton, pressControl } from '@tests/support/phone-page';
+import { loadSampleHistory } from '@tests/support/sample-history-page';
+import { openSurveySetup, setNetworkType } from '@tests/support/survey-page';
 
 async function openDeadZones(page: Page) {
   await pressControl(page.getByRole('radio', { name: 'Insights' }));
@@ -14,12 +17,10 @@ test('carrier comparison', async ({ page }) => {
   await openSampleHistory(page, COMMUTE_IDS);
   await openDeadZones(page);
   const row = page.getByRole('button', { name: /against|is better than/ });
-  await row.scrollIntoViewIfNeeded();
-  await captureState(page, 'carriers-row');
+  await captureScrolledState(row, 'carriers-row');
   await pressControl(row);
   await captureState(page, 'carriers');
-  await page.getByText('Travelled', { exact: true }).scrollIntoViewIfNeeded();
-  await captureState(page, 'carriers-table');
+  await captureScrolledState(page.getByText('Travelled', { exact: true }), 'carriers-table');
 });
 
 test('carrier map and image', async ({ page }) => {
@@ -48,4 +49,38 @@ test('carrier comparison with one carrier', async ({ page }) => {
   await openDeadZones(page);
   await pressButton(page, /^Compare carriers/);
   await captureState(page, 'carriers-first-use');
+});
+
+for (const [stateName, promiseState, expectedText] of [
+  ['loading', 'pending', 'Comparing your trips…'],
+  ['unreadable', 'rejected', 'Couldn’t read every trip'],
+] as const) {
+  test(`carrier comparison with a trip that is ${stateName}`, async ({ page }) => {
+    await openSampleHistory(page, ['commute-1', 'commute-2']);
+    await openDeadZones(page);
+    await pressButton(page, /against|is better than/);
+    await stubEventFileRead(page, 'commute-3', promiseState);
+    await loadSampleHistory(page, ['commute-3']);
+    await page.getByText(expectedText).last().waitFor();
+    await captureState(page, `carriers-${stateName}`);
+  });
+}
+
+test('carrier comparison without a common road', async ({ page }) => {
+  await openSampleHistory(page, ['commute-1', 'park-walk']);
+  await page.evaluate(() =>
+    window.previewPhone.stores.historyStore
+      .getState()
+      .setTestCarrier('park-walk', 'Sample Telecom'),
+  );
+  await openDeadZones(page);
+  await pressButton(page, /common/);
+  await captureState(page, 'carriers-no-common-road');
+});
+
+test('carrier in a survey setup', async ({ page }) => {
+  await openSampleHistory(page, ['commute-1', 'commute-2']);
+  await setNetworkType(page, 'cellular');
+  await openSurveySetup(page, 'Drive');
+  await captureScrolledState(page.getByRole('button', { name: /carrier/i }), 'carriers-setup-row');
 });

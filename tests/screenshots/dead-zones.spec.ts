@@ -1,7 +1,8 @@
 import { type Page, test } from '@playwright/test';
 
 import { COMMUTE_IDS } from '@dev/sample-data/commute-scenarios';
-import { captureState } from '@tests/support/capture-state';
+import { captureScrolledState, captureState } from '@tests/support/capture-state';
+import { stubEventFileRead } from '@tests/support/event-file-page';
 import { getTestRows, openSampleHistory } from '@tests/support/history-page';
 import { pressButton, pressControl } from '@tests/support/phone-page';
 
@@ -13,15 +14,10 @@ async function openDeadZones(page: Page) {
 test('dead zones in Insights and a trip', async ({ page }) => {
   await openSampleHistory(page, COMMUTE_IDS);
   await pressControl(page.getByRole('radio', { name: 'Insights' }));
-  await page.getByText('recurring').scrollIntoViewIfNeeded();
-  await captureState(page, 'dead-zones-insight');
+  await captureScrolledState(page.getByText('recurring'), 'dead-zones-insight');
   await pressControl(page.getByRole('radio', { name: 'Tests' }));
   await pressControl(getTestRows(page, 'Commute').first());
-  await page
-    .getByText(/recurs on/)
-    .last()
-    .scrollIntoViewIfNeeded();
-  await captureState(page, 'dead-zones-in-trip');
+  await captureScrolledState(page.getByText(/recurs on/).last(), 'dead-zones-in-trip');
 });
 
 test('dead zones', async ({ page }) => {
@@ -59,24 +55,14 @@ test('dead zones of one trip', async ({ page }) => {
 
 test('dead zones while loading', async ({ page }) => {
   await openSampleHistory(page, COMMUTE_IDS);
-  await page.evaluate(() => {
-    const { fileStore } = window.previewPhone.services;
-    const { readText } = fileStore;
-    fileStore.readText = (path) =>
-      path.includes('commute-5') ? new Promise(() => {}) : readText(path);
-  });
+  await stubEventFileRead(page, 'commute-5', 'pending');
   await openDeadZones(page);
   await captureState(page, 'dead-zones-loading');
 });
 
 test('dead zones with an unreadable trip', async ({ page }) => {
   await openSampleHistory(page);
-  await page.evaluate(() => {
-    const { fileStore } = window.previewPhone.services;
-    const { readText } = fileStore;
-    fileStore.readText = (path) =>
-      path.includes('commute-5') ? Promise.reject(new Error('EIO')) : readText(path);
-  });
+  await stubEventFileRead(page, 'commute-5', 'rejected');
   await openDeadZones(page);
   await captureState(page, 'dead-zones-unreadable');
 });

@@ -1,6 +1,6 @@
 import { expect, test } from '@playwright/test';
 
-import { captureState } from '@tests/support/capture-state';
+import { captureScrolledState, captureState } from '@tests/support/capture-state';
 import { openSampleHistory } from '@tests/support/history-page';
 import { pressButton } from '@tests/support/phone-page';
 
@@ -8,10 +8,10 @@ for (const testId of ['speed-wifi', 'speed-udp'] as const) {
   test(`iperf3 details of ${testId}`, async ({ page }) => {
     await openSampleHistory(page, [testId]);
     await pressButton(page, /On this phone only$/);
-    await page
-      .getByRole('heading', { name: 'Intervals' })
-      .evaluate((heading) => heading.scrollIntoView());
-    await captureState(page, `detail-${testId}-intervals`);
+    await captureScrolledState(
+      page.getByRole('heading', { name: 'Intervals' }),
+      `detail-${testId}-intervals`,
+    );
 
     await page
       .getByRole('heading', { name: 'Counted by the server' })

@@ -1,6 +1,6 @@
 import { type Page, test } from '@playwright/test';
 
-import { captureState } from '@tests/support/capture-state';
+import { captureScrolledState, captureState } from '@tests/support/capture-state';
 import { openPhone, pressButton } from '@tests/support/phone-page';
 
 async function openPicker(page: Page) {
@@ -58,8 +58,7 @@ test('servers: pasted command', async ({ page }) => {
   await page
     .getByLabel('Host')
     .fill('$ iperf3 -uRc 127.0.0.1 -p 15202 -b 5M -P 12 -t 7 -O 2 --json');
-  await page.getByRole('button', { name: 'Save' }).scrollIntoViewIfNeeded();
-  await captureState(page, 'server-form-command');
+  await captureScrolledState(page.getByText('Use this command’s options?'), 'server-form-command');
   await pressButton(page, 'Apply options');
   await captureState(page, 'server-form-command-applied');
   await pressButton(page, 'Save');

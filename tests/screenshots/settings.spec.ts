@@ -1,6 +1,6 @@
 import { test } from '@playwright/test';
 
-import { captureState } from '@tests/support/capture-state';
+import { captureScrolledState, captureState } from '@tests/support/capture-state';
 import { openPhone, openTab, pressButton } from '@tests/support/phone-page';
 import { loadSampleHistory } from '@tests/support/sample-history-page';
 
@@ -9,12 +9,10 @@ test('settings and about', async ({ page }) => {
   await loadSampleHistory(page, ['speed-cellular']);
   await openTab(page, 'Settings');
   await captureState(page, 'settings');
-  await page.getByText('About Wayping').scrollIntoViewIfNeeded();
-  await captureState(page, 'settings-grades');
+  await captureScrolledState(page.getByText('About Wayping'), 'settings-grades');
   await pressButton(page, /About Wayping/);
   await captureState(page, 'about');
-  await page.getByText('Server list licence').scrollIntoViewIfNeeded();
-  await captureState(page, 'about-credits');
+  await captureScrolledState(page.getByText('Server list licence'), 'about-credits');
   await pressButton(page, 'Server list licence');
   await captureState(page, 'about-licence');
 });
@@ -24,8 +22,7 @@ test('help', async ({ page }) => {
   await openTab(page, 'Settings');
   await pressButton(page, /^Help/);
   await captureState(page, 'help');
-  await page.getByText(/^No answer/).scrollIntoViewIfNeeded();
-  await captureState(page, 'help-custom-server');
+  await captureScrolledState(page.getByText(/^No answer/), 'help-custom-server');
 });
 
 test('privacy', async ({ page }) => {
@@ -33,6 +30,5 @@ test('privacy', async ({ page }) => {
   await openTab(page, 'Settings');
   await pressButton(page, /^Privacy/);
   await captureState(page, 'privacy');
-  await page.getByText('Your account', { exact: true }).scrollIntoViewIfNeeded();
-  await captureState(page, 'privacy-deleting');
+  await captureScrolledState(page.getByText('Your account', { exact: true }), 'privacy-deleting');
 });

@@ -1,7 +1,7 @@
 import { type Page, test } from '@playwright/test';
 
 import type { SampleTestId } from '@dev/sample-data/sample-history';
-import { captureState } from '@tests/support/capture-state';
+import { captureScrolledState, captureState } from '@tests/support/capture-state';
 import { openSampleHistory, pressMenuItem } from '@tests/support/history-page';
 import { pressButton, pressControl } from '@tests/support/phone-page';
 
@@ -34,8 +34,10 @@ for (const [testId, headings] of Object.entries(HEADINGS_BY_TEST_ID)) {
     await captureState(page, `detail-${testId}`);
 
     for (const [index, name] of headings.entries()) {
-      await page.getByRole('heading', { name }).evaluate((heading) => heading.scrollIntoView());
-      await captureState(page, `detail-${testId}-scrolled-${index + 1}`);
+      await captureScrolledState(
+        page.getByRole('heading', { name }),
+        `detail-${testId}-scrolled-${index + 1}`,
+      );
     }
   });
 }

@@ -3,7 +3,7 @@ import { expect, type Page, test } from '@playwright/test';
 import { buildTransferDetails } from '@dev/sample-data/record-builders';
 import { createTrendWeek, TREND_SITE } from '@dev/sample-data/sample-trend-week';
 import { buildTimedSpeedTest, convertToFailure } from '@dev/sample-data/trend-builders';
-import { captureState } from '@tests/support/capture-state';
+import { captureScrolledState, captureState } from '@tests/support/capture-state';
 import { openPhone, openTab, pressButton, pressControl } from '@tests/support/phone-page';
 
 const HOUR_MS = 3_600_000;
@@ -30,8 +30,7 @@ test('trends with slow evenings and drops', async ({ page }) => {
 
   await pressControl(page.getByRole('button', { name: 'Drops', exact: true }));
   await pressButton(page, 'By time of day');
-  await page.getByText(/36 speed tests and 4 monitors/).scrollIntoViewIfNeeded();
-  await captureState(page, 'trends-drops');
+  await captureScrolledState(page.getByText(/36 speed tests and 4 monitors/), 'trends-drops');
 });
 
 test('trends as a list, and a result against the plan', async ({ page }) => {

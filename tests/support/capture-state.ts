@@ -1,4 +1,4 @@
-import { type CDPSession, expect, type Page } from '@playwright/test';
+import { type CDPSession, expect, type Locator, type Page } from '@playwright/test';
 
 import { getMaxFontScale, textVariants } from '@/components/ui/typography';
 
@@ -23,6 +23,7 @@ const PHONE_SCREENS = {
   keyboard: { width: 320, height: 314, insets: { top: 20, bottom: 0 } },
 } satisfies Record<string, PhoneScreen>;
 type ScreenName = keyof typeof PHONE_SCREENS;
+const DEFAULT_SCREEN_NAMES: ScreenName[] = ['small', 'large'];
 
 // Chromium drops an override when its session ends, so each page keeps one session.
 const sessionsByPage = new WeakMap<Page, CDPSession>();
@@ -60,27 +61,43 @@ function createLargeTextCss() {
     .join('\n');
 }
 
-async function saveScreenshot(page: Page, variantName: string, stateName: string) {
-  await page.waitForTimeout(SETTLE_DELAY_MS);
-  await page.screenshot({ path: `${OUTPUT_DIRECTORY}/${variantName}/${stateName}.png` });
+function scrollToTop(element: HTMLElement | SVGElement) {
+  element.style.scrollMarginTop = '64px';
+  element.scrollIntoView();
 }
 
-/** Captures what `page` shows now: on each screen in both themes, and once with 200% text. */
-export async function captureState(
+async function captureVariants(
   page: Page,
   stateName: string,
-  screenNames: ScreenName[] = ['small', 'large'],
+  screenNames: ScreenName[],
+  scrollTarget?: Locator,
 ) {
+  async function saveScreenshot(variantName: string) {
+    await page.waitForTimeout(SETTLE_DELAY_MS);
+    await scrollTarget?.evaluate(scrollToTop);
+    await page.screenshot({ path: `${OUTPUT_DIRECTORY}/${variantName}/${stateName}.png` });
+  }
+
   for (const screenName of screenNames) {
     await emulateScreen(page, screenName);
     for (const colorScheme of ['dark', 'light'] as const) {
       await emulateColorScheme(page, colorScheme);
-      await saveScreenshot(page, `${screenName}-${colorScheme}`, stateName);
+      await saveScreenshot(`${screenName}-${colorScheme}`);
     }
   }
 
   const largeTextStyle = await page.addStyleTag({ content: createLargeTextCss() });
   await emulateScreen(page, 'medium');
-  await saveScreenshot(page, 'large-text', stateName);
+  await saveScreenshot('large-text');
   await largeTextStyle.evaluate((element: Element) => element.remove());
+}
+
+/** Captures what `page` shows now: on each screen in both themes, and once with 200% text. */
+export function captureState(page: Page, stateName: string, screenNames = DEFAULT_SCREEN_NAMES) {
+  return captureVariants(page, stateName, screenNames);
+}
+
+/** Like `captureState`, but scrolls to `scrollTarget` in each variant, since its offset differs. */
+export function captureScrolledState(scrollTarget: Locator, stateName: string) {
+  return captureVariants(scrollTarget.page(), stateName, DEFAULT_SCREEN_NAMES, scrollTarget);
 }

@@ -37,9 +37,9 @@ async function submitCredentials(buttonName: string, { email, password } = TEST_
 }
 
 describe('sign-in', () => {
-  it('says that tests and routes will be uploaded', async () => {
+  it('says that tests, routes and floor plans will be uploaded', async () => {
     await openForm('Sign in');
-    expect(screen.getByText(/tests and routes will be uploaded/)).toBeOnTheScreen();
+    expect(screen.getByText(/tests, routes and floor plans will be uploaded/)).toBeOnTheScreen();
   });
 
   it('accepts an address with stray spaces and capitals', async () => {

@@ -16,7 +16,8 @@ import { EmailField, PasswordField } from './credential-fields';
 import { useCancellableSubmission } from './use-cancellable-submission';
 import { useReturnToSettings } from './use-return-to-settings';
 
-export const UPLOAD_DISCLOSURE = 'This phone’s tests and routes will be uploaded to your account.';
+export const UPLOAD_DISCLOSURE =
+  'This phone’s tests, routes and floor plans will be uploaded to your account.';
 
 type CredentialsFormProps = {
   schema: CredentialsSchema;

@@ -51,7 +51,7 @@ export function DeleteAccountScreen({ navigation }: ScreenProps<'DeleteAccount'>
         icon={Trash}
         tone="poor"
         title="Delete your account data?"
-        message="This permanently deletes your login, tests and routes from Wayping’s servers."
+        message="This permanently deletes your sign-in, tests, routes, places and floor plans from Wayping’s servers."
       />
       <ListCard>
         <SwitchRow

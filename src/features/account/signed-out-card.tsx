@@ -13,7 +13,7 @@ const FIRST_RUN_PROMPT = {
   icon: CloudSync,
   tone: 'accent',
   title: 'Sync across your phones',
-  message: 'Without an account, your tests and routes are never sent to Wayping.',
+  message: 'Without an account, your tests, routes and floor plans are never sent to Wayping.',
 } as const;
 
 const DELETED_PROMPT = {

@@ -64,7 +64,7 @@ function OptionsOffer({ options }: { options: SpeedTestOptions }): ReactElement 
     <Notice
       icon={Terminal}
       tone="accent"
-      title="Test as this command does?"
+      title="Use this command’s options?"
       message={message}
       action={{ label: 'Apply options', onPress: () => setOptions(newOptions) }}
     />

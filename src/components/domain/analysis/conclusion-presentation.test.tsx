@@ -14,13 +14,13 @@ describe('describeConnection', () => {
   it('says that 2.5/0.8 Mbit/s is too slow, whatever its loaded latency', () => {
     expect(describeWith({ downMbps: 2.5, upMbps: 0.8, loadedLatencyMs: 488 })).toMatchObject({
       title: 'Too slow for video and calls',
-      evidence: 'Download speed was 2.50 Mbit/s, and good for video is 15 Mbit/s or more.',
+      evidence: 'Download speed was 2.50 Mbit/s, but for video it should be 15 Mbit/s or more.',
     });
   });
 
   it('gives loss as a percentage', () => {
     expect(describeWith({ lossRatio: 0.15 }).evidence).toBe(
-      'Packet loss was 15%, and good for calls is under 1%.',
+      'Packet loss was 15%, but for calls it should be under 1%.',
     );
   });
 

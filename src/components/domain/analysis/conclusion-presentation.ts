@@ -59,7 +59,7 @@ function describeProblem(
     title: PROBLEM_TITLES[kind][grade](
       joinActivities(activities.slice(0, MAX_TITLE_ACTIVITY_COUNT)),
     ),
-    evidence: `${describeValue(formatters, requirement)}, and good for ${noun} is ${describeGoodLimit(formatters, requirement)}.`,
+    evidence: `${describeValue(formatters, requirement)}, but for ${noun} it should be ${describeGoodLimit(formatters, requirement)}.`,
   };
 }
 

@@ -35,7 +35,7 @@ export const REMEDIES: Record<ProblemCause, readonly Remedy[]> = {
     },
     {
       icon: Wifi,
-      title: 'Add a mesh point',
+      title: 'Add a mesh node',
       description: 'Place it halfway between the router and the weak spot.',
     },
   ],

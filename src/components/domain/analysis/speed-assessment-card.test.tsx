@@ -47,7 +47,7 @@ describe('explanation of a verdict', () => {
     pressVerdict('Streaming: Fair');
     expect(
       screen.getByText(
-        'Download speed holds it back: it was 8.00 Mbit/s, and good is 15 Mbit/s or more.',
+        'Download speed holds it back: it was 8.00 Mbit/s, but should be 15 Mbit/s or more.',
       ),
     ).toBeOnTheScreen();
   });

@@ -40,7 +40,7 @@ function describeDecidingRequirement(formatters: Formatters, requirement: Requir
     return `${subject} was ${measurement}, but ${cause}.`;
   }
   if (grade === 'good') return `Everything measured is good. ${subject} has the least to spare.`;
-  return `${subject} holds it back: it was ${measurement}, and good is ${describeGoodLimit(formatters, requirement)}.`;
+  return `${subject} holds it back: it was ${measurement}, but should be ${describeGoodLimit(formatters, requirement)}.`;
 }
 
 function RequirementRow({ requirement }: { requirement: Requirement }): ReactElement {

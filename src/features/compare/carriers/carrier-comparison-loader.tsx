@@ -63,7 +63,7 @@ export function CarrierComparisonLoader({
       />,
     );
   }
-  if (comparison === null) return renderState(<LoadingView label="Comparing your trips" />);
+  if (comparison === null) return renderState(<LoadingView label="Comparing your trips…" />);
   if (comparison.outcome === 'noOverlap') {
     const { icon, title, evidence } = describeCarrierComparison(formatters, comparison);
     return renderState(

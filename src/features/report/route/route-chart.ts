@@ -37,10 +37,11 @@ const IMPERIAL_SCALE_LENGTHS_M = [
   ...ROUND_NUMBERS.slice(1).map((count) => (count / 10) * METRES_PER_MILE),
 ];
 
-const { colors } = lightTheme;
-/** The widths tell the lines apart on a greyscale print. */
+const { colors, tones } = lightTheme;
+/** Width and lightness tell the lines apart on a greyscale print. */
 const LINE_STYLES = {
-  route: { color: '#4DBE97', width: 2.5 },
+  route: { color: tones.accent.fill, width: 2 },
+  slow: { color: tones.fair.fill, width: 5 },
   outage: { color: '#A8142A', width: 7 },
 };
 
@@ -50,6 +51,7 @@ export type RouteChart = {
   /** Numbered from 1. `middle` is null for an outage without a position. */
   outages: readonly { path: readonly Coordinates[]; middle: Coordinates | null }[];
   outageLabel: string;
+  slowPaths?: readonly (readonly Coordinates[])[];
 };
 
 type Projection = { unitsPerMetre: number; projectPosition: (position: Coordinates) => WorldPoint };
@@ -133,6 +135,7 @@ export async function renderRouteChart(context: ReportContext, chart: RouteChart
   const outagePaths = (
     await mapItems(chart.outages, ({ path }) => chart.mask.clipPath(path))
   ).flat();
+  const slowPaths = (await mapItems(chart.slowPaths ?? [], chart.mask.clipPath)).flat();
   const origin = routePaths[0]?.[0];
   if (origin === undefined) {
     const reason =
@@ -160,12 +163,14 @@ export async function renderRouteChart(context: ReportContext, chart: RouteChart
         fill="${colors.background}"
       />`,
       renderLine('route', await joinPaths(routePaths)),
+      renderLine('slow', await joinPaths(slowPaths)),
       renderLine('outage', await joinPaths(outagePaths)),
       renderMarkers(chart, projection),
       renderScale(context, projection),
     ),
     renderLegend([
       { symbol: renderLine('route', 'M1 8h14'), label: 'Measured route' },
+      ...(slowPaths.length > 0 ? [{ symbol: renderLine('slow', 'M3 8h10'), label: 'Slow' }] : []),
       ...(outagePaths.length > 0
         ? [{ symbol: renderLine('outage', 'M4 8h8'), label: chart.outageLabel }]
         : []),

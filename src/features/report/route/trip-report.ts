@@ -49,6 +49,7 @@ export async function buildTripReport(
   const segments = await timeSlicer.runSteps(findDegradedSegmentsInSteps(test, events, track));
 
   const outages = segments.filter(({ kind }) => kind === 'outage');
+  const slowSegments = segments.filter(({ kind }) => kind === 'slow');
   const paths = listPaths(track);
   const mask = createTripEndMask(context, listTripEnds(paths));
   const columns = listOutageColumns(context, mask);
@@ -83,6 +84,7 @@ export async function buildTripReport(
           middle: findPathMiddle(path),
         })),
         outageLabel: 'No connection',
+        slowPaths: slowSegments.map(({ path }) => path),
       }),
       await renderTable(context, {
         heading: renderHeading('Outages'),
@@ -91,7 +93,7 @@ export async function buildTripReport(
       }),
       await renderTable(context, {
         heading: renderHeading('Slow stretches'),
-        items: segments.filter(({ kind }) => kind === 'slow'),
+        items: slowSegments,
         columns,
       }),
     ],

@@ -250,7 +250,7 @@ export async function renderFloorSection(
       hasFinding && renderFinding(describeFloorConclusion(context.formatters, floor.conclusion)),
       renderHeatMap(context, floor),
     ),
-    await renderPointTable(context, floor),
+    renderBlock(await renderPointTable(context, floor)),
     await renderChange(context, floor),
   ];
 }

@@ -105,7 +105,7 @@ export function renderRoomTable(
         renderCell: ({ test }) =>
           formatters.formatPercent(getConnectionTotals(test.surveySummary).lossRatio),
       },
-      { label: 'Verdict', width: 0.6, renderCell: ({ test }) => renderVerdict(test) },
+      { label: 'Verdict', width: 0.8, renderCell: ({ test }) => renderVerdict(test) },
     ],
   });
 }

@@ -52,10 +52,15 @@ const MONITOR_INCIDENTS: Incident[][] = [
   ],
 ];
 
-function recordMonitor(startedAt: number, incidents: Incident[], index: number): RecordedTest {
+export function recordMonitor(
+  startedAt: number,
+  incidents: Incident[],
+  index: number,
+  durationMs = MONITOR_DURATION_MS,
+): RecordedTest {
   const events = generateMonitorEvents(
     startedAt,
-    MONITOR_DURATION_MS / 1000,
+    durationMs / 1000,
     incidents.map(([startMinute, durationS, kind]) => ({
       kind,
       startS: startMinute * 60,
@@ -67,16 +72,16 @@ function recordMonitor(startedAt: number, incidents: Incident[], index: number):
   const results = accumulator.createResults({
     request: {
       type: 'monitor',
-      durationMs: MONITOR_DURATION_MS,
+      durationMs,
       siteId: null,
       speedSampling: null,
     },
-    elapsedMs: MONITOR_DURATION_MS,
+    elapsedMs: durationMs,
     probeRegion: 'europe-west1',
     cellularBytesUsed: 0,
     isBatteryLow: false,
   });
-  const endedAt = startedAt + MONITOR_DURATION_MS;
+  const endedAt = startedAt + durationMs;
   const test = buildTest({
     ...results,
     id: `trend-monitor-${index}`,

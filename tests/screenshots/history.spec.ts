@@ -27,6 +27,20 @@ test('history list', async ({ page }) => {
   await captureState(page, 'history-export');
 });
 
+test('history export in progress', async ({ page }) => {
+  await openSampleHistory(page);
+  await page.evaluate(() => {
+    const { fileStore } = window.previewPhone.services;
+    const { readText } = fileStore;
+    fileStore.readText = (path) =>
+      path.includes('park-walk') ? new Promise(() => {}) : readText(path);
+  });
+  await pressButton(page, 'Export all tests');
+  await pressButton(page, /^CSV with semicolons/);
+  await page.getByRole('button', { name: 'Cancel', exact: true }).waitFor();
+  await captureState(page, 'history-export-progress');
+});
+
 test('history with tests from a later release', async ({ page }) => {
   await openSampleHistory(page);
   await page.evaluate(() => {

@@ -1,5 +1,6 @@
 import { act, fireEvent, fireEventAsync, screen } from '@testing-library/react-native';
 
+import { createDeferred } from '@/lib/utils/deferred';
 import { serializeJsonLines } from '@/modules/storage/json-codec';
 import { createFakeServices } from '@dev/stand-ins/fake-services';
 import { advanceTime, enterText, pressButton } from '@tests/support/render-app';
@@ -64,6 +65,38 @@ describe('History list', () => {
     await pressButton(/^CSV with semicolons/);
     await advanceTime(100);
     expect(fileSharer.sharedFiles[0]?.content).toMatch(/Speed test;speed;.*Living room;room;/s);
+  });
+});
+
+describe('a long export', () => {
+  /** Leaves the export waiting for the event file of its second test. */
+  async function startExport() {
+    const { fileSharer, fileStore } = await renderHistory(['speed-wifi', 'living-room']);
+    const secondRead = createDeferred<string>();
+    const { readText } = fileStore;
+    jest
+      .spyOn(fileStore, 'readText')
+      .mockImplementationOnce(readText)
+      .mockReturnValueOnce(secondRead.promise);
+    await pressButton('Export all tests');
+    await pressButton(/^CSV with semicolons/);
+    await advanceTime(100);
+    return { fileSharer, secondRead };
+  }
+
+  it('shows its progress', async () => {
+    await startExport();
+    expect(screen.getByText(/^\d+% ready$/)).toBeOnTheScreen();
+  });
+
+  it('shares nothing and shows no error after Cancel', async () => {
+    const { fileSharer, secondRead } = await startExport();
+    await pressButton('Cancel');
+    secondRead.resolve('');
+    await advanceTime(100);
+    expect(fileSharer.sharedFiles).toEqual([]);
+    expect(screen.queryByText('Couldn’t share the file')).not.toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: /^CSV with semicolons/ })).toBeEnabled();
   });
 });
 

@@ -1,9 +1,11 @@
 import RBush from 'rbush';
 
-import type { RouteOverlay } from './route-overlay';
-import type { WorldBox } from './world-geometry';
+import { sortAscending } from '@/lib/utils/statistics';
 
-type Entry = WorldBox & { overlay: RouteOverlay; insertionIndex: number };
+import type { RouteOverlay } from './route-overlay';
+import { hasIntersection, type WorldBox } from './world-geometry';
+
+type Entry = WorldBox & { insertionIndex: number };
 
 export type OverlayIndex = {
   /** Replaces the overlay with the same `id`, if there is one. */
@@ -16,30 +18,43 @@ export type OverlayIndex = {
 export function createOverlayIndex(): OverlayIndex {
   const tree = new RBush<Entry>();
   const entriesById = new Map<string, Entry>();
-  let lastSearch: { boxKey: string; overlays: RouteOverlay[] } | null = null;
+  const insertedOverlays: RouteOverlay[] = [];
+  let lastSearch: { box: WorldBox; overlays: RouteOverlay[] } | null = null;
 
   return {
     insertOverlay: (overlay, { minX, minY, maxX, maxY }) => {
       const replacedEntry = entriesById.get(overlay.id);
-      if (replacedEntry !== undefined) tree.remove(replacedEntry);
+      if (replacedEntry !== undefined) {
+        tree.remove(replacedEntry);
+        lastSearch = null;
+      }
 
       const insertionIndex = replacedEntry?.insertionIndex ?? entriesById.size;
-      const entry = { minX, minY, maxX, maxY, overlay, insertionIndex };
+      const entry = { minX, minY, maxX, maxY, insertionIndex };
+      insertedOverlays[insertionIndex] = overlay;
       entriesById.set(overlay.id, entry);
       tree.insert(entry);
-      lastSearch = null;
+      // A running survey adds an overlay with each sample, and then repeats its last search.
+      if (lastSearch !== null && hasIntersection(entry, lastSearch.box)) {
+        lastSearch.overlays = lastSearch.overlays.concat(overlay);
+      }
     },
 
     findOverlays: (box) => {
-      const boxKey = JSON.stringify(box);
-      if (lastSearch?.boxKey !== boxKey) {
-        const overlays = tree
-          .search(box)
-          .sort((first, second) => first.insertionIndex - second.insertionIndex)
-          .map((entry) => entry.overlay);
-        lastSearch = { boxKey, overlays };
+      if (lastSearch === null || !isSameBox(lastSearch.box, box)) {
+        const indexes = sortAscending(tree.search(box).map((entry) => entry.insertionIndex));
+        lastSearch = { box, overlays: indexes.flatMap((index) => insertedOverlays[index] ?? []) };
       }
       return lastSearch.overlays;
     },
   };
+}
+
+function isSameBox(first: WorldBox, second: WorldBox): boolean {
+  return (
+    first.minX === second.minX &&
+    first.minY === second.minY &&
+    first.maxX === second.maxX &&
+    first.maxY === second.maxY
+  );
 }

@@ -21,6 +21,9 @@ import {
 
 const SIMPLIFICATION_TOLERANCE_M = 5;
 
+/** One hour of points. */
+const SIMPLIFICATION_STEP_SIZE = 1800;
+
 /** Six decimals of a degree are about 0.1 m. */
 const COORDINATE_SCALE = 1e6;
 
@@ -100,11 +103,14 @@ function* listSections(run: readonly MeasuredPoint[], toleranceM: number): Steps
   return sections;
 }
 
-function createPath(run: readonly MeasuredPoint[]): TripPoint[] {
-  return simplifyPath(run, SIMPLIFICATION_TOLERANCE_M).map((point) => ({
-    ...roundCoordinates(point),
-    timestamp: point.sample.timestamp,
-  }));
+function* createPath(run: readonly MeasuredPoint[]): Steps<TripPoint[]> {
+  const points = run.slice(0, 1);
+  for (let startIndex = 0; startIndex < run.length - 1; startIndex += SIMPLIFICATION_STEP_SIZE) {
+    const part = run.slice(startIndex, startIndex + SIMPLIFICATION_STEP_SIZE + 1);
+    points.push(...simplifyPath(part, SIMPLIFICATION_TOLERANCE_M).slice(1));
+    yield;
+  }
+  return points.map((point) => ({ ...roundCoordinates(point), timestamp: point.sample.timestamp }));
 }
 
 function createTripOutage(outage: Outage): TripOutage {
@@ -127,7 +133,7 @@ export function* buildTripRecordInSteps(
   const paths: TripPoint[][] = [];
   const sectionsOfRuns: TripSection[][] = [];
   for (const run of runs) {
-    paths.push(createPath(run));
+    paths.push(yield* createPath(run));
     sectionsOfRuns.push(yield* listSections(run, getMatchToleranceM(test)));
   }
 

@@ -1,6 +1,7 @@
 import { mean, quantileSorted, sum } from 'simple-statistics';
 
 import { sortAscending } from '@/lib/utils/statistics';
+import { completeSteps, type Steps } from '@/lib/utils/steps';
 import {
   calculateTypicalLatencyMs,
   LOST_PROBE_LATENCY_MS,
@@ -64,8 +65,9 @@ function calculateMinChangeFactor(drift: number, valueCount: number): number {
   return Math.max(MIN_CHANGE_FACTOR, 1 + drift / Math.sqrt(valueCount));
 }
 
-function estimateLatency(latenciesMs: readonly number[]): Estimate {
+function* estimateLatency(latenciesMs: readonly number[]): Steps<Estimate> {
   const readMedian = createMedianReader(latenciesMs);
+  yield;
   return {
     value: calculateTypicalLatencyMs(latenciesMs),
     // Spikes and lost probes only raise a median, so the range extends further down than up.
@@ -87,7 +89,7 @@ function countIndependentLosses(probes: readonly ComparedProbe[]): number {
   return lossCount;
 }
 
-export function estimateProbes(probes: readonly ComparedProbe[]): Estimates {
+export function* estimateProbesInSteps(probes: readonly ComparedProbe[]): Steps<Estimates> {
   if (probes.length === 0) return {};
 
   const estimateShare = ({ length }: readonly unknown[]): Estimate =>
@@ -95,11 +97,15 @@ export function estimateProbes(probes: readonly ComparedProbe[]): Estimates {
   const latenciesMs = probes.map(({ latencyMs }) => latencyMs ?? LOST_PROBE_LATENCY_MS);
   const estimateShareAbove = (limitMs: number): Estimate =>
     estimateShare(latenciesMs.filter((latencyMs) => latencyMs > limitMs));
+  yield;
+  const typicalLatency = yield* estimateLatency(latenciesMs);
+  yield;
 
   const offline = estimateShare(probes.filter(({ isOffline }) => isOffline));
   const outage = estimateShare(probes.filter(({ isInOutage }) => isInOutage));
   const lostProbes = probes.filter(({ latencyMs }) => latencyMs === null);
   const loss = estimateShare(lostProbes);
+  yield;
   // Neither time offline nor independent losses are one random burst, so they raise the low ends.
   return {
     outageRatio: {
@@ -109,12 +115,16 @@ export function estimateProbes(probes: readonly ComparedProbe[]): Estimates {
       high: Math.max(outage.high, estimateShare(lostProbes.slice(0, 1)).high),
     },
     lossRatio: { ...loss, low: Math.max(loss.low, countIndependentLosses(probes) / probes.length) },
-    typicalLatency: estimateLatency(latenciesMs),
+    typicalLatency,
     slowRatio: {
       ...estimateShareAbove(GRADE_THRESHOLDS.fairMaxLatencyMs),
       low: estimateShareAbove(CLEARLY_SLOW_LATENCY_MS).low,
     },
   };
+}
+
+export function estimateProbes(probes: readonly ComparedProbe[]): Estimates {
+  return completeSteps(estimateProbesInSteps(probes));
 }
 
 function calculateGeometricMeanMbps(speedsMbps: readonly number[]): number {

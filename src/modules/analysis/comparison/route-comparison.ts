@@ -19,7 +19,7 @@ import {
   type EstimateComparison,
   type Estimates,
 } from './comparison-rule';
-import { type ComparedProbe, estimateProbes } from './estimates';
+import { type ComparedProbe, estimateProbesInSteps } from './estimates';
 import { type ComparedRun, estimateSurveyTransfers, listProbesInSteps } from './run-estimates';
 
 /** Routes that only cross share up to three sections. Short routes overlap by ratio instead. */
@@ -154,14 +154,16 @@ function* estimateOverlap(
     const isMatched = hasCoordinates(event) && otherRun.transferIndex.findWaypoint(event) !== null;
     return isInScope(scope, hasCoordinates(event), isMatched) ? [event] : [];
   });
+  yield;
   const transfers = estimateSurveyTransfers({
     test: run.test,
     events: [...samples, ...results.flat()],
   });
+  yield;
   const probes = run.probes.filter(isIncluded).filter((probe) => probe !== null);
   yield;
   return {
-    estimates: { ...estimateProbes(probes), ...transfers },
+    estimates: { ...(yield* estimateProbesInSteps(probes)), ...transfers },
     sharedRatio: samples.length / run.track.length,
   };
 }

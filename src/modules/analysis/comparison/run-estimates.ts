@@ -15,7 +15,7 @@ import type { Estimate, Estimates } from './comparison-rule';
 import {
   type ComparedProbe,
   estimateIdleLatency,
-  estimateProbes,
+  estimateProbesInSteps,
   estimateSingleValue,
   estimateSpeedSamples,
   estimateStalls,
@@ -75,7 +75,7 @@ export function* listProbesInSteps({
 
 function* estimateRunProbesInSteps(run: ComparedRun<SurveyTest>): Steps<Estimates> {
   const probes = yield* listProbesInSteps(run);
-  return estimateProbes(probes.filter((probe) => probe !== null));
+  return yield* estimateProbesInSteps(probes.filter((probe) => probe !== null));
 }
 
 export function* estimateRoomInSteps(run: ComparedRun<SurveyTest>): Steps<Estimates> {

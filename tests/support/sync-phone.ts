@@ -14,7 +14,12 @@ import type { SyncCollection } from '@/modules/sync/sync-collection';
 import { createSyncStore } from '@/modules/sync/sync-store';
 import { createTestCollection } from '@/modules/sync/test-collection';
 import { createUniqueCredentials } from '@dev/emulators/test-login';
-import { buildSample, buildTest, START_TIMESTAMP } from '@dev/sample-data/record-builders';
+import {
+  buildSample,
+  buildSurveySummary,
+  buildTest,
+  START_TIMESTAMP,
+} from '@dev/sample-data/record-builders';
 import { createFakeServices, type FakeServices } from '@dev/stand-ins/fake-services';
 
 export type SyncRequest = {
@@ -117,7 +122,8 @@ export async function launchSyncPhone(
     /** Saves a survey that ends now. */
     saveSurvey: (id: string, events = buildSamples(3)) => {
       const startedAt = services.clock.getWallTimeMs() - 60_000;
-      saveTest(buildTest({ id, type: 'coverage', startedAt }), events);
+      const surveySummary = buildSurveySummary({ probeCount: events.length });
+      saveTest(buildTest({ id, type: 'coverage', startedAt, surveySummary }), events);
     },
     getTest: (testId: string) => historyStore.getState().testsById.get(testId),
     readEvents: (testId: string) => readEvents(services.fileStore, testId),

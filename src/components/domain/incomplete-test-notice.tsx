@@ -5,11 +5,11 @@ import { type ReactElement, useMemo } from 'react';
 import { useStore } from 'zustand';
 
 import { Notice } from '@/components/ui/notice';
-import { useFormatters, useServices, useStores } from '@/hooks/app-context';
+import { useFormatters, useStores } from '@/hooks/app-context';
 import { useNetworkType } from '@/hooks/use-network-type';
+import type { Formatters } from '@/modules/format/formatters';
 import { countGradableSamples, hasMissingEvents } from '@/modules/history/missing-events';
 import type { Test } from '@/modules/model/test-record';
-import { restoreEvents } from '@/modules/sync/restore-events';
 
 import type { LoadedTest } from './test-loader';
 
@@ -25,18 +25,14 @@ type Restoration = { status: 'restoring' | keyof typeof RESTORATION_MESSAGES; re
 
 /** Restores the events of `test` from its account, then reloads every query that names the test. */
 function useEventRestoration({ id, userId }: Test): Restoration {
-  const services = useServices();
-  const { accountStore, activeRunStore, historyStore } = useStores();
+  const { accountStore, activeRunStore, chunkRestorer } = useStores();
   const queryClient = useQueryClient();
   const isOwnerSignedIn = useStore(accountStore, (state) => state.account?.userId === userId);
   const isMeasuring = useStore(activeRunStore, (state) => state.isMeasuring);
   const isOffline = useNetworkType() === 'none';
 
   async function restoreAndReload(ownerId: string, signal: AbortSignal): Promise<boolean> {
-    const isRestored = await restoreEvents(
-      { ...services, historyStore, userId: ownerId, signal },
-      id,
-    );
+    const isRestored = await chunkRestorer.restoreChunks(id, ownerId, signal);
     if (isRestored) {
       await queryClient.invalidateQueries({
         predicate: ({ queryKey }) => queryKey.flat().includes(id),
@@ -64,8 +60,18 @@ function useEventRestoration({ id, userId }: Test): Restoration {
   return { status: getStatus(), retry: () => void query.refetch() };
 }
 
+function describeLoss({ test, events }: LoadedTest, { formatInteger }: Formatters): string {
+  if (test.type === 'speed') return 'Its results are intact, but a graph is missing.';
+  if (test.type === 'floorPlan') return 'Some points, or changes to them, are missing.';
+  const remainingCount = countGradableSamples(events);
+  const { probeCount } = test.surveySummary;
+  return remainingCount < probeCount
+    ? `${formatInteger(remainingCount)} of its ${formatInteger(probeCount)} checks remain, so some details are missing.`
+    : 'Its totals are intact, but some details are missing.';
+}
+
 function RestorationNotice({ test, events }: LoadedTest): ReactElement {
-  const { formatInteger } = useFormatters();
+  const formatters = useFormatters();
   const { status, retry } = useEventRestoration(test);
   if (status === 'restoring') {
     return (
@@ -78,16 +84,12 @@ function RestorationNotice({ test, events }: LoadedTest): ReactElement {
     );
   }
 
-  const loss =
-    test.type === 'speed'
-      ? 'Its results are intact, but a graph is missing.'
-      : `${formatInteger(countGradableSamples(events))} of its ${formatInteger(test.surveySummary.probeCount)} checks remain, so some details are missing.`;
   return (
     <Notice
       icon={TriangleAlert}
       tone="fair"
       title="This test is incomplete"
-      message={`${loss} ${RESTORATION_MESSAGES[status]}`}
+      message={`${describeLoss({ test, events }, formatters)} ${RESTORATION_MESSAGES[status]}`}
       action={status === 'failed' ? { label: 'Try again', onPress: retry } : undefined}
     />
   );

@@ -16,6 +16,7 @@ const SYNC_PRESENTATIONS: Record<TestSyncStatus, SyncPresentation> = {
   local: { label: 'On this phone only', icon: Smartphone, color: 'secondary' },
   pending: { label: 'Waiting to sync', icon: CloudUpload, color: 'accent' },
   synced: { label: 'Synced', icon: CloudCheck, color: 'secondary' },
+  syncedIncomplete: { label: 'Synced, incomplete', icon: CloudAlert, color: 'fair' },
   error: { label: 'Sync failed', icon: CloudAlert, color: 'poor' },
   signedOut: { label: 'Not syncing: signed out', icon: Smartphone, color: 'secondary' },
   otherAccount: { label: 'Not syncing: another account', icon: Smartphone, color: 'secondary' },

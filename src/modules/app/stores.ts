@@ -24,6 +24,7 @@ import { createServerProber, type ServerProber } from '@/modules/servers/server-
 import { createSettingsStore, type SettingsStore } from '@/modules/settings/settings-store';
 import { createSiteRecordStore } from '@/modules/sites/site-records';
 import { createSiteStore, type SiteStore } from '@/modules/sites/site-store';
+import { type ChunkRestorer, createChunkRestorer } from '@/modules/sync/restore-chunks';
 import { createSiteCollection } from '@/modules/sync/site-collection';
 import { createSyncStore, type SyncStore } from '@/modules/sync/sync-store';
 import { createTestCollection } from '@/modules/sync/test-collection';
@@ -44,6 +45,7 @@ export type Stores = {
   accountStore: AccountStore;
   accountDeletionStore: AccountDeletionStore;
   syncStore: SyncStore;
+  chunkRestorer: ChunkRestorer;
 };
 
 export function createStores(services: Services): Stores {
@@ -64,9 +66,13 @@ export function createStores(services: Services): Stores {
   };
   const collections = [createSiteCollection(dependencies), createTestCollection(dependencies)];
   const accountStore = createAccountStore({ ...dependencies, collections });
-  const tripStore = createTripStore(dependencies);
-  const surveyStore = createSurveyStore({ ...dependencies, accountStore, tripStore });
   const syncDependencies = { ...dependencies, accountStore, collections };
+  const chunkRestorer = createChunkRestorer(syncDependencies);
+  const tripStore = createTripStore({
+    ...dependencies,
+    readOrRestore: chunkRestorer.readOrRestore,
+  });
+  const surveyStore = createSurveyStore({ ...dependencies, accountStore, tripStore });
   const syncStore = createSyncStore(syncDependencies);
 
   return {
@@ -79,6 +85,7 @@ export function createStores(services: Services): Stores {
     tripStore,
     serverProber: createServerProber(dependencies),
     syncStore,
+    chunkRestorer,
     accountDeletionStore: createAccountDeletionStore({ ...syncDependencies, syncStore }),
   };
 }

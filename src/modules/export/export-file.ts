@@ -6,9 +6,11 @@ import type { LongTask } from '@/lib/utils/time-slicer';
 import type { SharedFile } from '@/modules/device/file-sharer';
 import { getTestTitle } from '@/modules/format/test-title';
 import { readEventsInSlices } from '@/modules/history/event-files';
+import { hasMissingEvents } from '@/modules/history/missing-events';
 import type { TestEvent } from '@/modules/model/test-event';
 import { isRouteSurvey, type Test } from '@/modules/model/test-record';
 import type { FileStore } from '@/modules/storage/file-store';
+import { type ChunkRestorer, readWithoutRestoring } from '@/modules/sync/restore-chunks';
 
 import { createCsvSerializer, type CsvDialect } from './csv';
 import type { ExportOutput } from './export-output';
@@ -27,7 +29,10 @@ export const ROUTE_FORMATS = {
   kml: { mimeType: 'application/vnd.google-earth.kml+xml', writeRoute: writeKml },
 };
 
-type ExportContext = LongTask & { fileStore: FileStore };
+type ExportContext = LongTask & {
+  fileStore: FileStore;
+  readOrRestore?: ChunkRestorer['readOrRestore'];
+};
 
 export type ExportFormat = CsvDialect | keyof typeof ROUTE_FORMATS;
 
@@ -45,7 +50,7 @@ function estimateCost(test: Test): number {
 
 /** Holds the events of only one test in memory at a time. */
 function createChunkWriter(
-  { fileStore, timeSlicer, onProgress }: ExportContext,
+  { fileStore, timeSlicer, onProgress, readOrRestore = readWithoutRestoring }: ExportContext,
   tests: readonly Test[],
   writeTest: (test: Test, events: readonly TestEvent[], output: ExportOutput) => Steps,
 ): SharedFile['writeChunks'] {
@@ -60,7 +65,11 @@ function createChunkWriter(
         writeChunk,
         onProgress: scaleProgress(onTestProgress, READ_PROGRESS_RATIO, 1),
       };
-      const events = await readEventsInSlices(fileStore, test.id, timeSlicer, onReadProgress);
+      const events = await readOrRestore(
+        test,
+        () => readEventsInSlices(fileStore, test.id, timeSlicer, onReadProgress),
+        (storedEvents) => hasMissingEvents(test, storedEvents),
+      );
       await timeSlicer.runSteps(writeTest(test, events, output));
       startRatio = endRatio;
     }

@@ -5,8 +5,9 @@ import {
   START_TIMESTAMP,
 } from '@dev/sample-data/record-builders';
 import { createSampleHistory } from '@dev/sample-data/sample-history';
+import { recordSurvey } from '@tests/support/survey-phone';
 
-import { hasMissingEvents } from './missing-events';
+import { countEvents, hasMissingEvents } from './missing-events';
 
 function buildDrive(summary) {
   return buildTest({ type: 'drive', surveySummary: buildSurveySummary(summary) });
@@ -27,6 +28,21 @@ describe('hasMissingEvents', () => {
   it('does not count samples that the summary excludes', () => {
     const samples = [buildSample(), buildSample({ isTransferActive: true })];
     expect(hasMissingEvents(buildDrive({ probeCount: 2 }), samples)).toBe(true);
+  });
+
+  it('detects the loss of a last probe that was not graded', async () => {
+    const phone = await recordSurvey(1000);
+    phone.probeClient.setState({ response: 'serviceError' });
+    await jest.advanceTimersByTimeAsync(2000);
+    const { events } = phone.getRun();
+    phone.stopSurvey();
+    expect(hasMissingEvents(phone.getTest(), events)).toBe(false);
+    expect(hasMissingEvents(phone.getTest(), events.slice(0, -1))).toBe(true);
+  });
+
+  it.each(['speedSample', 'pointRepeat'])('detects a missing %s', (kind) => {
+    const test = { ...buildDrive({ probeCount: 0 }), eventCounts: countEvents([{ kind }]) };
+    expect(hasMissingEvents(test, [])).toBe(true);
   });
 
   it('detects a missing stall', () => {

@@ -1,7 +1,24 @@
-import { getCurrentPoints } from '@/modules/model/current-points';
+import { getCurrentPoints, isPointEvent } from '@/modules/model/current-points';
 import { isGradableSample } from '@/modules/model/survey-events';
 import { filterEvents, type TestEvent } from '@/modules/model/test-event';
-import type { SpeedTest, SurveyTest, Test } from '@/modules/model/test-record';
+import type { EventCounts, SpeedTest, SurveyTest, Test } from '@/modules/model/test-record';
+
+export function countEvents(events: readonly TestEvent[]): EventCounts {
+  return {
+    sampleCount: filterEvents(events, 'sample').length,
+    speedSampleCount: filterEvents(events, 'speedSample').length,
+    pointEventCount: events.filter(isPointEvent).length,
+  };
+}
+
+function lacksCountedEvents(expectedCounts: EventCounts, events: readonly TestEvent[]): boolean {
+  const counts = countEvents(events);
+  return (
+    counts.sampleCount < expectedCounts.sampleCount ||
+    counts.speedSampleCount < expectedCounts.speedSampleCount ||
+    counts.pointEventCount < expectedCounts.pointEventCount
+  );
+}
 
 function lacksThroughputSeries({ speedResult }: SpeedTest, events: readonly TestEvent[]): boolean {
   const measuredSpeeds = [speedResult.downMbps, speedResult.upMbps].filter((mbps) => mbps !== null);
@@ -20,11 +37,9 @@ function lacksSurveyEvents({ surveySummary }: SurveyTest, events: readonly TestE
   );
 }
 
-/**
- * Whether `events` are fewer than the summary of `test` counted. This needs no stored flag, so it
- * also holds for format 1, and on every phone that downloads the test.
- */
+/** Whether `events` are fewer than `test` counted. Format 1 has only the totals of its results. */
 export function hasMissingEvents(test: Test, events: readonly TestEvent[]): boolean {
+  if (test.eventCounts !== null && lacksCountedEvents(test.eventCounts, events)) return true;
   if (test.type === 'floorPlan') {
     return getCurrentPoints(events).length < test.floorPlanSummary.pointCount;
   }

@@ -30,6 +30,13 @@ const baseRecordSchema = createStoredObjectSchema({
   cellularBytesUsed: z.number(),
 });
 
+const eventCountsSchema = createStoredObjectSchema({
+  sampleCount: z.number(),
+  speedSampleCount: z.number(),
+  pointEventCount: z.number(),
+});
+export type EventCounts = z.infer<typeof eventCountsSchema>;
+
 /** The fields of every test type. */
 const baseTestSchema = baseRecordSchema.extend({
   name: z.string().nullable(),
@@ -41,6 +48,10 @@ const baseTestSchema = baseRecordSchema.extend({
   serverId: z.string().nullable(),
   /** The site chosen for the test. `createSiteResolver` also finds the site of a test without one. */
   siteId: z.string().nullable().default(null),
+  /** What a survey's recorder wrote. Null for a speed test, and for a survey of release 1.0.0. */
+  eventCounts: eventCountsSchema.nullable().default(null),
+  /** Whether events were already missing at the upload, so the account has no complete copy. */
+  wasUploadedIncomplete: z.boolean().default(false),
   deleted: z.literal(false),
 });
 export type BaseTest = z.infer<typeof baseTestSchema>;
@@ -114,6 +125,8 @@ export function createRunningTest({ id, startedAt, network }: NewTestFields): Ba
     chosenCarrier: null,
     serverId: null,
     siteId: null,
+    eventCounts: null,
+    wasUploadedIncomplete: false,
     bytesUsed: 0,
     cellularBytesUsed: 0,
     userId: null,

@@ -3,6 +3,10 @@ import type { DocumentKey } from './sync-backend';
 import { ensureCollectionCheckpoint, saveCheckpoint, type SyncCheckpoint } from './sync-checkpoint';
 import type { SyncRecord } from './sync-collection';
 
+export function sumLengths(chunks: readonly string[]): number {
+  return chunks.reduce((sum, chunk) => sum + chunk.length, 0);
+}
+
 /**
  * Continues after the chunks that an earlier pass uploaded, and returns the record's chunk count.
  * `serverUpdatedAtUs` is the version of the record's document, or null without one.
@@ -20,8 +24,7 @@ export async function uploadChunks(
   const chunks = await collection.readChunks(id);
 
   // Deleting a cloud chunk changes the document's version, and damage changes the content's length.
-  const contentLength = chunks.reduce((sum, chunk) => sum + chunk.length, 0);
-  const fingerprint = `${serverUpdatedAtUs}:${schemaVersion}:${contentLength}`;
+  const fingerprint = `${serverUpdatedAtUs}:${schemaVersion}:${sumLengths(chunks)}`;
   const startIndex = uploadsById[id]?.fingerprint === fingerprint ? uploadsById[id].chunkCount : 0;
 
   for (const [chunkIndex, content] of [...chunks.entries()].slice(startIndex)) {

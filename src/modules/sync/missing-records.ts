@@ -1,21 +1,31 @@
-import { z } from 'zod';
-
+import { isTombstoneDocument } from './cloud-format';
 import { listAllPages } from './list-changes';
-import type { PassContext } from './pass-context';
+import type { CollectionContext, PassContext } from './pass-context';
+import { restoreChunks } from './restore-chunks';
 import type { DocumentKey } from './sync-backend';
 
-const tombstoneSchema = z.object({ deleted: z.literal(true) });
+/** Restores a damaged copy, and resolves to whether this phone then has all that the cloud has. */
+async function ensureStored(context: CollectionContext, id: string): Promise<boolean> {
+  const { collection, logger, signal, userId } = context;
+  const record = collection.getRecordsById().get(id);
+  if (record?.userId !== userId) return collection.hasUnsupportedRecord(id);
+  try {
+    if (await collection.hasDamagedChunks(record)) await restoreChunks(context, id);
+    return true;
+  } catch (error) {
+    if (signal.aborted) throw error;
+    logger.logError(`Restoring the chunks of id=${id} failed`, error);
+    return false;
+  }
+}
 
-/** Lists the account's live cloud records that this phone does not hold, whatever their version. */
-export async function listMissingRecords(context: PassContext): Promise<DocumentKey[]> {
+/** Lists the account's live cloud records that this phone does not hold whole, whatever their version. */
+export async function listMissingRecords(passContext: PassContext): Promise<DocumentKey[]> {
   const keys: DocumentKey[] = [];
-  for (const collection of context.collections) {
-    const documents = await listAllPages({ ...context, collection }, { serverUpdatedAtUs: 0 });
-    for (const { id, data } of documents) {
-      const isStored =
-        collection.getRecordsById().get(id)?.userId === context.userId ||
-        collection.hasUnsupportedRecord(id);
-      if (isStored || tombstoneSchema.safeParse(data).success) continue;
+  for (const collection of passContext.collections) {
+    const context = { ...passContext, collection };
+    for (const { id, data } of await listAllPages(context, { serverUpdatedAtUs: 0 })) {
+      if (isTombstoneDocument(data) || (await ensureStored(context, id))) continue;
       keys.push({ userId: context.userId, collectionName: collection.name, id });
     }
   }

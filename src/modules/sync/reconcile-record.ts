@@ -104,9 +104,12 @@ async function pushRecord(
   local: SyncRecord,
   remote: RemoteVersion | null,
 ): Promise<AttemptResult> {
-  const result = await writeRecord(context, local, remote);
+  const hasRemoteChunks = remote?.record.deleted === false;
+  const isIncomplete = !hasRemoteChunks && (await context.collection.hasDamagedChunks(local));
+  const record = isIncomplete ? { ...local, wasUploadedIncomplete: true } : local;
+  const result = await writeRecord(context, record, remote);
   if (result !== 'written') return result;
-  context.saveBatch.addRecord({ ...local, syncState: 'synced' }, local);
+  context.saveBatch.addRecord({ ...record, syncState: 'synced' }, local);
   return 'reconciled';
 }
 

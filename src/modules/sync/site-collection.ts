@@ -1,7 +1,11 @@
 import type { Clock } from '@/lib/utils/clock';
 import { type SiteRecord, siteRecordSchema } from '@/modules/model/site';
 import { readImageFile, writeImageFile } from '@/modules/sites/floor-image-files';
-import { deleteOrphanedRecords, type SiteRecordStore } from '@/modules/sites/site-records';
+import {
+  deleteOrphanedRecords,
+  isRecordOfKind,
+  type SiteRecordStore,
+} from '@/modules/sites/site-records';
 import type { FileStore } from '@/modules/storage/file-store';
 
 import type { SyncCollection } from './sync-collection';
@@ -33,9 +37,12 @@ export function createSiteCollection({
     removeRecords: getState().removeRecords,
     onReconciled: (userId) => deleteOrphanedRecords(siteRecordStore, userId, clock.getWallTimeMs()),
 
+    hasDamagedChunks: async (record) =>
+      isRecordOfKind(record, 'floorImage') && (await readImageFile(fileStore, record)) === null,
+
     readChunks: async (id) => {
       const record = getState().recordsById.get(id);
-      if (record?.deleted !== false || record.kind !== 'floorImage') return [];
+      if (!isRecordOfKind(record, 'floorImage')) return [];
       const base64 = await readImageFile(fileStore, record);
       if (base64 === null) throw new Error(`The file of imageId=${id} is missing or damaged`);
       return Array.from({ length: Math.ceil(base64.length / IMAGE_CHUNK_LENGTH) }, (_, index) =>
@@ -44,7 +51,7 @@ export function createSiteCollection({
     },
 
     saveChunks: (record, chunks) => {
-      if (record.deleted || record.kind !== 'floorImage') return 'saved';
+      if (!isRecordOfKind(record, 'floorImage')) return 'saved';
       const base64 = chunks.join('');
       if (base64.length !== record.base64Length) return 'unreadable';
       writeImageFile(fileStore, record.id, base64);

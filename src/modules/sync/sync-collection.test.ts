@@ -22,6 +22,7 @@ function createNoteCollection(): SyncCollection<Note> {
     saveRecords: (notes) => notes.forEach((note) => notesById.set(note.id, note)),
     listUnsupportedRecords: () => [],
     removeRecords: (ids) => ids.forEach((id) => notesById.delete(id)),
+    hasDamagedChunks: async () => false,
     readChunks: async (id) => chunksById.get(id) ?? [],
     saveChunks: (note, chunks) => {
       chunksById.set(note.id, [...chunks]);

@@ -9,6 +9,8 @@ export type SyncRecord = {
   updatedAt: number;
   deleted: boolean;
   syncState: SyncState;
+  /** Sync sets it when it uploads damaged chunks. */
+  wasUploadedIncomplete?: boolean;
 };
 
 /**
@@ -37,6 +39,8 @@ export type SyncCollection<Item extends SyncRecord = SyncRecord> = {
   removeRecords(ids: readonly string[]): void;
   /** Called when a pass has saved every change of the account `userId`. */
   onReconciled?(userId: string): void;
+  /** Whether this phone has lost some of the record's chunks, as a power cut can cause. */
+  hasDamagedChunks(record: Item): Promise<boolean>;
   readChunks(id: string): Promise<string[]>;
   /** Replaces the chunks, completely or not at all. The record is saved afterwards. */
   saveChunks(record: Item, chunks: readonly string[]): 'saved' | 'unreadable';

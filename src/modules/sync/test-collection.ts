@@ -1,7 +1,8 @@
 import { z } from 'zod';
 
-import { readStoredEvents, replaceEventFile } from '@/modules/history/event-files';
+import { readEvents, readStoredEvents, replaceEventFile } from '@/modules/history/event-files';
 import type { HistoryStore } from '@/modules/history/history-store';
+import { hasMissingEvents } from '@/modules/history/missing-events';
 import { parseStoredTest } from '@/modules/model/migrations';
 import { type StoredEvent, storedEventSchema } from '@/modules/model/test-event';
 import {
@@ -59,6 +60,8 @@ export function createTestCollection({
     listUnsupportedRecords: () => [...historyStore.getState().unsupportedTestsById.values()],
     isInProgress: (test) => !isFinishedTest(test),
     removeRecords: (ids) => historyStore.getState().removeTests(ids),
+    hasDamagedChunks: async (test) =>
+      !test.deleted && hasMissingEvents(test, await readEvents(fileStore, test.id)),
     readChunks: async (id) => serializeChunks(await readStoredEvents(fileStore, id)),
     saveChunks: (test, chunks) => {
       const eventLists = chunks.map((chunk) => parseJson(chunk, chunkSchema));
@@ -70,11 +73,14 @@ export function createTestCollection({
 }
 
 /** `signedOut` and `otherAccount` mean that the test has an owner but does not sync now. */
-export type TestSyncStatus = SyncState | 'signedOut' | 'otherAccount';
+export type TestSyncStatus = SyncState | 'syncedIncomplete' | 'signedOut' | 'otherAccount';
 
 /** `syncingUserId` is the account that this phone syncs, or null. */
 export function getTestSyncStatus(test: Test, syncingUserId: string | null): TestSyncStatus {
   if (test.userId === null) return 'local';
   if (syncingUserId === null) return 'signedOut';
-  return test.userId === syncingUserId ? test.syncState : 'otherAccount';
+  if (test.userId !== syncingUserId) return 'otherAccount';
+  return test.syncState === 'synced' && test.wasUploadedIncomplete
+    ? 'syncedIncomplete'
+    : test.syncState;
 }

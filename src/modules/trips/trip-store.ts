@@ -15,6 +15,7 @@ import { getTripFilePath, listTripFileTestIds } from '@/modules/history/trip-fil
 import { isRouteSurvey, type RouteSurvey } from '@/modules/model/test-record';
 import type { FileStore } from '@/modules/storage/file-store';
 import { parseJson, serializeJson } from '@/modules/storage/json-codec';
+import { type ChunkRestorer, readWithoutRestoring } from '@/modules/sync/restore-chunks';
 
 import { buildTripRecordInSteps } from './build-trip-record';
 import { type Trip, type TripRecord, tripRecordSchema } from './trip-record';
@@ -46,6 +47,7 @@ type TripDependencies = {
   clock: Clock;
   logger: Logger;
   historyStore: HistoryStore;
+  readOrRestore?: ChunkRestorer['readOrRestore'];
 };
 
 /** Returns the trips of `tests` that measured cellular at a known position, in the same order. */
@@ -57,7 +59,13 @@ export function listTrips(tests: readonly RouteSurvey[], recordsById: TripRecord
 }
 
 export function createTripStore(dependencies: TripDependencies): TripStore {
-  const { fileStore, clock, logger, historyStore } = dependencies;
+  const {
+    fileStore,
+    clock,
+    logger,
+    historyStore,
+    readOrRestore = readWithoutRestoring,
+  } = dependencies;
   const runExclusively = pLimit(1);
   const store = createStore<TripState>(() => ({
     recordsById: new Map(),
@@ -101,7 +109,11 @@ export function createTripStore(dependencies: TripDependencies): TripStore {
   ): Promise<TripRecord | null> {
     let record: TripRecord | null = null;
     try {
-      const events = await readEventsInSlices(fileStore, test.id, timeSlicer);
+      const events = await readOrRestore(
+        test,
+        () => readEventsInSlices(fileStore, test.id, timeSlicer),
+        (storedEvents) => hasMissingEvents(test, storedEvents),
+      );
       record = await timeSlicer.runSteps(buildTripRecordInSteps(test, events));
       // During the read, the test can have been deleted, or its missing events restored.
       if (isStored(test.id) && !hasMissingEvents(test, events)) {

@@ -4,7 +4,7 @@ import { Image, StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 
 import { lightTheme } from '@/components/ui/theme';
-import { useServices } from '@/hooks/app-context';
+import { useServices, useStores } from '@/hooks/app-context';
 import type { HeatMapMetric } from '@/modules/analysis/heat-map/heat-map-bands';
 import type { PlanSize } from '@/modules/analysis/heat-map/plan-geometry';
 import type { MeasurementPoint } from '@/modules/model/measurement-point';
@@ -66,9 +66,18 @@ export function PlanCanvas({
   children,
 }: PlanContent & { size: PlanSize }): ReactElement {
   const { fileStore } = useServices();
+  const { readOrRestore } = useStores().chunkRestorer;
   const { data: imageUri, isLoading } = useQuery({
     queryKey: ['floorImageUri', image?.id],
-    queryFn: image === null ? skipToken : () => readFloorImageUri(fileStore, image),
+    queryFn:
+      image === null
+        ? skipToken
+        : () =>
+            readOrRestore(
+              image,
+              () => readFloorImageUri(fileStore, image),
+              (uri) => uri === null,
+            ),
     networkMode: 'always',
     staleTime: Infinity,
   });

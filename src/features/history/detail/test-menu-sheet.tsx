@@ -12,7 +12,7 @@ import { IconTile } from '@/components/ui/icon-tile';
 import { ListRow } from '@/components/ui/list-row';
 import { Sheet } from '@/components/ui/sheet';
 import { Text } from '@/components/ui/text';
-import { useFormatters, useServices } from '@/hooks/app-context';
+import { useFormatters, useServices, useStores } from '@/hooks/app-context';
 import { useCanEditRecord } from '@/hooks/use-can-edit-record';
 import { hasResult } from '@/modules/analysis/comparison/comparable-tests';
 import { exportTest, listExportFormats } from '@/modules/export/export-file';
@@ -24,6 +24,7 @@ type MenuProps = { test: Test; onAction: (action: MenuAction) => void };
 
 function ShareOptions({ test, onAction }: MenuProps): ReactElement {
   const { fileStore } = useServices();
+  const { readOrRestore } = useStores().chunkRestorer;
   const formatters = useFormatters();
   return (
     <>
@@ -40,7 +41,9 @@ function ShareOptions({ test, onAction }: MenuProps): ReactElement {
           <ExportFormatRow
             key={format}
             format={format}
-            createFile={(task) => exportTest({ ...task, fileStore, formatters }, test, format)}
+            createFile={(task) =>
+              exportTest({ ...task, fileStore, readOrRestore, formatters }, test, format)
+            }
           />
         ))}
       </ListCard>

@@ -60,7 +60,10 @@ export function TestMetadata({ test, events }: LoadedTest): ReactElement {
     ...describeMethod(test),
     // The platforms report no byte count for a survey's probes and video.
     'Data used': test.type === 'speed' ? dataUsed : `About ${dataUsed}`,
-    Sync: hasMissingEvents(test, events) ? `${sync.label}, incomplete` : sync.label,
+    Sync:
+      !test.wasUploadedIncomplete && hasMissingEvents(test, events)
+        ? `${sync.label}, incomplete`
+        : sync.label,
   };
 
   return (

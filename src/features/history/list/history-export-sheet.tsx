@@ -4,7 +4,7 @@ import { ExportFormatRow } from '@/components/domain/export-format-row';
 import { ListCard } from '@/components/ui/card';
 import { Sheet } from '@/components/ui/sheet';
 import { Text } from '@/components/ui/text';
-import { useFormatters, useServices } from '@/hooks/app-context';
+import { useFormatters, useServices, useStores } from '@/hooks/app-context';
 import { CSV_DIALECTS, exportHistory } from '@/modules/export/export-file';
 import type { Test } from '@/modules/model/test-record';
 
@@ -12,6 +12,7 @@ type HistoryExportSheetProps = { tests: readonly Test[]; onClose: () => void };
 
 export function HistoryExportSheet({ tests, onClose }: HistoryExportSheetProps): ReactElement {
   const { fileStore, clock } = useServices();
+  const { readOrRestore } = useStores().chunkRestorer;
   const { formatInteger } = useFormatters();
   return (
     <Sheet
@@ -24,7 +25,12 @@ export function HistoryExportSheet({ tests, onClose }: HistoryExportSheetProps):
             key={dialect}
             format={dialect}
             createFile={(task) =>
-              exportHistory({ ...task, fileStore }, tests, dialect, clock.getWallTimeMs())
+              exportHistory(
+                { ...task, fileStore, readOrRestore },
+                tests,
+                dialect,
+                clock.getWallTimeMs(),
+              )
             }
           />
         ))}

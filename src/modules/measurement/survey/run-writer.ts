@@ -2,6 +2,7 @@ import type { Clock } from '@/lib/utils/clock';
 import type { Logger } from '@/modules/device/logger';
 import { appendEvent } from '@/modules/history/event-files';
 import type { HistoryStore } from '@/modules/history/history-store';
+import { countEvents } from '@/modules/history/missing-events';
 import { type BaseTest, isFinishedTest, reviseTest } from '@/modules/model/test-record';
 import type { FileStore } from '@/modules/storage/file-store';
 
@@ -62,7 +63,11 @@ export function createRunWriter(
         writeNewEvents(run);
         // Deleting the owner's account clears the owner of the stored record.
         const { userId } = historyStore.getState().testsById.get(test.id) ?? test;
-        const survey = reviseTest({ ...test, ...results, userId }, clock.getWallTimeMs());
+        const eventCounts = countEvents(run.events);
+        const survey = reviseTest(
+          { ...test, ...results, userId, eventCounts },
+          clock.getWallTimeMs(),
+        );
         test = survey;
         if (!isFinishedTest(test)) writeCheckpoint(fileStore, run);
         historyStore.getState().saveTest(survey);

@@ -41,6 +41,17 @@ describe('comparison', () => {
     expect(screen.queryByText('Before')).toBeNull();
   });
 
+  it('omits the name of a place that is named after its Wi-Fi', async () => {
+    const { siteStore } = await renderHistory(['living-room', 'living-room-earlier']);
+    const { createSite, moveTests } = siteStore.getState();
+    await act(async () => {
+      moveTests(['living-room'], createSite({ name: 'Flat-12', wifiNames: ['Flat-12'] }).id);
+    });
+    await compareListedTests();
+    await screen.findAllByText(/Later network/);
+    expect(screen.queryByText(/Flat-12/)).toBeNull();
+  });
+
   it('names two carriers instead of warning that the network changed', async () => {
     await renderComparison('commute-3', 'commute-4');
     expect(

@@ -39,6 +39,9 @@ export function FloorImageSheet({ floor, title, onClose }: FloorImageSheetProps)
           framing.
         </Text>
       )}
+      {outcome?.status === 'imported' && (
+        <Button label="Use this picture" onPress={() => saveImage(outcome.image)} />
+      )}
       <ButtonRow>
         {imageService.canUseCamera && (
           <Button
@@ -57,9 +60,6 @@ export function FloorImageSheet({ floor, title, onClose }: FloorImageSheetProps)
           onPress={() => importImage('library')}
         />
       </ButtonRow>
-      {outcome?.status === 'imported' && (
-        <Button label="Use this picture" onPress={() => saveImage(outcome.image)} />
-      )}
     </Sheet>
   );
 }

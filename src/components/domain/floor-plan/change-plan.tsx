@@ -48,7 +48,7 @@ export function ChangePlan({ laterTest, changes }: ChangePlanProps): ReactElemen
       legend={
         <BandLegend
           entries={CHANGE_BANDS}
-          caption={`Change in download, in ${formatters.formatSpeed(0).unit}. Colours are estimates.`}
+          caption={`Change in download, in ${formatters.formatSpeed(0).unit}. Colours are estimates, and also count upload, latency and loss.`}
         />
       }
     />

@@ -144,9 +144,11 @@ export function describeFloorConclusion(
       `Your phone stayed on a distant access point ${describeLocation(missedRoamingPoint)}: turn Wi-Fi off and on there, then measure again.`,
     problem !== null && totals.unmeasuredCount > 0 ? describeUnmeasuredPoints(conclusion) : null,
   ];
+  // A measured problem keeps its warning when another point leaves the floor without a grade.
+  const tone = grade ?? (problem === null ? 'none' : 'fair');
   return {
-    icon: grade === null ? CircleQuestionMark : GRADE_PRESENTATIONS[grade].icon,
-    tone: grade ?? 'none',
+    icon: tone === 'none' ? CircleQuestionMark : GRADE_PRESENTATIONS[tone].icon,
+    tone,
     title,
     evidence: sentences.filter((sentence) => sentence !== null).join(' '),
   };

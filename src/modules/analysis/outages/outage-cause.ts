@@ -8,6 +8,9 @@ import { SLOW_ROUTER_MIN_RTT_MS } from '../assessment/diagnosis';
 /** A router can miss an isolated probe on a sound Wi-Fi. */
 const MIN_ROUTER_REPLY_RATIO = 0.75;
 
+/** A Wi-Fi with this delay can itself make an internet probe time out. */
+const CONGESTED_ROUTER_MIN_RTT_MS = 500;
+
 /** A router that missed this many probes just before an outage had stopped answering on its own. */
 const PRECEDING_SAMPLE_COUNT = 3;
 
@@ -19,6 +22,13 @@ export type SampleRange = { firstIndex: number; lastIndex: number };
 
 function hasRouterReply({ routerRttMs }: Sample): boolean {
   return routerRttMs !== null;
+}
+
+function isRouterRttMostlyBelow(samples: readonly Sample[], limitMs: number): boolean {
+  const replies = samples.filter(
+    ({ routerRttMs }) => routerRttMs !== null && routerRttMs < limitMs,
+  );
+  return replies.length / samples.length >= MIN_ROUTER_REPLY_RATIO;
 }
 
 /** The first sample after a start or resume only begins the search for the router. */
@@ -46,7 +56,7 @@ function wasRouterResponsive(samples: readonly Sample[], range: SampleRange): bo
 /**
  * - `captivePortal`: another host answered in the probe service's place.
  * - `wifi`: the phone left Wi-Fi, or a router that was answering missed two probes in a row.
- * - `beyondRouter`: the router answered as the outage began, and kept answering.
+ * - `beyondRouter`: the router answered as the outage began, and kept answering promptly.
  * - `unknown`: there is no router, it was silent anyway, or the evidence is mixed.
  */
 export function findOutageCause(
@@ -60,17 +70,18 @@ export function findOutageCause(
   }
   if (outageSamples.some((sample) => isWifiLostSample(survey, sample))) return 'wifi';
 
-  const replies = listRouterSamples(samples, range).map(hasRouterReply);
-  const replyCount = replies.filter(Boolean).length;
+  const routerSamples = listRouterSamples(samples, range);
+  const replies = routerSamples.map(hasRouterReply);
   const silenceIndex = replies.findIndex(
     (hasReply, index) => !hasReply && replies[index + 1] === false,
   );
   // A restarting router is silent first, and then answers long before its line is up again.
   const wasSilentAtOnset = silenceIndex === 0 || silenceIndex === 1;
-  if (!wasSilentAtOnset && replyCount / replies.length >= MIN_ROUTER_REPLY_RATIO) {
+  if (!wasSilentAtOnset && isRouterRttMostlyBelow(routerSamples, CONGESTED_ROUTER_MIN_RTT_MS)) {
     return 'beyondRouter';
   }
-  const hasStopped = silenceIndex !== -1 && (replyCount > 0 || wasRouterResponsive(samples, range));
+  const hasStopped =
+    silenceIndex !== -1 && (replies.includes(true) || wasRouterResponsive(samples, range));
   return hasStopped ? 'wifi' : 'unknown';
 }
 
@@ -78,8 +89,5 @@ export function findOutageCause(
 export function findSlowPeriodCause(samples: readonly Sample[], range: SampleRange): OutageCause {
   const routerSamples = listRouterSamples(samples, range);
   if (!routerSamples.some(hasRouterReply)) return 'unknown';
-  const lowRttCount = routerSamples.filter(
-    ({ routerRttMs }) => routerRttMs !== null && routerRttMs < SLOW_ROUTER_MIN_RTT_MS,
-  ).length;
-  return lowRttCount / routerSamples.length >= MIN_ROUTER_REPLY_RATIO ? 'beyondRouter' : 'wifi';
+  return isRouterRttMostlyBelow(routerSamples, SLOW_ROUTER_MIN_RTT_MS) ? 'beyondRouter' : 'wifi';
 }

@@ -63,6 +63,11 @@ describe('no outage is reported', () => {
 describe('the cause of an outage', () => {
   it.each([
     ['beyondRouter', 'the router keeps answering', [[20, INTERNET_DOWN]]],
+    [
+      'unknown',
+      'the router needs 600 ms to answer',
+      [[20, { ...INTERNET_DOWN, routerRttMs: 600 }]],
+    ],
     ['wifi', 'the router stops answering too', [[20, BOTH_DOWN]]],
     ['wifi', 'cellular takes over', [[20, { network: 'cellular' }]]],
     ['wifi', 'the phone has no network', [[20, { network: 'none' }]]],

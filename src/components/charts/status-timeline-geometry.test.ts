@@ -1,6 +1,13 @@
+import { createTimeFormatters } from '@/modules/format/time-formatters';
 import { buildDegradedPeriod, buildMonitorSummary } from '@dev/sample-data/monitor-builders';
+import { DEFAULT_LOCALE } from '@dev/stand-ins/default-locale';
 
-import { layOutTimeline, listInternetSpans, listWifiSpans } from './status-timeline-geometry';
+import {
+  createTimelineTicks,
+  layOutTimeline,
+  listInternetSpans,
+  listWifiSpans,
+} from './status-timeline-geometry';
 
 const DAY_MS = 86_400_000;
 const DAY_RANGE = { startMs: 0, endMs: DAY_MS };
@@ -42,5 +49,22 @@ describe('listWifiSpans', () => {
       outages: [buildDegradedPeriod(0, 4000, cause)],
     });
     expect(listWifiSpans(summary).at(-1)?.status).toBe(expectedStatus);
+  });
+});
+
+describe('createTimelineTicks', () => {
+  const formatters = createTimeFormatters({
+    ...DEFAULT_LOCALE,
+    languageTag: 'en-GB',
+    uses24HourClock: true,
+  });
+  const range = { startMs: Date.parse('2027-01-08T18:07'), endMs: Date.parse('2027-01-08T21:37') };
+
+  it.each([
+    [4, ['19:00', '20:00', '21:00']],
+    [3, ['18:07', '21:37']],
+  ])('with maxTickCount=%i returns %j', (maxTickCount, expectedLabels) => {
+    const ticks = createTimelineTicks(range, maxTickCount, formatters);
+    expect(ticks.map(({ label }) => label)).toEqual(expectedLabels);
   });
 });

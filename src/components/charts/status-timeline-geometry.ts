@@ -1,6 +1,7 @@
+import type { TimeFormatters } from '@/modules/format/time-formatters';
 import type { DegradedPeriod, MonitorPeriods, TimeSpan } from '@/modules/model/monitor-summary';
 
-import { getTimeRatio, type TimeRange } from './time-axis';
+import { createClockTicks, getTimeRatio, type TimeRange, type TimeTick } from './time-axis';
 
 /** In drawing order, so that nothing covers an outage. */
 const TIMELINE_STATUSES = ['online', 'unmonitored', 'slow', 'offline'] as const;
@@ -78,4 +79,18 @@ export function layOutTimeline(
   return TIMELINE_STATUSES.flatMap((status) =>
     mergeOverlappingRects(rects.filter((rect) => rect.status === status)),
   );
+}
+
+/** One round time gives no scale, so a bar that fits no more is labelled at both ends instead. */
+export function createTimelineTicks(
+  range: TimeRange,
+  maxTickCount: number,
+  formatters: TimeFormatters,
+): TimeTick[] {
+  const ticks = createClockTicks(range, maxTickCount, formatters);
+  if (ticks.length > 1) return ticks;
+  return [
+    { ratio: 0, label: formatters.formatTime(range.startMs) },
+    { ratio: 1, label: formatters.formatTime(range.endMs) },
+  ];
 }

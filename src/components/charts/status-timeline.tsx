@@ -7,8 +7,13 @@ import { spacing, type Theme, useTheme } from '@/components/ui/theme';
 import { useFormatters } from '@/hooks/app-context';
 
 import { ChartFrame } from './chart-frame';
-import { layOutTimeline, type StatusSpan, type TimelineStatus } from './status-timeline-geometry';
-import { createClockTicks, type TimeRange } from './time-axis';
+import {
+  createTimelineTicks,
+  layOutTimeline,
+  type StatusSpan,
+  type TimelineStatus,
+} from './status-timeline-geometry';
+import type { TimeRange } from './time-axis';
 import { TIME_AXIS_HEIGHT, TimeAxisLabels, useAxisFontScale } from './time-axis-labels';
 
 const BAR_HEIGHT = 14;
@@ -29,7 +34,7 @@ type StatusTimelineProps = {
   rows: readonly TimelineRow[];
   /** What a screen reader says in place of the picture. */
   summary: string;
-  createTicks?: typeof createClockTicks;
+  createTicks?: typeof createTimelineTicks;
 };
 
 export function getTimelineColors({ colors, tones }: Theme): Record<TimelineStatus, string> {
@@ -76,7 +81,7 @@ function TimelineBar({ row, width }: { row: TimelineRow; width: number }): React
 export function StatusTimeline({
   rows,
   summary,
-  createTicks = createClockTicks,
+  createTicks = createTimelineTicks,
 }: StatusTimelineProps): ReactElement | null {
   const formatters = useFormatters();
   const labelWidth = LABEL_WIDTH * useAxisFontScale();

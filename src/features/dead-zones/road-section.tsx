@@ -12,6 +12,7 @@ import { Text } from '@/components/ui/text';
 import { useFormatters } from '@/hooks/app-context';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
 import { useDeadZones } from '@/hooks/use-dead-zones';
+import { isFrequentZone } from '@/modules/dead-zones/dead-zones';
 
 import { describeProgress } from './trip-load-progress';
 import { useFirstTripPrompt } from './use-first-trip-prompt';
@@ -35,7 +36,7 @@ export function RoadSection(): ReactElement {
   const formatters = useFormatters();
   const prompt = useFirstTripPrompt();
   const { analysis, ...tripLoad } = useDeadZones();
-  const zoneCount = analysis?.zones.length ?? 0;
+  const zoneCount = analysis?.zones.filter(isFrequentZone).length ?? 0;
 
   return (
     <Section title="On the road">
@@ -49,7 +50,7 @@ export function RoadSection(): ReactElement {
             subtitle={
               analysis === null
                 ? describeProgress(formatters, tripLoad)
-                : `${zoneCount > 0 ? 'From' : 'None in'} ${formatTripCount(formatters, analysis.tripCount)}`
+                : `${analysis.zones.length > 0 ? 'From' : 'None in'} ${formatTripCount(formatters, analysis.tripCount)}`
             }
             trailing={zoneCount > 0 ? <ZoneCount zoneCount={zoneCount} /> : undefined}
             onPress={() => navigation.navigate('DeadZones')}

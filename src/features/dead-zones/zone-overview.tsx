@@ -15,7 +15,7 @@ import { Text } from '@/components/ui/text';
 import { radii, spacing, useTheme } from '@/components/ui/theme';
 import { useFormatters } from '@/hooks/app-context';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
-import type { DeadZone } from '@/modules/dead-zones/dead-zones';
+import { type DeadZone, isFrequentZone } from '@/modules/dead-zones/dead-zones';
 import type { RecordedOutage } from '@/modules/dead-zones/outage-clusters';
 import type { TripFilter } from '@/modules/trips/trip-filter';
 
@@ -37,7 +37,12 @@ function ZoneRow({
   return (
     <ListRow
       leading={
-        <View style={[styles.badge, { backgroundColor: tones.poor.fill }]}>
+        <View
+          style={[
+            styles.badge,
+            { backgroundColor: tones[isFrequentZone(zone) ? 'poor' : 'none'].fill },
+          ]}
+        >
           <Text variant="label" style={{ color: colors.onAccent }}>
             {zoneNumber}
           </Text>
@@ -89,6 +94,12 @@ export function ZoneOverview({
   const [selection, setSelection] = useState<NumberedZone | null>(null);
   const { title, evidence } = describeDeadZones(useFormatters(), analysis);
   const { zones, oneOffOutages, tripCount } = analysis;
+  const numberedZones = zones.map((zone, index) => ({ zone, zoneNumber: index + 1 }));
+  const frequentZones = numberedZones.filter(({ zone }) => isFrequentZone(zone));
+  const rareZones = numberedZones.filter(({ zone }) => !isFrequentZone(zone));
+  const renderZoneRow = (item: NumberedZone): ReactElement => (
+    <ZoneRow key={item.zoneNumber} {...item} onPress={() => setSelection(item)} />
+  );
 
   return (
     <>
@@ -114,15 +125,18 @@ export function ZoneOverview({
           action={action}
         />
       )}
-      {zones.length > 0 && (
-        <PagedListCard
-          items={zones.map((zone, index) => ({ zone, zoneNumber: index + 1 }))}
-          renderRow={(item) => (
-            <ZoneRow key={item.zoneNumber} {...item} onPress={() => setSelection(item)} />
-          )}
-        />
+      {frequentZones.length > 0 && (
+        <PagedListCard items={frequentZones} renderRow={renderZoneRow} />
       )}
       {children}
+      {rareZones.length > 0 && (
+        <Section
+          title="Now and then"
+          footnote="Fewer than one trip in five lost connection there, which can be chance."
+        >
+          <PagedListCard items={rareZones} renderRow={renderZoneRow} />
+        </Section>
+      )}
       {oneOffOutages.length > 0 && <OneOffSection outages={oneOffOutages} />}
       {selection && (
         <ZoneSheet

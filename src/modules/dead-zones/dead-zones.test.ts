@@ -129,6 +129,13 @@ describe('findDeadZones', () => {
     expect(zones.map(getCounts).filter((counts) => counts === '5 of 5')).toHaveLength(1);
   });
 
+  it('ranks a zone that under a fifth of its trips hit below one that fewer trips passed', () => {
+    const otherRoadTrip = { ...FAILED_TRIP, corners: createRoad(1000, 0, 5000) };
+    const trips = [...Array(3).fill(FAILED_TRIP), ...Array(13).fill({})];
+    const zones = findZones([...trips, otherRoadTrip, otherRoadTrip]);
+    expect(zones.map(getCounts)).toEqual(['2 of 2', '3 of 16']);
+  });
+
   it('ranks by the number of trips that failed', () => {
     const trips = [{ outages: [ZONE, NEXT_ZONE] }, { outages: [ZONE, NEXT_ZONE] }];
     const zones = findZones([...trips, { outages: [NEXT_ZONE] }]);

@@ -13,6 +13,9 @@ import {
 } from './outage-clusters';
 import { findPassesInSteps, type ZonePass } from './zone-passes';
 
+/** Below this share of its trips, a zone can be unrelated outages that met by chance. */
+const MIN_FREQUENT_TRIP_RATIO = 0.2;
+
 /** Ground where at least two trips lost connection. `lat` and `lon` are its middle. */
 export type DeadZone = Coordinates & {
   /** Evenly spaced positions from one end to the other, in no particular direction. */
@@ -45,6 +48,10 @@ export function hasOutage({ outages }: ZonePass): boolean {
   return outages.length > 0;
 }
 
+export function isFrequentZone({ outageTripCount, tripCount }: DeadZone): boolean {
+  return outageTripCount / tripCount >= MIN_FREQUENT_TRIP_RATIO;
+}
+
 export function sumOutageDurationsMs(outages: readonly RecordedOutage[]): number {
   return sum(outages.map(({ durationMs }) => durationMs));
 }
@@ -64,9 +71,10 @@ function createZone({ middle, path, outages }: OutageCluster, passes: ZonePass[]
   };
 }
 
-/** The count of failed trips comes first, so one more failure never lowers a zone's rank. */
+/** One more failed trip never lowers a zone's rank. */
 function compareSeverity(first: DeadZone, second: DeadZone): number {
   return (
+    Number(isFrequentZone(second)) - Number(isFrequentZone(first)) ||
     second.outageTripCount - first.outageTripCount ||
     first.tripCount - second.tripCount ||
     second.typicalDurationMs - first.typicalDurationMs

@@ -1,5 +1,9 @@
 import type { ConclusionPresentation } from '@/components/ui/conclusion-banner';
-import type { DeadZone, DeadZoneAnalysis } from '@/modules/dead-zones/dead-zones';
+import {
+  type DeadZone,
+  type DeadZoneAnalysis,
+  isFrequentZone,
+} from '@/modules/dead-zones/dead-zones';
 import { assessZoneStatus, type ZoneStatus } from '@/modules/dead-zones/zone-status';
 import type { Formatters } from '@/modules/format/formatters';
 import type { Grade } from '@/modules/model/grade';
@@ -51,9 +55,10 @@ export function describeZoneStatus(formatters: Formatters, zone: DeadZone): Conc
 }
 
 function getAnalysisTitle({ formatInteger }: Formatters, analysis: DeadZoneAnalysis): string {
-  const zoneCount = analysis.zones.length;
+  const zoneCount = analysis.zones.filter(isFrequentZone).length;
   if (zoneCount > 1) return `${formatInteger(zoneCount)} places keep losing connection`;
   if (zoneCount === 1) return '1 place keeps losing connection';
+  if (analysis.zones.length > 0) return 'No place loses connection often';
   if (analysis.tripCount === 1) return 'One trip can’t show what repeats';
   return analysis.oneOffOutages.length > 0
     ? 'No outage has repeated so far'

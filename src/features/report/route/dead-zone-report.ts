@@ -12,6 +12,7 @@ import {
   type DeadZoneAnalysis,
   hasOutage,
   sumOutageDurationsMs,
+  isFrequentZone,
 } from '@/modules/dead-zones/dead-zones';
 import { listTripEnds, type PositionMask } from '@/modules/export/report/position-mask';
 import type { Formatters } from '@/modules/format/formatters';
@@ -74,7 +75,7 @@ function describeAnalysis(formatters: Formatters, analysis: DeadZoneAnalysis): R
   if (worstZone !== undefined) {
     const frequency = describeZoneFrequency(formatters, worstZone);
     return {
-      tone: 'poor',
+      tone: isFrequentZone(worstZone) ? 'poor' : 'fair',
       title,
       evidence: `Zone 1 lost connection on ${frequency}. ${describeZoneExtent(formatters, worstZone)}.`,
     };

@@ -43,6 +43,24 @@ test('dead zones filters and export', async ({ page }) => {
   await captureState(page, 'dead-zones-no-match');
 });
 
+test('dead zones that few trips hit', async ({ page }) => {
+  const zones: RoadRange[] = [
+    [1000, 1400],
+    [3500, 3650],
+  ];
+  const trips = Array.from({ length: 12 }, (_, index) =>
+    recordTrip({ outages: zones.slice(0, index < 2 ? 2 : 1) }, index),
+  );
+  await openSampleHistory(page, []);
+  await page.evaluate((json) => {
+    const { saveTest } = window.previewPhone.stores.historyStore.getState();
+    for (const trip of JSON.parse(json)) saveTest(trip.test, trip.events);
+  }, JSON.stringify(trips));
+  await openDeadZones(page);
+  await page.getByText(/^Fewer than one trip in five/).scrollIntoViewIfNeeded();
+  await captureState(page, 'dead-zones-rare');
+});
+
 test('dead zones of one trip', async ({ page }) => {
   await openSampleHistory(page, ['commute-3']);
   await openDeadZones(page);

@@ -111,6 +111,6 @@ test('monitors in History and in Compare', async ({ page }) => {
   await pressControl(page.getByRole('checkbox').first());
   await pressControl(page.getByRole('checkbox').last());
   await pressButton(page, 'Compare');
-  await page.getByText('Before', { exact: true }).first().waitFor();
+  await page.getByText(/^Measured from/).waitFor();
   await captureState(page, 'monitor-compare');
 });

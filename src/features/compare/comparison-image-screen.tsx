@@ -9,6 +9,7 @@ import { ComparisonConclusion } from './comparison-conclusion';
 import { ComparisonFigures } from './comparison-figures';
 import { ComparisonLoader } from './comparison-loader';
 import { ConditionsNotice } from './conditions-notice';
+import { getMonitoredTimeSpan } from './monitored-time-span';
 
 const TITLE = 'Comparison';
 
@@ -20,7 +21,12 @@ export function ComparisonImageScreen({ route }: ScreenProps<'ComparisonImage'>)
 
   function renderScreen(comparison: Comparison): ReactElement {
     return (
-      <ImagePreviewScreen title={TITLE} timestamp={comparison.after.startedAt} caption={TITLE}>
+      <ImagePreviewScreen
+        title={TITLE}
+        timestamp={comparison.after.startedAt}
+        timeSpan={getMonitoredTimeSpan(comparison)}
+        caption={TITLE}
+      >
         <ComparisonConclusion comparison={comparison} />
         <ConditionsNotice comparison={comparison} />
         <ComparisonFigures

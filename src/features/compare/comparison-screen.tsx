@@ -16,6 +16,7 @@ import { ComparisonConclusion } from './comparison-conclusion';
 import { ComparisonFigures } from './comparison-figures';
 import { ComparisonLoader } from './comparison-loader';
 import { ConditionsNotice } from './conditions-notice';
+import { getMonitoredTimeSpan } from './monitored-time-span';
 import { NextStepButton } from './next-step-button';
 import { useDayTimeFormatter } from './use-day-time-formatter';
 
@@ -72,7 +73,7 @@ export function ComparisonScreen({ route, navigation }: ScreenProps<'Comparison'
         <ComparisonFigures comparison={comparison} formatStart={formatDayTime} />
         <LostProbeNote metrics={comparison.metrics} />
         {comparison.kind === 'floor' && <PointChangeList changes={comparison.pointChanges} />}
-        <MeasurementNote />
+        <MeasurementNote timeSpan={getMonitoredTimeSpan(comparison)} />
       </Screen>
     );
   }

@@ -1,20 +1,19 @@
 import { queryOptions, useQueries } from '@tanstack/react-query';
-import { useSyncExternalStore } from 'react';
 import { useStore } from 'zustand';
 
 import type { Server } from '@/modules/model/server';
 import type { ProbedServer } from '@/modules/servers/server-selection';
 
-import { useServices, useStores } from './app-context';
+import { useStores } from './app-context';
+import { useNetworkState } from './use-network-type';
 
 /** A probe can disturb another user's test on an old iperf3, so recent replies are reused. */
 const PROBE_STALE_TIME_MS = 60_000;
 
 /** Probes `servers` in order while the phone is online and no test is measuring. */
 export function useServerProbes(servers: readonly Server[]): ProbedServer[] {
-  const { networkMonitor } = useServices();
   const { activeRunStore, serverProber } = useStores();
-  const network = useSyncExternalStore(networkMonitor.subscribe, networkMonitor.getState);
+  const network = useNetworkState();
   const isMeasuring = useStore(activeRunStore, (state) => state.isMeasuring);
 
   const queries = useQueries({

@@ -8,7 +8,7 @@ import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { Button } from '@/components/ui/button';
 import { IconTile } from '@/components/ui/icon-tile';
 import { ListRow } from '@/components/ui/list-row';
-import { ProgressBar } from '@/components/ui/progress-bar';
+import { LabelledProgressBar } from '@/components/ui/progress-bar';
 import { spacing, useTheme } from '@/components/ui/theme';
 import { useFormatters } from '@/hooks/app-context';
 import { type CreateFile, useShareFile } from '@/hooks/use-share-file';
@@ -45,16 +45,8 @@ export function ExportFormatRow({ format, createFile }: ExportFormatRowProps): R
           leading={<IconTile icon={icon} />}
           trailing={<Button variant="secondary" label="Cancel" onPress={cancelFile} />}
         />
-        <View
-          accessible
-          role="progressbar"
-          aria-label="Making the file"
-          aria-valuemin={0}
-          aria-valuemax={100}
-          aria-valuenow={progressPercent}
-          style={styles.progress}
-        >
-          <ProgressBar ratio={progressPercent / 100} />
+        <View style={styles.progress}>
+          <LabelledProgressBar label="Making the file" ratio={progressPercent / 100} />
         </View>
       </View>
     );

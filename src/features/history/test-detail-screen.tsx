@@ -7,14 +7,12 @@ import { Screen } from '@/components/ui/screen';
 import { StackHeader } from '@/components/ui/screen-header';
 import type { ScreenProps } from '@/hooks/use-app-navigation';
 import { getTestTitle } from '@/modules/format/test-title';
-import { isRouteSurvey } from '@/modules/model/test-record';
 
 import { FloorPlanDetail } from './detail/floor-plan-detail';
 import { MonitorDetail } from './detail/monitor-detail';
 import { RoomDetail } from './detail/room-detail';
 import { RouteDetail } from './detail/route-detail';
 import { SpeedDetail } from './detail/speed-detail';
-import { SurveyConclusionBanner } from './detail/survey-conclusion-banner';
 import { TestActions } from './detail/test-actions';
 import { renderTestFooter } from './detail/test-footer';
 import { TestMetadata } from './detail/test-metadata';
@@ -46,7 +44,6 @@ export function TestDetailScreen({ route, navigation }: ScreenProps<'TestDetail'
         footer={renderTestFooter(test)}
       >
         <IncompleteTestNotice test={test} events={events} />
-        {isRouteSurvey(test) && <SurveyConclusionBanner test={test} />}
         <TestResults test={test} events={events} />
         <TestMetadata test={test} events={events} />
         <MeasurementNote test={test} />

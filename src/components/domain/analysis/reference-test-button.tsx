@@ -3,7 +3,7 @@ import Gauge from 'lucide-react-native/icons/gauge';
 import Info from 'lucide-react-native/icons/info';
 import Router from 'lucide-react-native/icons/router';
 import Wifi from 'lucide-react-native/icons/wifi';
-import { type ReactElement, useState, useSyncExternalStore } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useStore } from 'zustand';
 
 import { Button } from '@/components/ui/button';
@@ -14,6 +14,7 @@ import { Notice } from '@/components/ui/notice';
 import { Sheet } from '@/components/ui/sheet';
 import { Text } from '@/components/ui/text';
 import { useServices, useStores } from '@/hooks/app-context';
+import { useNetworkState } from '@/hooks/use-network-type';
 import { useOpenStartScreen } from '@/hooks/use-open-start-screen';
 import { useServers } from '@/hooks/use-servers';
 import {
@@ -47,12 +48,12 @@ const BLOCKER_NOTICES: Record<ReferenceTestBlocker, { title: string; message: st
 type ReferenceTestSheetProps = { originalTest: SpeedTest; onClose: () => void };
 
 function ReferenceTestSheet({ originalTest, onClose }: ReferenceTestSheetProps): ReactElement {
-  const { clock, networkMonitor } = useServices();
+  const { clock } = useServices();
   const { activeRunStore, speedTestStore } = useStores();
   const { builtInServers, customServers } = useServers();
   const plan = planReferenceTest(originalTest, {
     servers: [...builtInServers, ...customServers],
-    network: useSyncExternalStore(networkMonitor.subscribe, networkMonitor.getState),
+    network: useNetworkState(),
     nowMs: clock.getWallTimeMs(),
     isAnotherTestActive: useStore(activeRunStore, (state) => state.activeTestType !== null),
   });

@@ -4,21 +4,21 @@ import Plus from 'lucide-react-native/icons/plus';
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
-import { z } from 'zod';
 
 import { IconTile } from '@/components/ui/icon-tile';
 import { ListRow } from '@/components/ui/list-row';
-import { NameDialog } from '@/components/ui/name-dialog';
 import { Sheet } from '@/components/ui/sheet';
 import { useFinishedTests } from '@/hooks/use-finished-tests';
 import { getCarrierKey, isSameCarrier, listCarriers } from '@/modules/model/carrier';
 import { nameSchema } from '@/modules/model/name-schema';
 
 import { Badge } from '../badge';
+import { NameDialog } from '../name-dialog';
 
-const formSchema = z.object({
-  name: nameSchema.refine((name) => getCarrierKey(name) !== '', 'Enter the carrier’s name.'),
-});
+const carrierNameSchema = nameSchema.refine(
+  (name) => getCarrierKey(name) !== '',
+  'Enter the carrier’s name.',
+);
 
 const CHOSEN_BADGE = <Badge label="Chosen" tone="accent" icon={Check} />;
 
@@ -83,10 +83,9 @@ export function CarrierChooser({
         <NameDialog
           title="New carrier"
           label="Carrier name"
-          confirmLabel="Save"
-          schema={formSchema}
-          onSubmit={selectByName}
-          onCancel={() => setIsNaming(false)}
+          schema={carrierNameSchema}
+          onSave={selectByName}
+          onClose={() => setIsNaming(false)}
         />
       )}
     </>

@@ -1,15 +1,9 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement } from 'react';
-import { useForm } from 'react-hook-form';
-import { z } from 'zod';
 
-import { Dialog } from '@/components/ui/dialog';
-import { FormField } from '@/components/ui/form-field';
-import { useServices } from '@/hooks/app-context';
 import type { MeasurementPoint } from '@/modules/model/measurement-point';
 import { nameSchema } from '@/modules/model/name-schema';
 
-const labelFormSchema = z.object({ label: nameSchema });
+import { NameDialog } from '../name-dialog';
 
 type PointLabelDialogProps = {
   point: MeasurementPoint;
@@ -19,40 +13,20 @@ type PointLabelDialogProps = {
 };
 
 export function PointLabelDialog({ point, onSave, onClose }: PointLabelDialogProps): ReactElement {
-  const { logger } = useServices();
-  const { control, handleSubmit, setError } = useForm({
-    resolver: zodResolver(labelFormSchema),
-    defaultValues: { label: point.label ?? '' },
-  });
-
-  const saveLabel = handleSubmit((values) => {
-    const label = values.label || null;
-    try {
-      if (label !== point.label) onSave(label);
-      onClose();
-    } catch (error) {
-      logger.logError(`Saving a label failed: pointNumber=${point.pointNumber}`, error);
-      setError('label', { message: 'Couldn’t save. Free up some storage, then try again.' });
-    }
-  });
+  function saveLabel(name: string): void {
+    const label = name || null;
+    if (label !== point.label) onSave(label);
+  }
 
   return (
-    <Dialog
+    <NameDialog
       title={`Label point ${point.pointNumber}`}
-      confirmLabel="Save"
-      onConfirm={() => void saveLabel()}
-      onCancel={onClose}
-    >
-      <FormField
-        control={control}
-        name="label"
-        label="Room or spot"
-        placeholder="Office"
-        autoFocus
-        selectTextOnFocus
-        enterKeyHint="done"
-        onSubmitEditing={() => void saveLabel()}
-      />
-    </Dialog>
+      label="Room or spot"
+      placeholder="Office"
+      initialName={point.label ?? ''}
+      schema={nameSchema}
+      onSave={saveLabel}
+      onClose={onClose}
+    />
   );
 }

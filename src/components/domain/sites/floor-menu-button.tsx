@@ -16,9 +16,10 @@ import { useAttemptWrite } from '@/hooks/use-attempt-write';
 import { useCanEditRecord } from '@/hooks/use-can-edit-record';
 import { useSurveysOfFloor } from '@/hooks/use-surveys-of-floor';
 import type { Floor } from '@/modules/model/site';
+import { floorFieldsSchema } from '@/modules/sites/site-fields';
 
 import { FloorImageSheet } from './floor-image-sheet';
-import { FloorNameDialog } from './floor-name-dialog';
+import { NameDialog } from '../name-dialog';
 
 type DeleteFloorDialogProps = { floor: Floor; onClose: () => void };
 
@@ -103,9 +104,10 @@ export function FloorMenuButton({ floor }: { floor: Floor }): ReactElement | nul
         </Sheet>
       )}
       {dialog === 'rename' && (
-        <FloorNameDialog
+        <NameDialog
           title="Rename floor"
-          confirmLabel="Save"
+          label="Floor name"
+          schema={floorFieldsSchema.shape.name}
           initialName={floor.name}
           onSave={(name) => siteStore.getState().updateFloor(floor.id, { name })}
           onClose={() => setDialog(null)}

@@ -10,9 +10,10 @@ import { Sheet } from '@/components/ui/sheet';
 import { useEditableSites } from '@/hooks/use-sites';
 import { createComparisonKey } from '@/lib/utils/text';
 import type { SiteChoice } from '@/modules/sites/site-choice';
+import { siteFieldsSchema } from '@/modules/sites/site-fields';
 
 import { Badge } from '../badge';
-import { SiteNameDialog } from './site-name-dialog';
+import { NameDialog } from '../name-dialog';
 
 type SiteChooserProps = {
   title: string;
@@ -66,7 +67,17 @@ export function SiteChooser({
           ))}
         </View>
       </Sheet>
-      {isNaming && <SiteNameDialog onSubmit={selectByName} onCancel={() => setIsNaming(false)} />}
+      {isNaming && (
+        <NameDialog
+          title="New place"
+          label="Place name"
+          placeholder="Home, office, a customer…"
+          confirmLabel="Add"
+          schema={siteFieldsSchema.shape.name}
+          onSave={selectByName}
+          onClose={() => setIsNaming(false)}
+        />
+      )}
     </>
   );
 }

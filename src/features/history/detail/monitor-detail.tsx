@@ -18,9 +18,9 @@ import type { Sample } from '@/modules/model/survey-events';
 import type { MonitorSurvey } from '@/modules/model/test-record';
 
 import { SpeedSampleSection } from './drive-sections';
-import { MonitorConclusionBanner } from './monitor-conclusion-banner';
 import { PeriodSheet, type SelectedPeriod } from './period-sheet';
 import { SurveyLatencyCard } from './survey-cards';
+import { SurveyConclusionBanner } from './survey-conclusion-banner';
 
 const SECTION_PRESENTATIONS = {
   outage: { title: 'Drops', icon: GRADE_PRESENTATIONS.none.icon, tone: 'poor' },
@@ -72,7 +72,7 @@ export function MonitorDetail({ test, events }: LoadedTest<MonitorSurvey>): Reac
 
   return (
     <>
-      <MonitorConclusionBanner test={test} />
+      <SurveyConclusionBanner test={test} />
       {test.monitorSummary.wasBatteryLow && (
         <Notice
           icon={BatteryLow}

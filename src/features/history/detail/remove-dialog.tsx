@@ -4,16 +4,15 @@ import { Dialog } from '@/components/ui/dialog';
 import { Text } from '@/components/ui/text';
 import { useStores } from '@/hooks/app-context';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
+import { useAttemptWrite } from '@/hooks/use-attempt-write';
 import { getTestTitle } from '@/modules/format/test-title';
 import type { Test } from '@/modules/model/test-record';
-
-import { useDeletionAttempt } from '../use-delete-tests';
 
 /** Removes a test of an account that is not signed in from this phone only. */
 export function RemoveDialog({ test, onClose }: { test: Test; onClose: () => void }): ReactElement {
   const navigation = useAppNavigation();
   const { removeTests } = useStores().historyStore.getState();
-  const attemptDeletion = useDeletionAttempt();
+  const attemptDeletion = useAttemptWrite('deleteTest');
 
   function confirmRemoval(): void {
     onClose();

@@ -1,14 +1,14 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { type ReactElement, useCallback } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { DirectionLabel } from '@/components/domain/speed-result/direction-label';
 import { DIRECTION_PRESENTATIONS } from '@/components/domain/speed-result/direction-presentation';
 import { Card } from '@/components/ui/card';
 import { MetricValue } from '@/components/ui/metric';
+import { LabelledProgressBar } from '@/components/ui/progress-bar';
 import { Text } from '@/components/ui/text';
-import { radii, useTheme } from '@/components/ui/theme';
 import { useAnnouncement } from '@/components/ui/use-announcement';
 import { useFormatters, useStores } from '@/hooks/app-context';
 
@@ -18,11 +18,8 @@ const TITLE = 'Measuring speed';
 export function RoomSpeedProgress(): ReactElement {
   const { roomResultStore } = useStores();
   const { formatSpeed } = useFormatters();
-  const { colors, tones } = useTheme();
   const progress = useStore(roomResultStore, (state) => state.progress);
   const direction = progress?.direction ?? 'download';
-  const completedPercent = Math.round((progress?.completedRatio ?? 0) * 100);
-  const backgroundColor = tones[DIRECTION_PRESENTATIONS[direction].tone].fill;
   useAnnouncement(TITLE);
   useFocusEffect(useCallback(() => roomResultStore.getState().skipSpeedSample, [roomResultStore]));
 
@@ -42,21 +39,11 @@ export function RoomSpeedProgress(): ReactElement {
         <DirectionLabel direction={direction} variant="label" />
         <MetricValue quantity={formatSpeed(progress?.liveMbps ?? null)} variant="metricLarge" />
       </View>
-      <View
-        accessible
-        role="progressbar"
-        aria-label={TITLE}
-        aria-valuemin={0}
-        aria-valuemax={100}
-        aria-valuenow={completedPercent}
-        style={[styles.track, { backgroundColor: colors.border }]}
-      >
-        <View style={[styles.track, { backgroundColor, width: `${completedPercent}%` }]} />
-      </View>
+      <LabelledProgressBar
+        label={TITLE}
+        ratio={progress?.completedRatio ?? 0}
+        tone={DIRECTION_PRESENTATIONS[direction].tone}
+      />
     </Card>
   );
 }
-
-const styles = StyleSheet.create({
-  track: { borderRadius: radii.full, height: 4 },
-});

@@ -12,6 +12,7 @@ import { getDriveMode, type RouteSurvey } from '@/modules/model/test-record';
 import { SpeedSampleSection, StallSection } from './drive-sections';
 import { RouteSegmentList } from './route-segment-list';
 import { SurveyLatencyCard, SurveySummaryCard } from './survey-cards';
+import { SurveyConclusionBanner } from './survey-conclusion-banner';
 import { EmbeddedMap, useTestMap } from './test-map';
 
 export type RouteSectionProps = LoadedTest<RouteSurvey> & {
@@ -59,6 +60,7 @@ export function RouteDetail({ test, events }: LoadedTest<RouteSurvey>): ReactEle
 
   return (
     <>
+      <SurveyConclusionBanner test={test} />
       <RouteOverview {...sectionProps} />
       {test.surveySummary.wasDataLimitReached && (
         <Notice

@@ -10,22 +10,31 @@ import { useFormatters } from '@/hooks/app-context';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
 import type { ProblemCause } from '@/modules/analysis/assessment/problem-cause';
 import { assessSurvey } from '@/modules/analysis/assessment/survey-assessment';
-import type { RouteSurvey } from '@/modules/model/test-record';
+import type { MonitorSurvey, RouteSurvey } from '@/modules/model/test-record';
 
-function getLikelyCause(test: RouteSurvey): ProblemCause {
+type SurveyProps = { test: RouteSurvey | MonitorSurvey };
+
+/** Returns null when the user has nothing to fix: a good route, or outages beyond their own Wi-Fi. */
+function findRemediableCause(test: RouteSurvey | MonitorSurvey): ProblemCause | null {
+  if (test.type === 'monitor') {
+    const { wifi, beyondRouter } = test.monitorSummary.outageCountsByCause;
+    return wifi > beyondRouter ? 'wifi' : null;
+  }
+  if (assessSurvey(test).grade === 'good') return null;
   if (test.type === 'drive' || test.networkType === 'cellular') return 'cellular';
   return test.networkType === 'wifi' ? 'wifi' : 'provider';
 }
 
-function NextStepButton({ test }: { test: RouteSurvey }): ReactElement {
+function NextStepButton({ test }: SurveyProps): ReactElement {
   const navigation = useAppNavigation();
-  const { grade } = assessSurvey(test);
   const openSetup = (): void => navigation.navigate('SurveySetup', { surveyType: test.type });
 
-  if (grade === null) {
-    return <Button variant="surface" icon={RotateCw} label="Survey again" onPress={openSetup} />;
+  if (assessSurvey(test).grade === null) {
+    const label = test.type === 'monitor' ? 'Monitor again' : 'Survey again';
+    return <Button variant="surface" icon={RotateCw} label={label} onPress={openSetup} />;
   }
-  if (grade !== 'good') return <RemedyButton cause={getLikelyCause(test)} />;
+  const cause = findRemediableCause(test);
+  if (cause !== null) return <RemedyButton cause={cause} />;
   return (
     <Button
       variant="surface"
@@ -36,7 +45,7 @@ function NextStepButton({ test }: { test: RouteSurvey }): ReactElement {
   );
 }
 
-export function SurveyConclusionBanner({ test }: { test: RouteSurvey }): ReactElement {
+export function SurveyConclusionBanner({ test }: SurveyProps): ReactElement {
   return (
     <ConclusionBanner {...describeSurveyConclusion(useFormatters(), test)}>
       <NextStepButton test={test} />

@@ -6,25 +6,27 @@ import { StyleSheet, View } from 'react-native';
 import { MoveTestsSheet } from '@/components/domain/sites/move-tests-sheet';
 import { Dialog } from '@/components/ui/dialog';
 import { IconButton } from '@/components/ui/icon-button';
+import { useStores } from '@/hooks/app-context';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
+import { useAttemptWrite } from '@/hooks/use-attempt-write';
 import { useCanEditRecord } from '@/hooks/use-can-edit-record';
 import { useSiteGroupOfTest } from '@/hooks/use-sites';
 import { getTestTitle } from '@/modules/format/test-title';
 import type { Test } from '@/modules/model/test-record';
 
-import { useDeleteTests } from '../use-delete-tests';
 import { RemoveDialog } from './remove-dialog';
 import { RenameDialog } from './rename-dialog';
 import { type MenuAction, type MenuPage, TestMenuSheet } from './test-menu-sheet';
 
 function DeleteDialog({ test, onClose }: { test: Test; onClose: () => void }): ReactElement {
   const navigation = useAppNavigation();
-  const deleteTests = useDeleteTests();
+  const { deleteTest } = useStores().historyStore.getState();
+  const attemptDeletion = useAttemptWrite('deleteTest');
   const scope = test.userId === null ? 'this phone' : 'this phone and from its account';
 
   function confirmDeletion(): void {
     onClose();
-    if (deleteTests([test.id])) navigation.goBack();
+    if (attemptDeletion(() => deleteTest(test.id))) navigation.goBack();
   }
 
   return (

@@ -1,14 +1,30 @@
+import ChartScatter from 'lucide-react-native/icons/chart-scatter';
 import type { ReactElement } from 'react';
 
 import { ReportButton } from '@/components/domain/report-button';
-import { ButtonRow } from '@/components/ui/button';
+import { Button, ButtonRow } from '@/components/ui/button';
+import { useAppNavigation } from '@/hooks/use-app-navigation';
 import type { ReportSubject } from '@/hooks/use-app-navigation';
+import { useSiteGroupOfTest } from '@/hooks/use-sites';
 import { hasResult } from '@/modules/analysis/comparison/comparable-tests';
 import type { Test } from '@/modules/model/test-record';
 
 import { RepeatSurveyButton } from './repeat-survey-button';
 import { RoomFooter } from './room-footer';
-import { TrendsButton } from './trends-button';
+
+/** Opens the trends of the site or network of `test`, or returns to them. */
+function TrendsButton({ test }: { test: Test }): ReactElement {
+  const navigation = useAppNavigation();
+  const groupKey = useSiteGroupOfTest(test).key;
+  return (
+    <Button
+      variant="secondary"
+      icon={ChartScatter}
+      label="Trends"
+      onPress={() => navigation.navigate('Trends', { groupKey }, { pop: true })}
+    />
+  );
+}
 
 /** Not a component, because `Screen` must know whether there is a footer. */
 export function renderTestFooter(test: Test): ReactElement | null {

@@ -7,9 +7,8 @@ import { Button } from '@/components/ui/button';
 import { spacing, useTheme } from '@/components/ui/theme';
 import { useServices, useStores } from '@/hooks/app-context';
 import { showToast } from '@/hooks/toasts';
+import { useAttemptWrite } from '@/hooks/use-attempt-write';
 import type { HistoryState } from '@/modules/history/history-store';
-
-import { useDeletionAttempt } from '../use-delete-tests';
 
 const UNDO_TIMEOUT_MS = 8000;
 
@@ -28,7 +27,7 @@ export function useUndoableDeletion(): (testId: string) => void {
   const { clock, visibilityMonitor } = useServices();
   const { historyStore } = useStores();
   const iconColor = useTheme().colors.textSecondary;
-  const attemptDeletion = useDeletionAttempt();
+  const attemptDeletion = useAttemptWrite('deleteTest');
   const pendingCount = useStore(historyStore, (state) => state.pendingDeletionsById.size);
   const message = useStore(historyStore, describePendingDeletions);
 

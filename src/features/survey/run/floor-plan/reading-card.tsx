@@ -17,8 +17,9 @@ import { FAILURE_PRESENTATIONS } from '@/components/domain/speed-result/failure-
 import { Card } from '@/components/ui/card';
 import { Metric, MetricRow, MetricValue } from '@/components/ui/metric';
 import { Notice } from '@/components/ui/notice';
+import { LabelledProgressBar } from '@/components/ui/progress-bar';
 import { Text } from '@/components/ui/text';
-import { radii, spacing, type Tone, useTheme } from '@/components/ui/theme';
+import { spacing, type Tone, useTheme } from '@/components/ui/theme';
 import { useAnnouncement } from '@/components/ui/use-announcement';
 import { useFormatters } from '@/hooks/app-context';
 import type {
@@ -67,7 +68,6 @@ function DataUsedMetric(): ReactElement {
 }
 
 function MeasuringCard({ measurement }: { measurement: ActiveMeasurement }): ReactElement {
-  const { colors, tones } = useTheme();
   const { formatSpeed, formatLatency } = useFormatters();
   const { icon, tone } = PHASE_PRESENTATIONS[measurement.phase];
   const status = measurement.isServerBusy ? 'Server busy, retrying' : 'Stand still';
@@ -78,19 +78,7 @@ function MeasuringCard({ measurement }: { measurement: ActiveMeasurement }): Rea
     <Card style={styles.card}>
       <CardHeading icon={icon} tone={tone} text={heading} />
       <MetricValue variant="metricLarge" quantity={formatSpeed(measurement.liveMbps)} />
-      <View
-        accessible
-        role="progressbar"
-        aria-label="Measuring"
-        style={[styles.track, { backgroundColor: colors.border }]}
-      >
-        <View
-          style={[
-            styles.track,
-            { backgroundColor: tones[tone].fill, width: `${measurement.completedRatio * 100}%` },
-          ]}
-        />
-      </View>
+      <LabelledProgressBar label="Measuring" ratio={measurement.completedRatio} tone={tone} />
       <MetricRow>
         <Metric label="Latency" quantity={formatLatency(measurement.latencyMs)} />
         <DataUsedMetric />
@@ -186,5 +174,4 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     justifyContent: 'space-between',
   },
-  track: { borderRadius: radii.full, height: 4 },
 });

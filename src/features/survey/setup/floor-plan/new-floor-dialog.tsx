@@ -1,8 +1,9 @@
 import { type ReactElement, useState } from 'react';
 
-import { FloorNameDialog } from '@/components/domain/sites/floor-name-dialog';
+import { NameDialog } from '@/components/domain/name-dialog';
 import { FloorPreview } from '@/components/domain/sites/floor-preview';
 import { SegmentedControl } from '@/components/ui/segmented-control';
+import { floorFieldsSchema } from '@/modules/sites/site-fields';
 import { DEFAULT_FLOOR_FIELDS, type FloorImageInput } from '@/modules/sites/site-fields';
 import type { NewFloorFields } from '@/modules/sites/site-store';
 
@@ -29,9 +30,11 @@ export function NewFloorDialog({
   const [aspectRatio, setAspectRatio] = useState((image ?? DEFAULT_FLOOR_FIELDS).aspectRatio);
 
   return (
-    <FloorNameDialog
+    <NameDialog
       title="New floor"
       confirmLabel="Add"
+      label="Floor name"
+      schema={floorFieldsSchema.shape.name}
       initialName={suggestedName}
       onSave={(name) => onAdd({ name, image, aspectRatio })}
       onClose={onClose}
@@ -45,6 +48,6 @@ export function NewFloorDialog({
           onChange={setAspectRatio}
         />
       )}
-    </FloorNameDialog>
+    </NameDialog>
   );
 }

@@ -1,18 +1,19 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement, ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
+import { z } from 'zod';
 
 import { Dialog } from '@/components/ui/dialog';
 import { FormField } from '@/components/ui/form-field';
 import { useServices } from '@/hooks/app-context';
-import { floorFieldsSchema } from '@/modules/sites/site-fields';
 
-const formSchema = floorFieldsSchema.pick({ name: true });
-
-type FloorNameDialogProps = {
+type NameDialogProps = {
   title: string;
-  confirmLabel: string;
-  initialName: string;
+  label: string;
+  placeholder?: string;
+  confirmLabel?: string;
+  initialName?: string;
+  schema: z.ZodType<string, string>;
   /** Content above the field. With it, the keyboard stays closed until the field is tapped. */
   children?: ReactNode;
   /** If it throws, the dialog stays open and shows the failure. */
@@ -20,26 +21,32 @@ type FloorNameDialogProps = {
   onClose: () => void;
 };
 
-export function FloorNameDialog({
+/** A dialog with one text field, which names or renames a record. */
+export function NameDialog({
   title,
-  confirmLabel,
-  initialName,
+  confirmLabel = 'Save',
+  initialName = '',
+  schema,
   children,
   onSave,
   onClose,
-}: FloorNameDialogProps): ReactElement {
+  ...fieldProps
+}: NameDialogProps): ReactElement {
   const { logger } = useServices();
   const { control, handleSubmit, setError } = useForm({
-    resolver: zodResolver(formSchema),
+    resolver: zodResolver(z.object({ name: schema })),
     defaultValues: { name: initialName },
   });
+
   const submitForm = handleSubmit(({ name }) => {
     try {
       onSave(name);
       onClose();
     } catch (error) {
-      logger.logError('Saving a floor failed', error);
-      setError('name', { message: 'Couldn’t save. Free up some storage, then try again.' });
+      logger.logError(`Saving a name failed: dialog title=${title}`, error);
+      setError('name', {
+        message: 'Couldn’t save the name. Free up some storage, then try again.',
+      });
     }
   });
 
@@ -52,11 +59,11 @@ export function FloorNameDialog({
     >
       {children}
       <FormField
+        {...fieldProps}
         control={control}
         name="name"
-        label="Floor name"
         autoFocus={children === undefined}
-        selectTextOnFocus
+        selectTextOnFocus={initialName !== ''}
         enterKeyHint="done"
         onSubmitEditing={() => void submitForm()}
       />

@@ -45,6 +45,12 @@ describe('deleteAccount', () => {
     expect(await phone.readEvents('walk')).toEqual([]);
   });
 
+  it('deletes the sync checkpoint', async () => {
+    const { phone, deleteAccount } = await launchWithSyncedTest();
+    await deleteAccount();
+    expect(phone.services.fileStore.listFileNames('sync')).toEqual([]);
+  });
+
   it('leaves the tests of another account', async () => {
     const { phone, deleteAccount } = await launchWithSyncedTest();
     await phone.signOut();

@@ -91,6 +91,7 @@ export function createAccountStore(dependencies: AccountDependencies): AccountSt
     if (isCurrentSession) store.setState({ session: { ...session, status: 'deleted', email: '' } });
     if (pendingDeletion?.shouldKeepTests === false) removeAccountRecords(collections, userId);
     clearOwner(collections, userId);
+    deleteSyncCheckpoint(dependencies.fileStore, userId);
     if (isCurrentSession) updateSession({ pendingDeletion: null });
   }
 

@@ -95,6 +95,17 @@ describe('a completed deletion', () => {
     expect((await reloadWalk())?.deleted).toBe(true);
   });
 
+  it('survives a crash just after its event file is gone', async () => {
+    const { fileStore, deleteTest, reloadWalk } = createHistoryWithWalk();
+    const { deleteFile } = fileStore;
+    fileStore.deleteFile = (path) => {
+      deleteFile(path);
+      if (path === 'events/walk.jsonl') throw new Error('Killed');
+    };
+    expect(() => deleteTest('walk')).toThrow('Killed');
+    expect((await reloadWalk())?.deleted).toBe(true);
+  });
+
   it('is not repeated after sync restores the test', async () => {
     const { deleteTest, saveTest, reloadWalk } = createHistoryWithWalk();
     deleteTest('walk');

@@ -100,6 +100,17 @@ export function createHistoryStore({
       return { testId, scope, deletedAt: clock.getWallTimeMs() };
     }
 
+    /** Returns false when the disk has no space even for an empty file. */
+    function tryWriteMarker(marker: DeletionMarker): boolean {
+      try {
+        writeMarker(fileStore, marker);
+        return true;
+      } catch (error) {
+        logger.logError(`Writing the deletion marker of testId=${marker.testId} failed`, error);
+        return false;
+      }
+    }
+
     function clearMarker(testId: string): void {
       const marker = markersByTestId.get(testId);
       if (marker !== undefined) deleteMarker(fileStore, marker);
@@ -114,10 +125,11 @@ export function createHistoryStore({
 
       for (const marker of markers) {
         const { testId, scope, deletedAt } = marker;
-        // The event file goes first, which frees space for the writes.
-        deleteEventFile(fileStore, testId);
         clearMarker(testId);
-        writeMarker(fileStore, marker);
+        // Without a marker, a crash here would leave the test in History without its events.
+        const hasMarker = tryWriteMarker(marker);
+        deleteEventFile(fileStore, testId);
+        if (!hasMarker) writeMarker(fileStore, marker);
         markersByTestId.set(testId, marker);
 
         const test = testsById.get(testId);
@@ -246,12 +258,8 @@ export function createHistoryStore({
       requestDeletion: (testId) => {
         if (get().pendingDeletionsById.has(testId)) return;
         const marker = createMarker(testId);
-        try {
-          writeMarker(fileStore, marker);
-        } catch {
-          // Without space even for an empty file, the deletion cannot wait to free some.
-          return completeDeletions([marker]);
-        }
+        // Without space for its marker, the deletion cannot wait to free some.
+        if (!tryWriteMarker(marker)) return completeDeletions([marker]);
         set({ pendingDeletionsById: new Map(get().pendingDeletionsById).set(testId, marker) });
       },
 

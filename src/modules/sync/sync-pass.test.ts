@@ -209,6 +209,13 @@ describe('a pass', () => {
     expect(phoneA.syncStore.getState().status).toBe('internalError');
   });
 
+  it('does not report an unreadable History as a full disk', async () => {
+    jest.spyOn(phoneA.services.fileStore, 'readText').mockRejectedValueOnce(new Error('EIO'));
+    await phoneA.historyStore.getState().loadHistory();
+    await syncPhones(phoneA);
+    expect(phoneA.syncStore.getState().status).toBe('loadError');
+  });
+
   it('logs the error that ends it', async () => {
     const error = new TypeError('Not a function');
     phoneA.interceptRequests(() => Promise.reject(error));

@@ -1,4 +1,5 @@
 import {
+  BAND_COLORS,
   HEAT_MAP_OPACITY,
   type LegendEntry,
 } from '@/components/domain/floor-plan/heat-map-presentation';
@@ -22,6 +23,9 @@ import { CONTENT_WIDTH } from '../document/report-styles';
 const INSET = 20;
 const MAX_PLAN_SIZE = { width: CONTENT_WIDTH - 2 * INSET, height: 420 };
 
+/** By band index. Each is lighter than the one before, so a greyscale print keeps their order. */
+const PRINT_BAND_COLORS = ['#1E2739', '#B3122F', '#F2702F', '#F5B82E', '#BFE38A', '#B8F7DD'];
+
 const { colors, tones } = lightTheme;
 
 export type PlanChart = {
@@ -39,6 +43,10 @@ export type PlanChart = {
   labels: readonly { point: MeasurementPoint; text: string }[];
 };
 
+function getPrintColor(screenColor = ''): string {
+  return PRINT_BAND_COLORS[BAND_COLORS.indexOf(screenColor)] ?? screenColor;
+}
+
 function renderLetterSymbol(letter: string): Html {
   return html`<circle r="9" fill="${tones.accent.fill}" stroke="#FFFFFF" stroke-width="1.5" />
     <text y="4" fill="#FFFFFF" font-weight="700" text-anchor="middle">${letter}</text>`;
@@ -48,12 +56,12 @@ function translateContent(x: number, y: number, content: HtmlContent): Html {
   return html`<g transform="translate(${x} ${y})">${content}</g>`;
 }
 
-/** The outlines keep the bands apart on a greyscale print. */
 function renderBands({ id, samples, aspectRatio, bandColors }: PlanChart, size: PlanSize): Html {
   const heatMap = buildHeatMap(samples, aspectRatio);
   const scale = size.width / heatMap.width;
   const regions = heatMap.regions.map(
-    ({ bandIndex, path }) => html`<path d="${path}" fill="${bandColors[bandIndex]}" />`,
+    ({ bandIndex, path }) =>
+      html`<path d="${path}" fill="${getPrintColor(bandColors[bandIndex])}" />`,
   );
   return html`<g
     opacity="${HEAT_MAP_OPACITY}"
@@ -126,7 +134,7 @@ function listLegendItems({ legendEntries, routerPosition, nodePoint }: PlanChart
       width="16"
       height="12"
       rx="3"
-      fill="${color}"
+      fill="${getPrintColor(color)}"
       opacity="${HEAT_MAP_OPACITY}"
     />`,
     label,

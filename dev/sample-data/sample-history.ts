@@ -1,5 +1,6 @@
 import dayjs from 'dayjs';
 
+import { HOUR_MS } from '@/lib/utils/durations';
 import { replaceEventFile } from '@/modules/history/event-files';
 import type { HistoryStore } from '@/modules/history/history-store';
 import type { FileStore } from '@/modules/storage/file-store';
@@ -9,7 +10,6 @@ import { type RecordedTest, recordTest } from './recorded-tests';
 import { SPEED_SCENARIOS } from './speed-scenarios';
 import { createLongDriveScenario, SURVEY_SCENARIOS } from './survey-scenarios';
 
-const HOUR_MS = 3_600_000;
 const LAST_SCHEDULED_HOUR = 19;
 const LARGE_HISTORY_INTERVAL_MS = 3.1 * HOUR_MS;
 

@@ -1,5 +1,6 @@
 import dayjs from 'dayjs';
 
+import { MINUTE_MS } from '@/lib/utils/durations';
 import type { HistoryStore } from '@/modules/history/history-store';
 import { createMonitorAccumulator } from '@/modules/measurement/survey/monitor/monitor-accumulator';
 import type { SiteFields } from '@/modules/sites/site-fields';
@@ -12,7 +13,6 @@ import { type RecordedTest, recordTest } from './recorded-tests';
 import { storeRecordedTests } from './sample-history';
 import { createSeededRandom } from './seeded-random';
 
-const MINUTE_MS = 60_000;
 const WIFI_NAME = 'Lakeside';
 const SPEED_TEST_HOURS = [7, 10, 13, 16, 19.25, 21];
 const MONITOR_START_HOUR = 19;

@@ -1,3 +1,4 @@
+import { DAY_MS } from '@/lib/utils/durations';
 import { SAMPLE_INTERVAL_MS } from '@/modules/measurement/survey/survey-timing';
 import { UNKNOWN_POSITION } from '@/modules/model/position';
 import type { TestEvent } from '@/modules/model/test-event';
@@ -7,8 +8,6 @@ import type { Trip } from '@/modules/trips/trip-record';
 
 import { buildSample, buildSurveySummary, buildTest, START_TIMESTAMP } from './record-builders';
 import { convertToCoordinates } from './street-grid';
-
-const DAY_MS = 86_400_000;
 
 /** Metres north of the grid's origin. */
 export type RoadRange = [startM: number, endM: number];

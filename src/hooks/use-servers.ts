@@ -1,13 +1,14 @@
 import { useQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
 
+import { DAY_MS } from '@/lib/utils/durations';
 import type { Server } from '@/modules/model/server';
 import { sortByProximity } from '@/modules/servers/server-proximity';
 
 import { useServices } from './app-context';
 import { useSetting } from './use-setting';
 
-const REFRESH_INTERVAL_MS = 24 * 60 * 60_000;
+const REFRESH_INTERVAL_MS = DAY_MS;
 
 type ServerLists = {
   /** Never empty. Likely-near servers come first. */

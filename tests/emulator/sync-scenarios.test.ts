@@ -1,4 +1,5 @@
 import { BackendError } from '@/lib/utils/backend-error';
+import { DAY_MS } from '@/lib/utils/durations';
 import { createUniqueCredentials } from '@dev/emulators/test-login';
 import { START_TIMESTAMP } from '@dev/sample-data/record-builders';
 import { createEmulatorServices } from '@tests/support/emulator-services';
@@ -10,7 +11,6 @@ import {
   type SyncRequest,
 } from '@tests/support/sync-phone';
 
-const DAY_MS = 86_400_000;
 const TWO_CHUNKS_OF_SAMPLES = buildSamples(501);
 
 let phoneA: SyncPhone;

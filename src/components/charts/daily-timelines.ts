@@ -1,7 +1,8 @@
 import dayjs from 'dayjs';
 import { max, min } from 'simple-statistics';
 
-import { DAY_MS, getLocalTime, HOUR_MS } from '@/modules/analysis/trends/local-time';
+import { DAY_MS, HOUR_MS } from '@/lib/utils/durations';
+import { getLocalTime } from '@/modules/analysis/trends/local-time';
 import type { MonitorPeriods } from '@/modules/model/monitor-summary';
 
 import { listInternetSpans, type StatusSpan } from './status-timeline-geometry';

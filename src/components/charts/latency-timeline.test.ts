@@ -1,3 +1,4 @@
+import { HOUR_MS } from '@/lib/utils/durations';
 import { createLatencySeries } from '@/modules/grading/latency-series';
 import type { Sample } from '@/modules/model/survey-events';
 import type { TestEvent } from '@/modules/model/test-event';
@@ -5,7 +6,6 @@ import { buildSample } from '@dev/sample-data/record-builders';
 
 import { createLatencyTimeline } from './latency-timeline';
 
-const HOUR_MS = 3_600_000;
 const PAUSE = { kind: 'pause', timestamp: 0, elapsedMs: 0, reason: 'user' } as const;
 
 /** Returns `count` samples 2 s apart, of which the first has the times in `overrides`. */

@@ -1,3 +1,4 @@
+import { DAY_MS } from '@/lib/utils/durations';
 import { createTimeFormatters } from '@/modules/format/time-formatters';
 import { buildDegradedPeriod, buildMonitorSummary } from '@dev/sample-data/monitor-builders';
 import { DEFAULT_LOCALE } from '@dev/stand-ins/default-locale';
@@ -9,7 +10,6 @@ import {
   listWifiSpans,
 } from './status-timeline-geometry';
 
-const DAY_MS = 86_400_000;
 const DAY_RANGE = { startMs: 0, endMs: DAY_MS };
 
 describe('layOutTimeline', () => {

@@ -1,9 +1,9 @@
+import { HOUR_MS } from '@/lib/utils/durations';
 import { createTimeFormatters } from '@/modules/format/time-formatters';
 import { DEFAULT_LOCALE } from '@dev/stand-ins/default-locale';
 
 import { createClockTicks, createElapsedTicks, listClockTickTimes } from './time-axis';
 
-const HOUR_MS = 3_600_000;
 const formatters = createTimeFormatters({
   ...DEFAULT_LOCALE,
   languageTag: 'en-GB',

@@ -1,9 +1,7 @@
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '@/lib/utils/durations';
 import type { TimeFormatters } from '@/modules/format/time-formatters';
 
 const SECOND_MS = 1000;
-const MINUTE_MS = 60 * SECOND_MS;
-const HOUR_MS = 60 * MINUTE_MS;
-const DAY_MS = 24 * HOUR_MS;
 
 const CLOCK_INTERVALS_MS = [
   ...[1, 2, 5, 10, 15, 30].map((minuteCount) => minuteCount * MINUTE_MS),

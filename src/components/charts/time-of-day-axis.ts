@@ -1,4 +1,4 @@
-import { DAY_MS } from '@/modules/analysis/trends/local-time';
+import { DAY_MS } from '@/lib/utils/durations';
 import type { TimeFormatters } from '@/modules/format/time-formatters';
 
 import { getTimeRatio, listClockTickTimes, type TimeRange, type TimeTick } from './time-axis';

@@ -1,6 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import CircleOff from 'lucide-react-native/icons/circle-off';
+import CircleQuestionMark from 'lucide-react-native/icons/circle-question-mark';
 import OctagonX from 'lucide-react-native/icons/octagon-x';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 
@@ -12,3 +13,9 @@ export const GRADE_PRESENTATIONS: Record<Grade, { label: string; icon: LucideIco
   poor: { label: 'Poor', icon: OctagonX },
   none: { label: 'Offline', icon: CircleOff },
 };
+
+/** The icon and tone of a banner, notice or tile. A null `grade` is an inconclusive result. */
+export function getGradeStyle(grade: Grade | null): { icon: LucideIcon; tone: Grade } {
+  if (grade === null) return { icon: CircleQuestionMark, tone: 'none' };
+  return { icon: GRADE_PRESENTATIONS[grade].icon, tone: grade };
+}

@@ -6,14 +6,14 @@ import { Text } from './text';
 import { radii, spacing, type Tone, useTheme } from './theme';
 import { useAnnouncement } from './use-announcement';
 
-export type ConclusionPresentation = {
-  icon: LucideIcon;
-  tone: Tone;
+export type ConclusionText = {
   /** About six words. */
   title: string;
   /** One sentence with at most three numbers. */
   evidence: string;
 };
+
+export type ConclusionPresentation = ConclusionText & { icon: LucideIcon; tone: Tone };
 
 type ConclusionBannerProps = ConclusionPresentation & {
   /** The button for the next step. */

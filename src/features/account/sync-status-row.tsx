@@ -12,6 +12,7 @@ import { IconTile } from '@/components/ui/icon-tile';
 import { ListRow } from '@/components/ui/list-row';
 import { type Tone, useTheme } from '@/components/ui/theme';
 import { useFormatters, useStores } from '@/hooks/app-context';
+import { pluralizeNoun } from '@/modules/format/number-formatters';
 import { describeSync } from '@/modules/sync/describe-sync';
 import type { SyncStatus } from '@/modules/sync/sync-store';
 
@@ -42,7 +43,7 @@ export function SyncStatusRow(): ReactElement {
   const { testProgress } = progress;
   const detail =
     testProgress !== null && testProgress.syncedCount < testProgress.totalCount
-      ? `${formatInteger(testProgress.syncedCount)} of ${formatInteger(testProgress.totalCount)} ${testProgress.totalCount === 1 ? 'test' : 'tests'}`
+      ? `${formatInteger(testProgress.syncedCount)} of ${formatInteger(testProgress.totalCount)} ${pluralizeNoun('test', testProgress.totalCount)}`
       : lastSyncText;
 
   return (

@@ -3,7 +3,6 @@ import Share from 'lucide-react-native/icons/share';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { type ReactElement, useState } from 'react';
 
-import { formatTripCount } from '@/components/domain/dead-zones/dead-zone-presentation';
 import { ReportButton } from '@/components/domain/report-button';
 import { IconButton } from '@/components/ui/icon-button';
 import { Notice } from '@/components/ui/notice';
@@ -70,7 +69,7 @@ export function DeadZonesScreen({ navigation }: ScreenProps<'DeadZones'>): React
         <Notice
           icon={TriangleAlert}
           tone="fair"
-          title={`Couldn’t read ${formatTripCount(formatters, unreadableCount)}`}
+          title={`Couldn’t read ${formatters.formatCount(unreadableCount, 'trip')}`}
           message="Some outages may be missing here."
           action={{ label: 'Try again', onPress: retryLoad }}
         />

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { GRADE_PRESENTATIONS } from '@/components/domain/grade-presentation';
+import { getGradeStyle } from '@/components/domain/grade-presentation';
 import { IconTile } from '@/components/ui/icon-tile';
 import { ListRow } from '@/components/ui/list-row';
 import { useFormatters } from '@/hooks/app-context';
@@ -14,7 +14,7 @@ export function PassRow({ pass, onPress }: { pass: ZonePass; onPress: () => void
   const grade = hasOutage(pass) ? 'none' : 'good';
   return (
     <ListRow
-      leading={<IconTile icon={GRADE_PRESENTATIONS[grade].icon} tone={grade} />}
+      leading={<IconTile {...getGradeStyle(grade)} />}
       title={
         hasOutage(pass)
           ? `No connection for ${formatDuration(sumOutageDurationsMs(pass.outages))}`

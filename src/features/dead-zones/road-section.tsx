@@ -2,7 +2,6 @@ import MapPinOff from 'lucide-react-native/icons/map-pin-off';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { formatTripCount } from '@/components/domain/dead-zones/dead-zone-presentation';
 import { InsightPrompt } from '@/components/domain/insight-prompt';
 import { ListCard } from '@/components/ui/card';
 import { IconTile } from '@/components/ui/icon-tile';
@@ -50,7 +49,7 @@ export function RoadSection(): ReactElement {
             subtitle={
               analysis === null
                 ? describeProgress(formatters, tripLoad)
-                : `${analysis.zones.length > 0 ? 'From' : 'None in'} ${formatTripCount(formatters, analysis.tripCount)}`
+                : `${analysis.zones.length > 0 ? 'From' : 'None in'} ${formatters.formatCount(analysis.tripCount, 'trip')}`
             }
             trailing={zoneCount > 0 ? <ZoneCount zoneCount={zoneCount} /> : undefined}
             onPress={() => navigation.navigate('DeadZones')}

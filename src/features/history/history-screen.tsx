@@ -8,7 +8,7 @@ import { Screen } from '@/components/ui/screen';
 import { TabHeader } from '@/components/ui/screen-header';
 import { LoadingView, StateView } from '@/components/ui/state-view';
 import { spacing } from '@/components/ui/theme';
-import { useStores } from '@/hooks/app-context';
+import { useFormatters, useStores } from '@/hooks/app-context';
 import { type HistoryView, useAppNavigation } from '@/hooks/use-app-navigation';
 import { useFinishedTests } from '@/hooks/use-finished-tests';
 import { filterTests, type HistoryFilter } from '@/modules/history/history-items';
@@ -25,6 +25,7 @@ import { ViewSwitch } from './view-switch';
 const NO_FILTER: HistoryFilter = { type: null, query: '' };
 
 function UnsupportedTestsNotice(): ReactElement | null {
+  const { formatCount } = useFormatters();
   const testsById = useStore(useStores().historyStore, (state) => state.unsupportedTestsById);
   const testCount = [...testsById.values()].filter((test) => !test.deleted).length;
   if (testCount === 0) return null;
@@ -34,7 +35,7 @@ function UnsupportedTestsNotice(): ReactElement | null {
       <Notice
         icon={TriangleAlert}
         tone="fair"
-        title={`Update Wayping to see ${testCount} saved ${testCount === 1 ? 'test' : 'tests'}`}
+        title={`Update Wayping to see ${formatCount(testCount, 'saved test')}`}
       />
     </View>
   );

@@ -31,3 +31,8 @@ export function createSearchMatcher(query: string): (text: string) => boolean {
     return words.every((word) => key.includes(word));
   };
 }
+
+/** "a, b and c". Hermes has no Intl.ListFormat. */
+export function joinPhrases(phrases: readonly string[]): string {
+  return [...phrases.slice(0, -2), phrases.slice(-2).join(' and ')].join(', ');
+}

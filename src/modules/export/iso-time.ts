@@ -1,4 +1,4 @@
-const MINUTE_MS = 60_000;
+import { MINUTE_MS } from '@/lib/utils/durations';
 
 function formatUtcOffset(offsetMinutes: number): string {
   const hours = Math.floor(Math.abs(offsetMinutes) / 60);

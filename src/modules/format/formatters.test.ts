@@ -1,3 +1,4 @@
+import { DAY_MS } from '@/lib/utils/durations';
 import { DEFAULT_LOCALE } from '@dev/stand-ins/default-locale';
 
 import { createFormatters } from './formatters';
@@ -9,7 +10,6 @@ const american = createFormatters(
   'mbit',
 );
 const EVENING = new Date(2027, 0, 8, 18, 42).getTime();
-const DAY_MS = 86_400_000;
 
 describe('formatAvailability', () => {
   it.each([
@@ -180,5 +180,15 @@ describe('formatDuration', () => {
     [7_500_000, '2 h 5 min'],
   ])('shows %p ms as %p', (durationMs, expected) => {
     expect(british.formatDuration(durationMs)).toBe(expected);
+  });
+});
+
+describe('formatCount', () => {
+  it.each([
+    [0, '0 trips'],
+    [1, '1 trip'],
+    [1200, '1,200 trips'],
+  ])('formats %d as "%s"', (count, expectedText) => {
+    expect(british.formatCount(count, 'trip')).toBe(expectedText);
   });
 });

@@ -11,6 +11,8 @@ export type Quantity = { value: string; unit: string; text: string };
 /** Each quantity formatter shows null, a value that was not measured, as a dash. */
 export type NumberFormatters = {
   formatInteger: (value: number) => string;
+  /** "1 trip" or "1,200 trips". `noun` is singular and has a regular plural. */
+  formatCount: (count: number, noun: string) => string;
   /** A lower bound has the value "≥5.00" and the text "at least 5.00 Mbit/s". */
   formatSpeed: (mbps: number | null, isLowerBound?: boolean) => Quantity;
   /** For a setting, a threshold or an axis, where trailing zeros are not significant. */
@@ -35,6 +37,10 @@ const SPEED_UNITS: Record<SpeedUnits, { speedUnit: string; mbpsPerUnit: number }
 
 export function createQuantity(value: string, unit: string): Quantity {
   return { value, unit, text: `${value} ${unit}` };
+}
+
+export function pluralizeNoun(noun: string, count: number): string {
+  return count === 1 ? noun : `${noun}s`;
 }
 
 export function createNumberFormatters(locale: Locale, units: SpeedUnits): NumberFormatters {
@@ -70,6 +76,8 @@ export function createNumberFormatters(locale: Locale, units: SpeedUnits): Numbe
 
   return {
     formatInteger: (value) => formatFixed(value, 0),
+
+    formatCount: (count, noun) => `${formatFixed(count, 0)} ${pluralizeNoun(noun, count)}`,
 
     formatSpeed: (mbps, isLowerBound = false) => {
       if (mbps === null) return NOT_MEASURED;

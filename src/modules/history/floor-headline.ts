@@ -1,5 +1,6 @@
 import { assessFloor } from '@/modules/analysis/floors/floor-assessment';
 import type { Formatters } from '@/modules/format/formatters';
+import { pluralizeNoun } from '@/modules/format/number-formatters';
 import { createQuantity, type Quantity } from '@/modules/format/number-formatters';
 import type { PointTotals } from '@/modules/model/point-totals';
 
@@ -14,7 +15,7 @@ export function getFloorHeadline(totals: PointTotals, formatters: Formatters): Q
     case 'noConnection':
       return createQuantity(
         formatInteger(noConnectionCount),
-        noConnectionCount === 1 ? 'dead spot' : 'dead spots',
+        pluralizeNoun('dead spot', noConnectionCount),
       );
     case 'loss':
       return createQuantity(formatPercent(totals.maxLossRatio), 'loss at worst');
@@ -33,6 +34,6 @@ export function getFloorHeadline(totals: PointTotals, formatters: Formatters): Q
     case 'weakPointsSkipped':
     case 'tooFewPoints':
       if (pointCount === 0) return null;
-      return createQuantity(formatInteger(pointCount), pointCount === 1 ? 'point' : 'points');
+      return createQuantity(formatInteger(pointCount), pluralizeNoun('point', pointCount));
   }
 }

@@ -2,6 +2,7 @@ import { assessSurvey } from '@/modules/analysis/assessment/survey-assessment';
 import { getConnectionTotals } from '@/modules/analysis/outages/connection-totals';
 import { getTimeShares } from '@/modules/analysis/outages/time-shares';
 import type { Formatters } from '@/modules/format/formatters';
+import { pluralizeNoun } from '@/modules/format/number-formatters';
 import { createQuantity, type Quantity } from '@/modules/format/number-formatters';
 import { formatTimeShares } from '@/modules/format/time-share-texts';
 import { gradeLatency } from '@/modules/grading/grade';
@@ -12,7 +13,7 @@ function formatStalls(summary: SurveySummary, { formatInteger }: Formatters): Qu
   const count = formatInteger(summary.stallCount ?? 0);
   if (summary.wasDataLimitReached || summary.hadVideoServiceError)
     return createQuantity(`${count}+`, 'stalls');
-  return createQuantity(count, summary.stallCount === 1 ? 'stall' : 'stalls');
+  return createQuantity(count, pluralizeNoun('stall', summary.stallCount ?? 0));
 }
 
 /** A median hides lost probes and slow periods, so it stands only for a room without either. */
@@ -48,7 +49,7 @@ export function getSurveyHeadline(test: SurveyTest, formatters: Formatters): Qua
   const { finding } = assessSurvey(test);
   if (test.type === 'monitor' && (finding === 'outage' || finding === 'noProblem')) {
     const outageCount = totals.outageCount ?? 0;
-    return createQuantity(formatInteger(outageCount), outageCount === 1 ? 'drop' : 'drops');
+    return createQuantity(formatInteger(outageCount), pluralizeNoun('drop', outageCount));
   }
 
   switch (finding) {

@@ -3,6 +3,7 @@ import { setImmediate as flushPromises } from 'node:timers/promises';
 import fc from 'fast-check';
 
 import { BackendError } from '@/lib/utils/backend-error';
+import { DAY_MS } from '@/lib/utils/durations';
 import { listFinishedTests } from '@/modules/history/finished-tests';
 import type { TestEvent } from '@/modules/model/test-event';
 import type { TestRecord } from '@/modules/model/test-record';
@@ -17,7 +18,6 @@ import {
   syncPhones,
 } from '@tests/support/sync-phone';
 
-const DAY_MS = 86_400_000;
 const SAMPLE_COUNTS = [0, 1, 2, 3, 4, 5, 6, 7, 501];
 const MAX_TEST_COUNT = 3;
 

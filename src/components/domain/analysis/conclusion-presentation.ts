@@ -1,6 +1,5 @@
-import CircleQuestionMark from 'lucide-react-native/icons/circle-question-mark';
-
 import type { ConclusionPresentation } from '@/components/ui/conclusion-banner';
+import { joinPhrases } from '@/lib/utils/text';
 import type { Activity } from '@/modules/analysis/assessment/activity-thresholds';
 import type { ActivityVerdict } from '@/modules/analysis/assessment/activity-verdicts';
 import type { Bottleneck } from '@/modules/analysis/assessment/bottleneck';
@@ -11,7 +10,7 @@ import type {
 import type { MetricKind } from '@/modules/analysis/assessment/connection-measurements';
 import type { Formatters } from '@/modules/format/formatters';
 
-import { GRADE_PRESENTATIONS } from '../grade-presentation';
+import { getGradeStyle } from '../grade-presentation';
 import { ACTIVITY_PRESENTATIONS } from './activity-presentation';
 import { describeGoodLimit, describeValue, formatMeasurement } from './metric-presentation';
 
@@ -40,12 +39,8 @@ const CONNECTION_BOTTLENECK_TITLES: Record<MetricKind, string> = {
 };
 
 const MAX_TITLE_ACTIVITY_COUNT = 2;
-const INCONCLUSIVE_STYLE = { icon: CircleQuestionMark, tone: 'none' } as const;
-
-/** "video, calls and games". Hermes has no Intl.ListFormat. */
 function joinActivities(activities: readonly Activity[]): string {
-  const nouns = activities.map((activity) => ACTIVITY_PRESENTATIONS[activity].noun);
-  return [...nouns.slice(0, -2), nouns.slice(-2).join(' and ')].join(', ');
+  return joinPhrases(activities.map((activity) => ACTIVITY_PRESENTATIONS[activity].noun));
 }
 
 function describeProblem(
@@ -54,8 +49,7 @@ function describeProblem(
 ): ConclusionPresentation {
   const { noun } = ACTIVITY_PRESENTATIONS[activities[0]];
   return {
-    icon: GRADE_PRESENTATIONS[grade].icon,
-    tone: grade,
+    ...getGradeStyle(grade),
     title: PROBLEM_TITLES[kind][grade](
       joinActivities(activities.slice(0, MAX_TITLE_ACTIVITY_COUNT)),
     ),
@@ -79,15 +73,14 @@ export function describeConnection(
   const missingVerdict = verdicts.find(({ grade }) => grade === null);
   if (missingVerdict === undefined) {
     return {
-      icon: GRADE_PRESENTATIONS.good.icon,
-      tone: 'good',
+      ...getGradeStyle('good'),
       title: 'Good for video, calls and games',
       evidence: 'It was fast enough for 4K video, and quick to respond.',
     };
   }
   const goodActivities = listActivities(verdicts, 'good');
   return {
-    ...INCONCLUSIVE_STYLE,
+    ...getGradeStyle(null),
     title:
       goodActivities.length > 0
         ? `Good for ${joinActivities(goodActivities)}`
@@ -101,7 +94,7 @@ export function describeBottleneck(
   { kind, grade }: ConnectionProblem,
   { location, original, reference }: Bottleneck,
 ): ConclusionPresentation {
-  const style = { icon: GRADE_PRESENTATIONS[grade].icon, tone: grade };
+  const style = getGradeStyle(grade);
   const referenceText =
     reference === null || reference.value === null
       ? 'not measured'
@@ -124,7 +117,7 @@ export function describeBottleneck(
       };
     case 'unknown':
       return {
-        ...INCONCLUSIVE_STYLE,
+        ...getGradeStyle(null),
         title: 'These two tests don’t show the cause',
         evidence: `${values}.`,
       };

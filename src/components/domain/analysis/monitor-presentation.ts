@@ -1,7 +1,8 @@
 import type { TimelineRow } from '@/components/charts/status-timeline';
 import { listInternetSpans, listWifiSpans } from '@/components/charts/status-timeline-geometry';
 import type { TimeRange } from '@/components/charts/time-axis';
-import type { ConclusionPresentation } from '@/components/ui/conclusion-banner';
+import type { ConclusionText } from '@/components/ui/conclusion-banner';
+import { joinPhrases } from '@/lib/utils/text';
 import type { SurveyFinding } from '@/modules/analysis/assessment/survey-assessment';
 import type { Formatters } from '@/modules/format/formatters';
 import {
@@ -35,9 +36,8 @@ export const OUTAGE_CAUSE_PHRASES: Record<OutageCause, string> = {
   unknown: 'of unknown cause',
 };
 
-export function formatOutageCount({ formatInteger }: Formatters, count: number): string {
-  if (count === 0) return 'No drops';
-  return count === 1 ? '1 drop' : `${formatInteger(count)} drops`;
+export function formatOutageCount({ formatCount }: Formatters, count: number): string {
+  return count === 0 ? 'No drops' : formatCount(count, 'drop');
 }
 
 /** "3 drops, 3 min 52 s offline". */
@@ -46,8 +46,8 @@ export function describeOutageTotals(
   { outages }: Pick<MonitorPeriods, 'outages'>,
 ): string {
   const { count, durationMs } = sumPeriods(outages);
-  const drops = formatOutageCount(formatters, count);
-  return count === 0 ? drops : `${drops}, ${formatters.formatDuration(durationMs)} offline`;
+  const countText = formatOutageCount(formatters, count);
+  return count === 0 ? countText : `${countText}, ${formatters.formatDuration(durationMs)} offline`;
 }
 
 export function describeOutageCauses(
@@ -61,7 +61,7 @@ export function describeOutageCauses(
   const parts = causes.map(
     (cause) => `${formatInteger(counts[cause])} ${OUTAGE_CAUSE_PHRASES[cause]}`,
   );
-  return `The causes differed: ${parts.slice(0, -1).join(', ')} and ${parts.at(-1)}.`;
+  return `The causes differed: ${joinPhrases(parts)}.`;
 }
 
 /** A gap in the speed samples does not weaken "No drops", which only the probes decide. */
@@ -72,7 +72,7 @@ export function describeMonitorFinding(
   formatters: Formatters,
   { monitorSummary, surveySummary }: MonitorSurvey,
   finding: SurveyFinding,
-): Pick<ConclusionPresentation, 'title' | 'evidence'> | null {
+): ConclusionText | null {
   if (finding === 'outage') {
     return {
       title: describeOutageTotals(formatters, monitorSummary),

@@ -1,6 +1,4 @@
-import CircleQuestionMark from 'lucide-react-native/icons/circle-question-mark';
-
-import type { ConclusionPresentation } from '@/components/ui/conclusion-banner';
+import type { ConclusionText, ConclusionPresentation } from '@/components/ui/conclusion-banner';
 import {
   assessSurvey,
   type MeasurementGap,
@@ -13,10 +11,8 @@ import type { Formatters } from '@/modules/format/formatters';
 import { formatTimeShares } from '@/modules/format/time-share-texts';
 import { isRouteSurvey, type SurveyTest } from '@/modules/model/test-record';
 
-import { GRADE_PRESENTATIONS } from '../grade-presentation';
+import { getGradeStyle } from '../grade-presentation';
 import { describeMonitorFinding } from './monitor-presentation';
-
-type ConclusionText = Pick<ConclusionPresentation, 'title' | 'evidence'>;
 
 const SECONDARY_SENTENCES: Record<SurveyProblem | MeasurementGap, string> = {
   outage: 'The connection also dropped.',
@@ -51,11 +47,11 @@ function describeOutages(formatters: Formatters, test: SurveyTest): ConclusionTe
   const { outageCount, outageDurationMs } = getConnectionTotals(test.surveySummary);
   if (outageCount === null) return describeLoss(formatters, test);
 
-  const drops = `The connection dropped ${formatOccurrences(formatters, outageCount)} in ${formatters.formatDuration(test.surveySummary.activeDurationMs)}`;
+  const frequency = `The connection dropped ${formatOccurrences(formatters, outageCount)} in ${formatters.formatDuration(test.surveySummary.activeDurationMs)}`;
   const wasWifiLost = test.type === 'room' && test.roomSummary.wasWifiLost;
   return {
     title: `No connection for ${formatters.formatDuration(outageDurationMs)}`,
-    evidence: wasWifiLost ? `${drops}, and the phone lost Wi-Fi here.` : `${drops}.`,
+    evidence: wasWifiLost ? `${frequency}, and the phone lost Wi-Fi here.` : `${frequency}.`,
   };
 }
 
@@ -163,7 +159,7 @@ export function describeSurveyConclusion(
   );
   const iconGrade = finding === 'outage' ? 'none' : grade;
   return {
-    icon: iconGrade === null ? CircleQuestionMark : GRADE_PRESENTATIONS[iconGrade].icon,
+    icon: getGradeStyle(iconGrade).icon,
     tone: grade ?? 'none',
     title,
     evidence: [evidence, ...secondarySentences].join(' '),

@@ -12,7 +12,7 @@ import { getMetricKind } from '@/modules/analysis/assessment/connection-measurem
 import type { Formatters } from '@/modules/format/formatters';
 
 import { GradeBadge } from '../badge';
-import { GRADE_PRESENTATIONS } from '../grade-presentation';
+import { getGradeStyle } from '../grade-presentation';
 import { ACTIVITY_PRESENTATIONS } from './activity-presentation';
 import {
   describeGoodLimit,
@@ -76,12 +76,7 @@ export function VerdictSheet({ verdict, onClose }: VerdictSheetProps): ReactElem
       {grade === null ? (
         <Notice icon={Info} tone="none" title={getVerdictLabel(grade)} message={message} />
       ) : (
-        <Notice
-          icon={GRADE_PRESENTATIONS[grade].icon}
-          tone={grade}
-          title={expectations[grade]}
-          message={message}
-        />
+        <Notice {...getGradeStyle(grade)} title={expectations[grade]} message={message} />
       )}
       <ListCard>
         {requirements.map((requirement) => (

@@ -10,7 +10,6 @@ import {
   type SideNames,
 } from '../analysis/comparison-presentation';
 import { type ComparisonRow, listMetricRows } from '../analysis/metric-rows';
-import { formatTripCount } from '../dead-zones/dead-zone-presentation';
 
 /** Trips on one road rarely start and end at the same position. */
 const MIN_REPORTED_UNSHARED_RATIO = 0.05;
@@ -38,7 +37,7 @@ export function describeCarrierBasis(
   formatters: Formatters,
   { before, after, distancesM }: CarrierComparison,
 ): string {
-  const trips = formatTripCount(formatters, before.tripCount + after.tripCount);
+  const trips = formatters.formatCount(before.tripCount + after.tripCount, 'trip');
   const distance = formatters.formatDistance(
     distancesM.better + distancesM.same + distancesM.worse,
   );
@@ -88,7 +87,7 @@ export function listCarrierRows(
   ];
 }
 
-/** Returns one sentence for each metric, and each carrier's ground, that was not compared. */
+/** Returns one sentence for each metric, and each carrier's distance, that was not compared. */
 export function listCarrierOmissions(
   { formatDistance }: Formatters,
   { metrics, before, after }: CarrierComparison,
@@ -103,11 +102,11 @@ export function listCarrierOmissions(
       'Speed needs a drive with speed samples on each carrier, on the same road.',
     );
   }
-  const groundSentences = [before, after]
+  const distanceSentences = [before, after]
     .filter((side) => side.unsharedDistanceM > side.sharedDistanceM * MIN_REPORTED_UNSHARED_RATIO)
     .map(
       ({ carrier, unsharedDistanceM }) =>
         `You travelled ${formatDistance(unsharedDistanceM).text} where only ${carrier} measured.`,
     );
-  return [...metricSentences, ...groundSentences];
+  return [...metricSentences, ...distanceSentences];
 }

@@ -1,4 +1,4 @@
-import type { ConclusionPresentation } from '@/components/ui/conclusion-banner';
+import type { ConclusionText, ConclusionPresentation } from '@/components/ui/conclusion-banner';
 import {
   type DeadZone,
   type DeadZoneAnalysis,
@@ -9,7 +9,7 @@ import type { Formatters } from '@/modules/format/formatters';
 import type { Grade } from '@/modules/model/grade';
 import type { TripFilter } from '@/modules/trips/trip-filter';
 
-import { GRADE_PRESENTATIONS } from '../grade-presentation';
+import { getGradeStyle } from '../grade-presentation';
 
 /** GPS and the 2 s between probes make a finer length meaningless. */
 const LENGTH_STEP_M = 10;
@@ -19,10 +19,6 @@ const STATUS_PRESENTATIONS: Record<ZoneStatus['code'], { title: string; grade: G
   uncertain: { title: 'Too early to call it fixed', grade: 'fair' },
   cleared: { title: 'This seems to be fixed', grade: 'good' },
 };
-
-export function formatTripCount({ formatInteger }: Formatters, tripCount: number): string {
-  return tripCount === 1 ? '1 trip' : `${formatInteger(tripCount)} trips`;
-}
 
 export function getCarrierLabel(carrier: TripFilter['carrier']): string {
   return carrier === undefined ? 'All carriers' : (carrier ?? 'Unknown carrier');
@@ -34,7 +30,7 @@ export function getPeriodLabel(periodDays: TripFilter['periodDays']): string {
 
 /** "9 of 10 trips". */
 export function describeZoneFrequency(formatters: Formatters, zone: DeadZone): string {
-  return `${formatters.formatInteger(zone.outageTripCount)} of ${formatTripCount(formatters, zone.tripCount)}`;
+  return `${formatters.formatInteger(zone.outageTripCount)} of ${formatters.formatCount(zone.tripCount, 'trip')}`;
 }
 
 /** "About 460 m · 34 s each time". */
@@ -50,8 +46,8 @@ export function describeZoneStatus(formatters: Formatters, zone: DeadZone): Conc
   const evidence =
     clearTripCount === 0
       ? `${lastOutage}.`
-      : `${lastOutage}, and ${formatTripCount(formatters, clearTripCount)} since then stayed connected.`;
-  return { icon: GRADE_PRESENTATIONS[grade].icon, tone: grade, title, evidence };
+      : `${lastOutage}, and ${formatters.formatCount(clearTripCount, 'trip')} since then stayed connected.`;
+  return { ...getGradeStyle(grade), title, evidence };
 }
 
 function getAnalysisTitle({ formatInteger }: Formatters, analysis: DeadZoneAnalysis): string {
@@ -68,9 +64,12 @@ function getAnalysisTitle({ formatInteger }: Formatters, analysis: DeadZoneAnaly
 export function describeDeadZones(
   formatters: Formatters,
   analysis: DeadZoneAnalysis,
-): Pick<ConclusionPresentation, 'title' | 'evidence'> {
+): ConclusionText {
   const { tripCount, distanceM, outageDurationMs } = analysis;
-  const parts = [formatTripCount(formatters, tripCount), formatters.formatDistance(distanceM).text];
+  const parts = [
+    formatters.formatCount(tripCount, 'trip'),
+    formatters.formatDistance(distanceM).text,
+  ];
   if (outageDurationMs > 0) parts.push(`${formatters.formatDuration(outageDurationMs)} offline`);
   return { title: getAnalysisTitle(formatters, analysis), evidence: parts.join(' · ') };
 }

@@ -1,17 +1,16 @@
 import CircleQuestionMark from 'lucide-react-native/icons/circle-question-mark';
 
-import type { ConclusionPresentation } from '@/components/ui/conclusion-banner';
+import type { ConclusionText, ConclusionPresentation } from '@/components/ui/conclusion-banner';
 import { MIN_GRADED_POINT_COUNT } from '@/modules/analysis/floors/floor-assessment';
 import type { FloorConclusion } from '@/modules/analysis/floors/floor-conclusion';
 import type { NodeAdvice } from '@/modules/analysis/floors/node-advice';
 import type { Formatters } from '@/modules/format/formatters';
+import { pluralizeNoun } from '@/modules/format/number-formatters';
 import type { MeasurementPoint } from '@/modules/model/measurement-point';
 
 import { getRegionName } from './plan-geometry';
 import { formatPointMetric } from './point-presentation';
 import { GRADE_PRESENTATIONS } from '../grade-presentation';
-
-type ConclusionText = Pick<ConclusionPresentation, 'title' | 'evidence'>;
 
 /** Labels that read well after "the", unlike "Sam’s desk" or "By the window". */
 const ROOM_NAME_PATTERN = /^[a-z]+( room)?$/i;
@@ -30,7 +29,7 @@ function describeLocation(point: MeasurementPoint, areaLabel = point.label): str
 }
 
 function describeUnmeasuredPoints({ totals }: FloorConclusion): string {
-  return `${totals.unmeasuredCount} of ${totals.pointCount} ${totals.pointCount === 1 ? 'point' : 'points'} couldn’t be measured.`;
+  return `${totals.unmeasuredCount} of ${totals.pointCount} ${pluralizeNoun('point', totals.pointCount)} couldn’t be measured.`;
 }
 
 function describeLowDownload(

@@ -1,6 +1,7 @@
 import type { PointChange } from '@/modules/analysis/comparison/floor-comparison';
 import type { HeatMapSample } from '@/modules/analysis/heat-map/heat-map';
 import type { Formatters } from '@/modules/format/formatters';
+import { pluralizeNoun } from '@/modules/format/number-formatters';
 import { getPointSpeed } from '@/modules/model/current-points';
 import { hasNoConnection } from '@/modules/model/point-totals';
 
@@ -40,5 +41,5 @@ export function formatDownloadChange(
 export function describePointChanges(changes: readonly PointChange[]): string {
   const formatCount = (outcome: PointChange['outcome']): string =>
     String(changes.filter((change) => change.outcome === outcome).length || 'none');
-  return `Of ${changes.length} repeated ${changes.length === 1 ? 'point' : 'points'}, ${formatCount('better')} got better and ${formatCount('worse')} got worse.`;
+  return `Of ${changes.length} repeated ${pluralizeNoun('point', changes.length)}, ${formatCount('better')} got better and ${formatCount('worse')} got worse.`;
 }

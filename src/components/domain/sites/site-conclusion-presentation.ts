@@ -5,7 +5,7 @@ import type { Formatters } from '@/modules/format/formatters';
 import type { RoomSurvey } from '@/modules/model/test-record';
 
 import { describeRoomConclusion } from '../analysis/room-conclusion-presentation';
-import { GRADE_PRESENTATIONS } from '../grade-presentation';
+import { getGradeStyle } from '../grade-presentation';
 
 function describeGoodSpots(formatters: Formatters, spots: RoomSurvey[]): ConclusionPresentation {
   const { formatInteger, formatSpeed } = formatters;
@@ -14,7 +14,7 @@ function describeGoodSpots(formatters: Formatters, spots: RoomSurvey[]): Conclus
   const subject =
     { 1: `${spots[0]?.roomSummary.spotName} is`, 2: 'Both rooms are' }[spots.length] ??
     `All ${formatInteger(spots.length)} rooms are`;
-  const style = { icon: GRADE_PRESENTATIONS.good.icon, tone: 'good' } as const;
+  const style = getGradeStyle('good');
 
   if (unmeasuredCount === 0) {
     const slowestSpeed = formatSpeed(Math.min(...speedsMbps)).text;

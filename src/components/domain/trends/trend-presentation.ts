@@ -1,9 +1,10 @@
 import { getReferenceTimestamp } from '@/components/charts/time-of-day-axis';
+import type { ConclusionText } from '@/components/ui/conclusion-banner';
+import { HOUR_MS } from '@/lib/utils/durations';
 import type { ContractedSpeeds } from '@/modules/analysis/trends/contracted-speeds';
 import {
   DAY_PART_HOURS,
   type DayPart,
-  HOUR_MS,
   type TrendPeriod,
 } from '@/modules/analysis/trends/local-time';
 import type { MissingTestCounts, SpeedPattern } from '@/modules/analysis/trends/speed-pattern';
@@ -31,12 +32,6 @@ const DAY_PART_LABELS: Record<DayPart, string> = {
 const WIFI_CAVEAT = 'Wi-Fi may be the limit: not every test ran beside the router.';
 const SERVER_CAVEAT = 'All speeds come from one server, which can also be a limit.';
 
-type ConclusionText = { title: string; evidence: string };
-
-function formatCount({ formatInteger }: Formatters, count: number, noun: string): string {
-  return `${formatInteger(count)} ${noun}${count === 1 ? '' : 's'}`;
-}
-
 /** "39% of your plan" or "at least 39% of your plan". Null without a speed or a plan. */
 export function describeContractedShare(
   { formatPercent }: Formatters,
@@ -63,8 +58,8 @@ export function describeContractedSpeeds(
 /** "11 drops in 16 h monitored". */
 export function describeMonitoredTime(formatters: Formatters, totals: OutageTotals): string {
   if (totals.monitoredDurationMs === 0) return 'No time monitored';
-  const drops = formatOutageCount(formatters, totals.count);
-  return `${drops} in ${formatters.formatDuration(totals.monitoredDurationMs)} monitored`;
+  const countText = formatOutageCount(formatters, totals.count);
+  return `${countText} in ${formatters.formatDuration(totals.monitoredDurationMs)} monitored`;
 }
 
 /** "14 min 6 s offline, 9 of 11 beyond your router", or null without an outage. */
@@ -81,11 +76,11 @@ export function describeOfflineTime(
 export function describeMissingTests(formatters: Formatters, counts: MissingTestCounts): string {
   const needs = [
     counts.evening > 0 &&
-      `${formatCount(formatters, counts.evening, 'more speed test')} ${describeHours(formatters, 'evening')}`,
+      `${formatters.formatCount(counts.evening, 'more speed test')} ${describeHours(formatters, 'evening')}`,
     counts.other > 0 &&
       (counts.evening > 0
         ? `${formatters.formatInteger(counts.other)} at other times`
-        : `${formatCount(formatters, counts.other, 'more speed test')} outside the evening`),
+        : `${formatters.formatCount(counts.other, 'more speed test')} outside the evening`),
   ];
   return `To see whether evenings are slower, run ${needs.filter(Boolean).join(' and ')}, with the same server and on two days or more.`;
 }
@@ -120,7 +115,7 @@ function describeTypicalSpeed(
 ): ConclusionText {
   const subject = direction === 'download' ? 'Downloads' : 'Uploads';
   const speedText = formatters.formatSpeed(speed.value, speed.isLowerBound).text;
-  const tests = `${formatCount(formatters, trends.conclusivePoints[direction].length, 'test')} in ${TREND_PERIOD_PRESENTATIONS[trends.period].phrase}`;
+  const tests = `${formatters.formatCount(trends.conclusivePoints[direction].length, 'test')} in ${TREND_PERIOD_PRESENTATIONS[trends.period].phrase}`;
   const contractedMbps = trends.contractedSpeeds[direction];
   if (contractedMbps === null || grade === null) {
     return {
@@ -153,7 +148,7 @@ export function describeTrendConclusion(
       };
     case 'failures':
       return {
-        title: `${formatters.formatInteger(failedTestCount)} of ${formatCount(formatters, speedTestCount, 'speed test')} failed`,
+        title: `${formatters.formatInteger(failedTestCount)} of ${formatters.formatCount(speedTestCount, 'speed test')} failed`,
         evidence:
           'The connection was lost or the server didn’t answer, and a monitor can tell which.',
       };
@@ -191,11 +186,11 @@ export function describeWifiCaveat(
 export function describeTrendScope(formatters: Formatters, trends: Trends): string {
   const { period, speedTestCount, failedTestCount, excludedTestCount, monitors } = trends;
   const sentences = [
-    `${formatCount(formatters, speedTestCount, 'speed test')} and ${formatCount(formatters, monitors.length, 'monitor')} in ${TREND_PERIOD_PRESENTATIONS[period].phrase}.`,
+    `${formatters.formatCount(speedTestCount, 'speed test')} and ${formatters.formatCount(monitors.length, 'monitor')} in ${TREND_PERIOD_PRESENTATIONS[period].phrase}.`,
     failedTestCount > 0 &&
-      `${formatCount(formatters, failedTestCount, 'test')} failed. One without a connection counts as ${formatters.formatNominalSpeed(0).text}; one that may be the server’s fault has no speed.`,
+      `${formatters.formatCount(failedTestCount, 'test')} failed. One without a connection counts as ${formatters.formatNominalSpeed(0).text}; one that may be the server’s fault has no speed.`,
     excludedTestCount > 0 &&
-      `${formatCount(formatters, excludedTestCount, 'test')} left out: local, UDP, on another network, cancelled or turned away by the server.`,
+      `${formatters.formatCount(excludedTestCount, 'test')} left out: local, UDP, on another network, cancelled or turned away by the server.`,
     trends.mayBeWifiLimited && WIFI_CAVEAT,
     trends.mayBeServerLimited && SERVER_CAVEAT,
   ];

@@ -79,13 +79,7 @@ export function DegradedSegmentList({
   const sortedSegments = sortKey === 'time' ? segments : sortBySeverity(segments);
 
   return (
-    <Section
-      title={
-        segments.length === 1
-          ? `1 ${itemName}`
-          : `${formatters.formatInteger(segments.length)} ${itemName}s`
-      }
-    >
+    <Section title={formatters.formatCount(segments.length, itemName)}>
       {segments.length >= MIN_SORTABLE_COUNT && (
         <SegmentedControl
           label={`Sort ${itemName}s`}

@@ -86,16 +86,12 @@ export function SpeedSampleSection({
   onShowOnMap,
 }: SpeedSampleSectionProps): ReactElement {
   const formatters = useFormatters();
-  const { formatSpeed, formatInteger } = formatters;
+  const { formatSpeed, formatCount } = formatters;
   const { medianDownMbps, medianUpMbps, isDownLowerBound, isUpLowerBound } = test.surveySummary;
   const samples = filterEvents(events, 'speedSample');
   const sampleNote = describeIncompleteSpeedSamples(formatters, test.surveySummary);
   return (
-    <Section
-      title={
-        samples.length === 1 ? '1 speed sample' : `${formatInteger(samples.length)} speed samples`
-      }
-    >
+    <Section title={formatCount(samples.length, 'speed sample')}>
       <Card>
         <MetricRow>
           <Metric

@@ -30,7 +30,7 @@ function describeMap(test: Test, segmentCount: number, formatters: Formatters): 
   if (!isRouteSurvey(test)) return 'Map of where this test ran';
   const distance = formatters.formatDistance(test.surveySummary.distanceM).text;
   const goodShare = formatTimeShares(formatters, getTimeShares(test.surveySummary)).good;
-  return `Map of a ${distance} route: ${goodShare} good, ${segmentCount} weak ${segmentCount === 1 ? 'spot' : 'spots'}`;
+  return `Map of a ${distance} route: ${goodShare} good, ${formatters.formatCount(segmentCount, 'weak spot')}`;
 }
 
 /** The map of a finished test, with its degraded segments and the selected sample marked. */

@@ -13,12 +13,9 @@ type HistoryExportSheetProps = { tests: readonly Test[]; onClose: () => void };
 export function HistoryExportSheet({ tests, onClose }: HistoryExportSheetProps): ReactElement {
   const { fileStore, clock } = useServices();
   const { readOrRestore } = useStores().chunkRestorer;
-  const { formatInteger } = useFormatters();
+  const { formatCount } = useFormatters();
   return (
-    <Sheet
-      title={tests.length === 1 ? 'Export 1 test' : `Export ${formatInteger(tests.length)} tests`}
-      onClose={onClose}
-    >
+    <Sheet title={`Export ${formatCount(tests.length, 'test')}`} onClose={onClose}>
       <ListCard>
         {CSV_DIALECTS.map((dialect) => (
           <ExportFormatRow

@@ -3,7 +3,6 @@ import {
   describeZoneExtent,
   describeZoneFrequency,
   describeZoneStatus,
-  formatTripCount,
   getCarrierLabel,
   getPeriodLabel,
 } from '@/components/domain/dead-zones/dead-zone-presentation';
@@ -190,7 +189,7 @@ export async function buildDeadZoneReport(
     caveats: [
       `${getLabel(filter.carrier)}, ${getPeriodLabel(filter.periodDays).toLowerCase()}.`,
       unreadableCount > 0 &&
-        `Wayping couldn’t read ${formatTripCount(formatters, unreadableCount)}, so outages may be missing.`,
+        `Wayping couldn’t read ${formatters.formatCount(unreadableCount, 'trip')}, so outages may be missing.`,
       await describeMask(
         context,
         mask,

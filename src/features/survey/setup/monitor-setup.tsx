@@ -22,6 +22,7 @@ import { useNetworkType } from '@/hooks/use-network-type';
 import { useSelectedServer } from '@/hooks/use-selected-server';
 import { useSetting } from '@/hooks/use-setting';
 import { useSiteSelection } from '@/hooks/use-site-selection';
+import { HOUR_MS } from '@/lib/utils/durations';
 import { ASSUMED_SPEEDS, findLastSpeeds } from '@/modules/measurement/survey/drive/data-estimate';
 import {
   isBatteryLow,
@@ -31,7 +32,6 @@ import {
   clampSpeedIntervalMs,
   DEFAULT_MONITOR_DURATION_MS,
   estimateMonitorBytesPerHour,
-  HOUR_MS,
   listSpeedIntervalsMs,
   MONITOR_DURATIONS_MS,
 } from '@/modules/measurement/survey/monitor/monitor-options';

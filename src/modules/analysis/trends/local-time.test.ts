@@ -1,5 +1,7 @@
 /** @jest-environment ./tests/support/amsterdam-environment.ts */
-import { getLocalTime, getPeriodRange, HOUR_MS } from './local-time';
+import { HOUR_MS } from '@/lib/utils/durations';
+
+import { getLocalTime, getPeriodRange } from './local-time';
 
 describe('timeOfDayMs', () => {
   it.each(['2026-03-29T19:00+02:00', '2026-10-25T19:00+01:00'])(

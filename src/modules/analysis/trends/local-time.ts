@@ -1,7 +1,6 @@
 import dayjs from 'dayjs';
 
-export const HOUR_MS = 3_600_000;
-export const DAY_MS = 24 * HOUR_MS;
+import { DAY_MS, HOUR_MS } from '@/lib/utils/durations';
 
 export const TREND_PERIODS = ['week', 'month', 'year'] as const;
 export type TrendPeriod = (typeof TREND_PERIODS)[number];

@@ -1,10 +1,11 @@
+import { HOUR_MS } from '@/lib/utils/durations';
 import type { NetworkState } from '@/modules/model/network';
 import type { Server } from '@/modules/model/server';
 import type { SpeedTestOptions } from '@/modules/model/speed-result';
 import type { SpeedTest } from '@/modules/model/test-record';
 
 /** After this long, a difference between two tests may come from the time of day. */
-export const MAX_REFERENCE_INTERVAL_MS = 60 * 60_000;
+export const MAX_REFERENCE_INTERVAL_MS = HOUR_MS;
 
 export type ReferenceTestBlocker =
   'expired' | 'serverMissing' | 'notOnWifi' | 'differentWifi' | 'anotherTestActive';

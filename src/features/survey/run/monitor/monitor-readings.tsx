@@ -18,13 +18,12 @@ import { radii, spacing, useTheme } from '@/components/ui/theme';
 import { useAnnouncement } from '@/components/ui/use-announcement';
 import { useIsCompactHeight } from '@/components/ui/use-is-compact-height';
 import { useFormatters, useServices } from '@/hooks/app-context';
+import { MINUTE_MS } from '@/lib/utils/durations';
 import { LOW_BATTERY_PERCENT } from '@/modules/measurement/survey/monitor/battery-guard';
 
 import { describeMonitorStatus } from './monitor-status';
 import { useBatteryState } from '../../use-battery-state';
 import { useRun, useRunOfType } from '../../use-run';
-
-const MINUTE_MS = 60_000;
 
 /** With larger text, the status no longer fits inside the ring. */
 const MAX_RING_FONT_SCALE = 1.3;

@@ -4,12 +4,11 @@ import Gauge from 'lucide-react-native/icons/gauge';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import Pause from 'lucide-react-native/icons/pause';
 
-import { GRADE_PRESENTATIONS } from '@/components/domain/grade-presentation';
+import { getGradeStyle, GRADE_PRESENTATIONS } from '@/components/domain/grade-presentation';
 import type { Tone } from '@/components/ui/theme';
+import { MINUTE_MS } from '@/lib/utils/durations';
 import type { Formatters } from '@/modules/format/formatters';
 import type { MonitorRun } from '@/modules/measurement/survey/monitor/monitor-run';
-
-const MINUTE_MS = 60_000;
 
 type MonitorStatus = { icon: LucideIcon; tone: Tone; title: string; detail: string };
 
@@ -53,14 +52,12 @@ export function describeMonitorStatus(formatters: Formatters, run: MonitorRun): 
   const latency = run.latencyMs === null ? '' : ` · ${formatLatency(run.latencyMs).text}`;
   return run.grade === 'poor'
     ? {
-        icon: GRADE_PRESENTATIONS.fair.icon,
-        tone: 'fair',
+        ...getGradeStyle('fair'),
         title: 'Slow',
         detail: `but online${latency}`,
       }
     : {
-        icon: GRADE_PRESENTATIONS.good.icon,
-        tone: 'good',
+        ...getGradeStyle('good'),
         title: 'Online',
         detail: `for ${duration}${latency}`,
       };

@@ -8,19 +8,16 @@ import { ListRow } from '@/components/ui/list-row';
 import { RadioIndicator } from '@/components/ui/radio-indicator';
 import { spacing } from '@/components/ui/theme';
 import { Touchable } from '@/components/ui/touchable';
+import { useFormatters } from '@/hooks/app-context';
 import { useSurveysOfFloor } from '@/hooks/use-surveys-of-floor';
 import type { Floor } from '@/modules/model/site';
 
 const THUMBNAIL_SIZE = 56;
 
-function describeSurveyCount(surveyCount: number): string {
-  if (surveyCount === 0) return 'Not surveyed yet';
-  return surveyCount === 1 ? '1 survey' : `${surveyCount} surveys`;
-}
+type FloorOptionProps = { floor: Floor; isSelected: boolean; onPress: () => void };
 
-type FloorRowProps = { floor: Floor; isSelected: boolean; onPress: () => void };
-
-function FloorRow({ floor, isSelected, onPress }: FloorRowProps): ReactElement {
+function FloorOption({ floor, isSelected, onPress }: FloorOptionProps): ReactElement {
+  const { formatCount } = useFormatters();
   const surveyCount = useSurveysOfFloor(floor.id).length;
   return (
     <View style={styles.row}>
@@ -37,7 +34,7 @@ function FloorRow({ floor, isSelected, onPress }: FloorRowProps): ReactElement {
             </>
           }
           title={floor.name}
-          subtitle={describeSurveyCount(surveyCount)}
+          subtitle={surveyCount === 0 ? 'Not surveyed yet' : formatCount(surveyCount, 'survey')}
         />
       </Touchable>
       <FloorMenuButton floor={floor} />
@@ -56,7 +53,7 @@ export function FloorPicker({ floors, selectedFloorId, onSelect }: FloorPickerPr
     <View role="radiogroup" aria-label="Floor">
       <ListCard>
         {floors.map((floor) => (
-          <FloorRow
+          <FloorOption
             key={floor.id}
             floor={floor}
             isSelected={floor.id === selectedFloorId}

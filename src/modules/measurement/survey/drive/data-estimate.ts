@@ -1,3 +1,4 @@
+import { HOUR_MS } from '@/lib/utils/durations';
 import { SHORT_SPEED_TEST_DURATION_MS } from '@/modules/measurement/speed-test/short-speed-test';
 import { calculateByteCount } from '@/modules/measurement/speed-test/throughput';
 import type { NetworkType } from '@/modules/model/network';
@@ -14,8 +15,6 @@ export const STREAM_BYTES_PER_SECOND = 374_358;
 
 /** A HEAD request and its response with TLS and TCP overhead. The platforms report no count. */
 export const ESTIMATED_PROBE_BYTES = 1000;
-
-const HOUR_MS = 3_600_000;
 
 export type LinkSpeeds = { downMbps: number; upMbps: number };
 

@@ -1,10 +1,8 @@
+import { HOUR_MS, MINUTE_MS } from '@/lib/utils/durations';
 import { estimateSpeedSampleBytes } from '@/modules/measurement/speed-test/speed-sample-estimate';
 import type { Server } from '@/modules/model/server';
 
 import { estimateBytesPerHour, type LinkSpeeds } from '../drive/data-estimate';
-
-const MINUTE_MS = 60_000;
-export const HOUR_MS = 60 * MINUTE_MS;
 
 export const MONITOR_DURATIONS_MS = [1, 4, 8, 24].map((hourCount) => hourCount * HOUR_MS);
 export const DEFAULT_MONITOR_DURATION_MS = 4 * HOUR_MS;

@@ -3,7 +3,7 @@ import { useCallback, useMemo } from 'react';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 
-import { isRouteSurvey, type Test } from '@/modules/model/test-record';
+import { isRouteSurvey, type RouteSurvey } from '@/modules/model/test-record';
 import type { Trip } from '@/modules/trips/trip-record';
 import { listTrips } from '@/modules/trips/trip-store';
 
@@ -23,9 +23,11 @@ export type TripLoad = {
 /** Loads the trips while the screen has focus. Leaving it stops the load and keeps its progress. */
 export function useTrips(): TripLoad {
   const { tripStore } = useStores();
+  const finishedTests = useFinishedTests();
+  const routeSurveys = useMemo(() => finishedTests.filter(isRouteSurvey), [finishedTests]);
   // The array keeps its identity when only tests of other types change.
-  const selectRouteSurveys = useShallow((tests: Test[]) => tests.filter(isRouteSurvey));
-  const tests = selectRouteSurveys(useFinishedTests());
+  const keepIdentity = useShallow((surveys: RouteSurvey[]) => surveys);
+  const tests = keepIdentity(routeSurveys);
   const { recordsById, loadTrips } = useStore(tripStore);
 
   useFocusEffect(

@@ -21,7 +21,7 @@ import { buildTripRecordInSteps } from './build-trip-record';
 import { type Trip, type TripRecord, tripRecordSchema } from './trip-record';
 
 /** A load publishes its records this often, which renders its progress. */
-const PUBLISH_INTERVAL_MS = 100;
+const PUBLISH_INTERVAL_MS = 250;
 
 /** By test ID. Null when the test's event file could not be read. */
 type TripRecords = ReadonlyMap<string, TripRecord | null>;

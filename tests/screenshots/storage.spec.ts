@@ -2,7 +2,7 @@ import { test } from '@playwright/test';
 
 import { captureState } from '@tests/support/capture-state';
 import { getTestRows, openSampleHistory } from '@tests/support/history-page';
-import { openPhone, pressButton } from '@tests/support/phone-page';
+import { openPhone, openTab, pressButton } from '@tests/support/phone-page';
 import { openSurveySetup, setLocationState } from '@tests/support/survey-page';
 
 test('storage: missing events', async ({ page }) => {
@@ -27,6 +27,25 @@ test('storage: missing events', async ({ page }) => {
   });
   await page.getByText('Restoring this test…').waitFor();
   await captureState(page, 'detail-restoring');
+});
+
+test('storage: sync states after damage', async ({ page }) => {
+  await openSampleHistory(page, ['kitchen']);
+  await page.evaluate(() => {
+    const { services, stores } = window.previewPhone;
+    const { saveTest, testsById } = stores.historyStore.getState();
+    services.accountService.isAccountDeleted = () => new Promise(() => {});
+    const upload = { userId: 'user', syncState: 'synced', wasUploadedIncomplete: true } as const;
+    saveTest({ ...testsById.get('kitchen')!, ...upload });
+    stores.accountStore.setState({ account: { userId: 'user', email: 'user@example.com' } });
+  });
+  await page.getByLabel(/Synced, incomplete$/).waitFor();
+  await captureState(page, 'history-synced-incomplete');
+
+  await page.evaluate(() => window.previewPhone.stores.historyStore.setState({ status: 'error' }));
+  await openTab(page, 'Settings');
+  await page.getByText('Your history couldn’t be opened').scrollIntoViewIfNeeded();
+  await captureState(page, 'settings-sync-load-error');
 });
 
 test('storage: closing an unsaved result', async ({ page }) => {

@@ -1,6 +1,7 @@
 import { type Page, test } from '@playwright/test';
 
 import { COMMUTE_IDS } from '@dev/sample-data/commute-scenarios';
+import { recordTrip, type RoadRange } from '@dev/sample-data/trip-builders';
 import { captureScrolledState, captureState } from '@tests/support/capture-state';
 import { stubEventFileRead } from '@tests/support/event-file-page';
 import { getTestRows, openSampleHistory } from '@tests/support/history-page';

@@ -22,6 +22,7 @@ describe('calculateAxisTicks', () => {
     [510, [200, 400, 600]],
     [300, [100, 200, 300]],
     [95, [40, 80, 120]],
+    [42, [15, 30, 45]],
     [28, [10, 20, 30]],
   ])('covers a peak of %d Mbit/s with round values', (peakMbps, expectedTicks) => {
     expect(calculateAxisTicks(peakMbps)).toEqual(expectedTicks);

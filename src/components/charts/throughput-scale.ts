@@ -5,7 +5,7 @@ import type { ThroughputPoint } from '@/modules/model/speed-result';
 /** gifted-charts creates views for every point, and is reported to fail from 250 of them. */
 const MAX_POINT_COUNT = 60;
 const SECTION_COUNT = 3;
-const ROUND_FACTORS = [1, 1.2, 1.6, 2, 3, 4, 6, 8];
+const ROUND_FACTORS = [1, 1.5, 2, 3, 4, 5, 6, 8];
 const MIN_TICK_INTERVAL_MBPS = 0.04;
 
 /** Returns 0 at the start of the transfer, then the mean of each group of `points` at its end. */

@@ -85,7 +85,7 @@ test('create account', async ({ page }) => {
   await openSettings(page);
   await pressButton(page, 'Create account');
   await captureState(page, 'create-account-empty');
-  await submitCredentials(page, 'Create account', TEST_LOGIN);
+  await submitCredentials(page, 'Create account', { ...TEST_LOGIN, password: 'another-password' });
   await captureWithText(page, 'already has an account', 'create-account-email-in-use');
   await page.route(AUTH_URL_PATTERN, createAuthRefusal('WEAK_PASSWORD'));
   await pressButton(page, 'Show password');

@@ -26,6 +26,18 @@ async function setSpeedTestState(page: Page, state: Partial<SpeedTestState>) {
   await page.evaluate((next) => window.previewPhone.stores.speedTestStore.setState(next), state);
 }
 
+/** The screen treats a saved outcome whose test is not in the history as deleted, and stays idle. */
+async function showOutcome(page: Page, outcome: ReturnType<typeof buildOutcome>) {
+  if (outcome.isSaved) {
+    await page.evaluate(
+      (speedTest) => window.previewPhone.stores.historyStore.getState().saveTest(speedTest),
+      outcome.test,
+    );
+  }
+  await setSpeedTestState(page, { outcome });
+  await page.getByRole('button', { name: /Advanced/ }).waitFor({ state: 'detached' });
+}
+
 test.beforeEach(async ({ page }) => {
   await openPhone(page);
   await page.getByText(/ · 127\.0\.0\.1$/).waitFor();
@@ -73,7 +85,7 @@ test('speed: results', async ({ page }) => {
   };
   for (const [name, outcome] of Object.entries(outcomesByName)) {
     await setNetworkType(page, outcome.test.networkType);
-    await setSpeedTestState(page, { outcome });
+    await showOutcome(page, outcome);
     await captureState(page, `speed-result-${name}`);
   }
 });
@@ -81,9 +93,7 @@ test('speed: results', async ({ page }) => {
 test('speed: failures', async ({ page }) => {
   for (const failureReason of failureReasonSchema.options) {
     const status = CANCELLATION_REASONS.includes(failureReason) ? 'cancelled' : 'failed';
-    await setSpeedTestState(page, {
-      outcome: buildOutcome('speed-failed', { status, failureReason }),
-    });
+    await showOutcome(page, buildOutcome('speed-failed', { status, failureReason }));
     await captureState(page, `speed-${status}-${failureReason}`);
   }
 });

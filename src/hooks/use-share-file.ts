@@ -1,17 +1,14 @@
 import { useIsMutating, useMutation, useQueryClient } from '@tanstack/react-query';
-import { useEffect, useRef, useState } from 'react';
+import { useState } from 'react';
 
 import { showErrorToast } from '@/hooks/toasts';
 import { CancellationError, createTimeSlicer, type LongTask } from '@/lib/utils/time-slicer';
-import { waitForDelay } from '@/lib/utils/timeouts';
 import type { SharedFile } from '@/modules/device/file-sharer';
 
 import { useServices } from './app-context';
+import { useTaskCancellation } from './use-task-cancellation';
 
 const MUTATION_KEY = ['shareFile'];
-
-/** Lets the busy state render before `createFile` occupies the JavaScript thread. */
-const RENDER_DELAY_MS = 20;
 
 export type CreateFile = (task: LongTask) => SharedFile | Promise<SharedFile>;
 
@@ -33,7 +30,7 @@ export function useShareFile(): FileSharing {
   const { fileSharer, clock, logger } = useServices();
   const queryClient = useQueryClient();
   const isDisabled = useIsMutating({ mutationKey: MUTATION_KEY }) > 0;
-  const controllerRef = useRef<AbortController | null>(null);
+  const { startTask, cancelTask } = useTaskCancellation();
   const [progressPercent, setProgressPercent] = useState<number | null>(null);
 
   function createTask(signal: AbortSignal): LongTask {
@@ -52,10 +49,8 @@ export function useShareFile(): FileSharing {
   const { mutate, isPending: isSharing } = useMutation({
     mutationKey: MUTATION_KEY,
     mutationFn: async (createFile: CreateFile) => {
-      const controller = new AbortController();
-      controllerRef.current = controller;
-      await waitForDelay(clock, RENDER_DELAY_MS);
-      await fileSharer.shareFile(await createFile(createTask(controller.signal)));
+      const signal = await startTask();
+      await fileSharer.shareFile(await createFile(createTask(signal)));
     },
     onError: (error) => {
       if (error instanceof CancellationError) return;
@@ -68,12 +63,9 @@ export function useShareFile(): FileSharing {
     gcTime: 0,
   });
 
-  useEffect(() => () => controllerRef.current?.abort(), []);
-
   function shareFile(createFile: CreateFile): void {
     if (queryClient.isMutating({ mutationKey: MUTATION_KEY }) === 0) mutate(createFile);
   }
 
-  const cancelFile = (): void => controllerRef.current?.abort();
-  return { shareFile, cancelFile, progressPercent, isSharing, isDisabled };
+  return { shareFile, cancelFile: cancelTask, progressPercent, isSharing, isDisabled };
 }

@@ -29,7 +29,7 @@ function parseCsv(text: string) {
 }
 
 /** A weak spot's position and length are not stored: the current route filter derives them. */
-function omitWeakSpotGeometry(row: Record<string, string>) {
+function omitSegmentGeometry(row: Record<string, string>) {
   const { latitude_deg, longitude_deg, distance_m, ...otherColumns } = row;
   return row.record_type === 'weak_spot' ? otherColumns : row;
 }
@@ -48,7 +48,7 @@ function isRoomOutage(row: Record<string, string>) {
 describe('export:history', () => {
   it('keeps the values that format 1 exported', () => {
     const formerRows = parseCsv(readFileSync('tests/fixtures/format-1/history.csv', 'utf8'));
-    const expectedRows = formerRows.map(omitWeakSpotGeometry).map(markOffWifiProbeAsLost);
+    const expectedRows = formerRows.map(omitSegmentGeometry).map(markOffWifiProbeAsLost);
     const rows = parseCsv(runExport(PHONE_DIRECTORY).stdout).filter((row) => !isRoomOutage(row));
     expect(rows).toMatchObject(expectedRows);
   });

@@ -25,7 +25,6 @@ export const METRIC_EXPLANATIONS = {
   probeCount: 'How many small messages Wayping sent to see whether the connection answered.',
   distance: 'How far you moved while the survey was recording.',
   activeDuration: 'How long the survey recorded, without its pauses.',
-  degradedSegmentCount: 'How many stretches were slow or had no connection.',
   medianDownload: 'Half of the download samples were faster than this, and half slower.',
   medianUpload: 'Half of the upload samples were faster than this, and half slower.',
   stallCount: 'How many times the video stopped to wait for data.',

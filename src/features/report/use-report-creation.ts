@@ -1,18 +1,15 @@
 import { useMutation } from '@tanstack/react-query';
-import { useEffect, useRef, useState } from 'react';
+import { useState } from 'react';
 
 import { useFormatters, useServices, useStores } from '@/hooks/app-context';
 import { useServers } from '@/hooks/use-servers';
 import { useShareFile } from '@/hooks/use-share-file';
+import { useTaskCancellation } from '@/hooks/use-task-cancellation';
 import { CancellationError } from '@/lib/utils/time-slicer';
-import { waitForDelay } from '@/lib/utils/timeouts';
 import type { ReportOptions } from '@/modules/export/report/report-options';
 
 import { createReportFile } from './create-report-file';
 import type { ReportDefinition } from './report-definition';
-
-/** Lets the progress bar render before the first time slice. */
-const RENDER_DELAY_MS = 20;
 
 type ReportCreation = {
   /** Creates the PDF, then calls `onCreated` and opens the share sheet. */
@@ -31,15 +28,16 @@ export function useReportCreation(definition: ReportDefinition): ReportCreation 
   const formatters = useFormatters();
   const { builtInServers, customServers } = useServers();
   const { shareFile, isDisabled: isSharing } = useShareFile();
-  const controllerRef = useRef<AbortController | null>(null);
+  const { startTask, cancelTask } = useTaskCancellation();
   const [progressRatio, onProgress] = useState(0);
 
   const { mutate, reset, isPending, error } = useMutation({
-    mutationFn: async (request: { options: ReportOptions; signal: AbortSignal }) => {
-      await waitForDelay(services.clock, RENDER_DELAY_MS);
+    mutationFn: async (options: ReportOptions) => {
+      const signal = await startTask();
       const servers = [...customServers, ...builtInServers];
       return createReportFile(definition, {
-        ...request,
+        options,
+        signal,
         services,
         stores,
         formatters,
@@ -54,25 +52,18 @@ export function useReportCreation(definition: ReportDefinition): ReportCreation 
     gcTime: 0,
   });
 
-  useEffect(() => () => controllerRef.current?.abort(), []);
-
   function createReport(options: ReportOptions, onCreated: () => void): void {
-    controllerRef.current?.abort();
-    controllerRef.current = new AbortController();
     onProgress(0);
-    mutate(
-      { options, signal: controllerRef.current.signal },
-      {
-        onSuccess: (file) => {
-          onCreated();
-          shareFile(() => file);
-        },
+    mutate(options, {
+      onSuccess: (file) => {
+        onCreated();
+        shareFile(() => file);
       },
-    );
+    });
   }
 
   function cancelReport(): void {
-    controllerRef.current?.abort();
+    cancelTask();
     reset();
   }
 

@@ -59,7 +59,7 @@ export function createAccountStore(dependencies: AccountDependencies): AccountSt
     isRestoring: true,
     account: null,
     session: null,
-    signIn: (credentials, signal) => authenticate('signIn', credentials, signal),
+    signIn: (credentials, signal) => submitCredentials('signIn', credentials, signal),
     createAccount,
     sendPasswordReset: ({ email }) =>
       sendAccountRequest(dependencies, () => accountService.sendPasswordReset(email)),
@@ -95,7 +95,7 @@ export function createAccountStore(dependencies: AccountDependencies): AccountSt
     if (isCurrentSession) updateSession({ pendingDeletion: null });
   }
 
-  function authenticate(
+  function submitCredentials(
     method: 'signIn' | 'createAccount',
     credentials: Credentials,
     signal?: AbortSignal,
@@ -115,11 +115,11 @@ export function createAccountStore(dependencies: AccountDependencies): AccountSt
     credentials: Credentials,
     signal?: AbortSignal,
   ): Promise<AccountFailure | null> {
-    const failure = await authenticate('createAccount', credentials, signal);
+    const failure = await submitCredentials('createAccount', credentials, signal);
     if (failure !== 'emailInUse' || signal?.aborted) return failure;
 
     // An earlier attempt whose response was lost may have created this account.
-    const signInFailure = await authenticate('signIn', credentials, signal);
+    const signInFailure = await submitCredentials('signIn', credentials, signal);
     return signInFailure === 'invalidCredentials' ? failure : signInFailure;
   }
 

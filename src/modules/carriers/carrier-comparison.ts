@@ -19,6 +19,7 @@ import {
 import { getTestCarrier, isSameCarrier } from '@/modules/model/carrier';
 import type { TimeSpan } from '@/modules/model/monitor-summary';
 import type { Coordinates } from '@/modules/model/position';
+import { TRANSFER_DIRECTIONS } from '@/modules/model/speed-result';
 import type { Trip, TripSection } from '@/modules/trips/trip-record';
 
 import { estimateCellProbes, estimateSharedSpeeds } from './carrier-estimates';
@@ -125,7 +126,7 @@ function estimateCarriers(
   routeIndex: RouteIndex,
 ): [Estimates, Estimates] {
   const findCell = createCellFinder(routeIndex, SPEED_CELL_LENGTH_M);
-  const [download, upload] = (['download', 'upload'] as const).map((direction) =>
+  const [download, upload] = TRANSFER_DIRECTIONS.map((direction) =>
     estimateSharedSpeeds(before.speedSamples, after.speedSamples, { direction, findCell }),
   );
   const estimateSide = ({ passesByCell }: MatchedCarrier, side: 'before' | 'after'): Estimates => ({

@@ -40,7 +40,10 @@ type Weighted<Value> = { value: Value; weight: number };
  * Returns equally weighted values with the distribution of `entries`, starting with the first entry.
  * Their count is Kish's effective sample size, so unevenly covered ground gives a wider range.
  */
-function resample<Value>(entries: readonly Weighted<Value>[], squaredWeightSum: number): Value[] {
+function resampleByWeight<Value>(
+  entries: readonly Weighted<Value>[],
+  squaredWeightSum: number,
+): Value[] {
   const totalWeight = sum(entries.map(({ weight }) => weight));
   const count = Math.min(Math.round(totalWeight ** 2 / squaredWeightSum), MAX_RESAMPLED_COUNT);
   const values: Value[] = [];
@@ -90,7 +93,7 @@ export function estimateCellProbes(cells: readonly CellPass[][]): Estimates {
   const entries = [...weightsByResult]
     .map(([result, weight]) => ({ value: createProbe(result), weight }))
     .sort((first, second) => compareSeverity(first.value, second.value));
-  return estimateProbes(resample(entries, squaredWeightSum));
+  return estimateProbes(resampleByWeight(entries, squaredWeightSum));
 }
 
 type SpeedOptions = { direction: TransferDirection; findCell: CellFinder };
@@ -126,7 +129,7 @@ export function estimateSharedSpeeds(
       .filter(([cell]) => otherCells.has(cell))
       .flatMap(([, samples]) => samples.map((value) => ({ value, weight: 1 / samples.length })))
       .sort((first, second) => getSpeedMbps(first) - getSpeedMbps(second));
-    const samples = resample(entries, sum(entries.map(({ weight }) => weight * weight)));
+    const samples = resampleByWeight(entries, sum(entries.map(({ weight }) => weight * weight)));
     const median = calculateMedianSpeed(samples, direction);
     return median && estimateSpeedSamples({ ...median, value: median.mbps }, median.seriesMbps);
   }

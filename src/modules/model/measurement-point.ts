@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { eventTimeSchema } from './event-time';
 import { aspectRatioSchema, type PlanPosition, planPositionSchema } from './site';
 import { failureReasonSchema } from './speed-result';
 import { createStoredObjectSchema } from './stored-object';
@@ -44,7 +45,6 @@ export type MeasurementPoint = PointReading & {
   timestamp: number;
 };
 
-const eventTimeSchema = z.object({ timestamp: z.number(), elapsedMs: z.number() });
 const pointEditSchema = eventTimeSchema.extend({ pointNumber: z.int().positive() });
 
 export const pointEventSchema = z.discriminatedUnion('kind', [

@@ -6,7 +6,8 @@ import { createStoredObjectSchema } from './stored-object';
 export const STREAM_COUNT_RANGE = { min: 1, max: 8 } as const;
 export const DURATION_RANGE_S = { min: 5, max: 60 } as const;
 
-export const transferDirectionSchema = z.enum(['download', 'upload']);
+export const TRANSFER_DIRECTIONS = ['download', 'upload'] as const;
+export const transferDirectionSchema = z.enum(TRANSFER_DIRECTIONS);
 export type TransferDirection = z.infer<typeof transferDirectionSchema>;
 
 export const speedTestOptionsSchema = createStoredObjectSchema({

@@ -1,17 +1,11 @@
 import { z } from 'zod';
 
+import { eventTimeSchema } from './event-time';
 import { gradeSchema } from './grade';
 import type { PointEvent } from './measurement-point';
 import { networkTypeSchema } from './network';
 import { positionSchema } from './position';
 import { failureReasonSchema, transferDirectionSchema } from './speed-result';
-
-const eventTimeSchema = z.object({
-  /** Unix milliseconds. */
-  timestamp: z.number(),
-  /** Recording time since the start, on the monotonic clock and without pauses. */
-  elapsedMs: z.number(),
-});
 
 const positionedEventSchema = eventTimeSchema.extend(positionSchema.shape);
 

@@ -1,9 +1,11 @@
 import type { ConclusionText, ConclusionPresentation } from '@/components/ui/conclusion-banner';
+import { hasOutage, sumOutageDurationsMs } from '@/modules/dead-zones/dead-zones';
 import {
   type DeadZone,
   type DeadZoneAnalysis,
   isFrequentZone,
 } from '@/modules/dead-zones/dead-zones';
+import type { ZonePass } from '@/modules/dead-zones/zone-passes';
 import { assessZoneStatus, type ZoneStatus } from '@/modules/dead-zones/zone-status';
 import type { Formatters } from '@/modules/format/formatters';
 import type { Grade } from '@/modules/model/grade';
@@ -37,6 +39,12 @@ export function describeZoneFrequency(formatters: Formatters, zone: DeadZone): s
 export function describeZoneExtent(formatters: Formatters, zone: DeadZone): string {
   const lengthM = Math.max(1, Math.round(zone.lengthM / LENGTH_STEP_M)) * LENGTH_STEP_M;
   return `About ${formatters.formatDistance(lengthM).text} · ${formatters.formatDuration(zone.typicalDurationMs)} each time`;
+}
+
+export function describePass({ formatDuration }: Formatters, pass: ZonePass): string {
+  return hasOutage(pass)
+    ? `No connection for ${formatDuration(sumOutageDurationsMs(pass.outages))}`
+    : 'Stayed connected';
 }
 
 export function describeZoneStatus(formatters: Formatters, zone: DeadZone): ConclusionPresentation {

@@ -11,11 +11,14 @@ import type { FloorPlanSurvey } from '@/modules/model/test-record';
 import { BandLayer } from './heat-map-layer';
 import { BandLegend } from './heat-map-legend';
 import { PlanView } from './plan-view';
-import { CHANGE_BANDS, formatDownloadChange, listChangeSamples } from './point-change-presentation';
+import {
+  CHANGE_COLORS,
+  CHANGE_BANDS,
+  formatDownloadChange,
+  listChangeSamples,
+} from './point-change-presentation';
 import { describePointReading, getPointTitle } from './point-presentation';
 import { OUTCOME_PRESENTATIONS } from '../analysis/comparison-presentation';
-
-const CHANGE_COLORS = CHANGE_BANDS.map(({ color }) => color);
 
 type ChangePlanProps = { laterTest: FloorPlanSurvey; changes: readonly PointChange[] };
 

@@ -6,6 +6,7 @@ import { radii, spacing } from '@/components/ui/theme';
 import { useFormatters } from '@/hooks/app-context';
 import type { HeatMapMetric } from '@/modules/analysis/heat-map/heat-map-bands';
 import type { MeasurementPoint } from '@/modules/model/measurement-point';
+import { hasNoConnection } from '@/modules/model/point-totals';
 
 import {
   describeHeatMap,
@@ -43,10 +44,9 @@ type HeatMapLegendProps = { points: readonly MeasurementPoint[]; metric: HeatMap
 export function HeatMapLegend({ points, metric }: HeatMapLegendProps): ReactElement {
   const formatters = useFormatters();
   const entries = listLegendEntries(formatters, metric);
-  const hasNoConnection = points.some(({ failureReason }) => failureReason === 'noConnection');
   return (
     <BandLegend
-      entries={hasNoConnection ? [NO_CONNECTION_ENTRY, ...entries] : entries}
+      entries={points.some(hasNoConnection) ? [NO_CONNECTION_ENTRY, ...entries] : entries}
       caption={describeHeatMap(formatters, metric)}
     />
   );

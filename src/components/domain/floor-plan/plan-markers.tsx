@@ -9,6 +9,7 @@ import { useFormatters } from '@/hooks/app-context';
 import type { HeatMapMetric } from '@/modules/analysis/heat-map/heat-map-bands';
 import type { PlanSize } from '@/modules/analysis/heat-map/plan-geometry';
 import type { MeasurementPoint } from '@/modules/model/measurement-point';
+import { hasNoConnection } from '@/modules/model/point-totals';
 import type { PlanPosition } from '@/modules/model/site';
 
 import { areMarkersOverlapping, getMarkerPosition, MARKER_SIZE } from './plan-geometry';
@@ -74,8 +75,9 @@ const PointMarker = memo(function PointMarker({
   return (
     <PlanMarker position={position}>
       <View style={[styles.point, appearanceStyles[appearance]]}>
-        {appearance === 'noConnection' && <NoConnectionIcon size={14} color={colors.surface} />}
-        {(appearance === 'value' || appearance === 'unmeasured') && (
+        {appearance === 'noConnection' ? (
+          <NoConnectionIcon size={14} color={colors.surface} />
+        ) : (
           <Text variant="label" allowFontScaling={false} style={styles.pointText}>
             {valueText ?? '?'}
           </Text>
@@ -144,7 +146,7 @@ export function PointMarkers({
     valueText: string | null,
   ): PointMarkerProps['appearance'] {
     if (valueText !== null) return 'value';
-    return point.failureReason === 'noConnection' ? 'noConnection' : 'unmeasured';
+    return hasNoConnection(point) ? 'noConnection' : 'unmeasured';
   }
 
   const labelPositions: PlanPosition[] = [];

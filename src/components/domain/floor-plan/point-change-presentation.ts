@@ -13,6 +13,12 @@ export const CHANGE_BANDS: (LegendEntry & { outcomes: PointChange['outcome'][] }
   { color: '#12A874', label: 'Better', outcomes: ['better'] },
 ];
 
+export const CHANGE_COLORS = CHANGE_BANDS.map(({ color }) => color);
+
+export function describeChangeMap(formatters: Formatters): string {
+  return `Change in download, in ${formatters.formatSpeed(0).unit}. Colours are estimates.`;
+}
+
 export function listChangeSamples(changes: readonly PointChange[]): HeatMapSample[] {
   return changes.flatMap(({ after, outcome }) => {
     const bandIndex = CHANGE_BANDS.findIndex(({ outcomes }) => outcomes.includes(outcome));
@@ -39,7 +45,7 @@ export function formatDownloadChange(
 }
 
 export function describePointChanges(changes: readonly PointChange[]): string {
-  const formatCount = (outcome: PointChange['outcome']): string =>
+  const formatOutcomeCount = (outcome: PointChange['outcome']): string =>
     String(changes.filter((change) => change.outcome === outcome).length || 'none');
-  return `Of ${changes.length} repeated ${pluralizeNoun('point', changes.length)}, ${formatCount('better')} got better and ${formatCount('worse')} got worse.`;
+  return `Of ${changes.length} repeated ${pluralizeNoun('point', changes.length)}, ${formatOutcomeCount('better')} got better and ${formatOutcomeCount('worse')} got worse.`;
 }

@@ -9,7 +9,7 @@ import { Text } from '@/components/ui/text';
 import { spacing, useTheme } from '@/components/ui/theme';
 import { useFormatters } from '@/hooks/app-context';
 import type { ContractedSpeeds } from '@/modules/analysis/trends/contracted-speeds';
-import { gradeMeasurement } from '@/modules/analysis/trends/typical-speed';
+import { gradeMeasuredSpeed } from '@/modules/analysis/trends/typical-speed';
 import {
   getTransferSpeed,
   listDirections,
@@ -55,7 +55,7 @@ function TransferCard({
   const quantity = formatters.formatSpeed(speed.value);
   const points = series.find((entry) => entry.direction === direction)?.points ?? [];
   const share = describeContractedShare(formatters, speed, contractedMbps);
-  const shareGrade = gradeMeasurement(speed, contractedMbps);
+  const shareGrade = gradeMeasuredSpeed(speed, contractedMbps);
 
   return (
     <Card style={styles.card}>

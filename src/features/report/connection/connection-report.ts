@@ -9,8 +9,7 @@ import {
 } from '@/components/domain/trends/trend-presentation';
 import {
   type ContractedSpeeds,
-  getContractedSpeeds,
-  measuresGroupConnection,
+  getApplicableContractedSpeeds,
 } from '@/modules/analysis/trends/contracted-speeds';
 import type { TrendPeriod } from '@/modules/analysis/trends/local-time';
 import { concludeTrends } from '@/modules/analysis/trends/trend-conclusion';
@@ -148,9 +147,7 @@ export async function buildMonitorReport(
     upload: listSpeedPoints(test, 'upload'),
   };
   const hasSpeeds = points.download.length > 0;
-  const contractedSpeeds = measuresGroupConnection(test, group)
-    ? getContractedSpeeds(group)
-    : { download: null, upload: null };
+  const contractedSpeeds = getApplicableContractedSpeeds(test, group);
 
   return {
     tests: [test],

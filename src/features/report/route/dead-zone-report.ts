@@ -1,4 +1,5 @@
 import {
+  describePass,
   describeDeadZones,
   describeZoneExtent,
   describeZoneFrequency,
@@ -9,8 +10,6 @@ import {
 import {
   type DeadZone,
   type DeadZoneAnalysis,
-  hasOutage,
-  sumOutageDurationsMs,
   isFrequentZone,
 } from '@/modules/dead-zones/dead-zones';
 import { listTripEnds, type PositionMask } from '@/modules/export/report/position-mask';
@@ -119,7 +118,7 @@ async function renderPassTables(
   zones: readonly DeadZone[],
   carrierColumn: Column<{ test: RouteSurvey }>,
 ): Promise<HtmlContent> {
-  const { formatDateTime, formatDuration, formatInteger } = context.formatters;
+  const { formatDateTime, formatInteger } = context.formatters;
   const tables: HtmlContent[] = [];
   for (const { passes } of zones.slice(0, MAX_DETAILED_ZONE_COUNT)) {
     const scope =
@@ -135,10 +134,7 @@ async function renderPassTables(
           { ...carrierColumn, width: 1 },
           {
             label: 'Result',
-            renderCell: (pass) =>
-              hasOutage(pass)
-                ? `No connection for ${formatDuration(sumOutageDurationsMs(pass.outages))}`
-                : 'Stayed connected',
+            renderCell: (pass) => describePass(context.formatters, pass),
           },
         ],
       }),

@@ -43,8 +43,7 @@ export async function describeMask(
   const maskedCount = maskedFlags.filter(Boolean).length;
   const omission = `Positions within ${formatters.formatDistance(MASK_RADIUS_M).text} of a start or end are left out.`;
   if (maskedCount === 0) return `${omission} The figures include that ground.`;
-  const maskedOutages =
-    maskedCount === 1 ? '1 outage' : `${formatters.formatInteger(maskedCount)} outages`;
+  const maskedOutages = formatters.formatCount(maskedCount, 'outage');
   return `${omission} The figures include that ground, and the ${maskedOutages} on it.`;
 }
 

@@ -10,6 +10,8 @@ import {
   NO_CONNECTION_COLOR,
 } from '@/components/domain/floor-plan/heat-map-presentation';
 import {
+  CHANGE_COLORS,
+  describeChangeMap,
   CHANGE_BANDS,
   formatDownloadChange,
   listChangeSamples,
@@ -199,7 +201,7 @@ async function renderChange(context: ReportContext, floor: LoadedFloor): Promise
         id: services.createId(),
         imageUri,
         samples: listChangeSamples(changes),
-        bandColors: CHANGE_BANDS.map(({ color }) => color),
+        bandColors: CHANGE_COLORS,
         legendEntries: CHANGE_BANDS,
         labels: changes.map((change) => ({
           point: change.after,
@@ -208,9 +210,7 @@ async function renderChange(context: ReportContext, floor: LoadedFloor): Promise
             : (formatDownloadChange(formatters, change) ?? '–'),
         })),
       }),
-      renderCaption(
-        `Change in download, in ${formatters.formatSpeed(0).unit}. Colours are estimates.`,
-      ),
+      renderCaption(describeChangeMap(formatters)),
     ),
     await renderTable(context, {
       heading: renderSubheading(`${name}: point by point`),

@@ -1,5 +1,7 @@
+import { findMinBy } from '@/lib/utils/extremes';
 import { MAX_REFERENCE_INTERVAL_MS } from '@/modules/measurement/speed-test/reference-test';
 import { GRADE_THRESHOLDS } from '@/modules/model/grade';
+import { TRANSFER_DIRECTIONS } from '@/modules/model/speed-result';
 import { getMedianSpeed } from '@/modules/model/survey-summary';
 import type { RoomSurvey, Test } from '@/modules/model/test-record';
 
@@ -29,17 +31,17 @@ function getRoomMeasurements(test: RoomSurvey): ConnectionMeasurements {
     upMbps: summary.medianUpMbps,
     latencyMs: hasEnoughProbes ? getTypicalLatencyMs(test) : null,
     lossRatio: hasEnoughProbes ? lossRatio : null,
-    lowerBoundMetrics: (['download', 'upload'] as const).filter(
+    lowerBoundMetrics: TRANSFER_DIRECTIONS.filter(
       (direction) => getMedianSpeed(summary, direction).isLowerBound,
     ),
   };
 }
 
 /** Returns the survey beside the router that is nearest in time, on Wi-Fi and with the same server. */
-function findReferenceSurvey(test: RoomSurvey, siteTests: readonly Test[]): RoomSurvey | undefined {
-  if (test.networkType !== 'wifi' || test.isReferenceMeasurement) return undefined;
+function findReferenceSurvey(test: RoomSurvey, siteTests: readonly Test[]): RoomSurvey | null {
+  if (test.networkType !== 'wifi' || test.isReferenceMeasurement) return null;
   const getIntervalMs = ({ startedAt }: Test): number => Math.abs(startedAt - test.startedAt);
-  return siteTests
+  const candidates = siteTests
     .filter((other) => other.type === 'room')
     .filter(
       (other) =>
@@ -47,8 +49,8 @@ function findReferenceSurvey(test: RoomSurvey, siteTests: readonly Test[]): Room
         other.serverId === test.serverId &&
         other.surveySummary.medianDownMbps !== null &&
         getIntervalMs(other) <= MAX_REFERENCE_INTERVAL_MS,
-    )
-    .sort((first, second) => getIntervalMs(first) - getIntervalMs(second))[0];
+    );
+  return findMinBy(candidates, getIntervalMs);
 }
 
 /** `siteTests` are the tests of the room's own site or network. */

@@ -1,5 +1,6 @@
 import ipaddr from 'ipaddr.js';
 
+import type { Server } from '@/modules/model/server';
 import type { SpeedResult } from '@/modules/model/speed-result';
 
 const LOCAL_ADDRESS_RANGES = ['private', 'uniqueLocal', 'linkLocal', 'loopback'];
@@ -19,4 +20,8 @@ export function getServerScope({
   serverHost,
 }: Pick<SpeedResult, 'isBuiltInServer' | 'serverHost'>): ServerScope {
   return !isBuiltInServer && isLocalHost(serverHost) ? 'local' : 'internet';
+}
+
+export function isLocalServer({ builtIn, host }: Server): boolean {
+  return getServerScope({ isBuiltInServer: builtIn, serverHost: host }) === 'local';
 }

@@ -1,5 +1,9 @@
 import { gradeLatency } from '@/modules/grading/grade';
-import type { SpeedResult, TransferDirection } from '@/modules/model/speed-result';
+import {
+  TRANSFER_DIRECTIONS,
+  type SpeedResult,
+  type TransferDirection,
+} from '@/modules/model/speed-result';
 
 import { concludeConnection, type ConnectionConclusion } from './connection-conclusion';
 import { diagnoseDelay, type Diagnosis } from './diagnosis';
@@ -30,7 +34,7 @@ function listPhaseDelays(result: SpeedResult): PhaseDelay[] {
   if (latencyMs === null) return [];
 
   const delays: PhaseDelay[] = [{ phase: 'idle', addedDelayMs: latencyMs, latencyMs, routerRttMs }];
-  for (const phase of ['download', 'upload'] as const) {
+  for (const phase of TRANSFER_DIRECTIONS) {
     const details = result[phase];
     if (details === null || details.loadedLatencyMs === null) continue;
     delays.push({

@@ -1,5 +1,5 @@
 import { GRADE_THRESHOLDS } from '@/modules/model/grade';
-import type { TransferDirection } from '@/modules/model/speed-result';
+import { TRANSFER_DIRECTIONS, type TransferDirection } from '@/modules/model/speed-result';
 import { getMedianSpeed, type SurveySummary } from '@/modules/model/survey-summary';
 import { getDriveMode, type SurveyTest } from '@/modules/model/test-record';
 
@@ -109,7 +109,7 @@ function hasEnoughSpeedSamples(summary: SurveySummary): boolean {
 /** Whether a room's speed sample lacks a direction, or has a lower bound that could be too slow. */
 function hasIncompleteSpeedSample(summary: SurveySummary): boolean {
   if (summary.speedSampleCount === null) return false;
-  return (['download', 'upload'] as const).some((direction) => {
+  return TRANSFER_DIRECTIONS.some((direction) => {
     const { value, isLowerBound } = getMedianSpeed(summary, direction);
     return value === null || (isLowerBound && value < MAX_SPEEDS_MBPS[direction].fair);
   });

@@ -1,6 +1,6 @@
 /** In the order in which they decide. */
 const CONNECTION_METRICS = ['outageRatio', 'lossRatio'] as const;
-const SPEED_METRICS = ['download', 'upload', 'stallRatio'] as const;
+const TRANSFER_METRICS = ['download', 'upload', 'stallRatio'] as const;
 const DELAY_METRICS = [
   'typicalLatency',
   'slowRatio',
@@ -8,7 +8,7 @@ const DELAY_METRICS = [
   'loadedLatency',
   'jitter',
 ] as const;
-const METRICS = [...CONNECTION_METRICS, ...SPEED_METRICS, ...DELAY_METRICS];
+const METRICS = [...CONNECTION_METRICS, ...TRANSFER_METRICS, ...DELAY_METRICS];
 export type ComparedMetric = (typeof METRICS)[number];
 
 /** The largest difference that is too small to notice, in each metric's unit. */
@@ -63,7 +63,7 @@ export type EstimateComparison = {
   evidence: MetricComparison[];
 };
 
-function isClearlyHigher(metric: ComparedMetric, first: Estimate, second: Estimate): boolean {
+function isSignificantlyHigher(metric: ComparedMetric, first: Estimate, second: Estimate): boolean {
   return (
     first.low > second.high &&
     first.value >= second.value * Math.max(first.minChangeFactor, second.minChangeFactor) &&
@@ -74,8 +74,8 @@ function isClearlyHigher(metric: ComparedMetric, first: Estimate, second: Estima
 function getChange({ metric, before, after }: Omit<MetricComparison, 'change'>): MetricChange {
   if (before === null || after === null) return 'inconclusive';
   const isHigherBetter = metric === 'download' || metric === 'upload';
-  if (isClearlyHigher(metric, after, before)) return isHigherBetter ? 'better' : 'worse';
-  if (isClearlyHigher(metric, before, after)) return isHigherBetter ? 'worse' : 'better';
+  if (isSignificantlyHigher(metric, after, before)) return isHigherBetter ? 'better' : 'worse';
+  if (isSignificantlyHigher(metric, before, after)) return isHigherBetter ? 'worse' : 'better';
   return before.high === Infinity || after.high === Infinity ? 'inconclusive' : 'same';
 }
 
@@ -83,7 +83,7 @@ function isConnectionMetric({ metric }: MetricComparison): boolean {
   return CONNECTION_METRICS.some((connectionMetric) => connectionMetric === metric);
 }
 
-function hasClearChange({ change }: MetricComparison): boolean {
+function hasSignificantChange({ change }: MetricComparison): boolean {
   return change === 'better' || change === 'worse';
 }
 
@@ -97,14 +97,14 @@ function getDirection(comparison: MetricComparison): MetricChange {
   return before.value - after.value > LARGE_CONNECTION_DIFFERENCE ? 'better' : 'same';
 }
 
-/** A clear difference in connection decides. Otherwise speed and delay do, and may be mixed. */
+/** A significant difference in connection decides. Otherwise speed and delay do, and may be mixed. */
 export function compareEstimates(before: Estimates, after: Estimates): EstimateComparison {
   const metrics = METRICS.filter((metric) => before[metric] || after[metric]).map((metric) => {
     const pair = { metric, before: before[metric] ?? null, after: after[metric] ?? null };
     return { ...pair, change: getChange(pair) };
   });
 
-  const firstChange = metrics.find(hasClearChange);
+  const firstChange = metrics.find(hasSignificantChange);
   if (firstChange && isConnectionMetric(firstChange)) {
     return { outcome: firstChange.change, metrics, evidence: [firstChange] };
   }

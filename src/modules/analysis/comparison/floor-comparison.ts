@@ -79,7 +79,7 @@ function estimateSpeed(
   };
 }
 
-function estimateRatio(value: number | null, margin: number): Estimate | null {
+function estimateWithMargin(value: number | null, margin: number): Estimate | null {
   if (value === null) return null;
   return { value, low: value - margin, high: value + margin, minChangeFactor: 1 };
 }
@@ -92,8 +92,8 @@ function estimatePoints(points: readonly MeasurementPoint[], basis: Basis): Esti
   );
   const latenciesMs = points.flatMap(({ latencyMs }) => latencyMs ?? []);
   return {
-    outageRatio: estimateRatio(points.filter(hasNoConnection).length / points.length, 0),
-    lossRatio: estimateRatio(calculateQuantile(lossRatios, 1 - probability), LOSS_MARGIN),
+    outageRatio: estimateWithMargin(points.filter(hasNoConnection).length / points.length, 0),
+    lossRatio: estimateWithMargin(calculateQuantile(lossRatios, 1 - probability), LOSS_MARGIN),
     download: estimateSpeed(points, 'download', probability),
     upload: estimateSpeed(points, 'upload', probability),
     latency: estimateSingleValue(calculateQuantile(latenciesMs, 1 - probability)),

@@ -1,6 +1,7 @@
 import { roundLatencyMs, roundSpeedMbps } from '@/modules/format/display-precision';
 import { getPointSpeed } from '@/modules/model/current-points';
 import type { MeasurementPoint } from '@/modules/model/measurement-point';
+import { hasNoConnection } from '@/modules/model/point-totals';
 
 import type { HeatMapSample } from './heat-map';
 
@@ -37,7 +38,7 @@ function calculateLevel(value: number, metric: HeatMapMetric): number {
 
 /** Returns null when `metric` was not measured for a reason other than lack of connection. */
 export function getPointLevel(point: MeasurementPoint, metric: HeatMapMetric): number | null {
-  if (point.failureReason === 'noConnection') return NO_CONNECTION_LEVEL;
+  if (hasNoConnection(point)) return NO_CONNECTION_LEVEL;
   const value = metric === 'latency' ? point.latencyMs : getPointSpeed(point, metric).value;
   const roundValue = metric === 'latency' ? roundLatencyMs : roundSpeedMbps;
   return value === null ? null : calculateLevel(roundValue(value), metric);

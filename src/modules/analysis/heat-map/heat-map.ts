@@ -27,7 +27,7 @@ export type HeatMap = PlanSize & { outlinePath: string; regions: HeatMapRegion[]
 /** In grid cells. */
 type Vertex = { x: number; y: number };
 
-function formatCoordinates(x: number, y: number): string {
+function formatPathPoint(x: number, y: number): string {
   return `${Math.round(x * PATH_UNITS_PER_CELL)} ${Math.round(y * PATH_UNITS_PER_CELL)}`;
 }
 
@@ -35,11 +35,9 @@ function formatCoordinates(x: number, y: number): string {
 function createSmoothPath(vertices: readonly Vertex[]): string {
   const midpoints = vertices.map((vertex, index) => {
     const next = vertices[(index + 1) % vertices.length] ?? vertex;
-    return formatCoordinates((vertex.x + next.x) / 2, (vertex.y + next.y) / 2);
+    return formatPathPoint((vertex.x + next.x) / 2, (vertex.y + next.y) / 2);
   });
-  const curves = vertices.map(
-    ({ x, y }, index) => `Q${formatCoordinates(x, y)} ${midpoints[index]}`,
-  );
+  const curves = vertices.map(({ x, y }, index) => `Q${formatPathPoint(x, y)} ${midpoints[index]}`);
   return `M${midpoints.at(-1)}${curves.join('')}Z`;
 }
 

@@ -13,7 +13,7 @@ type Probe = { index: number; elapsedMs: number; latencyMs: number | null; isOff
 /** A segment's first and last degraded probes. */
 export type DegradedRange = { kind: DegradationKind; first: Probe; last: Probe };
 
-export type OutageTotals = { outageCount: number; outageDurationMs: number };
+export type OutageRangeTotals = { outageCount: number; outageDurationMs: number };
 
 type DegradedRangeDetector = {
   /** Ordered oldest first. The last range grows while its segment continues. */
@@ -24,7 +24,7 @@ type DegradedRangeDetector = {
   /** Keeps the next probe from continuing any range. */
   breakSeries: () => void;
   /** Has a constant cost. */
-  getOutageTotals: () => OutageTotals;
+  getOutageTotals: () => OutageRangeTotals;
 };
 
 export function getRangeDurationMs({ first, last }: DegradedRange): number {

@@ -15,7 +15,7 @@ import {
   type DegradationKind,
   type DegradedRange,
   getRangeDurationMs,
-  type OutageTotals,
+  type OutageRangeTotals,
 } from './degraded-ranges';
 
 /** A segment continues across one of a drive's speed tests, but not across a longer gap. */
@@ -49,7 +49,7 @@ type DegradedSegmentDetector = {
   addEvent: (event: TestEvent) => void;
   /** Ranges of sample indexes, including that of a segment which has not ended. */
   ranges: readonly DegradedRange[];
-  getOutageTotals: () => OutageTotals;
+  getOutageTotals: () => OutageRangeTotals;
 };
 
 function getPoint(points: readonly TrackPoint[], index: number): TrackPoint {

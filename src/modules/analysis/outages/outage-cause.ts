@@ -5,7 +5,7 @@ import { isGradableSample, type Sample } from '@/modules/model/survey-events';
 
 import { SLOW_ROUTER_MIN_RTT_MS } from '../assessment/diagnosis';
 
-/** A router can miss an isolated probe on a sound Wi-Fi. */
+/** A router can miss an isolated probe on a working Wi-Fi link. */
 const MIN_ROUTER_REPLY_RATIO = 0.75;
 
 /** A Wi-Fi with this delay can itself make an internet probe time out. */
@@ -72,20 +72,20 @@ export function findOutageCause(
 
   const routerSamples = listRouterSamples(samples, range);
   const replies = routerSamples.map(hasRouterReply);
-  const silenceIndex = replies.findIndex(
+  const firstLossIndex = replies.findIndex(
     (hasReply, index) => !hasReply && replies[index + 1] === false,
   );
   // A restarting router is silent first, and then answers long before its line is up again.
-  const wasSilentAtOnset = silenceIndex === 0 || silenceIndex === 1;
-  if (!wasSilentAtOnset && isRouterRttMostlyBelow(routerSamples, CONGESTED_ROUTER_MIN_RTT_MS)) {
+  const hadLossAtOnset = firstLossIndex === 0 || firstLossIndex === 1;
+  if (!hadLossAtOnset && isRouterRttMostlyBelow(routerSamples, CONGESTED_ROUTER_MIN_RTT_MS)) {
     return 'beyondRouter';
   }
   const hasStopped =
-    silenceIndex !== -1 && (replies.includes(true) || wasRouterResponsive(samples, range));
+    firstLossIndex !== -1 && (replies.includes(true) || wasRouterResponsive(samples, range));
   return hasStopped ? 'wifi' : 'unknown';
 }
 
-/** A slow period lies beyond the router only if the router stayed quick during it. */
+/** A slow period lies beyond the router only if the router RTT stayed low during it. */
 export function findSlowPeriodCause(samples: readonly Sample[], range: SampleRange): OutageCause {
   const routerSamples = listRouterSamples(samples, range);
   if (!routerSamples.some(hasRouterReply)) return 'unknown';

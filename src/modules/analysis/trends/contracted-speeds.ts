@@ -1,5 +1,5 @@
 import type { TransferDirection } from '@/modules/model/speed-result';
-import type { SpeedTest, Test } from '@/modules/model/test-record';
+import type { Test } from '@/modules/model/test-record';
 import type { SiteGroupIdentity } from '@/modules/sites/site-groups';
 
 import { getServerScope } from '../assessment/server-scope';
@@ -24,7 +24,7 @@ export function measuresGroupConnection(test: Test, group: SiteGroupIdentity): b
 
 /** Returns the speeds that `test`, a member of `group`, can be compared with. */
 export function getApplicableContractedSpeeds(
-  test: SpeedTest,
+  test: Test,
   group: SiteGroupIdentity,
 ): ContractedSpeeds {
   return measuresGroupConnection(test, group) ? getContractedSpeeds(group) : NO_CONTRACTED_SPEEDS;

@@ -1,3 +1,6 @@
+import { findMinBy } from '@/lib/utils/extremes';
+import { sortAscending } from '@/lib/utils/statistics';
+
 import { DAY_PARTS, type DayPart } from './local-time';
 import type { SpeedPoint, TrendPoint } from './trend-points';
 import {
@@ -43,8 +46,8 @@ function partitionEachServer(points: readonly SpeedPoint[], dayPart: DayPart): P
 /** The Mann-Whitney U of `inside` being slower. A tie or a lower bound is never slower. */
 function countSlowerPairs({ inside, outside }: Partition): number {
   const exactPoints = inside.filter(({ kind }) => kind !== 'lowerBound');
-  const insideMbps = exactPoints.map(({ value }) => value).sort((first, second) => first - second);
-  const outsideMbps = outside.map(({ value }) => value).sort((first, second) => first - second);
+  const insideMbps = sortAscending(exactPoints.map(({ value }) => value));
+  const outsideMbps = sortAscending(outside.map(({ value }) => value));
 
   let slowerPairCount = 0;
   let firstFasterIndex = 0;
@@ -99,7 +102,7 @@ function detectPattern(points: readonly SpeedPoint[], dayPart: DayPart): SpeedPa
 /** Returns the slowest day part that has a pattern. */
 export function findSpeedPattern(points: readonly SpeedPoint[]): SpeedPattern | null {
   const patterns = DAY_PARTS.flatMap((dayPart) => detectPattern(points, dayPart) ?? []);
-  return patterns.sort((first, second) => first.speed.value - second.speed.value)[0] ?? null;
+  return findMinBy(patterns, ({ speed }) => speed.value);
 }
 
 /** Enough points that are all on one day still lack one, on another day. */

@@ -1,5 +1,8 @@
-import { median } from 'simple-statistics';
-
+import {
+  type BoundedMedian,
+  calculateBoundedMedian,
+  UNBOUNDED_VALUE,
+} from '@/lib/utils/statistics';
 import { roundRatio, roundSpeedMbps } from '@/modules/format/display-precision';
 import type { Measurement } from '@/modules/model/speed-result';
 
@@ -12,13 +15,10 @@ export const MIN_DAY_COUNT = 2;
 const GOOD_MIN_CONTRACTED_RATIO = 0.8;
 const FAIR_MIN_CONTRACTED_RATIO = 0.5;
 
-/** Finite, because a median interpolates. */
-const UNBOUNDED_MBPS = Number.MAX_SAFE_INTEGER;
-
 export type TrendGrade = 'good' | 'fair' | 'poor';
 
 /** In Mbit/s. Only `maxValue`, the most that lower bounds could make it, can count as slow. */
-export type TypicalSpeed = { value: number; maxValue: number; isLowerBound: boolean };
+export type TypicalSpeed = BoundedMedian;
 
 export function hasEnoughPoints(points: readonly TrendPoint[]): boolean {
   if (points.length < MIN_POINT_COUNT) return false;
@@ -30,13 +30,9 @@ export function hasEnoughPoints(points: readonly TrendPoint[]): boolean {
   return false;
 }
 
-/** The median of at least one point. It is a lower bound when faster lower bounds would raise it. */
+/** `points` must not be empty. */
 export function calculateTypicalSpeed(points: readonly TrendPoint[]): TypicalSpeed {
-  const value = median(points.map((point) => point.value));
-  const maxValue = points.some(({ kind }) => kind === 'lowerBound')
-    ? median(points.map((point) => (point.kind === 'lowerBound' ? UNBOUNDED_MBPS : point.value)))
-    : value;
-  return { value, maxValue, isLowerBound: maxValue > value };
+  return calculateBoundedMedian(points, ({ kind }) => kind === 'lowerBound');
 }
 
 /** Uses the speed as it is shown, so that the two figures agree. */
@@ -51,12 +47,12 @@ function gradeSpeed(mbps: number, contractedMbps: number): TrendGrade {
 }
 
 /** Returns null without either speed, and for a lower bound that is not good. */
-export function gradeMeasurement(
+export function gradeMeasuredSpeed(
   { value, isLowerBound }: Measurement,
   contractedMbps: number | null,
 ): TrendGrade | null {
   if (value === null) return null;
-  const maxValue = isLowerBound ? UNBOUNDED_MBPS : value;
+  const maxValue = isLowerBound ? UNBOUNDED_VALUE : value;
   return gradeAgainstContract({ value, maxValue, isLowerBound }, contractedMbps);
 }
 

@@ -4,12 +4,12 @@ import type { Test } from '@/modules/model/test-record';
 
 import type { RunSnapshot } from './run-snapshots';
 
-type TestNetwork = Pick<Test, 'networkType' | 'carrierOrSsid'>;
+type SampledNetwork = Pick<Test, 'networkType' | 'carrierOrSsid'>;
 
 /** Finds the network that carried most samples. A drive often starts on the Wi-Fi at home. */
 export type NetworkTally = {
-  addSample: (network: TestNetwork) => void;
-  getMainNetwork: () => TestNetwork;
+  addSample: (network: SampledNetwork) => void;
+  getMainNetwork: () => SampledNetwork;
 };
 
 export function createNetworkTally({ test, events }: RunSnapshot): NetworkTally {
@@ -19,7 +19,7 @@ export function createNetworkTally({ test, events }: RunSnapshot): NetworkTally 
   };
   let mainType = test.networkType;
 
-  function addSample({ networkType, carrierOrSsid }: TestNetwork): void {
+  function addSample({ networkType, carrierOrSsid }: SampledNetwork): void {
     if (networkType === 'none') return;
     names[networkType] ??= carrierOrSsid;
     sampleCounts[networkType] += 1;

@@ -15,7 +15,7 @@ import {
   type DriveRequest,
   type DriveRun,
   getSpeedServer,
-  hasUsedCellularLimit,
+  hasReachedCellularLimit,
 } from './drive-run';
 import { startDriveTransfers } from './drive-transfers';
 import { summarizeSpeedSamples } from './median-speed';
@@ -100,7 +100,7 @@ function createDriveAccumulator(
         // A count of 0 is a measurement only if the stream has played.
         ...((run.hasStreamPlayed || stallCount > 0) && { stallCount, stallDurationMs }),
         serverName: server?.name ?? null,
-        wasDataLimitReached: hasUsedCellularLimit(run),
+        wasDataLimitReached: hasReachedCellularLimit(run),
         hadVideoServiceError: run.hadVideoServiceError,
       },
     }),

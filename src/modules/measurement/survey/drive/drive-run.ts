@@ -55,7 +55,7 @@ export function getSpeedServer(request: DriveRequest): Server | null {
   return request.driveMode === 'speed30' ? request.server : null;
 }
 
-export function hasUsedCellularLimit({
+export function hasReachedCellularLimit({
   request,
   cellularBytesUsed,
 }: Pick<DriveRun, 'request' | 'cellularBytesUsed'>): boolean {

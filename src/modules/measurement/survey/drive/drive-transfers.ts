@@ -1,6 +1,6 @@
 import { runOnAbort } from '@/lib/utils/abort';
 
-import { type DriveContext, getSpeedServer, hasUsedCellularLimit } from './drive-run';
+import { type DriveContext, getSpeedServer, hasReachedCellularLimit } from './drive-run';
 import { type SpeedSlotDependencies, startSpeedSlots } from './speed-slots';
 import { type StreamingDependencies, streamUntilAborted } from './streaming';
 
@@ -27,7 +27,7 @@ export function startDriveTransfers(
   function applyLimit(): void {
     // The limit also holds offline, or every dead zone would restart the transfers.
     const isOnWifi = networkMonitor.getState().type === 'wifi';
-    const isDataLimitReached = !isOnWifi && hasUsedCellularLimit(getRun());
+    const isDataLimitReached = !isOnWifi && hasReachedCellularLimit(getRun());
     if (signal.aborted || isDataLimitReached === wasLimitReached) return;
 
     wasLimitReached = isDataLimitReached;

@@ -1,5 +1,4 @@
-import { median } from 'simple-statistics';
-
+import { calculateBoundedMedian } from '@/lib/utils/statistics';
 import type { TransferDirection } from '@/modules/model/speed-result';
 import type { SpeedSample } from '@/modules/model/survey-events';
 import type { SurveySummary } from '@/modules/model/survey-summary';
@@ -46,16 +45,12 @@ export function calculateMedianSpeed(
   const fields = SAMPLE_FIELDS[direction];
   const speeds = samples.flatMap((sample) => {
     const mbps = getCountedSpeedMbps(sample, direction);
-    return mbps === null ? [] : { mbps, isLowerBound: sample[fields.lowerBound] };
+    return mbps === null ? [] : { value: mbps, isLowerBound: sample[fields.lowerBound] };
   });
   if (speeds.length === 0) return null;
 
-  const seriesMbps = speeds.map(({ mbps }) => mbps);
-  const highestPossibleMbps = speeds.map(({ mbps, isLowerBound }) =>
-    isLowerBound ? Number.MAX_SAFE_INTEGER : mbps,
-  );
-  const mbps = median(seriesMbps);
-  return { mbps, isLowerBound: median(highestPossibleMbps) > mbps, seriesMbps };
+  const { value, isLowerBound } = calculateBoundedMedian(speeds, (speed) => speed.isLowerBound);
+  return { mbps: value, isLowerBound, seriesMbps: speeds.map((speed) => speed.value) };
 }
 
 export function summarizeSpeedSamples(samples: readonly SpeedSample[]): SpeedSummary {

@@ -1,3 +1,4 @@
+import { type BoundedMedian, calculateBoundedMedian } from '@/lib/utils/statistics';
 import { calculateMedian } from '@/lib/utils/statistics';
 import type { GradedSurvey } from '@/modules/grading/grade-window';
 import {
@@ -15,22 +16,16 @@ import { createBaseAccumulator, type SummaryAccumulator } from '../summary-accum
 import type { FloorPlanRequest } from './floor-plan-request';
 import { type FloorPlanLiveSummary, listRemainingPoints } from './floor-plan-run';
 
-function listSpeedsMbps(
+/** Returns null when no point has a speed in `direction`. */
+function calculatePointMedian(
   points: readonly MeasurementPoint[],
   direction: TransferDirection,
-): number[] {
-  return points.flatMap((point) => getPointSpeed(point, direction).value ?? []);
-}
-
-/** Whether the median would be higher if the speeds that are lower bounds were. */
-function isMedianLowerBound(
-  points: readonly MeasurementPoint[],
-  direction: TransferDirection,
-): boolean {
-  const upperBoundsMbps = points
-    .map((point) => getPointSpeed(point, direction))
-    .flatMap(({ value, isLowerBound }) => (isLowerBound ? Number.MAX_SAFE_INTEGER : (value ?? [])));
-  return calculateMedian(upperBoundsMbps) !== calculateMedian(listSpeedsMbps(points, direction));
+): BoundedMedian | null {
+  const speeds = points.flatMap((point) => {
+    const { value, isLowerBound } = getPointSpeed(point, direction);
+    return value === null ? [] : { value, isLowerBound };
+  });
+  return speeds.length === 0 ? null : calculateBoundedMedian(speeds, (speed) => speed.isLowerBound);
 }
 
 /** A point event replays the earlier ones. Each is a user's action, so they stay few. */
@@ -55,6 +50,8 @@ export function createFloorPlanAccumulator(
     createResults: (run) => {
       const { siteId, floorId, server, floorName, aspectRatio, routerPosition, previousTestId } =
         run.request;
+      const download = calculatePointMedian(points, 'download');
+      const upload = calculatePointMedian(points, 'upload');
       const skippedWeakPoints = listRemainingPoints(run.request, points).filter(
         ({ isWeak }) => isWeak,
       );
@@ -66,10 +63,10 @@ export function createFloorPlanAccumulator(
         surveySummary: {
           ...baseAccumulator.createSummary(run),
           medianLatencyMs: calculateMedian(points.flatMap(({ latencyMs }) => latencyMs ?? [])),
-          medianDownMbps: calculateMedian(listSpeedsMbps(points, 'download')),
-          medianUpMbps: calculateMedian(listSpeedsMbps(points, 'upload')),
-          isDownLowerBound: isMedianLowerBound(points, 'download'),
-          isUpLowerBound: isMedianLowerBound(points, 'upload'),
+          medianDownMbps: download?.value ?? null,
+          medianUpMbps: upload?.value ?? null,
+          isDownLowerBound: download?.isLowerBound ?? false,
+          isUpLowerBound: upload?.isLowerBound ?? false,
           serverName: server?.name ?? null,
         },
         floorPlanSummary: {

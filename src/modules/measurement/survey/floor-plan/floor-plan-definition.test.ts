@@ -125,11 +125,11 @@ describe('a point without Wi-Fi', () => {
 
   it.each([50, 200, 1100, 1600, 2200])(
     'opens no socket after Wi-Fi drops at %d ms',
-    async (dropTimeMs) => {
+    async (disconnectTimeMs) => {
       const phone = await startFloorPlan();
       const openTcpSocket = jest.spyOn(phone.sockets, 'openTcpSocket');
       phone.controls.addPoint(CENTER);
-      await jest.advanceTimersByTimeAsync(dropTimeMs);
+      await jest.advanceTimersByTimeAsync(disconnectTimeMs);
       openTcpSocket.mockClear();
       phone.networkMonitor.setNetworkType('cellular');
       expect((await phone.waitUntilMeasured()).failureReason).toBe('noConnection');

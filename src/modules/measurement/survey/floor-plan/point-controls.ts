@@ -30,7 +30,7 @@ export type PointControlDependencies = PointDependencies & { haptics: Haptics };
 
 type PointTarget = Omit<ActiveMeasurement, keyof PointProgress>;
 
-function isBesideRouter(
+function isReferencePosition(
   { routerPosition, aspectRatio }: FloorPlanRequest,
   position: PlanPosition,
 ): boolean {
@@ -88,7 +88,7 @@ export function createPointControls(
       if (signal.aborted) return;
       const countedBytes = measurement.bytesUsed;
       measurement = { ...measurement, ...changes };
-      // `countBytes` would count the last bytes before a Wi-Fi drop as cellular.
+      // `countBytes` would count the last bytes before a Wi-Fi disconnection as cellular.
       const bytesUsed = getRun().bytesUsed + measurement.bytesUsed - countedBytes;
       updateRun({ activeMeasurement: measurement, bytesUsed });
     }
@@ -110,7 +110,7 @@ export function createPointControls(
       updateRouterPosition(routerPosition);
       const { request, summary } = getRun();
       const referencePointNumbers = summary.points
-        .filter(({ position }) => isBesideRouter(request, position))
+        .filter(({ position }) => isReferencePosition(request, position))
         .map(({ pointNumber }) => pointNumber);
       recordEdit({
         kind: 'routerMove',
@@ -137,7 +137,7 @@ export function createPointControls(
           kind: 'pointAdd',
           ...getEventTime(),
           ...target,
-          isReferenceMeasurement: isBesideRouter(request, position),
+          isReferenceMeasurement: isReferencePosition(request, position),
           previousPointNumber: previousPoint?.pointNumber ?? null,
           reading,
         }),
@@ -168,7 +168,7 @@ export function createPointControls(
         ...getEventTime(),
         pointNumber,
         position,
-        isReferenceMeasurement: isBesideRouter(getRun().request, position),
+        isReferenceMeasurement: isReferencePosition(getRun().request, position),
       }),
 
     labelPoint: (pointNumber, label) =>

@@ -1,5 +1,5 @@
 import { calculateMedian } from '@/lib/utils/statistics';
-import { getServerScope } from '@/modules/analysis/assessment/server-scope';
+import { isLocalServer } from '@/modules/analysis/assessment/server-scope';
 import { createPeriodTracker } from '@/modules/analysis/outages/period-tracker';
 import type { GradedSurvey } from '@/modules/grading/grade-window';
 import {
@@ -89,8 +89,6 @@ export function createMonitorAccumulator(
     createResults: (run) => {
       const { siteId, durationMs, speedSampling } = run.request;
       const server = speedSampling?.server;
-      const serverScope =
-        server && getServerScope({ isBuiltInServer: server.builtIn, serverHost: server.host });
       return {
         type: 'monitor',
         siteId,
@@ -106,7 +104,7 @@ export function createMonitorAccumulator(
           ...summarizePeriods(periodTracker.getFinalPeriods()),
           plannedDurationMs: durationMs,
           speedSamples: speedSamples.map(convertSpeedSample),
-          isLocalServer: serverScope === 'local',
+          isLocalServer: server !== undefined && isLocalServer(server),
           medianRouterRttMs: calculateMedian(routerRttsMs),
           wasBatteryLow: run.isBatteryLow,
         },

@@ -1,4 +1,4 @@
-import { getServerScope } from '@/modules/analysis/assessment/server-scope';
+import { isLocalServer } from '@/modules/analysis/assessment/server-scope';
 import {
   isServerFailure,
   type SpeedSampleResult,
@@ -67,11 +67,10 @@ export function applySpeedSample(
     return attemptedTest;
   }
 
-  const serverScope = getServerScope({ isBuiltInServer: server.builtIn, serverHost: server.host });
   return {
     ...attemptedTest,
     serverId: server.id,
-    roomSummary: { ...attemptedTest.roomSummary, isLocalServer: serverScope === 'local' },
+    roomSummary: { ...attemptedTest.roomSummary, isLocalServer: isLocalServer(server) },
     surveySummary: {
       ...test.surveySummary,
       medianDownMbps,

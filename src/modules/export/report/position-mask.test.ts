@@ -38,3 +38,13 @@ describe('createPositionMask', () => {
     expect(createPositionMask([]).clipPath(path)).toEqual([path]);
   });
 });
+
+describe('a mask of two ends 8 m apart', () => {
+  it('covers 300 m around the second', () => {
+    const mask = createPositionMask([
+      { lat: -0.00004, lon: 0 },
+      { lat: 0.00004, lon: 0 },
+    ]);
+    expect(mask.isMasked({ lat: 0.00004 + 299 / 111_320, lon: 0 })).toBe(true);
+  });
+});

@@ -8,6 +8,11 @@ export const MASK_RADIUS_M = 300;
 
 const CLIP_STEP_M = 10;
 
+/** A cell is at most 11 m wide. */
+const CELLS_PER_DEGREE = 10_000;
+
+type Circle = { center: Coordinates; radiusM: number };
+
 export type PositionMask = {
   isMasked: (position: Coordinates) => boolean;
   /** Returns the parts of `path` outside the mask. */
@@ -19,22 +24,37 @@ export function listTripEnds(paths: readonly (readonly Coordinates[])[]): Coordi
   return [paths[0]?.[0], paths.at(-1)?.at(-1)].filter((position) => position !== undefined);
 }
 
+/** Commutes share their ends, so the centers of one grid cell get one circle that covers them all. */
+function listCircles(centers: readonly Coordinates[]): Circle[] {
+  const circlesByCell = new Map<string, Circle>();
+  for (const center of centers) {
+    const cellKey = `${Math.round(center.lat * CELLS_PER_DEGREE)} ${Math.round(center.lon * CELLS_PER_DEGREE)}`;
+    const circle = circlesByCell.get(cellKey) ?? { center, radiusM: MASK_RADIUS_M };
+    circle.radiusM = Math.max(
+      circle.radiusM,
+      MASK_RADIUS_M + calculateDistanceM(circle.center, center),
+    );
+    circlesByCell.set(cellKey, circle);
+  }
+  return [...circlesByCell.values()];
+}
+
 /**
  * Masks a circle around each of `centers`. Trimming each trip by its own length would still show
  * an end that the same trip, or another one, passes later.
  */
 export function createPositionMask(centers: readonly Coordinates[]): PositionMask {
-  const tree = new RBush<SearchBox & { center: Coordinates }>().load(
-    centers.map((center) => ({
-      ...createSearchBox(center, center, MASK_RADIUS_M + CLIP_STEP_M),
-      center,
+  const tree = new RBush<SearchBox & Circle>().load(
+    listCircles(centers).map((circle) => ({
+      ...createSearchBox(circle.center, circle.center, circle.radiusM + CLIP_STEP_M),
+      ...circle,
     })),
   );
 
   function isMasked(position: Coordinates): boolean {
     return tree
       .search(createSearchBox(position, position, 0))
-      .some(({ center }) => calculateDistanceM(center, position) <= MASK_RADIUS_M);
+      .some(({ center, radiusM }) => calculateDistanceM(center, position) <= radiusM);
   }
 
   function clipPath(path: readonly Coordinates[]): Coordinates[][] {

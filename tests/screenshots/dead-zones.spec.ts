@@ -58,8 +58,7 @@ test('dead zones that few trips hit', async ({ page }) => {
     for (const trip of JSON.parse(json)) saveTest(trip.test, trip.events);
   }, JSON.stringify(trips));
   await openDeadZones(page);
-  await page.getByText(/^Fewer than one trip in five/).scrollIntoViewIfNeeded();
-  await captureState(page, 'dead-zones-rare');
+  await captureScrolledState(page.getByText(/^Fewer than one trip in five/), 'dead-zones-rare');
 });
 
 test('dead zones of one trip', async ({ page }) => {

@@ -37,12 +37,7 @@ function ZoneRow({
   return (
     <ListRow
       leading={
-        <View
-          style={[
-            styles.badge,
-            { backgroundColor: tones[isFrequentZone(zone) ? 'poor' : 'none'].fill },
-          ]}
-        >
+        <View style={[styles.badge, { backgroundColor: tones.poor.fill }]}>
           <Text variant="label" style={{ color: colors.onAccent }}>
             {zoneNumber}
           </Text>

@@ -35,7 +35,7 @@ import { renderSpeedTable } from './speed-table';
 const MONITOR_METHOD =
   'Every 2 seconds, the phone timed a reply from a server on the internet and, on Wi-Fi, from the router. A drop is a run of unanswered checks, confirmed against a second server region. One lost check is not a drop. A drop is “beyond your router” only when the router kept answering. Pauses count as neither online nor offline.';
 const SPEED_METHOD =
-  'Speeds are TCP transfers between the phone and an iperf3 server on the internet. A typical speed is the middle one of the period. A test in which the connection failed counts as zero, and an “at least” speed never counts as below the plan. The plan is the one that the author entered.';
+  'Speeds are TCP transfers between the phone and an iperf3 server on the internet. A typical speed is the middle one of the period. A test without a connection counts as zero, and a failure that the server may have caused has no speed. Times of day are compared on the same server. An “at least” speed never counts as below the plan. The plan is the one that the author entered.';
 
 function listOutageFigures({ formatDuration }: Formatters, totals: OutageTotals): Figure[] {
   if (totals.monitoredDurationMs === 0) return [{ label: 'Monitored', value: 'No time' }];

@@ -3,8 +3,8 @@ import { writeFileSync } from 'node:fs';
 
 import { chromium } from '@playwright/test';
 
-import { SAMPLE_PLAN_SIZE, SAMPLE_PLANS, type SamplePlan } from '../sample-data/sample-plans';
 import { getChromiumPath } from './prerequisites';
+import { SAMPLE_PLAN_SIZE, SAMPLE_PLANS, type SamplePlan } from '../sample-data/sample-plans';
 
 const OUTPUT_PATH = 'dev/sample-data/sample-plan-images.json';
 

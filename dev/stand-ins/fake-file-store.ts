@@ -1,4 +1,5 @@
-import { type FileStore, StorageError } from '@/modules/storage/file-store';
+import { StorageError } from '@/lib/utils/storage-error';
+import type { FileStore } from '@/modules/storage/file-store';
 
 export type FakeFileStore = FileStore & {
   textsByPath: Map<string, string>;

@@ -9,6 +9,7 @@ import type { Floor } from '@/modules/model/site';
 import type { FloorPlanSurvey } from '@/modules/model/test-record';
 
 import { useServices, useStores } from './app-context';
+import { useFinishedTests } from './use-finished-tests';
 
 /** Returns null when the survey's floor was deleted. */
 export function useSurveyFloor({ floorId }: FloorPlanSurvey): Floor | null {
@@ -31,4 +32,11 @@ export function useSurveyPoints(test: FloorPlanSurvey | null): readonly Measurem
     gcTime: 0,
   });
   return data ?? null;
+}
+
+/** The floor's finished surveys, newest first. */
+export function useSurveysOfFloor(floorId: string | undefined): FloorPlanSurvey[] {
+  return useFinishedTests()
+    .filter((test) => test.type === 'floorPlan')
+    .filter((survey) => survey.floorId === floorId);
 }

@@ -16,6 +16,8 @@ import { buildTestViewsInSteps, type TestViews } from '@/modules/history/test-vi
 import type { TestEvent } from '@/modules/model/test-event';
 import type { Test } from '@/modules/model/test-record';
 
+import { NotFoundScreen } from './not-found-screen';
+
 type TestLoadingScreenProps = { title: string; isDeleted: boolean; query: UseQueryResult };
 
 /** Replaces a screen while `query` is pending or has failed, and when its test was deleted. */
@@ -26,17 +28,11 @@ export function TestLoadingScreen({
 }: TestLoadingScreenProps): ReactElement {
   const { goBack } = useAppNavigation();
 
+  if (isDeleted) {
+    return <NotFoundScreen headerTitle={title} icon={Trash2} title="This test was deleted" />;
+  }
+
   function renderState(): ReactElement {
-    if (isDeleted) {
-      return (
-        <StateView
-          icon={Trash2}
-          tone="none"
-          title="This test was deleted"
-          action={{ label: 'Go back', onPress: goBack }}
-        />
-      );
-    }
     if (!query.isError) return <LoadingView label="Loading the test…" />;
     return (
       <StateView

@@ -28,6 +28,9 @@ const HEADER_HEIGHT = sizes.touchTarget + 2 * spacing.small;
 /** Google Maps reports no tile error, so tiles that take longer than this count as unavailable. */
 const TILE_TIMEOUT_MS = 12_000;
 
+/** For a map between a header and a footer, which already keep it inside the safe area. */
+export const NO_VERTICAL_INSETS = { top: 0, bottom: 0 };
+
 export type RouteMapProps = MapContent & {
   /** What the map shows, for screen readers. */
   summary: string;

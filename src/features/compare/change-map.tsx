@@ -21,8 +21,6 @@ const LEGEND_ENTRIES = [
   { ...OUTCOME_PRESENTATIONS.same, change: 'same', label: 'Same', tone: 'accent' },
 ] as const;
 
-/** A map screen's header and footer already keep the map inside the safe area. */
-export const MAP_INSETS = { top: 0, bottom: 0 };
 export const NAMED_MAP_TITLE = 'Where they differ';
 
 type LegendEntry = Omit<(typeof LEGEND_ENTRIES)[number], 'label'> & { label: string };

@@ -1,13 +1,12 @@
-import Info from 'lucide-react-native/icons/info';
 import type { ReactElement, ReactNode } from 'react';
 
 import { describeComparison } from '@/components/domain/analysis/comparison-presentation';
 import { ConclusionBanner } from '@/components/ui/conclusion-banner';
-import { Notice } from '@/components/ui/notice';
 import { useFormatters } from '@/hooks/app-context';
 import type { Comparison } from '@/modules/analysis/comparison/comparison';
 
 import { listOmissions } from './omissions';
+import { OmissionsNotice } from './omissions-notice';
 
 type ComparisonConclusionProps = { comparison: Comparison; children?: ReactNode };
 
@@ -23,9 +22,7 @@ export function ComparisonConclusion({
       <ConclusionBanner {...describeComparison(formatters, comparison)}>
         {children}
       </ConclusionBanner>
-      {omissions.length > 0 && (
-        <Notice icon={Info} tone="none" title="Not compared" message={omissions.join('\n')} />
-      )}
+      <OmissionsNotice omissions={omissions} />
     </>
   );
 }

@@ -21,6 +21,8 @@ import type { Test } from '@/modules/model/test-record';
 import { createSiteResolver, type SiteGroupIdentity } from '@/modules/sites/site-groups';
 import type { FileStore } from '@/modules/storage/file-store';
 
+import { RunAgainButton } from './next-step-button';
+
 type ComparisonLoaderProps = {
   testIds: [string, string];
   renderScreen: (comparison: Comparison) => ReactElement;
@@ -80,7 +82,9 @@ function IncompleteRunsScreen({ runs }: { runs: LoadedTest[] }): ReactElement {
         tone="none"
         title={OUTCOME_PRESENTATIONS.inconclusive.label}
         evidence="Part of a survey is missing, and it could change the answer."
-      />
+      >
+        {runs[0] && <RunAgainButton testType={runs[0].test.type} />}
+      </ConclusionBanner>
       {runs.map((run) => (
         <IncompleteTestNotice key={run.test.id} {...run} />
       ))}

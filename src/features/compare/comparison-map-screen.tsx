@@ -1,12 +1,13 @@
 import type { ReactElement } from 'react';
 
 import { getSideNames } from '@/components/domain/analysis/comparison-presentation';
+import { NO_VERTICAL_INSETS } from '@/components/map/route-map';
 import { Screen } from '@/components/ui/screen';
 import { StackHeader } from '@/components/ui/screen-header';
 import type { ScreenProps } from '@/hooks/use-app-navigation';
 import type { Comparison } from '@/modules/analysis/comparison/comparison';
 
-import { ChangeLegend, ChangeMap, MAP_INSETS, NAMED_MAP_TITLE } from './change-map';
+import { ChangeLegend, ChangeMap, NAMED_MAP_TITLE } from './change-map';
 import { ComparisonLoader } from './comparison-loader';
 
 export function ComparisonMapScreen({
@@ -34,7 +35,7 @@ export function ComparisonMapScreen({
           overlap={comparison.overlap}
           names={names}
           layout="fullScreen"
-          insets={MAP_INSETS}
+          insets={NO_VERTICAL_INSETS}
         />
       </Screen>
     );

@@ -6,6 +6,23 @@ import { getSideNames } from '@/components/domain/analysis/comparison-presentati
 import { Button } from '@/components/ui/button';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
 import type { Comparison } from '@/modules/analysis/comparison/comparison';
+import type { TestType } from '@/modules/model/test-record';
+
+export function RunAgainButton({ testType }: { testType: TestType }): ReactElement {
+  const navigation = useAppNavigation();
+  return (
+    <Button
+      variant="surface"
+      icon={RotateCw}
+      label={testType === 'speed' ? 'Run another test' : 'Run another survey'}
+      onPress={() =>
+        testType === 'speed'
+          ? navigation.popTo('Tabs', { screen: 'Speed' })
+          : navigation.navigate('SurveySetup', { surveyType: testType })
+      }
+    />
+  );
+}
 
 /** Opens the result that has a problem, for its cause and remedies, or else offers another run. */
 export function NextStepButton({ comparison }: { comparison: Comparison }): ReactElement {
@@ -25,16 +42,5 @@ export function NextStepButton({ comparison }: { comparison: Comparison }): Reac
     );
   }
 
-  return (
-    <Button
-      variant="surface"
-      icon={RotateCw}
-      label={after.type === 'speed' ? 'Run another test' : 'Run another survey'}
-      onPress={() =>
-        after.type === 'speed'
-          ? navigation.popTo('Tabs', { screen: 'Speed' })
-          : navigation.navigate('SurveySetup', { surveyType: after.type })
-      }
-    />
-  );
+  return <RunAgainButton testType={after.type} />;
 }

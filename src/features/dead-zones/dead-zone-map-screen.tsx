@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 
+import { NO_VERTICAL_INSETS } from '@/components/map/route-map';
 import { Screen } from '@/components/ui/screen';
 import { StackHeader } from '@/components/ui/screen-header';
 import { Text } from '@/components/ui/text';
@@ -9,9 +10,6 @@ import { useTrips } from '@/hooks/use-trips';
 import { TripLoadProgress } from './trip-load-progress';
 import { useFilteredZones } from './use-filtered-zones';
 import { ZoneMap } from './zone-map';
-
-/** The screen's header and footer already keep the map inside the safe area. */
-const MAP_INSETS = { top: 0, bottom: 0 };
 
 export function DeadZoneMapScreen({ route, navigation }: ScreenProps<'DeadZoneMap'>): ReactElement {
   const { filter, focusPositions } = route.params;
@@ -33,7 +31,7 @@ export function DeadZoneMapScreen({ route, navigation }: ScreenProps<'DeadZoneMa
         <ZoneMap
           {...zones}
           layout="fullScreen"
-          insets={MAP_INSETS}
+          insets={NO_VERTICAL_INSETS}
           focusPositions={focusPositions}
         />
       )}

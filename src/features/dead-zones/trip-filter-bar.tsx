@@ -1,17 +1,17 @@
 import Calendar from 'lucide-react-native/icons/calendar';
 import Check from 'lucide-react-native/icons/check';
 import { type ReactElement, useState } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
 
 import {
   getCarrierLabel,
   getPeriodLabel,
 } from '@/components/domain/dead-zones/dead-zone-presentation';
 import { ListCard } from '@/components/ui/card';
+import { ChipBar } from '@/components/ui/chip-bar';
 import { ListRow } from '@/components/ui/list-row';
 import { Chip } from '@/components/ui/pill';
 import { Sheet } from '@/components/ui/sheet';
-import { spacing, useTheme } from '@/components/ui/theme';
+import { useTheme } from '@/components/ui/theme';
 import { listTripCarriers, type TripFilter } from '@/modules/trips/trip-filter';
 import type { Trip } from '@/modules/trips/trip-record';
 
@@ -36,12 +36,7 @@ export function TripFilterBar({ trips, filter, onChange }: TripFilterBarProps): 
 
   return (
     <>
-      <ScrollView
-        horizontal
-        showsHorizontalScrollIndicator={false}
-        style={styles.bar}
-        contentContainerStyle={styles.chips}
-      >
+      <ChipBar>
         <Chip
           icon={Calendar}
           label={getPeriodLabel(filter.periodDays)}
@@ -56,7 +51,7 @@ export function TripFilterBar({ trips, filter, onChange }: TripFilterBarProps): 
               onPress={() => onChange({ ...filter, carrier })}
             />
           ))}
-      </ScrollView>
+      </ChipBar>
       {isPeriodSheetOpen && (
         <Sheet title="Period" onClose={() => setIsPeriodSheetOpen(false)}>
           <ListCard>
@@ -78,8 +73,3 @@ export function TripFilterBar({ trips, filter, onChange }: TripFilterBarProps): 
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  bar: { flexGrow: 0, marginHorizontal: -spacing.screen },
-  chips: { gap: spacing.small, paddingHorizontal: spacing.screen },
-});

@@ -6,6 +6,7 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { type ReactElement, useMemo } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 
+import { NotFoundScreen } from '@/components/domain/not-found-screen';
 import { Button } from '@/components/ui/button';
 import { DiscardChangesGuard } from '@/components/ui/discard-changes-guard';
 import { FormField } from '@/components/ui/form-field';
@@ -13,7 +14,6 @@ import { Notice } from '@/components/ui/notice';
 import { ProgressView } from '@/components/ui/progress-view';
 import { Screen } from '@/components/ui/screen';
 import { StackHeader } from '@/components/ui/screen-header';
-import { StateView } from '@/components/ui/state-view';
 import { useFormatters } from '@/hooks/app-context';
 import { type ScreenProps, useAppNavigation } from '@/hooks/use-app-navigation';
 import { useSiteGroups } from '@/hooks/use-sites';
@@ -118,14 +118,11 @@ export function ReportScreen({ navigation, route }: ScreenProps<'Report'>): Reac
   if (definition !== null) return <ReportForm definition={definition} />;
 
   return (
-    <Screen header={<StackHeader title="Report" onBack={navigation.goBack} />}>
-      <StateView
-        icon={FileX}
-        tone="none"
-        title="These results are no longer here"
-        message="They were deleted or moved to another place."
-        action={{ label: 'Go back', onPress: navigation.goBack }}
-      />
-    </Screen>
+    <NotFoundScreen
+      headerTitle="Report"
+      icon={FileX}
+      title="These results are no longer here"
+      message="They were deleted or moved to another place."
+    />
   );
 }

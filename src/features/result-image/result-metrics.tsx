@@ -4,9 +4,8 @@ import type { LoadedTest } from '@/components/domain/test-loader';
 import { isRouteSurvey } from '@/modules/model/test-record';
 
 import { FloorPlanMetrics } from './floor-plan-metrics';
-import { MonitorMetrics } from './monitor-metrics';
 import { SpeedMetrics } from './speed-metrics';
-import { RoomMetrics, RouteMetrics, SurveyMetrics } from './survey-metrics';
+import { MonitorMetrics, RoomMetrics, RouteMetrics, SurveyMetrics } from './survey-metrics';
 
 function TypeSpecificMetrics({ test, events }: LoadedTest): ReactElement {
   switch (test.type) {

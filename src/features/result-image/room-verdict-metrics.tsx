@@ -1,16 +1,15 @@
 import type { ReactElement } from 'react';
 
 import { describeRoomConclusion } from '@/components/domain/analysis/room-conclusion-presentation';
-import { LocalNetworkNote } from '@/components/domain/analysis/speed-assessment-card';
-import { VerdictRow } from '@/components/domain/analysis/verdict-row';
 import { MedianSpeedCards } from '@/components/domain/speed-result/transfer-cards';
-import { Card } from '@/components/ui/card';
 import { ConclusionBanner } from '@/components/ui/conclusion-banner';
 import { Text } from '@/components/ui/text';
 import { useFormatters } from '@/hooks/app-context';
 import { useSiteGroupOfTest } from '@/hooks/use-sites';
 import { concludeRoom } from '@/modules/analysis/assessment/room-conclusion';
 import type { RoomSurvey } from '@/modules/model/test-record';
+
+import { VerdictList } from './verdict-list';
 
 export function RoomVerdictMetrics({ test }: { test: RoomSurvey }): ReactElement {
   const conclusion = concludeRoom(test, useSiteGroupOfTest(test).tests);
@@ -24,12 +23,10 @@ export function RoomVerdictMetrics({ test }: { test: RoomSurvey }): ReactElement
       ) : (
         <>
           <MedianSpeedCards summary={test.surveySummary} />
-          <Card>
-            {test.roomSummary.isLocalServer && <LocalNetworkNote />}
-            {conclusion.connection.verdicts.map((verdict) => (
-              <VerdictRow key={verdict.activity} verdict={verdict} />
-            ))}
-          </Card>
+          <VerdictList
+            verdicts={conclusion.connection.verdicts}
+            isLocalServer={test.roomSummary.isLocalServer}
+          />
         </>
       )}
     </>

@@ -1,16 +1,15 @@
 import type { ReactElement } from 'react';
 
-import { LocalNetworkNote } from '@/components/domain/analysis/speed-assessment-card';
 import { SpeedConclusionBanner } from '@/components/domain/analysis/speed-conclusion-banner';
-import { VerdictRow } from '@/components/domain/analysis/verdict-row';
 import { LatencyCard } from '@/components/domain/speed-result/latency-card';
 import { TransferCards } from '@/components/domain/speed-result/transfer-cards';
 import { UdpCard } from '@/components/domain/speed-result/transfer-details-cards';
 import type { LoadedTest } from '@/components/domain/test-loader';
-import { Card } from '@/components/ui/card';
 import { assessSpeedResult } from '@/modules/analysis/assessment/speed-assessment';
 import { filterEvents } from '@/modules/model/test-event';
 import type { SpeedTest } from '@/modules/model/test-record';
+
+import { VerdictList } from './verdict-list';
 
 export function SpeedMetrics({ test, events }: LoadedTest<SpeedTest>): ReactElement {
   const result = test.speedResult;
@@ -22,12 +21,7 @@ export function SpeedMetrics({ test, events }: LoadedTest<SpeedTest>): ReactElem
       <LatencyCard test={test} />
       {result.mode === 'udp' && <UdpCard result={result} />}
       {test.status === 'completed' && (
-        <Card>
-          {serverScope === 'local' && <LocalNetworkNote />}
-          {verdicts.map((verdict) => (
-            <VerdictRow key={verdict.activity} verdict={verdict} />
-          ))}
-        </Card>
+        <VerdictList verdicts={verdicts} isLocalServer={serverScope === 'local'} />
       )}
     </>
   );

@@ -1,10 +1,11 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useMemo } from 'react';
 
+import { MonitorSummaryCard } from '@/components/domain/analysis/monitor-summary-card';
 import { describeIncompleteSpeedSamples } from '@/components/domain/analysis/speed-sample-presentation';
 import { describeSurveyConclusion } from '@/components/domain/analysis/survey-conclusion';
 import { GradeShareBar } from '@/components/domain/grade-share-bar';
 import { getStallCountLabel } from '@/components/domain/stall-count-label';
-import { useTestViews } from '@/components/domain/test-loader';
+import { type LoadedTest, useTestViews } from '@/components/domain/test-loader';
 import { Card } from '@/components/ui/card';
 import { ConclusionBanner } from '@/components/ui/conclusion-banner';
 import { Metric, MetricRow } from '@/components/ui/metric';
@@ -13,8 +14,9 @@ import { useFormatters } from '@/hooks/app-context';
 import { getConnectionTotals } from '@/modules/analysis/outages/connection-totals';
 import { getTimeShares } from '@/modules/analysis/outages/time-shares';
 import { formatReplyLatency, formatWindowLatency } from '@/modules/format/reply-latency';
+import { listUnmergedPeriods } from '@/modules/history/unmerged-periods';
 import type { RoomSummary } from '@/modules/model/survey-summary';
-import type { RouteSurvey, SurveyTest } from '@/modules/model/test-record';
+import type { MonitorSurvey, RouteSurvey, SurveyTest } from '@/modules/model/test-record';
 
 import { RoomVerdictMetrics } from './room-verdict-metrics';
 
@@ -104,6 +106,17 @@ export function SurveyMetrics({ test }: { test: SurveyTest }): ReactElement {
         </MetricRow>
         <GradeShareBar shares={getTimeShares(summary)} hasLegend />
       </Card>
+    </>
+  );
+}
+
+export function MonitorMetrics({ test, events }: LoadedTest<MonitorSurvey>): ReactElement {
+  const formatters = useFormatters();
+  const periods = useMemo(() => listUnmergedPeriods(test, events), [test, events]);
+  return (
+    <>
+      <ConclusionBanner {...describeSurveyConclusion(formatters, test)} />
+      <MonitorSummaryCard test={test} periods={periods} hasExplanations={false} />
     </>
   );
 }

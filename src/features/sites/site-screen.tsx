@@ -3,6 +3,7 @@ import MapPinOff from 'lucide-react-native/icons/map-pin-off';
 import { type ReactElement, useMemo } from 'react';
 
 import { RoomNextStepButton } from '@/components/domain/analysis/room-next-step-button';
+import { NotFoundScreen } from '@/components/domain/not-found-screen';
 import { ReportButton } from '@/components/domain/report-button';
 import { describeSiteGroup } from '@/components/domain/sites/site-presentation';
 import { useSiteConclusion } from '@/components/domain/sites/use-site-conclusion';
@@ -101,14 +102,11 @@ export function SiteScreen({ navigation, route }: ScreenProps<'Site'>): ReactEle
   if (group !== undefined) return <SiteView group={group} />;
 
   return (
-    <Screen header={<StackHeader title="Place" onBack={navigation.goBack} />}>
-      <StateView
-        icon={MapPinOff}
-        tone="none"
-        title="This place is no longer here"
-        message="It was deleted, or its tests were moved."
-        action={{ label: 'Go back', onPress: navigation.goBack }}
-      />
-    </Screen>
+    <NotFoundScreen
+      headerTitle="Place"
+      icon={MapPinOff}
+      title="This place is no longer here"
+      message="It was deleted, or its tests were moved."
+    />
   );
 }

@@ -6,11 +6,11 @@ import { useStores } from '@/hooks/app-context';
 import { showToast } from '@/hooks/toasts';
 import type { ScreenProps } from '@/hooks/use-app-navigation';
 
-import { CoverageRun } from './run/coverage-run';
-import { DriveRun } from './run/drive-run';
-import { FloorPlanRun } from './run/floor-plan/floor-plan-run';
-import { MonitorRun } from './run/monitor/monitor-run';
-import { RoomRun } from './run/room-run';
+import { CoverageRunView } from './run/coverage-run';
+import { DriveRunView } from './run/drive-run';
+import { FloorPlanRunView } from './run/floor-plan/floor-plan-run';
+import { MonitorRunView } from './run/monitor/monitor-run';
+import { RoomRunView } from './run/room-run';
 import { useActiveRequest } from './use-run';
 
 /** Shows the active survey. The survey continues when this screen closes. */
@@ -37,15 +37,15 @@ export function SurveyRunScreen({ navigation }: ScreenProps<'SurveyRun'>): React
 
   switch (request?.type) {
     case 'coverage':
-      return <CoverageRun />;
+      return <CoverageRunView />;
     case 'drive':
-      return <DriveRun driveMode={request.driveMode} />;
+      return <DriveRunView driveMode={request.driveMode} />;
     case 'room':
-      return <RoomRun spotName={request.spotName} />;
+      return <RoomRunView spotName={request.spotName} />;
     case 'floorPlan':
-      return <FloorPlanRun request={request} />;
+      return <FloorPlanRunView request={request} />;
     case 'monitor':
-      return <MonitorRun />;
+      return <MonitorRunView />;
     case undefined:
       return null;
   }

@@ -1,6 +1,6 @@
 import { type ComponentType, type ReactElement, useEffect } from 'react';
 
-import type { ScreenProps } from '@/hooks/use-app-navigation';
+import type { StackRoutes, ScreenProps } from '@/hooks/use-app-navigation';
 import type { SurveyType } from '@/modules/model/test-record';
 
 import { CoverageSetup } from './setup/coverage-setup';
@@ -10,9 +10,7 @@ import { MonitorSetup } from './setup/monitor-setup';
 import { RoomSetup } from './setup/room-setup';
 import { useActiveRequest } from './use-run';
 
-type SetupParams = ScreenProps<'SurveySetup'>['route']['params'];
-
-const SETUP_VIEWS: Record<SurveyType, ComponentType<SetupParams>> = {
+const SETUP_VIEWS: Record<SurveyType, ComponentType<StackRoutes['SurveySetup']>> = {
   coverage: CoverageSetup,
   drive: DriveSetup,
   room: RoomSetup,

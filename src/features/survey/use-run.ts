@@ -19,6 +19,10 @@ export function useRun<Value>(selector: (run: SurveyRun) => Value): Value {
   });
 }
 
+export function useIsRunPaused(): boolean {
+  return useRun(({ status }) => status === 'paused');
+}
+
 /** For components that are mounted only during a survey of `surveyType`. */
 export function useRunOfType<Type extends SurveyType, Value>(
   surveyType: Type,

@@ -2,8 +2,8 @@ import Activity from 'lucide-react-native/icons/activity';
 import CalendarOff from 'lucide-react-native/icons/calendar-off';
 import MapPinOff from 'lucide-react-native/icons/map-pin-off';
 import { type ReactElement, useMemo, useState } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
 
+import { NotFoundScreen } from '@/components/domain/not-found-screen';
 import { ReportButton } from '@/components/domain/report-button';
 import { ContractedSpeedRow } from '@/components/domain/sites/contracted-speed-row';
 import { describeSiteGroup } from '@/components/domain/sites/site-presentation';
@@ -16,6 +16,7 @@ import {
   TREND_PERIOD_PRESENTATIONS,
 } from '@/components/domain/trends/trend-presentation';
 import { Card, ListCard } from '@/components/ui/card';
+import { ChipBar } from '@/components/ui/chip-bar';
 import { IconTile } from '@/components/ui/icon-tile';
 import { ListRow } from '@/components/ui/list-row';
 import { Metric, MetricRow } from '@/components/ui/metric';
@@ -25,7 +26,6 @@ import { StackHeader } from '@/components/ui/screen-header';
 import { SegmentedControl } from '@/components/ui/segmented-control';
 import { StateView } from '@/components/ui/state-view';
 import { Text } from '@/components/ui/text';
-import { spacing } from '@/components/ui/theme';
 import { useFormatters } from '@/hooks/app-context';
 import { type ScreenProps, useAppNavigation } from '@/hooks/use-app-navigation';
 import { useOpenStartScreen } from '@/hooks/use-open-start-screen';
@@ -59,12 +59,7 @@ function TrendResults(props: TrendResultsProps): ReactElement {
   return (
     <>
       <TrendBanner {...props} />
-      <ScrollView
-        horizontal
-        showsHorizontalScrollIndicator={false}
-        style={styles.chipBar}
-        contentContainerStyle={styles.chips}
-      >
+      <ChipBar>
         {TREND_METRICS.map((metric) => (
           <Chip
             key={metric}
@@ -73,7 +68,7 @@ function TrendResults(props: TrendResultsProps): ReactElement {
             onPress={() => setSelectedMetric(metric)}
           />
         ))}
-      </ScrollView>
+      </ChipBar>
       <MetricCard {...props} metric={selectedMetric} />
       {trends.monitors.length > 0 && <MonitorCard trends={trends} />}
       <Card title="Typical results">
@@ -153,19 +148,11 @@ export function TrendsScreen({ navigation, route }: ScreenProps<'Trends'>): Reac
   if (group !== undefined) return <GroupTrends group={group} />;
 
   return (
-    <Screen header={<StackHeader title="Trends" onBack={navigation.goBack} />}>
-      <StateView
-        icon={MapPinOff}
-        tone="none"
-        title="These tests are no longer here"
-        message="They were deleted or moved to another place."
-        action={{ label: 'Go back', onPress: navigation.goBack }}
-      />
-    </Screen>
+    <NotFoundScreen
+      headerTitle="Trends"
+      icon={MapPinOff}
+      title="These tests are no longer here"
+      message="They were deleted or moved to another place."
+    />
   );
 }
-
-const styles = StyleSheet.create({
-  chipBar: { flexGrow: 0, marginHorizontal: -spacing.screen },
-  chips: { gap: spacing.small, paddingHorizontal: spacing.screen },
-});

@@ -1,6 +1,6 @@
 import { File } from 'expo-file-system';
 
-import { StorageError } from '@/modules/storage/file-store';
+import { StorageError } from '@/lib/utils/storage-error';
 
 import { deviceFileStore } from './file-store';
 

@@ -1,6 +1,7 @@
 import { Directory, File, FileMode, Paths } from 'expo-file-system';
 
-import { type FileStore, StorageError } from '@/modules/storage/file-store';
+import { StorageError } from '@/lib/utils/storage-error';
+import type { FileStore } from '@/modules/storage/file-store';
 
 function getFile(path: string): File {
   return new File(Paths.document, path);

@@ -1,8 +1,8 @@
 import { BackendError, type BackendErrorReason } from '@/lib/utils/backend-error';
 import type { Clock } from '@/lib/utils/clock';
+import { StorageError } from '@/lib/utils/storage-error';
 import { applyTimeout, TimeoutError } from '@/lib/utils/timeouts';
 import type { NetworkMonitor } from '@/modules/device/device-state';
-import { StorageError } from '@/modules/storage/file-store';
 
 const REQUEST_TIMEOUT_MS = 10_000;
 

@@ -1,5 +1,5 @@
+import { StorageError } from '@/lib/utils/storage-error';
 import { listFinishedTests } from '@/modules/history/finished-tests';
-import { StorageError } from '@/modules/storage/file-store';
 import { buildTest } from '@dev/sample-data/record-builders';
 import { buildFloorImageInput } from '@dev/sample-data/site-builders';
 import { launchSyncPhone, type SyncPhone } from '@tests/support/sync-phone';

@@ -14,11 +14,3 @@ export type FileStore = {
   /** Returns an empty array when the directory does not exist. */
   listFileNames: (directoryPath: string) => string[];
 };
-
-/** A refused write, usually because the disk is full. */
-export class StorageError extends Error {
-  constructor(path: string, cause: unknown) {
-    super(`Writing path=${path} failed: ${String(cause)}`, { cause });
-    this.name = 'StorageError';
-  }
-}

@@ -1,9 +1,10 @@
 import { z } from 'zod';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
+import { StorageError } from '@/lib/utils/storage-error';
 import type { Logger } from '@/modules/device/logger';
 
-import { type FileStore, StorageError } from './file-store';
+import type { FileStore } from './file-store';
 import { parseJson, serializeJsonLines, splitLines } from './json-codec';
 import { readReplacedFile, replaceFile } from './replace-file';
 

@@ -1,8 +1,8 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { BackendError } from '@/lib/utils/backend-error';
+import { StorageError } from '@/lib/utils/storage-error';
 import { assignOwner } from '@/modules/account/record-ownership';
-import { StorageError } from '@/modules/storage/file-store';
 
 import { isConnectionError, type PassDependencies } from './pass-context';
 import { ensureCollectionCheckpoint, loadCheckpoint, type SyncCheckpoint } from './sync-checkpoint';

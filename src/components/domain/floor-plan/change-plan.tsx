@@ -12,6 +12,7 @@ import { BandLayer } from './heat-map-layer';
 import { BandLegend } from './heat-map-legend';
 import { PlanView } from './plan-view';
 import {
+  describeChangeMap,
   CHANGE_COLORS,
   CHANGE_BANDS,
   formatDownloadChange,
@@ -48,12 +49,7 @@ export function ChangePlan({ laterTest, changes }: ChangePlanProps): ReactElemen
           {...size}
         />
       )}
-      legend={
-        <BandLegend
-          entries={CHANGE_BANDS}
-          caption={`Change in download, in ${formatters.formatSpeed(0).unit}. Colours are estimates, and also count upload, latency and loss.`}
-        />
-      }
+      legend={<BandLegend entries={CHANGE_BANDS} caption={describeChangeMap(formatters)} />}
     />
   );
 }

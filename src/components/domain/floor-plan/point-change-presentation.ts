@@ -16,7 +16,7 @@ export const CHANGE_BANDS: (LegendEntry & { outcomes: PointChange['outcome'][] }
 export const CHANGE_COLORS = CHANGE_BANDS.map(({ color }) => color);
 
 export function describeChangeMap(formatters: Formatters): string {
-  return `Change in download, in ${formatters.formatSpeed(0).unit}. Colours are estimates.`;
+  return `Change in download, in ${formatters.formatSpeed(0).unit}. Colours are estimates, and also count upload, latency and loss.`;
 }
 
 export function listChangeSamples(changes: readonly PointChange[]): HeatMapSample[] {

@@ -8,7 +8,7 @@ import { Text } from '@/components/ui/text';
 import { useServices, useStores } from '@/hooks/app-context';
 import { useAttemptWrite } from '@/hooks/use-attempt-write';
 import { useFloorImageImport } from '@/hooks/use-floor-image-import';
-import { useSurveysOfFloor } from '@/hooks/use-surveys-of-floor';
+import { useSurveysOfFloor } from '@/hooks/use-floor-survey';
 import type { Floor } from '@/modules/model/site';
 import type { FloorImageInput } from '@/modules/sites/site-fields';
 

@@ -14,7 +14,7 @@ import { SwitchRow } from '@/components/ui/switch-row';
 import { useStores } from '@/hooks/app-context';
 import { useAttemptWrite } from '@/hooks/use-attempt-write';
 import { useCanEditRecord } from '@/hooks/use-can-edit-record';
-import { useSurveysOfFloor } from '@/hooks/use-surveys-of-floor';
+import { useSurveysOfFloor } from '@/hooks/use-floor-survey';
 import type { Floor } from '@/modules/model/site';
 import { floorFieldsSchema } from '@/modules/sites/site-fields';
 

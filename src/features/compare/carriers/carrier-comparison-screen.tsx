@@ -1,4 +1,3 @@
-import Info from 'lucide-react-native/icons/info';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import Share from 'lucide-react-native/icons/share';
 import type { ReactElement } from 'react';
@@ -12,7 +11,6 @@ import { getPeriodLabel } from '@/components/domain/dead-zones/dead-zone-present
 import { MeasurementNote } from '@/components/domain/measurement-note';
 import { Button } from '@/components/ui/button';
 import { IconButton } from '@/components/ui/icon-button';
-import { Notice } from '@/components/ui/notice';
 import { Screen } from '@/components/ui/screen';
 import { StackHeader } from '@/components/ui/screen-header';
 import { useFormatters } from '@/hooks/app-context';
@@ -21,6 +19,7 @@ import type { CarrierComparison } from '@/modules/carriers/carrier-comparison';
 
 import { ChangeLegend } from '../change-map';
 import { SideBySideTable } from '../comparison-table';
+import { OmissionsNotice } from '../omissions-notice';
 import { CarrierComparisonLoader } from './carrier-comparison-loader';
 import { CarrierConclusion } from './carrier-conclusion';
 import { CarrierMap } from './carrier-map';
@@ -64,9 +63,7 @@ export function CarrierComparisonScreen({
           runLabels={names}
           rows={listCarrierRows(formatters, comparison)}
         />
-        {omissions.length > 0 && (
-          <Notice icon={Info} tone="none" title="Not compared" message={omissions.join('\n')} />
-        )}
+        <OmissionsNotice omissions={omissions} />
         <MeasurementNote timeSpan={comparison.timeSpan} />
       </Screen>
     );

@@ -4,6 +4,7 @@ import {
   describeCarrierBasis,
   getCarrierNames,
 } from '@/components/domain/carriers/carrier-presentation';
+import { NO_VERTICAL_INSETS } from '@/components/map/route-map';
 import { Screen } from '@/components/ui/screen';
 import { StackHeader } from '@/components/ui/screen-header';
 import { Text } from '@/components/ui/text';
@@ -11,7 +12,7 @@ import { useFormatters } from '@/hooks/app-context';
 import type { ScreenProps } from '@/hooks/use-app-navigation';
 import type { CarrierComparison } from '@/modules/carriers/carrier-comparison';
 
-import { ChangeLegend, MAP_INSETS, NAMED_MAP_TITLE } from '../change-map';
+import { ChangeLegend, NAMED_MAP_TITLE } from '../change-map';
 import { CarrierComparisonLoader } from './carrier-comparison-loader';
 import { CarrierMap } from './carrier-map';
 
@@ -32,7 +33,7 @@ export function CarrierMapScreen({ route, navigation }: ScreenProps<'CarrierMap'
           </>
         }
       >
-        <CarrierMap comparison={comparison} layout="fullScreen" insets={MAP_INSETS} />
+        <CarrierMap comparison={comparison} layout="fullScreen" insets={NO_VERTICAL_INSETS} />
       </Screen>
     );
   }

@@ -50,7 +50,7 @@ function DegradedSegmentMetric(): ReactElement {
   return <Metric label="Weak spots" quantity={{ value: formatInteger(segmentCount) }} />;
 }
 
-export function CoverageRun(): ReactElement {
+export function CoverageRunView(): ReactElement {
   return (
     <MapRunLayout followZoom={FOLLOW_ZOOMS.coverage} headerPill={<NetworkPill />}>
       <View style={styles.readingRow}>

@@ -9,7 +9,7 @@ import type { StreamStatus } from '@/modules/measurement/survey/drive/drive-run'
 import { SPEED_SLOT_INTERVAL_MS } from '@/modules/measurement/survey/survey-timing';
 import type { DriveMode } from '@/modules/model/survey-summary';
 
-import { useRun, useRunOfType } from '../use-run';
+import { useIsRunPaused, useRun, useRunOfType } from '../use-run';
 import { useLiveLatency } from './live-reading';
 import { useLargePrintVariant } from './use-large-print-variant';
 
@@ -121,7 +121,7 @@ const METRICS_BY_MODE = { quality: QualityMetrics, speed30: SpeedMetrics, stream
 
 /** Shows only what is being measured now: nothing in a pause, and quality at the data limit. */
 export function DriveMetrics({ driveMode }: { driveMode: DriveMode }): ReactElement | null {
-  const isPaused = useRun((run) => run.status === 'paused');
+  const isPaused = useIsRunPaused();
   const isDataLimitReached = useRunOfType('drive', (run) => run.isDataLimitReached);
   if (isPaused) return null;
 

@@ -10,7 +10,7 @@ import { useFormatters } from '@/hooks/app-context';
 import { FOLLOW_ZOOMS } from '@/modules/map/map-camera';
 import type { DriveMode } from '@/modules/model/survey-summary';
 
-import { useRun, useRunOfType } from '../use-run';
+import { useIsRunPaused, useRun, useRunOfType } from '../use-run';
 import { DriveMetrics } from './drive-metrics';
 import { LiveReading, ReadingSurface } from './live-reading';
 import { MapRunLayout } from './map-run-layout';
@@ -49,9 +49,9 @@ function SpeedSamplePill(): ReactElement | null {
   return <Pill icon={icon} label={title} />;
 }
 
-export function DriveRun({ driveMode }: { driveMode: DriveMode }): ReactElement {
+export function DriveRunView({ driveMode }: { driveMode: DriveMode }): ReactElement {
   const isCompact = useIsCompactHeight();
-  const isPaused = useRun((run) => run.status === 'paused');
+  const isPaused = useIsRunPaused();
   const variant = useLargePrintVariant();
   return (
     <MapRunLayout

@@ -15,7 +15,7 @@ import { useFormatters } from '@/hooks/app-context';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
 import { MIN_COMPARABLE_PROBE_COUNT } from '@/modules/analysis/comparison/estimates';
 
-import { useRun } from '../use-run';
+import { useIsRunPaused, useRun } from '../use-run';
 import { GpsPill } from './gps-pill';
 import { LiveReading, ReadingSurface, useLiveLatency } from './live-reading';
 import { RoomGradeCards } from './room-grade-cards';
@@ -35,7 +35,7 @@ function CurrentLatency(): ReactElement | null {
 function ProgressCaption(): ReactElement {
   const { formatElapsedTime } = useFormatters();
   const elapsedTime = useRun((run) => formatElapsedTime(run.elapsedMs));
-  const isPaused = useRun((run) => run.status === 'paused');
+  const isPaused = useIsRunPaused();
   const isComparable = useRun((run) => run.summary.probeCount >= MIN_COMPARABLE_PROBE_COUNT);
   const instruction = isComparable ? 'Long enough to compare' : 'Walk slowly around for 30 s';
   return (
@@ -63,7 +63,7 @@ function LiveLatencyChart(): ReactElement {
   return <LatencyChart series={series} height={88} />;
 }
 
-export function RoomRun({ spotName }: { spotName: string }): ReactElement {
+export function RoomRunView({ spotName }: { spotName: string }): ReactElement {
   const navigation = useAppNavigation();
   const isCompact = useIsCompactHeight();
 

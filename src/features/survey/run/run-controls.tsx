@@ -8,7 +8,7 @@ import { Button, ButtonRow } from '@/components/ui/button';
 import { useStores } from '@/hooks/app-context';
 import type { SurveyType } from '@/modules/model/test-record';
 
-import { useRun } from '../use-run';
+import { useIsRunPaused, useRun } from '../use-run';
 import { DiscardSurveyButton } from './discard-survey-button';
 
 type ControlOptions = {
@@ -31,7 +31,7 @@ const CONTROL_OPTIONS: Record<SurveyType, ControlOptions> = {
 export function RunControls(): ReactElement {
   const { pauseSurvey, resumeSurvey, stopSurvey } = useStores().surveyStore.getState();
   const { hasPauseButton, stopButton } = useRun((run) => CONTROL_OPTIONS[run.type]);
-  const isPaused = useRun((run) => run.status === 'paused');
+  const isPaused = useIsRunPaused();
 
   return (
     <>

@@ -8,13 +8,12 @@ import { ListCard } from '@/components/ui/card';
 import { Section } from '@/components/ui/section';
 import { SwitchRow } from '@/components/ui/switch-row';
 import { useStores } from '@/hooks/app-context';
-import type { ScreenProps } from '@/hooks/use-app-navigation';
+import type { StackRoutes } from '@/hooks/use-app-navigation';
 import { useAttemptWrite } from '@/hooks/use-attempt-write';
 import { useIsImportingFloorImage } from '@/hooks/use-floor-image-import';
-import { useSurveyPoints } from '@/hooks/use-floor-survey';
+import { useSurveyPoints, useSurveysOfFloor } from '@/hooks/use-floor-survey';
 import { useSelectedServer } from '@/hooks/use-selected-server';
 import { useSiteSelection } from '@/hooks/use-site-selection';
-import { useSurveysOfFloor } from '@/hooks/use-surveys-of-floor';
 import { createFloorPlanRequest } from '@/modules/measurement/survey/floor-plan/floor-plan-request';
 import type { Floor } from '@/modules/model/site';
 import { describeServer } from '@/modules/servers/server-address';
@@ -28,9 +27,7 @@ import { OffWifiNotice } from './off-wifi-notice';
 import { SetupFrame } from './setup-frame';
 import { useSurveyStart } from './use-survey-start';
 
-export function FloorPlanSetup(
-  params: ScreenProps<'SurveySetup'>['route']['params'],
-): ReactElement {
+export function FloorPlanSetup(params: StackRoutes['SurveySetup']): ReactElement {
   const attemptWrite = useAttemptWrite();
   const siteState = useStore(useStores().siteStore);
   const siteSelection = useSiteSelection(params.siteId);

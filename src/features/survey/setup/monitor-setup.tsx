@@ -1,4 +1,3 @@
-import { useRoute } from '@react-navigation/native';
 import BatteryLow from 'lucide-react-native/icons/battery-low';
 import Database from 'lucide-react-native/icons/database';
 import Moon from 'lucide-react-native/icons/moon';
@@ -16,7 +15,7 @@ import { Section } from '@/components/ui/section';
 import { SegmentedControl } from '@/components/ui/segmented-control';
 import { Text } from '@/components/ui/text';
 import { useFormatters } from '@/hooks/app-context';
-import type { ScreenProps } from '@/hooks/use-app-navigation';
+import type { StackRoutes } from '@/hooks/use-app-navigation';
 import { useFinishedTests } from '@/hooks/use-finished-tests';
 import { useNetworkType } from '@/hooks/use-network-type';
 import { useSelectedServer } from '@/hooks/use-selected-server';
@@ -52,11 +51,10 @@ function ChargerRow({ isPluggedIn }: { isPluggedIn: boolean }): ReactElement {
   );
 }
 
-export function MonitorSetup(): ReactElement {
+export function MonitorSetup(params: StackRoutes['SurveySetup']): ReactElement {
   const { formatBytes, formatDuration, formatNominalSpeed } = useFormatters();
   const { canStart, isStarting, startSurvey } = useSurveyStart('monitor');
   const { server } = useSelectedServer();
-  const { params } = useRoute<ScreenProps<'SurveySetup'>['route']>();
   const siteSelection = useSiteSelection(params.siteId);
   const networkType = useNetworkType();
   const batteryState = useBatteryState();

@@ -1,5 +1,4 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useRoute } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
@@ -13,7 +12,7 @@ import { Chip } from '@/components/ui/pill';
 import { Section } from '@/components/ui/section';
 import { SwitchRow } from '@/components/ui/switch-row';
 import { spacing } from '@/components/ui/theme';
-import type { ScreenProps } from '@/hooks/use-app-navigation';
+import type { StackRoutes } from '@/hooks/use-app-navigation';
 import { useNetworkState } from '@/hooks/use-network-type';
 import { useSelectedServer } from '@/hooks/use-selected-server';
 import { useSetting } from '@/hooks/use-setting';
@@ -34,10 +33,12 @@ import { SetupFrame } from './setup-frame';
 import { SurveyInstructions } from './survey-instructions';
 import { useSurveyStart } from './use-survey-start';
 
-export function RoomSetup(): ReactElement {
+export function RoomSetup({
+  siteId: initialSiteId,
+  spot,
+}: StackRoutes['SurveySetup']): ReactElement {
   const { canStart, isStarting, startSurvey } = useSurveyStart('room');
   const hasStarted = useActiveRequest() !== null;
-  const { siteId: initialSiteId, spot } = useRoute<ScreenProps<'SurveySetup'>['route']>().params;
   const siteSelection = useSiteSelection(initialSiteId);
   const network = useNetworkState();
   const { server } = useSelectedServer();

@@ -6,7 +6,7 @@ import { Button, ButtonRow } from '@/components/ui/button';
 import { useStores } from '@/hooks/app-context';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
 
-import { useRun } from '../../use-run';
+import { useIsRunPaused } from '../../use-run';
 import { RunControls } from '../run-controls';
 import type { PlanEditor } from './use-plan-editor';
 
@@ -59,7 +59,7 @@ export function PlanActions({ editor }: { editor: PlanEditor }): ReactElement | 
 }
 
 export function FloorPlanControls({ editor }: { editor: PlanEditor }): ReactElement {
-  const isPaused = useRun((run) => run.status === 'paused');
+  const isPaused = useIsRunPaused();
   const { points, remainingPoints, controls, mode } = editor;
   const [nextPoint] = remainingPoints;
   if (isPaused) return <RunControls />;

@@ -15,7 +15,7 @@ import { useAppNavigation } from '@/hooks/use-app-navigation';
 import type { FloorPlanRequest } from '@/modules/measurement/survey/floor-plan/floor-plan-request';
 import type { PointEdit } from '@/modules/model/current-points';
 
-import { useRunOfType } from '../../use-run';
+import { useIsRunPaused, useRunOfType } from '../../use-run';
 import { RunNotices } from '../run-notices';
 import { EndSurveyButton, FloorPlanControls, PlanActions } from './floor-plan-controls';
 import { InstructionCard } from './instruction-card';
@@ -48,12 +48,12 @@ function UndoButton(): ReactElement {
   );
 }
 
-export function FloorPlanRun({ request }: { request: FloorPlanRequest }): ReactElement {
+export function FloorPlanRunView({ request }: { request: FloorPlanRequest }): ReactElement {
   const navigation = useAppNavigation();
   const site = useStore(useStores().siteStore, ({ sites }) =>
     sites.find(({ id }) => id === request.siteId),
   );
-  const isPaused = useRunOfType('floorPlan', (run) => run.status === 'paused');
+  const isPaused = useIsRunPaused();
   const editor = usePlanEditor(request);
   const { points, mode, controls } = editor;
   const title = site ? `${site.name} · ${request.floorName}` : request.floorName;

@@ -29,7 +29,7 @@ import type {
 import type { MeasurementPoint } from '@/modules/model/measurement-point';
 import type { FailureReason } from '@/modules/model/speed-result';
 
-import { useRunOfType } from '../../use-run';
+import { useIsRunPaused, useRunOfType } from '../../use-run';
 
 type HeadingProps = { icon: LucideIcon; tone: Tone; text: string };
 
@@ -90,7 +90,7 @@ function MeasuringCard({ measurement }: { measurement: ActiveMeasurement }): Rea
 function MeasuredCard({ point }: { point: MeasurementPoint }): ReactElement {
   const formatters = useFormatters();
   const points = useRunOfType('floorPlan', (run) => run.summary.points);
-  const isPaused = useRunOfType('floorPlan', (run) => run.status === 'paused');
+  const isPaused = useIsRunPaused();
   const previousPoint = useRunOfType('floorPlan', ({ request }) =>
     request.previousPoints.find(({ pointNumber }) => pointNumber === point.previousPointNumber),
   );

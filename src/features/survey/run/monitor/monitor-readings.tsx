@@ -23,7 +23,7 @@ import { LOW_BATTERY_PERCENT } from '@/modules/measurement/survey/monitor/batter
 
 import { describeMonitorStatus } from './monitor-status';
 import { useBatteryState } from '../../use-battery-state';
-import { useRun, useRunOfType } from '../../use-run';
+import { useIsRunPaused, useRunOfType } from '../../use-run';
 
 /** With larger text, the status no longer fits inside the ring. */
 const MAX_RING_FONT_SCALE = 1.3;
@@ -119,7 +119,7 @@ export function LiveTimeline(): ReactElement {
 export function EndTimeLabel(): ReactElement | null {
   const { formatTime } = useFormatters();
   const endText = `Ends at ${formatTime(useEndTimestamp())}`;
-  const isPaused = useRun((run) => run.status === 'paused');
+  const isPaused = useIsRunPaused();
   const isUnplugged = useBatteryState()?.isPluggedIn === false;
   if (isPaused) return null;
   return (

@@ -8,7 +8,7 @@ import { StackHeader } from '@/components/ui/screen-header';
 import { darkTheme, spacing, type Theme, ThemeContext } from '@/components/ui/theme';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
 
-import { useRun } from '../../use-run';
+import { useIsRunPaused } from '../../use-run';
 import { RunControls } from '../run-controls';
 import { RunNotices } from '../run-notices';
 import { EndTimeLabel, LiveTimeline, OutageTally, StatusRing } from './monitor-readings';
@@ -20,10 +20,10 @@ const BLACK_THEME: Theme = {
   colors: { ...darkTheme.colors, background: '#000000', surface: darkTheme.colors.background },
 };
 
-export function MonitorRun(): ReactElement {
+export function MonitorRunView(): ReactElement {
   const navigation = useAppNavigation();
   const isFocused = useIsFocused();
-  const isPaused = useRun((run) => run.status === 'paused');
+  const isPaused = useIsRunPaused();
   const { isDimmed, wakeScreen } = useScreenDimming(isFocused && !isPaused);
 
   return (

@@ -9,7 +9,7 @@ import { RadioIndicator } from '@/components/ui/radio-indicator';
 import { spacing } from '@/components/ui/theme';
 import { Touchable } from '@/components/ui/touchable';
 import { useFormatters } from '@/hooks/app-context';
-import { useSurveysOfFloor } from '@/hooks/use-surveys-of-floor';
+import { useSurveysOfFloor } from '@/hooks/use-floor-survey';
 import type { Floor } from '@/modules/model/site';
 
 const THUMBNAIL_SIZE = 56;

@@ -40,6 +40,12 @@ function markOffWifiProbeAsLost(row: Record<string, string>) {
   return isOffWifi ? { ...row, latency_ms: '', lost: 'true' } : row;
 }
 
+/** Format 1 counted an outage as poor or fair while the phone had a network. */
+function omitOutageShares(row: Record<string, string>) {
+  const { fair_percent, poor_percent, offline_percent, ...otherColumns } = row;
+  return Number(row.loss_percent) > 0 ? otherColumns : row;
+}
+
 /** Format 1 exported no outages of rooms. */
 function isRoomOutage(row: Record<string, string>) {
   return row.test_type === 'room' && row.record_type === 'weak_spot';
@@ -48,9 +54,23 @@ function isRoomOutage(row: Record<string, string>) {
 describe('export:history', () => {
   it('keeps the values that format 1 exported', () => {
     const formerRows = parseCsv(readFileSync('tests/fixtures/format-1/history.csv', 'utf8'));
-    const expectedRows = formerRows.map(omitSegmentGeometry).map(markOffWifiProbeAsLost);
+    const expectedRows = formerRows
+      .map(omitSegmentGeometry)
+      .map(markOffWifiProbeAsLost)
+      .map(omitOutageShares);
     const rows = parseCsv(runExport(PHONE_DIRECTORY).stdout).filter((row) => !isRoomOutage(row));
     expect(rows).toMatchObject(expectedRows);
+  });
+
+  it('exports the outage time of a format 1 survey as its offline share', () => {
+    const rows = parseCsv(runExport(PHONE_DIRECTORY).stdout).filter(
+      (row) => Number(row.outage_count) > 0,
+    );
+    expect(rows).not.toHaveLength(0);
+    for (const row of rows) {
+      const outagePercent = (100 * Number(row.outage_duration_s)) / Number(row.duration_s);
+      expect(Number(row.offline_percent)).toBeCloseTo(outagePercent);
+    }
   });
 
   it('changes nothing in the directory', () => {

@@ -46,7 +46,7 @@ export function includesPort({ first, last }: PortRange, port: number): boolean 
   return port >= first && port <= last;
 }
 
-export type Route = {
+type Route = {
   oneWayDelayMs: number;
   /** The router is on the phone's side of the rate limit. */
   isRateLimited: boolean;

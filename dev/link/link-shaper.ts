@@ -11,7 +11,7 @@ const OUTAGE_POLL_INTERVAL_MS = 50;
 export type ReliableFlow = (byteCount: number, deliver: () => void) => Promise<void>;
 
 /** One direction of the emulated link. All flows share its rate and its queue. */
-export type LinkShaper = {
+type LinkShaper = {
   createFlow: (port: number) => ReliableFlow;
   /** Drops the datagram when the queue is full. */
   sendDatagram: (port: number, byteCount: number, deliver: () => void) => void;

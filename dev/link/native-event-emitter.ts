@@ -1,6 +1,6 @@
 import type { NativeEventSource } from '@/lib/device/native-socket-modules';
 
-export type NativeEventEmitter<Events> = NativeEventSource<Events> & {
+type NativeEventEmitter<Events> = NativeEventSource<Events> & {
   emit: <Name extends keyof Events & string>(name: Name, event: Events[Name]) => void;
 };
 

@@ -11,7 +11,7 @@ const SEGMENT_CHARACTER_COUNT = 16_384;
 
 type RelayedSocket = { sendUp: ReliableFlow; sendDown: ReliableFlow; isPausedByApp: boolean };
 
-export type TcpRelay = { runCommand: (command: TcpCommand) => void; closeSockets: () => void };
+type TcpRelay = { runCommand: (command: TcpCommand) => void; closeSockets: () => void };
 
 /** Runs one preview's TCP calls on the Node module, behind the emulated link. */
 export function createTcpRelay(link: ShapedLink, sendEvent: (event: TcpEvent) => void): TcpRelay {

@@ -6,7 +6,7 @@ import type { ShapedLink } from './link-shaper';
 import { createNodeUdpModule } from './node-udp-module';
 import type { UdpCommand, UdpEvent } from './relay-messages';
 
-export type UdpRelay = { runCommand: (command: UdpCommand) => void; closeSockets: () => void };
+type UdpRelay = { runCommand: (command: UdpCommand) => void; closeSockets: () => void };
 
 /** Runs one preview's UDP calls on the Node module, behind the emulated link. */
 export function createUdpRelay(link: ShapedLink, sendEvent: (event: UdpEvent) => void): UdpRelay {

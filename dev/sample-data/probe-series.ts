@@ -8,7 +8,7 @@ import { buildSample } from './record-builders';
 import { convertToCoordinates } from './street-grid';
 
 /** By default the phone stands still. With a speed, it travels north unless given another path. */
-export type Movement = { speedMps?: number; getPosition?: (distanceM: number) => Coordinates };
+type Movement = { speedMps?: number; getPosition?: (distanceM: number) => Coordinates };
 
 function getNorthboundPosition(distanceM: number): Coordinates {
   return convertToCoordinates({ eastM: 0, northM: distanceM });

@@ -15,7 +15,7 @@ const STOP_DURATION_S = 40;
 const ACCELERATION_MPS2 = 1.2;
 
 /** After a straight leg of about `legM`, the traveller turns by up to 90° with `turnRadiusM`. */
-export const TRAVELLERS = {
+const TRAVELLERS = {
   still: { speedMps: 0, legM: 1, turnRadiusM: 1, stopIntervalS: 600 },
   walk: { speedMps: 1.4, legM: 200, turnRadiusM: 3, stopIntervalS: 500 },
   bicycle: { speedMps: 5.5, legM: 400, turnRadiusM: 10, stopIntervalS: 250 },
@@ -25,7 +25,7 @@ export const TRAVELLERS = {
 };
 
 /** `correlation` is that of errors 1 s apart, and `skipRate` the chance per second of a 10–25 s gap. */
-export const RECEIVERS = {
+const RECEIVERS = {
   precise: { minAccuracyM: 4, maxAccuracyM: 8, correlation: 0.97, skipRate: 0 },
   skipping: { minAccuracyM: 15, maxAccuracyM: 30, correlation: 0.97, skipRate: 0.02 },
   unsmoothed: { minAccuracyM: 15, maxAccuracyM: 30, correlation: 0, skipRate: 0.02 },

@@ -22,7 +22,7 @@ const MESH_NODE_RATE_RATIO = 0.7;
 const UPLOAD_RATIO = 0.3;
 const MIN_CONNECTED_MBPS = 1.5;
 
-export type HomeWifiState = {
+type HomeWifiState = {
   isEnabled: boolean;
   routerMbps: number;
   meshNodePosition: PlanPosition | null;

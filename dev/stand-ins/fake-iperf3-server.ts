@@ -19,7 +19,7 @@ import {
 } from './fake-iperf3-transfer';
 import { type FakeClient, type FakeSockets, type FakeTcpPeer, SILENT_PEER } from './fake-sockets';
 
-export type FakeServerBehavior = FakeLinkRates & {
+type FakeServerBehavior = FakeLinkRates & {
   rttMs: number;
   /** Added to `rttMs` while test data is moving. */
   queueDelayMs: number;
@@ -36,7 +36,7 @@ export type FakeServerBehavior = FakeLinkRates & {
   interceptState?: (state: number, control: FakeClient) => boolean;
 };
 
-export type FakeIperf3Server = {
+type FakeIperf3Server = {
   /** Changes apply at once. */
   behavior: FakeServerBehavior;
   /** Every test that a client has requested, oldest first. */

@@ -23,7 +23,7 @@ export type FakeLinkRates = {
   writeMbps: number | null;
 };
 
-export type FakeStream = { client: FakeClient; byteCount: number; receiver: UdpStreamReceiver };
+type FakeStream = { client: FakeClient; byteCount: number; receiver: UdpStreamReceiver };
 
 /** The data of one test on a fake iperf3 server. */
 export type FakeTransfer = {

@@ -29,7 +29,7 @@ export type SyncRequest = {
   /** Passes the request on to the backend. */
   forwardRequest: () => Promise<unknown>;
 };
-export type RequestInterceptor = (request: SyncRequest) => Promise<unknown>;
+type RequestInterceptor = (request: SyncRequest) => Promise<unknown>;
 export type SyncPhone = Awaited<ReturnType<typeof launchSyncPhone>>;
 
 export function buildSamples(sampleCount: number, latencyMs = 30): TestEvent[] {

@@ -11,10 +11,10 @@ export type FakeCollection = {
   chunksById: Map<string, Map<number, Chunk>>;
 };
 
-export type FakeUserData = { isDeleted: boolean; collectionsByName: Map<string, FakeCollection> };
+type FakeUserData = { isDeleted: boolean; collectionsByName: Map<string, FakeCollection> };
 
 /** The server's state. Phones that are given the same one sync with each other. */
-export type FakeCloud = {
+type FakeCloud = {
   /** The collections that the rules allow. */
   rules: CollectionRules;
   loginsByEmail: Map<string, { userId: string; password: string }>;

@@ -8,7 +8,7 @@ import {
 } from '@dev/sample-data/street-grid';
 
 /** Screen points from the camera's center. */
-export type ScreenOffset = { x: number; y: number };
+type ScreenOffset = { x: number; y: number };
 
 const WORLD_LENGTH_PER_METRE =
   projectCoordinates(convertToCoordinates({ eastM: 1, northM: 0 })).x -

@@ -10,7 +10,7 @@ import type { TimeRange } from './time-axis';
 import { getReferenceTimestamp } from './time-of-day-axis';
 
 /** `spans` have reference timestamps, so that all days share one axis. */
-export type DailyTimeline = { dayStartMs: number; spans: StatusSpan[] };
+type DailyTimeline = { dayStartMs: number; spans: StatusSpan[] };
 
 function clipToDay(span: StatusSpan, day: TimeRange): StatusSpan {
   const startTimestamp = Math.max(span.startTimestamp, day.startMs);

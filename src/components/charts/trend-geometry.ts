@@ -17,10 +17,10 @@ const OUTAGE_TICK_INTERVALS_S = [2, 5, 10, 20, 60, 120, 300, 600, 1200, 3600, 72
 
 export type TrendAxis = 'date' | 'timeOfDay';
 type Position = { x: number; y: number };
-export type TrendMark = Position & { point: TrendPoint };
+type TrendMark = Position & { point: TrendPoint };
 
 /** Positions are measured from the top left of the plot. A mark can extend past its edge. */
-export type TrendLayout = {
+type TrendLayout = {
   timeRange: TimeRange;
   gridLines: { value: number; y: number }[];
   contractedY: number | null;

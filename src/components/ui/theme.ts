@@ -1,7 +1,7 @@
 import { createContext, useContext } from 'react';
 
 /** One meaning's colors: `text` for words and icons, `fill` for shapes, `tint` behind `text`. */
-export type ToneColors = { text: string; fill: string; tint: string };
+type ToneColors = { text: string; fill: string; tint: string };
 
 /** Warnings use `fair`, errors use `poor`, and `none` is neutral. */
 export type Tone = 'accent' | 'upload' | 'good' | 'fair' | 'poor' | 'none';

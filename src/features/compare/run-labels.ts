@@ -4,7 +4,7 @@ import type { Comparison } from '@/modules/analysis/comparison/comparison';
 export const RUN_SIDES = ['before', 'after'] as const;
 export type RunSide = (typeof RUN_SIDES)[number];
 
-export const RUN_SIDE_LABELS: Record<RunSide, string> = { before: 'Before', after: 'After' };
+const RUN_SIDE_LABELS: Record<RunSide, string> = { before: 'Before', after: 'After' };
 
 export function getRunLabels(comparison: Comparison): Record<RunSide, string> {
   return getSideNames(comparison) ?? RUN_SIDE_LABELS;

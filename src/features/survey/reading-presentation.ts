@@ -9,7 +9,7 @@ import type { SurveyRun } from '@/modules/measurement/survey/survey-definitions'
 import type { Grade } from '@/modules/model/grade';
 
 /** The headline of a run: its current grade, or the reason that it has none. */
-export type Reading = { label: string; icon: LucideIcon; tone: Tone };
+type Reading = { label: string; icon: LucideIcon; tone: Tone };
 
 const PAUSED_READING: Reading = { label: 'Paused', icon: CirclePause, tone: 'none' };
 const SERVICE_ERROR_READING: Reading = { label: 'No grade', icon: CloudOff, tone: 'accent' };

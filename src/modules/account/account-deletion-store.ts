@@ -19,9 +19,9 @@ import type { Session } from './session-file';
 const DELETION_TIMEOUT_MS = 60_000;
 
 /** `isLossConfirmed` allows the deletion of records that are to be kept but are not downloaded. */
-export type DeletionRequest = AccountDeletion & { isLossConfirmed?: boolean };
+type DeletionRequest = AccountDeletion & { isLossConfirmed?: boolean };
 
-export type DeletionOutcome =
+type DeletionOutcome =
   | { kind: 'deleted' }
   | { kind: 'cancelled' }
   /** Nothing was deleted. `missingTestCount` is 0 when only other collections miss records. */

@@ -10,10 +10,10 @@ export type PickedImage = {
   byteCount: number | null;
 };
 
-export type ImageEncoding = { width: number; mimeType: 'image/jpeg' | 'image/png' };
+type ImageEncoding = { width: number; mimeType: 'image/jpeg' | 'image/png' };
 
 /** `uri` is a temporary file. */
-export type EncodedImage = { uri: string; width: number; height: number; base64: string };
+type EncodedImage = { uri: string; width: number; height: number; base64: string };
 
 export type ImageService = {
   canUseCamera: boolean;

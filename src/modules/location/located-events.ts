@@ -13,7 +13,7 @@ export type DriveResult = SpeedSample | StallEvent;
 /** An event whose position fields are on the route. An estimate has no altitude or accuracy. */
 export type Located<Event> = Event & { isPositionEstimated: boolean };
 
-export type LocatedEvent = Located<Sample | DriveResult> | Exclude<TestEvent, Sample | DriveResult>;
+type LocatedEvent = Located<Sample | DriveResult> | Exclude<TestEvent, Sample | DriveResult>;
 
 export function isDriveResult(event: TestEvent): event is DriveResult {
   return event.kind === 'speedSample' || event.kind === 'stall';

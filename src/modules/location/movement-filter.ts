@@ -21,7 +21,7 @@ const FALLBACK_TIMEOUT_MS = 300_000;
 /** A fix on the route. `isStart` marks one that does not connect to the previous fix. */
 export type RouteFix = OdometerReading & { fix: TimedFix; isStart: boolean };
 
-export type MovementFilter = {
+type MovementFilter = {
   /** Takes every sample of a survey in order, gradable or not, at a constant cost. */
   addSample: (sample: Position & { elapsedMs: number }) => void;
   /** Call at each pause event, so that paused distance is not counted. */

@@ -7,7 +7,7 @@ import { hasIntersection, type WorldBox } from './world-geometry';
 
 type Entry = WorldBox & { insertionIndex: number };
 
-export type OverlayIndex = {
+type OverlayIndex = {
   /** Replaces the overlay with the same `id`, if there is one. */
   insertOverlay: (overlay: RouteOverlay, box: WorldBox) => void;
   /** Returns overlays in insertion order, so that a new one does not reorder the native views. */

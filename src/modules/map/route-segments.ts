@@ -10,7 +10,7 @@ import { createRoutePoint, type RoutePoint } from './route-points';
 const MAX_POSITION_COUNT = 2000;
 
 /** A line of two or more positions with one grade, which is null where nothing was graded. */
-export type RouteSegment = {
+type RouteSegment = {
   grade: Grade | null;
   isEstimated: boolean;
   coordinates: Coordinates[];

@@ -27,7 +27,7 @@ export type Route = {
   hasPositions: () => boolean;
 };
 
-export type RouteBuilder = {
+type RouteBuilder = {
   /** Takes each event of a test in order, at a constant amortized cost. */
   addEvent: (event: TestEvent) => void;
   /** Call after the last event. Draws what was waiting for another fix. */

@@ -4,7 +4,7 @@ import type { KeepAwake } from '@/modules/device/device-actions';
 import type { TestType } from '@/modules/model/test-record';
 
 /** The lock that lets only one test run at a time. The screen is awake exactly while it measures. */
-export type ActiveRunState = {
+type ActiveRunState = {
   /** The type of the running or paused test. */
   activeTestType: TestType | null;
   /** False while the test is paused. Sync and server probes wait while it is true. */

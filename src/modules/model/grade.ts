@@ -8,7 +8,7 @@ export const GRADES = ['good', 'fair', 'poor', 'none'] as const;
 export const gradeSchema = z.enum(GRADES);
 export type Grade = z.infer<typeof gradeSchema>;
 
-/** The fraction of graded time spent in each grade. The four values sum to 1. */
+/** The fraction of graded time in each grade; the sum is 1. Display it through `getTimeShares`. */
 export const gradeSharesSchema = createStoredObjectSchema({
   good: z.number(),
   fair: z.number(),

@@ -22,7 +22,7 @@ const pointReadingSchema = z.object({
   isDownLowerBound: z.boolean(),
   isUpLowerBound: z.boolean(),
   /**
-   * `noConnection` is a dead spot: Wi-Fi was missing, dropped or carried nothing. Any other reason is
+   * `noConnection` means that Wi-Fi was missing, disconnected or carried no data. Any other reason is
    * a fault beyond the Wi-Fi, and says nothing about the point.
    */
   failureReason: failureReasonSchema.nullable(),

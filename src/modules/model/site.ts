@@ -19,7 +19,7 @@ export type LiveRecordFields = z.infer<typeof liveRecordSchema>;
 
 /** A deleted site, floor or floor image. */
 const siteTombstoneSchema = baseRecordSchema.extend({ deleted: z.literal(true) });
-export type SiteTombstone = z.infer<typeof siteTombstoneSchema>;
+type SiteTombstone = z.infer<typeof siteTombstoneSchema>;
 
 /** A home or an office. Screens call it a place. */
 const siteSchema = liveRecordSchema.extend({

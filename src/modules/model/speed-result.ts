@@ -62,7 +62,7 @@ export const NO_SERVER_COUNTS: ServerCounts = {
 /** From this `udpLossRatio`, which is shown as 1%, a transfer also measures `udpHalfRateLossRatio`. */
 export const MIN_VERIFIED_LOSS_RATIO = 0.0095;
 
-export const transferDetailsSchema = createStoredObjectSchema({
+const transferDetailsSchema = createStoredObjectSchema({
   /** Set when something other than the network limited the speed, which makes it a lower bound. */
   limitedBy: z.enum(['device', 'udpTarget', 'rampUp']).nullable(),
   loadedLatencyMs: z.number().nullable(),

@@ -10,7 +10,7 @@ import { failureReasonSchema, transferDirectionSchema } from './speed-result';
 const positionedEventSchema = eventTimeSchema.extend(positionSchema.shape);
 
 /** `serviceError` is a fault of the probe service; every other value is a fault of the network. */
-export const probeFailureSchema = z.enum([
+const probeFailureSchema = z.enum([
   'timeout',
   'networkError',
   'unexpectedResponse',
@@ -61,7 +61,7 @@ export const stallEventSchema = positionedEventSchema.extend({
 });
 export type StallEvent = z.infer<typeof stallEventSchema>;
 
-export const pauseReasonSchema = z.enum(['user', 'background', 'crash', 'storageError']);
+const pauseReasonSchema = z.enum(['user', 'background', 'crash', 'storageError']);
 export type PauseReason = z.infer<typeof pauseReasonSchema>;
 
 export const pauseEventSchema = eventTimeSchema.extend({

@@ -102,7 +102,7 @@ const tombstoneSchema = baseRecordSchema.extend({
   type: z.enum(TEST_TYPES),
   deleted: z.literal(true),
 });
-export type Tombstone = z.infer<typeof tombstoneSchema>;
+type Tombstone = z.infer<typeof tombstoneSchema>;
 
 /** What storage and sync hold under a test's ID. Screens receive only a `Test`. */
 export const testRecordSchema = z.discriminatedUnion('deleted', [testSchema, tombstoneSchema]);

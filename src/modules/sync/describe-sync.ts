@@ -1,6 +1,6 @@
 import type { SyncProgress } from './sync-store';
 
-export type SyncDescription = { title: string; explanation: string | null };
+type SyncDescription = { title: string; explanation: string | null };
 
 export function formatTestCount(testCount: number): string {
   return testCount === 1 ? '1 test' : `${testCount} tests`;

@@ -18,7 +18,7 @@ const DELETION_BATCH_SIZE = 10;
 type AttemptResult = 'reconciled' | 'unreadable' | 'conflict' | 'chunksRemain';
 type WriteResult = 'written' | 'conflict' | 'chunksRemain';
 
-export type ReconciliationContext = CollectionContext & {
+type ReconciliationContext = CollectionContext & {
   checkpoint: SyncCheckpoint;
   saveBatch: SaveBatch;
 };

@@ -12,7 +12,7 @@ import Wifi from 'lucide-react-native/icons/wifi';
 
 import type { ProblemCause } from '@/modules/analysis/assessment/problem-cause';
 
-export type Remedy = { icon: LucideIcon; title: string; description: string };
+type Remedy = { icon: LucideIcon; title: string; description: string };
 
 const PAUSE_TRANSFERS: Remedy = {
   icon: CirclePause,

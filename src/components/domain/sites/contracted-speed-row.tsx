@@ -100,8 +100,8 @@ function isUnassignedWifiName(wifiName: string | null, sites: readonly Site[]): 
 }
 
 /**
- * Shows and edits the plan of a site or a Wi-Fi network. When the network's tests join a site, it
- * updates the screen's `groupKey` parameter.
+ * Shows and edits the contracted speeds of a site or a Wi-Fi network. When the network's tests join
+ * a site, it updates the screen's `groupKey` parameter.
  */
 export function ContractedSpeedRow({ group }: { group: SiteGroup }): ReactElement {
   const navigation = useAppNavigation();

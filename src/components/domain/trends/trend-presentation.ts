@@ -32,7 +32,7 @@ const DAY_PART_LABELS: Record<DayPart, string> = {
 const WIFI_CAVEAT = 'Wi-Fi may be the limit: not every test ran beside the router.';
 const SERVER_CAVEAT = 'All speeds come from one server, which can also be a limit.';
 
-/** "39% of your plan" or "at least 39% of your plan". Null without a speed or a plan. */
+/** "39% of your plan" or "at least 39% of your plan". Null without a measured or a contracted speed. */
 export function describeContractedShare(
   { formatPercent }: Formatters,
   { value, isLowerBound }: Measurement,
@@ -43,7 +43,7 @@ export function describeContractedShare(
   return `${isLowerBound ? 'at least ' : ''}${percent} of your plan`;
 }
 
-/** "100 Mbit/s down, 20 Mbit/s up", or null without a plan. */
+/** "100 Mbit/s down, 20 Mbit/s up", or null without contracted speeds. */
 export function describeContractedSpeeds(
   { formatNominalSpeed }: Formatters,
   { download, upload }: ContractedSpeeds,
@@ -161,7 +161,7 @@ export function describeTrendConclusion(
   }
 }
 
-/** The conclusion on one line, with the drops that it does not mention. */
+/** The conclusion on one line, with the outages that it does not mention. */
 export function summarizeTrends(
   formatters: Formatters,
   trends: Trends,

@@ -69,7 +69,7 @@ function describeUnmonitoredTime(
   return `Drops are known only for the monitored time${gaps}.`;
 }
 
-/** The screen's conclusion, with the drops that it does not mention. */
+/** The screen's conclusion, with the outages that it does not mention. */
 function describeTrends(formatters: Formatters, trends: Trends): ReportConclusion {
   const conclusion = concludeTrends(trends);
   const { evidence } = describeTrendConclusion(formatters, trends, conclusion);

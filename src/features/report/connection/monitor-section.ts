@@ -39,7 +39,7 @@ function listPeriodColumns(formatters: Formatters): Column<Period>[] {
   ];
 }
 
-/** One monitor's timelines, drops, slow periods and unmonitored time. */
+/** One monitor's timelines, outages, slow periods and unmonitored time. */
 export async function renderMonitorSection(
   context: ReportContext,
   test: MonitorSurvey,

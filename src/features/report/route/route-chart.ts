@@ -45,7 +45,7 @@ const LINE_STYLES = {
   outage: { color: '#A8142A', width: 7 },
 };
 
-export type RouteChart = {
+type RouteChart = {
   mask: PositionMask;
   paths: readonly (readonly Coordinates[])[];
   /** Numbered from 1. `middle` is null for an outage without a position. */

@@ -28,7 +28,7 @@ const PRINT_BAND_COLORS = ['#1E2739', '#B3122F', '#F2702F', '#F5B82E', '#BFE38A'
 
 const { colors, tones } = lightTheme;
 
-export type PlanChart = {
+type PlanChart = {
   /** Unique within the report. */
   id: string;
   aspectRatio: number;

@@ -57,7 +57,7 @@ function summarizeResults(
     .filter(({ value }) => value !== null)
     .sort((first, second) => (first.value ?? 0) - (second.value ?? 0));
   const unmeasuredCount = speeds.length - measuredSpeeds.length;
-  const hasDeadSpot =
+  const hasConnectionFailure =
     points.some(hasNoConnection) ||
     rooms.some(({ roomSummary }) => roomSummary.speedFailureReason === 'noConnection');
   const formatSpeedAt = (index: number): Omit<Figure, 'label'> =>
@@ -72,7 +72,7 @@ function summarizeResults(
       { label: 'Fastest download', ...formatSpeedAt(-1) },
       {
         label: 'Slowest download',
-        ...(hasDeadSpot ? { value: 'No connection' } : formatSpeedAt(0)),
+        ...(hasConnectionFailure ? { value: 'No connection' } : formatSpeedAt(0)),
       },
     ],
     caveats: [

@@ -25,10 +25,7 @@ export function gradeSpeedTest({ status, speedResult }: SpeedTest): VerdictGrade
   return status === 'completed' ? assessSpeedResult(speedResult).grade : null;
 }
 
-export function findOriginalTest(
-  { originalTestId }: SpeedTest,
-  tests: readonly Test[],
-): SpeedTest | null {
+function findOriginalTest({ originalTestId }: SpeedTest, tests: readonly Test[]): SpeedTest | null {
   const originalTest = tests.find(({ id }) => id === originalTestId);
   return originalTest?.type === 'speed' ? originalTest : null;
 }

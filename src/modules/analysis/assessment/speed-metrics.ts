@@ -10,7 +10,7 @@ import {
 export const SPEED_METRICS = ['download', 'upload', 'latency', 'loadedLatency', 'jitter'] as const;
 export type SpeedMetric = (typeof SPEED_METRICS)[number];
 
-export function isThroughputMetric(metric: SpeedMetric): metric is TransferDirection {
+function isThroughputMetric(metric: SpeedMetric): metric is TransferDirection {
   return metric === 'download' || metric === 'upload';
 }
 

@@ -57,7 +57,7 @@ describe('compareFloors', () => {
     expect(compareLines([400, 300, 6], [100, 90, 80]).outcome).toBe('mixed');
   });
 
-  it('puts a new dead spot before any gain in speed', () => {
+  it('puts a new point without a connection before any gain in speed', () => {
     expect(compareLines([40, 30, 20], [400, 300, NO_CONNECTION]).outcome).toBe('worse');
   });
 

@@ -50,7 +50,7 @@ type ScopedComparison = EstimateComparison & Pick<RouteOverlap, 'sharedRatios'>;
 type IndexedRun = ComparedRun<RouteSurvey> & {
   track: readonly TrackPoint[];
   routeIndex: RouteIndex;
-  /** Excludes the ground after the data limit stopped the speed samples. */
+  /** Excludes the track after the data limit stopped the speed samples. */
   transferIndex: RouteIndex;
   /** One entry for each point of `track`. */
   probes: (ComparedProbe | null)[];
@@ -170,7 +170,7 @@ function* estimateOverlap(
 
 /**
  * A tunnel or garage takes the fix and the connection together, so samples without a position count.
- * They may lie off the shared ground, so the matched samples or the whole runs must confirm the outcome.
+ * They may lie outside the overlap, so the matched samples or the whole runs must confirm the outcome.
  */
 function* findConfirmedComparison(
   compareScope: (scope: SampleScope) => Steps<ScopedComparison>,
@@ -188,7 +188,7 @@ function* findConfirmedComparison(
   return { ...matched, outcome: 'inconclusive', metrics, evidence: [], isAmbiguous: true };
 }
 
-/** Compares the ground that both runs cover. Returns null when they share too little. */
+/** Compares the sections that both runs cover. Returns null when they share too little. */
 export function* compareRoutesInSteps(
   beforeRun: ComparedRun<RouteSurvey>,
   afterRun: ComparedRun<RouteSurvey>,

@@ -88,7 +88,7 @@ export function buildHeatMap(samples: readonly HeatMapSample[], aspectRatio: num
   for (let bandIndex = Math.floor(Math.min(...levels)); bandIndex <= maxLevel; bandIndex++) {
     bands.push({ bandIndex, path: traceContour(grid, grid.levels, bandIndex) });
   }
-  // The grid averages samples that are about a cell apart, which would hide a small dead spot.
+  // The grid averages samples that are about a cell apart, which would hide a single point without a connection.
   const discs = gridSamples
     .filter((sample) => !isResolvedByGrid(grid, sample))
     .map((sample) => createDisc(sample, gridSamples));

@@ -1,7 +1,7 @@
 import { SAMPLE_INTERVAL_MS } from '@/modules/measurement/survey/survey-timing';
 import type { SurveySummary } from '@/modules/model/survey-summary';
 
-export type ConnectionTotals = {
+type ConnectionTotals = {
   /** Null for a survey that lost probes and was stored without an outage count. */
   outageCount: number | null;
   outageDurationMs: number;

@@ -18,7 +18,7 @@ const PRECEDING_SAMPLE_COUNT = 3;
 const FOLLOWING_SAMPLE_COUNT = 10;
 
 /** Inclusive indexes into a survey's samples. */
-export type SampleRange = { firstIndex: number; lastIndex: number };
+type SampleRange = { firstIndex: number; lastIndex: number };
 
 function hasRouterReply({ routerRttMs }: Sample): boolean {
   return routerRttMs !== null;

@@ -10,7 +10,7 @@ export const PAGE_LAYOUTS = {
   letter: { widthPt: 612, heightPt: 792, marginPt: MARGIN_PT },
 } satisfies Record<string, PageLayout>;
 
-export type PaperSize = keyof typeof PAGE_LAYOUTS;
+type PaperSize = keyof typeof PAGE_LAYOUTS;
 
 export function getPaperSize({ regionCode }: Pick<Locale, 'regionCode'>): PaperSize {
   return LETTER_REGION_CODES.includes(regionCode ?? '') ? 'letter' : 'a4';

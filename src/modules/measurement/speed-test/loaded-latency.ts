@@ -10,7 +10,7 @@ import type { SocketDependencies } from '@/modules/network/sockets/sockets';
 const PROBE_TIMEOUT_MS = 5000;
 
 /** Collects the round trips to one host during one transfer. */
-export type LoadedLatencySampler = {
+type LoadedLatencySampler = {
   /**
    * Call it at a regular interval. It skips the probe while another is pending, because Android runs
    * two connects at a time and the server and the router need one each.

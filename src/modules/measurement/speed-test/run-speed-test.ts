@@ -27,7 +27,7 @@ export type SpeedTestRequest = {
   onProgress?: (changes: Partial<SpeedTestProgress>) => void;
 };
 
-export type SpeedTestReport = {
+type SpeedTestReport = {
   /** Null when the test completed, and `userCancelled` when its signal aborted. */
   failureReason: FailureReason | null;
   /** A failed test keeps the phases that it finished. A cancelled test keeps none. */

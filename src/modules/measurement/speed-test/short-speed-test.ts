@@ -23,7 +23,7 @@ export const SHORT_SPEED_TEST_DURATION_MS = 5000;
 /** The timeout for the results of an upload. A longer wait counts as a lost connection. */
 const MAX_UPLOAD_DRAIN_MS = 3000;
 
-export type ShortSpeedTestRequest = {
+type ShortSpeedTestRequest = {
   server: ServerAddress;
   firstPort: number;
   signal: AbortSignal;

@@ -73,7 +73,7 @@ type SampleTransfer = {
 
 type SampleRate = { mbps: number; isLowerBound: boolean; isStable: boolean };
 
-/** Whether the server's host answered, so that `reason` is no evidence of a dead spot. */
+/** Whether the server's host answered, so that `reason` is no evidence of a network failure. */
 export function isServerFailure(reason: FailureReason): boolean {
   return SERVER_FAILURE_REASONS.includes(reason);
 }

@@ -21,7 +21,7 @@ const CALLBACK_POLL_INTERVAL_MS = 50;
 
 type PendingSend = { streamIndex: number; sequenceNumber: number };
 
-export type UdpSender = {
+type UdpSender = {
   /** Resolves when `monitor`'s transfer is over. A stalled sender has ended it early. */
   sendDatagrams: (targetMbps: number) => Promise<{ sentCount: number; hasStalled: boolean }>;
   /** Reports whether a send was dropped with its socket: it neither called back nor arrived. */

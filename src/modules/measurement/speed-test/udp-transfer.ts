@@ -35,7 +35,7 @@ const BLOCKED_TIMEOUT_MS = 8000;
 /** A target just above the link's rate passes the short steps, and overflows only in a full test. */
 const MAX_OVERFLOW_ATTEMPT_COUNT = 3;
 
-export type UdpTransferRequest = TransferRequest & {
+type UdpTransferRequest = TransferRequest & {
   direction: TransferDirection;
   /** Null searches for the link's rate first, within `durationMs`. */
   targetMbps: number | null;

@@ -7,7 +7,7 @@ import type { RunSnapshot } from './run-snapshots';
 type SampledNetwork = Pick<Test, 'networkType' | 'carrierOrSsid'>;
 
 /** Finds the network that carried most samples. A drive often starts on the Wi-Fi at home. */
-export type NetworkTally = {
+type NetworkTally = {
   addSample: (network: SampledNetwork) => void;
   getMainNetwork: () => SampledNetwork;
 };

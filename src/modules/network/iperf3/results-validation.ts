@@ -15,7 +15,7 @@ const MAX_PACING_RATIO = 2;
 const MAX_PACING_BURST_BYTES = 1_000_000;
 
 /** What the client itself observed of a test. */
-export type ClientObservations = {
+type ClientObservations = {
   parameters: TestParameters;
   sentByteCount: number;
   /** From the start of the transfer until TEST_END was sent. */

@@ -4,7 +4,7 @@ import type { Sockets } from './sockets';
 
 const MEGABYTE = 1_000_000;
 
-export type MeteredSockets = Sockets & { getByteCount: () => number };
+type MeteredSockets = Sockets & { getByteCount: () => number };
 
 /**
  * Counts every payload byte that `sockets` sends or receives. Packet headers are not visible.

@@ -11,9 +11,9 @@ type ConnectOptions = Partial<Pick<TcpHandlers, 'onData' | 'onClose'>> & {
   signal: AbortSignal;
 };
 
-export type TcpConnection = { socket: TcpSocket; remoteAddress: string; elapsedMs: number };
+type TcpConnection = { socket: TcpSocket; remoteAddress: string; elapsedMs: number };
 
-export type ConnectResult =
+type ConnectResult =
   | ({ status: 'connected' } & TcpConnection)
   | { status: ConnectFailure | 'aborted'; elapsedMs: number };
 

@@ -156,7 +156,7 @@ describe('a point without Wi-Fi', () => {
 });
 
 describe('a failing server', () => {
-  it('is no dead spot when it fails before the router is found', async () => {
+  it('is not recorded as noConnection when it fails before the router is found', async () => {
     const phone = await startFloorPlan();
     await phone.measurePoint();
     phone.pauseSurvey();
@@ -172,13 +172,13 @@ describe('a failing server', () => {
     expect((await phone.measurePoint()).downMbps).toBeCloseTo(100, 0);
   });
 
-  it('is no dead spot when it stays busy', async () => {
+  it('is not recorded as noConnection when it stays busy', async () => {
     const phone = await startFloorPlan();
     phone.server.behavior.busyPorts = [5201, 5202, 5203];
     expect((await phone.measurePoint()).failureReason).toBe('busy');
   });
 
-  it('is no dead spot when it is silent and the router answers', async () => {
+  it('is not recorded as noConnection when it is silent and the router answers', async () => {
     const phone = await startFloorPlan();
     await phone.measurePoint();
     phone.server.behavior.interceptConnect = () => 'timeout';

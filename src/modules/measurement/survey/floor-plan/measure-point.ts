@@ -107,10 +107,10 @@ export function createPointMeasurer(
   isOnOtherWifi: () => boolean,
 ): (request: PointRequest) => Promise<PointReading> {
   const { networkMonitor } = dependencies;
-  // Whether the router still answers tells a dead spot from a fault beyond the router.
+  // A router reply distinguishes a Wi-Fi failure from a fault beyond the router.
   let knownRouter: Endpoint | null = null;
 
-  /** A VPN (`other`) or another Wi-Fi of the same site is no evidence of a dead spot. */
+  /** A VPN (`other`) or another Wi-Fi of the same site is no evidence of a Wi-Fi failure. */
   function getNetworkFailure(): FailureReason {
     const { type } = networkMonitor.getState();
     const hasLeftWifi = type === 'none' || type === 'cellular' || isOnOtherWifi();

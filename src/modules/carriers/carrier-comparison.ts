@@ -30,7 +30,7 @@ import {
   groupPassesByCell,
   listSharedRuns,
   sumDistancesM,
-} from './shared-ground';
+} from './route-cells';
 
 /** In match tolerances. A cell is longer than a section, so each pass leaves one in it. */
 const CELL_LENGTH_FACTOR = 3;

@@ -17,7 +17,7 @@ import type { TransferDirection } from '@/modules/model/speed-result';
 import type { SpeedSample } from '@/modules/model/survey-events';
 import type { Trip, TripSection } from '@/modules/trips/trip-record';
 
-import type { CellFinder, CellPass } from './shared-ground';
+import type { CellFinder, CellPass } from './route-cells';
 
 /** Bounds the cost. It is over five hours of probes, beyond which a range hardly narrows. */
 const MAX_RESAMPLED_COUNT = 10_000;

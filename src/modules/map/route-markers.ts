@@ -15,7 +15,7 @@ function isDegraded(grade: Grade | null): boolean {
   return isWorseGrade(grade, 'fair');
 }
 
-/** Zoomed out, the line shows only the prevailing grade, so each drop to poor keeps its marker. */
+/** Zoomed out, the line shows only the prevailing grade, so each change to poor keeps its marker. */
 function calculateMinZoom(point: RoutePoint, previousPoint: RoutePoint | null): number {
   if (previousPoint === null || point.isImprecise) return 0;
 

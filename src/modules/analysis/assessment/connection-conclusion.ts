@@ -12,12 +12,11 @@ import {
   METRIC_KINDS,
   type MetricKind,
 } from './connection-measurements';
-
-const PROBLEM_GRADES = ['poor', 'fair'] as const;
+import { PROBLEM_GRADES, type ProblemGrade } from './problem-grade';
 
 export type ConnectionProblem = {
   kind: MetricKind;
-  grade: (typeof PROBLEM_GRADES)[number];
+  grade: ProblemGrade;
   /** The activities that this problem limits to `grade`. */
   activities: [Activity, ...Activity[]];
   /** The weakest requirement of this kind, of the first of `activities`. */

@@ -3,7 +3,9 @@ import type { TransferDirection } from '@/modules/model/speed-result';
 /** docs/analysis.md explains these limits. */
 export const MAX_SPEEDS_MBPS = { download: { fair: 15, poor: 5 }, upload: { fair: 3, poor: 1.5 } };
 
-export type ProblemGrade = 'fair' | 'poor';
+/** Ordered worst first. */
+export const PROBLEM_GRADES = ['poor', 'fair'] as const;
+export type ProblemGrade = (typeof PROBLEM_GRADES)[number];
 
 export function gradeRatio(
   ratio: number,

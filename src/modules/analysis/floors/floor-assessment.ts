@@ -4,7 +4,12 @@ import type { MeasurementPoint } from '@/modules/model/measurement-point';
 import { type PointTotals, summarizePoints } from '@/modules/model/point-totals';
 import type { TransferDirection } from '@/modules/model/speed-result';
 
-import { gradeMbps, gradeRatio, type ProblemGrade } from '../assessment/problem-grade';
+import {
+  gradeMbps,
+  gradeRatio,
+  PROBLEM_GRADES,
+  type ProblemGrade,
+} from '../assessment/problem-grade';
 
 /** docs/floor-plans.md explains these limits. */
 export const MIN_GRADED_POINT_COUNT = 4;
@@ -48,7 +53,7 @@ export function gradeProblem(totals: PointTotals, problem: FloorProblem): Proble
 /** Reads only the totals of a survey's summary, so History needs no event file. */
 export function assessFloor(totals: PointTotals): FloorAssessment {
   const isComplete = totals.unmeasuredCount === 0 && totals.skippedWeakPointCount === 0;
-  for (const grade of ['poor', 'fair'] as const) {
+  for (const grade of PROBLEM_GRADES) {
     const problem = FLOOR_PROBLEMS.find((candidate) => gradeProblem(totals, candidate) === grade);
     if (problem === undefined) continue;
     return { finding: problem, problem, grade: isComplete || grade === 'poor' ? grade : null };

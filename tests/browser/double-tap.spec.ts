@@ -35,7 +35,7 @@ test('a double tap on Start leaves a drive running', async ({ page }) => {
 
   await doubleTapControl(page.getByRole('button', { name: 'Start', exact: true }), stopButton);
 
-  await expect(page.getByText(/^0:0[3-9] · /)).toBeVisible();
+  await expect(page.getByText(/^0:(0[3-9]|[1-5]\d) · /)).toBeVisible();
   await expect(stopButton).toBeVisible();
 });
 

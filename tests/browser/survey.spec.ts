@@ -3,11 +3,13 @@ import { setTimeout } from 'node:timers/promises';
 import { expect, test } from '@playwright/test';
 
 import { PROBE_HEADER_NAME } from '@/modules/network/probe/probe-service';
+import { waitForProbeFunction } from '@tests/support/emulator-readiness';
 import { openPhone, pressButton } from '@tests/support/phone-page';
 import { openSurveySetup, setProbeState } from '@tests/support/survey-page';
 
 test.beforeEach(async ({ page }) => {
   await openPhone(page);
+  await waitForProbeFunction(page);
   await setProbeState(page, { response: 'emulator' });
   await openSurveySetup(page, 'Coverage');
 });

@@ -1,7 +1,8 @@
 import { expect, type Page, test } from '@playwright/test';
 
 import { TEST_LOGIN, createUniqueCredentials } from '@dev/emulators/test-login';
-import { openAuthenticatedPhone, waitForTestLogin } from '@tests/support/account-page';
+import { openAuthenticatedPhone } from '@tests/support/account-page';
+import { waitForTestLogin } from '@tests/support/emulator-readiness';
 import { openTab, pressButton, pressControl } from '@tests/support/phone-page';
 
 async function syncAndOpenHistory(page: Page) {

@@ -25,14 +25,16 @@ describe('native configuration', () => {
     androidPermissions = modResults.android.manifest.manifest['uses-permission'];
   });
 
-  it('describes only location while in use, the local network and motion on iOS', () => {
+  it('describes only the camera, photos, location in use, the local network and motion on iOS', () => {
     const descriptionKeys = Object.keys(infoPlist).filter((key) =>
       key.endsWith('UsageDescription'),
     );
     expect(descriptionKeys.sort()).toEqual([
+      'NSCameraUsageDescription',
       'NSLocalNetworkUsageDescription',
       'NSLocationWhenInUseUsageDescription',
       'NSMotionUsageDescription',
+      'NSPhotoLibraryUsageDescription',
     ]);
   });
 

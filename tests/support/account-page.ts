@@ -1,19 +1,9 @@
 import { expect, type Page } from '@playwright/test';
 
 import type { Credentials } from '@/modules/account/account-service';
-import { TEST_LOGIN } from '@dev/emulators/test-login';
-import { EMULATOR_PORTS, LOOPBACK_HOST } from '@dev/endpoints';
 
+import { waitForTestLogin } from './emulator-readiness';
 import { openPhone, openTab, pressButton } from './phone-page';
-
-const SIGN_IN_URL = `http://${LOOPBACK_HOST}:${EMULATOR_PORTS.auth}/identitytoolkit.googleapis.com/v1/accounts:signInWithPassword?key=any`;
-
-/** The preview answers before the emulators do. The test login is seeded once they are up. */
-export async function waitForTestLogin(page: Page) {
-  await expect(async () => {
-    await expect(await page.request.post(SIGN_IN_URL, { data: TEST_LOGIN })).toBeOK();
-  }).toPass();
-}
 
 export async function openSettings(page: Page) {
   // On a computer with only loopback, Firebase Auth would shorten its timeout to 5 s.

@@ -1,6 +1,6 @@
 import { test } from '@playwright/test';
 
-import { captureState } from '@tests/support/capture-state';
+import { captureScrolledState, captureState } from '@tests/support/capture-state';
 import { openPhone, openTab, pressButton, pressControl } from '@tests/support/phone-page';
 import { loadSampleHistory } from '@tests/support/sample-history-page';
 import {
@@ -62,6 +62,8 @@ test('drive setup', async ({ page }) => {
   await setNetworkType(page, 'cellular');
   await pressControl(page.getByRole('radio', { name: 'Streaming' }));
   await captureState(page, 'drive-setup-streaming');
+  const limitControl = page.getByRole('radiogroup', { name: 'Cellular data limit' });
+  await captureScrolledState(limitControl, 'drive-setup-data-limit');
 
   await pressButton(page, 'Start');
   await captureState(page, 'drive-setup-confirmation');

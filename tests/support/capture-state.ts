@@ -57,7 +57,7 @@ function createLargeTextCss() {
       const scale = getMaxFontScale(fontSize);
       return `[style*="font-size: ${fontSize}px"] { font-size: ${fontSize * scale}px !important; line-height: ${lineHeight * scale}px !important; }`;
     })
-    .concat(`input { font-size: ${textVariants.bodyLarge.fontSize * 2}px !important; }`)
+    .concat(`input, textarea { font-size: ${textVariants.bodyLarge.fontSize * 2}px !important; }`)
     .join('\n');
 }
 

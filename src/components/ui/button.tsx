@@ -110,5 +110,5 @@ const styles = StyleSheet.create({
   large: { minHeight: 72 },
   label: { flexShrink: 1 },
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.medium },
-  rowItem: { flexGrow: 1, maxWidth: '100%', minWidth: '44%' },
+  rowItem: { flexGrow: 1, maxWidth: '100%', minWidth: '40%' },
 });

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Text } from './text';
 import { radii, spacing, type Tone, useTheme } from './theme';
+import { preventUnitWrapping } from './typography';
 import { useAnnouncement } from './use-announcement';
 
 export type ConclusionText = {
@@ -36,10 +37,10 @@ export function ConclusionBanner({
         <View style={styles.titleRow}>
           <Icon size={24} color={tones[tone].text} />
           <Text variant="heading" role="heading" style={styles.title}>
-            {title}
+            {preventUnitWrapping(title)}
           </Text>
         </View>
-        <Text>{evidence}</Text>
+        <Text>{preventUnitWrapping(evidence)}</Text>
         {children}
       </View>
     </View>

@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button, ButtonRow } from './button';
 import { Text } from './text';
 import { radii, spacing, useTheme } from './theme';
+import { preventUnitWrapping } from './typography';
 import { useCloseOnBlur } from './use-close-on-blur';
 
 type DialogProps = {
@@ -60,7 +61,7 @@ export function Dialog({
             <Text variant="heading" role="heading">
               {title}
             </Text>
-            {message !== undefined && <Text color="secondary">{message}</Text>}
+            {message !== undefined && <Text color="secondary">{preventUnitWrapping(message)}</Text>}
             {children}
             <View style={styles.buttons}>
               <ButtonRow>

@@ -8,6 +8,7 @@ import { Chip } from './pill';
 import { Text } from './text';
 import { radii, sizes, spacing, type Tone, useTheme } from './theme';
 import { Touchable } from './touchable';
+import { preventUnitWrapping } from './typography';
 
 export type Action = { label: string; onPress: () => void };
 
@@ -26,10 +27,10 @@ export function Notice({ icon: Icon, tone, title, message, action }: NoticeProps
     <View aria-live="polite" style={[styles.notice, { backgroundColor: tint }]}>
       <Icon size={20} color={text} />
       <View style={styles.content}>
-        <Text variant="bodyStrong">{title}</Text>
+        <Text variant="bodyStrong">{preventUnitWrapping(title)}</Text>
         {message !== undefined && (
           <Text variant="caption" color="secondary">
-            {message}
+            {preventUnitWrapping(message)}
           </Text>
         )}
         {action && (
@@ -60,7 +61,7 @@ export function CompactNotice({
     >
       <Icon size={20} color={text} />
       <View style={styles.content}>
-        <Text variant="bodyStrong">{title}</Text>
+        <Text variant="bodyStrong">{preventUnitWrapping(title)}</Text>
         {action && (
           <Text variant="label" color={tone}>
             {action.label}

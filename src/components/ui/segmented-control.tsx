@@ -5,6 +5,9 @@ import { Text } from './text';
 import { radii, sizes, spacing, useTheme } from './theme';
 import { Touchable } from './touchable';
 
+/** The most that still fits four segments in one row at a width of 320. */
+const MIN_SEGMENT_PADDING = 7;
+
 type SegmentedControlProps<Value> = {
   /** Read by screen readers. */
   label: string;
@@ -47,7 +50,7 @@ export function SegmentedControl<Value>({
             <View
               style={[
                 styles.segment,
-                { paddingHorizontal: fitsContent ? spacing.medium : spacing.tiny },
+                { paddingHorizontal: fitsContent ? spacing.medium : MIN_SEGMENT_PADDING },
                 { backgroundColor: isSelected ? colors.text : colors.surface },
               ]}
             >

@@ -46,3 +46,10 @@ export function getMaxFontScale(fontSize: number): number {
   if (fontSize >= 20) return 1.6;
   return 2;
 }
+
+const QUANTITY_PATTERN = /(\d) (ms|s|min|h|m|km|ft|mi|kB|MB|GB|Mbit)\b/g;
+
+/** Replaces the space between each number and its unit in `text` with a no-break space. */
+export function preventUnitWrapping(text: string): string {
+  return text.replace(QUANTITY_PATTERN, '$1\u00A0$2');
+}

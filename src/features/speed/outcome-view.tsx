@@ -75,7 +75,7 @@ export function OutcomeView({ outcome }: { outcome: SpeedTestOutcome }): ReactEl
       {hasMovedToCellular && <DataEstimateNotice options={setup.options} />}
       <OutcomeContent outcome={outcome} />
       {mayLackLocalNetworkAccess(outcome.test) && (
-        <Button label="Open Settings" variant="link" onPress={linkOpener.openAppSettings} />
+        <Button label="Open settings" variant="link" onPress={linkOpener.openAppSettings} />
       )}
     </Screen>
   );

@@ -134,7 +134,7 @@ describe('a failure', () => {
     await renderApp(services);
     await runTest(11_000);
 
-    await pressButton('Open Settings');
+    await pressButton('Open settings');
 
     expect(services.linkOpener.openedUrls).toEqual(['app-settings:']);
   });

@@ -46,19 +46,19 @@ const NOTICES: Record<SurveyPhase, NoticesByAccess> = {
       icon: MapPinOff,
       tone: 'poor',
       title: 'Location permission expired',
-      message: 'Allow it again to place new results.',
+      message: 'Allow it again to put new results on the map.',
     },
     denied: {
       icon: MapPinOff,
       tone: 'poor',
       title: 'Location isn’t allowed',
-      message: 'Allow it for Wayping to place new results.',
+      message: 'Allow it to put new results on the map.',
     },
     servicesOff: {
       icon: LocateOff,
       tone: 'poor',
       title: 'Location is switched off',
-      message: 'Turn it on to place new results.',
+      message: 'Turn it on to put new results on the map.',
     },
   },
 };

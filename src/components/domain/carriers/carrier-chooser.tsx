@@ -66,7 +66,8 @@ export function CarrierChooser({
               key={carrier}
               leading={<IconTile icon={CardSim} />}
               title={carrier}
-              trailing={carrier === chosenCarrier && CHOSEN_BADGE}
+              badge={carrier === chosenCarrier && CHOSEN_BADGE}
+              trailing={null}
               onPress={() => selectCarrier(carrier)}
             />
           ))}
@@ -74,7 +75,8 @@ export function CarrierChooser({
             leading={<IconTile icon={Smartphone} />}
             title="Automatic"
             subtitle="The name your phone reports, if any"
-            trailing={chosenCarrier === null && CHOSEN_BADGE}
+            badge={chosenCarrier === null && CHOSEN_BADGE}
+            trailing={null}
             onPress={() => selectCarrier(null)}
           />
         </View>

@@ -33,7 +33,7 @@ const FAILURE_TEXTS: Record<ImageImportFailure, { title: string; message: string
 export function ImportFailureNotice({ reason }: { reason: ImageImportFailure }): ReactElement {
   const { linkOpener } = useServices();
   const settingsAction = {
-    label: 'Open Settings',
+    label: 'Open settings',
     onPress: () => void linkOpener.openAppSettings(),
   };
   useAnnouncement(FAILURE_TEXTS[reason].title);

@@ -59,9 +59,10 @@ export function SiteChooser({
               leading={<IconTile icon={MapPinHouse} />}
               title={site.name}
               subtitle={site.wifiNames.join(', ') || undefined}
-              trailing={
+              badge={
                 site.id === selectedSiteId && <Badge label="Chosen" tone="accent" icon={Check} />
               }
+              trailing={null}
               onPress={() => selectSite(site)}
             />
           ))}

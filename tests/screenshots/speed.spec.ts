@@ -12,7 +12,7 @@ import { openPhone, pressButton, pressControl } from '@tests/support/phone-page'
 import { loadSampleHistory } from '@tests/support/sample-history-page';
 import { setNetworkType } from '@tests/support/survey-page';
 
-const CANCELLATION_REASONS = ['userCancelled', 'networkChanged', 'appBackgrounded'];
+const CANCELLATION_REASONS = ['userCancelled', 'noConnection', 'networkChanged', 'appBackgrounded'];
 const sampleHistory = createSampleHistory(Date.now());
 
 function buildOutcome(testId: SampleTestId, overrides: Partial<Test> = {}) {

@@ -34,17 +34,22 @@ describe('the offline share', () => {
 
 describe('applyOutageRatio', () => {
   it('reduces good and fair when the outages exceed the poor share', () => {
-    const shares = applyOutageRatio({ good: 0.25, fair: 0.25, poor: 0.5, none: 0 }, 0.75);
+    const shares = applyOutageRatio({ good: 0.25, fair: 0.25, poor: 0.5, none: 0 }, 0.75, 100);
     expect(shares).toEqual({ good: 0.125, fair: 0.125, poor: 0, none: 0.75 });
   });
 
   it('adds no poor time when ungraded transfers make the outage ratio the smaller value', () => {
-    const shares = applyOutageRatio({ good: 0.5, fair: 0, poor: 0, none: 0.5 }, 0.25);
+    const shares = applyOutageRatio({ good: 0.5, fair: 0, poor: 0, none: 0.5 }, 0.25, 100);
     expect(shares).toEqual({ good: 0.75, fair: 0, poor: 0, none: 0.25 });
   });
 
+  it('leaves no poor share that is smaller than half a probe', () => {
+    const shares = applyOutageRatio({ good: 0.7, fair: 0, poor: 0.2, none: 0.1 }, 0.2999, 100);
+    expect(shares.poor).toBe(0);
+  });
+
   it('returns only offline time when every probe lies in an outage', () => {
-    const shares = applyOutageRatio({ good: 0, fair: 0, poor: 1, none: 0 }, 1);
+    const shares = applyOutageRatio({ good: 0, fair: 0, poor: 1, none: 0 }, 1, 100);
     expect(shares).toEqual({ good: 0, fair: 0, poor: 0, none: 1 });
   });
 });

@@ -93,7 +93,8 @@ export function createBaseAccumulator(survey: GradedSurvey): BaseAccumulator {
     const shares = calculateGradeShares(gradeCounts);
     const { outageDurationMs } = segmentDetector.getOutageTotals();
     const measuredDurationMs = (sampleCount - serviceErrorCount) * SAMPLE_INTERVAL_MS;
-    return shares && applyOutageRatio(shares, calculateRatio(outageDurationMs, measuredDurationMs));
+    const outageRatio = calculateRatio(outageDurationMs, measuredDurationMs);
+    return shares && applyOutageRatio(shares, outageRatio, probeCount);
   }
 
   function getLiveSummary(): LiveSummary {

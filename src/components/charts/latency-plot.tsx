@@ -5,6 +5,7 @@ import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { Text } from '@/components/ui/text';
 import { radii, useTheme } from '@/components/ui/theme';
 import { useFormatters } from '@/hooks/app-context';
+import { findMinBy } from '@/lib/utils/extremes';
 import type { LatencyBucket } from '@/modules/grading/latency-series';
 import { GRADE_THRESHOLDS } from '@/modules/model/grade';
 import type { Sample } from '@/modules/model/survey-events';
@@ -103,9 +104,8 @@ export function LatencyPlot({
 
   function selectSample({ x }: { x: number }): void {
     const samples = buckets.map(getWorstSample);
-    const distances = samples.map((sample) => Math.abs(getSampleX(sample) - x));
-    const nearestSample = samples[distances.indexOf(Math.min(...distances))];
-    if (nearestSample !== undefined) onSelectSample?.(nearestSample);
+    const nearestSample = findMinBy(samples, (sample) => Math.abs(getSampleX(sample) - x));
+    if (nearestSample !== null) onSelectSample?.(nearestSample);
   }
 
   const gesture = Gesture.Race(

@@ -1,5 +1,6 @@
 import { max } from 'simple-statistics';
 
+import { findMinBy } from '@/lib/utils/extremes';
 import type { TrendMetric, TrendPoint } from '@/modules/analysis/trends/trend-points';
 import type { Trends } from '@/modules/analysis/trends/trends';
 
@@ -16,8 +17,8 @@ const GRID = { columnCount: 60, rowCount: 25 };
 const OUTAGE_TICK_INTERVALS_S = [2, 5, 10, 20, 60, 120, 300, 600, 1200, 3600, 7200, 14_400, 28_800];
 
 export type TrendAxis = 'date' | 'timeOfDay';
-type Position = { x: number; y: number };
-type TrendMark = Position & { point: TrendPoint };
+type PlotPosition = { x: number; y: number };
+type TrendMark = PlotPosition & { point: TrendPoint };
 
 /** Positions are measured from the top left of the plot. A mark can extend past its edge. */
 type TrendLayout = {
@@ -79,7 +80,10 @@ const MARK_SHAPES: Record<TrendPoint['kind'], string> = {
 };
 
 /** Returns one SVG path that draws a mark of `kind` at each of `positions`. */
-export function createMarkPath(kind: TrendPoint['kind'], positions: readonly Position[]): string {
+export function createMarkPath(
+  kind: TrendPoint['kind'],
+  positions: readonly PlotPosition[],
+): string {
   return positions
     .map(({ x, y }) => `M${x.toFixed(1)} ${y.toFixed(1)}${MARK_SHAPES[kind]}`)
     .join('');
@@ -87,17 +91,11 @@ export function createMarkPath(kind: TrendPoint['kind'], positions: readonly Pos
 
 export function findNearestMark(
   marks: readonly TrendMark[],
-  position: Position,
+  position: PlotPosition,
   maxDistance: number,
 ): TrendMark | null {
-  let nearestMark: TrendMark | null = null;
-  let nearestDistance = maxDistance;
-  for (const mark of marks) {
-    const distance = Math.hypot(mark.x - position.x, mark.y - position.y);
-    if (distance < nearestDistance) {
-      nearestMark = mark;
-      nearestDistance = distance;
-    }
-  }
-  return nearestMark;
+  return findMinBy(marks, ({ x, y }) => {
+    const distance = Math.hypot(x - position.x, y - position.y);
+    return distance < maxDistance ? distance : null;
+  });
 }

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Badge, GradeBadge } from '@/components/domain/badge';
+import { VerdictBadge } from '@/components/domain/analysis/verdict-row';
 import { NETWORK_PRESENTATIONS } from '@/components/domain/network-pill';
 import {
   describeSpeed,
@@ -80,7 +80,7 @@ function RoomRow({ test, rank }: RankedSpot): ReactElement {
           <Text variant="bodyStrong" numberOfLines={2} style={styles.name}>
             {test.roomSummary.spotName}
           </Text>
-          {grade === null ? <Badge label="No verdict" tone="none" /> : <GradeBadge grade={grade} />}
+          <VerdictBadge grade={grade} />
         </View>
         {test.surveySummary.medianDownMbps === null ? (
           <Text color="secondary">Speed not measured</Text>

@@ -11,9 +11,9 @@ import type { TransferDirection } from '@/modules/model/speed-result';
 import { EasedSpeed } from './eased-speed';
 import { useProgress } from './use-progress';
 
-type LiveReadingProps = { direction: TransferDirection };
+type LiveSpeedProps = { direction: TransferDirection };
 
-function LiveSpeed({ direction }: LiveReadingProps): ReactElement {
+function LiveSpeed({ direction }: LiveSpeedProps): ReactElement {
   const { noun } = DIRECTION_PRESENTATIONS[direction];
   const liveMbps = useProgress('liveMbps');
   const { text, unit } = useFormatters().formatSpeed(liveMbps);
@@ -36,7 +36,7 @@ function LiveSpeed({ direction }: LiveReadingProps): ReactElement {
 }
 
 /** The current speed as the screen's large number. */
-export function LiveReading({ direction }: LiveReadingProps): ReactElement {
+export function LiveSpeedReading({ direction }: LiveSpeedProps): ReactElement {
   return (
     <View style={styles.reading}>
       <DirectionLabel direction={direction} variant="button" />

@@ -11,7 +11,7 @@ import { StateView } from '@/components/ui/state-view';
 import { useFormatters, useStores } from '@/hooks/app-context';
 
 import { LiveChart } from './live-chart';
-import { LiveReading } from './live-reading';
+import { LiveSpeedReading } from './live-reading';
 import { PhaseBar } from './phase-bar';
 import { SpeedHeader } from './speed-header';
 import { useProgress } from './use-progress';
@@ -69,7 +69,7 @@ export function RunningView(): ReactElement {
       <PhaseBar currentPhase={phase} />
       {phase === 'download' || phase === 'upload' ? (
         <Fragment key={phase}>
-          <LiveReading direction={phase} />
+          <LiveSpeedReading direction={phase} />
           <LiveChart direction={phase} />
         </Fragment>
       ) : (

@@ -1,9 +1,8 @@
 import type { ReactElement } from 'react';
-import { useStore } from 'zustand';
 
 import { TEST_TYPE_PRESENTATIONS } from '@/components/domain/test-presentation';
 import { Notice, OfflineNotice } from '@/components/ui/notice';
-import { useStores } from '@/hooks/app-context';
+import { useActiveTestType } from '@/hooks/use-active-test-type';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
 import { useNetworkType } from '@/hooks/use-network-type';
 
@@ -11,7 +10,7 @@ import { useNetworkType } from '@/hooks/use-network-type';
 export function StartBlockedNotice(): ReactElement | null {
   const navigation = useAppNavigation();
   const networkType = useNetworkType();
-  const activeTestType = useStore(useStores().activeRunStore, (state) => state.activeTestType);
+  const activeTestType = useActiveTestType();
   if (networkType === 'none') return <OfflineNotice />;
   if (activeTestType === null || activeTestType === 'speed') return null;
 

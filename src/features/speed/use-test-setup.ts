@@ -1,6 +1,5 @@
-import { useStore } from 'zustand';
-
 import { useStores } from '@/hooks/app-context';
+import { useActiveTestType } from '@/hooks/use-active-test-type';
 import { useNetworkType } from '@/hooks/use-network-type';
 import { type ServerSelection, useSelectedServer } from '@/hooks/use-selected-server';
 import { useSetting } from '@/hooks/use-setting';
@@ -15,8 +14,8 @@ export type TestSetup = ServerSelection & {
 
 /** The test that Start would run now. */
 export function useTestSetup(): TestSetup {
-  const { activeRunStore, speedTestStore } = useStores();
-  const isAnotherTestActive = useStore(activeRunStore, (state) => state.activeTestType !== null);
+  const { speedTestStore } = useStores();
+  const isAnotherTestActive = useActiveTestType() !== null;
   const isOnline = useNetworkType() !== 'none';
   const selection = useSelectedServer();
   const [storedOptions] = useSetting('speedTestOptions');

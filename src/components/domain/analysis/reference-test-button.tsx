@@ -4,7 +4,6 @@ import Info from 'lucide-react-native/icons/info';
 import Router from 'lucide-react-native/icons/router';
 import Wifi from 'lucide-react-native/icons/wifi';
 import { type ReactElement, useState } from 'react';
-import { useStore } from 'zustand';
 
 import { Button } from '@/components/ui/button';
 import { ListCard } from '@/components/ui/card';
@@ -14,6 +13,7 @@ import { Notice } from '@/components/ui/notice';
 import { Sheet } from '@/components/ui/sheet';
 import { Text } from '@/components/ui/text';
 import { useServices, useStores } from '@/hooks/app-context';
+import { useActiveTestType } from '@/hooks/use-active-test-type';
 import { useNetworkState } from '@/hooks/use-network-type';
 import { useOpenStartScreen } from '@/hooks/use-open-start-screen';
 import { useServers } from '@/hooks/use-servers';
@@ -49,13 +49,13 @@ type ReferenceTestSheetProps = { originalTest: SpeedTest; onClose: () => void };
 
 function ReferenceTestSheet({ originalTest, onClose }: ReferenceTestSheetProps): ReactElement {
   const { clock } = useServices();
-  const { activeRunStore, speedTestStore } = useStores();
+  const { speedTestStore } = useStores();
   const { builtInServers, customServers } = useServers();
   const plan = planReferenceTest(originalTest, {
     servers: [...builtInServers, ...customServers],
     network: useNetworkState(),
     nowMs: clock.getWallTimeMs(),
-    isAnotherTestActive: useStore(activeRunStore, (state) => state.activeTestType !== null),
+    isAnotherTestActive: useActiveTestType() !== null,
   });
   const openStartScreen = useOpenStartScreen();
 

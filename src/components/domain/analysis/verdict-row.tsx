@@ -3,17 +3,20 @@ import { StyleSheet, View } from 'react-native';
 
 import { Text } from '@/components/ui/text';
 import { spacing, useTheme } from '@/components/ui/theme';
-import type {
-  ActivityVerdict,
-  VerdictGrade,
-} from '@/modules/analysis/assessment/activity-verdicts';
+import type { ActivityVerdict } from '@/modules/analysis/assessment/activity-verdicts';
+import type { Grade } from '@/modules/model/grade';
 
 import { Badge, GradeBadge } from '../badge';
 import { GRADE_PRESENTATIONS } from '../grade-presentation';
 import { ACTIVITY_PRESENTATIONS } from './activity-presentation';
 
-export function getVerdictLabel(grade: VerdictGrade | null): string {
+export function getVerdictLabel(grade: Grade | null): string {
   return grade === null ? 'No verdict' : GRADE_PRESENTATIONS[grade].label;
+}
+
+export function VerdictBadge({ grade }: { grade: Grade | null }): ReactElement {
+  if (grade === null) return <Badge tone="none" label={getVerdictLabel(grade)} />;
+  return <GradeBadge grade={grade} />;
 }
 
 export function VerdictRow({ verdict }: { verdict: ActivityVerdict }): ReactElement {
@@ -24,11 +27,7 @@ export function VerdictRow({ verdict }: { verdict: ActivityVerdict }): ReactElem
       <Icon size={20} color={useTheme().colors.textSecondary} />
       <View style={styles.content}>
         <Text>{label}</Text>
-        {grade === null ? (
-          <Badge tone="none" label={getVerdictLabel(grade)} />
-        ) : (
-          <GradeBadge grade={grade} />
-        )}
+        <VerdictBadge grade={grade} />
       </View>
     </View>
   );

@@ -11,6 +11,7 @@ import { Button } from '@/components/ui/button';
 import { ConclusionBanner } from '@/components/ui/conclusion-banner';
 import { Notice } from '@/components/ui/notice';
 import { useFormatters, useServices, useStores } from '@/hooks/app-context';
+import { useActiveTestType } from '@/hooks/use-active-test-type';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
 import { useCanEditRecord } from '@/hooks/use-can-edit-record';
 import { useNetworkState } from '@/hooks/use-network-type';
@@ -24,7 +25,7 @@ import { RoomSpeedProgress } from './room-speed-progress';
 
 function MeasureSpeedButton({ test }: { test: RoomSurvey }): ReactElement {
   const { measureSpeed } = useStores().roomResultStore.getState();
-  const isLockHeld = useStore(useStores().activeRunStore, (state) => state.activeTestType !== null);
+  const isLockHeld = useActiveTestType() !== null;
   const { server } = useSelectedServer();
   return (
     <Button

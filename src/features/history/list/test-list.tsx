@@ -30,19 +30,19 @@ import { TestRow } from './test-row';
 import { getRowSelection, type RowSelection } from './use-comparison-selection';
 import { useSyncRefresh } from './use-sync-refresh';
 
-type TestActions = {
+type TestHandlers = {
   onPressTest: (testId: string) => void;
   onDeleteTest: (testId: string) => void;
 };
 
-type TestListProps = TestActions & {
+type TestListProps = TestHandlers & {
   tests: readonly Test[];
   /** The list scrolls to its top when this changes. */
   filter: HistoryFilter;
   selectedTests: readonly Test[] | null;
 };
 
-type TestCellProps = TestActions & {
+type TestCellProps = TestHandlers & {
   test: Test;
   isFirstOfDay: boolean;
   isLastOfDay: boolean;

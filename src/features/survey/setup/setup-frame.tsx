@@ -1,12 +1,12 @@
 import type { ReactElement, ReactNode } from 'react';
-import { useStore } from 'zustand';
 
 import { NETWORK_PRESENTATIONS } from '@/components/domain/network-pill';
 import { TEST_TYPE_PRESENTATIONS } from '@/components/domain/test-presentation';
 import { Notice, OfflineNotice } from '@/components/ui/notice';
 import { Screen } from '@/components/ui/screen';
 import { StackHeader } from '@/components/ui/screen-header';
-import { useFormatters, useStores } from '@/hooks/app-context';
+import { useFormatters } from '@/hooks/app-context';
+import { useActiveTestType } from '@/hooks/use-active-test-type';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
 import { useNetworkType } from '@/hooks/use-network-type';
 import { SURVEY_DEFINITIONS } from '@/modules/measurement/survey/survey-definitions';
@@ -33,10 +33,7 @@ export function SetupFrame({
   const navigation = useAppNavigation();
   const { formatBytes } = useFormatters();
   const networkType = useNetworkType();
-  const isSpeedTestActive = useStore(
-    useStores().activeRunStore,
-    (state) => state.activeTestType === 'speed',
-  );
+  const isSpeedTestActive = useActiveTestType() === 'speed';
   const title = TEST_TYPE_PRESENTATIONS[surveyType].label;
 
   return (

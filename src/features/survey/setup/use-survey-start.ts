@@ -1,8 +1,8 @@
 import { useMutation } from '@tanstack/react-query';
-import { useStore } from 'zustand';
 
 import { useStores } from '@/hooks/app-context';
 import { showErrorToast } from '@/hooks/toasts';
+import { useActiveTestType } from '@/hooks/use-active-test-type';
 import { useNetworkType } from '@/hooks/use-network-type';
 import { canReceiveFixes } from '@/modules/device/location-provider';
 import {
@@ -21,12 +21,12 @@ type SurveyStart = {
 };
 
 export function useSurveyStart(surveyType: SurveyType): SurveyStart {
-  const { surveyStore, activeRunStore } = useStores();
+  const { surveyStore } = useStores();
   const isOnline = useNetworkType() !== 'none';
   const access = useLocationAccess();
   const mayReceiveFixes = access === null || access === 'notAsked' || canReceiveFixes(access);
   const isLocationReady = mayReceiveFixes || !SURVEY_DEFINITIONS[surveyType].needsLocation;
-  const isLockFree = useStore(activeRunStore, (state) => state.activeTestType === null);
+  const isLockFree = useActiveTestType() === null;
   const { mutate, isPending } = useMutation({
     mutationFn: (request: SurveyRequest) => surveyStore.getState().startSurvey(request),
     onSuccess: (outcome) => {

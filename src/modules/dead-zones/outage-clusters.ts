@@ -34,7 +34,9 @@ type OutageWaypoint = SearchBox & {
 };
 
 export function countTrips(items: Iterable<{ test: RouteSurvey }>): number {
-  return new Set([...items].map(({ test }) => test.id)).size;
+  const testIds = new Set<string>();
+  for (const { test } of items) testIds.add(test.id);
+  return testIds.size;
 }
 
 function getSpacingM({ test }: RecordedOutage): number {

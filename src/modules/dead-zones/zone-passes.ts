@@ -35,18 +35,21 @@ function listApproaches(trip: Trip, tree: ClusterTree): Approach[] {
   const approaches: Approach[] = [];
   const lastApproaches = new Map<OutageCluster, Approach>();
   for (const path of trip.paths) {
-    path.forEach((to, index) => {
-      const from = path[index - 1] ?? to;
+    let from: TripPoint | undefined;
+    for (const to of path) {
+      from ??= to;
       for (const { cluster } of tree.search(createSearchBox(from, to, VEHICLE_TOLERANCE_M))) {
-        let approach = lastApproaches.get(cluster);
-        if (approach === undefined || approach.points.at(-1) !== from) {
-          approach = { cluster, points: [from] };
+        const lastPoints = lastApproaches.get(cluster)?.points;
+        if (lastPoints?.[lastPoints.length - 1] === from) {
+          lastPoints.push(to);
+        } else {
+          const approach = { cluster, points: [from, to] };
           approaches.push(approach);
           lastApproaches.set(cluster, approach);
         }
-        approach.points.push(to);
       }
-    });
+      from = to;
+    }
   }
   return approaches;
 }
@@ -64,17 +67,20 @@ function isTraversal({ cluster: { path, middle }, points }: Approach): boolean {
 function listVisitTimestamps({ cluster, points }: Approach, toleranceM: number): number[] {
   const timestamps: number[] = [];
   let isVisiting = false;
-  points.forEach((to, index) => {
-    const from = points[index - 1];
-    if (from === undefined) return;
-    const { distanceM, fraction } = projectOntoPath(cluster.middle, [from, to]);
-    if (!isVisiting && distanceM <= toleranceM) {
-      timestamps.push(Math.round(from.timestamp + (to.timestamp - from.timestamp) * fraction));
-      isVisiting = true;
+  let from: TripPoint | undefined;
+  for (const to of points) {
+    if (from !== undefined) {
+      // The hysteresis keeps GPS noise at the tolerance from counting as another visit.
+      isVisiting &&= calculateDistanceM(cluster.middle, from) <= 2 * toleranceM;
+      const projection = isVisiting ? null : projectOntoPath(cluster.middle, [from, to]);
+      if (projection !== null && projection.distanceM <= toleranceM) {
+        const offsetMs = (to.timestamp - from.timestamp) * projection.fraction;
+        timestamps.push(Math.round(from.timestamp + offsetMs));
+        isVisiting = true;
+      }
     }
-    // The hysteresis keeps GPS noise at the tolerance from counting as another visit.
-    isVisiting &&= calculateDistanceM(cluster.middle, to) <= 2 * toleranceM;
-  });
+    from = to;
+  }
   return timestamps;
 }
 

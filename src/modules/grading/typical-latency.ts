@@ -1,6 +1,4 @@
-import { medianSorted } from 'simple-statistics';
-
-import { sortAscending } from '@/lib/utils/statistics';
+import { median, quickselect } from 'simple-statistics';
 
 import type { ProbeLatenciesMs } from './grade';
 
@@ -12,11 +10,10 @@ export const LOST_PROBE_LATENCY_MS = 2000;
  * of the replies, it never falls when a slow reply is lost.
  */
 export function calculateTypicalLatencyMs(latenciesMs: ProbeLatenciesMs): number {
-  const sortedLatenciesMs = sortAscending(
-    latenciesMs.map((latencyMs) => latencyMs ?? LOST_PROBE_LATENCY_MS),
-  );
-  const upperMedianMs =
-    sortedLatenciesMs[Math.floor(latenciesMs.length / 2)] ?? LOST_PROBE_LATENCY_MS;
+  const valuesMs = latenciesMs.map((latencyMs) => latencyMs ?? LOST_PROBE_LATENCY_MS);
+  const upperMedianIndex = Math.floor(valuesMs.length / 2);
+  quickselect(valuesMs, upperMedianIndex);
+  const upperMedianMs = valuesMs[upperMedianIndex] ?? LOST_PROBE_LATENCY_MS;
   // The mean of a reply and a lost probe is not a latency.
-  return upperMedianMs >= LOST_PROBE_LATENCY_MS ? upperMedianMs : medianSorted(sortedLatenciesMs);
+  return upperMedianMs >= LOST_PROBE_LATENCY_MS ? upperMedianMs : median(valuesMs);
 }

@@ -87,7 +87,10 @@ type Projection = { coordinates: Coordinates; distanceM: number; fraction: numbe
 export function projectOntoPath(position: Coordinates, path: readonly Coordinates[]): Projection {
   const { lat, lon } = position;
   const lonScale = getMetresPerDegreeLon(lat);
-  const nearest = { coordinates: { lat, lon }, distanceM: Infinity, fraction: 0 };
+  let minSquaredDistance = Infinity;
+  let nearestX = 0;
+  let nearestY = 0;
+  let nearestFraction = 0;
   let fromX: number | undefined;
   let fromY: number | undefined;
   for (const to of path) {
@@ -97,19 +100,24 @@ export function projectOntoPath(position: Coordinates, path: readonly Coordinate
     fromY ??= toY;
     const edgeX = toX - fromX;
     const edgeY = toY - fromY;
-    const lineFraction = -(fromX * edgeX + fromY * edgeY) / (edgeX * edgeX + edgeY * edgeY || 1);
-    const fraction = Math.min(Math.max(lineFraction, 0), 1);
+    let fraction = -(fromX * edgeX + fromY * edgeY) / (edgeX * edgeX + edgeY * edgeY || 1);
+    if (fraction <= 0) fraction = 0;
+    else if (fraction > 1) fraction = 1;
     const x = fromX + edgeX * fraction;
     const y = fromY + edgeY * fraction;
-    const distanceM = Math.sqrt(x * x + y * y);
-    if (distanceM < nearest.distanceM) {
-      nearest.coordinates.lat = lat + y / METRES_PER_DEGREE_LAT;
-      nearest.coordinates.lon = lon + x / lonScale;
-      nearest.distanceM = distanceM;
-      nearest.fraction = fraction;
+    const squaredDistance = x * x + y * y;
+    if (squaredDistance < minSquaredDistance) {
+      minSquaredDistance = squaredDistance;
+      nearestX = x;
+      nearestY = y;
+      nearestFraction = fraction;
     }
     fromX = toX;
     fromY = toY;
   }
-  return nearest;
+  return {
+    coordinates: { lat: lat + nearestY / METRES_PER_DEGREE_LAT, lon: lon + nearestX / lonScale },
+    distanceM: Math.sqrt(minSquaredDistance),
+    fraction: nearestFraction,
+  };
 }

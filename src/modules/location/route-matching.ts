@@ -62,10 +62,8 @@ export function createRouteIndex(
   const waypoints: Waypoint[] = [];
   const spacingM = toleranceM / WAYPOINTS_PER_TOLERANCE;
 
-  function getBucketKey(row: number, lon: number): number {
-    return (
-      row * BUCKETS_PER_ROW + Math.floor((lon * getLonScale(row * bucketDegrees)) / bucketDegrees)
-    );
+  function getBucketKey(row: number, scaledLon: number): number {
+    return row * BUCKETS_PER_ROW + Math.floor(scaledLon / bucketDegrees);
   }
 
   function findNearestWaypoint({ lat, lon }: Coordinates, radiusM: number): Waypoint | null {
@@ -76,19 +74,21 @@ export function createRouteIndex(
     let nearestWaypoint: Waypoint | null = null;
     let minSquaredDegrees = latRadius * latRadius;
 
-    function checkWaypoint(waypoint: Waypoint): void {
-      const northDegrees = waypoint.lat - lat;
-      const eastDegrees = (waypoint.lon - lon) * lonScale;
-      const squaredDegrees = northDegrees * northDegrees + eastDegrees * eastDegrees;
-      if (squaredDegrees > minSquaredDegrees) return;
-      nearestWaypoint = waypoint;
-      minSquaredDegrees = squaredDegrees;
-    }
-
     for (let row = Math.floor((lat - latRadius) / bucketDegrees); row <= lastRow; row++) {
-      const lastKey = getBucketKey(row, lon + lonRadius);
-      for (let key = getBucketKey(row, lon - lonRadius); key <= lastKey; key++)
-        buckets.get(key)?.forEach(checkWaypoint);
+      const rowLonScale = getLonScale(row * bucketDegrees);
+      const lastKey = getBucketKey(row, (lon + lonRadius) * rowLonScale);
+      for (let key = getBucketKey(row, (lon - lonRadius) * rowLonScale); key <= lastKey; key++) {
+        const bucket = buckets.get(key);
+        if (bucket === undefined) continue;
+        for (const waypoint of bucket) {
+          const northDegrees = waypoint.lat - lat;
+          const eastDegrees = (waypoint.lon - lon) * lonScale;
+          const squaredDegrees = northDegrees * northDegrees + eastDegrees * eastDegrees;
+          if (squaredDegrees > minSquaredDegrees) continue;
+          nearestWaypoint = waypoint;
+          minSquaredDegrees = squaredDegrees;
+        }
+      }
     }
     return nearestWaypoint;
   }
@@ -96,7 +96,8 @@ export function createRouteIndex(
   function addWaypoint({ lat, lon }: Coordinates): Waypoint {
     const waypoint = { lat, lon, index: waypoints.length };
     waypoints.push(waypoint);
-    const key = getBucketKey(Math.floor(lat / bucketDegrees), lon);
+    const row = Math.floor(lat / bucketDegrees);
+    const key = getBucketKey(row, lon * getLonScale(row * bucketDegrees));
     buckets.set(key, (buckets.get(key) ?? []).concat(waypoint));
     return waypoint;
   }

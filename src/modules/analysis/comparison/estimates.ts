@@ -1,4 +1,4 @@
-import { mean, quantileSorted, sum } from 'simple-statistics';
+import { mean, quantile, sum } from 'simple-statistics';
 
 import { sortAscending } from '@/lib/utils/statistics';
 import { completeSteps, type Steps } from '@/lib/utils/steps';
@@ -52,27 +52,24 @@ function estimateRatio(ratio: number, durationMs: number): Estimate {
   };
 }
 
-/** Returns a function that gives the quantile a number of standard errors from the median. */
-function createMedianReader(values: readonly number[]): (standardErrorCount: number) => number {
-  const sortedValues = sortAscending(values);
-  return (standardErrorCount) => {
-    const probability = 0.5 + standardErrorCount / (2 * Math.sqrt(values.length));
-    return quantileSorted(sortedValues, Math.min(Math.max(probability, 0), 1));
-  };
+/** Returns the quantile that lies `standardErrorCount` standard errors from the median. */
+function calculateMedianBound(values: number[], standardErrorCount: number): number {
+  const probability = 0.5 + standardErrorCount / (2 * Math.sqrt(values.length));
+  return quantile(values, Math.min(Math.max(probability, 0), 1));
 }
 
 function calculateMinChangeFactor(drift: number, valueCount: number): number {
   return Math.max(MIN_CHANGE_FACTOR, 1 + drift / Math.sqrt(valueCount));
 }
 
-function* estimateLatency(latenciesMs: readonly number[]): Steps<Estimate> {
-  const readMedian = createMedianReader(latenciesMs);
+function* estimateLatency(latenciesMs: number[]): Steps<Estimate> {
+  const value = calculateTypicalLatencyMs(latenciesMs);
   yield;
   return {
-    value: calculateTypicalLatencyMs(latenciesMs),
+    value,
     // Spikes and lost probes only raise a median, so the range extends further down than up.
-    low: readMedian(-4.5),
-    high: readMedian(0.5),
+    low: calculateMedianBound(latenciesMs, -4.5),
+    high: calculateMedianBound(latenciesMs, 0.5),
     minChangeFactor: calculateMinChangeFactor(LATENCY_DRIFT, latenciesMs.length),
     ...(latenciesMs.length < MIN_COMPARABLE_PROBE_COUNT && UNKNOWN_RANGE),
   };
@@ -165,12 +162,12 @@ export function estimateTransfer(
   intervalSpeedsMbps: readonly number[],
 ): Estimate | null {
   if (value === null) return null;
-  const readMedian = createMedianReader([value, ...intervalSpeedsMbps]);
+  const speedsMbps = [value, ...intervalSpeedsMbps];
   return {
     value,
     isLowerBound,
-    low: Math.min(value, readMedian(-2)),
-    high: isLowerBound ? Infinity : Math.max(value, readMedian(2)),
+    low: Math.min(value, calculateMedianBound(speedsMbps, -2)),
+    high: isLowerBound ? Infinity : Math.max(value, calculateMedianBound(speedsMbps, 2)),
     minChangeFactor: intervalSpeedsMbps.length < MIN_COMPARABLE_SPEED_COUNT ? 2 : MIN_CHANGE_FACTOR,
   };
 }

@@ -148,7 +148,9 @@ function* estimateOverlap(
 ): Steps<{ estimates: Estimates; sharedRatio: number }> {
   const isIncluded = (_: unknown, index: number): boolean =>
     isInScope(scope, run.track[index]?.position !== null, matches[index] !== null);
+  yield;
   const samples = run.track.filter(isIncluded).map(({ sample }) => sample);
+  yield;
   const results = yield* mapInSteps(run.events.filter(isDriveResult), (storedEvent) => {
     const event = locateEvent(run.track, storedEvent);
     const isMatched = hasCoordinates(event) && otherRun.transferIndex.findWaypoint(event) !== null;

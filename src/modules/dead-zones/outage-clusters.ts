@@ -69,15 +69,15 @@ function* listWaypoints(outages: readonly RecordedOutage[]): Steps<OutageWaypoin
   return tree.all();
 }
 
-/** Returns the outages near each waypoint that two trips share, nearest first; most trips first. */
-function* listSharedOutages(outages: readonly RecordedOutage[]): Steps<RecordedOutage[][]> {
+/** Returns the waypoints that two trips share, most trips first. */
+function* listSharedWaypoints(outages: readonly RecordedOutage[]): Steps<OutageWaypoint[]> {
   const groups = [];
-  for (const { distancesM } of yield* listWaypoints(outages)) {
-    const entries = [...distancesM].sort((first, second) => first[1] - second[1]);
+  for (const waypoint of yield* listWaypoints(outages)) {
+    const { distancesM } = waypoint;
     groups.push({
       tripCount: countTrips(distancesM.keys()),
       maxDistanceM: Math.max(...distancesM.values()),
-      nearbyOutages: entries.map(([outage]) => outage),
+      waypoint,
     });
     yield;
   }
@@ -87,7 +87,11 @@ function* listSharedOutages(outages: readonly RecordedOutage[]): Steps<RecordedO
       (first, second) =>
         second.tripCount - first.tripCount || first.maxDistanceM - second.maxDistanceM,
     )
-    .map(({ nearbyOutages }) => nearbyOutages);
+    .map(({ waypoint }) => waypoint);
+}
+
+function sortOutagesByDistance({ distancesM }: OutageWaypoint): RecordedOutage[] {
+  return [...distancesM].sort((first, second) => first[1] - second[1]).map(([outage]) => outage);
 }
 
 function takeFirstOfEachTrip(outages: readonly RecordedOutage[]): RecordedOutage[] {
@@ -189,7 +193,12 @@ export function* clusterOutagesInSteps(outages: readonly RecordedOutage[]): Step
     yield* assignOutages(nearbyOutages);
   }
 
-  for (const nearbyOutages of yield* listSharedOutages(outages))
-    yield* assignOutages(nearbyOutages);
+  for (const waypoint of yield* listSharedWaypoints(outages)) {
+    const isClustered = [...waypoint.distancesM.keys()].every((outage) =>
+      clusteredOutages.has(outage),
+    );
+    if (!isClustered) yield* assignOutages(sortOutagesByDistance(waypoint));
+    yield;
+  }
   return tree.all().map(({ cluster }) => cluster);
 }

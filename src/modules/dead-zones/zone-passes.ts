@@ -1,4 +1,5 @@
 import RBush from 'rbush';
+import { chunk } from 'simple-statistics';
 
 import type { Steps } from '@/lib/utils/steps';
 import { calculateDistanceM } from '@/modules/location/distance';
@@ -18,6 +19,9 @@ import type { OutageCluster, RecordedOutage } from './outage-clusters';
 /** A trip that only crosses a zone, or turns off or pauses at it, advances less along it. */
 const MIN_TRAVERSED_RATIO = 0.5;
 
+/** A tree search costs more than comparing these edges with each of its results. */
+const EDGES_PER_SEARCH = 12;
+
 /** One traversal of a zone by a trip that was measuring. A round trip has two. */
 export type ZonePass = {
   test: RouteSurvey;
@@ -26,62 +30,101 @@ export type ZonePass = {
   outages: RecordedOutage[];
 };
 
-type ClusterTree = RBush<SearchBox & { cluster: OutageCluster }>;
+/** A cluster's surroundings, and the passes found in them so far. */
+type ClusterArea = SearchBox & {
+  cluster: OutageCluster;
+  start: Coordinates;
+  end: Coordinates;
+  minTraversedM: number;
+  passes: ZonePass[];
+  /** The points of the latest approach, which the next edge of a path can continue. */
+  lastPoints: TripPoint[] | null;
+};
 
-/** Consecutive points of a trip in the surroundings of one cluster. */
-type Approach = { cluster: OutageCluster; points: TripPoint[] };
+/** Consecutive points of a trip in one area. */
+type Approach = { area: ClusterArea; points: TripPoint[] };
 
-function listApproaches(trip: Trip, tree: ClusterTree): Approach[] {
+type TripEdge = { from: TripPoint; to: TripPoint; box: SearchBox };
+
+function createClusterArea(cluster: OutageCluster): ClusterArea {
+  const { middle, path } = cluster;
+  const start = path[0] ?? middle;
+  const end = path.at(-1) ?? middle;
+  return {
+    ...createSearchBox(middle, middle, calculatePathLengthM(path) / 2),
+    cluster,
+    start,
+    end,
+    minTraversedM: calculateDistanceM(start, end) * MIN_TRAVERSED_RATIO,
+    passes: [],
+    lastPoints: null,
+  };
+}
+
+function listEdges(path: readonly TripPoint[]): TripEdge[] {
+  return path.map((to, index) => {
+    const from = path[index - 1] ?? to;
+    return { from, to, box: createSearchBox(from, to, VEHICLE_TOLERANCE_M) };
+  });
+}
+
+function calculateBoundingBox(edges: readonly TripEdge[]): SearchBox {
+  const bounds = { minX: Infinity, minY: Infinity, maxX: -Infinity, maxY: -Infinity };
+  for (const { box } of edges) {
+    if (box.minX < bounds.minX) bounds.minX = box.minX;
+    if (box.minY < bounds.minY) bounds.minY = box.minY;
+    if (box.maxX > bounds.maxX) bounds.maxX = box.maxX;
+    if (box.maxY > bounds.maxY) bounds.maxY = box.maxY;
+  }
+  return bounds;
+}
+
+function listApproaches(path: readonly TripPoint[], tree: RBush<ClusterArea>): Approach[] {
   const approaches: Approach[] = [];
-  const lastApproaches = new Map<OutageCluster, Approach>();
-  for (const path of trip.paths) {
-    let from: TripPoint | undefined;
-    for (const to of path) {
-      from ??= to;
-      for (const { cluster } of tree.search(createSearchBox(from, to, VEHICLE_TOLERANCE_M))) {
-        const lastPoints = lastApproaches.get(cluster)?.points;
+  for (const edges of chunk(listEdges(path), EDGES_PER_SEARCH)) {
+    for (const area of tree.search(calculateBoundingBox(edges))) {
+      const { minX, minY, maxX, maxY } = area;
+      for (const { from, to, box } of edges) {
+        if (box.minX > maxX || box.maxX < minX || box.minY > maxY || box.maxY < minY) continue;
+        const { lastPoints } = area;
         if (lastPoints?.[lastPoints.length - 1] === from) {
           lastPoints.push(to);
         } else {
-          const approach = { cluster, points: [from, to] };
-          approaches.push(approach);
-          lastApproaches.set(cluster, approach);
+          area.lastPoints = [from, to];
+          approaches.push({ area, points: area.lastPoints });
         }
       }
-      from = to;
     }
   }
   return approaches;
 }
 
-function isTraversal({ cluster: { path, middle }, points }: Approach): boolean {
-  const start = path[0] ?? middle;
-  const end = path.at(-1) ?? middle;
-  const project = (position: Coordinates): Coordinates =>
-    projectOntoPath(position, points).coordinates;
-  const traversedM = calculateDistanceM(project(start), project(end));
-  return traversedM >= calculateDistanceM(start, end) * MIN_TRAVERSED_RATIO;
+function isTraversal({ area: { start, end, minTraversedM }, points }: Approach): boolean {
+  const traversedM = calculateDistanceM(
+    projectOntoPath(start, points).coordinates,
+    projectOntoPath(end, points).coordinates,
+  );
+  return traversedM >= minTraversedM;
 }
 
-/** Returns the time of each visit to within `toleranceM` of the cluster's middle. */
-function listVisitTimestamps({ cluster, points }: Approach, toleranceM: number): number[] {
-  const timestamps: number[] = [];
+/** Adds a pass for each visit to within `toleranceM` of the cluster's middle. */
+function addVisits({ area, points }: Approach, test: RouteSurvey, toleranceM: number): void {
+  const { middle } = area.cluster;
   let isVisiting = false;
   let from: TripPoint | undefined;
   for (const to of points) {
     if (from !== undefined) {
       // The hysteresis keeps GPS noise at the tolerance from counting as another visit.
-      isVisiting &&= calculateDistanceM(cluster.middle, from) <= 2 * toleranceM;
-      const projection = isVisiting ? null : projectOntoPath(cluster.middle, [from, to]);
+      isVisiting &&= calculateDistanceM(middle, from) <= 2 * toleranceM;
+      const projection = isVisiting ? null : projectOntoPath(middle, [from, to]);
       if (projection !== null && projection.distanceM <= toleranceM) {
         const offsetMs = (to.timestamp - from.timestamp) * projection.fraction;
-        timestamps.push(Math.round(from.timestamp + offsetMs));
+        area.passes.push({ test, timestamp: Math.round(from.timestamp + offsetMs), outages: [] });
         isVisiting = true;
       }
     }
     from = to;
   }
-  return timestamps;
 }
 
 function findNearestPass(
@@ -110,39 +153,26 @@ function addOutages(passes: ZonePass[], outages: ReadonlySet<RecordedOutage>): v
   }
 }
 
-function createClusterTree(clusters: readonly OutageCluster[]): ClusterTree {
-  const tree: ClusterTree = new RBush();
-  return tree.load(
-    clusters.map((cluster) => {
-      const { middle, path } = cluster;
-      const radiusM = calculatePathLengthM(path) / 2;
-      return { ...createSearchBox(middle, middle, radiusM), cluster };
-    }),
-  );
-}
-
 /** Returns the passes of each cluster, newest first. Reads each trip's route once. */
 export function* findPassesInSteps(
   clusters: readonly OutageCluster[],
   trips: readonly Trip[],
 ): Steps<Map<OutageCluster, ZonePass[]>> {
-  const tree = createClusterTree(clusters);
-  const passesByCluster = new Map(clusters.map((cluster) => [cluster, new Array<ZonePass>()]));
+  const areas = clusters.map(createClusterArea);
+  const tree = new RBush<ClusterArea>().load(areas);
 
   for (const trip of trips) {
-    const { test } = trip;
-    for (const approach of listApproaches(trip, tree).filter(isTraversal)) {
-      const toleranceM = Math.max(approach.cluster.toleranceM, getMatchToleranceM(test));
-      for (const timestamp of listVisitTimestamps(approach, toleranceM)) {
-        passesByCluster.get(approach.cluster)?.push({ test, timestamp, outages: [] });
-      }
+    const tripToleranceM = getMatchToleranceM(trip.test);
+    const approaches = trip.paths.flatMap((path) => listApproaches(path, tree));
+    for (const approach of approaches.filter(isTraversal)) {
+      addVisits(approach, trip.test, Math.max(approach.area.cluster.toleranceM, tripToleranceM));
     }
     yield;
   }
-  for (const [cluster, passes] of passesByCluster) {
+  for (const { cluster, passes } of areas) {
     addOutages(passes, cluster.outages);
     passes.sort((first, second) => second.timestamp - first.timestamp);
     yield;
   }
-  return passesByCluster;
+  return new Map(areas.map(({ cluster, passes }) => [cluster, passes]));
 }

@@ -162,9 +162,8 @@ export function createMovementFilter(): MovementFilter {
 
   /** Tower fixes stand in until the first satellite fix, and remain only if they showed movement. */
   function addSatelliteFix(fix: TimedFix): void {
-    const hasMoved = (getDistanceM() ?? 0) > startDistanceM;
     const hasOnlyTowerFixes = lastSatelliteFixMs < (sequence[0]?.elapsedMs ?? -Infinity);
-    if (hasOnlyTowerFixes && !hasMoved) replaceSequence([]);
+    if (hasOnlyTowerFixes && (getDistanceM() ?? 0) <= startDistanceM) replaceSequence([]);
     lastSatelliteFixMs = fix.elapsedMs;
     addFix(fix);
   }

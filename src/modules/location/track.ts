@@ -68,8 +68,9 @@ export function createTrackBuilder(): TrackBuilder {
   const appliedFixes: RouteFix[] = [];
 
   function addPendingSamples(nextFix?: RouteFix): void {
-    const pendingSamples = samples.slice(points.length, nextFix?.fix.sampleIndex);
-    if (pendingSamples.length === 0) return;
+    const endIndex = nextFix?.fix.sampleIndex ?? samples.length;
+    if (endIndex <= points.length) return;
+    const pendingSamples = samples.slice(points.length, endIndex);
     const previousFix = appliedFixes.at(-1);
     for (const point of locateSamples(pendingSamples, previousFix, nextFix)) points.push(point);
   }

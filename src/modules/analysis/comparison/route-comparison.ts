@@ -136,6 +136,10 @@ function sumDistancesM(track: readonly ComparedTrackPoint[]): Record<Change, num
   return distancesM;
 }
 
+function hasUnlocatedSample({ track }: IndexedRun): boolean {
+  return track.some(({ position }) => position === null);
+}
+
 function isInScope(scope: SampleScope, hasPosition: boolean, isMatched: boolean): boolean {
   return isMatched || scope === 'all' || (scope === 'matchedOrUnlocated' && !hasPosition);
 }
@@ -239,7 +243,9 @@ export function* compareRoutesInSteps(
     };
   }
 
-  const { sharedRatios, isAmbiguous, ...comparison } = yield* findConfirmedComparison(compareScope);
+  const { sharedRatios, isAmbiguous, ...comparison } = [before, after].some(hasUnlocatedSample)
+    ? yield* findConfirmedComparison(compareScope)
+    : { ...(yield* compareScope('matched')), isAmbiguous: false };
   return {
     ...comparison,
     overlap: { track, distancesM: sumDistancesM(track), sharedRatios, isAmbiguous },

@@ -1,3 +1,6 @@
+// Workers inherit it. A test of another zone uses tests/support/amsterdam-environment.ts.
+process.env.TZ = 'UTC';
+
 const PATH_ALIASES = {
   '^@/(.*)$': '<rootDir>/src/$1',
   '^@(dev|tests)/(.*)$': '<rootDir>/$1/$2',
@@ -64,7 +67,8 @@ function createNodeProject(displayName, directories) {
 }
 
 module.exports = {
-  testTimeout: 60_000,
+  // Only detects a hang. On a cold cache, the first test of a file also compiles what it renders.
+  testTimeout: 180_000,
   // Many tests wait on iperf3 or the emulators, so four workers suit even two cores.
   maxWorkers: 4,
   projects: [

@@ -11,8 +11,6 @@ import { createFakeServices } from '@dev/stand-ins/fake-services';
 import { createEmulatorServices } from '@tests/support/emulator-services';
 import { startIperf3Server } from '@tests/support/iperf3-server';
 
-jest.setTimeout(120_000);
-
 type AppInstance = Awaited<ReturnType<typeof launchAppInstance>>;
 
 const timeoutCancellers: CancelTimeout[] = [];

@@ -1,6 +1,9 @@
 // Workers inherit it. A test of another zone uses tests/support/amsterdam-environment.ts.
 process.env.TZ = 'UTC';
 
+/** Fake clocks start here, so that no result depends on the date or hour of the run. */
+const FAKE_START_TIMESTAMP = Date.parse('2027-01-09T08:02:00Z');
+
 const PATH_ALIASES = {
   '^@/(.*)$': '<rootDir>/src/$1',
   '^@(dev|tests)/(.*)$': '<rootDir>/$1/$2',
@@ -48,7 +51,7 @@ function createPhoneProject(platform, directories) {
     setupFiles: ['react-native-gesture-handler/jestSetup'],
     setupFilesAfterEnv: ['<rootDir>/tests/support/mock-native-libraries.ts'],
     // gifted-charts starts timers that it never clears.
-    fakeTimers: { enableGlobally: true },
+    fakeTimers: { enableGlobally: true, now: FAKE_START_TIMESTAMP },
   };
 }
 
@@ -58,6 +61,7 @@ function createNodeProject(displayName, directories) {
     testEnvironment: 'node',
     // Global lookups are slow in Jest's sandbox, and the geometry tests call Math in tight loops.
     sandboxInjectedGlobals: ['Math'],
+    fakeTimers: { now: FAKE_START_TIMESTAMP },
     testMatch: createTestPatterns(directories),
     moduleNameMapper: PATH_ALIASES,
     transform: { '\\.m?[jt]sx?$': 'babel-jest' },

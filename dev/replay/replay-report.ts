@@ -1,7 +1,7 @@
 import { rankSpots } from '@/modules/analysis/assessment/spots';
 import { compareRuns, type ComparisonOutcome } from '@/modules/analysis/comparison/comparison';
+import { type DeadZone, findDeadZones } from '@/modules/analysis/dead-zones/dead-zones';
 import { listOutages, type Outage } from '@/modules/analysis/outages/outages';
-import { type DeadZone, findDeadZones } from '@/modules/dead-zones/dead-zones';
 import { convertToSeconds, roundDegrees, roundMeasurement } from '@/modules/export/export-fields';
 import type { SurveyRequest } from '@/modules/measurement/survey/survey-definitions';
 import { MAX_SURVEY_DURATION_MS } from '@/modules/measurement/survey/survey-timing';

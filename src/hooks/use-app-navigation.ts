@@ -4,8 +4,8 @@ import type {
   NativeStackScreenProps,
 } from '@react-navigation/native-stack';
 
+import type { CarrierPair } from '@/modules/analysis/carriers/carrier-comparison';
 import type { TrendPeriod } from '@/modules/analysis/trends/local-time';
-import type { CarrierPair } from '@/modules/carriers/carrier-comparison';
 import type { Coordinates } from '@/modules/model/position';
 import type { SurveyType } from '@/modules/model/test-record';
 import type { TripFilter } from '@/modules/trips/trip-filter';

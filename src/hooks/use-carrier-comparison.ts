@@ -5,7 +5,7 @@ import {
   type CarrierComparison,
   type CarrierPair,
   compareCarriers,
-} from '@/modules/carriers/carrier-comparison';
+} from '@/modules/analysis/carriers/carrier-comparison';
 import type { Trip } from '@/modules/trips/trip-record';
 
 import { useServices } from './app-context';

@@ -1,6 +1,6 @@
 import { useCallback } from 'react';
 
-import type { DeadZoneAnalysis } from '@/modules/dead-zones/dead-zones';
+import type { DeadZoneAnalysis } from '@/modules/analysis/dead-zones/dead-zones';
 
 import { useStores } from './app-context';
 import { useStepsResult } from './use-steps-result';

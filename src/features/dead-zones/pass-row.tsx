@@ -5,8 +5,8 @@ import { getGradeStyle } from '@/components/domain/grade-presentation';
 import { IconTile } from '@/components/ui/icon-tile';
 import { ListRow } from '@/components/ui/list-row';
 import { useFormatters } from '@/hooks/app-context';
-import { hasOutage } from '@/modules/dead-zones/dead-zones';
-import type { ZonePass } from '@/modules/dead-zones/zone-passes';
+import { hasOutage } from '@/modules/analysis/dead-zones/dead-zones';
+import type { ZonePass } from '@/modules/analysis/dead-zones/zone-passes';
 import { getTestTitle } from '@/modules/format/test-title';
 import { getTestCarrier } from '@/modules/model/carrier';
 

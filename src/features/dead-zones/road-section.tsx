@@ -11,7 +11,7 @@ import { Text } from '@/components/ui/text';
 import { useFormatters } from '@/hooks/app-context';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
 import { useDeadZones } from '@/hooks/use-dead-zones';
-import { isFrequentZone } from '@/modules/dead-zones/dead-zones';
+import { isFrequentZone } from '@/modules/analysis/dead-zones/dead-zones';
 
 import { describeProgress } from './trip-load-progress';
 import { useFirstTripPrompt } from './use-first-trip-prompt';

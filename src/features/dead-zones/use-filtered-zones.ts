@@ -3,7 +3,7 @@ import { useCallback } from 'react';
 import { useServices, useStores } from '@/hooks/app-context';
 import { useStepsResult } from '@/hooks/use-steps-result';
 import type { Steps } from '@/lib/utils/steps';
-import type { DeadZoneAnalysis } from '@/modules/dead-zones/dead-zones';
+import type { DeadZoneAnalysis } from '@/modules/analysis/dead-zones/dead-zones';
 import { buildDeadZoneRouteInSteps } from '@/modules/map/dead-zone-route';
 import type { Route } from '@/modules/map/route';
 import { filterTrips, type TripFilter } from '@/modules/trips/trip-filter';

@@ -10,7 +10,7 @@ import { ListCard } from '@/components/ui/card';
 import { Sheet } from '@/components/ui/sheet';
 import { Text } from '@/components/ui/text';
 import { useFormatters, useServices } from '@/hooks/app-context';
-import type { DeadZoneAnalysis } from '@/modules/dead-zones/dead-zones';
+import type { DeadZoneAnalysis } from '@/modules/analysis/dead-zones/dead-zones';
 import { exportDeadZones } from '@/modules/export/dead-zone-export';
 import { EXPORT_FORMATS } from '@/modules/export/export-file';
 import type { TripFilter } from '@/modules/trips/trip-filter';

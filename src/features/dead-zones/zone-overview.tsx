@@ -15,8 +15,8 @@ import { Text } from '@/components/ui/text';
 import { radii, spacing, useTheme } from '@/components/ui/theme';
 import { useFormatters } from '@/hooks/app-context';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
-import { type DeadZone, isFrequentZone } from '@/modules/dead-zones/dead-zones';
-import type { RecordedOutage } from '@/modules/dead-zones/outage-clusters';
+import { type DeadZone, isFrequentZone } from '@/modules/analysis/dead-zones/dead-zones';
+import type { RecordedOutage } from '@/modules/analysis/dead-zones/outage-clusters';
 import type { TripFilter } from '@/modules/trips/trip-filter';
 
 import { PassRow } from './pass-row';

@@ -20,7 +20,7 @@ import { useFormatters, useServices } from '@/hooks/app-context';
 import { showErrorToast } from '@/hooks/toasts';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
 import { useCopyText } from '@/hooks/use-copy-text';
-import type { DeadZone } from '@/modules/dead-zones/dead-zones';
+import type { DeadZone } from '@/modules/analysis/dead-zones/dead-zones';
 import { formatCoordinates } from '@/modules/format/coordinates';
 
 import { PassRow } from './pass-row';

@@ -1,6 +1,6 @@
 import Papa from 'papaparse';
 
-import { findDeadZones } from '@/modules/dead-zones/dead-zones';
+import { findDeadZones } from '@/modules/analysis/dead-zones/dead-zones';
 import { buildTrip } from '@dev/sample-data/trip-builders';
 import { joinChunks } from '@dev/stand-ins/fake-file-sharer';
 import { createExportTask } from '@tests/support/export-content';

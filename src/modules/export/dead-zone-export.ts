@@ -1,7 +1,11 @@
 import { mapInSteps, type Steps } from '@/lib/utils/steps';
 import type { LongTask } from '@/lib/utils/time-slicer';
-import { type DeadZone, type DeadZoneAnalysis, hasOutage } from '@/modules/dead-zones/dead-zones';
-import type { RecordedOutage } from '@/modules/dead-zones/outage-clusters';
+import {
+  type DeadZone,
+  type DeadZoneAnalysis,
+  hasOutage,
+} from '@/modules/analysis/dead-zones/dead-zones';
+import type { RecordedOutage } from '@/modules/analysis/dead-zones/outage-clusters';
 import type { SharedFile } from '@/modules/device/file-sharer';
 import { calculatePathLengthM, findPathMiddle } from '@/modules/location/path-geometry';
 import { getTestCarrier, listCarriers } from '@/modules/model/carrier';

@@ -1,7 +1,7 @@
 import { forEachInSteps, type Steps } from '@/lib/utils/steps';
+import type { ChangePath } from '@/modules/analysis/carriers/carrier-comparison';
 import type { Change } from '@/modules/analysis/comparison/comparison-rule';
 import type { ComparedTrackPoint } from '@/modules/analysis/comparison/route-comparison';
-import type { ChangePath } from '@/modules/carriers/carrier-comparison';
 import type { Grade } from '@/modules/model/grade';
 
 import { createLineLayer } from './line-layer';

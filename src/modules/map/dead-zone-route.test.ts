@@ -1,5 +1,5 @@
 import { completeSteps } from '@/lib/utils/steps';
-import { findDeadZones } from '@/modules/dead-zones/dead-zones';
+import { findDeadZones } from '@/modules/analysis/dead-zones/dead-zones';
 import { GRID_ORIGIN } from '@dev/sample-data/street-grid';
 import { buildTrip, type RoadRange, type TripOptions } from '@dev/sample-data/trip-builders';
 

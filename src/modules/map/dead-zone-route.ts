@@ -1,7 +1,7 @@
 import RBush from 'rbush';
 
 import { forEachInSteps, type Steps } from '@/lib/utils/steps';
-import type { DeadZoneAnalysis } from '@/modules/dead-zones/dead-zones';
+import type { DeadZoneAnalysis } from '@/modules/analysis/dead-zones/dead-zones';
 import { interpolateCoordinates } from '@/modules/location/distance';
 import { createSearchBox, projectOntoPath, type SearchBox } from '@/modules/location/path-geometry';
 import type { Coordinates } from '@/modules/model/position';

@@ -5,7 +5,10 @@ import { shallow } from 'zustand/vanilla/shallow';
 import type { Clock } from '@/lib/utils/clock';
 import type { Steps } from '@/lib/utils/steps';
 import { createTimeSlicer, type TimeSlicer } from '@/lib/utils/time-slicer';
-import { type DeadZoneAnalysis, findDeadZonesInSteps } from '@/modules/dead-zones/dead-zones';
+import {
+  type DeadZoneAnalysis,
+  findDeadZonesInSteps,
+} from '@/modules/analysis/dead-zones/dead-zones';
 import type { Logger } from '@/modules/device/logger';
 import { readEventsInSlices } from '@/modules/history/event-files';
 import { listFinishedTests } from '@/modules/history/finished-tests';

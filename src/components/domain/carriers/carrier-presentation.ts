@@ -1,5 +1,8 @@
 import type { ConclusionPresentation } from '@/components/ui/conclusion-banner';
-import type { CarrierComparison, CarrierSide } from '@/modules/carriers/carrier-comparison';
+import type {
+  CarrierComparison,
+  CarrierSide,
+} from '@/modules/analysis/carriers/carrier-comparison';
 import type { Formatters } from '@/modules/format/formatters';
 
 import { COMPARED_METRIC_PRESENTATIONS } from '../analysis/compared-metric-presentation';

@@ -1,4 +1,4 @@
-import { findDeadZones } from '@/modules/dead-zones/dead-zones';
+import { findDeadZones } from '@/modules/analysis/dead-zones/dead-zones';
 import { createFormatters } from '@/modules/format/formatters';
 import { buildTrip } from '@dev/sample-data/trip-builders';
 import { DEFAULT_LOCALE } from '@dev/stand-ins/default-locale';

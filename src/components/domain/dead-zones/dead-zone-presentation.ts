@@ -1,12 +1,12 @@
 import type { ConclusionText, ConclusionPresentation } from '@/components/ui/conclusion-banner';
-import { hasOutage, sumOutageDurationsMs } from '@/modules/dead-zones/dead-zones';
+import { hasOutage, sumOutageDurationsMs } from '@/modules/analysis/dead-zones/dead-zones';
 import {
   type DeadZone,
   type DeadZoneAnalysis,
   isFrequentZone,
-} from '@/modules/dead-zones/dead-zones';
-import type { ZonePass } from '@/modules/dead-zones/zone-passes';
-import { assessZoneStatus, type ZoneStatus } from '@/modules/dead-zones/zone-status';
+} from '@/modules/analysis/dead-zones/dead-zones';
+import type { ZonePass } from '@/modules/analysis/dead-zones/zone-passes';
+import { assessZoneStatus, type ZoneStatus } from '@/modules/analysis/dead-zones/zone-status';
 import type { Formatters } from '@/modules/format/formatters';
 import type { Grade } from '@/modules/model/grade';
 import type { TripFilter } from '@/modules/trips/trip-filter';

@@ -10,7 +10,7 @@ import { useFormatters, useServices } from '@/hooks/app-context';
 import { type CarrierSelection, useAppNavigation } from '@/hooks/use-app-navigation';
 import { useCarrierComparison } from '@/hooks/use-carrier-comparison';
 import { useTrips } from '@/hooks/use-trips';
-import type { CarrierComparison } from '@/modules/carriers/carrier-comparison';
+import type { CarrierComparison } from '@/modules/analysis/carriers/carrier-comparison';
 import { filterTrips } from '@/modules/trips/trip-filter';
 
 type CarrierComparisonLoaderProps = CarrierSelection & {

@@ -15,7 +15,7 @@ import { Screen } from '@/components/ui/screen';
 import { StackHeader } from '@/components/ui/screen-header';
 import { useFormatters } from '@/hooks/app-context';
 import type { ScreenProps } from '@/hooks/use-app-navigation';
-import type { CarrierComparison } from '@/modules/carriers/carrier-comparison';
+import type { CarrierComparison } from '@/modules/analysis/carriers/carrier-comparison';
 
 import { ChangeLegend } from '../change-map';
 import { SideBySideTable } from '../comparison-table';

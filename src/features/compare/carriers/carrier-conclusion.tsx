@@ -7,7 +7,7 @@ import {
 import { ConclusionBanner } from '@/components/ui/conclusion-banner';
 import { Text } from '@/components/ui/text';
 import { useFormatters } from '@/hooks/app-context';
-import type { CarrierComparison } from '@/modules/carriers/carrier-comparison';
+import type { CarrierComparison } from '@/modules/analysis/carriers/carrier-comparison';
 
 type CarrierConclusionProps = { comparison: CarrierComparison; children?: ReactNode };
 

@@ -8,8 +8,8 @@ import { getPeriodLabel } from '@/components/domain/dead-zones/dead-zone-present
 import { ImagePreviewScreen } from '@/components/domain/image-preview-screen';
 import { useFormatters, useServices } from '@/hooks/app-context';
 import type { ScreenProps } from '@/hooks/use-app-navigation';
+import type { CarrierComparison } from '@/modules/analysis/carriers/carrier-comparison';
 import type { ComparedMetric } from '@/modules/analysis/comparison/comparison-rule';
-import type { CarrierComparison } from '@/modules/carriers/carrier-comparison';
 
 import { SideBySideTable } from '../comparison-table';
 import { CarrierComparisonLoader } from './carrier-comparison-loader';

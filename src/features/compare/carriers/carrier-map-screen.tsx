@@ -10,7 +10,7 @@ import { StackHeader } from '@/components/ui/screen-header';
 import { Text } from '@/components/ui/text';
 import { useFormatters } from '@/hooks/app-context';
 import type { ScreenProps } from '@/hooks/use-app-navigation';
-import type { CarrierComparison } from '@/modules/carriers/carrier-comparison';
+import type { CarrierComparison } from '@/modules/analysis/carriers/carrier-comparison';
 
 import { ChangeLegend, NAMED_MAP_TITLE } from '../change-map';
 import { CarrierComparisonLoader } from './carrier-comparison-loader';

@@ -2,7 +2,7 @@ import { type ReactElement, useMemo } from 'react';
 
 import { getCarrierNames } from '@/components/domain/carriers/carrier-presentation';
 import { RouteMap } from '@/components/map/route-map';
-import type { CarrierComparison } from '@/modules/carriers/carrier-comparison';
+import type { CarrierComparison } from '@/modules/analysis/carriers/carrier-comparison';
 import { buildChangePathRoute } from '@/modules/map/change-route';
 
 import { type MapLayoutProps, useMapSummary } from '../change-map';

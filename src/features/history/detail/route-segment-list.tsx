@@ -3,8 +3,8 @@ import type { ReactElement } from 'react';
 import { describeZoneFrequency } from '@/components/domain/dead-zones/dead-zone-presentation';
 import { useFormatters } from '@/hooks/app-context';
 import { useDeadZones } from '@/hooks/use-dead-zones';
+import { findZoneOfOutage } from '@/modules/analysis/dead-zones/dead-zones';
 import type { DegradedSegment } from '@/modules/analysis/outages/degraded-segments';
-import { findZoneOfOutage } from '@/modules/dead-zones/dead-zones';
 
 import { DegradedSegmentList } from './degraded-segment-list';
 

@@ -9,7 +9,7 @@ import {
   type CarrierPair,
   type CarrierSide,
   compareCarriers,
-} from '@/modules/carriers/carrier-comparison';
+} from '@/modules/analysis/carriers/carrier-comparison';
 import { listCarriers } from '@/modules/model/carrier';
 import type { Trip } from '@/modules/trips/trip-record';
 

@@ -11,7 +11,7 @@ import {
   type DeadZone,
   type DeadZoneAnalysis,
   isFrequentZone,
-} from '@/modules/dead-zones/dead-zones';
+} from '@/modules/analysis/dead-zones/dead-zones';
 import { listTripEnds, type PositionMask } from '@/modules/export/report/position-mask';
 import type { Formatters } from '@/modules/format/formatters';
 import { getTestCarrier, isSameCarrier, listCarriers } from '@/modules/model/carrier';

@@ -1,6 +1,9 @@
 import type { Clock } from '@/lib/utils/clock';
-import { type DeadZone, findDeadZones } from '@/modules/dead-zones/dead-zones';
-import { type ApproachDetector, createApproachDetector } from '@/modules/dead-zones/zone-approach';
+import { type DeadZone, findDeadZones } from '@/modules/analysis/dead-zones/dead-zones';
+import {
+  type ApproachDetector,
+  createApproachDetector,
+} from '@/modules/analysis/dead-zones/zone-approach';
 import type { Speech } from '@/modules/device/device-actions';
 import type { NetworkMonitor } from '@/modules/device/device-state';
 import { getCurrentCarrier, getTestCarrier, isSameCarrier } from '@/modules/model/carrier';

@@ -1,4 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
+import Check from 'lucide-react-native/icons/check';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -24,6 +25,10 @@ export function Badge({ label, tone, icon: Icon }: BadgeProps): ReactElement {
 
 export function GradeBadge({ grade }: { grade: Grade }): ReactElement {
   return <Badge tone={grade} {...GRADE_PRESENTATIONS[grade]} />;
+}
+
+export function SelectionBadge(): ReactElement {
+  return <Badge label="Chosen" tone="accent" icon={Check} />;
 }
 
 const styles = StyleSheet.create({

@@ -1,5 +1,4 @@
 import CardSim from 'lucide-react-native/icons/card-sim';
-import Check from 'lucide-react-native/icons/check';
 import Plus from 'lucide-react-native/icons/plus';
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import { type ReactElement, useState } from 'react';
@@ -12,15 +11,13 @@ import { useFinishedTests } from '@/hooks/use-finished-tests';
 import { getCarrierKey, isSameCarrier, listCarriers } from '@/modules/model/carrier';
 import { nameSchema } from '@/modules/model/name-schema';
 
-import { Badge } from '../badge';
+import { SelectionBadge } from '../badge';
 import { NameDialog } from '../name-dialog';
 
 const carrierNameSchema = nameSchema.refine(
   (name) => getCarrierKey(name) !== '',
   'Enter the carrier’s name.',
 );
-
-const CHOSEN_BADGE = <Badge label="Chosen" tone="accent" icon={Check} />;
 
 type CarrierChooserProps = {
   /** Null stands for the name that the phone reports. */
@@ -66,7 +63,7 @@ export function CarrierChooser({
               key={carrier}
               leading={<IconTile icon={CardSim} />}
               title={carrier}
-              badge={carrier === chosenCarrier && CHOSEN_BADGE}
+              badge={carrier === chosenCarrier && <SelectionBadge />}
               trailing={null}
               onPress={() => selectCarrier(carrier)}
             />
@@ -75,7 +72,7 @@ export function CarrierChooser({
             leading={<IconTile icon={Smartphone} />}
             title="Automatic"
             subtitle="The name your phone reports, if any"
-            badge={chosenCarrier === null && CHOSEN_BADGE}
+            badge={chosenCarrier === null && <SelectionBadge />}
             trailing={null}
             onPress={() => selectCarrier(null)}
           />

@@ -1,4 +1,3 @@
-import Check from 'lucide-react-native/icons/check';
 import MapPinHouse from 'lucide-react-native/icons/map-pin-house';
 import Plus from 'lucide-react-native/icons/plus';
 import { type ReactElement, useState } from 'react';
@@ -12,7 +11,7 @@ import { createComparisonKey } from '@/lib/utils/text';
 import type { SiteChoice } from '@/modules/sites/site-choice';
 import { siteFieldsSchema } from '@/modules/sites/site-fields';
 
-import { Badge } from '../badge';
+import { SelectionBadge } from '../badge';
 import { NameDialog } from '../name-dialog';
 
 type SiteChooserProps = {
@@ -59,9 +58,7 @@ export function SiteChooser({
               leading={<IconTile icon={MapPinHouse} />}
               title={site.name}
               subtitle={site.wifiNames.join(', ') || undefined}
-              badge={
-                site.id === selectedSiteId && <Badge label="Chosen" tone="accent" icon={Check} />
-              }
+              badge={site.id === selectedSiteId && <SelectionBadge />}
               trailing={null}
               onPress={() => selectSite(site)}
             />

@@ -15,12 +15,16 @@ export class MissingEventsError extends Error {
   }
 }
 
-/** Rejects when events are missing, since the worst results could be among them. */
+/** Rejects when missing events cannot be restored, since the worst results could be among them. */
 export async function readCompleteEvents(
-  { services, timeSlicer }: ReportContext,
+  { services, stores, timeSlicer }: ReportContext,
   test: Test,
 ): Promise<TestEvent[]> {
-  const events = await readEventsInSlices(services.fileStore, test.id, timeSlicer);
+  const events = await stores.chunkRestorer.readOrRestore(
+    test,
+    () => readEventsInSlices(services.fileStore, test.id, timeSlicer),
+    (storedEvents) => hasMissingEvents(test, storedEvents),
+  );
   if (hasMissingEvents(test, events)) throw new MissingEventsError(test);
   return events;
 }

@@ -139,6 +139,6 @@ describe('three phones with random edits, outages and clock skew', () => {
       }
     });
 
-    await fc.assert(property, { seed, numRuns: 12 });
+    await fc.assert(property, { seed, numRuns: 20 });
   });
 });
